@@ -49,6 +49,46 @@ export interface FaceModels {
   readonly runMesh: RunModel;
 }
 
+export interface ImageSize {
+  readonly imageWidth: number;
+  readonly imageHeight: number;
+}
+
+export interface HeadPose {
+  /** Positive when the face is turned toward the right of the image. */
+  readonly yawDeg: number;
+  /** Positive when the head is tilted clockwise in the image. */
+  readonly rollDeg: number;
+  /** Positive when the chin is lowered. */
+  readonly pitchDeg: number;
+}
+
+export interface PhotoQuality {
+  /** 99th percentile of the face's luma, 0 to 255. Depends less on skin tone than the mean. */
+  readonly highlightLuma: number;
+  /** RMS Laplacian divided by RMS gradient. Invariant to exposure and contrast. */
+  readonly sharpness: number;
+}
+
+export interface LandmarkDetection {
+  readonly faceCount: number;
+  /** The 468 mesh landmarks. Defined exactly when `faceCount` is 1. */
+  readonly points?: readonly PixelPoint[];
+}
+
+export interface DetectedFace extends HeadPose {
+  /** The 468 mesh landmarks. */
+  readonly points: readonly NormalizedPoint[];
+  readonly quality: PhotoQuality;
+}
+
+/** Everything that an analysis needs from the pixels, as JSON-serializable data. */
+export interface FaceDetection extends ImageSize {
+  readonly faceCount: number;
+  /** Defined exactly when `faceCount` is 1. */
+  readonly face?: DetectedFace;
+}
+
 export interface FaceMetrics {
   readonly lengthWidthRatio: number;
   readonly jawCheekRatio: number;

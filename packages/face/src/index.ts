@@ -1,0 +1,14 @@
+export { analyzeFace } from "./analyze-face";
+export { classifyShape } from "./classification/classify-shape";
+export { findNearestAlternativeShape } from "./classification/nearest-alternative-shape";
+export { SHAPE_RULES } from "./classification/shape-rules";
+export { detectFace } from "./detect-face";
+export { estimateHeadPose } from "./geometry/head-pose";
+export { toNormalizedPoint, toPixelPoint } from "./geometry/coordinates";
+export { detectLandmarks } from "./landmarks/detect-landmarks";
+export * from "./landmarks/landmark-indices";
+export { MIRROR_INDICES } from "./landmarks/mirror-indices";
+export { calibrateMetrics } from "./measurement/calibration";
+export { measureFace } from "./measurement/measure-face";
+export { METRIC_DECIMAL_COUNTS, METRIC_NAMES } from "./measurement/metrics";
+export * from "./types";

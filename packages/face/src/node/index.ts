@@ -1,0 +1,2 @@
+export { loadFaceModels, loadModel } from "./load-models";
+export { readPhoto } from "./read-photo";
