@@ -1,10 +1,7 @@
-import { readFileSync } from "node:fs";
 import { readFile } from "node:fs/promises";
-import { createRequire } from "node:module";
-import { dirname, join } from "node:path";
-import { compileFunction } from "node:vm";
-import { createLiteRtModel, loadLiteRt } from "../litert";
+import { createLiteRtModel } from "../litert";
 import type { FaceModels, RunModel } from "../types";
+import { loadRuntime } from "./load-runtime";
 
 const MODEL_DIRECTORY_URL = new URL("../../models/", import.meta.url);
 
@@ -24,25 +21,4 @@ export async function loadModel(modelPath: string | URL): Promise<RunModel> {
   runtimePromise ??= loadRuntime();
   await runtimePromise;
   return createLiteRtModel(new Uint8Array(await readFile(modelPath)));
-}
-
-/**
- * LiteRT's loader supports browsers and web workers only, so this provides the two web worker
- * globals that it uses: `self` and `importScripts`. The Emscripten script supports Node.
- */
-async function loadRuntime(): Promise<void> {
-  const require = createRequire(import.meta.url);
-  const wasmDirectory = join(dirname(require.resolve("@litertjs/core/package.json")), "wasm");
-  const importScripts = (scriptPath: string) => {
-    const source = `${readFileSync(scriptPath, "utf8")}\nself.ModuleFactory = ModuleFactory;`;
-    const script = compileFunction(source, ["require", "__dirname", "__filename"]);
-    Reflect.apply(script, undefined, [require, wasmDirectory, scriptPath]);
-  };
-
-  Object.assign(globalThis, { self: globalThis, importScripts });
-  try {
-    await loadLiteRt(wasmDirectory);
-  } finally {
-    Reflect.deleteProperty(globalThis, "importScripts");
-  }
 }
