@@ -1,0 +1,2 @@
+export { RenderError } from "./render-error";
+export { createRenderer, type Renderer, type RenderRequest } from "./renderer";

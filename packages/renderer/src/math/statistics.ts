@@ -1,0 +1,12 @@
+/** Returns the value at rank `quantile` (0 to 1), or `fallback` if `values` is empty. */
+export function computeQuantile(values: ArrayLike<number>, quantile: number, fallback = 0): number {
+  if (values.length === 0) return fallback;
+  return new Float32Array(values).sort()[Math.floor(quantile * (values.length - 1))];
+}
+
+/** Returns the arithmetic mean, or `fallback` if `values` is empty. */
+export function computeMean(values: ArrayLike<number>, fallback = 0): number {
+  let sum = 0;
+  for (let index = 0; index < values.length; index++) sum += values[index];
+  return values.length === 0 ? fallback : sum / values.length;
+}
