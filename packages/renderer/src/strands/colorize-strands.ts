@@ -1,0 +1,121 @@
+/** Gradient mapping: exposes the relative shading so that its median has the person's hair colour. */
+import { createRgb, getLuminance, type Rgb } from "../image/color";
+import type { Layer } from "../image/compositor";
+import { createImage } from "../image/image";
+import { createPlane, type Size } from "../image/plane";
+import { lerp } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import type { Lighting } from "../scene/lighting";
+import { OPAQUE_ALPHA } from "./rasterize-strands";
+import { SHADING_LAYOUT } from "./shade-strands";
+
+export interface HairMaterial {
+  /** Median sRGB colour of the pigmented strands in the result. */
+  readonly pigmentColor: Rgb;
+  /** Median sRGB colour of the grey strands in the result. */
+  readonly greyColor: Rgb;
+  /** Multiplier of the highlight; 1 for straight, untreated hair. */
+  readonly gloss: number;
+}
+
+const EXPOSURE_SAMPLE_STEP = 23;
+const MIN_EXPOSURE_ALPHA = 0.1;
+const DIFFUSE_QUANTILE = 0.6;
+const SPECULAR_QUANTILE = 0.95;
+const MIN_ALPHA = 0.002;
+const AMBIENT_INTENSITY = 0.03;
+/** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
+const SHADOW_SATURATION = 0.4;
+/** Radiance that the highlight adds at `SPECULAR_QUANTILE`. */
+const HIGHLIGHT_PER_WHITE = 0.034;
+const HIGHLIGHT_PER_PIGMENT = 0.25;
+/** Radiance above which the tone curve compresses toward 1. */
+const KNEE_RADIANCE = 0.4;
+const RAMP_STEPS_PER_UNIT = 128;
+const RAMP_STEP_COUNT = 8 * RAMP_STEPS_PER_UNIT;
+
+/** Radiance in this file is the square of the sRGB value, which is cheap to invert. */
+function encodeRadiance(radiance: number): number {
+  const excess = radiance - KNEE_RADIANCE;
+  return Math.sqrt(
+    excess <= 0 ? radiance : KNEE_RADIANCE + excess / (1 + excess / (1 - KNEE_RADIANCE)),
+  );
+}
+
+/** Returns sRGB triples by diffuse intensity, which equal `color` at intensity 1. */
+function createColorRamp(color: Rgb, blackLevel: Rgb): Float32Array {
+  const ramp = new Float32Array(RAMP_STEP_COUNT * 3);
+  const maxAlbedo = Math.max(...color, 1e-3) ** 2;
+  color.forEach((component, channelIndex) => {
+    const albedo = component ** 2;
+    const floor = Math.min(getLuminance(blackLevel), albedo / 2);
+    const absorption = SHADOW_SATURATION * (1 - albedo / maxAlbedo);
+    for (let step = 0; step < RAMP_STEP_COUNT; step++) {
+      const intensity = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
+      const reflected = intensity * lerp(1, Math.min(intensity, 1), absorption);
+      ramp[step * 3 + channelIndex] = Math.sqrt(lerp(floor, albedo, reflected));
+    }
+  });
+  return ramp;
+}
+
+function measureGains(pixels: Float32Array): { diffuseGain: number; specularGain: number } {
+  const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
+  const diffuseSamples: number[] = [];
+  const specularSamples: number[] = [];
+  for (let offset = 0; offset < pixels.length; offset += EXPOSURE_SAMPLE_STEP * stride) {
+    if (pixels[offset + alpha] < MIN_EXPOSURE_ALPHA) continue;
+    diffuseSamples.push(
+      (pixels[offset + pigment] + pixels[offset + grey]) / pixels[offset + alpha],
+    );
+    specularSamples.push(pixels[offset + specular] / pixels[offset + alpha]);
+  }
+  return {
+    diffuseGain: 1 / (computeQuantile(diffuseSamples, DIFFUSE_QUANTILE) || 1),
+    specularGain: 1 / (computeQuantile(specularSamples, SPECULAR_QUANTILE) || 1),
+  };
+}
+
+/** Converts the output of `rasterizeStrands` to a layer for the compositor. */
+export function colorizeStrands(
+  pixels: Float32Array,
+  size: Size,
+  material: HairMaterial,
+  { whiteLevel, blackLevel }: Lighting,
+): Layer {
+  const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
+  const { diffuseGain, specularGain } = measureGains(pixels);
+  const pigmentRamp = createColorRamp(material.pigmentColor, blackLevel);
+  const greyRamp = createColorRamp(material.greyColor, blackLevel);
+  const highlight = createRgb(
+    (channelIndex) =>
+      material.gloss *
+      specularGain *
+      (HIGHLIGHT_PER_WHITE * whiteLevel[channelIndex] +
+        HIGHLIGHT_PER_PIGMENT * material.pigmentColor[channelIndex] ** 2),
+  );
+  const layer = { color: createImage(size), alpha: createPlane(size) };
+  const channels = layer.color.channels.map((channel) => channel.data);
+  const opacities = layer.alpha.data;
+  for (let index = 0; index < opacities.length; index++) {
+    const offset = index * stride;
+    const coverage = pixels[offset + alpha];
+    if (coverage < MIN_ALPHA) continue;
+    const diffuse = pixels[offset + pigment] + pixels[offset + grey];
+    const greyShare = pixels[offset + grey] / (diffuse + 1e-9);
+    const step =
+      Math.min(RAMP_STEP_COUNT - 1, (diffuse / coverage) * diffuseGain * RAMP_STEPS_PER_UNIT) | 0;
+    const sheen = pixels[offset + specular] / coverage;
+    opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
+    for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
+      const base = lerp(
+        pigmentRamp[step * 3 + channelIndex],
+        greyRamp[step * 3 + channelIndex],
+        greyShare,
+      );
+      channels[channelIndex][index] =
+        opacities[index] * encodeRadiance(base * base + highlight[channelIndex] * sheen);
+    }
+  }
+  return layer;
+}

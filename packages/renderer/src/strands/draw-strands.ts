@@ -1,0 +1,97 @@
+/** The strand pipeline of beards and haircuts: shade, rasterize, colour, shadow and composite. */
+import type { Vector3Like } from "three";
+import { blurPlane } from "../image/blur";
+import { getLuminance } from "../image/color";
+import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
+import { mapChannels } from "../image/image";
+import { multiplyPlanes, type Plane } from "../image/plane";
+import { lerp, smoothstep } from "../math/scalar";
+import { projectToImage } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import type { Viewport } from "../scene/viewport";
+import { colorizeStrands, type HairMaterial } from "./colorize-strands";
+import { createOpacityMap, sampleCoverage } from "./opacity-map";
+import { rasterizeStrands, type Occluder } from "./rasterize-strands";
+import { shadeStrands } from "./shade-strands";
+import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
+import { computeStrandShadow, type ShadowOptions } from "./strand-shadows";
+
+export interface StrandOptions extends HairMaterial, ShadowOptions {
+  readonly occluder: Occluder;
+  /** Head-space point from which the normals of the hair volume radiate. */
+  readonly volumeCenterMm: Vector3Like;
+  /** Multiplies the strands and their shadows: pixels at 0 stay untouched. */
+  readonly writeMask?: Plane;
+}
+
+/** Light hair scatters more light into its volume than dark hair does. */
+const DARK_HAIR = { luminance: 0.15, extinction: 1 };
+const LIGHT_HAIR = { luminance: 0.65, extinction: 0.4 };
+/** Blur that antialiasing already gives a strand. */
+const RASTER_SIGMA_PX = 0.6;
+const MIN_BLUR_SIGMA_PX = 0.3;
+/** Roots may lie this far behind the occluder, whose depth is approximate. */
+const DEPTH_BIAS_MM = 5;
+
+function computeExtinction(
+  { vertices, vertexCount }: StrandBuffer,
+  material: HairMaterial,
+): number {
+  const { stride, greyAmount } = VERTEX_LAYOUT;
+  let greySum = 0;
+  for (let index = 0; index < vertexCount; index++)
+    greySum += vertices[index * stride + greyAmount];
+  const luminance = lerp(
+    getLuminance(material.pigmentColor),
+    getLuminance(material.greyColor),
+    greySum / (vertexCount || 1),
+  );
+  return lerp(
+    DARK_HAIR.extinction,
+    LIGHT_HAIR.extinction,
+    smoothstep(DARK_HAIR.luminance, LIGHT_HAIR.luminance, luminance),
+  );
+}
+
+function mapLayer({ color, alpha }: Layer, transform: (plane: Plane) => Plane): Layer {
+  return { color: mapChannels(color, transform), alpha: transform(alpha) };
+}
+
+function matchPhotoBlur(layer: Layer, scene: Scene, viewport: Viewport): Layer {
+  const photoSigmaPx = (scene.blurSigmaPx * viewport.width) / viewport.region.width;
+  const sigmaPx = Math.sqrt(Math.max(0, photoSigmaPx ** 2 - RASTER_SIGMA_PX ** 2));
+  return sigmaPx < MIN_BLUR_SIGMA_PX
+    ? layer
+    : mapLayer(layer, (plane) => blurPlane(plane, sigmaPx));
+}
+
+/** Draws `strands` and their shadows into `scene.photo`. Planes in `options` have the size of `viewport`. */
+export function drawStrands(
+  scene: Scene,
+  viewport: Viewport,
+  strands: StrandBuffer,
+  options: StrandOptions,
+): void {
+  const { head } = viewport;
+  const { occluder, volumeCenterMm, writeMask } = options;
+  const center = projectToImage(head, volumeCenterMm.x, volumeCenterMm.y, volumeCenterMm.z);
+  const samples = sampleCoverage(strands, options.shadowCellMm * head.pixelsPerMm);
+  const lights = scene.lighting.lights.map((light) => ({
+    ...light,
+    opacityMap: createOpacityMap(samples, light.direction, center),
+  }));
+  const shading = shadeStrands(strands, lights, center, computeExtinction(strands, options));
+  const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
+  let layer = matchPhotoBlur(
+    colorizeStrands(pixels, viewport, options, scene.lighting),
+    scene,
+    viewport,
+  );
+  let shadow = computeStrandShadow(head, layer.alpha, occluder, lights, options);
+  if (writeMask) {
+    layer = mapLayer(layer, (plane) => multiplyPlanes(plane, writeMask));
+    shadow = multiplyPlanes(shadow, writeMask);
+  }
+  compositeShadow(scene.photo, viewport, shadow);
+  compositeLayer(scene.photo, viewport, layer, scene.grainSigma);
+}

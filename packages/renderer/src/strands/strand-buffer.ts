@@ -1,0 +1,80 @@
+/** Hair strands as polylines in one flat array, projected to image space as they are added. */
+import type { Head } from "../scene/head";
+
+/** Offsets within a vertex. Offsets 0 to 2 hold its image-space position. */
+export const VERTEX_LAYOUT = {
+  /** Width in pixels of the segment that ends at this vertex; 0 at the root of a strand. */
+  width: 3,
+  tone: 4,
+  exposure: 5,
+  gloss: 6,
+  greyAmount: 7,
+  highlightShift: 8,
+  stride: 9,
+} as const;
+
+const INITIAL_VERTEX_CAPACITY = 1 << 18;
+
+export class StrandBuffer {
+  vertices = new Float32Array(INITIAL_VERTEX_CAPACITY * VERTEX_LAYOUT.stride);
+  vertexCount = 0;
+  private readonly headToImage: Float64Array;
+  private readonly pixelsPerMm: number;
+  private rootIndex = 0;
+  private previousWidthMm = 0;
+  private greyAmount = 0;
+  private highlightShift = 0;
+
+  /** `head` belongs to the viewport in which the strands are drawn. */
+  constructor(head: Head) {
+    this.headToImage = Float64Array.from(head.headToImage.elements);
+    this.pixelsPerMm = head.pixelsPerMm;
+  }
+
+  /**
+   * Makes the next vertex a root. `greyAmount` is 0 for a pigmented strand and 1 for a grey one.
+   * `highlightShift` moves the specular band along the strand, as a cosine of about ±0.1.
+   */
+  beginStrand(greyAmount: number, highlightShift: number): void {
+    this.rootIndex = this.vertexCount;
+    this.greyAmount = greyAmount;
+    this.highlightShift = highlightShift;
+  }
+
+  /**
+   * Appends a head-space vertex. The last three parameters are multipliers around 1: `tone` of the
+   * pigment's reflectance, `exposure` of the incident light and `gloss` of the highlight.
+   */
+  addVertex(
+    x: number,
+    y: number,
+    z: number,
+    widthMm: number,
+    tone: number,
+    exposure: number,
+    gloss: number,
+  ): void {
+    const offset = this.vertexCount * VERTEX_LAYOUT.stride;
+    if (offset === this.vertices.length) this.doubleCapacity();
+    const { vertices, headToImage: matrix } = this;
+    const segmentWidthMm =
+      this.vertexCount === this.rootIndex ? 0 : (this.previousWidthMm + widthMm) / 2;
+    vertices[offset] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
+    vertices[offset + 1] = matrix[1] * x + matrix[5] * y + matrix[9] * z + matrix[13];
+    vertices[offset + 2] = matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
+    vertices[offset + VERTEX_LAYOUT.width] = segmentWidthMm * this.pixelsPerMm;
+    vertices[offset + VERTEX_LAYOUT.tone] = tone;
+    vertices[offset + VERTEX_LAYOUT.exposure] = exposure;
+    vertices[offset + VERTEX_LAYOUT.gloss] = gloss;
+    vertices[offset + VERTEX_LAYOUT.greyAmount] = this.greyAmount;
+    vertices[offset + VERTEX_LAYOUT.highlightShift] = this.highlightShift;
+    this.previousWidthMm = widthMm;
+    this.vertexCount++;
+  }
+
+  private doubleCapacity(): void {
+    const vertices = new Float32Array(this.vertices.length * 2);
+    vertices.set(this.vertices);
+    this.vertices = vertices;
+  }
+}

@@ -1,0 +1,91 @@
+/** Shadows of hair on the occluder: opacity-map lookups and a screen-space contact term. */
+import { blurPlane } from "../image/blur";
+import {
+  createPlane,
+  generatePlane,
+  getPixelIndex,
+  multiplyPlanes,
+  type Plane,
+  type Size,
+} from "../image/plane";
+import { resizePlane } from "../image/resample";
+import { lerp, smoothstep } from "../math/scalar";
+import { FAR_DEPTH } from "../raster/triangles";
+import { projectToImage, type Head } from "../scene/head";
+import { sampleOpacity } from "./opacity-map";
+import type { Occluder } from "./rasterize-strands";
+import type { ShadowedLight } from "./shade-strands";
+
+export interface ShadowOptions {
+  /** Cell size of the opacity maps, which also sets the softness of cast shadows. */
+  readonly shadowCellMm: number;
+  /** Darkening, 0 to 1, where hair blocks every light. */
+  readonly castShadowStrength: number;
+  /** Darkening, 0 to 1, per unit of hair coverage around a pixel. */
+  readonly contactShadowStrength: number;
+}
+
+const SHADOW_PIXELS_PER_MM = 0.5;
+const SHADOW_EXTINCTION = 0.8;
+const UMBRA_SIGMA_MM = 2;
+const PENUMBRA_SIGMA_CELLS = 2.4;
+const CONTACT_SIGMA_MM = 8.5;
+const MAX_CONTACT_COVERAGE = 0.6;
+/** The depth of the torso is unknown, so shadows fade between these head-space heights. */
+const NECK_Y_MM = -110;
+const TORSO_Y_MM = -160;
+const TORSO_SHADOW_WEIGHT = 0.35;
+
+function computeBlockedLight(size: Size, depth: Plane, lights: readonly ShadowedLight[]): Plane {
+  const blocked = createPlane(size);
+  const totalIntensity = lights.reduce((sum, light) => sum + light.intensity, 0);
+  for (let row = 0; row < size.height; row++) {
+    const y = ((row + 0.5) * depth.height) / size.height;
+    for (let column = 0; column < size.width; column++) {
+      const x = ((column + 0.5) * depth.width) / size.width;
+      const z = depth.data[getPixelIndex(depth, x, y)];
+      if (z === FAR_DEPTH) continue;
+      for (const { opacityMap, intensity } of lights) {
+        const opacity = sampleOpacity(opacityMap, x, y, z);
+        if (opacity === 0) continue;
+        blocked.data[row * size.width + column] +=
+          (intensity / totalIntensity) * (1 - Math.exp(-SHADOW_EXTINCTION * opacity));
+      }
+    }
+  }
+  return blocked;
+}
+
+/** Returns the darkening, 0 to 1, of each pixel of `occluder` by hair with the alpha `coverage`. */
+export function computeStrandShadow(
+  head: Head,
+  coverage: Plane,
+  occluder: Occluder,
+  lights: readonly ShadowedLight[],
+  options: ShadowOptions,
+): Plane {
+  const scale = Math.min(1, SHADOW_PIXELS_PER_MM / head.pixelsPerMm);
+  const pixelsPerMm = scale * head.pixelsPerMm;
+  const size = {
+    width: Math.ceil(coverage.width * scale) | 0,
+    height: Math.ceil(coverage.height * scale) | 0,
+  };
+  const blocked = computeBlockedLight(size, occluder.depth, lights);
+  const umbra = blurPlane(blocked, UMBRA_SIGMA_MM * pixelsPerMm).data;
+  const penumbra = blurPlane(
+    blocked,
+    PENUMBRA_SIGMA_CELLS * options.shadowCellMm * pixelsPerMm,
+  ).data;
+  const contact = blurPlane(resizePlane(coverage, size), CONTACT_SIGMA_MM * pixelsPerMm).data;
+  const neckRow = projectToImage(head, 0, NECK_Y_MM, 0).y * scale;
+  const torsoRow = projectToImage(head, 0, TORSO_Y_MM, 0).y * scale;
+  const shadow = generatePlane(size, (index, _, row) => {
+    const direct = 1 - (options.castShadowStrength * (umbra[index] + penumbra[index])) / 2;
+    const ambient =
+      1 - options.contactShadowStrength * Math.min(MAX_CONTACT_COVERAGE, contact[index]);
+    return (
+      (1 - direct * ambient) * lerp(1, TORSO_SHADOW_WEIGHT, smoothstep(neckRow, torsoRow, row))
+    );
+  });
+  return multiplyPlanes(resizePlane(shadow, coverage), occluder.alpha);
+}
