@@ -1,0 +1,43 @@
+import type { Image } from "../image/image";
+import { readImage } from "../image/photo";
+import type { Plane } from "../image/plane";
+import { computeCoronalCoordinates } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
+import { measureTexture } from "./color-model";
+
+/** Head-space z of the coronal plane through the ears, on which outlines are measured. */
+export const OUTLINE_Z_MM = -30;
+const FOREHEAD_Z_MM = 40;
+
+/** Wide enough for an afro, and long enough for hair that reaches the chest. */
+const BUST_BOUNDS_MM: BoundsMm = { x: [-220, 220], y: [-320, 250], z: [OUTLINE_Z_MM, OUTLINE_Z_MM] };
+
+/** The head and shoulders at the resolution of the hair masks. */
+export interface Bust extends Viewport {
+  readonly image: Image;
+  readonly texture: Plane;
+  readonly personMask: Plane;
+  /** Head-space coordinates in millimetres of each pixel, on the plane through the ears. */
+  readonly x: Float32Array;
+  readonly y: Float32Array;
+  /** The same on the plane through the forehead. */
+  readonly faceX: Float32Array;
+  readonly faceY: Float32Array;
+}
+
+export async function readBust(scene: Scene, maxPixelsPerMm: number): Promise<Bust> {
+  const viewport = createViewport(scene, BUST_BOUNDS_MM, maxPixelsPerMm);
+  const outline = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
+  const forehead = computeCoronalCoordinates(viewport.head, viewport, FOREHEAD_Z_MM);
+  return {
+    ...viewport,
+    image: readImage(scene.photo, viewport),
+    texture: measureTexture(scene, viewport),
+    personMask: await scene.readPersonMask(viewport),
+    x: outline.x.data,
+    y: outline.y.data,
+    faceX: forehead.x.data,
+    faceY: forehead.y.data,
+  };
+}

@@ -1,0 +1,44 @@
+/** Distance transform by two chamfer passes. Thresholding its result dilates or erodes a mask. */
+import { createPlane, type Plane } from "./plane";
+
+/** The distance in a plane that has no selected pixel. */
+const MAX_DISTANCE_PX = 1e4;
+/** Step lengths that minimize the error against the Euclidean distance (Borgefors 1986). */
+const AXIAL_STEP = 0.955;
+const DIAGONAL_STEP = 1.369;
+
+/** Sweeps from the first pixel to the last if `direction` is 1, and back if it is -1. */
+function propagateDistance({ width, height, data }: Plane, direction: 1 | -1): void {
+  let index = direction > 0 ? 0 : data.length - 1;
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++, index += direction) {
+      let distance = data[index];
+      if (distance === 0) continue;
+      const previousRowIndex = row > 0 ? index - direction * width : index;
+      const backStep = column > 0 ? direction : 0;
+      const forwardStep = column < width - 1 ? direction : 0;
+      const beside = data[index - backStep] + AXIAL_STEP;
+      const above = data[previousRowIndex] + AXIAL_STEP;
+      const aboveBehind = data[previousRowIndex - backStep] + DIAGONAL_STEP;
+      const aboveAhead = data[previousRowIndex + forwardStep] + DIAGONAL_STEP;
+      if (beside < distance) distance = beside;
+      if (above < distance) distance = above;
+      if (aboveBehind < distance) distance = aboveBehind;
+      if (aboveAhead < distance) distance = aboveAhead;
+      data[index] = distance;
+    }
+  }
+}
+
+/** Returns the distance in millimetres to the nearest pixel at which `mask` exceeds 0.5. */
+export function computeDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
+  const distance = createPlane(mask);
+  const { data } = distance;
+  for (let index = 0; index < data.length; index++) {
+    data[index] = mask.data[index] > 0.5 ? 0 : MAX_DISTANCE_PX;
+  }
+  propagateDistance(distance, 1);
+  propagateDistance(distance, -1);
+  for (let index = 0; index < data.length; index++) data[index] /= pixelsPerMm;
+  return distance;
+}
