@@ -28,11 +28,11 @@ export const BEARD_LOOKS: readonly Look[] = [
     suitedShapes: ["oval", "square", "heart", "diamond", "oblong", "triangle"],
     effectText: {
       oval: "Defines your jaw and keeps its balance.",
-      round: "Even growth traces your face’s curve.",
+      round: "Even growth adds no length at your chin.",
       square: "Blurs the corners but keeps your jawline.",
       heart: "Gives a finer chin a little more weight.",
       diamond: "Firms up the jaw below your cheekbones.",
-      oblong: "Shades your cheeks to break up the length.",
+      oblong: "Cheek texture breaks up a longer face.",
       triangle: "Outlines a wider jaw without building it out.",
     },
     shopNotes: [
@@ -52,7 +52,7 @@ export const BEARD_LOOKS: readonly Look[] = [
       square: "Repeats the level line of your jaw.",
       heart: "Leaves a finer chin looking smaller.",
       diamond: "Adds width mid-face and none at the chin.",
-      oblong: "Divides your length with one level line.",
+      oblong: "One level line divides a longer face.",
       triangle: "Lifts attention above your jawline.",
     },
     shopNotes: [
@@ -67,12 +67,12 @@ export const BEARD_LOOKS: readonly Look[] = [
     name: "Goatee",
     suitedShapes: ["oval", "round", "square"],
     effectText: {
-      oval: "Gives an even outline a focal point.",
-      round: "Draws your chin down to add length.",
+      oval: "Makes your chin the focal point.",
+      round: "Adds a little length at your chin.",
       square: "Brings a broad jaw to a gentle point.",
       heart: "Narrows a chin that already tapers.",
       diamond: "Sharpens the point of your chin.",
-      oblong: "Extends a face that is already long.",
+      oblong: "Growth at the chin extends a longer face.",
       triangle: "Bare sides leave your jaw’s width on show.",
     },
     shopNotes: [
@@ -87,7 +87,7 @@ export const BEARD_LOOKS: readonly Look[] = [
     name: "Circle beard",
     suitedShapes: ["oval", "round", "square"],
     effectText: {
-      oval: "Frames your mouth and keeps you in balance.",
+      oval: "Frames your mouth and keeps things even.",
       round: "Centres the focus, so your face looks longer.",
       square: "Sets a soft curve inside an angular jaw.",
       heart: "Fills your chin but not the sides of your jaw.",
@@ -108,7 +108,7 @@ export const BEARD_LOOKS: readonly Look[] = [
     suitedShapes: ["heart", "diamond"],
     effectText: {
       oval: "Puts a hard edge on a gentle taper.",
-      round: "Traces your curve, so it looks rounder.",
+      round: "Follows your jaw, so it looks rounder.",
       square: "Underlines corners that are already clear.",
       heart: "Gives a tapered jaw a firmer outline.",
       diamond: "Builds up the line from cheekbone to chin.",
@@ -133,7 +133,7 @@ export const BEARD_LOOKS: readonly Look[] = [
       heart: "Broadens your jaw to balance your brow.",
       diamond: "Fills the chin and keeps your cheeks neat.",
       oblong: "Fills out the sides and keeps the chin short.",
-      triangle: "Adds width where you already have it.",
+      triangle: "Its square edges widen your jaw further.",
     },
     shopNotes: [
       { label: "Length", value: "10–15 mm" },
@@ -147,13 +147,13 @@ export const BEARD_LOOKS: readonly Look[] = [
     name: "Full beard",
     suitedShapes: ["oval", "heart", "diamond"],
     effectText: {
-      oval: "Adds fullness that your proportions carry well.",
+      oval: "Adds fullness without upsetting the balance.",
       round: "Full sides make your face look rounder.",
       square: "Hides your jawline and adds to its width.",
       heart: "Fills out your chin to match your forehead.",
-      diamond: "Adds body below wider cheekbones.",
+      diamond: "Adds body below your cheekbones.",
       oblong: "Depth at the chin makes your face longer.",
-      triangle: "Builds more bulk on a wider jaw.",
+      triangle: "Adds more volume to a wider jaw.",
     },
     shopNotes: [
       { label: "Length", value: "20–50 mm, longest at the chin" },

@@ -8,11 +8,11 @@ export const HAIRCUT_LOOKS: readonly Look[] = [
     suitedShapes: ["oval", "square"],
     effectText: {
       oval: "Puts your even proportions on show.",
-      round: "Gives no height to offset your curves.",
+      round: "Gives no height to lengthen your face.",
       square: "Lets your jawline take the lead.",
       heart: "Bares your forehead, so it looks wider.",
       diamond: "Close sides make your temples look narrower.",
-      oblong: "Leaves your full length in view.",
+      oblong: "Shows the whole length of your face.",
       triangle: "Has no volume on top to balance your jaw.",
     },
     shopNotes: [
@@ -30,7 +30,7 @@ export const HAIRCUT_LOOKS: readonly Look[] = [
       oval: "Adds movement above an even outline.",
       round: "A forward fringe shortens your face.",
       square: "Choppy texture loosens up straight lines.",
-      heart: "A broken fringe narrows your forehead.",
+      heart: "A choppy fringe narrows your forehead.",
       diamond: "Texture fills out a narrower forehead.",
       oblong: "A low fringe takes some length away.",
       triangle: "Faded sides make your jaw look broader.",
@@ -52,7 +52,7 @@ export const HAIRCUT_LOOKS: readonly Look[] = [
       square: "A soft sweep plays off your angular jaw.",
       heart: "Lift at the front widens your forehead.",
       diamond: "Tight sides narrow your temples further.",
-      oblong: "Extra height makes a long face longer.",
+      oblong: "Extra height draws out a longer face.",
       triangle: "Volume on top offsets a wider jaw.",
     },
     shopNotes: [
@@ -68,11 +68,11 @@ export const HAIRCUT_LOOKS: readonly Look[] = [
     suitedShapes: ["oval", "square", "diamond", "triangle"],
     effectText: {
       oval: "Keeps your balance with even volume.",
-      round: "A round outline doubles your curves.",
+      round: "Even volume makes your face look rounder.",
       square: "A rounded crown softens your angles.",
       heart: "Widens the top, so your taper shows more.",
       diamond: "Fills out the space around your temples.",
-      oblong: "Height at the crown adds to your length.",
+      oblong: "Height at the crown lengthens your face.",
       triangle: "Fullness up top balances your jaw.",
     },
     shopNotes: [
@@ -108,11 +108,11 @@ export const HAIRCUT_LOOKS: readonly Look[] = [
     suitedShapes: ["oval", "round", "square", "heart", "triangle"],
     effectText: {
       oval: "Frames your face and follows its taper.",
-      round: "Long lines draw your face out lengthways.",
+      round: "Falls below your chin to lengthen your face.",
       square: "Soft layers drape over your jaw’s corners.",
       heart: "Adds movement around a finer chin.",
       diamond: "Lies flat where your temples are narrower.",
-      oblong: "Long, straight lines stretch your length.",
+      oblong: "Long, straight lines stress a longer face.",
       triangle: "Falls past your jaw and skims its width.",
     },
     shopNotes: [
