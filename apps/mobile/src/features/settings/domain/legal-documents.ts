@@ -34,7 +34,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: "How long we keep things",
-      body: `Our server deletes your photo as soon as the preview finishes or fails. Once the preview is on your phone, the app asks the server to delete that too. Any preview or record of a request still there is deleted after ${RESULT_RETENTION_HOURS} hours. Your daily preview count is kept with your install ID and deleted after 48 hours.`,
+      body: `Our server deletes your photo as soon as the preview finishes or fails. Once the preview is on your phone, the app asks the server to delete that too. Any preview or record of a request still there is deleted after ${RESULT_RETENTION_HOURS} hours. Each day’s preview count is kept with your install ID and deleted 48 hours after that day’s last request.`,
     },
     {
       heading: "Payments and receipts",
@@ -42,7 +42,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     },
     {
       heading: "Your internet address",
-      body: "Our server sees your IP address when the app connects, and holds it briefly in memory to limit misuse. Its logs contain no IP addresses, install IDs, receipts or images.",
+      body: "Our server sees your IP address when the app connects, and holds it only in memory, to limit misuse. Its logs contain no IP addresses, install IDs, receipts or images.",
     },
     {
       heading: "Backups and sharing",
