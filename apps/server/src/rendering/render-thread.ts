@@ -1,0 +1,17 @@
+/** The module that each render thread runs. A thread takes no task until its models are loaded. */
+import { createRenderer, RenderError, type RenderRequest } from "@facewise/renderer";
+import type { RenderOutcome } from "./render-preview";
+
+const renderer = await createRenderer();
+
+export async function renderPreview(request: RenderRequest): Promise<RenderOutcome> {
+  try {
+    return { image: await renderer.renderLook(request) };
+  } catch (error) {
+    if (error instanceof RenderError) return { errorCode: error.code };
+    throw error;
+  }
+}
+
+/** An empty task. Its completion shows that the thread has loaded this module. */
+export function confirmReady(): void {}
