@@ -1,0 +1,3 @@
+import type { Sharing } from "../app/services/device";
+
+export const sharing: Sharing;
