@@ -1,0 +1,141 @@
+/** Shaders of the frame's body: polished acetate, clear acetate and metal. */
+import { decodeSrgb } from "../image/color";
+import { getPixelIndex } from "../image/plane";
+import { lerp, smoothstep } from "../math/scalar";
+import { sampleEnvironment } from "./environment";
+import type { AcetateMaterial, CrystalMaterial, FinishMaterial, MetalMaterial } from "./finishes";
+import {
+  getGrazingWeight,
+  getIrradiance,
+  getSideExposure,
+  type Shader,
+  type ShadingContext,
+  type SurfaceSample,
+} from "./shading";
+
+/** Between these z components of the normal, the mirrored ray turns from the room to the face. */
+const ROOM_NORMAL_Z = 0.72;
+const FACE_NORMAL_Z = 0.45;
+/** The mirrored skin lies in the frame's own shadow. */
+const MIRRORED_FACE_GAIN = 0.3;
+
+const ACETATE_REFLECTANCE = 0.04;
+const ACETATE_GRAZING_REFLECTANCE = 0.6;
+const ACETATE_GLINT_GAIN = 0.6;
+const BACKLIGHT_GAIN = 1.6;
+
+/** A wire a few pixels wide averages the room to one colour; glints restore its variation. */
+const METAL_GLINT_EXPONENT = 1.25;
+const MAX_METAL_RADIANCE = 3.5;
+/** Micro-roughness spreads the key light into a highlight that follows the whole wire. */
+const METAL_SHEEN_RADIANCE = 1.5;
+const METAL_SHEEN_COSINE = 0.9;
+const METAL_ROOM_GAIN = 0.55;
+
+/** Lateral displacement of the face seen through the bevel of clear acetate. */
+const REFRACTION_OFFSET_MM = 3;
+const CRYSTAL_HAZE = 0.13;
+const CRYSTAL_REFLECTANCE = 0.09;
+/** Total internal reflection pipes light to the bevel and darkens the outermost edge. */
+const CRYSTAL_BEVEL_GLOW = 0.42;
+const CRYSTAL_EDGE_TRANSMITTANCE = 0.3;
+
+function getFaceWeight({ normal }: SurfaceSample): number {
+  return smoothstep(ROOM_NORMAL_Z, FACE_NORMAL_Z, normal.z);
+}
+
+function createAcetateShader(material: AcetateMaterial, context: ShadingContext): Shader {
+  const { albedo, patchAlbedo = albedo, translucency } = material;
+  const { lighting, environment, background } = context;
+  // Pigments mix by absorption, which interpolation of the square roots approximates.
+  const baseRoots = albedo.map(Math.sqrt);
+  const patchRoots = patchAlbedo.map(Math.sqrt);
+  return (sample, output) => {
+    const index = sample.row * background.width + sample.column;
+    const exposure = getSideExposure(sample, lighting);
+    const irradiance = getIrradiance(sample, lighting);
+    const room =
+      sampleEnvironment(environment, sample.normal.x, sample.normal.y) *
+      (1 + ACETATE_GLINT_GAIN * sample.glint);
+    const faceWeight = getFaceWeight(sample);
+    const reflectance = lerp(
+      ACETATE_REFLECTANCE,
+      ACETATE_GRAZING_REFLECTANCE,
+      getGrazingWeight(sample),
+    );
+    for (let channel = 0; channel < 3; channel++) {
+      const white = lighting.whiteLevel[channel] * exposure;
+      const behind = decodeSrgb(background.channels[channel].data[index]);
+      const root = lerp(baseRoots[channel], patchRoots[channel], sample.patchWeight);
+      const diffuse = root * root * lerp(irradiance * white, BACKLIGHT_GAIN * behind, translucency);
+      const specular = lerp(room * white, MIRRORED_FACE_GAIN * behind, faceWeight);
+      output[channel] = lerp(diffuse, specular, reflectance);
+    }
+    output[3] = 1;
+  };
+}
+
+function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {
+  const { lighting, environment, background } = context;
+  const keyDirection = lighting.lights[0].direction;
+  const halfway = keyDirection
+    .clone()
+    .setZ(keyDirection.z + 1)
+    .normalize();
+  return (sample, output) => {
+    const { normal } = sample;
+    const index = sample.row * background.width + sample.column;
+    const mirror = METAL_ROOM_GAIN * sampleEnvironment(environment, normal.x, normal.y);
+    const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfway));
+    const room =
+      Math.min(MAX_METAL_RADIANCE, mirror + METAL_SHEEN_RADIANCE * sheen * sheen) *
+      Math.exp(METAL_GLINT_EXPONENT * sample.glint) *
+      getSideExposure(sample, lighting);
+    const faceWeight = getFaceWeight(sample);
+    for (let channel = 0; channel < 3; channel++) {
+      const face = MIRRORED_FACE_GAIN * decodeSrgb(background.channels[channel].data[index]);
+      output[channel] =
+        reflectance[channel] * lerp(room * lighting.whiteLevel[channel], face, faceWeight);
+    }
+    output[3] = 1;
+  };
+}
+
+function createCrystalShader({ transmittance }: CrystalMaterial, context: ShadingContext): Shader {
+  const { lighting, environment, background, pixelsPerMm } = context;
+  const offsetPx = REFRACTION_OFFSET_MM * pixelsPerMm;
+  return (sample, output) => {
+    const { normal, column, row, glint } = sample;
+    const index = getPixelIndex(
+      background,
+      column + 0.5 - normal.x * offsetPx,
+      row + 0.5 - normal.y * offsetPx,
+    );
+    const edgeWeight = getFaceWeight(sample);
+    const bevelWeight = smoothstep(0.99, 0.85, normal.z) * (1 - edgeWeight);
+    const scattered =
+      CRYSTAL_HAZE * getIrradiance(sample, lighting) +
+      CRYSTAL_BEVEL_GLOW * bevelWeight * smoothstep(-1, 1, glint + normal.y);
+    const mirrored = CRYSTAL_REFLECTANCE * sampleEnvironment(environment, normal.x, normal.y);
+    const added = (scattered + mirrored) * getSideExposure(sample, lighting);
+    const edgeGain = lerp(1, CRYSTAL_EDGE_TRANSMITTANCE, edgeWeight);
+    for (let channel = 0; channel < 3; channel++) {
+      const transmitted =
+        transmittance[channel] * decodeSrgb(background.channels[channel].data[index]);
+      output[channel] =
+        edgeGain * (transmitted * (1 - scattered) + added * lighting.whiteLevel[channel]);
+    }
+    output[3] = 1;
+  };
+}
+
+export function createFinishShader(material: FinishMaterial, context: ShadingContext): Shader {
+  switch (material.kind) {
+    case "acetate":
+      return createAcetateShader(material, context);
+    case "metal":
+      return createMetalShader(material, context);
+    case "crystal":
+      return createCrystalShader(material, context);
+  }
+}

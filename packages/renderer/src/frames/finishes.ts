@@ -1,0 +1,47 @@
+import type { FinishId } from "@facewise/contract";
+import type { Rgb } from "../image/color";
+
+/** All colours in this file are linear. */
+export interface AcetateMaterial {
+  readonly kind: "acetate";
+  readonly albedo: Rgb;
+  /** Albedo of the dark patches of a mottled sheet. */
+  readonly patchAlbedo?: Rgb;
+  /** Fraction of the diffuse light that comes from behind the frame. */
+  readonly translucency: number;
+}
+
+export interface CrystalMaterial {
+  readonly kind: "crystal";
+  readonly transmittance: Rgb;
+}
+
+export interface MetalMaterial {
+  readonly kind: "metal";
+  readonly reflectance: Rgb;
+}
+
+export type FinishMaterial = AcetateMaterial | CrystalMaterial | MetalMaterial;
+export type MetalFinishId = Extract<FinishId, "gold" | "silver" | "gunmetal">;
+
+export const FINISH_MATERIALS: Readonly<Record<FinishId, FinishMaterial>> = {
+  black: { kind: "acetate", albedo: [0.003, 0.003, 0.0035], translucency: 0 },
+  tortoiseshell: {
+    kind: "acetate",
+    albedo: [0.24, 0.065, 0.01],
+    patchAlbedo: [0.005, 0.003, 0.002],
+    translucency: 0.2,
+  },
+  honey: {
+    kind: "acetate",
+    albedo: [0.42, 0.17, 0.025],
+    patchAlbedo: [0.04, 0.012, 0.003],
+    translucency: 0.25,
+  },
+  clear: { kind: "crystal", transmittance: [0.88, 0.89, 0.9] },
+  navy: { kind: "acetate", albedo: [0.005, 0.017, 0.058], translucency: 0.3 },
+  burgundy: { kind: "acetate", albedo: [0.075, 0.003, 0.01], translucency: 0.4 },
+  gold: { kind: "metal", reflectance: [0.92, 0.64, 0.3] },
+  silver: { kind: "metal", reflectance: [0.7, 0.71, 0.73] },
+  gunmetal: { kind: "metal", reflectance: [0.13, 0.13, 0.14] },
+};

@@ -1,0 +1,58 @@
+import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
+import sharp from "sharp";
+import { Euler, Matrix4, Vector3 } from "three";
+import type { Rgb } from "../image/color";
+import { createImage } from "../image/image";
+import type { Size } from "../image/plane";
+import { createLights, type Lighting } from "../scene/lighting";
+import { createFrameCamera } from "./frame-camera";
+import { renderFrameLayer } from "./frame-layer";
+import { buildFrame, computeImageBounds } from "./frame-parts";
+import { FRAME_STYLES } from "./frame-styles";
+
+const EARS_MM = [new Vector3(-66, 8, -100), new Vector3(66, 8, -100)];
+const ORIENTATION = new Matrix4()
+  .makeScale(1, -1, 1)
+  .multiply(new Matrix4().makeRotationFromEuler(new Euler(0.16, -0.38, 0)));
+/** The picture's width; one scale for all styles keeps their sizes comparable. */
+const FIELD_WIDTH_MM = 185;
+const STUDIO_LIGHTING: Lighting = {
+  lights: createLights(new Vector3(-0.3, -0.6, 1).normalize()),
+  whiteLevel: [1, 1, 1],
+  blackLevel: [0, 0, 0],
+};
+/** Seen only through translucent parts and in reflections. */
+const BACKDROP_COLOR: Rgb = [0.82, 0.82, 0.82];
+
+/** Returns a PNG of the frame alone in three-quarter view, centred on transparency. */
+export function renderFramePicture(
+  lookId: FrameLookId,
+  { width, height }: Size,
+  finishId: FinishId = FRAME_FINISH_IDS[lookId][0],
+): Promise<Buffer> {
+  const style = FRAME_STYLES[lookId];
+  const parts = buildFrame(style, EARS_MM);
+  const pixelsPerMm = width / FIELD_WIDTH_MM;
+  const bounds = computeImageBounds(
+    parts,
+    createFrameCamera(new Vector3(), ORIENTATION, pixelsPerMm),
+  );
+  const origin = new Vector3(width / 2, height / 2, 0).sub(bounds.getCenter(new Vector3()));
+  const { color, alpha } = renderFrameLayer({
+    style,
+    finishId,
+    parts,
+    camera: createFrameCamera(origin, ORIENTATION, pixelsPerMm),
+    lighting: STUDIO_LIGHTING,
+    background: createImage({ width, height }, BACKDROP_COLOR),
+    getVisibility: () => 1,
+  });
+  const planes = [...color.channels, alpha];
+  const pixels = Uint8ClampedArray.from(
+    { length: width * height * 4 },
+    (_, offset) => planes[offset % 4].data[offset >> 2] * 255,
+  );
+  return sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } })
+    .png()
+    .toBuffer();
+}

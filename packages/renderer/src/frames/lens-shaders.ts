@@ -1,0 +1,62 @@
+/** Shaders of the transparent parts: coated lenses, their ground edges and nose pads. */
+import { decodeSrgb, type Rgb } from "../image/color";
+import { lerp, smoothstep } from "../math/scalar";
+import { sampleEnvironment } from "./environment";
+import { getSideExposure, type Shader, type ShadingContext } from "./shading";
+
+const COATING_TINT: Rgb = [0.85, 1.15, 1.25];
+const BASE_REFLECTANCE = 0.008;
+const SKY_REFLECTANCE = 0.02;
+const SKY_GRADIENT_Y_MM = { start: -25, end: 15 };
+
+/** The image of the key light. Its true position is off the lens, so it is placed beside the eye. */
+const GLARE = {
+  reflectance: 0.14,
+  lensCenterXMm: 34,
+  offsetXMm: 15,
+  centerYMm: 11,
+  halfWidthMm: 6,
+  halfHeightMm: 8,
+  softnessMm: 3,
+  curvaturePerMm: 0.012,
+};
+
+const EDGE_TRANSMITTANCE = 0.25;
+const EDGE_GLOW = 0.7;
+const EDGE_REFLECTANCE = 0.1;
+/** A ray near the silhouette crosses more material than one that meets it head on. */
+const FACING_OPACITY_GAIN = 0.7;
+
+export function createLensShader({ lighting }: ShadingContext): Shader {
+  const side = lighting.lights[0].direction.x < 0 ? -1 : 1;
+  return ({ position: { x, y } }, output) => {
+    const lensX = x - Math.sign(x) * GLARE.lensCenterXMm;
+    const glareX = lensX * side - GLARE.offsetXMm + GLARE.curvaturePerMm * y * y;
+    const glare =
+      smoothstep(0, GLARE.softnessMm, GLARE.halfWidthMm - Math.abs(glareX)) *
+      smoothstep(0, GLARE.softnessMm, GLARE.halfHeightMm - Math.abs(y - GLARE.centerYMm));
+    const sky = smoothstep(SKY_GRADIENT_Y_MM.start, SKY_GRADIENT_Y_MM.end, y + glareX / 2);
+    for (let channel = 0; channel < 3; channel++) {
+      output[channel] = lighting.whiteLevel[channel] * COATING_TINT[channel];
+    }
+    output[3] = BASE_REFLECTANCE + SKY_REFLECTANCE * sky + GLARE.reflectance * glare;
+  };
+}
+
+/** Internal reflection makes a ground edge alternately darker and brighter than the face. */
+export function createFrostedShader(opacity: number, context: ShadingContext): Shader {
+  const { lighting, environment, background } = context;
+  return (sample, output) => {
+    const { normal } = sample;
+    const index = sample.row * background.width + sample.column;
+    // Light from above leaves through the side that faces down.
+    const glow = EDGE_GLOW * smoothstep(-0.6, 0.8, sample.glint / 2 + normal.y);
+    const mirrored = EDGE_REFLECTANCE * sampleEnvironment(environment, normal.x, normal.y);
+    const added = (glow + mirrored) * normal.z * normal.z * getSideExposure(sample, lighting);
+    for (let channel = 0; channel < 3; channel++) {
+      const behind = decodeSrgb(background.channels[channel].data[index]);
+      output[channel] = EDGE_TRANSMITTANCE * behind + added * lighting.whiteLevel[channel];
+    }
+    output[3] = opacity * lerp(1, FACING_OPACITY_GAIN, Math.abs(normal.z));
+  };
+}
