@@ -1,0 +1,148 @@
+/** Expands a guide into a bundle of strands, each with its own path, length, colour and gloss. */
+import { sampleNormal, type Random } from "../math/random";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { applyCoil } from "../strands/coil";
+import type { StrandBuffer } from "../strands/strand-buffer";
+import { applyFrizz } from "./frizz";
+import { measureDistances, type Guide } from "./guide";
+import type { Section, StrandBundle } from "./haircut-style";
+import type { Hairline } from "./hairline";
+import { getFollicleDensity } from "./scalp";
+
+export interface Emitter {
+  readonly strands: StrandBuffer;
+  readonly hairline: Hairline;
+  readonly fade: Curve;
+  readonly greyFraction: number;
+  readonly random: Random;
+}
+
+const STRAND_TONE_SIGMA = 0.16;
+const FLYAWAY_WIDTH_MM = 0.075;
+const FLYAWAY_TONE = 1.25;
+const TIP_WIDTH_FRACTION = 0.35;
+/** A strand at the very hairline starts this thin, and has its full width after the distance. */
+const HAIRLINE_WIDTH_FRACTION = 0.25;
+const THICKENING_DISTANCE_MM = 25;
+const SEGMENTS_PER_BEND = 7;
+/** Standard deviations of the highlight's position, as cosines. */
+const LOCK_HIGHLIGHT_SIGMA = 0.04;
+const STRAND_HIGHLIGHT_SIGMA = 0.03;
+/** Grey hair gathers at the temples and in the lighter locks. */
+const TEMPLE_GREY_GAIN = 1.2;
+const LOCK_GREY_GAIN = 1.5;
+const NAPE_EXPOSURE = 0.16;
+
+const distancesMm: number[] = [];
+const widths: number[] = [];
+const tones: number[] = [];
+const exposures: number[] = [];
+
+/** Hair between the jaw, the neck and the outer hair receives little ambient light. */
+function getExposure(x: number, y: number, z: number): number {
+  const openness = Math.max(
+    smoothstep(62, 105, Math.abs(x)),
+    smoothstep(10, 70, y),
+    smoothstep(-45, 25, z),
+  );
+  return lerp(NAPE_EXPOSURE, 1, openness);
+}
+
+export function sampleGreyAmount({ greyFraction, random }: Emitter, guide: Guide): number {
+  const bias = TEMPLE_GREY_GAIN * (Math.abs(guide.root.x) - 0.5) + LOCK_GREY_GAIN * guide.logTone;
+  const probability = clamp(greyFraction + bias * greyFraction * (1 - greyFraction));
+  return lerp(probability, Number(random() < probability), 0.6);
+}
+
+/** Fills the per-point arrays that all strands of the bundle share. */
+function prepareBundle(emitter: Emitter, section: Section, { root, points }: Guide): void {
+  const density = getFollicleDensity(emitter.hairline, root);
+  const rootWidth = lerp(HAIRLINE_WIDTH_FRACTION, 1, density ** 3);
+  const thickness = evaluateCurve(emitter.fade, points[1]);
+  measureDistances(points, distancesMm);
+  for (let index = 0; index <= section.segmentCount; index++) {
+    const fraction = index / section.segmentCount;
+    const taper = lerp(1, TIP_WIDTH_FRACTION, fraction * fraction * fraction);
+    widths[index] =
+      thickness * taper * Math.min(1, rootWidth + distancesMm[index] / THICKENING_DISTANCE_MM);
+    tones[index] = evaluateCurve(section.tone, distancesMm[index]);
+    exposures[index] = getExposure(points[index * 3], points[index * 3 + 1], points[index * 3 + 2]);
+  }
+}
+
+/** Fills `points` with a shortened copy of the guide at a random offset from it. */
+function offsetStrand(
+  points: Float32Array,
+  guide: Guide,
+  bundle: StrandBundle,
+  random: Random,
+): void {
+  const segmentCount = points.length / 3 - 1;
+  const extent = 1 - bundle.thinning * random() * random();
+  const { root, points: source } = guide;
+  const x = sampleNormal(random);
+  const y = sampleNormal(random);
+  const z = sampleNormal(random);
+  // The root's offset is tangential, so that it stays on the scalp.
+  const rootHeightMm = bundle.rootSpreadMm * (x * root.x + y * root.y + z * root.z);
+  for (let index = 0; index <= segmentCount; index++) {
+    const segment = Math.min(segmentCount - 1, (index * extent) | 0);
+    const blend = index * extent - segment;
+    const start = segment * 3;
+    const spreadMm = lerp(bundle.rootSpreadMm, bundle.tipSpreadMm, index / segmentCount);
+    const heightMm = rootHeightMm * (1 - index / segmentCount);
+    points[index * 3] =
+      lerp(source[start], source[start + 3], blend) + x * spreadMm - root.x * heightMm;
+    points[index * 3 + 1] =
+      lerp(source[start + 1], source[start + 4], blend) + y * spreadMm - root.y * heightMm;
+    points[index * 3 + 2] =
+      lerp(source[start + 2], source[start + 5], blend) + z * spreadMm - root.z * heightMm;
+  }
+}
+
+export function emitBundles(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
+  const { strands, random } = emitter;
+  const { bundle, segmentCount } = section;
+  const points = new Float32Array((segmentCount + 1) * 3);
+  for (const guide of guides) {
+    prepareBundle(emitter, section, guide);
+    for (let strandIndex = 0; strandIndex < bundle.strandCount; strandIndex++) {
+      const isFlyaway = random() < bundle.flyawayFraction;
+      const frizzMm = isFlyaway ? bundle.flyawayMm * random() : bundle.frizzMm;
+      offsetStrand(points, guide, bundle, random);
+      applyFrizz(points, frizzMm, segmentCount / SEGMENTS_PER_BEND, random);
+      if (bundle.coil) {
+        const scale = 0.6 + 0.8 * random();
+        const periodMm = bundle.coil.periodMm * scale * (random() < 0.5 ? -1 : 1);
+        applyCoil(
+          points,
+          segmentCount + 1,
+          bundle.coil.radiusMm * scale,
+          periodMm,
+          2 * Math.PI * random(),
+        );
+      }
+      const widthMm = isFlyaway ? FLYAWAY_WIDTH_MM : bundle.widthMm;
+      const tone =
+        Math.exp(guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random)) *
+        (isFlyaway ? FLYAWAY_TONE : 1);
+      const gloss = tone * (0.6 + 1.6 * random() * random());
+      strands.beginStrand(
+        sampleGreyAmount(emitter, guide),
+        LOCK_HIGHLIGHT_SIGMA * guide.deviation.height +
+          STRAND_HIGHLIGHT_SIGMA * sampleNormal(random),
+      );
+      for (let index = 0; index <= segmentCount; index++) {
+        strands.addVertex(
+          points[index * 3],
+          points[index * 3 + 1],
+          points[index * 3 + 2],
+          widthMm * widths[index],
+          tone * tones[index],
+          exposures[index],
+          gloss,
+        );
+      }
+    }
+  }
+}

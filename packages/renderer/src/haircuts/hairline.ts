@@ -1,0 +1,99 @@
+/**
+ * The hairline in polar coordinates around the head's forward axis: for each bearing (0 is up, 90
+ * degrees the image's right), the angle from that axis at which the hair begins.
+ */
+import { MathUtils, Vector3, type Vector3Like } from "three";
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { blurPlane } from "../image/blur";
+import { samplePlane } from "../image/plane";
+import { sampleNoise2D } from "../math/noise";
+import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { getSkullPoint } from "../scene/skull";
+
+/** Polar angle in degrees for each whole degree of bearing, from -180 to 180. */
+export type Hairline = Float32Array;
+
+/** The forehead, the recess at its corner, the temple point, the sideburn and the nape. */
+const AVERAGE_POLAR_DEG: Curve = [
+  [0, 40],
+  [12, 41.5],
+  [28, 46.5],
+  [44, 55],
+  [52, 58],
+  [64, 58],
+  [76, 57],
+  [86, 61],
+  [96, 67],
+  [112, 74],
+  [118, 80],
+  [124, 115],
+  [180, 130],
+];
+const BEARINGS_DEG = createRange(-180, 180, 1);
+const SCALP_MM_PER_DEG = 1.55;
+
+/** The person's hairline is searched at these offsets from the average one. */
+const SEARCH_OFFSETS_DEG = createRange(-16, 9, 0.5);
+/** Hair that begins between these offsets is increasingly likely to be a fringe. */
+const LOWEST_HAIRLINE_OFFSET_DEG = -7;
+const FRINGE_OFFSET_DEG = -13;
+const MAX_FITTED_BEARING_DEG = 105;
+const SMOOTHING_SIGMA_DEG = 5;
+const IRREGULARITY_OCTAVES = [
+  { periodDeg: 22, amplitudeDeg: 0.6 },
+  { periodDeg: 6, amplitudeDeg: 0.55 },
+];
+
+export function setFromPolar(target: Vector3, bearingRad: number, polarRad: number): Vector3 {
+  const radius = Math.sin(polarRad);
+  return target.set(
+    radius * Math.sin(bearingRad),
+    radius * Math.cos(bearingRad),
+    Math.cos(polarRad),
+  );
+}
+
+function createHairline(offsetsDeg: Float32Array): Hairline {
+  return Float32Array.from(BEARINGS_DEG, (bearingDeg, index) =>
+    IRREGULARITY_OCTAVES.reduce(
+      (sum, { periodDeg, amplitudeDeg }) =>
+        sum + amplitudeDeg * sampleNoise2D(bearingDeg / periodDeg, periodDeg),
+      evaluateCurve(AVERAGE_POLAR_DEG, Math.abs(bearingDeg)) + offsetsDeg[index],
+    ),
+  );
+}
+
+export const AVERAGE_HAIRLINE = createHairline(new Float32Array(BEARINGS_DEG.length));
+
+function measureOffsetDeg({ bust, hairMask }: HairAnalysis, bearingDeg: number): number {
+  const averageDeg = evaluateCurve(AVERAGE_POLAR_DEG, Math.abs(bearingDeg));
+  const point = new Vector3();
+  const firstOffsetDeg = SEARCH_OFFSETS_DEG.find((offsetDeg) => {
+    setFromPolar(
+      point,
+      bearingDeg * MathUtils.DEG2RAD,
+      (averageDeg + offsetDeg) * MathUtils.DEG2RAD,
+    );
+    getSkullPoint(point, 0, point).applyMatrix4(bust.head.headToImage);
+    return samplePlane(hairMask, point.x, point.y) > 0.5;
+  });
+  const offsetDeg = firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG);
+  return offsetDeg * smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg);
+}
+
+/** Follows the person's own hairline where it is visible, and the average one elsewhere. */
+export function fitHairline(analysis: HairAnalysis): Hairline {
+  if (analysis.isBald) return AVERAGE_HAIRLINE;
+  const data = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
+    Math.abs(bearingDeg) > MAX_FITTED_BEARING_DEG ? 0 : measureOffsetDeg(analysis, bearingDeg),
+  );
+  return createHairline(
+    blurPlane({ width: data.length, height: 1, data }, SMOOTHING_SIGMA_DEG).data,
+  );
+}
+
+/** Returns the distance along the scalp from the hairline to the unit `direction`; negative on the face. */
+export function getHairlineDistanceMm(hairline: Hairline, { x, y, z }: Vector3Like): number {
+  const index = Math.round(Math.atan2(x, y) * MathUtils.RAD2DEG) + 180;
+  return (Math.acos(clamp(z, -1, 1)) * MathUtils.RAD2DEG - hairline[index]) * SCALP_MM_PER_DEG;
+}

@@ -1,0 +1,78 @@
+import type { HaircutStyle, Section } from "../haircut-style";
+
+const SCALP: Section = {
+  bounds: [],
+  segmentCount: 1,
+  vellusLengthMm: 3,
+  levels: [
+    { guideCount: 250, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.05 },
+    { guideCount: 6000, attraction: 0, variation: 0.7, frizzMm: 0, toneSigma: 0.1 },
+  ],
+  bundle: {
+    strandCount: 6,
+    widthMm: 0.1,
+    rootSpreadMm: 1.5,
+    tipSpreadMm: 1.5,
+    frizzMm: 0.8,
+    thinning: 0.5,
+    flyawayFraction: 0,
+    flyawayMm: 0,
+  },
+  tone: [
+    [0, 1],
+    [6, 1],
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: true,
+    turnSigmaDeg: 16,
+    reachSigma: 0.15,
+    heightSigma: 0.15,
+    points: [
+      {
+        azimuthDeg: 0,
+        elevationDeg: 60,
+        reachMm: 4,
+        archHeightMm: 2,
+        tipHeightMm: 3.2,
+        rootLean: 1,
+        rootDirection: [0, -0.3, 1],
+        tipDirection: [0, -0.3, 1],
+      },
+      {
+        azimuthDeg: 80,
+        elevationDeg: 40,
+        reachMm: 3.5,
+        archHeightMm: 1.7,
+        tipHeightMm: 2.8,
+        rootLean: 1,
+        rootDirection: [0.3, -1, 0.5],
+        tipDirection: [0.3, -1, 0.5],
+      },
+      {
+        azimuthDeg: 90,
+        elevationDeg: 0,
+        reachMm: 2,
+        archHeightMm: 0.7,
+        tipHeightMm: 1.2,
+        rootLean: 1,
+        rootDirection: [0, -1, 0],
+        tipDirection: [0, -1, 0],
+      },
+    ],
+  },
+};
+
+/** Guard 2 on top, fading to the skin at the ears. */
+export const BUZZ_CUT: HaircutStyle = {
+  sections: [SCALP],
+  coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
+  fade: [
+    [10, 0.35],
+    [45, 0.6],
+    [90, 1],
+  ],
+  scalpOpacity: 0.45,
+  gloss: 0.5,
+  contactShadowStrength: 0.04,
+};

@@ -1,0 +1,140 @@
+/** Long hair: an arc from the root over the skull, then a fall that is lofted between profiles. */
+import { MathUtils, Vector3 } from "three";
+import { sampleNoise2D } from "../math/noise";
+import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
+import type { Deviation } from "./guide";
+import type { DrapedShape, FallProfile } from "./haircut-style";
+import { setFromPolar } from "./hairline";
+
+const SCALP_RADIUS_MM = 95;
+/** Distance over which a strand rises from its root to the root lift. */
+const LIFT_DISTANCE_MM = 9;
+/** Height of the hair that grows above the ears, relative to the hair from the parting. */
+const INNER_LAYER_HEIGHT = 0.15;
+const HEIGHT_SIGMA = 0.16;
+/** Points lie closer together near the root, where the path bends most. */
+const SPACING_EXPONENT = 1.25;
+/** Hair starts to follow gravity instead of the head over this distance. */
+const GRAVITY_ONSET_MM = 110;
+/** A lock drifts sideways by this much per millimetre of fall and unit of deviation. */
+const DRIFT_SLOPE = 0.022;
+/** Neighbouring locks wave together; the phase wanders around the head and between locks. */
+const WAVE_NOISE_FREQUENCY = 1.1;
+const WAVE_NOISE_RAD = 1.8;
+const WAVE_SIGMA_RAD = 0.6;
+
+interface Drape {
+  readonly front: FallProfile;
+  readonly back: FallProfile;
+  /** 0 at `front` and 1 at `back`. */
+  readonly blend: number;
+  readonly rootBearingRad: number;
+  readonly rootPolarRad: number;
+  readonly exitPolarRad: number;
+  readonly liftMm: number;
+  readonly heightMm: number;
+  readonly wavePhaseRad: number;
+}
+
+const point = new Vector3();
+const exitPoint = new Vector3();
+
+function planDrape(shape: DrapedShape, root: Vector3, deviation: Deviation): Drape {
+  const { profiles, side } = shape;
+  const rootPolarRad = Math.acos(root.z);
+  const rootAngleDeg = rootPolarRad * MathUtils.RAD2DEG;
+  const frontIndex = clamp(
+    profiles.findLastIndex((profile) => profile.rootAngleDeg < rootAngleDeg),
+    0,
+    profiles.length - 2,
+  );
+  const front = profiles[frontIndex];
+  const back = profiles[frontIndex + 1];
+  const blend = clamp(MathUtils.inverseLerp(front.rootAngleDeg, back.rootAngleDeg, rootAngleDeg));
+  const rootBearingRad = Math.atan2(root.x, Math.max(0, root.y));
+  const layer = lerp(INNER_LAYER_HEIGHT, 1, smoothstep(Math.PI / 2, 0, side * rootBearingRad));
+  const heightScale = layer * Math.exp(HEIGHT_SIGMA * deviation.height);
+  const exitAzimuthDeg = lerp(front.exitAzimuthDeg, back.exitAzimuthDeg, blend);
+  const waveNoise = sampleNoise2D(side * rootPolarRad * WAVE_NOISE_FREQUENCY, layer / 2);
+  return {
+    front,
+    back,
+    blend,
+    rootBearingRad,
+    rootPolarRad,
+    exitPolarRad: (exitAzimuthDeg + shape.turnSigmaDeg * deviation.turn) * MathUtils.DEG2RAD,
+    liftMm: shape.rootLiftMm * heightScale,
+    heightMm: lerp(front.volumeMm, back.volumeMm, blend) * heightScale,
+    wavePhaseRad: WAVE_NOISE_RAD * waveNoise + WAVE_SIGMA_RAD * deviation.length,
+  };
+}
+
+function setArcPoint(
+  target: Vector3,
+  drape: Drape,
+  side: number,
+  distanceMm: number,
+  arcLengthMm: number,
+): void {
+  const fraction = distanceMm / arcLengthMm;
+  const bearingRad = lerp(drape.rootBearingRad, (side * Math.PI) / 2, fraction);
+  const polarRad = lerp(
+    drape.rootPolarRad,
+    drape.exitPolarRad,
+    smoothstep(0, 1.5, fraction) / smoothstep(0, 1.5, 1),
+  );
+  const rise = 1 - Math.exp(-distanceMm / LIFT_DISTANCE_MM);
+  const heightMm = rise * lerp(drape.liftMm, drape.heightMm, fraction);
+  getSkullPoint(setFromPolar(target, bearingRad, polarRad), heightMm, target);
+}
+
+/** Adds to `target` the profiles' displacement and the wave at `dropMm` below the exit point. */
+function displaceFallPoint(
+  target: Vector3,
+  drape: Drape,
+  shape: DrapedShape,
+  dropMm: number,
+): void {
+  const { front, back, blend } = drape;
+  const y = SKULL_CENTER_MM.y - dropMm;
+  const outwardMm = lerp(
+    evaluateCurve(front.outwardMm, y),
+    evaluateCurve(back.outwardMm, y),
+    blend,
+  );
+  const forwardMm = lerp(
+    evaluateCurve(front.forwardMm, y),
+    evaluateCurve(back.forwardMm, y),
+    blend,
+  );
+  const amplitudeMm = evaluateCurve(shape.waveAmplitudeMm, y);
+  const phaseRad = drape.wavePhaseRad + (2 * Math.PI * dropMm) / shape.wavePeriodMm;
+  target.x += shape.side * (outwardMm + amplitudeMm * Math.sin(phaseRad));
+  target.z += forwardMm + amplitudeMm * Math.cos(phaseRad);
+}
+
+export function createDrapeTracer(shape: DrapedShape, gravity: Vector3) {
+  const { side } = shape;
+  return (points: Float32Array, root: Vector3, deviation: Deviation): void => {
+    const drape = planDrape(shape, root, deviation);
+    setFromPolar(exitPoint, (side * Math.PI) / 2, drape.exitPolarRad);
+    const arcLengthMm = LIFT_DISTANCE_MM + SCALP_RADIUS_MM * root.angleTo(exitPoint);
+    setArcPoint(exitPoint, drape, side, arcLengthMm, arcLengthMm);
+    const tipYMm = lerp(drape.front.tipYMm, drape.back.tipYMm, drape.blend);
+    const lengthMm = arcLengthMm + exitPoint.y - tipYMm + shape.tipSigmaMm * deviation.length;
+    const segmentCount = points.length / 3 - 1;
+    for (let index = 0; index <= segmentCount; index++) {
+      const distanceMm = lengthMm * (index / segmentCount) ** SPACING_EXPONENT;
+      const dropMm = distanceMm - arcLengthMm;
+      if (dropMm <= 0) {
+        setArcPoint(point, drape, side, distanceMm, arcLengthMm);
+      } else {
+        point.set(0, -1, 0).lerp(gravity, dropMm / (dropMm + GRAVITY_ONSET_MM));
+        point.x += side * DRIFT_SLOPE * deviation.turn;
+        displaceFallPoint(point.multiplyScalar(dropMm).add(exitPoint), drape, shape, dropMm);
+      }
+      point.toArray(points, index * 3);
+    }
+  };
+}
