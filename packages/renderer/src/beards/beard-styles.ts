@@ -1,0 +1,93 @@
+import type { BeardLookId } from "@facewise/contract";
+import {
+  BOXED_CHEEKS,
+  CHIN,
+  JAW_BAND,
+  LOWER_LIP_SIDES,
+  MOUSTACHE,
+  MOUTH_SIDES,
+  NATURAL_CHEEKS,
+  ROUNDED_CHIN,
+  SOUL_PATCH,
+  type ZoneOutline,
+} from "./beard-zones";
+
+export interface BeardZone {
+  readonly outline: ZoneOutline;
+  /** Share of the style's `strandsPerCm2` that grows here. */
+  readonly density: number;
+  /** Standard deviation of the edge: about 1 for a razor line and 5 for natural growth. */
+  readonly featherMm: number;
+}
+
+export interface BeardStyle {
+  readonly zones: readonly BeardZone[];
+  readonly strandsPerCm2: number;
+  readonly lengthMm: { readonly moustache: number; readonly cheeks: number; readonly chin: number };
+  /** How far the beard continues under the jaw. */
+  readonly necklineMm: number;
+}
+
+const MOUSTACHE_ZONE: BeardZone = { outline: MOUSTACHE, density: 1, featherMm: 1.3 };
+const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.7, featherMm: 1.8 };
+const MOUTH_ZONES: readonly BeardZone[] = [
+  MOUSTACHE_ZONE,
+  SOUL_PATCH_ZONE,
+  { outline: MOUTH_SIDES, density: 0.8, featherMm: 2 },
+  { outline: LOWER_LIP_SIDES, density: 0.22, featherMm: 2.5 },
+];
+const NATURAL_ZONES: readonly BeardZone[] = [
+  ...MOUTH_ZONES,
+  { outline: NATURAL_CHEEKS, density: 1, featherMm: 5.5 },
+];
+
+export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
+  "beard-light-stubble": {
+    zones: NATURAL_ZONES,
+    strandsPerCm2: 75,
+    lengthMm: { moustache: 1.6, cheeks: 1.4, chin: 1.6 },
+    necklineMm: 36,
+  },
+  "beard-heavy-stubble": {
+    zones: [...MOUTH_ZONES, { outline: NATURAL_CHEEKS, density: 1, featherMm: 4 }],
+    strandsPerCm2: 72,
+    lengthMm: { moustache: 4, cheeks: 4, chin: 4.5 },
+    necklineMm: 28,
+  },
+  "beard-moustache": {
+    zones: [MOUSTACHE_ZONE],
+    strandsPerCm2: 130,
+    lengthMm: { moustache: 10, cheeks: 8, chin: 8 },
+    necklineMm: 0,
+  },
+  "beard-goatee": {
+    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 3 }],
+    strandsPerCm2: 80,
+    lengthMm: { moustache: 6, cheeks: 7, chin: 10 },
+    necklineMm: 14,
+  },
+  "beard-circle-beard": {
+    zones: [...MOUTH_ZONES, { outline: ROUNDED_CHIN, density: 1, featherMm: 2.5 }],
+    strandsPerCm2: 82,
+    lengthMm: { moustache: 8, cheeks: 7, chin: 9.5 },
+    necklineMm: 16,
+  },
+  "beard-chin-strap": {
+    zones: [{ outline: JAW_BAND, density: 1, featherMm: 2 }],
+    strandsPerCm2: 100,
+    lengthMm: { moustache: 5, cheeks: 5.5, chin: 5.5 },
+    necklineMm: 14,
+  },
+  "beard-short-boxed": {
+    zones: [...MOUTH_ZONES, { outline: BOXED_CHEEKS, density: 1, featherMm: 3 }],
+    strandsPerCm2: 78,
+    lengthMm: { moustache: 9, cheeks: 10, chin: 13 },
+    necklineMm: 20,
+  },
+  "beard-full-beard": {
+    zones: NATURAL_ZONES,
+    strandsPerCm2: 72,
+    lengthMm: { moustache: 14, cheeks: 20, chin: 30 },
+    necklineMm: 22,
+  },
+};

@@ -1,0 +1,38 @@
+import { blurPlane } from "../image/blur";
+import { clonePlane, type Plane } from "../image/plane";
+import { clamp } from "../math/scalar";
+import { fillPolygon } from "../raster/polygon";
+import type { Viewport } from "../scene/viewport";
+
+/** Both run from the left corner of the mouth to the right one. */
+const UPPER_LIP_OUTER_INDICES = [61, 185, 40, 39, 37, 0, 267, 269, 270, 409, 291];
+const UPPER_LIP_INNER_INDICES = [61, 191, 80, 81, 82, 13, 312, 311, 310, 415, 291];
+/** From right to left, without the corners. */
+const LOWER_LIP_OUTER_INDICES = [375, 321, 405, 314, 17, 84, 181, 91, 146];
+
+/** Share of the upper lip's height that a moustache may overlap. */
+const MOUSTACHE_OVERLAP = 0.45;
+const EDGE_SIGMA_MM = 0.5;
+
+/** Returns 1 on the lips and teeth, except on the top `upperLipInset` (0 to 1) of the upper lip. */
+export function renderMouthMask(viewport: Viewport, upperLipInset: number): Plane {
+  const { imagePoints, pixelsPerMm } = viewport.head;
+  const upperEdge = UPPER_LIP_OUTER_INDICES.map((outerIndex, position) =>
+    imagePoints[outerIndex]
+      .clone()
+      .lerp(imagePoints[UPPER_LIP_INNER_INDICES[position]], upperLipInset),
+  );
+  const lowerEdge = LOWER_LIP_OUTER_INDICES.map((index) => imagePoints[index]);
+  return blurPlane(
+    fillPolygon(viewport, [...upperEdge, ...lowerEdge]),
+    EDGE_SIGMA_MM * pixelsPerMm,
+  );
+}
+
+/** Returns a copy of `mask` that is 0 on the part of the mouth that no beard may cover. */
+export function excludeMouth(mask: Plane, viewport: Viewport): Plane {
+  const mouth = renderMouthMask(viewport, MOUSTACHE_OVERLAP).data;
+  const result = clonePlane(mask);
+  for (let index = 0; index < mouth.length; index++) result.data[index] *= clamp(1 - mouth[index]);
+  return result;
+}

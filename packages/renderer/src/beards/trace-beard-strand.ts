@@ -1,0 +1,141 @@
+/** The path of one beard hair: a quadratic arc, drawn toward its clump and wound into a helix. */
+import { Vector3 } from "three";
+import { sampleNoise2D } from "../math/noise";
+import { sampleNormal, type Random } from "../math/random";
+import { clamp, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { applyCoil } from "../strands/coil";
+import type { BeardStyle } from "./beard-styles";
+import type { Follicle } from "./follicles";
+import {
+  getGrowthDirection,
+  getGrowthLengthMm,
+  getMoustacheWeight,
+  getSkinNormal,
+} from "./growth-field";
+
+export const MAX_POINT_COUNT = 20;
+
+/** A person's beard lies between these two textures. Slopes are relative to the growth direction. */
+const WAVY = {
+  lengthScale: 1,
+  liftSlope: 0.55,
+  scatterSlope: 0.5,
+  coilRadiusMm: 0.75,
+  coilPeriodMm: 13,
+  segmentMm: 2.3,
+};
+const COILY = {
+  lengthScale: 0.6,
+  liftSlope: 1,
+  scatterSlope: 0.8,
+  coilRadiusMm: 0.8,
+  coilPeriodMm: 3.4,
+  segmentMm: 0.85,
+};
+
+/** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
+const EDGE_LENGTH_SCALE = 0.55;
+const MIN_LENGTH_SCALE = 0.6;
+const MAX_LENGTH_SCALE = 1.15;
+/** Hair lies flatter and more evenly on the sides, and where it is long enough to be combed. */
+const TRIM_SCALE_BY_U: Curve = [
+  [45, 1],
+  [85, 0.55],
+];
+const TRIM_SCALE_BY_LENGTH_MM: Curve = [
+  [3, 1.25],
+  [10, 0.95],
+  [25, 0.6],
+];
+const STRAY_PROBABILITY = 0.03;
+const STRAY_SCATTER_SCALE = 1.8;
+const MOUSTACHE_COIL_SCALE = 0.6;
+const COIL_SIZE_SIGMA = 0.2;
+const DROOP_PER_MM = 0.011;
+/** Tips curve back toward the skin, which gives a groomed outline. */
+const INWARD_BEND_SLOPE = 0.16;
+const BEND_SLOPE = 0.4;
+/** A shared noise field displaces the tips, so neighbouring strands converge into clumps. */
+const CLUMP_FREQUENCY_PER_MM = { across: 0.12, along: 0.05 };
+const CLUMP_SLOPE = 0.2;
+const MAX_CLUMP_OFFSET_MM = 3.5;
+
+const normal = new Vector3();
+const direction = new Vector3();
+const bend = new Vector3();
+const point = new Vector3();
+
+function addJitter(vector: Vector3, amplitude: number, random: Random): Vector3 {
+  vector.x += amplitude * (2 * random() - 1);
+  vector.y += amplitude * (2 * random() - 1);
+  vector.z += amplitude * (2 * random() - 1);
+  return vector;
+}
+
+/**
+ * Writes head-space xyz triples to `points` and returns their count. `coilWeight` is 0 for a wavy
+ * beard and 1 for a coily one.
+ */
+export function traceBeardStrand(
+  follicle: Follicle,
+  style: BeardStyle,
+  coilWeight: number,
+  random: Random,
+  points: Float32Array,
+): number {
+  const { root, u, v, density } = follicle;
+  const weight = coilWeight * lerp(1, MOUSTACHE_COIL_SCALE, getMoustacheWeight(follicle));
+  const lengthMm =
+    getGrowthLengthMm(follicle, style) *
+    lerp(WAVY.lengthScale, COILY.lengthScale, weight) *
+    lerp(EDGE_LENGTH_SCALE, 1, density) *
+    lerp(MIN_LENGTH_SCALE, MAX_LENGTH_SCALE, random());
+
+  const trimScale =
+    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) * evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
+  const scatterScale = trimScale * (random() < STRAY_PROBABILITY ? STRAY_SCATTER_SCALE : 1);
+  getGrowthDirection(follicle, getSkinNormal(follicle, normal), direction);
+  direction.addScaledVector(normal, trimScale * lerp(WAVY.liftSlope, COILY.liftSlope, weight));
+  addJitter(
+    direction,
+    scatterScale * lerp(WAVY.scatterSlope, COILY.scatterSlope, weight),
+    random,
+  ).normalize();
+
+  addJitter(bend.set(0, -DROOP_PER_MM * lengthMm, 0), scatterScale * BEND_SLOPE, random);
+  bend.addScaledVector(normal, -INWARD_BEND_SLOPE);
+  bend.addScaledVector(direction, -bend.dot(direction)).multiplyScalar(lengthMm);
+  const across = u * CLUMP_FREQUENCY_PER_MM.across;
+  const along = v * lerp(CLUMP_FREQUENCY_PER_MM.along, CLUMP_FREQUENCY_PER_MM.across, weight);
+  const clumpOffsetMm =
+    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) *
+    Math.min(MAX_CLUMP_OFFSET_MM, CLUMP_SLOPE * lengthMm * (1 + weight));
+  bend.x += clumpOffsetMm * sampleNoise2D(across, along);
+  bend.addScaledVector(normal, clumpOffsetMm * sampleNoise2D(across, -along));
+
+  const segmentMm = lerp(WAVY.segmentMm, COILY.segmentMm, weight);
+  const segmentCount = clamp(Math.ceil(lengthMm / segmentMm), 1, MAX_POINT_COUNT - 1);
+  for (let index = 0; index <= segmentCount; index++) {
+    const fraction = index / segmentCount;
+    point
+      .copy(root)
+      .addScaledVector(direction, lengthMm * fraction)
+      .addScaledVector(bend, fraction * fraction);
+    points[index * 3] = point.x;
+    points[index * 3 + 1] = point.y;
+    points[index * 3 + 2] = point.z;
+  }
+  if (segmentCount > 1) {
+    const sizeScale = 1 + COIL_SIZE_SIGMA * sampleNormal(random);
+    const radiusMm = sizeScale * lerp(WAVY.coilRadiusMm, COILY.coilRadiusMm, weight);
+    const periodMm = sizeScale * lerp(WAVY.coilPeriodMm, COILY.coilPeriodMm, weight);
+    applyCoil(
+      points,
+      segmentCount + 1,
+      radiusMm,
+      random() < 0.5 ? periodMm : -periodMm,
+      2 * Math.PI * random(),
+    );
+  }
+  return segmentCount + 1;
+}
