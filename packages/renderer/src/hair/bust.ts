@@ -1,6 +1,6 @@
 import type { Image } from "../image/image";
 import { readImage } from "../image/photo";
-import type { Plane } from "../image/plane";
+import { samplePlane, type Plane } from "../image/plane";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
@@ -8,10 +8,14 @@ import { measureTexture } from "./color-model";
 
 /** Head-space z of the coronal plane through the ears, on which outlines are measured. */
 export const OUTLINE_Z_MM = -30;
-const FOREHEAD_Z_MM = 40;
+export const FOREHEAD_Z_MM = 40;
 
 /** Wide enough for an afro, and long enough for hair that reaches the chest. */
-const BUST_BOUNDS_MM: BoundsMm = { x: [-220, 220], y: [-320, 250], z: [OUTLINE_Z_MM, OUTLINE_Z_MM] };
+const BUST_BOUNDS_MM: BoundsMm = {
+  x: [-220, 220],
+  y: [-320, 250],
+  z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
+};
 
 /** The head and shoulders at the resolution of the hair masks. */
 export interface Bust extends Viewport {
@@ -40,4 +44,19 @@ export async function readBust(scene: Scene, maxPixelsPerMm: number): Promise<Bu
     faceX: forehead.x.data,
     faceY: forehead.y.data,
   };
+}
+
+/** Samples `plane`, on the grid of `viewport`, at a head-space point of the plane through the ears. */
+export function sampleOutlinePlane(
+  viewport: Viewport,
+  plane: Plane,
+  xMm: number,
+  yMm: number,
+): number {
+  const matrix = viewport.head.headToImage.elements;
+  return samplePlane(
+    plane,
+    matrix[0] * xMm + matrix[4] * yMm + matrix[8] * OUTLINE_Z_MM + matrix[12],
+    matrix[1] * xMm + matrix[5] * yMm + matrix[9] * OUTLINE_Z_MM + matrix[13],
+  );
 }

@@ -42,9 +42,17 @@ export function measureTexture({ photo, head }: Scene, viewport: Viewport): Plan
   const rowStride = columnStride * photo.width;
   const energy = createPlane(viewport);
   for (let row = 0; row < height; row++) {
-    const y = clamp(region.top + ((row + 0.5) * region.height) / height, step, photo.height - 1 - step);
+    const y = clamp(
+      region.top + ((row + 0.5) * region.height) / height,
+      step,
+      photo.height - 1 - step,
+    );
     for (let column = 0; column < width; column++) {
-      const x = clamp(region.left + ((column + 0.5) * region.width) / width, step, photo.width - 1 - step);
+      const x = clamp(
+        region.left + ((column + 0.5) * region.width) / width,
+        step,
+        photo.width - 1 - step,
+      );
       const green = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL + 1;
       const rowSum = data[green - columnStride] + data[green + columnStride];
       const mean = (rowSum + data[green - rowStride] + data[green + rowStride]) / 4;
@@ -60,7 +68,10 @@ function quantizeValue(value: number, binCount: number): number {
 }
 
 function quantizeChroma(offset: number): number {
-  return quantizeValue(0.5 + (0.5 * offset) / (Math.abs(offset) + CHROMA_HALF_RANGE), CHROMA_BIN_COUNT);
+  return quantizeValue(
+    0.5 + (0.5 * offset) / (Math.abs(offset) + CHROMA_HALF_RANGE),
+    CHROMA_BIN_COUNT,
+  );
 }
 
 /** Chroma bins are finest around `skinColor`, where blond and brown hair differ least from skin. */
@@ -74,15 +85,22 @@ export function computeFeatureBins(image: Image, texture: Plane, skinColor: Rgb)
     const luminance = computeLuminance(red[index], green[index], blue[index]);
     const scale = 1 / (luminance + SHADOW_OFFSET);
     let bin = quantizeValue(Math.sqrt(Math.abs(texture.data[index])), TEXTURE_BIN_COUNT);
-    bin = bin * CHROMA_BIN_COUNT + quantizeChroma((green[index] - blue[index]) * scale - skinYellowness);
-    bin = bin * CHROMA_BIN_COUNT + quantizeChroma((red[index] - green[index]) * scale - skinRedness);
-    bins[index] = bin * LUMINANCE_BIN_COUNT + quantizeValue(Math.sqrt(luminance), LUMINANCE_BIN_COUNT);
+    bin =
+      bin * CHROMA_BIN_COUNT +
+      quantizeChroma((green[index] - blue[index]) * scale - skinYellowness);
+    bin =
+      bin * CHROMA_BIN_COUNT + quantizeChroma((red[index] - green[index]) * scale - skinRedness);
+    bins[index] =
+      bin * LUMINANCE_BIN_COUNT + quantizeValue(Math.sqrt(luminance), LUMINANCE_BIN_COUNT);
   }
   return bins;
 }
 
 /** Returns the model of the pixels that `isSample` selects; it is all zero if there are none. */
-export function buildColorModel(bins: FeatureBins, isSample: (index: number) => boolean): ColorModel {
+export function buildColorModel(
+  bins: FeatureBins,
+  isSample: (index: number) => boolean,
+): ColorModel {
   let model = new Float32Array(CELL_COUNT);
   let sampleCount = 0;
   for (let index = 0; index < bins.length; index++) {

@@ -30,7 +30,10 @@ const LOWER_FACE_INDICES = [
 ];
 
 export function fillLandmarkPolygon(viewport: Viewport, indices: readonly number[]): Plane {
-  return fillPolygon(viewport, indices.map((index) => viewport.head.imagePoints[index]));
+  return fillPolygon(
+    viewport,
+    indices.map((index) => viewport.head.imagePoints[index]),
+  );
 }
 
 /** Returns the whole face mesh, which ends about 20 mm below an average hairline. */

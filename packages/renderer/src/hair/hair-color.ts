@@ -1,8 +1,20 @@
-import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
-import { getPixel } from "../image/image";
+/**
+ * Hair colour as a mixture of pigmented and grey strands. Saturation is measured relative to the
+ * skin and luminance relative to white, so that neither depends on the light.
+ */
+import {
+  computeTrimmedMean,
+  createRgb,
+  encodeSrgb,
+  getLuminance,
+  lerpRgb,
+  scaleRgb,
+  type Rgb,
+} from "../image/color";
+import { clamp, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import type { Bust } from "./bust";
-import type { Segmentation } from "./segment-hair";
+import { readLandmarkColors, type HairSample } from "./hair-samples";
 
 /** sRGB colours as they appear in the photo, so they include its exposure and white balance. */
 export interface HairColor {
@@ -16,11 +28,189 @@ export interface HairColor {
   readonly highlight: Rgb;
 }
 
-export function estimateHairColors(scene: Scene, bust: Bust, { hairMask }: Segmentation) {
-  const colors: Rgb[] = [];
-  for (let i = 0; i < bust.y.length; i++) if (hairMask.data[i] > 0.8 && bust.y[i] > 0) colors.push(getPixel(bust.image, i));
-  const pigment = computeTrimmedMean(colors, 0.2, 0.6);
-  const level = Math.max(0.5, getLuminance(scene.skinColor));
-  const hairColor: HairColor = { pigment, grey: [level, level, level], greyFraction: 0, highlight: computeTrimmedMean(colors, 0.85, 0.96) };
-  return { hairColor, beardColor: { ...hairColor, pigment: lerpRgb(pigment, scaleRgb(scene.skinColor, 0.3), 0.4) } };
+const BROW_INDICES = [65, 52, 66, 105, 295, 282, 296, 334];
+const CHIN_INDICES = [199, 175, 208, 428, 171, 396];
+const LANDMARK_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 3, stepMm: 1 };
+const MIN_SAMPLE_COUNT = 30;
+
+/** Above this height, hair mirrors the ceiling light and thin hair shows the scalp. */
+const SHEEN_MIN_Y_MM = 112;
+/** Hair remains here on a bald head. */
+const SIDE_MIN_X_MM = 62;
+const SIDE_Y_MM = [38, 90] as const;
+
+/** Over saturation relative to the skin's: how far light hair is grey and not blond. */
+const NEUTRALITY_CURVE: Curve = [
+  [0.57, 1],
+  [0.7, 0],
+];
+/** Over luminance relative to white: the grey fraction of neutral hair. */
+const GREY_FRACTION_CURVE: Curve = [
+  [0.25, 0],
+  [0.32, 0.25],
+  [0.5, 0.65],
+  [0.65, 1],
+];
+/** The same for stubble, which the skin beneath makes lighter. */
+const STUBBLE_GREY_FRACTION_CURVE: Curve = [
+  [0.4, 0],
+  [0.5, 0.4],
+  [0.7, 0.95],
+];
+/** Over relative luminance: the rank of the pigment, since the top ranks of dark hair are sheen. */
+const PIGMENT_RANK_CURVE: Curve = [
+  [0.2, 0.38],
+  [0.4, 0.6],
+];
+const RANK_HALF_RANGE = 0.2;
+
+/** Luminances relative to white. */
+const GREY_LUMINANCE = 0.72;
+const MAX_BROW_PIGMENT_LUMINANCE = 0.3;
+/** Eyebrow pixels are mixed with skin, so the strands are darker and less saturated than they. */
+const BROW_PIGMENT_GAIN = 0.72;
+const BROW_DESATURATION = 0.4;
+/** The scalp tints grey hair pink; this share of the tint is removed. */
+const GREY_DESATURATION = 0.7;
+/** A beard turns grey before the scalp does. */
+const SCALP_GREY_PER_BEARD_GREY = 0.7;
+const BEARD_BROW_WEIGHT = 0.45;
+const MAX_BEARD_LUMINANCE_PER_SKIN = 0.6;
+const HIGHLIGHT_GAIN = 1.5;
+const WHITE_WARMTH_GAIN = 0.6;
+
+/** Returns the scene's white without the pink cast that it takes from the skin and the sclera. */
+export function getWhite({ lighting }: Scene): Rgb {
+  const white = createRgb((channelIndex) => encodeSrgb(lighting.whiteLevel[channelIndex]));
+  const luminance = getLuminance(white);
+  const warmth = WHITE_WARMTH_GAIN * (white[0] - white[2]);
+  return [luminance + 0.4 * warmth, luminance, luminance - 0.6 * warmth];
+}
+
+function getRelativeLuminance(scene: Scene, color: Rgb): number {
+  return getLuminance(color) / getLuminance(getWhite(scene));
+}
+
+function getSaturation([red, , blue]: Rgb): number {
+  return (red - blue) / (red + 0.03);
+}
+
+/** Returns the red-blue saturation of `color` as a fraction of the skin's; negative for blue. */
+export function getRelativeSaturation({ skinColor }: Scene, color: Rgb): number {
+  return getSaturation(color) / Math.max(0.1, getSaturation(skinColor));
+}
+
+function desaturateColor(scene: Scene, color: Rgb, fraction: number): Rgb {
+  return lerpRgb(color, scaleRgb(getWhite(scene), getRelativeLuminance(scene, color)), fraction);
+}
+
+function limitLuminance(color: Rgb, min: number, max: number): Rgb {
+  const luminance = getLuminance(color) + Number.EPSILON;
+  return scaleRgb(color, clamp(luminance, min, max) / luminance);
+}
+
+function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
+  const neutrality = evaluateCurve(NEUTRALITY_CURVE, getRelativeSaturation(scene, color));
+  return neutrality * evaluateCurve(curve, getRelativeLuminance(scene, color));
+}
+
+function readBrowPigment(scene: Scene): Rgb {
+  const darkest = computeTrimmedMean(
+    readLandmarkColors(scene, BROW_INDICES, LANDMARK_PATCH),
+    0.02,
+    0.15,
+  );
+  const pigment = scaleRgb(desaturateColor(scene, darkest, BROW_DESATURATION), BROW_PIGMENT_GAIN);
+  return limitLuminance(pigment, 0, MAX_BROW_PIGMENT_LUMINANCE * getLuminance(getWhite(scene)));
+}
+
+/** The least saturated third of the side hair holds the least skin. */
+function estimateSideGreyFraction(scene: Scene, samples: readonly HairSample[]): number {
+  const sideSamples = samples.filter(
+    ({ xMm, yMm }) => Math.abs(xMm) > SIDE_MIN_X_MM && yMm > SIDE_Y_MM[0] && yMm < SIDE_Y_MM[1],
+  );
+  if (sideSamples.length < MIN_SAMPLE_COUNT) return 0;
+  const colors = readColors(scene.photo, sideSamples).sort(
+    (first, second) => getSaturation(first) - getSaturation(second),
+  );
+  const color = computeTrimmedMean(colors.slice(0, colors.length / 3), 0.2, 0.8);
+  return estimateGreyFraction(scene, color, STUBBLE_GREY_FRACTION_CURVE);
+}
+
+/** For a bald, shaved or covered head: from the eyebrows, the chin and what `samples` remain. */
+export function inferHairColor(scene: Scene, samples: readonly HairSample[]): HairColor {
+  const chin = computeTrimmedMean(
+    readLandmarkColors(scene, CHIN_INDICES, LANDMARK_PATCH),
+    0.3,
+    0.9,
+  );
+  const greyFraction = Math.max(
+    estimateSideGreyFraction(scene, samples),
+    SCALP_GREY_PER_BEARD_GREY * estimateGreyFraction(scene, chin, STUBBLE_GREY_FRACTION_CURVE),
+  );
+  const pigment = desaturateColor(scene, readBrowPigment(scene), greyFraction);
+  const grey = scaleRgb(getWhite(scene), GREY_LUMINANCE);
+  const highlight = lerpRgb(scaleRgb(pigment, HIGHLIGHT_GAIN), getWhite(scene), greyFraction);
+  return { pigment, grey, greyFraction, highlight };
+}
+
+/** For hair that hides the scalp. */
+export function measureHairColor(scene: Scene, samples: readonly HairSample[]): HairColor {
+  const lowerSamples = samples.filter(({ yMm }) => yMm < SHEEN_MIN_Y_MM);
+  const allColors = readColors(scene.photo, samples);
+  const lowerColors =
+    lowerSamples.length < MIN_SAMPLE_COUNT ? allColors : readColors(scene.photo, lowerSamples);
+  const median = computeTrimmedMean(lowerColors, 0.3, 0.7);
+  const matteColor = limitLuminance(
+    computeTrimmedMean(allColors, 0.3, 0.8),
+    0,
+    getLuminance(median),
+  );
+  const greyFraction = estimateGreyFraction(scene, matteColor, GREY_FRACTION_CURVE);
+  const pigmentRank = lerp(
+    evaluateCurve(PIGMENT_RANK_CURVE, getRelativeLuminance(scene, median)),
+    RANK_HALF_RANGE,
+    greyFraction,
+  );
+  const pigment = computeTrimmedMean(
+    allColors,
+    Math.max(0, pigmentRank - RANK_HALF_RANGE),
+    pigmentRank + RANK_HALF_RANGE,
+  );
+  const brightStrands = desaturateColor(
+    scene,
+    computeTrimmedMean(allColors, 0.5, 0.95),
+    GREY_DESATURATION,
+  );
+  const whiteLuminance = getLuminance(getWhite(scene));
+  const ownGrey = limitLuminance(brightStrands, GREY_LUMINANCE * whiteLuminance, 1);
+  return {
+    pigment: desaturateColor(scene, pigment, GREY_DESATURATION * greyFraction),
+    grey: lerpRgb(scaleRgb(getWhite(scene), GREY_LUMINANCE), ownGrey, greyFraction),
+    greyFraction,
+    highlight: computeTrimmedMean(allColors, 0.85, 0.96),
+  };
+}
+
+/** A beard lies between the scalp hair and the eyebrows, and does not share a violet or blue dye. */
+export function deriveBeardColor(scene: Scene, hairColor: HairColor): HairColor {
+  const [, green, blue] = hairColor.pigment;
+  const browWeight = evaluateCurve(
+    [
+      [1, BEARD_BROW_WEIGHT],
+      [1.2, 1],
+    ],
+    blue / (green + 0.005),
+  );
+  const pigment = limitLuminance(
+    lerpRgb(hairColor.pigment, readBrowPigment(scene), browWeight),
+    0,
+    MAX_BEARD_LUMINANCE_PER_SKIN * getLuminance(scene.skinColor),
+  );
+  const highlight = lerpRgb(
+    scaleRgb(pigment, HIGHLIGHT_GAIN),
+    hairColor.highlight,
+    Math.max(1 - browWeight, hairColor.greyFraction),
+  );
+  return { ...hairColor, pigment, highlight };
 }

@@ -54,7 +54,10 @@ export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
   const skinModel = buildColorModel(bins, (index) => face[index] > 0 && y[index] < CHEEK_MAX_Y_MM);
   const crownModel = buildColorModel(
     bins,
-    (index) => y[index] > CROWN_MIN_Y_MM && y[index] < CROWN_MAX_Y_MM && Math.abs(x[index]) < CROWN_HALF_WIDTH_MM,
+    (index) =>
+      y[index] > CROWN_MIN_Y_MM &&
+      y[index] < CROWN_MAX_Y_MM &&
+      Math.abs(x[index]) < CROWN_HALF_WIDTH_MM,
   );
   const posterior = generatePlane(viewport, (index) => {
     const crown = crownModel[bins[index]];

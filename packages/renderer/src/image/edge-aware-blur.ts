@@ -18,7 +18,13 @@ function computeFeedback(guide: Image, stride: number, sigmaPx: number, sigmaCol
   return feedback;
 }
 
-function filterRange(data: Float32Array, feedback: Float32Array, start: number, end: number, stride: number) {
+function filterRange(
+  data: Float32Array,
+  feedback: Float32Array,
+  start: number,
+  end: number,
+  stride: number,
+) {
   for (let index = start + stride; index < end; index++) {
     data[index] += feedback[index] * (data[index - stride] - data[index]);
   }
@@ -28,7 +34,11 @@ function filterRange(data: Float32Array, feedback: Float32Array, start: number, 
 }
 
 /** Returns a blur that does not cross edges of `guide` whose summed contrast exceeds `sigmaColor`. */
-export function createEdgeAwareBlur(guide: Image, sigmaPx: number, sigmaColor: number): (plane: Plane) => Plane {
+export function createEdgeAwareBlur(
+  guide: Image,
+  sigmaPx: number,
+  sigmaColor: number,
+): (plane: Plane) => Plane {
   const { width } = guide;
   const rowFeedback = computeFeedback(guide, 1, sigmaPx, sigmaColor);
   const columnFeedback = computeFeedback(guide, width, sigmaPx, sigmaColor);

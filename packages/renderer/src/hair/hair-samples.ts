@@ -1,0 +1,50 @@
+/** Point samples of the photo, which keep the contrast between strands at any mask resolution. */
+import type { Rgb } from "../image/color";
+import { samplePlane, type Plane, type Point } from "../image/plane";
+import { createRange } from "../math/scalar";
+import { projectToImage } from "../scene/head";
+import { getPatchPositions, readColors, type Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import { getPhotoToGrid } from "../scene/viewport";
+import { OUTLINE_Z_MM, type Bust } from "./bust";
+
+const STEP_MM = 2.5;
+const COLUMNS_MM = createRange(-110, 110, STEP_MM);
+const ROWS_MM = createRange(0, 170, STEP_MM);
+const MIN_HAIR_PROBABILITY = 0.6;
+const MIN_PERSON_PROBABILITY = 0.97;
+
+/** A position in the photo's pixels, with its head-space coordinates. */
+export interface HairSample extends Point {
+  readonly xMm: number;
+  readonly yMm: number;
+}
+
+/** Returns a regular lattice of the positions above the ear lobes that `hairMask` selects. */
+export function findHairSamples(scene: Scene, bust: Bust, hairMask: Plane): HairSample[] {
+  const photoToBust = getPhotoToGrid(bust);
+  const samples: HairSample[] = [];
+  for (const yMm of ROWS_MM) {
+    for (const xMm of COLUMNS_MM) {
+      const point = projectToImage(scene.head, xMm, yMm, OUTLINE_Z_MM);
+      const { x, y } = point;
+      point.applyMatrix4(photoToBust);
+      const isInside = point.x > 0 && point.y > 0 && point.x < bust.width && point.y < bust.height;
+      if (!isInside || samplePlane(hairMask, point.x, point.y) < MIN_HAIR_PROBABILITY) continue;
+      if (samplePlane(bust.personMask, point.x, point.y) < MIN_PERSON_PROBABILITY) continue;
+      samples.push({ x, y, xMm, yMm });
+    }
+  }
+  return samples;
+}
+
+/** Returns the colours of `patch` around each of `landmarkIndices`. */
+export function readLandmarkColors(
+  { photo, head }: Scene,
+  landmarkIndices: readonly number[],
+  patch: Patch,
+): Rgb[] {
+  return landmarkIndices.flatMap((index) =>
+    readColors(photo, getPatchPositions(head, head.imagePoints[index], patch)),
+  );
+}

@@ -1,0 +1,79 @@
+/** Orientation statistics of the hair from the structure tensor of small patches. */
+import { BYTES_PER_PIXEL } from "../image/photo";
+import { getPixelIndex, type Point } from "../image/plane";
+import { evaluateCurve, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import { getPatchPositions, type Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+
+const PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 5, stepMm: 1.25 };
+const PATCH_COUNT = 60;
+const GRADIENT_STEP_MM = 0.5;
+const SHADOW_OFFSET = 0.08;
+
+/** Over the coherence of the strand direction. */
+const CURLINESS_CURVE: Curve = [
+  [0.19, 1],
+  [0.25, 0.55],
+  [0.33, 0.3],
+  [0.45, 0],
+];
+/** Over the contrast: a bare scalp has no strand direction either, but it is smooth. */
+const STRAND_VISIBILITY_CURVE: Curve = [
+  [0.05, 0.1],
+  [0.13, 1],
+];
+
+export interface StrandPattern {
+  /** 1 if the strands within a patch are parallel, and near 0 if they point everywhere. */
+  readonly coherence: number;
+  /** Median gradient at strand scale, relative to the brightness. */
+  readonly contrast: number;
+}
+
+function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
+  const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
+  const readGreen = (x: number, y: number) =>
+    photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
+  let anisotropy = 0;
+  let shear = 0;
+  let energy = Number.EPSILON;
+  const contrasts = getPatchPositions(head, center, PATCH).map(({ x, y }) => {
+    const gradientX = readGreen(x + step, y) - readGreen(x - step, y);
+    const gradientY = readGreen(x, y + step) - readGreen(x, y - step);
+    // Dividing by the magnitude keeps one strong edge, such as the hairline, from dominating.
+    const magnitude = Math.sqrt(gradientX ** 2 + gradientY ** 2) + Number.EPSILON;
+    anisotropy += (gradientX ** 2 - gradientY ** 2) / magnitude;
+    shear += (2 * gradientX * gradientY) / magnitude;
+    energy += magnitude;
+    return magnitude / (readGreen(x, y) + SHADOW_OFFSET);
+  });
+  return {
+    coherence: Math.hypot(anisotropy, shear) / energy,
+    contrast: computeQuantile(contrasts, 0.5),
+  };
+}
+
+/** Returns the median pattern of patches spread evenly over `positions`. */
+export function measureStrandPattern(scene: Scene, positions: readonly Point[]): StrandPattern {
+  const stride = Math.ceil(positions.length / PATCH_COUNT);
+  const patterns = positions
+    .filter((_, index) => index % stride === 0)
+    .map((center) => measurePatch(scene, center));
+  return {
+    coherence: computeQuantile(
+      patterns.map(({ coherence }) => coherence),
+      0.5,
+    ),
+    contrast: computeQuantile(
+      patterns.map(({ contrast }) => contrast),
+      0.5,
+    ),
+  };
+}
+
+export function estimateCurliness({ coherence, contrast }: StrandPattern): number {
+  return (
+    evaluateCurve(CURLINESS_CURVE, coherence) * evaluateCurve(STRAND_VISIBILITY_CURVE, contrast)
+  );
+}

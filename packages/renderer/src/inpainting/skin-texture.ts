@@ -1,0 +1,76 @@
+/** Texture synthesis for filled skin: a tile quilted from the high frequencies of the cheeks. */
+import { blurPlane } from "../image/blur";
+import { getLuminance } from "../image/color";
+import { readPhotoColor } from "../image/photo";
+import { createPlane, generatePlane, type Plane, type Point } from "../image/plane";
+import { createRandom } from "../math/random";
+import { clamp } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import type { Scene } from "../scene/scene";
+
+/** Landmarks on the cheeks and the forehead. The smoothest hold no hair, wrinkle or frame. */
+const SOURCE_INDICES = [50, 280, 101, 330, 36, 266, 187, 411, 151, 108, 337];
+const SOURCE_COUNT = 5;
+const PATCH_SIZE_MM = 14;
+const HIGH_PASS_SIGMA_MM = 2.5;
+const PATCHES_PER_SIDE = 8;
+/** Larger deviations are moles or hairs, whose repetition would be visible. */
+const MAX_DEVIATION = 0.06;
+
+function readDetail({ photo, head }: Scene, center: Point, size: number): Plane {
+  const luminance = generatePlane({ width: size, height: size }, (_, column, row) =>
+    getLuminance(readPhotoColor(photo, center.x + column - size / 2, center.y + row - size / 2)),
+  );
+  const mean = blurPlane(luminance, HIGH_PASS_SIGMA_MM * head.pixelsPerMm).data;
+  return generatePlane(luminance, (index) =>
+    clamp(
+      (luminance.data[index] - mean[index]) / (mean[index] + 0.01),
+      -MAX_DEVIATION,
+      MAX_DEVIATION,
+    ),
+  );
+}
+
+/** Returns a seamless tile of relative luminance deviations. Call it before the face is edited. */
+export function createSkinTexture(scene: Scene): Plane {
+  const spacing = Math.ceil((PATCH_SIZE_MM * scene.head.pixelsPerMm) / 2);
+  const size = 2 * spacing;
+  const sources = SOURCE_INDICES.map((index) =>
+    readDetail(scene, scene.head.imagePoints[index], size),
+  )
+    .map(({ data }) => ({ data, energy: computeMean(data.map(Math.abs)) }))
+    .sort((first, second) => first.energy - second.energy);
+  // The squares of overlapping sine windows sum to 1, which preserves the variance.
+  const window = Float32Array.from({ length: size }, (_, index) =>
+    Math.sin((Math.PI * (index + 0.5)) / size),
+  );
+  const tileSize = spacing * PATCHES_PER_SIDE;
+  const tile = createPlane({ width: tileSize, height: tileSize });
+  const random = createRandom(1);
+  for (let top = 0; top < tileSize; top += spacing) {
+    for (let left = 0; left < tileSize; left += spacing) {
+      const { data } = sources[Math.floor(random() * SOURCE_COUNT)];
+      const isFlippedX = random() < 0.5;
+      const isFlippedY = random() < 0.5;
+      for (let row = 0; row < size; row++) {
+        const sourceOffset = (isFlippedY ? size - 1 - row : row) * size;
+        const tileOffset = ((top + row) % tileSize) * tileSize;
+        for (let column = 0; column < size; column++) {
+          const value = data[sourceOffset + (isFlippedX ? size - 1 - column : column)];
+          tile.data[tileOffset + ((left + column) % tileSize)] +=
+            value * window[row] * window[column];
+        }
+      }
+    }
+  }
+  return tile;
+}
+
+/** Returns the factor, near 1, by which to multiply a smooth fill at a pixel of photo resolution. */
+export function sampleSkinTexture(
+  { width, height, data }: Plane,
+  column: number,
+  row: number,
+): number {
+  return 1 + data[(row % height) * width + (column % width)];
+}
