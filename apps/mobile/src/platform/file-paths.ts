@@ -24,6 +24,10 @@ export function toFileUri(path: string): string {
   return `file://${encodeURI(path)}`;
 }
 
+export function toFilePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(/^file:\/\//, ""));
+}
+
 /** Also resolves when the directory exists. Android's manifest excludes it from backups there. */
 export function createPhotoDirectory(): Promise<void> {
   return mkdir(PHOTO_DIRECTORY_PATH, { NSURLIsExcludedFromBackupKey: true });
