@@ -23,6 +23,10 @@ export default defineConfig(
       eqeqeq: "error",
       "one-var": ["error", "never"],
       "no-nested-ternary": "error",
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }],
       // Imports point one way: dev and tools -> apps -> packages.
       "import-x/no-restricted-paths": [

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useIsLargeText } from "../hooks/use-is-large-text";
+import { spacing } from "../theme/tokens";
+
+const ITEM_WIDTHS = { tile: 124, card: 160 } as const;
+const LARGE_TEXT_WIDTH_SCALE = 1.55;
+
+interface HorizontalListProps<Item> {
+  readonly items: readonly Item[];
+  readonly itemSize: keyof typeof ITEM_WIDTHS;
+  readonly renderItem: (item: Item) => ReactElement;
+}
+
+/** A short row that scrolls sideways, through the page margins. */
+export function HorizontalList<Item extends { readonly id: string }>({
+  items,
+  itemSize,
+  renderItem,
+}: HorizontalListProps<Item>) {
+  const width = ITEM_WIDTHS[itemSize] * (useIsLargeText() ? LARGE_TEXT_WIDTH_SCALE : 1);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {items.map((item) => (
+        <View key={item.id} style={{ width }}>
+          {renderItem(item)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -spacing.page },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page },
+});

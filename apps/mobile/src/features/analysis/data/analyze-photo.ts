@@ -1,0 +1,71 @@
+import { analyzeFace } from "@facewise/face";
+import { v4 as createUuid } from "uuid";
+import type { AppServices } from "../../../app/services-context";
+import { UnreadablePhotoError } from "../../../app/services/photos";
+import { getImageFileName, getLandmarksKey } from "../../../storage/record-keys";
+import type { CaptureProblem } from "../../capture/domain/capture-problem";
+import type { Analysis } from "../domain/analysis";
+import { computeFaceBounds } from "../domain/face-crop";
+import { saveAnalysis } from "./analysis-records";
+
+type AnalysisStatus = "ok" | "model_failed" | CaptureProblem;
+
+async function createAnalysis(
+  services: AppServices,
+  sourceUri: string,
+  id: string,
+): Promise<AnalysisStatus> {
+  const { faceLandmarker, fileStore, photoImporter } = services;
+  const photoPath = getImageFileName(id);
+  try {
+    await photoImporter.importPhoto(sourceUri, photoPath);
+  } catch (error) {
+    return error instanceof UnreadablePhotoError ? "unreadable_photo" : "storage_full";
+  }
+
+  const outcome = await faceLandmarker
+    .detectFace(fileStore.getUri(photoPath))
+    .then(analyzeFace)
+    .catch(() => ({ status: "model_failed" as const }));
+  if (outcome.status !== "ok") return outcome.status;
+
+  const { points, overlay } = outcome;
+  const analysis: Analysis = {
+    ...outcome.analysis,
+    schemaVersion: 1,
+    id,
+    photoPath,
+    createdAt: new Date().toISOString(),
+    faceBounds: computeFaceBounds(overlay.outline, outcome.analysis),
+  };
+  try {
+    await saveAnalysis(services, analysis, { schemaVersion: 1, points, overlay });
+    return "ok";
+  } catch {
+    return "storage_full";
+  }
+}
+
+/**
+ * Imports, measures and stores the photo at `sourceUri`. Any status but `ok` leaves no record or
+ * stored file. `sourceUri` is deleted, except after `model_failed`, when a retry needs it.
+ */
+export async function analyzePhoto(
+  services: AppServices,
+  sourceUri: string,
+): Promise<{ status: AnalysisStatus; analysisId: string }> {
+  const { fileStore, recordStore } = services;
+  const analysisId = createUuid();
+  const status = await createAnalysis(services, sourceUri, analysisId);
+
+  const deletions: Promise<void>[] = [];
+  if (status !== "ok") {
+    deletions.push(recordStore.deleteRecords([getLandmarksKey(analysisId)]));
+    deletions.push(fileStore.deleteFile(getImageFileName(analysisId)));
+  }
+  if (status !== "model_failed") deletions.push(fileStore.deleteTemporaryFiles());
+  // The cleanup at the next launch repeats a deletion that fails.
+  await Promise.allSettled(deletions);
+
+  return { status, analysisId };
+}

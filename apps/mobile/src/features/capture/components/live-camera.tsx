@@ -1,0 +1,81 @@
+import { useIsFocused } from "@react-navigation/native";
+import ImageIcon from "lucide-react-native/icons/image";
+import SwitchCamera from "lucide-react-native/icons/switch-camera";
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useServices } from "../../../app/services-context";
+import type { CameraFacing, CameraHandle } from "../../../app/services/camera";
+import { ScreenFooter } from "../../../components/screen";
+import { ToolbarButton } from "../../../components/toolbar-button";
+import { useIsForeground } from "../../../hooks/use-is-foreground";
+import { spacing } from "../../../theme/tokens";
+import { CAPTURE_PROBLEM_TEXT, type CaptureProblem } from "../domain/capture-problem";
+import { preloadModels, useAcquirePhoto, usePickPhoto } from "../hooks/use-acquire-photo";
+import { OvalGuide } from "./oval-guide";
+import { ShutterButton } from "./shutter-button";
+import { Viewfinder, ViewfinderCaption } from "./viewfinder";
+
+interface LiveCameraProps {
+  readonly facing: CameraFacing;
+  readonly problem: CaptureProblem | undefined;
+  readonly onFlip: () => void;
+  readonly onUnavailable: () => void;
+}
+
+export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCameraProps) {
+  const { camera, faceLandmarker, haptics } = useServices();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [isReady, setIsReady] = useState(false);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const picker = usePickPhoto();
+  const shutter = useAcquirePhoto("camera", async () => {
+    haptics.playEffect("impact");
+    return cameraRef.current?.capturePhoto();
+  });
+
+  useEffect(() => preloadModels(faceLandmarker), [faceLandmarker]);
+
+  return (
+    <>
+      <Viewfinder>
+        <camera.View
+          ref={cameraRef}
+          facing={facing}
+          isActive={isFocused && isForeground}
+          onReady={() => setIsReady(true)}
+          onUnavailable={onUnavailable}
+        />
+        <OvalGuide />
+      </Viewfinder>
+      <ScreenFooter>
+        {problem ? (
+          <ViewfinderCaption isWarning {...CAPTURE_PROBLEM_TEXT[problem]} />
+        ) : (
+          <ViewfinderCaption
+            title="Fit your face in the oval"
+            message="Arm’s length, eye level, glasses off."
+          />
+        )}
+        <View style={styles.toolbar}>
+          <ToolbarButton icon={ImageIcon} label="Choose photo" onPress={picker.acquirePhoto} />
+          <ShutterButton
+            isReady={isReady}
+            isCapturing={shutter.isPending}
+            onPress={shutter.acquirePhoto}
+          />
+          <ToolbarButton
+            icon={SwitchCamera}
+            label="Flip camera"
+            isDisabled={shutter.isPending}
+            onPress={onFlip}
+          />
+        </View>
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: "row", alignItems: "center", marginTop: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { ScanIndicator } from "../../../components/scan-indicator";
+import { colors, radii, spacing } from "../../../theme/tokens";
+import { FacePhoto } from "../../analysis/components/face-photo";
+import type { Analysis } from "../../analysis/domain/analysis";
+import type { Preview, TryOnSelection } from "../../previews/domain/preview";
+import { LOOK_PICTURE_ASPECT_RATIO, LookPicture } from "./look-picture";
+
+interface LookHeroProps {
+  readonly analysis: Analysis;
+  readonly selection: TryOnSelection;
+  readonly preview: Preview | undefined;
+}
+
+/** The catalogue picture, or the user's photo once the look is being rendered onto it. */
+export function LookHero({ analysis, selection, preview }: LookHeroProps) {
+  const picture = <LookPicture lookId={selection.lookId} finishId={selection.finishId} />;
+  if (!preview || preview.status === "failed") return <View style={styles.hero}>{picture}</View>;
+  return (
+    <FacePhoto
+      analysis={analysis}
+      imagePath={preview.imagePath}
+      aspectRatio={LOOK_PICTURE_ASPECT_RATIO}
+      framing="face"
+      style={styles.hero}
+    >
+      {preview.status === "pending" && <ScanIndicator label="Making your preview" />}
+      <View style={styles.thumbnail}>{picture}</View>
+    </FacePhoto>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { overflow: "hidden", borderRadius: radii.photo },
+  thumbnail: {
+    position: "absolute",
+    right: spacing.md,
+    bottom: spacing.md,
+    width: "24%",
+    overflow: "hidden",
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+});

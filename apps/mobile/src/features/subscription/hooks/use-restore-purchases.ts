@@ -1,0 +1,16 @@
+import { useMutation } from "@tanstack/react-query";
+import { useServices } from "../../../app/services-context";
+import { showToast } from "../../../components/toast";
+import { restorePurchases } from "../data/subscription-status";
+
+export function useRestorePurchases() {
+  const services = useServices();
+  return useMutation({
+    mutationFn: () => restorePurchases(services),
+    onSuccess: ({ isPro }) =>
+      showToast(
+        isPro ? "Facewise Pro is restored." : "This store account has no subscription to restore.",
+      ),
+    meta: { errorToast: "The store could not be reached. Try again in a moment." },
+  });
+}
