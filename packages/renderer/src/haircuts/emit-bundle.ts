@@ -18,20 +18,22 @@ export interface Emitter {
 }
 
 const STRAND_TONE_SIGMA = 0.16;
-const FLYAWAY_WIDTH_MM = 0.075;
-const FLYAWAY_TONE = 1.25;
+/** Share of the strands that wander from their bundle as single hairs, and their multipliers. */
+const LOOSE_FRACTION = 0.12;
+const LOOSE_FRIZZ = 5;
+const LOOSE_WIDTH = 0.5;
 const TIP_WIDTH_FRACTION = 0.35;
 /** A strand at the very hairline starts this thin, and has its full width after the distance. */
 const HAIRLINE_WIDTH_FRACTION = 0.25;
 const THICKENING_DISTANCE_MM = 25;
-const SEGMENTS_PER_BEND = 7;
+const SEGMENTS_PER_BEND = 5;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const STRAND_HIGHLIGHT_SIGMA = 0.03;
 /** Grey hair gathers at the temples and in the lighter locks. */
 const TEMPLE_GREY_GAIN = 1.2;
 const LOCK_GREY_GAIN = 1.5;
-const NAPE_EXPOSURE = 0.16;
+const NAPE_EXPOSURE = 0.4;
 
 const distancesMm: number[] = [];
 const widths: number[] = [];
@@ -107,8 +109,8 @@ export function emitBundles(emitter: Emitter, section: Section, guides: readonly
   for (const guide of guides) {
     prepareBundle(emitter, section, guide);
     for (let strandIndex = 0; strandIndex < bundle.strandCount; strandIndex++) {
-      const isFlyaway = random() < bundle.flyawayFraction;
-      const frizzMm = isFlyaway ? bundle.flyawayMm * random() : bundle.frizzMm;
+      const isLoose = segmentCount >= SEGMENTS_PER_BEND && random() < LOOSE_FRACTION;
+      const frizzMm = bundle.frizzMm * (isLoose ? LOOSE_FRIZZ : 1);
       offsetStrand(points, guide, bundle, random);
       applyFrizz(points, frizzMm, segmentCount / SEGMENTS_PER_BEND, random);
       if (bundle.coil) {
@@ -122,10 +124,8 @@ export function emitBundles(emitter: Emitter, section: Section, guides: readonly
           2 * Math.PI * random(),
         );
       }
-      const widthMm = isFlyaway ? FLYAWAY_WIDTH_MM : bundle.widthMm;
-      const tone =
-        Math.exp(guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random)) *
-        (isFlyaway ? FLYAWAY_TONE : 1);
+      const widthMm = bundle.widthMm * (isLoose ? LOOSE_WIDTH : 1);
+      const tone = Math.exp(guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random));
       const gloss = tone * (0.6 + 1.6 * random() * random());
       strands.beginStrand(
         sampleGreyAmount(emitter, guide),
@@ -140,7 +140,7 @@ export function emitBundles(emitter: Emitter, section: Section, guides: readonly
           widthMm * widths[index],
           tone * tones[index],
           exposures[index],
-          gloss,
+          gloss * (0.4 + 1.2 * random()),
         );
       }
     }

@@ -1,10 +1,11 @@
 /** Hierarchical clumping: each level's guides inherit from, and converge on, those of the coarser one. */
-import type { Vector3 } from "three";
-import { sampleNormal, type Random } from "../math/random";
+import { Vector3 } from "three";
+import { createRandom, sampleNormal, type Random } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
 import { applyFrizz } from "./frizz";
 import { findNearestGuide, type Deviation, type GrowthContext, type Guide } from "./guide";
 import type { ClumpLevel, Section } from "./haircut-style";
+import { AVERAGE_HAIRLINE } from "./hairline";
 import { getFollicleDensity, isWithinBounds, sampleRoots } from "./scalp";
 import { createCombTracer } from "./trace-combed";
 import { createDrapeTracer } from "./trace-draped";
@@ -13,18 +14,26 @@ import { createDrapeTracer } from "./trace-draped";
 const STRAY_FRACTION = 0.1;
 const STRAY_ATTRACTION = 0.25;
 const STRAY_FRIZZ = 2.5;
-const SEGMENTS_PER_BEND = 12;
+/** On the first level; each finer level bends more often. */
+const SEGMENTS_PER_BEND = 13;
 /** Cosines to the camera between which combed hair disappears behind the head. */
 const HIDDEN_COSINE = -0.55;
 const VISIBLE_COSINE = -0.15;
 /** Draped hair from the back of the head shows only beside the neck, so it can be sparser. */
 const HIDDEN_DRAPE_DENSITY = 0.3;
 
+type RootContext = Pick<GrowthContext, "hairline" | "cameraDirection">;
+
+/** Coarse levels take their roots from this, so that every person gets the same locks. */
+const AVERAGE_PERSON: RootContext = {
+  hairline: AVERAGE_HAIRLINE,
+  cameraDirection: new Vector3(0, 0, 1),
+};
 const NO_DEVIATION: Deviation = { length: 0, height: 0, turn: 0 };
 
 function getRootWeight(
   section: Section,
-  context: GrowthContext,
+  context: RootContext,
   root: Vector3,
   random: Random,
 ): number {
@@ -57,16 +66,19 @@ function followParent(points: Float32Array, parent: Guide, attraction: number): 
 }
 
 /** Returns the guides of each of the section's levels. */
-export function growGuides(section: Section, context: GrowthContext, random: Random): Guide[][] {
+export function growGuides(section: Section, context: GrowthContext, seed: number): Guide[][] {
   const { shape, segmentCount } = section;
   const tracePath =
     shape.kind === "combed" ? createCombTracer(shape) : createDrapeTracer(shape, context.gravity);
   const valueCount = (segmentCount + 1) * 3;
   let parents: Guide[] = [];
-  return section.levels.map((level) => {
+  return section.levels.map((level, levelIndex) => {
+    const random = createRandom(seed + levelIndex);
+    const rootContext = levelIndex === section.levels.length - 1 ? context : AVERAGE_PERSON;
+    const bendCount = ((levelIndex + 1) * segmentCount) / SEGMENTS_PER_BEND;
     const roots = sampleRoots(
       level.guideCount,
-      (root) => getRootWeight(section, context, root, random),
+      (root) => getRootWeight(section, rootContext, root, random),
       random,
     );
     const storage = new Float32Array(2 * roots.length * valueCount);
@@ -81,12 +93,7 @@ export function growGuides(section: Section, context: GrowthContext, random: Ran
       tracePath(tracedPoints, root, deviation);
       points.set(tracedPoints);
       if (parent) followParent(points, parent, level.attraction * (isStray ? STRAY_ATTRACTION : 1));
-      applyFrizz(
-        points,
-        level.frizzMm * (isStray ? STRAY_FRIZZ : 1),
-        segmentCount / SEGMENTS_PER_BEND,
-        random,
-      );
+      applyFrizz(points, level.frizzMm * (isStray ? STRAY_FRIZZ : 1), bendCount, random);
       const logTone = (parent?.logTone ?? 0) + level.toneSigma * sampleNormal(random);
       return { root, deviation, tracedPoints, points, logTone };
     });

@@ -42,6 +42,8 @@ export interface FallProfile {
   readonly rootAngleDeg: number;
   /** Azimuth at which the hair leaves the widest part of the skull. */
   readonly exitAzimuthDeg: number;
+  /** How far the hair sags toward the face on its way there. */
+  readonly sagDeg: number;
   /** Height of the outermost hair above that part. */
   readonly volumeMm: number;
   readonly tipYMm: number;
@@ -90,9 +92,7 @@ export interface StrandBundle {
   readonly frizzMm: number;
   /** Largest share of the guide's length by which a strand is shorter. */
   readonly thinning: number;
-  /** Share of the strands that leave the bundle as single hairs, and how far. */
-  readonly flyawayFraction: number;
-  readonly flyawayMm: number;
+
   readonly coil?: { readonly radiusMm: number; readonly periodMm: number };
 }
 
@@ -115,10 +115,14 @@ export interface Section {
   readonly tone: Curve;
   /** Length of the fine hairs along the hairline; 0 for none. */
   readonly vellusLengthMm: number;
+  /** Single hairs that stand away from the locks. */
+  readonly flyaways?: { readonly count: number; readonly lengthMm: number };
 }
 
 export interface HaircutStyle {
   readonly sections: readonly Section[];
+  /** Selects the arrangement of the locks, which is the same for every person. */
+  readonly seed: number;
   readonly coverage: HaircutCoverage;
   /** Relative thickness of the hair by y in millimetres. Values below 1 produce a fade. */
   readonly fade: Curve;

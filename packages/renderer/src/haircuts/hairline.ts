@@ -37,6 +37,10 @@ const SEARCH_OFFSETS_DEG = createRange(-16, 9, 0.5);
 /** Hair that begins between these offsets is increasingly likely to be a fringe. */
 const LOWEST_HAIRLINE_OFFSET_DEG = -7;
 const FRINGE_OFFSET_DEG = -13;
+/** The hair mask begins where the hair is dense, this far behind the first hairs. */
+const MASK_LAG_DEG = 2;
+/** Swept hair hides one side of a hairline, so each side rises by this share toward its mirror image. */
+const SYMMETRY_WEIGHT = 0.6;
 const MAX_FITTED_BEARING_DEG = 105;
 const SMOOTHING_SIGMA_DEG = 5;
 const IRREGULARITY_OCTAVES = [
@@ -77,15 +81,20 @@ function measureOffsetDeg({ bust, hairMask }: HairAnalysis, bearingDeg: number):
     getSkullPoint(point, 0, point).applyMatrix4(bust.head.headToImage);
     return samplePlane(hairMask, point.x, point.y) > 0.5;
   });
-  const offsetDeg = firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG);
+  const offsetDeg = (firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG)) - MASK_LAG_DEG;
   return offsetDeg * smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg);
 }
 
 /** Follows the person's own hairline where it is visible, and the average one elsewhere. */
 export function fitHairline(analysis: HairAnalysis): Hairline {
   if (analysis.isBald) return AVERAGE_HAIRLINE;
-  const data = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
+  const offsetsDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
     Math.abs(bearingDeg) > MAX_FITTED_BEARING_DEG ? 0 : measureOffsetDeg(analysis, bearingDeg),
+  );
+  const data = offsetsDeg.map(
+    (offsetDeg, index) =>
+      offsetDeg +
+      SYMMETRY_WEIGHT * Math.max(0, offsetsDeg[offsetsDeg.length - 1 - index] - offsetDeg),
   );
   return createHairline(
     blurPlane({ width: data.length, height: 1, data }, SMOOTHING_SIGMA_DEG).data,

@@ -3,6 +3,7 @@ import { analyzeHair } from "../hair/analyze-hair";
 import { removeHair } from "../hair-removal/remove-hair";
 import type { Scene } from "../scene/scene";
 import { drawHaircut } from "./draw-haircut";
+import { estimateOverheadIntensity } from "./hair-lights";
 import { fitHairline } from "./hairline";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
@@ -14,5 +15,6 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
     masks,
     hairColor: analysis.hairColor,
     hairline: fitHairline(analysis),
+    overheadIntensity: estimateOverheadIntensity(analysis),
   });
 }

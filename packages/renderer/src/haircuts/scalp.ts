@@ -1,16 +1,26 @@
 /** Where hair grows. A root is a unit direction from the skull's centre. */
 import { Vector3, type Vector3Like } from "three";
+import { sampleNoise2D } from "../math/noise";
 import type { Random } from "../math/random";
-import { smoothstep } from "../math/scalar";
+import { lerp, smoothstep } from "../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
 import type { HalfSpace } from "./haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 
 /** Distances from the hairline between which the hair thickens. */
-const FIRST_HAIR_MM = -6;
-const FULL_HAIR_MM = 9;
-/** Neighbouring sections overlap by this much, so that their border is not a straight line. */
-const BORDER_JITTER_MM = 2;
+const FIRST_HAIR_MM = -8;
+const FULL_HAIR_MM = 11;
+/** Multiplier of those distances at the sides of the head. */
+const TEMPLE_SOFTNESS = 1.7;
+/** Hair begins in tufts, which move the hairline by up to this distance. */
+const TUFT_DEPTH_MM = 2;
+const TUFT_FREQUENCY = 14;
+/** Neighbouring sections overlap by this much. */
+const BORDER_JITTER_MM = 3;
+const BORDER_WAVE_MM = 1.3;
+const BORDER_WAVE_FREQUENCY = 4;
+/** Toward the crown, the two sides of a parting interleave over this width. */
+const CROWN_OVERLAP_MM = 30;
 const MAX_ATTEMPTS_PER_ROOT = 200;
 
 const offset = new Vector3();
@@ -18,7 +28,22 @@ const normal = new Vector3();
 
 /** Returns the follicle density, from 0 on the face to 1 behind the hairline. */
 export function getFollicleDensity(hairline: Hairline, root: Vector3Like): number {
-  return smoothstep(FIRST_HAIR_MM, FULL_HAIR_MM, getHairlineDistanceMm(hairline, root));
+  const softness = lerp(1, TEMPLE_SOFTNESS, root.x * root.x);
+  const distanceMm = getHairlineDistanceMm(hairline, root) / softness;
+  if (distanceMm > FULL_HAIR_MM + TUFT_DEPTH_MM) return 1;
+  if (distanceMm < FIRST_HAIR_MM - TUFT_DEPTH_MM) return 0;
+  const tuftMm = TUFT_DEPTH_MM * sampleNoise2D(root.x * TUFT_FREQUENCY, root.y * TUFT_FREQUENCY);
+  return smoothstep(FIRST_HAIR_MM, FULL_HAIR_MM, distanceMm + tuftMm);
+}
+
+/** Returns the sideways displacement that keeps partings and section borders from being straight. */
+export function getBorderOffsetMm({ y, z }: Vector3Like): number {
+  return BORDER_WAVE_MM * sampleNoise2D(y * BORDER_WAVE_FREQUENCY, z * BORDER_WAVE_FREQUENCY);
+}
+
+/** Returns 0 at the forehead, where a parting is open, and 1 at the crown, where hair closes it. */
+export function getPartingClosure(root: Vector3Like): number {
+  return smoothstep(0.6, -0.1, root.z);
 }
 
 export function isWithinBounds(
@@ -27,6 +52,8 @@ export function isWithinBounds(
   random: Random,
 ): boolean {
   getSkullPoint(root, 0, offset).sub(SKULL_CENTER_MM);
+  offset.x +=
+    getBorderOffsetMm(root) + (random() - 0.5) * CROWN_OVERLAP_MM * getPartingClosure(root);
   const jitterMm = (random() - 0.5) * BORDER_JITTER_MM;
   return bounds.every(
     (bound) => normal.fromArray(bound.normal).normalize().dot(offset) > bound.offsetMm + jitterMm,

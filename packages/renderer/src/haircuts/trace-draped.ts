@@ -1,7 +1,7 @@
 /** Long hair: an arc from the root over the skull, then a fall that is lofted between profiles. */
 import { MathUtils, Vector3 } from "three";
 import { sampleNoise2D } from "../math/noise";
-import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
 import type { Deviation } from "./guide";
 import type { DrapedShape, FallProfile } from "./haircut-style";
@@ -12,7 +12,18 @@ const SCALP_RADIUS_MM = 95;
 const LIFT_DISTANCE_MM = 9;
 /** Height of the hair that grows above the ears, relative to the hair from the parting. */
 const INNER_LAYER_HEIGHT = 0.15;
-const HEIGHT_SIGMA = 0.16;
+const MAX_HEIGHT_DEVIATION = 0.45;
+/** Share of the sag by the share of the arc. It ends flat, so that the arc joins the fall smoothly. */
+const SAG_PROFILE: Curve = [
+  [0, 0],
+  [0.15, 0.6],
+  [0.3, 0.93],
+  [0.42, 1],
+  [0.55, 0.9],
+  [0.7, 0.58],
+  [0.85, 0.22],
+  [1, 0],
+];
 /** Points lie closer together near the root, where the path bends most. */
 const SPACING_EXPONENT = 1.25;
 /** Hair starts to follow gravity instead of the head over this distance. */
@@ -32,6 +43,7 @@ interface Drape {
   readonly rootBearingRad: number;
   readonly rootPolarRad: number;
   readonly exitPolarRad: number;
+  readonly sagRad: number;
   readonly liftMm: number;
   readonly heightMm: number;
   readonly wavePhaseRad: number;
@@ -54,7 +66,7 @@ function planDrape(shape: DrapedShape, root: Vector3, deviation: Deviation): Dra
   const blend = clamp(MathUtils.inverseLerp(front.rootAngleDeg, back.rootAngleDeg, rootAngleDeg));
   const rootBearingRad = Math.atan2(root.x, Math.max(0, root.y));
   const layer = lerp(INNER_LAYER_HEIGHT, 1, smoothstep(Math.PI / 2, 0, side * rootBearingRad));
-  const heightScale = layer * Math.exp(HEIGHT_SIGMA * deviation.height);
+  const heightScale = layer * (1 + MAX_HEIGHT_DEVIATION * Math.tanh(deviation.height / 2));
   const exitAzimuthDeg = lerp(front.exitAzimuthDeg, back.exitAzimuthDeg, blend);
   const waveNoise = sampleNoise2D(side * rootPolarRad * WAVE_NOISE_FREQUENCY, layer / 2);
   return {
@@ -64,6 +76,7 @@ function planDrape(shape: DrapedShape, root: Vector3, deviation: Deviation): Dra
     rootBearingRad,
     rootPolarRad,
     exitPolarRad: (exitAzimuthDeg + shape.turnSigmaDeg * deviation.turn) * MathUtils.DEG2RAD,
+    sagRad: layer * lerp(front.sagDeg, back.sagDeg, blend) * MathUtils.DEG2RAD,
     liftMm: shape.rootLiftMm * heightScale,
     heightMm: lerp(front.volumeMm, back.volumeMm, blend) * heightScale,
     wavePhaseRad: WAVE_NOISE_RAD * waveNoise + WAVE_SIGMA_RAD * deviation.length,
@@ -79,11 +92,9 @@ function setArcPoint(
 ): void {
   const fraction = distanceMm / arcLengthMm;
   const bearingRad = lerp(drape.rootBearingRad, (side * Math.PI) / 2, fraction);
-  const polarRad = lerp(
-    drape.rootPolarRad,
-    drape.exitPolarRad,
-    smoothstep(0, 1.5, fraction) / smoothstep(0, 1.5, 1),
-  );
+  const polarRad =
+    lerp(drape.rootPolarRad, drape.exitPolarRad, fraction * (2 - fraction)) -
+    drape.sagRad * evaluateCurve(SAG_PROFILE, fraction);
   const rise = 1 - Math.exp(-distanceMm / LIFT_DISTANCE_MM);
   const heightMm = rise * lerp(drape.liftMm, drape.heightMm, fraction);
   getSkullPoint(setFromPolar(target, bearingRad, polarRad), heightMm, target);

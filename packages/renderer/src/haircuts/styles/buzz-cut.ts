@@ -15,8 +15,6 @@ const SCALP: Section = {
     tipSpreadMm: 1.5,
     frizzMm: 0.8,
     thinning: 0.5,
-    flyawayFraction: 0,
-    flyawayMm: 0,
   },
   tone: [
     [0, 1],
@@ -66,6 +64,7 @@ const SCALP: Section = {
 /** Guard 2 on top, fading to the skin at the ears. */
 export const BUZZ_CUT: HaircutStyle = {
   sections: [SCALP],
+  seed: 1,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
     [10, 0.35],

@@ -1,67 +1,71 @@
 import type { DrapedShape, HaircutStyle, Section } from "../haircut-style";
 
-const PARTING_X_MM = -12;
+const PARTING_X_MM = -14;
 
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
   side: 1,
-  rootLiftMm: 9,
+  rootLiftMm: 7,
   waveAmplitudeMm: [
     [-160, 9],
     [-50, 6],
     [10, 1.5],
     [45, 0],
   ],
-  wavePeriodMm: 125,
+  wavePeriodMm: 120,
   tipSigmaMm: 13,
   turnSigmaDeg: 3.5,
   profiles: [
     {
       rootAngleDeg: 40,
-      exitAzimuthDeg: 56,
-      volumeMm: 10,
+      exitAzimuthDeg: 50,
+      sagDeg: 9,
+      volumeMm: 12,
       tipYMm: -120,
       outwardMm: [
-        [-140, -14],
-        [-90, -4],
-        [-40, 5],
-        [0, 6],
+        [-140, -6],
+        [-90, 4],
+        [-45, 11],
+        [-10, 11],
+        [20, 6],
         [45, 0],
       ],
       forwardMm: [
-        [-120, 0],
-        [-20, -6],
+        [-120, -8],
+        [-20, -12],
         [45, 0],
       ],
     },
     {
       rootAngleDeg: 58,
-      exitAzimuthDeg: 67,
-      volumeMm: 15,
+      exitAzimuthDeg: 62,
+      sagDeg: 7,
+      volumeMm: 17,
       tipYMm: -195,
       outwardMm: [
-        [-220, -20],
-        [-140, -14],
-        [-80, -3],
-        [-10, 4],
+        [-220, -16],
+        [-140, -10],
+        [-80, 1],
+        [-10, 7],
         [45, 0],
       ],
       forwardMm: [
         [-220, 35],
-        [-90, 4],
+        [-90, 0],
         [45, 0],
       ],
     },
     {
       rootAngleDeg: 88,
-      exitAzimuthDeg: 90,
-      volumeMm: 19,
+      exitAzimuthDeg: 86,
+      sagDeg: 3,
+      volumeMm: 18,
       tipYMm: -215,
       outwardMm: [
         [-220, -4],
-        [-150, 8],
-        [-80, 10],
-        [-10, 6],
+        [-150, 9],
+        [-80, 12],
+        [-10, 7],
         [45, 0],
       ],
       forwardMm: [
@@ -73,12 +77,13 @@ const RIGHT_SHAPE: DrapedShape = {
     },
     {
       rootAngleDeg: 105,
-      exitAzimuthDeg: 115,
-      volumeMm: 18,
+      exitAzimuthDeg: 110,
+      sagDeg: 0,
+      volumeMm: 17,
       tipYMm: -200,
       outwardMm: [
-        [-200, 16],
-        [-120, 14],
+        [-200, 18],
+        [-120, 17],
         [45, 0],
       ],
       forwardMm: [
@@ -87,8 +92,9 @@ const RIGHT_SHAPE: DrapedShape = {
       ],
     },
     {
-      rootAngleDeg: 140,
-      exitAzimuthDeg: 155,
+      rootAngleDeg: 150,
+      exitAzimuthDeg: 150,
+      sagDeg: 0,
       volumeMm: 14,
       tipYMm: -200,
       outwardMm: [
@@ -107,24 +113,23 @@ const RIGHT_SIDE: Section = {
   bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM }],
   segmentCount: 28,
   vellusLengthMm: 12,
+  flyaways: { count: 300, lengthMm: 38 },
   levels: [
-    { guideCount: 26, attraction: 0, variation: 0.8, frizzMm: 4, toneSigma: 0.14 },
-    { guideCount: 140, attraction: 0.5, variation: 0.5, frizzMm: 2.8, toneSigma: 0.14 },
-    { guideCount: 850, attraction: 0.6, variation: 0.3, frizzMm: 1.5, toneSigma: 0.1 },
+    { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 5, toneSigma: 0.14 },
+    { guideCount: 140, attraction: 0.55, variation: 0.55, frizzMm: 4, toneSigma: 0.16 },
+    { guideCount: 800, attraction: 0.65, variation: 0.3, frizzMm: 2, toneSigma: 0.1 },
   ],
   bundle: {
     strandCount: 5,
-    widthMm: 0.23,
+    widthMm: 0.19,
     rootSpreadMm: 1,
     tipSpreadMm: 1.2,
-    frizzMm: 1,
+    frizzMm: 1.3,
     thinning: 0.25,
-    flyawayFraction: 0.035,
-    flyawayMm: 14,
   },
   tone: [
-    [0, 0.65],
-    [50, 0.95],
+    [0, 0.6],
+    [60, 0.95],
     [260, 1.3],
   ],
   shape: RIGHT_SHAPE,
@@ -136,9 +141,45 @@ const LEFT_SIDE: Section = {
   shape: { ...RIGHT_SHAPE, side: -1 },
 };
 
+/** Wide strands that close the shaded space behind the neck at little cost. */
+const RIGHT_NAPE: Section = {
+  bounds: [
+    { normal: [1, 0, 0], offsetMm: 0 },
+    { normal: [0, 0, -1], offsetMm: 12 },
+    { normal: [0, -1, 0], offsetMm: -45 },
+  ],
+  segmentCount: 12,
+  vellusLengthMm: 0,
+  levels: [{ guideCount: 400, attraction: 0, variation: 0.8, frizzMm: 2, toneSigma: 0.2 }],
+  bundle: {
+    strandCount: 3,
+    widthMm: 0.7,
+    rootSpreadMm: 2,
+    tipSpreadMm: 2,
+    frizzMm: 1,
+    thinning: 0.12,
+  },
+  tone: [
+    [0, 0.7],
+    [200, 0.9],
+  ],
+  shape: RIGHT_SHAPE,
+};
+
+const LEFT_NAPE: Section = {
+  ...RIGHT_NAPE,
+  bounds: [
+    { normal: [-1, 0, 0], offsetMm: 0 },
+    { normal: [0, 0, -1], offsetMm: 12 },
+    { normal: [0, -1, 0], offsetMm: -45 },
+  ],
+  shape: { ...RIGHT_SHAPE, side: -1 },
+};
+
 /** Loose waves past the collarbone from an off-centre parting; the shortest layer frames the jaw. */
 export const LONG_LAYERS: HaircutStyle = {
-  sections: [LEFT_SIDE, RIGHT_SIDE],
+  sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE],
+  seed: 1,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [
     [0, 1],

@@ -7,6 +7,7 @@ const TOP: Section = {
   bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
   segmentCount: 7,
   vellusLengthMm: 8,
+  flyaways: { count: 200, lengthMm: 9 },
   levels: [
     { guideCount: 60, attraction: 0, variation: 0.65, frizzMm: 1.5, toneSigma: 0.1 },
     { guideCount: 380, attraction: 0.3, variation: 0.7, frizzMm: 1.6, toneSigma: 0.14 },
@@ -19,8 +20,6 @@ const TOP: Section = {
     tipSpreadMm: 0.55,
     frizzMm: 0.6,
     thinning: 0.45,
-    flyawayFraction: 0.03,
-    flyawayMm: 4,
   },
   tone: [
     [0, 0.65],
@@ -147,8 +146,6 @@ const SIDES: Section = {
     tipSpreadMm: 1.4,
     frizzMm: 0.6,
     thinning: 0.5,
-    flyawayFraction: 0,
-    flyawayMm: 0,
   },
   tone: [
     [0, 0.8],
@@ -198,6 +195,7 @@ const SIDES: Section = {
 /** Choppy locks of 3 to 5 cm, combed forward into a short fringe, over faded sides. */
 export const TEXTURED_CROP: HaircutStyle = {
   sections: [TOP, SIDES],
+  seed: 1,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
     [10, 0.35],

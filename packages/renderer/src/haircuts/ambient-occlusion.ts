@@ -1,0 +1,64 @@
+/**
+ * Darkens the gaps between locks with an exponential shadow map (Annen et al. 2008) seen from the
+ * camera: a blurred, depth-weighted sum of the hair around and in front of each vertex.
+ */
+import { blurPlane } from "../image/blur";
+import { createPlane, getPixelIndex } from "../image/plane";
+import { lerp } from "../math/scalar";
+import { projectToImage } from "../scene/head";
+import type { Viewport } from "../scene/viewport";
+import { VERTEX_LAYOUT, type StrandBuffer } from "../strands/strand-buffer";
+
+const CELL_MM = 1.5;
+const RADIUS_MM = 4;
+/** Hair that is nearer by this distance weighs e times as much. */
+const DEPTH_SCALE_MM = 7;
+/** Weighted layers of hair that halve the ambient light. */
+const HALF_EXPOSURE_LAYER_COUNT = 2;
+const MIN_EXPOSURE = 0.2;
+
+export function applyAmbientOcclusion(
+  { vertices, vertexCount }: StrandBuffer,
+  viewport: Viewport,
+): void {
+  const { stride, width, exposure } = VERTEX_LAYOUT;
+  const { head } = viewport;
+  const cellsPerPx = 1 / (CELL_MM * head.pixelsPerMm);
+  const sums = createPlane({
+    width: Math.ceil(viewport.width * cellsPerPx),
+    height: Math.ceil(viewport.height * cellsPerPx),
+  });
+  const originDepth = projectToImage(head, 0, 0, 0).z;
+  const weights = new Float32Array(vertexCount);
+  const cellIndices = new Int32Array(vertexCount);
+  for (let index = 0; index < vertexCount; index++) {
+    const offset = index * stride;
+    weights[index] = Math.exp(
+      (vertices[offset + 2] - originDepth) / (DEPTH_SCALE_MM * head.pixelsPerMm),
+    );
+    cellIndices[index] = getPixelIndex(
+      sums,
+      vertices[offset] * cellsPerPx,
+      vertices[offset + 1] * cellsPerPx,
+    );
+    const isInside =
+      vertices[offset] > 0 &&
+      vertices[offset] < viewport.width &&
+      vertices[offset + 1] > 0 &&
+      vertices[offset + 1] < viewport.height;
+    if (!isInside || vertices[offset + width] === 0) continue;
+    const deltaX = vertices[offset] - vertices[offset - stride];
+    const deltaY = vertices[offset + 1] - vertices[offset - stride + 1];
+    const areaPx = vertices[offset + width] * Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    sums.data[cellIndices[index]] += weights[index] * areaPx * cellsPerPx * cellsPerPx;
+  }
+  const blurredSums = blurPlane(sums, RADIUS_MM / CELL_MM).data;
+  for (let index = 0; index < vertexCount; index++) {
+    const layerCount = Math.max(0, blurredSums[cellIndices[index]]) / weights[index];
+    vertices[index * stride + exposure] *= lerp(
+      MIN_EXPOSURE,
+      1,
+      1 / (1 + layerCount / HALF_EXPOSURE_LAYER_COUNT),
+    );
+  }
+}

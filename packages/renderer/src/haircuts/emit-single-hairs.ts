@@ -1,0 +1,128 @@
+/** Hairs outside the bundles: vellus hairs soften the hairline, and flyaways break the silhouette. */
+import { MathUtils, Vector3 } from "three";
+import { sampleNormal, type Random } from "../math/random";
+import { evaluateCurve, lerp } from "../math/scalar";
+import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
+import { sampleGreyAmount, type Emitter } from "./emit-bundle";
+import { findNearestGuide, type Guide } from "./guide";
+import type { Section } from "./haircut-style";
+import { setFromPolar } from "./hairline";
+import { getFollicleDensity, isWithinBounds } from "./scalp";
+
+interface HairKind {
+  readonly segmentCount: number;
+  /** Random change of the curvature per segment, in radians. */
+  readonly bendRad: number;
+  readonly tone: number;
+  readonly gloss: number;
+}
+
+const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.16, tone: 0.8, gloss: 0.3 };
+const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.07, tone: 1.15, gloss: 1 };
+const COILED_BEND_GAIN = 5;
+/** Share of its curvature that a hair keeps from one segment to the next. */
+const CURVATURE_PERSISTENCE = 0.8;
+
+/** Along the whole hairline; a section takes those within its bounds. */
+const VELLUS_COUNT = 2400;
+const MAX_BEARING_DEG = 118;
+const POLAR_OFFSET_DEG = 1.5;
+const POLAR_SIGMA_DEG = 2.6;
+const MIN_VELLUS_WIDTH_MM = 0.04;
+const MAX_VELLUS_WIDTH_MM = 0.1;
+/** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
+const VELLUS_FLATTENING = 0.6;
+const FLYAWAY_WIDTH_MM = 0.07;
+/** Largest slope at which a flyaway leaves its guide. */
+const FLYAWAY_LIFT = 0.6;
+
+const position = new Vector3();
+const step = new Vector3();
+const curvature = new Vector3();
+const offset = new Vector3();
+
+function setRandomNormal(target: Vector3, random: Random): Vector3 {
+  return target.set(sampleNormal(random), sampleNormal(random), sampleNormal(random));
+}
+
+/** Adds the vertices of a hair that starts at `position` in the direction `step`, and bends at random. */
+function addHairVertices(
+  { strands, random }: Emitter,
+  section: Section,
+  kind: HairKind,
+  lengthMm: number,
+  widthMm: number,
+): void {
+  const bendRad = kind.bendRad * (section.bundle.coil ? COILED_BEND_GAIN : 1);
+  curvature.set(0, 0, 0);
+  step.normalize();
+  for (let index = 0; index <= kind.segmentCount; index++) {
+    const taper = 1 - index / kind.segmentCount / 2;
+    strands.addVertex(
+      position.x,
+      position.y,
+      position.z,
+      widthMm * taper,
+      kind.tone,
+      1,
+      kind.gloss,
+    );
+    curvature
+      .multiplyScalar(CURVATURE_PERSISTENCE)
+      .addScaledVector(setRandomNormal(offset, random), bendRad);
+    position.addScaledVector(step.add(curvature).normalize(), lengthMm / kind.segmentCount);
+  }
+}
+
+/** Each hair starts in the direction of the nearest of `guides`. */
+export function emitVellus(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
+  const { strands, hairline, fade, random } = emitter;
+  const root = new Vector3();
+  for (let index = 0; index < VELLUS_COUNT; index++) {
+    const bearingDeg = MAX_BEARING_DEG * (2 * random() - 1);
+    const polarDeg =
+      hairline[Math.round(bearingDeg) + 180] +
+      POLAR_OFFSET_DEG +
+      POLAR_SIGMA_DEG * sampleNormal(random);
+    setFromPolar(root, bearingDeg * MathUtils.DEG2RAD, polarDeg * MathUtils.DEG2RAD);
+    const guide = isWithinBounds(section.bounds, root, random) && findNearestGuide(guides, root);
+    if (!guide) continue;
+    step
+      .fromArray(guide.points, Math.ceil(section.segmentCount / 4) * 3)
+      .sub(position.fromArray(guide.points));
+    step.addScaledVector(root, -VELLUS_FLATTENING * step.dot(root));
+    getSkullPoint(root, 0, position);
+    const density = getFollicleDensity(hairline, root);
+    const lengthMm = section.vellusLengthMm * lerp(0.4, 1, density) * (0.5 + random());
+    const widthMm =
+      lerp(MIN_VELLUS_WIDTH_MM, MAX_VELLUS_WIDTH_MM, density) * evaluateCurve(fade, position.y);
+    strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
+    addHairVertices(emitter, section, VELLUS, lengthMm, widthMm);
+  }
+}
+
+/** Each hair branches off one of `guides`, away from the head. */
+export function emitFlyaways(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
+  const { strands, random } = emitter;
+  const { flyaways, segmentCount } = section;
+  if (!flyaways) return;
+  for (const guide of guides.slice(0, flyaways.count)) {
+    const pointIndex = Math.floor(random() * segmentCount);
+    position.fromArray(guide.points, pointIndex * 3);
+    offset.subVectors(position, SKULL_CENTER_MM);
+    offset.setY(Math.max(0, offset.y)).setLength(FLYAWAY_LIFT * random());
+    step
+      .fromArray(guide.points, (pointIndex + 1) * 3)
+      .sub(position)
+      .normalize()
+      .add(offset);
+    strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
+    addHairVertices(
+      emitter,
+      section,
+      FLYAWAY,
+      flyaways.lengthMm * (0.4 + 2 * random() * random()),
+      FLYAWAY_WIDTH_MM,
+    );
+  }
+}

@@ -1,0 +1,51 @@
+/** The lights on scalp hair: those of the face, and one above the head that the face hardly shows. */
+import { Vector3 } from "three";
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { blurPlane } from "../image/blur";
+import { getLuminance } from "../image/color";
+import { getPixel } from "../image/image";
+import { evaluateCurve, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import type { Lighting } from "../scene/lighting";
+
+/** Relative to the key light. */
+export const AVERAGE_OVERHEAD_INTENSITY = 1;
+const OVERHEAD_SPECULAR_GAIN = 2.5;
+
+const MIN_SIDE_Y_MM = 30;
+const MAX_SIDE_Y_MM = 100;
+const MIN_TOP_Y_MM = 120;
+/** Pixels near the edge of the hair mask are mixed with the background or the skin. */
+const EDGE_SIGMA_MM = 2.5;
+const MIN_INTERIOR_WEIGHT = 0.9;
+const MIN_SAMPLE_COUNT = 30;
+const SHEEN_QUANTILE = 0.85;
+/** Overhead intensity by the luminance of the sheen on top, relative to that at the sides. */
+const INTENSITY_CURVE: Curve = [
+  [0.9, 0.4],
+  [1.7, 2],
+];
+
+/** Returns the intensity of the overhead light, from the sheen on the person's own hair. */
+export function estimateOverheadIntensity({ bust, hairMask }: HairAnalysis): number {
+  const interior = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm).data;
+  const top: number[] = [];
+  const sides: number[] = [];
+  for (let index = 0; index < interior.length; index++) {
+    if (interior[index] < MIN_INTERIOR_WEIGHT || bust.y[index] < MIN_SIDE_Y_MM) continue;
+    const luminance = getLuminance(getPixel(bust.image, index));
+    if (bust.y[index] > MIN_TOP_Y_MM) top.push(luminance);
+    if (bust.y[index] < MAX_SIDE_Y_MM) sides.push(luminance);
+  }
+  if (Math.min(top.length, sides.length) < MIN_SAMPLE_COUNT) return AVERAGE_OVERHEAD_INTENSITY;
+  const sideSheen = computeQuantile(sides, SHEEN_QUANTILE) + Number.EPSILON;
+  return evaluateCurve(INTENSITY_CURVE, computeQuantile(top, SHEEN_QUANTILE) / sideSheen);
+}
+
+export function createHairLights({ lights }: Lighting, overheadIntensity: number) {
+  const direction = new Vector3(lights[0].direction.x / 2, -1, 0.1).normalize();
+  return [
+    ...lights,
+    { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN },
+  ];
+}
