@@ -3,7 +3,7 @@ import { readApiConfig } from "./config/process-config";
 import { createLogger } from "./logger";
 import { runProcess } from "./run-process";
 import { APP_STORE_API_URLS, createAppStoreFetcher } from "./subscriptions/app-store";
-import { createGooglePlayFetcher } from "./subscriptions/google-play";
+import { createGooglePlayFetcher, GOOGLE_PLAY_API_URL } from "./subscriptions/google-play";
 import { createReceiptVerifier } from "./subscriptions/receipt-verifier";
 
 const STORE_TIMEOUT_MS = 5000;
@@ -19,7 +19,9 @@ await runProcess(async () => {
       apiUrls: APP_STORE_API_URLS,
       enableOnlineChecks: true,
     });
-  const google = googlePlay && createGooglePlayFetcher({ ...googlePlay, ...storeOptions, fetch });
+  const google =
+    googlePlay &&
+    createGooglePlayFetcher({ ...googlePlay, ...storeOptions, apiUrl: GOOGLE_PLAY_API_URL, fetch });
 
   const getNow = () => new Date();
   const verifyReceipt = createReceiptVerifier({

@@ -11,3 +11,6 @@ export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 /** Time after which the server deletes a job and its result. */
 export const RESULT_RETENTION_HOURS = 24;
+
+/** Time from the last preview of a local day until the server deletes that day's usage count. */
+export const USAGE_RETENTION_HOURS = 48;

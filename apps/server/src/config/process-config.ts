@@ -3,7 +3,7 @@ import * as z from "zod";
 import { ConfigError, parseEnvironment, type Environment } from "./environment";
 import { readAppStoreCredentials, readGooglePlayCredentials } from "./store-config";
 
-const countSchema = z.coerce.number("must be a number").int().positive();
+const countSchema = z.coerce.number("must be a positive integer").int().positive();
 
 const proxySchema = z.union([
   z.enum(["loopback", "linklocal", "uniquelocal"]),
@@ -20,7 +20,12 @@ const commonSchema = z.object({
 
 const apiSchema = commonSchema.extend({
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number("must be a number").int().min(0).max(65_535).default(3000),
+  PORT: z.coerce
+    .number("must be an integer from 0 to 65535")
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
   TRUSTED_PROXIES: z
     .string()
     .refine(

@@ -32,7 +32,7 @@ const certificateFileSchema = createFileSchema(
 
 const appleSchema = z.object({
   APPLE_BUNDLE_ID: z.string().default(DEFAULT_APPLICATION_ID),
-  APPLE_APP_ID: z.coerce.number("must be a number").int().positive(),
+  APPLE_APP_ID: z.coerce.number("must be the app's numeric Apple ID").int().positive(),
   APPLE_ISSUER_ID: z.string(),
   APPLE_KEY_ID: z.string(),
   APPLE_PRIVATE_KEY_PATH: createFileSchema(".p8 private key", (bytes) =>

@@ -1,3 +1,4 @@
+import AsyncLock from "async-lock";
 import { sql } from "kysely";
 import type { Logger } from "pino";
 import { StorageError, type PreviewRecords, type PreviewStore } from "../previews/preview-store";
@@ -35,18 +36,25 @@ export async function openPostgresStore(
     publishJobEnd: (jobId) => queue.publishJobEnd(executor, jobId),
   });
 
+  const runLockedTransaction: PreviewStore["runTransaction"] = (installId, operation) =>
+    database
+      .transaction()
+      // A stricter level would take its snapshot before the lock is granted.
+      .setIsolationLevel("read committed")
+      .execute(async (transaction) => {
+        await lockInstall(transaction, installId);
+        return operation(createRecords(transaction));
+      });
+
+  // A burst from one install queues here. Waiting in PostgreSQL would occupy the whole pool.
+  const installMutex = new AsyncLock();
+
   return {
     runQuery: (operation) => operation(createRecords(database)).catch(throwStorageError),
 
     runTransaction: (installId, operation) =>
-      database
-        .transaction()
-        // A stricter level would take its snapshot before the lock is granted.
-        .setIsolationLevel("read committed")
-        .execute(async (transaction) => {
-          await lockInstall(transaction, installId);
-          return operation(createRecords(transaction));
-        })
+      installMutex
+        .acquire(installId, () => runLockedTransaction(installId, operation))
         .catch(throwStorageError),
 
     jobEndEvents: queue.jobEndEvents,

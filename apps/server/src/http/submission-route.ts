@@ -44,31 +44,29 @@ export function registerSubmissionRoute(app: FastifyInstance, options: AppOption
     if (!subscription) {
       throw new HttpError("subscription_required", "receipt does not show an active subscription");
     }
-    const photo = await parsePhoto(photoBase64);
 
-    if (!limiter.tryAcquire(subscription.key)) {
-      void reply.header("retry-after", limiter.getSecondsUntilReset(subscription.key));
-      throw new HttpError("rate_limited", "This subscription has submitted too many jobs");
-    }
     const admission = await admitJob(options, {
       ...jobFields,
-      photo,
+      photo: await parsePhoto(photoBase64),
       installId: getInstallId(request),
       idempotencyKey: request.headers["idempotency-key"],
       isClientConnected: () => request.socket.writable,
-    }).catch((error: unknown) => {
-      limiter.release(subscription.key);
-      throw error;
+      tryCountJob: () => limiter.tryCountJob(subscription.key),
     });
-    if (admission.outcome !== "created") limiter.release(subscription.key);
-
-    if (admission.outcome === "aborted") {
-      throw new HttpError("invalid_request", "The client closed the connection");
+    switch (admission.outcome) {
+      case "admitted":
+        return reply.status(202).send(createJobResponse(admission.job, admission.quota));
+      case "daily_limit_reached":
+        throw new HttpError(
+          "daily_limit_reached",
+          `This install has used its ${DAILY_PREVIEW_LIMIT} previews for the local day`,
+          admission.quota,
+        );
+      case "rate_limited":
+        void reply.header("retry-after", limiter.getSecondsUntilReset(subscription.key));
+        throw new HttpError("rate_limited", "This subscription has submitted too many jobs");
+      case "aborted":
+        throw new HttpError("invalid_request", "The client closed the connection");
     }
-    if (admission.outcome === "limit_reached") {
-      const message = `This install has used its ${DAILY_PREVIEW_LIMIT} previews for the local day`;
-      throw new HttpError("daily_limit_reached", message, admission.quota);
-    }
-    return reply.status(202).send(createJobResponse(admission.job, admission.quota));
   });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   DAILY_PREVIEW_LIMIT,
   RESULT_RETENTION_HOURS,
+  USAGE_RETENTION_HOURS,
   type FinishId,
   type LookId,
   type Quota,
@@ -13,7 +14,6 @@ import { clampUtcOffset, createQuota, getLocalDay } from "./quota";
 /** Shorter than the app's 60 s timeout, so that the app receives the failure and the refund. */
 export const JOB_DEADLINE_SECONDS = 50;
 
-const USAGE_RETENTION_HOURS = 48;
 const HOUR_MS = 3_600_000;
 
 interface JobRequest {
@@ -24,12 +24,14 @@ interface JobRequest {
   readonly utcOffsetMinutes: number;
   readonly photo: Uint8Array;
   readonly isClientConnected: () => boolean;
+  /** Counts a new job against its subscription's rate limit. Returns false at the limit. */
+  readonly tryCountJob: () => boolean;
 }
 
 export type Admission =
-  | { readonly outcome: "created" | "repeated"; readonly job: PreviewJob; readonly quota: Quota }
-  | { readonly outcome: "limit_reached"; readonly quota: Quota }
-  | { readonly outcome: "aborted" };
+  | { readonly outcome: "admitted"; readonly job: PreviewJob; readonly quota: Quota }
+  | { readonly outcome: "daily_limit_reached"; readonly quota: Quota }
+  | { readonly outcome: "rate_limited" | "aborted" };
 
 /** Finds the job that has the request's idempotency key and can still deliver a result. */
 async function findRepeatedJob(
@@ -95,10 +97,11 @@ export function admitJob(context: PreviewContext, request: JobRequest): Promise<
     const day = getLocalDay(now, clampUtcOffset(request.utcOffsetMinutes));
     const usageCount = await records.getUsageCount(request.installId, day.date);
     const quota = createQuota(day, usageCount);
-    if (repeatedJob) return { outcome: "repeated", job: repeatedJob, quota };
-    if (usageCount >= DAILY_PREVIEW_LIMIT) return { outcome: "limit_reached", quota };
+    if (repeatedJob) return { outcome: "admitted", job: repeatedJob, quota };
+    if (usageCount >= DAILY_PREVIEW_LIMIT) return { outcome: "daily_limit_reached", quota };
+    if (!request.tryCountJob()) return { outcome: "rate_limited" };
 
     const job = await createJob(records, request, day.date, now);
-    return { outcome: "created", job, quota: createQuota(day, usageCount + 1) };
+    return { outcome: "admitted", job, quota: createQuota(day, usageCount + 1) };
   });
 }

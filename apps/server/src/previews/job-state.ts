@@ -9,6 +9,10 @@ export function getPhotoKey(jobId: string): string {
   return `photos/${jobId}`;
 }
 
+export function getResultKey(jobId: string): string {
+  return `results/${jobId}`;
+}
+
 export function isUnfinished(job: PreviewJob): boolean {
   return job.status === "queued" || job.status === "running";
 }
@@ -44,7 +48,7 @@ export async function completeJob(
   job: PreviewJob,
   result: Uint8Array,
 ): Promise<void> {
-  const resultKey = `results/${job.id}`;
+  const resultKey = getResultKey(job.id);
   await endJob(records, { ...job, status: "done", resultKey });
   await records.insertImage({ key: resultKey, jobId: job.id, bytes: result });
 }

@@ -2,6 +2,8 @@ import { androidpublisher, auth, type androidpublisher_v3 } from "@googleapis/an
 import * as z from "zod";
 import type { FetchSubscription } from "./subscription";
 
+export const GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com";
+
 /** A cancelled subscription grants Pro until its `expiryTime`. */
 const ENTITLED_STATES = new Set([
   "SUBSCRIPTION_STATE_ACTIVE",
@@ -21,6 +23,7 @@ export interface GooglePlayCredentials {
 interface GooglePlayOptions extends GooglePlayCredentials {
   readonly productId: string;
   readonly timeoutMs: number;
+  readonly apiUrl: string;
   /** Sends both the OAuth request and the API request. */
   readonly fetch: typeof fetch;
 }
@@ -40,6 +43,7 @@ export function createGooglePlayFetcher(options: GooglePlayOptions): FetchSubscr
   const { packageName, timeoutMs } = options;
   const client = androidpublisher({
     version: "v3",
+    rootUrl: options.apiUrl,
     auth: new auth.JWT({
       email: options.clientEmail,
       key: options.privateKey,

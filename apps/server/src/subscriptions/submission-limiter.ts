@@ -3,11 +3,9 @@ import { LRUCache } from "lru-cache";
 const WINDOW_MS = 24 * 3_600_000;
 const MAX_SUBSCRIPTION_COUNT = 100_000;
 
-export interface SubmissionLimiter {
-  /** Counts one submission. Returns false, and counts nothing, if the limit is reached. */
-  tryAcquire(subscriptionKey: string): boolean;
-  /** Reverts `tryAcquire` for a submission that created no job. */
-  release(subscriptionKey: string): void;
+interface SubmissionLimiter {
+  /** Counts one job. Returns false, and counts nothing, if the limit is reached. */
+  tryCountJob(subscriptionKey: string): boolean;
   getSecondsUntilReset(subscriptionKey: string): number;
 }
 
@@ -16,27 +14,22 @@ export interface SubmissionLimiter {
  * This bounds what the per-install quota cannot: shared receipts, reinstalls, changes of the UTC
  * offset, and failed renders.
  */
-export function createSubmissionLimiter(maxCount: number): SubmissionLimiter {
-  const counts = new LRUCache<string, number>({
+export function createSubmissionLimiter(maxJobCount: number): SubmissionLimiter {
+  const jobCounts = new LRUCache<string, number>({
     max: MAX_SUBSCRIPTION_COUNT,
     ttl: WINDOW_MS,
     noUpdateTTL: true,
   });
 
   return {
-    tryAcquire(subscriptionKey) {
-      const count = counts.get(subscriptionKey) ?? 0;
-      if (count >= maxCount) return false;
-      counts.set(subscriptionKey, count + 1);
+    tryCountJob(subscriptionKey) {
+      const jobCount = jobCounts.get(subscriptionKey) ?? 0;
+      if (jobCount >= maxJobCount) return false;
+      jobCounts.set(subscriptionKey, jobCount + 1);
       return true;
     },
 
-    release(subscriptionKey) {
-      const count = counts.get(subscriptionKey);
-      if (count) counts.set(subscriptionKey, count - 1);
-    },
-
     getSecondsUntilReset: (subscriptionKey) =>
-      Math.ceil(counts.getRemainingTTL(subscriptionKey) / 1000),
+      Math.ceil(jobCounts.getRemainingTTL(subscriptionKey) / 1000),
   };
 }
