@@ -28,7 +28,7 @@ export interface BeardStyle {
   readonly necklineMm: number;
 }
 
-const MOUSTACHE_ZONE: BeardZone = { outline: MOUSTACHE, density: 1, featherMm: 1.3 };
+const MOUSTACHE_ZONE: BeardZone = { outline: MOUSTACHE, density: 1, featherMm: 1.8 };
 const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.7, featherMm: 1.8 };
 const MOUTH_ZONES: readonly BeardZone[] = [
   MOUSTACHE_ZONE,
@@ -56,7 +56,7 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   },
   "beard-moustache": {
     zones: [MOUSTACHE_ZONE],
-    strandsPerCm2: 130,
+    strandsPerCm2: 100,
     lengthMm: { moustache: 10, cheeks: 8, chin: 8 },
     necklineMm: 0,
   },

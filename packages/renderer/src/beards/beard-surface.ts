@@ -95,6 +95,20 @@ function rasterizeSurface({ points, triangles }: BeardSurface, viewport: Viewpor
   return rasterizeMesh(viewport, createMesh(imagePoints, triangles));
 }
 
+/** Replaces each NaN with the nearest value in its row, or with the value above in an empty row. */
+function extendRows(plane: Plane): Plane {
+  const { width, data } = plane;
+  for (let first = 0; first < data.length; first += width) {
+    const row = data.subarray(first, first + width);
+    let value = row.find((candidate) => !Number.isNaN(candidate));
+    for (let column = 0; column < width; column++) {
+      if (!Number.isNaN(row[column])) value = row[column];
+      row[column] = value ?? (first > 0 ? data[first - width + column] : 0);
+    }
+  }
+  return plane;
+}
+
 export function renderBeardChart(scene: Scene): BeardChart {
   const surface = createBeardSurface(scene.head.points);
   const viewport = createRegionViewport(scene.head, findBeardRegion(scene), CHART_PIXELS_PER_MM);
@@ -105,12 +119,13 @@ export function renderBeardChart(scene: Scene): BeardChart {
       surface.chartPoints.map((point) => point[axis]),
       emptyValue,
     );
+  const jawDistance = interpolateAxis("z", NECK_STRIP_WIDTH_MM);
   return {
     surface,
     viewport,
-    u: interpolateAxis("x", 0),
-    v: interpolateAxis("y", 0),
-    jawDistance: interpolateAxis("z", NECK_STRIP_WIDTH_MM),
+    u: extendRows(interpolateAxis("x", NaN)),
+    v: extendRows(interpolateAxis("y", NaN)),
+    jawDistance,
   };
 }
 

@@ -1,13 +1,12 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
 import { getLuminance } from "../image/color";
 import { computeLuminancePlane } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardChart } from "./beard-surface";
-import type { LowerFace } from "./lower-face";
+import { blurWithinSkin, type LowerFace } from "./lower-face";
 
 /** Where and how a beard can be drawn. Every plane lies on the viewport of `chart`. */
 export interface BeardTarget {
@@ -27,21 +26,11 @@ const MIN_ILLUMINATION = 0.35;
 const MAX_ILLUMINATION = 1.3;
 
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
-function estimateIllumination(scene: Scene, face: LowerFace, growthMask: Plane): Plane {
-  const sigmaPx = ILLUMINATION_SIGMA_MM * face.chart.viewport.head.pixelsPerMm;
-  const weights = generatePlane(
-    growthMask,
-    (index) => growthMask.data[index] * (1 - face.mouthMask.data[index]),
-  );
-  const sums = blurPlane(multiplyPlanes(computeLuminancePlane(face.image), weights), sigmaPx).data;
-  const weightSums = blurPlane(weights, sigmaPx).data;
-  const skinLuminance = getLuminance(scene.skinColor);
-  return generatePlane(weights, (index) =>
-    clamp(
-      sums[index] / (weightSums[index] * skinLuminance + 1e-4),
-      MIN_ILLUMINATION,
-      MAX_ILLUMINATION,
-    ),
+function estimateIllumination(scene: Scene, face: LowerFace): Plane {
+  const luminance = blurWithinSkin(face, computeLuminancePlane(face.image), ILLUMINATION_SIGMA_MM);
+  const skinLuminance = getLuminance(scene.skinColor) + 1e-3;
+  return generatePlane(luminance, (index) =>
+    clamp(luminance.data[index] / skinLuminance, MIN_ILLUMINATION, MAX_ILLUMINATION),
   );
 }
 
@@ -49,21 +38,20 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
   const { chart, skinMask } = face;
   const hairMask = resamplePlane(hair.hairMask, hair.bust, chart.viewport).data;
   const coveringMask = resamplePlane(hair.coveringMask, hair.bust, chart.viewport).data;
-  const growthMask = generatePlane(skinMask, (index) => smoothstep(0.3, 0.7, skinMask.data[index]));
   const writeMask = generatePlane(skinMask, (index) => {
     const cover = Math.max(
       smoothstep(0.15, 0.5, hairMask[index]),
       smoothstep(0, 0.1, coveringMask[index]),
     );
-    return 1 - cover * (1 - growthMask.data[index]);
+    return 1 - cover * (1 - skinMask.data[index]);
   });
   return {
     chart,
-    growthMask,
+    growthMask: skinMask,
     writeMask,
     personMask: generatePlane(skinMask, (index) =>
-      Math.max(growthMask.data[index], smoothstep(0.9, 1, face.personMask.data[index])),
+      Math.max(skinMask.data[index], smoothstep(0.9, 1, face.personMask.data[index])),
     ),
-    illumination: estimateIllumination(scene, face, growthMask),
+    illumination: estimateIllumination(scene, face),
   };
 }

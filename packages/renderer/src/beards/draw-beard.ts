@@ -1,7 +1,7 @@
 /** Draws a beard on skin that is ready for it: follicle shadow first, then the strands. */
 import { getLuminance, scaleRgb, type Rgb } from "../image/color";
 import { compositeShadow } from "../image/compositor";
-import { multiplyPlanes, type Plane } from "../image/plane";
+import { multiplyPlanes } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { createRandom } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
@@ -12,18 +12,14 @@ import { createRegionViewport, type Viewport } from "../scene/viewport";
 import { drawStrands } from "../strands/draw-strands";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
+import type { BeardAppearance } from "./beard-appearance";
 import type { BeardStyle } from "./beard-styles";
 import { renderBeardDepth } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
 import { createDensityMap, renderDensity } from "./density-map";
 import { scatterFollicles } from "./follicles";
-import { groomBeard, type BeardTexture } from "./groom-beard";
+import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
-
-export interface BeardAppearance extends BeardTexture {
-  readonly pigmentColor: Rgb;
-  readonly greyColor: Rgb;
-}
 
 const RANDOM_SEED = 11;
 const MAX_PIXELS_PER_MM = 4.5;

@@ -3,17 +3,11 @@ import { sampleNoise2D } from "../math/noise";
 import { sampleNormal, type Random } from "../math/random";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { StrandBuffer } from "../strands/strand-buffer";
+import type { BeardAppearance } from "./beard-appearance";
 import type { BeardStyle } from "./beard-styles";
 import type { Follicle } from "./follicles";
 import { getMoustacheWeight } from "./growth-field";
 import { MAX_POINT_COUNT, traceBeardStrand } from "./trace-beard-strand";
-
-export interface BeardTexture {
-  /** Share of grey strands, from 0 to 1. */
-  readonly greyFraction: number;
-  /** 0 for a wavy beard and 1 for a coily one. */
-  readonly coilWeight: number;
-}
 
 const STRAND_WIDTH_MM = 0.2;
 const TIP_WIDTH_SCALE = 0.65;
@@ -49,18 +43,18 @@ export function groomBeard(
   strands: StrandBuffer,
   follicles: readonly Follicle[],
   style: BeardStyle,
-  texture: BeardTexture,
+  appearance: BeardAppearance,
   random: Random,
 ): void {
   const points = new Float32Array(MAX_POINT_COUNT * 3);
   for (const follicle of follicles) {
     const { u, v, density, illumination } = follicle;
-    const pointCount = traceBeardStrand(follicle, style, texture.coilWeight, random, points);
+    const pointCount = traceBeardStrand(follicle, style, appearance.coilWeight, random, points);
     const patchNoise = sampleNoise2D(-u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
     const tone = Math.exp(STRAND_TONE_SIGMA * sampleNormal(random) + PATCH_TONE_SIGMA * patchNoise);
     const gloss = MAX_GLOSS * random() * random() * random();
     const widthMm = STRAND_WIDTH_MM * lerp(EDGE_WIDTH_SCALE, 1, density);
-    const isGrey = random() < getGreyProbability(follicle, texture.greyFraction);
+    const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction);
     strands.beginStrand(isGrey ? 1 : 0, 0);
     for (let index = 0; index < pointCount; index++) {
       const fraction = index / (pointCount - 1);

@@ -1,20 +1,26 @@
 import type { BeardLookId } from "@facewise/contract";
 import { analyzeHair } from "../hair/analyze-hair";
-import { smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
+import { chooseBeardAppearance } from "./beard-appearance";
 import { BEARD_STYLES } from "./beard-styles";
 import { createBeardTarget } from "./beard-target";
 import { drawBeard } from "./draw-beard";
+import { findExistingBeard } from "./existing-beard";
 import { readLowerFace } from "./lower-face";
+import { shaveBeard } from "./shave-beard";
 
+/** Draws the beard into `scene.photo`, in place of any that the person has. */
 export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<void> {
+  const style = BEARD_STYLES[lookId];
   const hair = await analyzeHair(scene, "coarse");
   const face = await readLowerFace(scene, hair);
-  const { pigment, grey, greyFraction } = hair.beardColor;
-  drawBeard(scene, createBeardTarget(scene, face, hair), BEARD_STYLES[lookId], {
-    pigmentColor: pigment,
-    greyColor: grey,
-    greyFraction,
-    coilWeight: smoothstep(0.45, 0.9, hair.curliness),
-  });
+  const existingBeard = findExistingBeard(face);
+  if (existingBeard) shaveBeard(scene, face, existingBeard, style);
+  const bareFace = { ...face, image: existingBeard?.bareSkin ?? face.image };
+  drawBeard(
+    scene,
+    createBeardTarget(scene, bareFace, hair),
+    style,
+    chooseBeardAppearance(hair, scene.skinColor, existingBeard),
+  );
 }

@@ -1,0 +1,140 @@
+/** Detection of existing facial hair: zones that are rougher or much darker than the cheekbones. */
+import { computeLuminancePlane } from "../image/image";
+import { generatePlane, type Plane } from "../image/plane";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import type { ZoneOutline } from "./beard-zones";
+import { createDensityMap, sampleDensity } from "./density-map";
+import type { LowerFace } from "./lower-face";
+
+/** A box on both halves of the chart. */
+interface SampleWindow {
+  readonly uMm: readonly [min: number, max: number];
+  readonly vMm: readonly [min: number, max: number];
+}
+
+interface WindowStatistics {
+  readonly luminance: number;
+  readonly redness: number;
+  readonly texture: number;
+}
+
+const CHEEKBONE_WINDOW: SampleWindow = { uMm: [24, 58], vMm: [-14, 4] };
+const UPPER_LIP_WINDOW: SampleWindow = { uMm: [4, 20], vMm: [-31, -25] };
+const CHIN_WINDOW: SampleWindow = { uMm: [0, 25], vMm: [-90, -74] };
+const JAW_WINDOW: SampleWindow = { uMm: [46, 72], vMm: [-62, -42] };
+
+/** The farthest that hair found in each window may extend. */
+const UPPER_LIP_EXTENT: ZoneOutline = [
+  [-9, -19],
+  [6, -18.5],
+  [15, -15],
+  [24, -16],
+  [35, -26],
+  [42, -40],
+  [40, -56],
+  [-9, -46],
+];
+const CHIN_EXTENT: ZoneOutline = [
+  [-9, -36],
+  [41, -34],
+  [48, -55],
+  [50, -110],
+  [-9, -110],
+];
+const JAW_EXTENT: ZoneOutline = [
+  [26, -24],
+  [42, -18],
+  [56, -9],
+  [69, 1],
+  [80, 2],
+  [115, -4],
+  [115, -110],
+  [26, -110],
+];
+const EXTENT_FEATHER_MM = 1.5;
+/** How far hair may extend beyond the outline of the face: down the neck, but not onto the ears. */
+const REACH_BY_V_MM: Curve = [
+  [-75, 42],
+  [-45, 26],
+  [-25, 14],
+  [-10, 9],
+];
+
+/** Each range runs from bare skin to certain hair. */
+const TEXTURE_EXCESS_RANGE = [0.11, 0.2] as const;
+const TEXTURE_RANGE = [0.36, 0.46] as const;
+const LUMINANCE_RATIO_RANGE = [0.55, 0.35] as const;
+const REDNESS_DEFICIT_RANGE = [0.45, 0.7] as const;
+const COLOR_EVIDENCE_GAIN = 2;
+
+function measureWindow(
+  { chart, texture, redness }: LowerFace,
+  luminance: Plane,
+  { uMm, vMm }: SampleWindow,
+): WindowStatistics {
+  const luminances: number[] = [];
+  const rednesses: number[] = [];
+  const textures: number[] = [];
+  for (let index = 0; index < luminance.data.length; index++) {
+    const u = Math.abs(chart.u.data[index]);
+    const v = chart.v.data[index];
+    if (u < uMm[0] || u > uMm[1] || v < vMm[0] || v > vMm[1] || chart.jawDistance.data[index] > 0)
+      continue;
+    luminances.push(luminance.data[index]);
+    rednesses.push(redness.data[index]);
+    textures.push(texture.data[index]);
+  }
+  return {
+    luminance: computeQuantile(luminances, 0.5, 1),
+    redness: computeQuantile(rednesses, 0.5, 1),
+    texture: computeQuantile(textures, 0.5),
+  };
+}
+
+interface FacialHairZones {
+  /** Per pixel, the confidence that its zone has facial hair. */
+  readonly zones: Plane;
+  /** Texture energy of the bare cheekbones. */
+  readonly skinTexture: number;
+}
+
+/** Returns undefined for a shaved face. */
+export function findFacialHairZones(face: LowerFace): FacialHairZones | undefined {
+  const luminance = computeLuminancePlane(face.image);
+  const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
+  const [upperLip, chin, jaw] = [UPPER_LIP_WINDOW, CHIN_WINDOW, JAW_WINDOW].map((window) => {
+    const statistics = measureWindow(face, luminance, window);
+    const textureExcess = statistics.texture - reference.texture;
+    const darkness = smoothstep(
+      ...LUMINANCE_RATIO_RANGE,
+      statistics.luminance / (reference.luminance + 1e-3),
+    );
+    const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
+    // Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin.
+    const gain = 1 + COLOR_EVIDENCE_GAIN * Math.max(darkness, greyness);
+    return (
+      smoothstep(...TEXTURE_EXCESS_RANGE, gain * textureExcess) *
+      smoothstep(...TEXTURE_RANGE, gain * statistics.texture)
+    );
+  });
+  if (upperLip === 0 && chin === 0) return undefined;
+  const zones = [
+    { outline: UPPER_LIP_EXTENT, density: upperLip },
+    { outline: CHIN_EXTENT, density: chin },
+    { outline: JAW_EXTENT, density: Math.min(chin, jaw) },
+  ].map((zone) => ({ ...zone, featherMm: EXTENT_FEATHER_MM }));
+  const map = createDensityMap({ zones, necklineMm: 0 });
+  const { u, v } = face.chart;
+  const confidence = generatePlane(
+    u,
+    (index) =>
+      sampleDensity(map, u.data[index], v.data[index], 0) *
+      smoothstep(
+        1,
+        0.6,
+        face.outlineDistanceMm.data[index] / evaluateCurve(REACH_BY_V_MM, v.data[index]),
+      ),
+  );
+  return { zones: confidence, skinTexture: reference.texture };
+}

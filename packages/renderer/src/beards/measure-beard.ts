@@ -1,0 +1,92 @@
+/** Colour, thickness and length of an existing beard, by comparison with the skin under it. */
+import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
+import { getPixel, type Image } from "../image/image";
+import type { Plane } from "../image/plane";
+import { smoothstep } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import type { LowerFace } from "./lower-face";
+
+export interface BeardMeasurements {
+  /** 0 for stubble through which the skin shows; 1 for a beard that hides it. */
+  readonly opacity: number;
+  readonly isLighterThanSkin: boolean;
+  /** Whether the beard hangs in front of the throat. */
+  readonly hidesNeck: boolean;
+  readonly greyFraction: number;
+  /** Each is undefined if too few pixels show that kind of hair. */
+  readonly pigmentColor: Rgb | undefined;
+  readonly greyColor: Rgb | undefined;
+}
+
+/** Shadow and backlight distort colours beyond these limits. */
+const MAX_SAMPLE_U_MM = 45;
+const MAX_OUTLINE_DISTANCE_MM = -3;
+/** Ratios of a pixel to the bare skin. */
+const MAX_DARK_LUMINANCE_RATIO = 0.6;
+const MIN_GREY_LUMINANCE_RATIO = 0.85;
+const MAX_GREY_REDNESS = 0.55;
+/** Share of the beard's pixels that show only hair, from stubble to an opaque beard. */
+const HAIR_SHARE_RANGE = [0.1, 0.35] as const;
+const MIN_COLOR_SAMPLE_SHARE = 0.1;
+
+const THROAT = { maxUMm: 22, minDistanceMm: 18, maxDistanceMm: 34 };
+const MIN_HAIR_TEXTURE = 0.35;
+const MAX_HAIR_COLOR_DIFFERENCE = 0.14;
+const MIN_HIDDEN_THROAT_SHARE = 0.55;
+
+/** Returns the share of the throat that has the texture of hair and the colour `hairColor`. */
+function measureHiddenThroat(
+  { chart, image, texture, outlineDistanceMm }: LowerFace,
+  hairColor: Rgb,
+): number {
+  const matches: number[] = [];
+  outlineDistanceMm.data.forEach((distanceMm, index) => {
+    if (
+      distanceMm < THROAT.minDistanceMm ||
+      distanceMm > THROAT.maxDistanceMm ||
+      Math.abs(chart.u.data[index]) > THROAT.maxUMm
+    )
+      return;
+    const hasHairColor = image.channels.every(
+      ({ data }, channelIndex) =>
+        Math.abs(data[index] - hairColor[channelIndex]) < MAX_HAIR_COLOR_DIFFERENCE,
+    );
+    matches.push(Number(hasHairColor && texture.data[index] > MIN_HAIR_TEXTURE));
+  });
+  return computeMean(matches);
+}
+
+export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): BeardMeasurements {
+  const darkColors: Rgb[] = [];
+  const greyColors: Rgb[] = [];
+  let sampleCount = 1;
+  for (let index = 0; index < mask.data.length; index++) {
+    const isCentral =
+      Math.abs(face.chart.u.data[index]) < MAX_SAMPLE_U_MM &&
+      face.outlineDistanceMm.data[index] < MAX_OUTLINE_DISTANCE_MM;
+    if (!isCentral || mask.data[index] < 0.5 || face.mouthMask.data[index] > 0.01) continue;
+    sampleCount++;
+    const color = getPixel(face.image, index);
+    const skin = getPixel(bareSkin, index);
+    const luminanceRatio = getLuminance(color) / getLuminance(skin);
+    const isNeutral = face.redness.data[index] < MAX_GREY_REDNESS;
+    if (luminanceRatio < MAX_DARK_LUMINANCE_RATIO) darkColors.push(color);
+    if (luminanceRatio > MIN_GREY_LUMINANCE_RATIO && isNeutral) greyColors.push(color);
+  }
+  const hairCount = darkColors.length + greyColors.length;
+  const minColorCount = MIN_COLOR_SAMPLE_SHARE * sampleCount;
+  const pigmentColor =
+    darkColors.length > minColorCount ? computeTrimmedMean(darkColors, 0, 0.35) : undefined;
+  const greyColor =
+    greyColors.length > minColorCount ? computeTrimmedMean(greyColors, 0.5, 0.95) : undefined;
+  return {
+    opacity: smoothstep(...HAIR_SHARE_RANGE, hairCount / sampleCount),
+    isLighterThanSkin: greyColors.length > Math.max(minColorCount, darkColors.length),
+    greyFraction: greyColors.length / (hairCount || 1),
+    hidesNeck: [pigmentColor, greyColor].some(
+      (color) => color && measureHiddenThroat(face, color) > MIN_HIDDEN_THROAT_SHARE,
+    ),
+    pigmentColor,
+    greyColor,
+  };
+}

@@ -1,0 +1,96 @@
+/** Replaces an existing beard with shaved skin, inside a smoothed outline of the jaw. */
+import { blurPlane } from "../image/blur";
+import { compositeImage } from "../image/compositor";
+import type { Image } from "../image/image";
+import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { resizePlane } from "../image/resample";
+import { fillSmooth } from "../inpainting/smooth-fill";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { RenderError } from "../render-error";
+import type { Scene } from "../scene/scene";
+import { createRegionViewport } from "../scene/viewport";
+import type { BeardStyle } from "./beard-styles";
+import { createDensityMap, renderDensity } from "./density-map";
+import type { ExistingBeard } from "./existing-beard";
+import type { LowerFace } from "./lower-face";
+import { synthesizeShavedSkin } from "./shaved-skin";
+
+const MAX_PIXELS_PER_MM = 2.5;
+/** Share of the old beard that stays under a new one, by the new one's length on the chin. */
+const RETENTION_BY_LENGTH_MM: Curve = [
+  [1.5, 0.2],
+  [4.5, 0.4],
+  [9, 0.8],
+];
+const RETENTION_DENSITY_RANGE = [0.5, 1] as const;
+/** A style of this length on the chin can be drawn over a beard that hides the neck. */
+const MIN_COVERING_LENGTH_MM = 25;
+
+const OUTLINE_SIGMA_MM = 3;
+/** Ranges of the blurred skin mask, which is 0.5 on the old outline. */
+type LevelRange = readonly [zeroLevel: number, oneLevel: number];
+const NEW_OUTLINE_LEVELS: LevelRange = [0.55, 0.68];
+/** A thick beard is replaced together with the hair that sticks out; stubble keeps its outline. */
+const THICK_BEARD_LEVELS: LevelRange = [0.04, 0.09];
+const STUBBLE_LEVELS: LevelRange = [0.66, 0.95];
+const MIN_THICK_BEARD_OPACITY = 0.3;
+
+function thresholdLevels(levels: Plane, [zeroLevel, oneLevel]: LevelRange): Plane {
+  return generatePlane(levels, (index) => smoothstep(zeroLevel, oneLevel, levels.data[index]));
+}
+
+/** Continues the background and clothes up to the new outline, in `skin` itself. */
+function extendSurroundings(skin: Image, face: LowerFace, levels: Plane): void {
+  const known = generatePlane(levels, (index) =>
+    Number(levels.data[index] < THICK_BEARD_LEVELS[1]),
+  );
+  const inside = thresholdLevels(resizePlane(levels, skin), NEW_OUTLINE_LEVELS).data;
+  fillSmooth(face.image, known).channels.forEach((channel, channelIndex) => {
+    const surroundings = resizePlane(channel, skin).data;
+    const { data } = skin.channels[channelIndex];
+    for (let index = 0; index < data.length; index++)
+      data[index] = lerp(surroundings[index], data[index], inside[index]);
+  });
+}
+
+function computeShavedShare(face: LowerFace, beard: ExistingBeard, style: BeardStyle): Plane {
+  const retained = thresholdLevels(
+    renderDensity(createDensityMap(style), face.chart),
+    RETENTION_DENSITY_RANGE,
+  ).data;
+  const retention = evaluateCurve(RETENTION_BY_LENGTH_MM, style.lengthMm.chin);
+  return generatePlane(
+    beard.mask,
+    (index) =>
+      beard.mask.data[index] * (1 - face.mouthMask.data[index]) * (1 - retention * retained[index]),
+  );
+}
+
+/**
+ * Removes `beard` from `scene.photo`, except where `style` covers it. Throws `RenderError` if the
+ * beard hides the jaw and neck that `style` would show.
+ */
+export function shaveBeard(
+  scene: Scene,
+  face: LowerFace,
+  beard: ExistingBeard,
+  style: BeardStyle,
+): void {
+  if (beard.hidesNeck) {
+    if (style.lengthMm.chin >= MIN_COVERING_LENGTH_MM) return;
+    throw new RenderError(
+      "beard_not_removable",
+      `The existing beard hides the neck, and lengthMm.chin=${style.lengthMm.chin} does not cover it`,
+    );
+  }
+  const viewport = createRegionViewport(scene.head, face.chart.viewport.region, MAX_PIXELS_PER_MM);
+  const skin = synthesizeShavedSkin(scene, face, beard, viewport);
+  const levels = blurPlane(face.skinMask, OUTLINE_SIGMA_MM * face.chart.viewport.head.pixelsPerMm);
+  const isThick = beard.opacity >= MIN_THICK_BEARD_OPACITY;
+  if (isThick) extendSurroundings(skin, face, levels);
+  const alpha = multiplyPlanes(
+    computeShavedShare(face, beard, style),
+    thresholdLevels(levels, isThick ? THICK_BEARD_LEVELS : STUBBLE_LEVELS),
+  );
+  compositeImage(scene.photo, viewport, skin, resizePlane(alpha, viewport));
+}
