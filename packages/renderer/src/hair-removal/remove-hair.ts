@@ -1,13 +1,19 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
-import { compositeImage } from "../image/compositor";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { smoothstep } from "../math/scalar";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { FAR_DEPTH } from "../raster/triangles";
-import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
+import { resamplePlane } from "../image/resample";
+import { createSkinTexture } from "../inpainting/skin-texture";
+import { RenderError } from "../render-error";
 import type { Scene } from "../scene/scene";
-import type { Viewport } from "../scene/viewport";
+import { createRegionViewport, type Viewport } from "../scene/viewport";
+import { fitAnatomy } from "./anatomy";
+import { reconstructBackground } from "./background";
+import { drawHiddenEar } from "./ear-shading";
+import { createEyeMask, detectHiddenBrows, drawEyebrow } from "./eyebrows";
+import { compositeFill } from "./fill";
+import { computeMatte, magnifyMask } from "./matte";
+import { reconstructScalp } from "./scalp";
+import { findStrayStrands } from "./stray-strands";
+import { reconstructTorso } from "./torso";
 
 /** What the new haircut hides, and therefore need not be reconstructed. */
 export interface HaircutCoverage {
@@ -32,52 +38,60 @@ export interface Occluder {
 
 export function removeHair(
   scene: Scene,
-  { bust, hairMask, skinMask }: HairAnalysis,
+  analysis: HairAnalysis,
   coverage: HaircutCoverage,
 ): Occluder {
-  const face = renderFaceDepth(bust).data,
-    skull = renderSkullDepth(bust).data;
-  const head = blurPlane(
-    generatePlane(bust, (i) =>
-      Number(face[i] > FAR_DEPTH || (skull[i] > FAR_DEPTH && bust.y[i] > 10)),
-    ),
-    0.6,
+  if (analysis.isCovered) throw new RenderError("head_covered", "A head covering hides the hair");
+  const { bust } = analysis;
+  const anatomy = fitAnatomy(analysis);
+  const { headMask, bodyMask, hairDistanceMm } = anatomy;
+  const earMask = coverage.coversEars ? createPlane(bust) : anatomy.earMask;
+  const silhouette = generatePlane(bust, (i) =>
+    Math.max(headMask.data[i], earMask.data[i], bodyMask.data[i]),
   );
-  const body = generatePlane(bust, (i) =>
-    bust.y[i] < -30 ? smoothstep(0.4, 0.6, bust.personMask.data[i] - hairMask.data[i]) : 0,
+  const background = reconstructBackground(analysis, anatomy, silhouette, coverage.coversEars);
+  const viewport = createRegionViewport(scene.head, bust.region, 2.5);
+  const matte = computeMatte(
+    { photo: scene.photo, bust, silhouette, background: background.image, hairDistanceMm },
+    viewport,
   );
-  const ears = coverage.coversEars
-    ? createPlane(bust)
-    : generatePlane(bust, (i) =>
-        Math.abs(bust.y[i] - 5) < 38
-          ? smoothstep(0.3, 0.6, skinMask.data[i]) * (1 - head.data[i])
-          : 0,
-      );
-  const near = blurPlane(bust.personMask, 4).data,
-    nearHair = blurPlane(hairMask, 3).data;
-  compositeImage(
-    scene.photo,
+  const skinTexture = createSkinTexture(scene);
+  const strands = findStrayStrands(bust, hairDistanceMm);
+  const isBrowHidden = detectHiddenBrows(analysis);
+  const scalp = reconstructScalp(
+    analysis,
+    anatomy,
+    strands,
+    createEyeMask(analysis, isBrowHidden),
+    scene.skinColor,
+  );
+  if (anatomy.shoulders.length > 0)
+    compositeFill(scene, reconstructTorso(analysis, anatomy, strands), {
+      grainSigma: scene.grainSigma,
+    });
+  compositeFill(scene, scalp, { skinTexture });
+  isBrowHidden.forEach((isHidden, sideIndex) => {
+    if (isHidden) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
+  });
+  for (const ear of anatomy.ears) {
+    if (!coverage.coversEars && ear.hiddenAboveYMm < Infinity)
+      drawHiddenEar(scene, bust, anatomy, ear, scalp.image, skinTexture);
+  }
+  compositeFill(scene, background, {
+    foreground: { grid: viewport, mask: matte },
+    grainSigma: background.grainSigma,
+  });
+  const head = magnifyMask(headMask, bust, viewport);
+  const ears = resamplePlane(
+    generatePlane(bust, (i) => (earMask.data[i] > bodyMask.data[i] + 0.01 ? 1 : 0)),
     bust,
-    fillSmooth(
-      bust.image,
-      generatePlane(bust, (i) => Number(near[i] < 0.02)),
-    ),
-    generatePlane(
-      bust,
-      (i) =>
-        smoothstep(0, 0.02, near[i]) * (1 - Math.max(head.data[i], body.data[i], ears.data[i])),
-    ),
-    scene.grainSigma,
+    viewport,
   );
-  compositeImage(
-    scene.photo,
-    bust,
-    fillSmooth(
-      bust.image,
-      generatePlane(bust, (i) => Number(skinMask.data[i] > 0.8 && nearHair[i] < 0.05)),
-    ),
-    generatePlane(bust, (i) => smoothstep(0.02, 0.2, nearHair[i]) * head.data[i]),
-    scene.grainSigma,
-  );
-  return { viewport: bust, head, ears, body };
+  const body = createPlane(viewport);
+  for (let i = 0; i < body.data.length; i++) {
+    head.data[i] = Math.min(head.data[i], matte.data[i]);
+    ears.data[i] *= matte.data[i] - head.data[i];
+    body.data[i] = matte.data[i] - head.data[i] - ears.data[i];
+  }
+  return { viewport, head, ears, body };
 }

@@ -1,0 +1,123 @@
+/** The shape of the person without hair. Silhouettes follow fitted outlines, never a noisy mask. */
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { blurPlane } from "../image/blur";
+import { computeDistanceMm } from "../image/distance";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { createRange, lerp, smoothstep } from "../math/scalar";
+import { fillPolygon } from "../raster/polygon";
+import { FAR_DEPTH } from "../raster/triangles";
+import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
+import { fitEar, type Ear } from "./ear-outline";
+import { createSideSampler, projectOutline, SIDES } from "./outline-fitting";
+import { fitShoulder, type Shoulder } from "./shoulder-outline";
+
+/** Arrays are `[left, right]`. Planes lie on the bust's grid; a mask's edge is its 0.5 contour. */
+export interface Anatomy {
+  readonly ears: readonly Ear[];
+  /** Whether hair hangs below the ear. If not, the photo stays untouched there. */
+  readonly hasLongHair: readonly boolean[];
+  /** Empty unless a side has long hair. */
+  readonly shoulders: readonly Shoulder[];
+  readonly headMask: Plane;
+  readonly earMask: Plane;
+  readonly bodyMask: Plane;
+  /** Distance to the hair that is to be removed. */
+  readonly hairDistanceMm: Plane;
+}
+
+/** Smooths the steps of a binary mask, so that its contour can be magnified. */
+export const MASK_SIGMA_PX = 1.2;
+/** Below this height the skull lies behind the face and the neck. */
+const MIN_SKULL_Y_MM = 10;
+const BODY_TOP_Y_MM = -20;
+/** Short hair below this height is a sideburn, and stays. */
+const SIDEBURN_Y_MM = 16;
+const MIN_HAIR_PROBABILITY = 0.35;
+
+const HANGING_STEP_MM = 2;
+const HANGING_COLUMNS_MM = createRange(46, 150, HANGING_STEP_MM);
+const HANGING_MIN_Y_MM = -130;
+/** Narrower regions are the shaded edge of the neck or of a beard. */
+const MIN_LOCK_WIDTH_MM = 5;
+const MIN_HANGING_AREA_MM2 = 40;
+/** The fitted outline replaces the observed one within this distance of hair. */
+const OUTLINE_BLEND_MM = [22, 10] as const;
+
+function createHeadMask({ bust }: HairAnalysis): Plane {
+  const face = renderFaceDepth(bust).data;
+  const skull = renderSkullDepth(bust).data;
+  const mask = generatePlane(bust, (index) =>
+    face[index] > FAR_DEPTH || (skull[index] > FAR_DEPTH && bust.y[index] > MIN_SKULL_Y_MM) ? 1 : 0,
+  );
+  return blurPlane(mask, MASK_SIGMA_PX);
+}
+
+function detectLongHair({ bust, hairMask }: HairAnalysis, headMask: Plane, ear: Ear): boolean {
+  if (ear.hiddenAboveYMm === -Infinity) return true;
+  const sampleHair = createSideSampler(bust, hairMask, ear.side);
+  const sampleHead = createSideSampler(bust, headMask, ear.side);
+  let areaMm2 = 0;
+  for (const y of createRange(HANGING_MIN_Y_MM, ear.bottomYMm, HANGING_STEP_MM)) {
+    for (const x of HANGING_COLUMNS_MM) {
+      const isLock = sampleHair(x, y) > 0.6 && sampleHair(x + MIN_LOCK_WIDTH_MM, y) > 0.6;
+      if (isLock && sampleHead(x, y) < 0.1) areaMm2 += HANGING_STEP_MM ** 2;
+    }
+  }
+  return areaMm2 > MIN_HANGING_AREA_MM2;
+}
+
+function createBodyMask(
+  analysis: HairAnalysis,
+  shoulders: readonly Shoulder[],
+  hasLongHair: readonly boolean[],
+  hairDistanceMm: Plane,
+): Plane {
+  const { bust, skinMask, clothingMask, hairMask } = analysis;
+  const [left = [], right = []] = shoulders.map(({ outline, side }) =>
+    projectOutline(bust, outline, side),
+  );
+  const fitted =
+    shoulders.length > 0 ? fillPolygon(bust, [...left, ...right.reverse()]) : createPlane(bust);
+  const mask = generatePlane(bust, (index) => {
+    if (bust.y[index] > BODY_TOP_Y_MM) return 0;
+    const observed = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
+    if (!hasLongHair[bust.x[index] > 0 ? 1 : 0]) return smoothstep(0.3, 0.7, observed);
+    const fittedWeight = smoothstep(
+      OUTLINE_BLEND_MM[0],
+      OUTLINE_BLEND_MM[1],
+      hairDistanceMm.data[index],
+    );
+    return lerp(smoothstep(0.3, 0.7, observed), fitted.data[index], fittedWeight);
+  });
+  return blurPlane(mask, MASK_SIGMA_PX);
+}
+
+export function fitAnatomy(analysis: HairAnalysis): Anatomy {
+  const { bust, hairMask, isBald } = analysis;
+  const headMask = createHeadMask(analysis);
+  const ears = SIDES.map((side) => fitEar(analysis, headMask, side));
+  const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, headMask, ear));
+  const shoulders = hasLongHair.includes(true)
+    ? SIDES.map((side) => fitShoulder(analysis, side))
+    : [];
+  const removedHair = generatePlane(bust, (index) => {
+    if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
+    return bust.y[index] > SIDEBURN_Y_MM || hasLongHair[bust.x[index] > 0 ? 1 : 0] ? 1 : 0;
+  });
+  const hairDistanceMm = computeDistanceMm(removedHair, bust.head.pixelsPerMm);
+  const [leftEar, rightEar] = ears.map(
+    ({ outline, side }) => fillPolygon(bust, projectOutline(bust, outline, side)).data,
+  );
+  return {
+    ears,
+    hasLongHair,
+    shoulders,
+    headMask,
+    earMask: blurPlane(
+      generatePlane(bust, (index) => leftEar[index] + rightEar[index]),
+      MASK_SIGMA_PX,
+    ),
+    bodyMask: createBodyMask(analysis, shoulders, hasLongHair, hairDistanceMm),
+    hairDistanceMm,
+  };
+}

@@ -1,0 +1,209 @@
+/** Draws the hidden part of an ear: the tone of the cheek, shaded by the folds of an average ear. */
+import { SplineCurve, Vector2 } from "three";
+import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "../hair/bust";
+import { createRgb, type Rgb } from "../image/color";
+import { compositeImage } from "../image/compositor";
+import { createImage, type Image } from "../image/image";
+import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
+import { resamplePlane } from "../image/resample";
+import { sampleSkinTexture } from "../inpainting/skin-texture";
+import { sampleNoise2D } from "../math/noise";
+import { lerp, smoothstep } from "../math/scalar";
+import { computeCoronalCoordinates } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import { createViewport } from "../scene/viewport";
+import type { Anatomy } from "./anatomy";
+import type { Ear } from "./ear-outline";
+
+/** A soft stroke. `path` is in fractions of the ear's width and height. */
+interface Fold {
+  readonly path: readonly (readonly [across: number, up: number])[];
+  readonly radiusMm: number;
+  readonly brightness: number;
+}
+
+/** Later folds are drawn over earlier ones. */
+const FOLDS: Record<string, Fold> = {
+  outerEdge: {
+    path: [
+      [0.3, -0.02],
+      [0.68, 0.1],
+      [0.78, 0.27],
+      [0.98, 0.45],
+      [1.08, 0.75],
+    ],
+    radiusMm: 2,
+    brightness: 0.72,
+  },
+  lobe: {
+    path: [
+      [0.25, 0.09],
+      [0.38, 0.17],
+    ],
+    radiusMm: 3.5,
+    brightness: 1.06,
+  },
+  triangularFossa: {
+    path: [
+      [0.15, 0.7],
+      [0.35, 0.82],
+      [0.55, 0.87],
+    ],
+    radiusMm: 3.2,
+    brightness: 0.66,
+  },
+  concha: {
+    path: [
+      [0.12, 0.3],
+      [0.22, 0.42],
+      [0.22, 0.56],
+    ],
+    radiusMm: 3.4,
+    brightness: 0.5,
+  },
+  scapha: {
+    path: [
+      [0.62, 0.36],
+      [0.74, 0.55],
+      [0.76, 0.78],
+      [0.62, 0.9],
+      [0.4, 0.88],
+    ],
+    radiusMm: 1.4,
+    brightness: 0.58,
+  },
+  antihelix: {
+    path: [
+      [0.3, 0.29],
+      [0.5, 0.4],
+      [0.56, 0.56],
+      [0.5, 0.73],
+    ],
+    radiusMm: 1.8,
+    brightness: 1.1,
+  },
+  inferiorCrus: {
+    path: [
+      [0.5, 0.58],
+      [0.36, 0.65],
+      [0.2, 0.67],
+    ],
+    radiusMm: 1.1,
+    brightness: 0.95,
+  },
+  helix: {
+    path: [
+      [0.78, 0.42],
+      [0.9, 0.66],
+      [0.88, 0.86],
+      [0.62, 0.96],
+      [0.28, 0.92],
+      [0.04, 0.76],
+      [0.04, 0.56],
+    ],
+    radiusMm: 1.3,
+    brightness: 1.04,
+  },
+  tragus: {
+    path: [
+      [0.02, 0.36],
+      [0.07, 0.42],
+      [0.02, 0.48],
+    ],
+    radiusMm: 1.4,
+    brightness: 0.92,
+  },
+};
+const BASE_BRIGHTNESS = 0.9;
+const REFERENCE_SIZE_MM = new Vector2(15, 57);
+/** The shading map extends beyond the ear by this fraction of its size. */
+const MAP_MARGIN = 0.15;
+const MAP_SIZE = { width: 36, height: 110 };
+
+/** Light scatters through the cartilage, so an ear is redder than the cheek, most of all in shadow. */
+const TINT: Rgb = [1, 0.955, 0.95];
+const SHADOW_EXPONENTS: Rgb = [0.85, 1.12, 1.2];
+const CHEEK_INSET_MM = 13;
+const MOTTLE_AMPLITUDE = 0.045;
+const MOTTLE_PERIOD_MM = 8;
+/** The drawn part fades into the bare part over this distance below the hair. */
+const BLEND_HEIGHT_MM = 10;
+
+function renderShadingMap(): Plane {
+  const folds = Object.values(FOLDS).map((fold) => ({
+    ...fold,
+    points: new SplineCurve(
+      fold.path.map(([x, y]) => new Vector2(x, y).multiply(REFERENCE_SIZE_MM)),
+    ).getSpacedPoints(12 * fold.path.length),
+  }));
+  return generatePlane(MAP_SIZE, (_, column, row) => {
+    const position = new Vector2((column + 0.5) / MAP_SIZE.width, (row + 0.5) / MAP_SIZE.height)
+      .multiplyScalar(1 + 2 * MAP_MARGIN)
+      .subScalar(MAP_MARGIN)
+      .multiply(REFERENCE_SIZE_MM);
+    return folds.reduce((shade, { points, radiusMm, brightness }) => {
+      const squaredDistance = Math.min(...points.map((point) => point.distanceToSquared(position)));
+      return lerp(shade, brightness, Math.exp(-squaredDistance / radiusMm ** 2));
+    }, BASE_BRIGHTNESS);
+  });
+}
+
+const SHADING_MAP = renderShadingMap();
+
+function sampleShading(ear: Ear, xMm: number, yMm: number): number {
+  const across = (ear.side * xMm - ear.rootXMm - ear.rootSlope * yMm) / ear.widthMm;
+  const up = (yMm - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm);
+  const scale = 1 / (1 + 2 * MAP_MARGIN);
+  const shade = samplePlane(
+    SHADING_MAP,
+    (across + MAP_MARGIN) * scale * MAP_SIZE.width,
+    (up + MAP_MARGIN) * scale * MAP_SIZE.height,
+  );
+  return shade + MOTTLE_AMPLITUDE * sampleNoise2D(xMm / MOTTLE_PERIOD_MM, yMm / MOTTLE_PERIOD_MM);
+}
+
+/** Draws slightly beyond the ear's outline, which the background then trims. `skin` is on `bust`. */
+export function drawHiddenEar(
+  scene: Scene,
+  bust: Bust,
+  anatomy: Anatomy,
+  ear: Ear,
+  skin: Image,
+  skinTexture: Plane,
+): void {
+  const viewport = createViewport(scene, {
+    x: ear.side > 0 ? [50, 120] : [-120, -50],
+    y: [ear.bottomYMm - 5, ear.topYMm + 5],
+    z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
+  });
+  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
+  const head = resamplePlane(anatomy.headMask, bust, viewport).data;
+  const shape = resamplePlane(anatomy.earMask, bust, viewport).data;
+  const cheekXMm = ear.side * (ear.rootXMm - CHEEK_INSET_MM);
+  const tone = createRgb(
+    (channelIndex) =>
+      TINT[channelIndex] * sampleOutlinePlane(bust, skin.channels[channelIndex], cheekXMm, -8),
+  );
+  const image = createImage(viewport);
+  const alpha = createPlane(viewport);
+  for (let index = 0; index < shape.length; index++) {
+    const hidden = smoothstep(
+      -BLEND_HEIGHT_MM,
+      -BLEND_HEIGHT_MM / 3,
+      y.data[index] - ear.hiddenAboveYMm,
+    );
+    alpha.data[index] =
+      hidden * smoothstep(0.05, 0.25, shape[index]) * smoothstep(0.8, 0.35, head[index]);
+    if (alpha.data[index] === 0) continue;
+    const texture = sampleSkinTexture(
+      skinTexture,
+      index % viewport.width,
+      Math.floor(index / viewport.width),
+    );
+    const shade = sampleShading(ear, x.data[index], y.data[index]) * texture;
+    image.channels.forEach(({ data }, channelIndex) => {
+      data[index] = tone[channelIndex] * shade ** SHADOW_EXPONENTS[channelIndex];
+    });
+  }
+  compositeImage(scene.photo, viewport, image, alpha);
+}

@@ -1,0 +1,103 @@
+/** Protects the eyes and eyebrows from the skin fill, and redraws an eyebrow that a fringe hid. */
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { fillLandmarkPolygon, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
+import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
+import { compositeImage } from "../image/compositor";
+import { createImage } from "../image/image";
+import { generatePlane, samplePlane, type Plane } from "../image/plane";
+import { resamplePlane } from "../image/resample";
+import { sampleNoise2D } from "../math/noise";
+import { clamp, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { computeCoronalCoordinates, projectToImage } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import { createViewport, type BoundsMm } from "../scene/viewport";
+import type { Fill } from "./fill";
+
+/** `[left, right]`: under the eye from its outer corner inward, and along the crease outward. */
+const LOWER_SOCKET_INDICES = [
+  [35, 31, 229, 231, 233, 244],
+  [265, 261, 449, 451, 453, 464],
+];
+const EYELID_CREASE_INDICES = [
+  [190, 56, 28, 27, 29, 30, 247],
+  [414, 286, 258, 257, 259, 260, 467],
+];
+
+/** An eyebrow is hidden if hair covers this much of the line just above it. */
+const PROBE_OFFSET_MM = 4;
+const MIN_HIDDEN_FRACTION = 0.45;
+
+const BROW_Z_MM = 45;
+const BROW_BOUNDS_MM: BoundsMm = { x: [-75, 75], y: [25, 75], z: [10, 60] };
+const EDGE_SIGMA_MM = 1.3;
+/** Over the distance from the midline. */
+const DENSITY_CURVE: Curve = [
+  [8, 0.2],
+  [19, 0.72],
+  [42, 0.72],
+  [60, 0.4],
+];
+/** The path of a hair over the distance from the midline: upright inside, drooping outside. */
+const FLOW_CURVE: Curve = [
+  [5, -20],
+  [18, 0],
+  [28, 6],
+  [42, 9],
+  [65, 3],
+];
+const HAIRS_PER_MM = 1.1;
+const HAIR_LENGTH_MM = 5;
+const STRAND_CONTRAST = 0.22;
+
+/** Returns, for the left and the right eyebrow, whether hair hangs over it. */
+export function detectHiddenBrows({ bust, hairMask, isBald }: HairAnalysis): boolean[] {
+  return UPPER_BROW_INDICES.map((indices) => {
+    const coverage = indices.map((index) => {
+      const { x, y, z } = bust.head.points[index];
+      const probe = projectToImage(bust.head, x, y + PROBE_OFFSET_MM, z);
+      return samplePlane(hairMask, probe.x, probe.y);
+    });
+    return !isBald && computeMean(coverage) > MIN_HIDDEN_FRACTION;
+  });
+}
+
+/** Returns the eyes, together with each eyebrow that is not hidden. */
+export function createEyeMask({ bust }: HairAnalysis, isBrowHidden: readonly boolean[]): Plane {
+  const [left, right] = isBrowHidden.map((isHidden, sideIndex) => {
+    const top = isHidden
+      ? EYELID_CREASE_INDICES[sideIndex]
+      : [LOWER_BROW_INDICES[sideIndex][0], ...UPPER_BROW_INDICES[sideIndex]];
+    return fillLandmarkPolygon(bust, [...top, ...LOWER_SOCKET_INDICES[sideIndex]]).data;
+  });
+  return generatePlane(bust, (index) => left[index] + right[index]);
+}
+
+/** Draws one eyebrow as streaks of noise, as far as `scalp` has erased it. */
+export function drawEyebrow(scene: Scene, sideIndex: number, scalp: Fill, color: Rgb): void {
+  const viewport = createViewport(scene, BROW_BOUNDS_MM);
+  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, BROW_Z_MM);
+  const polygon = fillLandmarkPolygon(viewport, [
+    ...UPPER_BROW_INDICES[sideIndex],
+    ...LOWER_BROW_INDICES[sideIndex].toReversed(),
+  ]);
+  const shape = blurPlane(polygon, EDGE_SIGMA_MM * viewport.head.pixelsPerMm).data;
+  const erased = resamplePlane(scalp.alpha, scalp.grid, viewport).data;
+  const alpha = generatePlane(viewport, (index) => {
+    if (shape[index] < 0.01) return 0;
+    const outward = Math.abs(x.data[index]);
+    const across = y.data[index] - evaluateCurve(FLOW_CURVE, outward);
+    const streak =
+      STRAND_CONTRAST * sampleNoise2D(x.data[index] / HAIR_LENGTH_MM, across * HAIRS_PER_MM);
+    const density = clamp(evaluateCurve(DENSITY_CURVE, outward) + streak);
+    return erased[index] * density * smoothstep(0.25, 1, shape[index] + streak);
+  });
+  compositeImage(
+    scene.photo,
+    viewport,
+    createImage(viewport, color),
+    blurPlane(alpha, scene.blurSigmaPx),
+    scene.grainSigma,
+  );
+}
