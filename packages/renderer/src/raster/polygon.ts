@@ -2,11 +2,10 @@
 import { createPlane, type Plane, type Point, type Size } from "../image/plane";
 import { clamp, lerp } from "../math/scalar";
 
-/** Returns a plane that is 1 at the pixel centres inside `polygon` and 0 elsewhere. */
-export function fillPolygon(size: Size, polygon: readonly Point[]): Plane {
-  const plane = createPlane(size);
+/** Sets `plane` to 1 at the pixel centres inside `polygon`. */
+export function drawPolygon(plane: Plane, polygon: readonly Point[]): void {
   const ordinates = polygon.map((point) => point.y);
-  const endRow = Math.min(size.height, Math.max(...ordinates));
+  const endRow = Math.min(plane.height, Math.max(...ordinates));
   for (let row = Math.max(0, Math.floor(Math.min(...ordinates))); row < endRow; row++) {
     const y = row + 0.5;
     const crossings: number[] = [];
@@ -14,7 +13,7 @@ export function fillPolygon(size: Size, polygon: readonly Point[]): Plane {
     for (const end of polygon) {
       if (start.y <= y !== end.y <= y) {
         const x = lerp(start.x, end.x, (y - start.y) / (end.y - start.y));
-        crossings.push(row * size.width + clamp(Math.round(x), 0, size.width));
+        crossings.push(row * plane.width + clamp(Math.round(x), 0, plane.width));
       }
       start = end;
     }
@@ -23,5 +22,11 @@ export function fillPolygon(size: Size, polygon: readonly Point[]): Plane {
       plane.data.fill(1, crossings[index], crossings[index + 1]);
     }
   }
+}
+
+/** Returns a plane that is 1 inside `polygon` and 0 elsewhere. */
+export function fillPolygon(size: Size, polygon: readonly Point[]): Plane {
+  const plane = createPlane(size);
+  drawPolygon(plane, polygon);
   return plane;
 }

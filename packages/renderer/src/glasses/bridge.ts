@@ -1,0 +1,50 @@
+/** Finds horizontal bars across the nose, where a bare face has almost no edges. */
+import { resizePlane } from "../image/resample";
+import { createRange } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import { computeBandEvidence } from "./band-evidence";
+import { createVerticalRays, sampleStrip, STEP_MM, type FrontView } from "./front-view";
+import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+
+export interface Bar {
+  /** Frame-space y of the lower edge on the midline. */
+  readonly yMm: number;
+  readonly evidence: number;
+}
+
+const STRIP = { rays: createVerticalRays(createRange(-7, 7, 1)), minOffsetMm: -6, maxOffsetMm: 24 };
+/** Averaging adjacent rays into this many groups suppresses pores and noise. */
+const RAY_GROUP_COUNT = 5;
+const PATH: PathConstraints = {
+  maxSlope: 4,
+  maxBend: 3,
+  slopeCost: 0.005,
+  bendCost: 0.01,
+  isClosed: false,
+};
+/** A bar crosses every group, so its evidence is that of the weaker ones. */
+const EVIDENCE_QUANTILE = 0.25;
+const MIN_BAR_SEPARATION_MM = 3;
+
+/** Returns the two likeliest bars, the stronger first. Only a double bridge has a real second. */
+export function findBars(view: FrontView): [Bar, Bar] {
+  const luminance = sampleStrip(view, view.luminance, STRIP);
+  const { width } = luminance;
+  const evidence = computeBandEvidence(resizePlane(luminance, { width, height: RAY_GROUP_COUNT }));
+
+  function extractBar(): Bar {
+    const columns = findSmoothPath(evidence, PATH);
+    const values = readPathValues(evidence, columns);
+    const radius = MIN_BAR_SEPARATION_MM / STEP_MM;
+    columns.forEach((column, row) => {
+      evidence.data
+        .subarray(row * width, (row + 1) * width)
+        .fill(0, Math.max(0, column - radius), column + radius);
+    });
+    return {
+      yMm: STRIP.minOffsetMm + computeQuantile(columns, 0.5) * STEP_MM,
+      evidence: computeQuantile(values, EVIDENCE_QUANTILE),
+    };
+  }
+  return [extractBar(), extractBar()];
+}

@@ -1,0 +1,42 @@
+/** Glasses are present if a bar crosses the nose and a rim crosses both cheeks. */
+import { computeQuantile } from "../math/statistics";
+import type { Scene } from "../scene/scene";
+import { findBars, type Bar } from "./bridge";
+import { createFeatureMasks, type FeatureMasks } from "./feature-masks";
+import { createFrontView, type FrontView } from "./front-view";
+import { selectLowerArc, traceLensOutlines, type LensOutline } from "./lens-outlines";
+
+export interface Glasses {
+  readonly view: FrontView;
+  readonly features: FeatureMasks;
+  readonly bars: readonly Bar[];
+  /** Left, then right. */
+  readonly lenses: readonly LensOutline[];
+}
+
+/** A fringe imitates the bar and creases imitate the rims, but a bare face rarely has both. */
+const MIN_BAR_EVIDENCE = 0.2;
+const MIN_RIM_EVIDENCE = 0.17;
+const MIN_TOTAL_EVIDENCE = 0.56;
+const RIM_EVIDENCE_QUANTILE = 0.3;
+const MIN_SECOND_BAR_EVIDENCE = 0.36;
+
+export function detectGlasses(scene: Scene): Glasses | undefined {
+  const view = createFrontView(scene);
+  const [bridge, secondBar] = findBars(view);
+  if (bridge.evidence < MIN_BAR_EVIDENCE) return undefined;
+
+  const features = createFeatureMasks(view.viewport);
+  const lenses = traceLensOutlines(view, features.brows);
+  const lowerRimEvidence = lenses.flatMap((lens) => selectLowerArc(lens.evidence));
+  const rimEvidence = computeQuantile(lowerRimEvidence, RIM_EVIDENCE_QUANTILE);
+  if (rimEvidence < MIN_RIM_EVIDENCE || bridge.evidence + rimEvidence < MIN_TOTAL_EVIDENCE)
+    return undefined;
+
+  return {
+    view,
+    features,
+    lenses,
+    bars: secondBar.evidence < MIN_SECOND_BAR_EVIDENCE ? [bridge] : [bridge, secondBar],
+  };
+}

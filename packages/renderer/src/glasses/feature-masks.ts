@@ -1,0 +1,57 @@
+/** Masks of the facial features that are as dark and sharp as a frame. */
+import {
+  createFaceMask,
+  fillLandmarkPolygon,
+  LOWER_BROW_INDICES,
+  UPPER_BROW_INDICES,
+} from "../hair/face-regions";
+import { computeDistanceMm } from "../image/distance";
+import { generatePlane, type Plane } from "../image/plane";
+import { smoothstep } from "../math/scalar";
+import type { Viewport } from "../scene/viewport";
+
+export interface FeatureMasks {
+  /** The openings between the lids, with the lashes. */
+  readonly eyes: Plane;
+  readonly eyeDistanceMm: Plane;
+  readonly brows: Plane;
+  /** Distance inward from the outline of the face. */
+  readonly faceInsetMm: Plane;
+}
+
+const EYE_CONTOURS = [
+  [33, 246, 161, 160, 159, 158, 157, 173, 133, 155, 154, 153, 145, 144, 163, 7],
+  [263, 466, 388, 387, 386, 385, 384, 398, 362, 382, 381, 380, 374, 373, 390, 249],
+];
+const BROW_CONTOURS = UPPER_BROW_INDICES.map((upper, side) => [
+  ...upper,
+  ...LOWER_BROW_INDICES[side].toReversed(),
+]);
+const LASH_MARGIN_MM = { full: 1, none: 2.2 };
+const BROW_MARGIN_MM = { full: 1, none: 3.5 };
+
+function computeContourDistance(viewport: Viewport, contours: readonly number[][]): Plane {
+  const [left, right] = contours.map((indices) => fillLandmarkPolygon(viewport, indices).data);
+  const union = generatePlane(viewport, (index) => left[index] + right[index]);
+  return computeDistanceMm(union, viewport.head.pixelsPerMm);
+}
+
+/** Returns a mask that is 1 up to the distance `full` and 0 from the distance `none`. */
+export function featherDistance(
+  distanceMm: Plane,
+  { full, none }: { full: number; none: number },
+): Plane {
+  return generatePlane(distanceMm, (index) => smoothstep(none, full, distanceMm.data[index]));
+}
+
+export function createFeatureMasks(viewport: Viewport): FeatureMasks {
+  const eyeDistanceMm = computeContourDistance(viewport, EYE_CONTOURS);
+  const face = createFaceMask(viewport).data;
+  const outside = generatePlane(viewport, (index) => 1 - face[index]);
+  return {
+    eyes: featherDistance(eyeDistanceMm, LASH_MARGIN_MM),
+    eyeDistanceMm,
+    brows: featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM),
+    faceInsetMm: computeDistanceMm(outside, viewport.head.pixelsPerMm),
+  };
+}

@@ -1,0 +1,154 @@
+/**
+ * Traces both lenses as closed paths in polar coordinates. A frame is symmetric and creases are
+ * not, so one path is first found in the mirrored sum of the evidence, then refined on each side.
+ */
+import { generatePlane, samplePlane, type Plane, type Point } from "../image/plane";
+import { createRange, smoothstep } from "../math/scalar";
+import {
+  INNER_EYE_CORNER_INDICES,
+  LOWER_EYELID_INDICES,
+  OUTER_EYE_CORNER_INDICES,
+  UPPER_EYELID_INDICES,
+} from "../scene/face-mesh";
+import { computeBandEvidence } from "./band-evidence";
+import {
+  getRayPoint,
+  locateLandmark,
+  sampleStrip,
+  STEP_MM,
+  type FrontView,
+  type Ray,
+} from "./front-view";
+import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+
+export interface LensOutline {
+  /** The inner edge of the rim in frame space: from the temple side, over the top, to the nose. */
+  readonly points: readonly Point[];
+  readonly evidence: readonly number[];
+}
+
+const RAY_COUNT = 48;
+const CENTER_MM = { x: 33, y: -4 };
+/** Rays are stretched in x, so that a typical lens has a nearly constant radius. */
+const ASPECT_RATIO = 1.3;
+const MIN_RADIUS_MM = 8;
+const MAX_RADIUS_MM = 36;
+const PATH: PathConstraints = {
+  maxSlope: 5,
+  maxBend: 3,
+  slopeCost: 0.006,
+  bendCost: 0.035,
+  isClosed: true,
+};
+
+/** No lens reaches nearer to the midline, or farther from it. */
+const LENS_X_RANGE_MM = [3, 70] as const;
+const EYE_MARGIN_MM = { x: 4, y: 1.5 };
+const EYE_PENALTY = 0.3;
+const BROW_DISCOUNT = 0.2;
+const MIRROR_OFFSETS_X_MM = createRange(-5, 5, 0.5);
+const MIRROR_OFFSETS_Y_MM = createRange(-2, 2, 0.5);
+const ASYMMETRY_COST_PER_SQUARE_MM = 0.02;
+
+const ANGLES = Array.from({ length: RAY_COUNT }, (_, index) => (2 * Math.PI * index) / RAY_COUNT);
+
+function createRays(sign: number): Ray[] {
+  return ANGLES.map((angle) => ({
+    origin: { x: sign * CENTER_MM.x, y: CENTER_MM.y },
+    direction: { x: sign * ASPECT_RATIO * Math.cos(angle), y: Math.sin(angle) },
+  }));
+}
+
+const RAYS_BY_SIDE = [createRays(-1), createRays(1)];
+
+function getPolarPoint(side: number, column: number, row: number): Point {
+  return getRayPoint(RAYS_BY_SIDE[side][row], MIN_RADIUS_MM + column * STEP_MM);
+}
+
+/** Band evidence, with a penalty on the eye, whose lashes look like a rim. */
+function computeRimEvidence(view: FrontView, brows: Plane, side: number): Plane {
+  const strip = {
+    rays: RAYS_BY_SIDE[side],
+    minOffsetMm: MIN_RADIUS_MM,
+    maxOffsetMm: MAX_RADIUS_MM,
+  };
+  const evidence = computeBandEvidence(sampleStrip(view, view.luminance, strip));
+  const browWeights = sampleStrip(view, brows, strip).data;
+  const [inner, outer, upper, lower] = [
+    INNER_EYE_CORNER_INDICES,
+    OUTER_EYE_CORNER_INDICES,
+    UPPER_EYELID_INDICES,
+    LOWER_EYELID_INDICES,
+  ].map((indices) => locateLandmark(view, indices[side]));
+  const halfWidth = Math.abs(outer.x - inner.x) / 2 + EYE_MARGIN_MM.x;
+  const halfHeight = (upper.y - lower.y) / 2 + EYE_MARGIN_MM.y;
+  return generatePlane(evidence, (index, column, row) => {
+    const { x, y } = getPolarPoint(side, column, row);
+    const outwardX = side === 0 ? -x : x;
+    if (outwardX < LENS_X_RANGE_MM[0] || outwardX > LENS_X_RANGE_MM[1]) return -EYE_PENALTY;
+    const eyeX = (x - (inner.x + outer.x) / 2) / halfWidth;
+    const eyeY = (y - (upper.y + lower.y) / 2) / halfHeight;
+    const weight = smoothstep(0.6, 1.2, eyeX * eyeX + eyeY * eyeY);
+    return (
+      weight * (evidence.data[index] * (1 - BROW_DISCOUNT * browWeights[index]) + EYE_PENALTY) -
+      EYE_PENALTY
+    );
+  });
+}
+
+function correlateRows(left: Plane, right: Plane, shifts: readonly number[]): number {
+  const { width } = left;
+  let sum = 0;
+  for (let row = 0; row < RAY_COUNT; row++) {
+    const shift = Math.round(2 * shifts[row]);
+    for (let column = Math.max(0, -shift); column < Math.min(width, width - shift); column++) {
+      const leftValue = left.data[row * width + column];
+      const product = leftValue * right.data[row * width + column + shift];
+      if (leftValue > 0 && product > 0) sum += product * product;
+    }
+  }
+  return sum;
+}
+
+/** Returns, per ray, the columns by which the right rim lies outside the mean of the two rims. */
+function findMirrorShifts(left: Plane, right: Plane): number[] {
+  const candidates = MIRROR_OFFSETS_X_MM.flatMap((x) =>
+    MIRROR_OFFSETS_Y_MM.map((y) =>
+      ANGLES.map((angle) => ((x / ASPECT_RATIO) * Math.cos(angle) + y * Math.sin(angle)) / STEP_MM),
+    ),
+  );
+  const correlations = candidates.map((shifts) => correlateRows(left, right, shifts));
+  return candidates[correlations.indexOf(Math.max(...correlations))];
+}
+
+/** Returns the left and the right outline. A bare face gives outlines with low evidence. */
+export function traceLensOutlines(view: FrontView, brows: Plane): LensOutline[] {
+  const [left, right] = [0, 1].map((side) => computeRimEvidence(view, brows, side));
+  const shifts = findMirrorShifts(left, right);
+  const jointEvidence = generatePlane(left, (_, column, row) => {
+    const leftValue = samplePlane(left, column + 0.5 - shifts[row], row + 0.5);
+    return (leftValue + samplePlane(right, column + 0.5 + shifts[row], row + 0.5)) / 2;
+  });
+  const jointColumns = findSmoothPath(jointEvidence, PATH);
+
+  return [left, right].map((evidence, side) => {
+    const scores = generatePlane(evidence, (index, column, row) => {
+      const expectedColumn = jointColumns[row] + (side === 0 ? -shifts[row] : shifts[row]);
+      const deviationMm = (column - expectedColumn) * STEP_MM;
+      return evidence.data[index] - ASYMMETRY_COST_PER_SQUARE_MM * deviationMm * deviationMm;
+    });
+    const columns = findSmoothPath(scores, PATH);
+    return {
+      points: columns.map((column, row) => getPolarPoint(side, column, row)),
+      evidence: readPathValues(evidence, columns),
+    };
+  });
+}
+
+/** The part of an outline that lies on the cheek, as fractions of the full turn. */
+const LOWER_ARC = { start: 0.55, end: 0.92 };
+
+/** Selects from `values`, which are evenly spaced around an outline, those on the cheek. */
+export function selectLowerArc<Value>(values: readonly Value[]): Value[] {
+  return values.slice(LOWER_ARC.start * values.length, LOWER_ARC.end * values.length);
+}
