@@ -1,9 +1,10 @@
 /** Gradient mapping: exposes the relative shading so that its median has the person's hair colour. */
-import { createRgb, getLuminance, type Rgb } from "../image/color";
+import { createRgb, getLuminance, scaleRgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
 import { createImage } from "../image/image";
 import { createPlane, type Size } from "../image/plane";
-import { lerp } from "../math/scalar";
+import { createRandom } from "../math/random";
+import { lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Lighting } from "../scene/lighting";
 import { OPAQUE_ALPHA } from "./rasterize-strands";
@@ -16,12 +17,16 @@ export interface HairMaterial {
   readonly greyColor: Rgb;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */
   readonly gloss: number;
+  /** sRGB colour whose hue brightly lit pigment takes; `pigmentColor` by default. */
+  readonly litColor?: Rgb;
 }
 
 const EXPOSURE_SAMPLE_STEP = 23;
 const MIN_EXPOSURE_ALPHA = 0.1;
 const DIFFUSE_QUANTILE = 0.6;
 const SPECULAR_QUANTILE = 0.95;
+const GLINT_STRENGTH = 0.3;
+const LIT_INTENSITY_RANGE = [0.6, 2.2] as const;
 const MIN_ALPHA = 0.002;
 const AMBIENT_INTENSITY = 0.03;
 /** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
@@ -29,6 +34,8 @@ const SHADOW_SATURATION = 0.4;
 /** Radiance that the highlight adds at `SPECULAR_QUANTILE`. */
 const HIGHLIGHT_PER_WHITE = 0.034;
 const HIGHLIGHT_PER_PIGMENT = 0.25;
+/** The highlight has the hue of `litColor` plus this much white. */
+const HIGHLIGHT_WHITENESS = 0.05;
 /** Radiance above which the tone curve compresses toward 1. */
 const KNEE_RADIANCE = 0.4;
 const RAMP_STEPS_PER_UNIT = 128;
@@ -43,7 +50,7 @@ function encodeRadiance(radiance: number): number {
 }
 
 /** Returns sRGB triples by diffuse intensity, which equal `color` at intensity 1. */
-function createColorRamp(color: Rgb, blackLevel: Rgb): Float32Array {
+function createColorRamp(color: Rgb, litColor: Rgb, blackLevel: Rgb): Float32Array {
   const ramp = new Float32Array(RAMP_STEP_COUNT * 3);
   const maxAlbedo = Math.max(...color, 1e-3) ** 2;
   color.forEach((component, channelIndex) => {
@@ -52,8 +59,13 @@ function createColorRamp(color: Rgb, blackLevel: Rgb): Float32Array {
     const absorption = SHADOW_SATURATION * (1 - albedo / maxAlbedo);
     for (let step = 0; step < RAMP_STEP_COUNT; step++) {
       const intensity = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
+      const litAlbedo = lerp(
+        albedo,
+        litColor[channelIndex] ** 2,
+        smoothstep(...LIT_INTENSITY_RANGE, intensity),
+      );
       const reflected = intensity * lerp(1, Math.min(intensity, 1), absorption);
-      ramp[step * 3 + channelIndex] = Math.sqrt(lerp(floor, albedo, reflected));
+      ramp[step * 3 + channelIndex] = Math.sqrt(lerp(floor, litAlbedo, reflected));
     }
   });
   return ramp;
@@ -85,18 +97,26 @@ export function colorizeStrands(
 ): Layer {
   const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
   const { diffuseGain, specularGain } = measureGains(pixels);
-  const pigmentRamp = createColorRamp(material.pigmentColor, blackLevel);
-  const greyRamp = createColorRamp(material.greyColor, blackLevel);
+  const { pigmentColor, greyColor, litColor = pigmentColor } = material;
+  const litHue = scaleRgb(litColor, getLuminance(pigmentColor) / (getLuminance(litColor) || 1));
+  const pigmentRamp = createColorRamp(pigmentColor, litHue, blackLevel);
+  const greyRamp = createColorRamp(greyColor, greyColor, blackLevel);
+  const tint = createRgb(
+    (channelIndex) =>
+      (litColor[channelIndex] + HIGHLIGHT_WHITENESS) /
+      (getLuminance(litColor) + HIGHLIGHT_WHITENESS),
+  );
   const highlight = createRgb(
     (channelIndex) =>
       material.gloss *
       specularGain *
-      (HIGHLIGHT_PER_WHITE * whiteLevel[channelIndex] +
-        HIGHLIGHT_PER_PIGMENT * material.pigmentColor[channelIndex] ** 2),
+      (HIGHLIGHT_PER_WHITE * getLuminance(whiteLevel) * tint[channelIndex] ** 2 +
+        HIGHLIGHT_PER_PIGMENT * litHue[channelIndex] ** 2),
   );
   const layer = { color: createImage(size), alpha: createPlane(size) };
   const channels = layer.color.channels.map((channel) => channel.data);
   const opacities = layer.alpha.data;
+  const random = createRandom(1);
   for (let index = 0; index < opacities.length; index++) {
     const offset = index * stride;
     const coverage = pixels[offset + alpha];
@@ -105,7 +125,9 @@ export function colorizeStrands(
     const greyShare = pixels[offset + grey] / (diffuse + 1e-9);
     const step =
       Math.min(RAMP_STEP_COUNT - 1, (diffuse / coverage) * diffuseGain * RAMP_STEPS_PER_UNIT) | 0;
-    const sheen = pixels[offset + specular] / coverage;
+    // Cuticle scales and twists break a highlight into glints. The factor's mean is 1.
+    const glint = lerp(1, 4 * random() * random(), GLINT_STRENGTH);
+    const sheen = (glint * pixels[offset + specular]) / coverage;
     opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const base = lerp(

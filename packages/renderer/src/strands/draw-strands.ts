@@ -12,12 +12,14 @@ import type { Viewport } from "../scene/viewport";
 import { colorizeStrands, type HairMaterial } from "./colorize-strands";
 import { createOpacityMap, sampleCoverage } from "./opacity-map";
 import { rasterizeStrands, type Occluder } from "./rasterize-strands";
-import { shadeStrands } from "./shade-strands";
+import { shadeStrands, type HairLight } from "./shade-strands";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 import { computeStrandShadow, type ShadowOptions } from "./strand-shadows";
 
 export interface StrandOptions extends HairMaterial, ShadowOptions {
   readonly occluder: Occluder;
+  /** Lights besides the scene's. They reach only the hair, so they cast no shadow on the skin. */
+  readonly extraLights?: readonly HairLight[];
   /** Head-space point from which the normals of the hair volume radiate. */
   readonly volumeCenterMm: Vector3Like;
   /** Multiplies the strands and their shadows: pixels at 0 stay untouched. */
@@ -73,10 +75,10 @@ export function drawStrands(
   options: StrandOptions,
 ): void {
   const { head } = viewport;
-  const { occluder, volumeCenterMm, writeMask } = options;
+  const { occluder, volumeCenterMm, writeMask, extraLights = [] } = options;
   const center = projectToImage(head, volumeCenterMm.x, volumeCenterMm.y, volumeCenterMm.z);
   const samples = sampleCoverage(strands, options.shadowCellMm * head.pixelsPerMm);
-  const lights = scene.lighting.lights.map((light) => ({
+  const lights = [...extraLights, ...scene.lighting.lights].map((light) => ({
     ...light,
     opacityMap: createOpacityMap(samples, light.direction, center),
   }));
@@ -87,7 +89,8 @@ export function drawStrands(
     scene,
     viewport,
   );
-  let shadow = computeStrandShadow(head, layer.alpha, occluder, lights, options);
+  const skinLights = lights.slice(extraLights.length);
+  let shadow = computeStrandShadow(head, layer.alpha, occluder, skinLights, options);
   if (writeMask) {
     layer = mapLayer(layer, (plane) => multiplyPlanes(plane, writeMask));
     shadow = multiplyPlanes(shadow, writeMask);

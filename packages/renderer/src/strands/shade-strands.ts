@@ -4,7 +4,12 @@ import type { Light } from "../scene/lighting";
 import { sampleOpacity, type OpacityMap } from "./opacity-map";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
-export interface ShadowedLight extends Light {
+export interface HairLight extends Light {
+  /** Multiplier of this light's highlight; 1 by default. */
+  readonly specularGain?: number;
+}
+
+export interface ShadowedLight extends HairLight {
   readonly opacityMap: OpacityMap;
 }
 
@@ -19,11 +24,11 @@ const ISOTROPIC_REFLECTANCE = 0.3;
 const FIBRE_REFLECTANCE = 0.6;
 /** The surface reflection has the light's colour. Shifts are cosines. */
 const PRIMARY_SHIFT = -0.04;
-const PRIMARY_SHARPNESS = 30;
+const PRIMARY_SHARPNESS = 45;
 /** The internal reflection has the pigment's colour. */
 const SECONDARY_SHIFT = 0.12;
-const SECONDARY_SHARPNESS = 12;
-const SECONDARY_REFLECTANCE = 0.5;
+const SECONDARY_SHARPNESS = 18;
+const SECONDARY_REFLECTANCE = 1.3;
 /** Share of a vertex's tone that also applies to a grey strand. */
 const GREY_TONE_WEIGHT = 0.35;
 
@@ -36,7 +41,7 @@ function accumulateLight(
 ): void {
   const { stride, width, highlightShift } = VERTEX_LAYOUT;
   const { stride: shadingStride, pigment, specular } = SHADING_LAYOUT;
-  const { opacityMap, intensity } = light;
+  const { opacityMap, intensity, specularGain = 1 } = light;
   const { x: lightX, y: lightY, z: lightZ } = light.direction;
   const { x: halfX, y: halfY, z: halfZ } = new Vector3(0, 0, 1).add(light.direction).normalize();
   const { x: centerX, y: centerY, z: centerZ } = center;
@@ -61,9 +66,11 @@ function accumulateLight(
     const normalX = x - centerX;
     const normalY = (y - centerY) * (y > centerY ? LOWER_NORMAL_SCALE : 1);
     const normalZ = z - centerZ;
-    const facing =
-      (normalX * lightX + normalY * lightY + normalZ * lightZ) /
-      Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + 1e-9);
+    const inverseRadius =
+      1 / Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + 1e-9);
+    const facing = (normalX * lightX + normalY * lightY + normalZ * lightZ) * inverseRadius;
+    const mirroring =
+      Math.max(0, normalX * halfX + normalY * halfY + normalZ * halfZ) * inverseRadius;
     // The rational falloff has a longer tail than exp(-opacity), which approximates multiple scattering.
     const transmittance = 1 / (1 + extinction * sampleOpacity(opacityMap, x, y, z));
     const irradiance =
@@ -77,7 +84,14 @@ function accumulateLight(
     const diffuse = ISOTROPIC_REFLECTANCE + FIBRE_REFLECTANCE * (1 - lightCosine * lightCosine);
     shading[index * shadingStride + pigment] += irradiance * (diffuse + secondary);
     shading[index * shadingStride + specular] +=
-      irradiance * transmittance * Math.max(0, facing) * primary * primary;
+      specularGain *
+      irradiance *
+      transmittance *
+      mirroring *
+      mirroring *
+      mirroring *
+      primary *
+      primary;
   }
 }
 
