@@ -1,27 +1,20 @@
 /** Expands a guide into a bundle of strands, each with its own path, length, colour and gloss. */
 import { sampleNormal, type Random } from "../math/random";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { applyCoil } from "../strands/coil";
-import type { StrandBuffer } from "../strands/strand-buffer";
+import { evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import { sampleGreyAmount, type Emitter } from "./emitter";
 import { applyFrizz } from "./frizz";
 import { measureDistances, type Guide } from "./guide";
 import type { Section, StrandBundle } from "./haircut-style";
-import type { Hairline } from "./hairline";
 import { getFollicleDensity } from "./scalp";
 
-export interface Emitter {
-  readonly strands: StrandBuffer;
-  readonly hairline: Hairline;
-  readonly fade: Curve;
-  readonly greyFraction: number;
-  readonly random: Random;
-}
-
-const STRAND_TONE_SIGMA = 0.16;
+const STRAND_TONE_SIGMA = 0.24;
 /** Share of the strands that wander from their bundle as single hairs, and their multipliers. */
 const LOOSE_FRACTION = 0.12;
 const LOOSE_FRIZZ = 5;
 const LOOSE_WIDTH = 0.5;
+const STRAND_GLOSS_SIGMA = 0.55;
+/** Range of the gloss along a strand, as it twists. */
+const GLINT_AMPLITUDE = 1.3;
 const TIP_WIDTH_FRACTION = 0.35;
 /** A strand at the very hairline starts this thin, and has its full width after the distance. */
 const HAIRLINE_WIDTH_FRACTION = 0.25;
@@ -30,10 +23,7 @@ const SEGMENTS_PER_BEND = 5;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const STRAND_HIGHLIGHT_SIGMA = 0.03;
-/** Grey hair gathers at the temples and in the lighter locks. */
-const TEMPLE_GREY_GAIN = 1.2;
-const LOCK_GREY_GAIN = 1.5;
-const NAPE_EXPOSURE = 0.4;
+const NAPE_EXPOSURE = 0.6;
 
 const distancesMm: number[] = [];
 const widths: number[] = [];
@@ -50,12 +40,6 @@ function getExposure(x: number, y: number, z: number): number {
   return lerp(NAPE_EXPOSURE, 1, openness);
 }
 
-export function sampleGreyAmount({ greyFraction, random }: Emitter, guide: Guide): number {
-  const bias = TEMPLE_GREY_GAIN * (Math.abs(guide.root.x) - 0.5) + LOCK_GREY_GAIN * guide.logTone;
-  const probability = clamp(greyFraction + bias * greyFraction * (1 - greyFraction));
-  return lerp(probability, Number(random() < probability), 0.6);
-}
-
 /** Fills the per-point arrays that all strands of the bundle share. */
 function prepareBundle(emitter: Emitter, section: Section, { root, points }: Guide): void {
   const density = getFollicleDensity(emitter.hairline, root);
@@ -67,7 +51,7 @@ function prepareBundle(emitter: Emitter, section: Section, { root, points }: Gui
     const taper = lerp(1, TIP_WIDTH_FRACTION, fraction * fraction * fraction);
     widths[index] =
       thickness * taper * Math.min(1, rootWidth + distancesMm[index] / THICKENING_DISTANCE_MM);
-    tones[index] = evaluateCurve(section.tone, distancesMm[index]);
+    tones[index] = evaluateCurve(section.tone, distancesMm[index]) ** emitter.toneContrast;
     exposures[index] = getExposure(points[index * 3], points[index * 3 + 1], points[index * 3 + 2]);
   }
 }
@@ -113,20 +97,11 @@ export function emitBundles(emitter: Emitter, section: Section, guides: readonly
       const frizzMm = bundle.frizzMm * (isLoose ? LOOSE_FRIZZ : 1);
       offsetStrand(points, guide, bundle, random);
       applyFrizz(points, frizzMm, segmentCount / SEGMENTS_PER_BEND, random);
-      if (bundle.coil) {
-        const scale = 0.6 + 0.8 * random();
-        const periodMm = bundle.coil.periodMm * scale * (random() < 0.5 ? -1 : 1);
-        applyCoil(
-          points,
-          segmentCount + 1,
-          bundle.coil.radiusMm * scale,
-          periodMm,
-          2 * Math.PI * random(),
-        );
-      }
       const widthMm = bundle.widthMm * (isLoose ? LOOSE_WIDTH : 1);
-      const tone = Math.exp(guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random));
-      const gloss = tone * (0.6 + 1.6 * random() * random());
+      const tone = Math.exp(
+        Math.sqrt(emitter.toneContrast) * guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random),
+      );
+      const gloss = tone * Math.exp(STRAND_GLOSS_SIGMA * sampleNormal(random));
       strands.beginStrand(
         sampleGreyAmount(emitter, guide),
         LOCK_HIGHLIGHT_SIGMA * guide.deviation.height +
@@ -140,7 +115,7 @@ export function emitBundles(emitter: Emitter, section: Section, guides: readonly
           widthMm * widths[index],
           tone * tones[index],
           exposures[index],
-          gloss * (0.4 + 1.2 * random()),
+          gloss * tones[index] * (1 + GLINT_AMPLITUDE * (random() - 0.5)),
         );
       }
     }

@@ -1,9 +1,9 @@
 /** Hairs outside the bundles: vellus hairs soften the hairline, and flyaways break the silhouette. */
 import { MathUtils, Vector3 } from "three";
-import { sampleNormal, type Random } from "../math/random";
+import { sampleNormal } from "../math/random";
 import { evaluateCurve, lerp } from "../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
-import { sampleGreyAmount, type Emitter } from "./emit-bundle";
+import { sampleGreyAmount, setRandomNormal, type Emitter } from "./emitter";
 import { findNearestGuide, type Guide } from "./guide";
 import type { Section } from "./haircut-style";
 import { setFromPolar } from "./hairline";
@@ -13,12 +13,14 @@ interface HairKind {
   readonly segmentCount: number;
   /** Random change of the curvature per segment, in radians. */
   readonly bendRad: number;
+  /** Downward turn per segment. */
+  readonly droopRad: number;
   readonly tone: number;
   readonly gloss: number;
 }
 
-const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.16, tone: 0.8, gloss: 0.3 };
-const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.07, tone: 1.15, gloss: 1 };
+const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.16, droopRad: 0, tone: 0.6, gloss: 0.2 };
+const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.08, droopRad: 0.12, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -32,44 +34,34 @@ const MIN_VELLUS_WIDTH_MM = 0.04;
 const MAX_VELLUS_WIDTH_MM = 0.1;
 /** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
 const VELLUS_FLATTENING = 0.6;
-const FLYAWAY_WIDTH_MM = 0.07;
+const FLYAWAY_WIDTH_MM = 0.085;
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.6;
+const FLYAWAY_LIFT = 0.35;
 
 const position = new Vector3();
 const step = new Vector3();
 const curvature = new Vector3();
 const offset = new Vector3();
 
-function setRandomNormal(target: Vector3, random: Random): Vector3 {
-  return target.set(sampleNormal(random), sampleNormal(random), sampleNormal(random));
-}
-
 /** Adds the vertices of a hair that starts at `position` in the direction `step`, and bends at random. */
 function addHairVertices(
-  { strands, random }: Emitter,
+  { strands, toneContrast, random }: Emitter,
   section: Section,
   kind: HairKind,
   lengthMm: number,
   widthMm: number,
 ): void {
-  const bendRad = kind.bendRad * (section.bundle.coil ? COILED_BEND_GAIN : 1);
+  const bendRad = kind.bendRad * (section.coils ? COILED_BEND_GAIN : 1);
+  const tone = kind.tone ** toneContrast;
   curvature.set(0, 0, 0);
   step.normalize();
   for (let index = 0; index <= kind.segmentCount; index++) {
     const taper = 1 - index / kind.segmentCount / 2;
-    strands.addVertex(
-      position.x,
-      position.y,
-      position.z,
-      widthMm * taper,
-      kind.tone,
-      1,
-      kind.gloss,
-    );
+    strands.addVertex(position.x, position.y, position.z, widthMm * taper, tone, 1, kind.gloss);
     curvature
       .multiplyScalar(CURVATURE_PERSISTENCE)
       .addScaledVector(setRandomNormal(offset, random), bendRad);
+    step.y -= kind.droopRad;
     position.addScaledVector(step.add(curvature).normalize(), lengthMm / kind.segmentCount);
   }
 }

@@ -92,8 +92,17 @@ export interface StrandBundle {
   readonly frizzMm: number;
   /** Largest share of the guide's length by which a strand is shorter. */
   readonly thinning: number;
+}
 
-  readonly coil?: { readonly radiusMm: number; readonly periodMm: number };
+/** Helices scattered along each guide of the last level. */
+export interface Coils {
+  readonly countPerGuide: number;
+  readonly radiusMm: number;
+  readonly periodMm: number;
+  readonly spreadMm: number;
+  readonly widthMm: number;
+  /** Reflectance relative to the person's colour. */
+  readonly tone: number;
 }
 
 /** The side of a plane to which `normal` points. The plane is `offsetMm` from the skull's centre. */
@@ -111,6 +120,7 @@ export interface Section {
   /** From coarse to fine. */
   readonly levels: readonly ClumpLevel[];
   readonly bundle: StrandBundle;
+  readonly coils?: Coils;
   /** Reflectance by the distance from the root in millimetres, relative to the person's colour. */
   readonly tone: Curve;
   /** Length of the fine hairs along the hairline; 0 for none. */
@@ -134,4 +144,8 @@ export interface HaircutStyle {
   readonly gloss: number;
   /** Darkening, 0 to 1, of the skin next to the hair. */
   readonly contactShadowStrength: number;
+  /** Whether the hair is thick enough at the front to grow out of the photographed hairline. */
+  readonly keepsOwnHairline?: boolean;
+  /** Replacements for a person with coily hair. Without them, the haircut shows it straightened. */
+  readonly coilyVariant?: Pick<HaircutStyle, "sections" | "gloss">;
 }

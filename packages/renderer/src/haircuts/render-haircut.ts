@@ -1,20 +1,28 @@
 import type { HaircutLookId } from "@facewise/contract";
 import { analyzeHair } from "../hair/analyze-hair";
 import { removeHair } from "../hair-removal/remove-hair";
+import { compositeImage } from "../image/compositor";
 import type { Scene } from "../scene/scene";
 import { drawHaircut } from "./draw-haircut";
-import { estimateOverheadIntensity } from "./hair-lights";
 import { fitHairline } from "./hairline";
+import { estimateOverheadIntensity } from "./overhead-light";
+import { copyHairlineStrip } from "./own-hairline";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
 /** Replaces the person's hair in `scene.photo`. Throws `RenderError` if it cannot be removed. */
 export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promise<void> {
+  const style = HAIRCUT_STYLES[lookId];
   const analysis = await analyzeHair(scene);
-  const masks = removeHair(scene, analysis, HAIRCUT_STYLES[lookId].coverage);
+  const hairline = fitHairline(analysis);
+  const keepsHairline = style.keepsOwnHairline && analysis.hairlineYMm !== undefined;
+  const strip = keepsHairline && copyHairlineStrip(scene, analysis, hairline, style);
+  const masks = removeHair(scene, analysis, style.coverage);
+  if (strip) compositeImage(scene.photo, strip.viewport, strip.image, strip.alpha);
   drawHaircut(scene, lookId, {
     masks,
+    hairline,
     hairColor: analysis.hairColor,
-    hairline: fitHairline(analysis),
+    curliness: analysis.curliness,
     overheadIntensity: estimateOverheadIntensity(analysis),
   });
 }

@@ -20,7 +20,7 @@ const BORDER_JITTER_MM = 3;
 const BORDER_WAVE_MM = 1.3;
 const BORDER_WAVE_FREQUENCY = 4;
 /** Toward the crown, the two sides of a parting interleave over this width. */
-const CROWN_OVERLAP_MM = 30;
+const CROWN_OVERLAP_MM = 22;
 const MAX_ATTEMPTS_PER_ROOT = 200;
 
 const offset = new Vector3();
@@ -43,7 +43,7 @@ export function getBorderOffsetMm({ y, z }: Vector3Like): number {
 
 /** Returns 0 at the forehead, where a parting is open, and 1 at the crown, where hair closes it. */
 export function getPartingClosure(root: Vector3Like): number {
-  return smoothstep(0.6, -0.1, root.z);
+  return smoothstep(0.45, -0.2, root.z);
 }
 
 export function isWithinBounds(

@@ -240,6 +240,7 @@ export const SIDE_PART_QUIFF: HaircutStyle = {
   ],
   scalpOpacity: 0.8,
   partingXMm: PARTING_X_MM,
-  gloss: 1.1,
+  keepsOwnHairline: true,
+  gloss: 1.3,
   contactShadowStrength: 0.14,
 };

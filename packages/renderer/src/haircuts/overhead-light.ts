@@ -1,4 +1,4 @@
-/** The lights on scalp hair: those of the face, and one above the head that the face hardly shows. */
+/** The light from the ceiling or the sky, which the face hardly shows but the top of the hair mirrors. */
 import { Vector3 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { blurPlane } from "../image/blur";
@@ -10,7 +10,7 @@ import type { Lighting } from "../scene/lighting";
 
 /** Relative to the key light. */
 export const AVERAGE_OVERHEAD_INTENSITY = 1;
-const OVERHEAD_SPECULAR_GAIN = 2.5;
+const OVERHEAD_SPECULAR_GAIN = 1.3;
 
 const MIN_SIDE_Y_MM = 30;
 const MAX_SIDE_Y_MM = 100;
@@ -42,10 +42,7 @@ export function estimateOverheadIntensity({ bust, hairMask }: HairAnalysis): num
   return evaluateCurve(INTENSITY_CURVE, computeQuantile(top, SHEEN_QUANTILE) / sideSheen);
 }
 
-export function createHairLights({ lights }: Lighting, overheadIntensity: number) {
+export function createOverheadLight({ lights }: Lighting, overheadIntensity: number) {
   const direction = new Vector3(lights[0].direction.x / 2, -1, 0.1).normalize();
-  return [
-    ...lights,
-    { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN },
-  ];
+  return { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN };
 }

@@ -1,0 +1,68 @@
+/** Carries the photographed hairline, with its fine hairs and shading, over to the new haircut. */
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { blurPlane } from "../image/blur";
+import type { Image } from "../image/image";
+import { readImage } from "../image/photo";
+import type { Plane } from "../image/plane";
+import { resamplePlane } from "../image/resample";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import type { Scene } from "../scene/scene";
+import { createViewport, type Viewport } from "../scene/viewport";
+import type { HaircutStyle } from "./haircut-style";
+import { getHairlineDistanceMm, type Hairline } from "./hairline";
+import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
+
+interface HairlineStrip {
+  readonly viewport: Viewport;
+  readonly image: Image;
+  readonly alpha: Plane;
+}
+
+const MASK_PIXELS_PER_MM = 0.5;
+/** By the distance from the hairline in millimetres. */
+const STRIP_OPACITY: Curve = [
+  [-24, 0],
+  [-14, 1],
+  [3, 1],
+  [14, 0],
+];
+/** Hair this far in front of the hairline is a fringe or a stray lock, and must stay removed. */
+const OVERHANG_DISTANCE_MM = -3;
+const OVERHANG_SIGMA_MM = 7;
+const MAX_OVERHANG_COVERAGE = 0.1;
+/** Cosines to the camera between which the strip fades out toward the outline of the skull. */
+const GRAZING_COSINES = [0.2, 0.45] as const;
+/** Values of the style's fade between which the new hair is thick enough to continue the old. */
+const THICKNESS_RANGE = [0.6, 0.95] as const;
+
+/** Call it before the hair is removed, and composite the result afterwards. */
+export function copyHairlineStrip(
+  scene: Scene,
+  { bust, hairMask }: HairAnalysis,
+  hairline: Hairline,
+  style: HaircutStyle,
+): HairlineStrip {
+  const coarse = createViewport(scene, SCALP_BOUNDS_MM, MASK_PIXELS_PER_MM);
+  const hair = resamplePlane(hairMask, bust, coarse).data;
+  const overhang = blurPlane(
+    generateScalpPlane(coarse, (root, _, index) =>
+      getHairlineDistanceMm(hairline, root) < OVERHANG_DISTANCE_MM ? hair[index] : 0,
+    ),
+    OVERHANG_SIGMA_MM * coarse.head.pixelsPerMm,
+  ).data;
+  const cameraDirection = getCameraDirection(scene.head);
+  const alpha = generateScalpPlane(
+    coarse,
+    (root, point, index) =>
+      evaluateCurve(STRIP_OPACITY, getHairlineDistanceMm(hairline, root)) *
+      smoothstep(MAX_OVERHANG_COVERAGE, 0, overhang[index]) *
+      smoothstep(...GRAZING_COSINES, root.dot(cameraDirection)) *
+      smoothstep(...THICKNESS_RANGE, evaluateCurve(style.fade, point.y)),
+  );
+  const viewport = createViewport(scene, SCALP_BOUNDS_MM);
+  return {
+    viewport,
+    image: readImage(scene.photo, viewport),
+    alpha: resamplePlane(alpha, coarse, viewport),
+  };
+}
