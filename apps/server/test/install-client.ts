@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { previewJobResponseSchema, type CreatePreviewRequest } from "@facewise/contract";
 
+const JOB_TIMEOUT_MS = 60_000;
+
 type Submission = Partial<CreatePreviewRequest> & {
   readonly idempotencyKey?: string;
   readonly signal?: AbortSignal;
@@ -52,10 +54,12 @@ export function createInstallClient(
     deleteInstall: (id = installId) => sendRequest(`/installs/${id}`, { method: "DELETE" }),
 
     async waitForJobEnd(jobId: string) {
-      for (;;) {
+      const timeoutTime = Date.now() + JOB_TIMEOUT_MS;
+      while (Date.now() < timeoutTime) {
         const job = await getJob(jobId, 2);
         if (job.status === "done" || job.status === "failed") return job;
       }
+      throw new Error(`Job ${jobId} did not end within ${JOB_TIMEOUT_MS} ms`);
     },
   };
 }
