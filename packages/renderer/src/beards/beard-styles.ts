@@ -61,8 +61,8 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 0,
   },
   "beard-goatee": {
-    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 3 }],
-    strandsPerCm2: 80,
+    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 3.5 }],
+    strandsPerCm2: 70,
     lengthMm: { moustache: 6, cheeks: 7, chin: 10 },
     necklineMm: 14,
   },

@@ -50,7 +50,8 @@ const UNDERSIDE_BY_V_MM: Curve = [
 ];
 const COARSE_SKIN_LOG_ODDS = 3;
 const BACKGROUND_LOG_ODDS = -4;
-const THROAT = { maxUMm: 48, maxDistanceMm: 28 };
+const THROAT = { maxUMm: 55, maxDistanceMm: 28 };
+const MAX_SHADOW_BRIGHTNESS = 0.35;
 const SKIN_REDNESS = { min: 0.4, max: 2.4 };
 /** Bounds the noise of redness in shadows and in photos without colour. */
 const SHADOW_OFFSET = 0.05;
@@ -84,16 +85,27 @@ function computeRedness(image: Image, skinColor: Rgb): Plane {
 }
 
 /** The hair analysis misses deep shadows under the chin and can take a white collar for skin. */
-function refineCoarseSkin(face: Omit<LowerFace, "skinMask">, hair: HairAnalysis): Plane {
+function refineCoarseSkin(
+  face: Omit<LowerFace, "skinMask">,
+  hair: HairAnalysis,
+  skinColor: Rgb,
+): Plane {
   const { viewport, u } = face.chart;
+  const red = face.image.channels[0].data;
+  const maxShadowRed = MAX_SHADOW_BRIGHTNESS * skinColor[0];
   const skin = resamplePlane(hair.skinMask, hair.bust, viewport).data;
   return generatePlane(viewport, (index) => {
+    const distanceMm = face.outlineDistanceMm.data[index];
+    const isThroat =
+      !hair.isCovered &&
+      Math.abs(u.data[index]) < THROAT.maxUMm &&
+      distanceMm < THROAT.maxDistanceMm;
+    if (isThroat && distanceMm < BEARD_REACH_MM && red[index] < maxShadowRed) return 1;
     const redness = face.redness.data[index];
     if (redness < SKIN_REDNESS.min || redness > SKIN_REDNESS.max) return 0;
-    const isThroat =
-      Math.abs(u.data[index]) < THROAT.maxUMm &&
-      face.outlineDistanceMm.data[index] < THROAT.maxDistanceMm;
-    return isThroat && !hair.isCovered ? face.personMask.data[index] : skin[index];
+    return isThroat || (hair.isBald && distanceMm < THROAT.maxDistanceMm)
+      ? face.personMask.data[index]
+      : skin[index];
   });
 }
 
@@ -101,7 +113,7 @@ function segmentSkin(scene: Scene, face: Omit<LowerFace, "skinMask">, hair: Hair
   const { viewport, v } = face.chart;
   const distance = face.outlineDistanceMm.data;
   const person = face.personMask.data;
-  const coarseSkin = refineCoarseSkin(face, hair).data;
+  const coarseSkin = refineCoarseSkin(face, hair, scene.skinColor).data;
   const bins = computeFeatureBins(face.image, face.texture, scene.skinColor);
   const skinModel = buildColorModel(bins, (index) =>
     distance[index] < 0

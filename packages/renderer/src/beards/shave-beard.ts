@@ -13,6 +13,7 @@ import type { BeardStyle } from "./beard-styles";
 import { createDensityMap, renderDensity } from "./density-map";
 import type { ExistingBeard } from "./existing-beard";
 import type { LowerFace } from "./lower-face";
+import { renderMouthMask } from "./mouth-mask";
 import { synthesizeShavedSkin } from "./shaved-skin";
 
 const MAX_PIXELS_PER_MM = 2.5;
@@ -34,6 +35,15 @@ const NEW_OUTLINE_LEVELS: LevelRange = [0.55, 0.68];
 const THICK_BEARD_LEVELS: LevelRange = [0.04, 0.09];
 const STUBBLE_LEVELS: LevelRange = [0.66, 0.95];
 const MIN_THICK_BEARD_OPACITY = 0.3;
+const NEW_OUTLINE_REACH_BY_V_MM: Curve = [
+  [-85, 28],
+  [-60, 15],
+  [-22, 14],
+  [-5, -6],
+];
+/** A moustache can hide this share of the upper lip, which is then less red than skin. */
+const MAX_LIP_OVERHANG = 0.8;
+const LIP_REDNESS_RANGE = [0.8, 1.2] as const;
 
 function thresholdLevels(levels: Plane, [zeroLevel, oneLevel]: LevelRange): Plane {
   return generatePlane(levels, (index) => smoothstep(zeroLevel, oneLevel, levels.data[index]));
@@ -53,17 +63,37 @@ function extendSurroundings(skin: Image, face: LowerFace, levels: Plane): void {
   });
 }
 
+/** Only the jaw gets a new outline. The neck and the ears keep their own. */
+function computeThickBeardExtent({ chart, outlineDistanceMm }: LowerFace, levels: Plane): Plane {
+  const inner = thresholdLevels(levels, STUBBLE_LEVELS).data;
+  const outer = thresholdLevels(levels, THICK_BEARD_LEVELS).data;
+  return generatePlane(levels, (index) => {
+    const excessMm =
+      outlineDistanceMm.data[index] - evaluateCurve(NEW_OUTLINE_REACH_BY_V_MM, chart.v.data[index]);
+    return lerp(
+      inner[index],
+      outer[index],
+      smoothstep(OUTLINE_SIGMA_MM, -OUTLINE_SIGMA_MM, excessMm),
+    );
+  });
+}
+
 function computeShavedShare(face: LowerFace, beard: ExistingBeard, style: BeardStyle): Plane {
   const retained = thresholdLevels(
     renderDensity(createDensityMap(style), face.chart),
     RETENTION_DENSITY_RANGE,
   ).data;
   const retention = evaluateCurve(RETENTION_BY_LENGTH_MM, style.lengthMm.chin);
-  return generatePlane(
-    beard.mask,
-    (index) =>
-      beard.mask.data[index] * (1 - face.mouthMask.data[index]) * (1 - retention * retained[index]),
-  );
+  const innerMouth = renderMouthMask(face.chart.viewport, MAX_LIP_OVERHANG * beard.opacity).data;
+  return generatePlane(beard.mask, (index) => {
+    const lipWeight = smoothstep(
+      LIP_REDNESS_RANGE[0],
+      LIP_REDNESS_RANGE[1],
+      face.redness.data[index],
+    );
+    const mouth = lerp(innerMouth[index], face.mouthMask.data[index], lipWeight);
+    return beard.mask.data[index] * (1 - mouth) * (1 - retention * retained[index]);
+  });
 }
 
 /**
@@ -88,9 +118,9 @@ export function shaveBeard(
   const levels = blurPlane(face.skinMask, OUTLINE_SIGMA_MM * face.chart.viewport.head.pixelsPerMm);
   const isThick = beard.opacity >= MIN_THICK_BEARD_OPACITY;
   if (isThick) extendSurroundings(skin, face, levels);
-  const alpha = multiplyPlanes(
-    computeShavedShare(face, beard, style),
-    thresholdLevels(levels, isThick ? THICK_BEARD_LEVELS : STUBBLE_LEVELS),
-  );
+  const extent = isThick
+    ? computeThickBeardExtent(face, levels)
+    : thresholdLevels(levels, STUBBLE_LEVELS);
+  const alpha = multiplyPlanes(computeShavedShare(face, beard, style), extent);
   compositeImage(scene.photo, viewport, skin, resizePlane(alpha, viewport));
 }

@@ -1,0 +1,100 @@
+/** A bald clay bust as a scene, on which looks are drawn as on a photo. */
+import { Vector3 } from "three";
+import type { BustMasks } from "../haircuts/bust-occluder";
+import type { Rgb } from "../image/color";
+import { compositeImage } from "../image/compositor";
+import { mapChannels } from "../image/image";
+import { BYTES_PER_PIXEL } from "../image/photo";
+import { createPlane, generatePlane, type Size } from "../image/plane";
+import { resamplePlane, resizePlane } from "../image/resample";
+import { FAR_DEPTH } from "../raster/triangles";
+import { CANONICAL_POINTS } from "../scene/face-mesh";
+import { computeCoronalCoordinates, fitHead } from "../scene/head";
+import { createLights, type Lighting } from "../scene/lighting";
+import type { Scene } from "../scene/scene";
+import type { Viewport } from "../scene/viewport";
+import { getBodyDepth } from "./sculpt-body";
+import { getEarDepth } from "./sculpt-ear";
+import { sculptHead } from "./sculpt-head";
+import { KEY_DIRECTION, shadeClay } from "./shade-clay";
+
+/** The picture's size in pixels, and the head-space heights of its top and bottom edge. */
+export interface MannequinFraming extends Size {
+  readonly topMm: number;
+  readonly bottomMm: number;
+}
+
+export interface Mannequin {
+  readonly scene: Scene;
+  readonly masks: BustMasks;
+}
+
+const SUPERSAMPLING_FACTOR = 2;
+const BACKGROUND_COLOR: Rgb = [0xe8 / 255, 0xf1 / 255, 0xf6 / 255];
+const CLAY_COLOR: Rgb = [0.9, 0.83, 0.77];
+const LIGHTING: Lighting = {
+  lights: createLights(KEY_DIRECTION),
+  whiteLevel: [1, 0.98, 0.95],
+  blackLevel: [0.004, 0.004, 0.004],
+};
+const BLUR_SIGMA_PX = 0.45;
+
+function createFramedViewport(
+  { width, height, topMm, bottomMm }: MannequinFraming,
+  scale: number,
+): Viewport {
+  const size = { width: width * scale, height: height * scale };
+  const pixelsPerMm = size.height / (topMm - bottomMm);
+  const imagePoints = CANONICAL_POINTS.map(
+    ({ x, y, z }) =>
+      new Vector3(size.width / 2 + x * pixelsPerMm, (topMm - y) * pixelsPerMm, z * pixelsPerMm),
+  );
+  return { ...size, region: { left: 0, top: 0, width, height }, head: fitHead(imagePoints) };
+}
+
+export function createMannequin(framing: MannequinFraming): Mannequin {
+  const fine = createFramedViewport(framing, SUPERSAMPLING_FACTOR);
+  const { x, y } = computeCoronalCoordinates(fine.head, fine, 0);
+  const head = sculptHead(fine, x.data, y.data).data;
+  const ears = x.data.map((xMm, index) => getEarDepth(xMm, y.data[index]));
+  const body = x.data.map((xMm, index) => getBodyDepth(xMm, y.data[index]));
+  const depth = generatePlane(fine, (index) =>
+    head[index] === FAR_DEPTH ? Math.max(ears[index], body[index]) : head[index],
+  );
+
+  const viewport = createFramedViewport(framing, 1);
+  const { width, height } = viewport;
+  const photo = {
+    width,
+    height,
+    data: new Uint8ClampedArray(width * height * BYTES_PER_PIXEL).fill(255),
+  };
+  const image = shadeClay(depth, fine.head.pixelsPerMm, BACKGROUND_COLOR);
+  compositeImage(
+    photo,
+    viewport,
+    mapChannels(image, (channel) => resizePlane(channel, viewport)),
+    createPlane(viewport, 1),
+  );
+
+  const createMask = (part: Float32Array) =>
+    resizePlane(
+      generatePlane(fine, (index) =>
+        Number(part[index] !== FAR_DEPTH && part[index] === depth.data[index]),
+      ),
+      viewport,
+    );
+  const personMask = createMask(depth.data);
+  return {
+    masks: { viewport, head: createMask(head), ears: createMask(ears), body: createMask(body) },
+    scene: {
+      photo,
+      head: viewport.head,
+      lighting: LIGHTING,
+      skinColor: CLAY_COLOR,
+      blurSigmaPx: BLUR_SIGMA_PX,
+      grainSigma: 0,
+      readPersonMask: (grid) => Promise.resolve(resamplePlane(personMask, viewport, grid)),
+    },
+  };
+}
