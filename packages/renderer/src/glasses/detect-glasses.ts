@@ -26,7 +26,7 @@ export function detectGlasses(scene: Scene): Glasses | undefined {
   const [bridge, secondBar] = findBars(view);
   if (bridge.evidence < MIN_BAR_EVIDENCE) return undefined;
 
-  const features = createFeatureMasks(view.viewport);
+  const features = createFeatureMasks(view);
   const lenses = traceLensOutlines(view, features.brows);
   const lowerRimEvidence = lenses.flatMap((lens) => selectLowerArc(lens.evidence));
   const rimEvidence = computeQuantile(lowerRimEvidence, RIM_EVIDENCE_QUANTILE);

@@ -1,34 +1,43 @@
-import { compositeImage } from "../image/compositor";
-import { computeDistanceMm } from "../image/distance";
-import { mapChannels } from "../image/image";
-import { generatePlane, multiplyPlanes } from "../image/plane";
-import { resizePlane } from "../image/resample";
-import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
+import { generatePlane, type Plane } from "../image/plane";
+import { computeMean } from "../math/statistics";
+import { RenderError } from "../render-error";
 import type { Scene } from "../scene/scene";
-import type { Glasses } from "./detect-glasses";
-import { fillBehindFrame } from "./face-fill";
-import { featherDistance } from "./feature-masks";
-import { traceFrameBands } from "./frame-bands";
-import { createFrameMask } from "./frame-mask";
+import { detectGlasses, type Glasses } from "./detect-glasses";
+import { eraseMask } from "./erase-mask";
+import { createFrameMask, createLensMask, findRefractedBackdrop } from "./frame-mask";
+import { removeLensGlare } from "./lens-glare";
+import { hasTintedLenses } from "./sunglasses";
 
-/** Covers the frame's blur, its sharpening halo and its contact shadow. */
-const HOLE_MARGIN_MM = { full: 1.2, none: 2.6 };
+/** An eye cannot be inpainted, so a frame that crosses more of the eyes would leave a piece. */
+const MAX_EYE_COVERAGE = 0.2;
 
-export function eraseGlasses(scene: Scene, glasses: Glasses) {
-  const { viewport } = glasses.view;
-  const bands = traceFrameBands(glasses);
-  const distanceMm = computeDistanceMm(createFrameMask(glasses, bands), viewport.head.pixelsPerMm);
-  const margin = featherDistance(distanceMm, HOLE_MARGIN_MM).data;
-  const hole = generatePlane(
-    viewport,
-    (index) => margin[index] * (1 - glasses.features.eyes.data[index]),
+export function measureEyeCoverage({ features }: Glasses, frameMask: Plane): number {
+  return computeMean(frameMask.data.filter((_, index) => features.eyeDistanceMm.data[index] === 0));
+}
+
+/**
+ * Erases the person's own glasses from `scene.photo`, and leaves a bare face unchanged. Throws
+ * `RenderError` if they hide the eyes.
+ */
+export function eraseGlasses(scene: Scene): void {
+  if (hasTintedLenses(scene)) throw new RenderError("glasses_detected", "the lenses are tinted");
+  const glasses = detectGlasses(scene);
+  if (!glasses) return;
+
+  const frameMask = createFrameMask(glasses);
+  const eyeCoverage = measureEyeCoverage(glasses, frameMask);
+  if (eyeCoverage > MAX_EYE_COVERAGE) {
+    throw new RenderError(
+      "glasses_detected",
+      `eyeCoverage=${eyeCoverage.toFixed(2)} exceeds ${MAX_EYE_COVERAGE}`,
+    );
+  }
+  const lensMask = createLensMask(glasses);
+  const backdrop = findRefractedBackdrop(glasses, lensMask).data;
+  removeLensGlare(scene.photo, glasses, lensMask);
+  eraseMask(
+    scene,
+    glasses,
+    generatePlane(frameMask, (index) => frameMask.data[index] + backdrop[index]),
   );
-  const { region } = viewport;
-  const tile = createSkinTexture(scene);
-  const texture = generatePlane(region, (_, column, row) => sampleSkinTexture(tile, column, row));
-  const fill = mapChannels(fillBehindFrame(glasses, hole), (channel) =>
-    multiplyPlanes(resizePlane(channel, region), texture),
-  );
-  compositeImage(scene.photo, viewport, fill, resizePlane(hole, region));
-  return hole;
 }

@@ -5,10 +5,14 @@ import {
   LOWER_BROW_INDICES,
   UPPER_BROW_INDICES,
 } from "../hair/face-regions";
+import { getLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { generatePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
 import type { Viewport } from "../scene/viewport";
+import type { FrontView } from "./front-view";
+import { measureSkinResemblance } from "./skin-resemblance";
 
 export interface FeatureMasks {
   /** The openings between the lids, with the lashes. */
@@ -17,6 +21,9 @@ export interface FeatureMasks {
   readonly brows: Plane;
   /** Distance inward from the outline of the face. */
   readonly faceInsetMm: Plane;
+  readonly skinResemblance: Plane;
+  /** The median change of luminance per millimetre on the face, relative to lit skin. */
+  readonly textureContrast: number;
 }
 
 const EYE_CONTOURS = [
@@ -29,6 +36,7 @@ const BROW_CONTOURS = UPPER_BROW_INDICES.map((upper, side) => [
 ]);
 const LASH_MARGIN_MM = { full: 1, none: 2.2 };
 const BROW_MARGIN_MM = { full: 1, none: 3.5 };
+const TEXTURE_SAMPLE_STRIDE = 11;
 
 function computeContourDistance(viewport: Viewport, contours: readonly number[][]): Plane {
   const [left, right] = contours.map((indices) => fillLandmarkPolygon(viewport, indices).data);
@@ -44,13 +52,28 @@ export function featherDistance(
   return generatePlane(distanceMm, (index) => smoothstep(none, full, distanceMm.data[index]));
 }
 
-export function createFeatureMasks(viewport: Viewport): FeatureMasks {
+function measureTextureContrast(
+  { viewport, luminance, skinColor }: FrontView,
+  face: Float32Array,
+): number {
+  const { width, data } = luminance;
+  const differences: number[] = [];
+  for (let index = width; index < data.length - width; index += TEXTURE_SAMPLE_STRIDE) {
+    if (face[index] > 0) differences.push(Math.abs(data[index + width] - data[index - width]) / 2);
+  }
+  return (computeQuantile(differences, 0.5) * viewport.head.pixelsPerMm) / getLuminance(skinColor);
+}
+
+export function createFeatureMasks(view: FrontView): FeatureMasks {
+  const { viewport } = view;
   const eyeDistanceMm = computeContourDistance(viewport, EYE_CONTOURS);
   const face = createFaceMask(viewport).data;
   const outside = generatePlane(viewport, (index) => 1 - face[index]);
   return {
     eyes: featherDistance(eyeDistanceMm, LASH_MARGIN_MM),
     eyeDistanceMm,
+    textureContrast: measureTextureContrast(view, face),
+    skinResemblance: measureSkinResemblance(view),
     brows: featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM),
     faceInsetMm: computeDistanceMm(outside, viewport.head.pixelsPerMm),
   };

@@ -1,7 +1,7 @@
 /** Follows the rims, bars and temples of a person's glasses as bands of varying width. */
 import { Vector2 } from "three";
-import { generatePlane, type Point } from "../image/plane";
-import { createRange } from "../math/scalar";
+import { generatePlane, type Plane, type Point } from "../image/plane";
+import { createRange, lerp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { TEMPLE_INDICES } from "../scene/face-mesh";
 import { computeBandEvidence } from "./band-evidence";
@@ -23,24 +23,13 @@ import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-p
 /** The two borders of a band in frame space, point for point. */
 export type Band = readonly [near: readonly Point[], far: readonly Point[]];
 
-export interface FrameBands {
-  /** Closed: the last points repeat the first. */
-  readonly rims: readonly Band[];
-  readonly bars: readonly Band[];
-  readonly temples: readonly Band[];
-  /** The width of the rims on the cheeks. */
-  readonly rimWidthMm: number;
-}
-
-/** Limits of a band's extent against its rays and along them. */
-interface Reach {
-  readonly nearMm: number;
-  readonly farMm: number;
-}
-
-const RIM_REACH: Reach = { nearMm: 3, farMm: 10 };
-const BAR_REACH: Reach = { nearMm: 7, farMm: 10 };
-const TEMPLE_REACH: Reach = { nearMm: 7, farMm: 10 };
+const MAX_EXTENT_MM = 9;
+const MAX_INWARD_EXTENT_MM = 3;
+const LOWER_RIM_Y_MM = -12;
+const LOWER_RIM_TOLERANCE_MM = 1.5;
+const MIRRORED_EXTENT_WEIGHT = 0.85;
+const MIN_BAR_EXTENT_MM = 2;
+const MIN_TEMPLE_EXTENT_MM = 1.5;
 
 const RAY_SPACING_MM = 2;
 const BAR_PATH: PathConstraints = {
@@ -56,36 +45,79 @@ const TEMPLE_PATH: PathConstraints = {
   maxSlope: 4,
   maxBend: 2,
   slopeCost: 0.004,
-  bendCost: 0.03,
+  bendCost: 0.06,
   isClosed: false,
 };
 const TEMPLE_Y_MM = { minOffsetMm: -6, maxOffsetMm: 28 };
-const MIN_TEMPLE_LENGTH_MM = 8;
+const MIN_TEMPLE_LENGTH_MM = 6;
+const TEMPLE_TAIL_MM = 6;
 /** A temple stays visible beyond the face mesh, up to the ear. */
-const TEMPLE_OVERHANG_MM = 12;
-const MIN_TEMPLE_EVIDENCE = 0.4;
+const TEMPLE_OVERHANG_MM = 16;
+const MIN_TEMPLE_EVIDENCE = 0.2;
+const CLUTTER_QUANTILE = 0.7;
+const HINGE_ABOVE_BRIDGE_MM = 3;
+const HINGE_TOLERANCE_MM = 8;
+const MAX_TEMPLE_SLOPE = 0.5;
 
-function createBand(glasses: Glasses, rays: readonly Ray[], reach: Reach, isClosed = false): Band {
-  const reversedRays = rays.map(({ origin, direction }) => ({
+function reverseRays(rays: readonly Ray[]): Ray[] {
+  return rays.map(({ origin, direction }) => ({
     origin,
     direction: { x: -direction.x, y: -direction.y },
   }));
-  function traceBorder(borderRays: readonly Ray[], maxExtentMm: number): Point[] {
-    const extents = measureExtents(glasses, borderRays, maxExtentMm, isClosed);
-    const points = borderRays.map((ray, index) => getRayPoint(ray, extents[index]));
-    return isClosed ? [...points, points[0]] : points;
-  }
-  return [traceBorder(reversedRays, reach.nearMm), traceBorder(rays, reach.farMm)];
 }
 
-function traceRim(glasses: Glasses, { points }: LensOutline, side: number): Band {
+function getBorder(rays: readonly Ray[], extentsMm: readonly number[]): Point[] {
+  return rays.map((ray, index) => getRayPoint(ray, extentsMm[index]));
+}
+
+function createOpenBand(glasses: Glasses, rays: readonly Ray[], minExtentMm: number): Band {
+  const [near, far] = [reverseRays(rays), rays].map((borderRays) => {
+    const extentsMm = measureExtents(glasses, borderRays, MAX_EXTENT_MM);
+    return getBorder(
+      borderRays,
+      extentsMm.map((extentMm) => Math.max(extentMm, minExtentMm)),
+    );
+  });
+  return [near, far];
+}
+
+function createOutwardRays({ points }: LensOutline, side: number): Ray[] {
   const getPoint = (index: number): Point => points[(index + points.length) % points.length];
-  const outwardRays = points.map((origin, index) => {
+  return points.map((origin, index) => {
     const tangent = new Vector2().subVectors(getPoint(index + 1), getPoint(index - 1));
     tangent.setLength(side === 0 ? -1 : 1);
     return { origin, direction: { x: tangent.y, y: -tangent.x } };
   });
-  return createBand(glasses, outwardRays, RIM_REACH, true);
+}
+
+function traceRims(glasses: Glasses): Band[] {
+  const raysBySide = glasses.lenses.map(createOutwardRays);
+  const extentsBySide = raysBySide.map((rays) =>
+    measureExtents(glasses, rays, MAX_EXTENT_MM, true),
+  );
+  const cheekExtentMm = computeQuantile(extentsBySide.flatMap(selectLowerArc), 0.5);
+  return raysBySide.map((rays, side) => {
+    const extentsMm = extentsBySide[side].map((extentMm, index) => {
+      // A rim has an even width below the eyes. Above, an eyebrow or hair can hide its edge.
+      if (rays[index].origin.y < LOWER_RIM_Y_MM)
+        return Math.min(extentMm, cheekExtentMm + LOWER_RIM_TOLERANCE_MM);
+      return Math.max(
+        extentMm,
+        cheekExtentMm,
+        MIRRORED_EXTENT_WEIGHT * extentsBySide[1 - side][index],
+      );
+    });
+    const inwardRays = reverseRays(rays);
+    const inner = getBorder(
+      inwardRays,
+      measureExtents(glasses, inwardRays, MAX_INWARD_EXTENT_MM, true),
+    );
+    const outer = getBorder(rays, extentsMm);
+    return [
+      [...inner, inner[0]],
+      [...outer, outer[0]],
+    ];
+  });
 }
 
 /** Returns the rays of `strip`, each restarted at its column of a path. */
@@ -110,13 +142,30 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
     maxOffsetMm: yMm + BAR_SEARCH_MM,
   };
   const evidence = computeBandEvidence(sampleStrip(view, view.luminance, strip));
-  return createBand(glasses, moveRaysToPath(strip, findSmoothPath(evidence, BAR_PATH)), BAR_REACH);
+  return createOpenBand(
+    glasses,
+    moveRaysToPath(strip, findSmoothPath(evidence, BAR_PATH)),
+    MIN_BAR_EXTENT_MM,
+  );
 }
 
-/** Returns the length of the prefix of `evidence` whose sum exceeds the minimum by the most. */
+/** Hair gives evidence all along a ray; only what stands out from it remains positive. */
+function subtractClutter(evidence: Plane): Plane {
+  const { width, height, data } = evidence;
+  const thresholds = Array.from({ length: height }, (_, row) => {
+    const clutter = computeQuantile(
+      data.subarray(row * width, (row + 1) * width),
+      CLUTTER_QUANTILE,
+    );
+    return lerp(clutter, 1, MIN_TEMPLE_EVIDENCE);
+  });
+  return generatePlane(evidence, (index, _, row) => data[index] - thresholds[row]);
+}
+
+/** Returns the length of the prefix of `evidence` that has the largest sum. */
 function findSupportedLength(evidence: readonly number[]): number {
   const sums = [0];
-  for (const value of evidence) sums.push(sums[sums.length - 1] + value - MIN_TEMPLE_EVIDENCE);
+  for (const value of evidence) sums.push(sums[sums.length - 1] + value);
   return sums.indexOf(Math.max(...sums));
 }
 
@@ -133,30 +182,30 @@ function traceTemple(glasses: Glasses, { points }: LensOutline, side: number): B
     rays: createVerticalRays(distances.map((x) => (side === 0 ? -x : x))),
     ...TEMPLE_Y_MM,
   };
-  const evidence = computeBandEvidence(sampleStrip(view, view.luminance, strip));
-  // Weak evidence scores nothing, so hair beyond the end of the temple does not steer the path.
-  const scores = generatePlane(evidence, (index) =>
-    Math.max(0, evidence.data[index] - MIN_TEMPLE_EVIDENCE),
-  );
+  const evidence = subtractClutter(computeBandEvidence(sampleStrip(view, view.luminance, strip)));
+  const hingeY = Math.min(...glasses.bars.map((bar) => bar.yMm)) + HINGE_ABOVE_BRIDGE_MM;
+  const scores = generatePlane(evidence, (index, column, row) => {
+    const deviationMm = Math.abs(strip.minOffsetMm + column * STEP_MM - hingeY);
+    if (deviationMm > HINGE_TOLERANCE_MM + MAX_TEMPLE_SLOPE * row * RAY_SPACING_MM) return -1;
+    // Weak evidence scores nothing, so hair beyond the end of the temple does not steer the path.
+    return Math.max(0, evidence.data[index]);
+  });
   const columns = findSmoothPath(scores, TEMPLE_PATH);
   const supportedCount = findSupportedLength(readPathValues(evidence, columns));
-  const rayCount = Math.max(MIN_TEMPLE_LENGTH_MM / RAY_SPACING_MM, supportedCount) + 1;
-  return createBand(glasses, moveRaysToPath(strip, columns).slice(0, rayCount), TEMPLE_REACH);
+  const rayCount =
+    Math.max(MIN_TEMPLE_LENGTH_MM / RAY_SPACING_MM, supportedCount) +
+    TEMPLE_TAIL_MM / RAY_SPACING_MM;
+  return createOpenBand(
+    glasses,
+    moveRaysToPath(strip, columns).slice(0, rayCount),
+    MIN_TEMPLE_EXTENT_MM,
+  );
 }
 
-function measureWidths([near, far]: Band): number[] {
-  return near.map(({ x, y }, index) => Math.hypot(far[index].x - x, far[index].y - y));
-}
-
-export function traceFrameBands(glasses: Glasses): FrameBands {
-  const rims = glasses.lenses.map((lens, side) => traceRim(glasses, lens, side));
-  return {
-    rims,
-    bars: glasses.bars.map((bar) => traceBar(glasses, bar)),
-    temples: glasses.lenses.map((lens, side) => traceTemple(glasses, lens, side)),
-    rimWidthMm: computeQuantile(
-      rims.flatMap((rim) => selectLowerArc(measureWidths(rim))),
-      0.5,
-    ),
-  };
+export function traceFrameBands(glasses: Glasses): Band[] {
+  return [
+    ...traceRims(glasses),
+    ...glasses.bars.map((bar) => traceBar(glasses, bar)),
+    ...glasses.lenses.map((lens, side) => traceTemple(glasses, lens, side)),
+  ];
 }

@@ -1,13 +1,17 @@
 /** Rasterizes the traced parts of a person's glasses. */
-import { createPlane, type Plane, type Point } from "../image/plane";
+import { computeDistanceMm } from "../image/distance";
+import { createPlane, generatePlane, type Plane, type Point } from "../image/plane";
 import { drawPolygon } from "../raster/polygon";
 import type { Glasses } from "./detect-glasses";
-import type { Band, FrameBands } from "./frame-bands";
+import { traceFrameBands, type Band } from "./frame-bands";
 import { projectFrontPoint, type FrontView } from "./front-view";
 import type { LensOutline } from "./lens-outlines";
+import { findRemnants } from "./remnants";
 
 /** Pads are translucent and hard to trace, so their usual position beside each rim is masked. */
 const NOSE_PAD_MM = { minY: -15, maxY: 5, maxX: 22, towardNose: 4.5, towardEye: 2 };
+const EYELID_WIDTH_MM = 8;
+const MAX_REFRACTION_MM = 12;
 
 function createNosePadBand({ points }: LensOutline): Band {
   const { minY, maxY, maxX, towardNose, towardEye } = NOSE_PAD_MM;
@@ -28,9 +32,30 @@ function fillBands(view: FrontView, bands: readonly Band[]): Plane {
   return mask;
 }
 
-export function createFrameMask(
-  { view, lenses }: Glasses,
-  { rims, bars, temples }: FrameBands,
-): Plane {
-  return fillBands(view, [...rims, ...bars, ...temples, ...lenses.map(createNosePadBand)]);
+export function createFrameMask(glasses: Glasses): Plane {
+  const { view, lenses } = glasses;
+  const traced = fillBands(view, [...traceFrameBands(glasses), ...lenses.map(createNosePadBand)]);
+  const remnants = findRemnants(glasses, computeDistanceMm(traced, view.viewport.head.pixelsPerMm));
+  return generatePlane(traced, (index) => traced.data[index] + remnants.data[index]);
+}
+
+export function createLensMask({ view, lenses }: Glasses): Plane {
+  return fillBands(
+    view,
+    lenses.map(({ points }) => [points, []]),
+  );
+}
+
+/** Marks the hair or backdrop that a lens refracts into the face. */
+export function findRefractedBackdrop({ features }: Glasses, lensMask: Plane): Plane {
+  return generatePlane(lensMask, (index) =>
+    Number(
+      lensMask.data[index] > 0 &&
+        features.skinResemblance.data[index] < 0.5 &&
+        features.faceInsetMm.data[index] > 0 &&
+        features.faceInsetMm.data[index] < MAX_REFRACTION_MM &&
+        features.eyeDistanceMm.data[index] > EYELID_WIDTH_MM &&
+        features.brows.data[index] < 0.5,
+    ),
+  );
 }

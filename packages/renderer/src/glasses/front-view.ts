@@ -30,7 +30,7 @@ export interface Strip {
 
 export const STEP_MM = 0.5;
 
-const BOUNDS_MM: BoundsMm = { x: [-98, 98], y: [-28, 72], z: [-45, 65] };
+const BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-28, 72], z: [-45, 65] };
 const PIXELS_PER_MM = 1.8;
 
 export function createFrontView(scene: Scene): FrontView {

@@ -1,0 +1,29 @@
+/** Tinted and mirrored lenses change the colour of the skin below both eyes. */
+import { computeTrimmedMean, type Rgb } from "../image/color";
+import { getPatchPositions, readColors, type Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+
+/** Each is `[left, right]`. No lens reaches the lower cheek. */
+const UNDER_EYE_INDICES = [230, 450];
+const LOWER_CHEEK_INDICES = [206, 426];
+const PATCH: Patch = { halfWidthMm: 8, halfHeightMm: 3, stepMm: 1.5 };
+/** A lens is tinted if it transmits less than this share of some sRGB component. */
+const MIN_CLEAR_TRANSMITTANCE = 0.55;
+const BLACK_OFFSET = 0.02;
+
+function readSkin({ photo, head }: Scene, landmarkIndex: number): Rgb {
+  const positions = getPatchPositions(head, head.imagePoints[landmarkIndex], PATCH);
+  return computeTrimmedMean(readColors(photo, positions), 0.6, 0.9);
+}
+
+export function measureTransmittance(scene: Scene, side: number): number {
+  const underEye = readSkin(scene, UNDER_EYE_INDICES[side]);
+  const cheek = readSkin(scene, LOWER_CHEEK_INDICES[side]);
+  return Math.min(
+    ...underEye.map((value, index) => (value + BLACK_OFFSET) / (cheek[index] + BLACK_OFFSET)),
+  );
+}
+
+export function hasTintedLenses(scene: Scene): boolean {
+  return [0, 1].every((side) => measureTransmittance(scene, side) < MIN_CLEAR_TRANSMITTANCE);
+}
