@@ -15,10 +15,10 @@ const SHARP_CONTRAST_RANGE = [0.1, 0.26] as const;
 /** An edge of the frame must stand out this much from the texture of the skin. */
 const SHARP_CONTRAST_PER_TEXTURE = 3.2;
 /** Hair has strong edges of its own, so beside the face they count less. */
-const HAIR_CONTRAST_GAIN = 0.45;
+const HAIR_CONTRAST_GAIN = 0.55;
 const HAIR_INSET_MM = 6;
 const MIN_EXTENT_MM = 0.5;
-const BROW_CONTRAST_GAIN = 0.3;
+const BROW_CONTRAST_GAIN = 0.25;
 const DARKNESS = { skin: 0.55, frame: 0.35 };
 const SKIN_COST = 0.7;
 /** Smooth dark pixels are either frame or hair, so they count only if an edge follows. */

@@ -1,6 +1,7 @@
 /** Glasses are present if a bar crosses the nose and a rim crosses both cheeks. */
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
+import type { BoundsMm } from "../scene/viewport";
 import { findBars, type Bar } from "./bridge";
 import { createFeatureMasks, type FeatureMasks } from "./feature-masks";
 import { createFrontView, type FrontView } from "./front-view";
@@ -15,17 +16,20 @@ export interface Glasses {
 }
 
 /** A fringe imitates the bar and creases imitate the rims, but a bare face rarely has both. */
-const MIN_BAR_EVIDENCE = 0.2;
+const MIN_BAR_EVIDENCE = 0.17;
 const MIN_RIM_EVIDENCE = 0.17;
 const MIN_TOTAL_EVIDENCE = 0.56;
 const RIM_EVIDENCE_QUANTILE = 0.3;
 const MIN_SECOND_BAR_EVIDENCE = 0.36;
 
+const BRIDGE_BOUNDS_MM: BoundsMm = { x: [-16, 16], y: [14, 62], z: [45, 75] };
+const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-28, 72], z: [-45, 65] };
+
 export function detectGlasses(scene: Scene): Glasses | undefined {
-  const view = createFrontView(scene);
-  const [bridge, secondBar] = findBars(view);
+  const [bridge, secondBar] = findBars(createFrontView(scene, BRIDGE_BOUNDS_MM));
   if (bridge.evidence < MIN_BAR_EVIDENCE) return undefined;
 
+  const view = createFrontView(scene, FRAME_BOUNDS_MM);
   const features = createFeatureMasks(view);
   const lenses = traceLensOutlines(view, features.brows);
   const lowerRimEvidence = lenses.flatMap((lens) => selectLowerArc(lens.evidence));

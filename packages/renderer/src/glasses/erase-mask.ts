@@ -1,10 +1,12 @@
+import { drawEyebrow } from "../hair-removal/eyebrows";
+import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
 import { computeDistanceMm } from "../image/distance";
-import { mapChannels } from "../image/image";
+import { getPixel, mapChannels } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
-import { lerp } from "../math/scalar";
+import { lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
@@ -12,9 +14,32 @@ import { featherDistance } from "./feature-masks";
 
 /** Covers the frame's blur, its sharpening halo and its contact shadow. */
 const HOLE_MARGIN_MM = { full: 1.2, none: 2.6 };
+const BROW_QUANTILES = [0.01, 0.12] as const;
+/** Brightness, relative to the skin, of an eyebrow that the frame hides entirely. */
+const HIDDEN_BROW_BRIGHTNESS = 0.5;
+const BROW_VISIBILITY = { hidden: 0.2, visible: 0.6 };
 
-/** Inpaints `mask` and a margin around it in `scene.photo`. Returns the weight of the fill. */
-export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): Plane {
+function estimateBrowColor({ view, features }: Glasses, mask: Plane): Rgb {
+  const visibleColors: Rgb[] = [];
+  let browPixelCount = 0;
+  features.brows.data.forEach((weight, index) => {
+    if (weight < 1) return;
+    browPixelCount++;
+    if (mask.data[index] === 0) visibleColors.push(getPixel(view.image, index));
+  });
+  return lerpRgb(
+    scaleRgb(view.skinColor, HIDDEN_BROW_BRIGHTNESS),
+    computeTrimmedMean(visibleColors, ...BROW_QUANTILES),
+    smoothstep(
+      BROW_VISIBILITY.hidden,
+      BROW_VISIBILITY.visible,
+      visibleColors.length / Math.max(1, browPixelCount),
+    ),
+  );
+}
+
+/** Inpaints `mask` and a margin around it in `scene.photo`. */
+export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): void {
   const { viewport } = glasses.view;
   const { region, head } = viewport;
   const margin = featherDistance(computeDistanceMm(mask, head.pixelsPerMm), HOLE_MARGIN_MM).data;
@@ -33,5 +58,8 @@ export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): Plane {
     multiplyPlanes(resizePlane(channel, region), texture),
   );
   compositeImage(scene.photo, viewport, fill, resizePlane(hole, region));
-  return hole;
+
+  const erasedSkin = { grid: viewport, image, alpha: multiplyPlanes(hole, skinWeight) };
+  const browColor = estimateBrowColor(glasses, mask);
+  for (const side of [0, 1]) drawEyebrow(scene, side, erasedSkin, browColor);
 }

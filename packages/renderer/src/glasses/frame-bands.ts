@@ -27,7 +27,7 @@ const MAX_EXTENT_MM = 9;
 const MAX_INWARD_EXTENT_MM = 3;
 const LOWER_RIM_Y_MM = -12;
 const LOWER_RIM_TOLERANCE_MM = 1.5;
-const MIRRORED_EXTENT_WEIGHT = 0.85;
+const MAX_BROW_PER_CHEEK_EXTENT = 1.5;
 const MIN_BAR_EXTENT_MM = 2;
 const MIN_TEMPLE_EXTENT_MM = 1.5;
 
@@ -101,11 +101,11 @@ function traceRims(glasses: Glasses): Band[] {
       // A rim has an even width below the eyes. Above, an eyebrow or hair can hide its edge.
       if (rays[index].origin.y < LOWER_RIM_Y_MM)
         return Math.min(extentMm, cheekExtentMm + LOWER_RIM_TOLERANCE_MM);
-      return Math.max(
-        extentMm,
-        cheekExtentMm,
-        MIRRORED_EXTENT_WEIGHT * extentsBySide[1 - side][index],
+      const mirroredExtentMm = Math.min(
+        extentsBySide[1 - side][index],
+        MAX_BROW_PER_CHEEK_EXTENT * cheekExtentMm,
       );
+      return Math.max(extentMm, mirroredExtentMm);
     });
     const inwardRays = reverseRays(rays);
     const inner = getBorder(
@@ -202,10 +202,10 @@ function traceTemple(glasses: Glasses, { points }: LensOutline, side: number): B
   );
 }
 
-export function traceFrameBands(glasses: Glasses): Band[] {
-  return [
-    ...traceRims(glasses),
-    ...glasses.bars.map((bar) => traceBar(glasses, bar)),
-    ...glasses.lenses.map((lens, side) => traceTemple(glasses, lens, side)),
-  ];
+export function traceFrameBands(glasses: Glasses): Record<"rims" | "bars" | "temples", Band[]> {
+  return {
+    rims: traceRims(glasses),
+    bars: glasses.bars.map((bar) => traceBar(glasses, bar)),
+    temples: glasses.lenses.map((lens, side) => traceTemple(glasses, lens, side)),
+  };
 }

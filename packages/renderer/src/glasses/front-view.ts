@@ -30,11 +30,10 @@ export interface Strip {
 
 export const STEP_MM = 0.5;
 
-const BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-28, 72], z: [-45, 65] };
 const PIXELS_PER_MM = 1.8;
 
-export function createFrontView(scene: Scene): FrontView {
-  const viewport = createViewport(scene, BOUNDS_MM, PIXELS_PER_MM);
+export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
+  const viewport = createViewport(scene, bounds, PIXELS_PER_MM);
   const image = readImage(scene.photo, viewport);
   const { frameToImage } = fitFrameCamera(viewport.head);
   return {

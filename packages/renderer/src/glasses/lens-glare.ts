@@ -32,7 +32,7 @@ export function removeLensGlare(photo: Photo, { view, features }: Glasses, lensM
         clamp(1 - skinRatio / ratio) *
         smoothstep(CHANNEL_PER_RED.skin, CHANNEL_PER_RED.glare, ratio) *
         smoothstep(LUMINANCE.lashes, LUMINANCE.glare, view.luminance.data[index] / skinLuminance) *
-        (1 - features.eyes.data[index]) *
+        clamp(features.eyeDistanceMm.data[index]) *
         (1 - features.brows.data[index])
       );
     });
