@@ -6,6 +6,7 @@ import { blurPlane } from "../image/blur";
 import { createPlane, getPixelIndex } from "../image/plane";
 import { lerp } from "../math/scalar";
 import { projectToImage } from "../scene/head";
+import { SKULL_CENTER_MM } from "../scene/skull";
 import type { Viewport } from "../scene/viewport";
 import { VERTEX_LAYOUT, type StrandBuffer } from "../strands/strand-buffer";
 
@@ -15,6 +16,8 @@ const RADIUS_MM = 4;
 const DEPTH_SCALE_MM = 7;
 /** Weighted layers of hair that halve the ambient light. */
 const HALF_EXPOSURE_LAYER_COUNT = 2;
+/** The top of the head recedes from the camera but is open to the sky, so height counts as depth. */
+const SKY_DEPTH_GAIN = 1;
 const MIN_EXPOSURE = 0.2;
 
 export function applyAmbientOcclusion(
@@ -28,14 +31,14 @@ export function applyAmbientOcclusion(
     width: Math.ceil(viewport.width * cellsPerPx),
     height: Math.ceil(viewport.height * cellsPerPx),
   });
-  const originDepth = projectToImage(head, 0, 0, 0).z;
+  const center = projectToImage(head, SKULL_CENTER_MM.x, SKULL_CENTER_MM.y, SKULL_CENTER_MM.z);
   const weights = new Float32Array(vertexCount);
   const cellIndices = new Int32Array(vertexCount);
   for (let index = 0; index < vertexCount; index++) {
     const offset = index * stride;
-    weights[index] = Math.exp(
-      (vertices[offset + 2] - originDepth) / (DEPTH_SCALE_MM * head.pixelsPerMm),
-    );
+    const elevation = Math.max(0, center.y - vertices[offset + 1]);
+    const depth = vertices[offset + 2] - center.z + SKY_DEPTH_GAIN * elevation;
+    weights[index] = Math.exp(depth / (DEPTH_SCALE_MM * head.pixelsPerMm));
     cellIndices[index] = getPixelIndex(
       sums,
       vertices[offset] * cellsPerPx,

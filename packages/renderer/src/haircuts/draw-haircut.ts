@@ -7,6 +7,7 @@ import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
 import { createBustOccluder, type BustMasks } from "./bust-occluder";
 import { growStrands } from "./grow-strands";
+import { paintHairBacking } from "./hair-backing";
 import type { HaircutStyle } from "./haircut-style";
 import { AVERAGE_HAIRLINE, type Hairline } from "./hairline";
 import { AVERAGE_OVERHEAD_INTENSITY, createOverheadLight } from "./overhead-light";
@@ -30,7 +31,7 @@ const OVERHEAD_GLOSS_GAIN = 0.5;
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const SHADOW_CELL_MM = 2.2;
 const CAST_SHADOW_STRENGTH = 0.55;
-const UNDERLAY_BRIGHTNESS = 0.7;
+const INNER_HAIR_BRIGHTNESS = 0.65;
 
 function selectStyle(lookId: HaircutLookId, curliness = 0): HaircutStyle {
   const style = HAIRCUT_STYLES[lookId];
@@ -50,15 +51,16 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   applyAmbientOcclusion(strands, viewport);
 
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
-  paintScalpUnderlay(scene, style, hairline, scaleRgb(meanColor, UNDERLAY_BRIGHTNESS));
+  const innerColor = scaleRgb(meanColor, INNER_HAIR_BRIGHTNESS);
+  const occluder = createBustOccluder(scene.photo, viewport, masks, style.coverage.coversEars);
+  paintScalpUnderlay(scene, style, hairline, innerColor);
+  paintHairBacking(scene, viewport, strands, occluder.alpha, innerColor);
   drawStrands(scene, viewport, strands, {
-    occluder: createBustOccluder(scene.photo, viewport, masks, style.coverage.coversEars),
+    occluder,
     pigmentColor: hairColor.pigment,
     greyColor: hairColor.grey,
-    ...{
-      litColor: hairColor.highlight,
-      extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],
-    },
+    litColor: hairColor.highlight,
+    extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],
     gloss: style.gloss * (1 + OVERHEAD_GLOSS_GAIN * overheadIntensity),
     volumeCenterMm: VOLUME_CENTER_MM,
     shadowCellMm: SHADOW_CELL_MM,

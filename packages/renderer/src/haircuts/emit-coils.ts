@@ -72,7 +72,7 @@ export function emitCoils(emitter: Emitter, coils: Coils, guides: readonly Guide
     const scale = Math.min(1, Math.sqrt(lengthMm / FULL_SIZE_LENGTH_MM));
     for (let coilIndex = 0; coilIndex < coils.countPerGuide * scale * scale; coilIndex++) {
       traceCoil(emitter, coils, guide, depthExponent, scale);
-      const tone = coils.tone * Math.exp(guide.logTone + TONE_SIGMA * sampleNormal(random));
+      const tone = Math.exp(guide.logTone + TONE_SIGMA * sampleNormal(random));
       strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
       for (let offset = 0; offset < points.length; offset += 3) {
         strands.addVertex(

@@ -101,8 +101,6 @@ export interface Coils {
   readonly periodMm: number;
   readonly spreadMm: number;
   readonly widthMm: number;
-  /** Reflectance relative to the person's colour. */
-  readonly tone: number;
 }
 
 /** The side of a plane to which `normal` points. The plane is `offsetMm` from the skull's centre. */

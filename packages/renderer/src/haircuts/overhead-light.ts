@@ -10,7 +10,7 @@ import type { Lighting } from "../scene/lighting";
 
 /** Relative to the key light. */
 export const AVERAGE_OVERHEAD_INTENSITY = 1;
-const OVERHEAD_SPECULAR_GAIN = 1.3;
+const OVERHEAD_SPECULAR_GAIN = 2.2;
 
 const MIN_SIDE_Y_MM = 30;
 const MAX_SIDE_Y_MM = 100;
@@ -43,6 +43,6 @@ export function estimateOverheadIntensity({ bust, hairMask }: HairAnalysis): num
 }
 
 export function createOverheadLight({ lights }: Lighting, overheadIntensity: number) {
-  const direction = new Vector3(lights[0].direction.x / 2, -1, 0.1).normalize();
+  const direction = new Vector3(lights[0].direction.x / 2, -1, -0.05).normalize();
   return { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN };
 }

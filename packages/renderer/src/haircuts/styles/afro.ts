@@ -1,125 +1,15 @@
 import type { HaircutStyle, Section } from "../haircut-style";
 
-/** Wide, dark coils behind the hairline, which make the inside opaque at little cost. */
-const CORE: Section = {
-  bounds: [{ normal: [0, 0, -1], offsetMm: -22 }],
-  segmentCount: 2,
-  vellusLengthMm: 0,
-  coils: { countPerGuide: 3, radiusMm: 2.2, periodMm: 2.5, spreadMm: 1.6, widthMm: 0.6, tone: 0.7 },
-  levels: [{ guideCount: 1300, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.05 }],
-  bundle: {
-    strandCount: 1,
-    widthMm: 1.5,
-    rootSpreadMm: 1,
-    tipSpreadMm: 2,
-    frizzMm: 2,
-    thinning: 0.5,
-  },
-  tone: [
-    [0, 0.5],
-    [35, 0.6],
-  ],
-  shape: {
-    kind: "combed",
-    isMirrored: true,
-    turnSigmaDeg: 30,
-    reachSigma: 0.2,
-    heightSigma: 0.02,
-    points: [
-      {
-        azimuthDeg: 0,
-        elevationDeg: 40,
-        reachMm: 10,
-        archHeightMm: 13,
-        tipHeightMm: 18,
-        rootLean: 1,
-        rootDirection: [0, 1, 0],
-        tipDirection: [0, 1, 0],
-      },
-      {
-        azimuthDeg: 0,
-        elevationDeg: 85,
-        reachMm: 5,
-        archHeightMm: 18,
-        tipHeightMm: 34,
-        rootLean: 1,
-        rootDirection: [0, 0, 1],
-        tipDirection: [0, 0, 1],
-      },
-      {
-        azimuthDeg: 50,
-        elevationDeg: 30,
-        reachMm: 10,
-        archHeightMm: 13,
-        tipHeightMm: 20,
-        rootLean: 1,
-        rootDirection: [0.5, 0.5, -0.5],
-        tipDirection: [0.5, 0.5, -0.5],
-      },
-      {
-        azimuthDeg: 90,
-        elevationDeg: 45,
-        reachMm: 5,
-        archHeightMm: 18,
-        tipHeightMm: 34,
-        rootLean: 1,
-        rootDirection: [1, -0.5, 0],
-        tipDirection: [1, -0.5, 0],
-      },
-      {
-        azimuthDeg: 100,
-        elevationDeg: 8,
-        reachMm: 5,
-        archHeightMm: 15,
-        tipHeightMm: 29,
-        rootLean: 1,
-        rootDirection: [0, -1, 0],
-        tipDirection: [0, -1, 0],
-      },
-      {
-        azimuthDeg: 66,
-        elevationDeg: 0,
-        reachMm: 4,
-        archHeightMm: 4,
-        tipHeightMm: 6,
-        rootLean: 1,
-        rootDirection: [0, 0, -1],
-        tipDirection: [0, 0, -1],
-      },
-      {
-        azimuthDeg: 76,
-        elevationDeg: -16,
-        reachMm: 2,
-        archHeightMm: 1,
-        tipHeightMm: 1,
-        rootLean: 1,
-        rootDirection: [0, -1, 0],
-        tipDirection: [0, -1, 0],
-      },
-      {
-        azimuthDeg: 120,
-        elevationDeg: -20,
-        reachMm: 5,
-        archHeightMm: 9,
-        tipHeightMm: 17,
-        rootLean: 1,
-        rootDirection: [0, 1, 0],
-        tipDirection: [0, 1, 0],
-      },
-    ],
-  },
-};
-
-const SURFACE: Section = {
+const SCALP: Section = {
   bounds: [],
   segmentCount: 4,
   vellusLengthMm: 5,
-  coils: { countPerGuide: 6, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.4, widthMm: 0.16, tone: 1 },
+  coils: { countPerGuide: 7, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.5, widthMm: 0.16 },
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
     { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.07 },
     { guideCount: 700, attraction: 0.15, variation: 0.7, frizzMm: 2.2, toneSigma: 0.1 },
-    { guideCount: 3200, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
+    { guideCount: 3400, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 1,
@@ -226,7 +116,7 @@ const SURFACE: Section = {
 
 /** Tight coils, picked out to an even, rounded 4 to 5 cm. */
 export const AFRO: HaircutStyle = {
-  sections: [CORE, SURFACE],
+  sections: [SCALP],
   seed: 1,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
@@ -235,6 +125,6 @@ export const AFRO: HaircutStyle = {
   ],
   scalpOpacity: 0.95,
   keepsOwnHairline: true,
-  gloss: 0.4,
+  gloss: 0.5,
   contactShadowStrength: 0.25,
 };

@@ -196,7 +196,7 @@ const COILY_TOP: Section = {
   bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
   segmentCount: 2,
   vellusLengthMm: 4,
-  coils: { countPerGuide: 6, radiusMm: 1.3, periodMm: 2.4, spreadMm: 0.9, widthMm: 0.15, tone: 1 },
+  coils: { countPerGuide: 6, radiusMm: 1.3, periodMm: 2.4, spreadMm: 0.9, widthMm: 0.15 },
   flyaways: { count: 200, lengthMm: 6 },
   levels: [
     { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.14 },
