@@ -1,5 +1,6 @@
 /** The shape of the person without hair. Silhouettes follow fitted outlines, never a noisy mask. */
 import type { HairAnalysis } from "../hair/analyze-hair";
+import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
@@ -29,9 +30,10 @@ export interface Anatomy {
 export const MASK_SIGMA_PX = 1.2;
 /** Below this height the skull lies behind the face and the neck. */
 const MIN_SKULL_Y_MM = 10;
-const BODY_TOP_Y_MM = -20;
+const LOBE_OVERLAP_MM = 2;
 /** Short hair below this height is a sideburn, and stays. */
 const SIDEBURN_Y_MM = 16;
+const MIN_SIDEBURN_HEAD_VALUE = 0.01;
 const MIN_HAIR_PROBABILITY = 0.35;
 
 const HANGING_STEP_MM = 2;
@@ -68,9 +70,7 @@ function detectLongHair({ bust, hairMask }: HairAnalysis, headMask: Plane, ear: 
 
 function createBodyMask(
   analysis: HairAnalysis,
-  shoulders: readonly Shoulder[],
-  hasLongHair: readonly boolean[],
-  hairDistanceMm: Plane,
+  { ears, shoulders, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const [left = [], right = []] = shoulders.map(({ outline, side }) =>
@@ -79,9 +79,9 @@ function createBodyMask(
   const fitted =
     shoulders.length > 0 ? fillPolygon(bust, [...left, ...right.reverse()]) : createPlane(bust);
   const mask = generatePlane(bust, (index) => {
-    if (bust.y[index] > BODY_TOP_Y_MM) return 0;
+    if (bust.y[index] > ears[getSideIndex(bust, index)].bottomYMm + LOBE_OVERLAP_MM) return 0;
     const observed = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
-    if (!hasLongHair[bust.x[index] > 0 ? 1 : 0]) return smoothstep(0.3, 0.7, observed);
+    if (!hasLongHair[getSideIndex(bust, index)]) return smoothstep(0.3, 0.7, observed);
     const fittedWeight = smoothstep(
       OUTLINE_BLEND_MM[0],
       OUTLINE_BLEND_MM[1],
@@ -102,22 +102,19 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
     : [];
   const removedHair = generatePlane(bust, (index) => {
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
-    return bust.y[index] > SIDEBURN_Y_MM || hasLongHair[bust.x[index] > 0 ? 1 : 0] ? 1 : 0;
+    const sideIndex = getSideIndex(bust, index);
+    const minYMm =
+      headMask.data[index] > MIN_SIDEBURN_HEAD_VALUE ? SIDEBURN_Y_MM : ears[sideIndex].bottomYMm;
+    return bust.y[index] > minYMm || hasLongHair[sideIndex] ? 1 : 0;
   });
   const hairDistanceMm = computeDistanceMm(removedHair, bust.head.pixelsPerMm);
   const [leftEar, rightEar] = ears.map(
     ({ outline, side }) => fillPolygon(bust, projectOutline(bust, outline, side)).data,
   );
-  return {
-    ears,
-    hasLongHair,
-    shoulders,
-    headMask,
-    earMask: blurPlane(
-      generatePlane(bust, (index) => leftEar[index] + rightEar[index]),
-      MASK_SIGMA_PX,
-    ),
-    bodyMask: createBodyMask(analysis, shoulders, hasLongHair, hairDistanceMm),
-    hairDistanceMm,
-  };
+  const earMask = blurPlane(
+    generatePlane(bust, (index) => leftEar[index] + rightEar[index]),
+    MASK_SIGMA_PX,
+  );
+  const parts = { ears, hasLongHair, shoulders, headMask, earMask, hairDistanceMm };
+  return { ...parts, bodyMask: createBodyMask(analysis, parts) };
 }

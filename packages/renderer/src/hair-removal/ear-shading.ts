@@ -3,7 +3,8 @@ import { SplineCurve, Vector2 } from "three";
 import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "../hair/bust";
 import { createRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
-import { createImage, type Image } from "../image/image";
+import type { Image } from "../image/image";
+import { readImage } from "../image/photo";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
@@ -121,13 +122,16 @@ const MAP_MARGIN = 0.15;
 const MAP_SIZE = { width: 36, height: 110 };
 
 /** Light scatters through the cartilage, so an ear is redder than the cheek, most of all in shadow. */
-const TINT: Rgb = [1, 0.955, 0.95];
+const TINT: Rgb = [1, 0.96, 0.975];
 const SHADOW_EXPONENTS: Rgb = [0.85, 1.12, 1.2];
-const CHEEK_INSET_MM = 13;
+const CHEEK_INSET_MM = 16;
 const MOTTLE_AMPLITUDE = 0.045;
 const MOTTLE_PERIOD_MM = 8;
 /** The drawn part fades into the bare part over this distance below the hair. */
 const BLEND_HEIGHT_MM = 10;
+/** On the bare part, a pixel this near to hair and this much darker than the drawing is hair too. */
+const REMNANT_DISTANCE_MM = [5, 2] as const;
+const REMNANT_BRIGHTNESS = [1, 0.6] as const;
 
 function renderShadingMap(): Plane {
   const folds = Object.values(FOLDS).map((fold) => ({
@@ -184,23 +188,28 @@ export function drawHiddenEar(
     (channelIndex) =>
       TINT[channelIndex] * sampleOutlinePlane(bust, skin.channels[channelIndex], cheekXMm, -8),
   );
-  const image = createImage(viewport);
+  const hairDistanceMm = resamplePlane(anatomy.hairDistanceMm, bust, viewport).data;
+  const image = readImage(scene.photo, viewport);
   const alpha = createPlane(viewport);
   for (let index = 0; index < shape.length; index++) {
-    const hidden = smoothstep(
-      -BLEND_HEIGHT_MM,
-      -BLEND_HEIGHT_MM / 3,
-      y.data[index] - ear.hiddenAboveYMm,
-    );
-    alpha.data[index] =
-      hidden * smoothstep(0.05, 0.25, shape[index]) * smoothstep(0.8, 0.35, head[index]);
-    if (alpha.data[index] === 0) continue;
+    const coverage = smoothstep(0.05, 0.25, shape[index]) * smoothstep(0.9, 0.35, head[index]);
+    if (coverage === 0) continue;
     const texture = sampleSkinTexture(
       skinTexture,
       index % viewport.width,
       Math.floor(index / viewport.width),
     );
     const shade = sampleShading(ear, x.data[index], y.data[index]) * texture;
+    const hidden = smoothstep(
+      -BLEND_HEIGHT_MM,
+      -BLEND_HEIGHT_MM / 3,
+      y.data[index] - ear.hiddenAboveYMm,
+    );
+    const brightness = image.channels[0].data[index] / (tone[0] * shade);
+    const remnant =
+      smoothstep(REMNANT_DISTANCE_MM[0], REMNANT_DISTANCE_MM[1], hairDistanceMm[index]) *
+      smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness);
+    alpha.data[index] = coverage * Math.max(hidden, remnant);
     image.channels.forEach(({ data }, channelIndex) => {
       data[index] = tone[channelIndex] * shade ** SHADOW_EXPONENTS[channelIndex];
     });

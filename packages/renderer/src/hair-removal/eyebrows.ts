@@ -15,14 +15,14 @@ import type { Scene } from "../scene/scene";
 import { createViewport, type BoundsMm } from "../scene/viewport";
 import type { Fill } from "./fill";
 
-/** `[left, right]`: under the eye from its outer corner inward, and along the crease outward. */
+/** `[left, right]`: under the eye from its outer corner inward, and along the upper eyelid outward. */
 const LOWER_SOCKET_INDICES = [
-  [35, 31, 229, 231, 233, 244],
-  [265, 261, 449, 451, 453, 464],
+  [226, 31, 229, 231, 233, 244],
+  [446, 261, 449, 451, 453, 464],
 ];
-const EYELID_CREASE_INDICES = [
-  [190, 56, 28, 27, 29, 30, 247],
-  [414, 286, 258, 257, 259, 260, 467],
+const UPPER_EYELID_INDICES = [
+  [173, 157, 158, 159, 160, 161, 130],
+  [398, 384, 385, 386, 387, 388, 359],
 ];
 
 /** An eyebrow is hidden if hair covers this much of the line just above it. */
@@ -31,13 +31,13 @@ const MIN_HIDDEN_FRACTION = 0.45;
 
 const BROW_Z_MM = 45;
 const BROW_BOUNDS_MM: BoundsMm = { x: [-75, 75], y: [25, 75], z: [10, 60] };
-const EDGE_SIGMA_MM = 1.3;
+const EDGE_SIGMA_MM = 1.9;
 /** Over the distance from the midline. */
 const DENSITY_CURVE: Curve = [
-  [8, 0.2],
-  [19, 0.72],
-  [42, 0.72],
-  [60, 0.4],
+  [9, 0.1],
+  [22, 0.6],
+  [42, 0.62],
+  [62, 0.25],
 ];
 /** The path of a hair over the distance from the midline: upright inside, drooping outside. */
 const FLOW_CURVE: Curve = [
@@ -67,7 +67,7 @@ export function detectHiddenBrows({ bust, hairMask, isBald }: HairAnalysis): boo
 export function createEyeMask({ bust }: HairAnalysis, isBrowHidden: readonly boolean[]): Plane {
   const [left, right] = isBrowHidden.map((isHidden, sideIndex) => {
     const top = isHidden
-      ? EYELID_CREASE_INDICES[sideIndex]
+      ? UPPER_EYELID_INDICES[sideIndex]
       : [LOWER_BROW_INDICES[sideIndex][0], ...UPPER_BROW_INDICES[sideIndex]];
     return fillLandmarkPolygon(bust, [...top, ...LOWER_SOCKET_INDICES[sideIndex]]).data;
   });
@@ -91,7 +91,7 @@ export function drawEyebrow(scene: Scene, sideIndex: number, scalp: Fill, color:
     const streak =
       STRAND_CONTRAST * sampleNoise2D(x.data[index] / HAIR_LENGTH_MM, across * HAIRS_PER_MM);
     const density = clamp(evaluateCurve(DENSITY_CURVE, outward) + streak);
-    return erased[index] * density * smoothstep(0.25, 1, shape[index] + streak);
+    return erased[index] * density * smoothstep(0.05, 0.9, shape[index] * (1 + 2 * streak));
   });
   compositeImage(
     scene.photo,

@@ -12,7 +12,7 @@ const EDGE_HALF_WIDTH_PX = 1.1;
 /** The person's colour is read this many mask pixels inside the edge. */
 const INTERIOR_OFFSET_PX = 3;
 /** The matte is trusted away from hair, and where person and background differ in colour. */
-const TRUSTED_HAIR_DISTANCE_MM = [2, 5] as const;
+const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 const MIN_EDGE_VALUE = 0.04;
 

@@ -59,23 +59,20 @@ export function removeHair(
   const strands = findStrayStrands(bust, hairDistanceMm);
   const isBrowHidden = detectHiddenBrows(analysis);
   const scalp = reconstructScalp(
+    scene,
     analysis,
     anatomy,
     strands,
     createEyeMask(analysis, isBrowHidden),
-    scene.skinColor,
   );
   if (anatomy.shoulders.length > 0)
-    compositeFill(scene, reconstructTorso(analysis, anatomy, strands), {
-      grainSigma: scene.grainSigma,
-    });
+    compositeFill(scene, reconstructTorso(scene, analysis, anatomy, strands), { skinTexture });
   compositeFill(scene, scalp, { skinTexture });
   isBrowHidden.forEach((isHidden, sideIndex) => {
     if (isHidden) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
   });
   for (const ear of anatomy.ears) {
-    if (!coverage.coversEars && ear.hiddenAboveYMm < Infinity)
-      drawHiddenEar(scene, bust, anatomy, ear, scalp.image, skinTexture);
+    if (!coverage.coversEars) drawHiddenEar(scene, bust, anatomy, ear, scalp.image, skinTexture);
   }
   compositeFill(scene, background, {
     foreground: { grid: viewport, mask: matte },

@@ -1,78 +1,155 @@
-/** Skin for the scalp, the forehead and the cheeks: a membrane over the shading of a round head. */
+/** Skin for the scalp, the forehead and the cheeks: a membrane of albedo under modelled shading. */
 import type { HairAnalysis } from "../hair/analyze-hair";
+import { getSideIndex, type Bust } from "../hair/bust";
 import { blurPlane } from "../image/blur";
-import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { mapChannels } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { fillSmooth } from "../inpainting/smooth-fill";
-import { lerp, smoothstep } from "../math/scalar";
+import { sampleNoise2D } from "../math/noise";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import type { Scene } from "../scene/scene";
 import type { Anatomy } from "./anatomy";
 import type { Fill } from "./fill";
 
+/** The head darkens toward its outline, where the surface turns away from the light. */
+const RIM_WIDTH_MM = 45;
+const RIM_DARKENING = 0.3;
+/** The forehead's highlight, which moves toward the key light. */
+const HIGHLIGHT_MM = { y: 74, radiusX: 34, radiusY: 24, lightShift: 30 };
+const HIGHLIGHT_GAIN = 0.13;
+const MOTTLE_PERIOD_MM = { x: 16, y: 9 };
+/** Per channel: blood makes skin vary most in green. */
+const MOTTLE_AMPLITUDES = [0.008, 0.014, 0.013];
+
+/** Over head-space y: how far around the hair its tips and its shadow reach. */
+const MARGIN_CURVE_MM: Curve = [
+  [20, 4],
+  [60, 10],
+];
+const FOREHEAD_MIN_Y_MM = 38;
+const MIN_PERSON_PROBABILITY = 0.9;
+const MAX_CHEEK_STRAND_INSET_MM = 14;
+const MAX_SHADOW_DISTANCE_MM = 16;
+/** Brightness relative to lit skin. */
+const MAX_SHADOW_BRIGHTNESS = 0.8;
+const MIN_SOURCE_BRIGHTNESS = 0.5;
+const EYE_MARGIN_MM = [0.5, 4.5] as const;
+/** The skin next to hair lies in its shade, so the fill brightens to lit skin over this distance. */
+const RELIGHT_DISTANCE_MM = 22;
+
+interface ScalpContext {
+  readonly analysis: HairAnalysis;
+  readonly anatomy: Anatomy;
+  readonly strands: Plane;
+  /** Distance to the head's outline, from inside. */
+  readonly insetMm: Float32Array;
+  readonly eyeDistanceMm: Float32Array;
+  /** The photo relative to lit skin, without the rim's shading. */
+  readonly brightness: Float32Array;
+}
+
+function isHole(context: ScalpContext, index: number): boolean {
+  const {
+    analysis: { bust, isBald },
+    anatomy,
+    insetMm,
+    eyeDistanceMm,
+  } = context;
+  if (anatomy.headMask.data[index] < 0.01 || eyeDistanceMm[index] < EYE_MARGIN_MM[1] / 2)
+    return false;
+  const isForehead = bust.faceY[index] > FOREHEAD_MIN_Y_MM;
+  if (isForehead && bust.personMask.data[index] < MIN_PERSON_PROBABILITY) return true;
+  if (isBald) return false;
+  const hairDistanceMm = anatomy.hairDistanceMm.data[index];
+  if (hairDistanceMm === 0) return true;
+  if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
+  const isStrand = context.strands.data[index] > 0;
+  if (isForehead) {
+    return (
+      isStrand ||
+      (hairDistanceMm < MAX_SHADOW_DISTANCE_MM && context.brightness[index] < MAX_SHADOW_BRIGHTNESS)
+    );
+  }
+  return (
+    isStrand &&
+    insetMm[index] < MAX_CHEEK_STRAND_INSET_MM &&
+    anatomy.hasLongHair[getSideIndex(bust, index)]
+  );
+}
+
+function computeAlpha(context: ScalpContext): Plane {
+  const { bust } = context.analysis;
+  const { headMask, bodyMask, earMask } = context.anatomy;
+  const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
+  const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
+  return generatePlane(bust, (index) => {
+    if (headMask.data[index] < 0.01) return 0;
+    const marginMm = evaluateCurve(MARGIN_CURVE_MM, bust.y[index]);
+    // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
+    const neighbor = Math.max(bodyMask.data[index], earMask.data[index]);
+    return (
+      smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]) *
+      smoothstep(EYE_MARGIN_MM[0], EYE_MARGIN_MM[1], context.eyeDistanceMm[index]) *
+      smoothstep(0, 0.2, headMask.data[index] - neighbor / 4)
+    );
+  });
+}
+
+function computeHighlight({ lighting }: Scene, bust: Bust, index: number): number {
+  const centerX = HIGHLIGHT_MM.lightShift * lighting.lights[0].direction.x;
+  const offsetX = (bust.faceX[index] - centerX) / HIGHLIGHT_MM.radiusX;
+  const offsetY = (bust.faceY[index] - HIGHLIGHT_MM.y) / HIGHLIGHT_MM.radiusY;
+  return HIGHLIGHT_GAIN * Math.exp(-offsetX * offsetX - offsetY * offsetY);
+}
+
 export function reconstructScalp(
+  scene: Scene,
   analysis: HairAnalysis,
   anatomy: Anatomy,
   strands: Plane,
   eyeMask: Plane,
-  skinColor: Rgb,
 ): Fill {
   const { bust, skinMask, isBald } = analysis;
   const { pixelsPerMm } = bust.head;
+  const { skinColor } = scene;
   const head = anatomy.headMask.data;
-  const hairDistance = anatomy.hairDistanceMm.data;
-  const inset = computeDistanceMm(
-    generatePlane(bust, (i) => 1 - head[i]),
+  const insetMm = computeDistanceMm(
+    generatePlane(bust, (index) => 1 - head[index]),
     pixelsPerMm,
   ).data;
-  const shading = generatePlane(bust, (i) => 1 - 0.3 * (1 - Math.min(1, inset[i] / 45)) ** 2);
-  const eyeDistance = computeDistanceMm(eyeMask, pixelsPerMm).data;
-  const green = bust.image.channels[1].data;
-  const hole = generatePlane(bust, (i) => {
-    if (head[i] < 0.01) return 0;
-    if (bust.y[i] > 40 && bust.personMask.data[i] < 0.9) return 1;
-    if (isBald) return 0;
-    if (hairDistance[i] === 0) return 1;
-    if (eyeDistance[i] < 2) return 0;
-    const isForehead = bust.faceY[i] > 42;
-    if (
-      strands.data[i] &&
-      (isForehead || (inset[i] < 14 && anatomy.hasLongHair[bust.x[i] > 0 ? 1 : 0]))
-    )
-      return 1;
-    return isForehead && hairDistance[i] < 14 && green[i] < 0.8 * skinColor[1] * shading.data[i]
+  const eyeDistanceMm = computeDistanceMm(eyeMask, pixelsPerMm).data;
+  const shading = insetMm.map((mm) => 1 - RIM_DARKENING * Math.max(0, 1 - mm / RIM_WIDTH_MM) ** 2);
+  const albedo = mapChannels(bust.image, ({ data }) =>
+    generatePlane(bust, (index) => data[index] / shading[index]),
+  );
+  const brightness = albedo.channels[1].data.map((green) => green / skinColor[1]);
+  const alpha = computeAlpha({ analysis, anatomy, strands, insetMm, eyeDistanceMm, brightness });
+
+  const known = generatePlane(bust, (index) => {
+    if (head[index] < 0.95 || alpha.data[index] > 0.7 || eyeDistanceMm[index] < EYE_MARGIN_MM[1])
+      return 0;
+    return (isBald || skinMask.data[index] > 0.6) && brightness[index] > MIN_SOURCE_BRIGHTNESS
       ? 1
       : 0;
   });
-  const holeDistance = computeDistanceMm(hole, pixelsPerMm).data;
-  const known = generatePlane(bust, (i) =>
-    inset[i] > 2 &&
-    holeDistance[i] > lerp(2, 5, smoothstep(20, 60, bust.y[i])) &&
-    eyeDistance[i] > 3 &&
-    (isBald || skinMask.data[i] > 0.6) &&
-    green[i] > 0.5 * skinColor[1] * shading.data[i]
-      ? 1
-      : 0,
-  );
-  const albedo = fillSmooth(
-    mapChannels(bust.image, (c) => generatePlane(bust, (i) => c.data[i] / shading.data[i])),
-    known,
-  );
-  const alpha = generatePlane(bust, (i) => {
-    const margin = lerp(4, 9, smoothstep(20, 60, bust.y[i]));
-    return (
-      smoothstep(margin, margin * 0.3, holeDistance[i]) *
-      smoothstep(0, 4, eyeDistance[i]) *
-      smoothstep(
-        0.1,
-        0.3,
-        head[i] - 0.3 * Math.max(anatomy.bodyMask.data[i], anatomy.earMask.data[i]),
-      )
-    );
-  });
-  return {
-    grid: bust,
-    image: mapChannels(albedo, (c) => multiplyPlanes(blurPlane(c, 1.5 * pixelsPerMm), shading)),
-    alpha,
-  };
+  const sourceDistanceMm = computeDistanceMm(known, pixelsPerMm).data;
+  const image = mapChannels(fillSmooth(albedo, known), (channel) => blurPlane(channel, 1));
+  for (let index = 0; index < head.length; index++) {
+    const isFilled = alpha.data[index] > 0;
+    const relight = isFilled ? smoothstep(0, RELIGHT_DISTANCE_MM, sourceDistanceMm[index]) : 0;
+    const highlight = isFilled ? computeHighlight(scene, bust, index) * skinColor[0] : 0;
+    const mottle = isFilled
+      ? sampleNoise2D(bust.x[index] / MOTTLE_PERIOD_MM.x, bust.y[index] / MOTTLE_PERIOD_MM.y)
+      : 0;
+    for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
+      const { data } = image.channels[channelIndex];
+      const lit = Math.max(data[index], skinColor[channelIndex] + highlight);
+      data[index] =
+        lerp(data[index], lit, relight) *
+        shading[index] *
+        (1 + mottle * MOTTLE_AMPLITUDES[channelIndex]);
+    }
+  }
+  return { grid: bust, image, alpha };
 }

@@ -48,7 +48,7 @@ const CANDIDATES = {
 const HAIR_SCORE = -0.06;
 const PRIOR_WEIGHTS: ShoulderShape = { neckXMm: 0.7, shoulderYMm: 0.35, slope: 3000 };
 const MAX_SNAP_MM = 9;
-const SNAP_SMOOTHING_MM = 9;
+const SNAP_SMOOTHING_MM = 14;
 
 function getOutlineY({ neckXMm, shoulderYMm, slope }: ShoulderShape, x: number): number {
   if (x < neckXMm) return TOP_Y_MM;

@@ -1,77 +1,147 @@
 /** The neck and the clothes under long hair, filled apart so that the neckline stays an edge. */
 import type { HairAnalysis } from "../hair/analyze-hair";
+import { getSideIndex, type Bust } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
-import { mapChannels } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
-import { lerp, smoothstep } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import type { Scene } from "../scene/scene";
 import type { Anatomy } from "./anatomy";
 import type { Fill } from "./fill";
 
-export function reconstructTorso(analysis: HairAnalysis, anatomy: Anatomy, strands: Plane): Fill {
+/** Hair never hangs here, under the chin; what looks like it is a beard or a shadow. */
+const THROAT_MM = { halfWidth: 32, minY: -150 };
+const DENSITY_SIGMA_MM = 8;
+/** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
+const MARGIN_CURVE_MM: Curve = [
+  [0.04, 4],
+  [0.2, 14],
+];
+/** Within this distance of hair, background inside the fitted outline is filled as well. */
+const GAP_DISTANCE_MM = 10;
+/** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
+const SHADOW_DISTANCE_MM = 25;
+const MAX_SHADOW_BRIGHTNESS = 0.42;
+const MIN_CLASS_PROBABILITY = 0.8;
+/** The chin lends its colour to a neck of which nothing is visible. */
+const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
+
+/** An average neckline, which decides between skin and clothes far from any visible part. */
+const NECKLINE_MM = { besideNeck: 16, aboveShoulder: 15, depth: 70 };
+const NECKLINE_PRIOR_WEIGHT = 0.004;
+const NECKLINE_SIGMA_MM = 2.5;
+const NECKLINE_HALF_RANGE = 0.05;
+
+/** Rebuilt skin darkens toward the outline of the neck and under the jaw. */
+const SHADING_SIGMA_MM = 8;
+const RIM_DARKENING = 0.35;
+const JAW_DARKENING = 0.25;
+
+function findHole(
+  { skinColor }: Scene,
+  analysis: HairAnalysis,
+  anatomy: Anatomy,
+  strands: Plane,
+): Plane {
+  const { bust, skinMask, clothingMask } = analysis;
+  const green = bust.image.channels[1].data;
+  return generatePlane(bust, (index) => {
+    if (anatomy.bodyMask.data[index] < 0.3 || anatomy.headMask.data[index] > 0.5) return 0;
+    if (!anatomy.hasLongHair[getSideIndex(bust, index)]) return 0;
+    if (Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth && bust.y[index] > THROAT_MM.minY)
+      return 0;
+    const distanceMm = anatomy.hairDistanceMm.data[index];
+    const isGap =
+      distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
+    const isShadow =
+      distanceMm < SHADOW_DISTANCE_MM &&
+      skinMask.data[index] > 0.5 &&
+      green[index] < MAX_SHADOW_BRIGHTNESS * skinColor[1];
+    return distanceMm === 0 || isGap || isShadow ? 1 : strands.data[index];
+  });
+}
+
+function isAboveNeckline(bust: Bust, { shoulders }: Anatomy, index: number): boolean {
+  const { neckXMm, shoulderYMm } = shoulders[getSideIndex(bust, index)];
+  const across = bust.x[index] / (neckXMm + NECKLINE_MM.besideNeck);
+  const down =
+    Math.max(0, shoulderYMm + NECKLINE_MM.aboveShoulder - bust.y[index]) / NECKLINE_MM.depth;
+  return across * across + down * down < 1;
+}
+
+/** Extends the visible boundary between skin and clothes; the 0.5 contour is the neckline. */
+function extendNeckline(
+  { bust, skinMask }: HairAnalysis,
+  anatomy: Anatomy,
+  visible: Float32Array,
+): Plane {
+  const labels = generatePlane(bust, (index) =>
+    visible[index] > 0 ? skinMask.data[index] : Number(isAboveNeckline(bust, anatomy, index)),
+  );
+  const weights = generatePlane(bust, (index) =>
+    Math.max(visible[index], NECKLINE_PRIOR_WEIGHT * anatomy.bodyMask.data[index]),
+  );
+  return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
+}
+
+export function reconstructTorso(
+  scene: Scene,
+  analysis: HairAnalysis,
+  anatomy: Anatomy,
+  strands: Plane,
+): Fill {
   const { bust, skinMask, clothingMask } = analysis;
   const { pixelsPerMm } = bust.head;
-  const body = anatomy.bodyMask.data,
-    head = anatomy.headMask.data;
-  const hole = generatePlane(bust, (i) => {
-    if (!anatomy.hasLongHair[bust.x[i] > 0 ? 1 : 0] || body[i] < 0.3 || head[i] > 0.5) return 0;
-    if (Math.abs(bust.faceX[i]) < 32 && bust.y[i] > -150) return 0;
-    return anatomy.hairDistanceMm.data[i] === 0 ? 1 : strands.data[i];
+  const body = anatomy.bodyMask.data;
+  const head = anatomy.headMask.data;
+  const hole = findHole(scene, analysis, anatomy, strands);
+  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
+  const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
+  const alpha = generatePlane(bust, (index) => {
+    if (body[index] < 0.01) return 0;
+    const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
+    return (
+      smoothstep(marginMm, marginMm / 2, holeDistanceMm[index]) *
+      smoothstep(0.01, 0.2, body[index]) *
+      smoothstep(0.7, 0.4, head[index])
+    );
   });
-  const distance = computeDistanceMm(hole, pixelsPerMm).data;
-  const mass = blurPlane(hole, 8 * pixelsPerMm).data;
-  const margin = generatePlane(bust, (i) => lerp(2.5, 8, smoothstep(0.05, 0.25, mass[i]))).data;
-  const known = generatePlane(bust, (i) =>
-    body[i] > 0.9 && head[i] < 0.1 && distance[i] > margin[i] ? 1 : 0,
+
+  const visible = generatePlane(bust, (index) =>
+    body[index] > 0.97 && head[index] < 0.1 && alpha.data[index] < 0.6 ? 1 : 0,
   ).data;
-  const knownSkin = generatePlane(bust, (i) =>
-    known[i] && skinMask.data[i] > 0.8 ? 1 : head[i] > 0.99 && bust.y[i] < -60 ? 0.002 : 0,
+  const knownSkin = generatePlane(bust, (index) => {
+    if (head[index] > 0.99 && bust.y[index] < CHIN_SOURCE.maxYMm) return CHIN_SOURCE.weight;
+    return skinMask.data[index] > MIN_CLASS_PROBABILITY ? visible[index] : 0;
+  });
+  const knownClothing = generatePlane(bust, (index) =>
+    clothingMask.data[index] > MIN_CLASS_PROBABILITY ? visible[index] : 0,
   );
-  const knownClothing = generatePlane(bust, (i) =>
-    known[i] && clothingMask.data[i] > 0.8 ? 1 : 0,
-  );
-  const prior = generatePlane(bust, (i) => {
-    const { neckXMm, shoulderYMm } = anatomy.shoulders[bust.x[i] > 0 ? 1 : 0];
-    const drop = Math.max(0, shoulderYMm + 15 - bust.y[i]) / 70;
-    return (bust.x[i] / (neckXMm + 16)) ** 2 + drop * drop < 1 ? 1 : 0;
-  }).data;
-  const label = blurPlane(
-    fillPlane(
-      generatePlane(bust, (i) => (known[i] ? skinMask.data[i] : prior[i])),
-      generatePlane(bust, (i) => (known[i] ? 1 : 0.004 * body[i])),
-    ),
-    1.5 * pixelsPerMm,
+  const isClothed = knownClothing.data.includes(1);
+  const neckline = extendNeckline(analysis, anatomy, visible).data;
+  const clothingWeight = generatePlane(bust, (index) =>
+    isClothed ? smoothstep(NECKLINE_HALF_RANGE, -NECKLINE_HALF_RANGE, neckline[index] - 0.5) : 0,
   ).data;
-  const hasClothing = knownClothing.data.includes(1);
-  const isSkin = generatePlane(bust, (i) =>
-    hasClothing ? smoothstep(0.46, 0.54, label[i]) : 1,
+  const hiddenClothing = generatePlane(bust, (index) =>
+    alpha.data[index] * clothingWeight[index] > 0 ? 1 - knownClothing.data[index] : 0,
+  );
+
+  const clothing = fillPatches(bust.image, knownClothing, hiddenClothing);
+  const image = fillSmooth(bust.image, knownSkin);
+  const occlusion = blurPlane(
+    generatePlane(bust, (index) =>
+      Math.max(RIM_DARKENING * (1 - body[index]), JAW_DARKENING * head[index]),
+    ),
+    SHADING_SIGMA_MM * pixelsPerMm,
   ).data;
-  const alpha = generatePlane(
-    bust,
-    (i) =>
-      smoothstep(margin[i] * 1.5, margin[i] * 0.7, distance[i]) *
-      smoothstep(0.02, 0.2, body[i]) *
-      smoothstep(0.7, 0.4, head[i]),
-  );
-  const skin = fillSmooth(bust.image, knownSkin);
-  const clothing = fillPatches(
-    bust.image,
-    knownClothing,
-    generatePlane(bust, (i) =>
-      alpha.data[i] > 0 && isSkin[i] < 1 && !knownClothing.data[i] ? 1 : 0,
-    ),
-  );
-  const soft = blurPlane(anatomy.bodyMask, 8 * pixelsPerMm).data;
-  const image = mapChannels(skin, (c, k) =>
-    generatePlane(bust, (i) =>
-      lerp(
-        clothing.channels[k].data[i],
-        c.data[i] * (1 - 0.4 * (1 - soft[i]) * smoothstep(0.05, 0.4, mass[i])),
-        isSkin[i],
-      ),
-    ),
-  );
+  image.channels.forEach(({ data }, channelIndex) => {
+    const cloth = clothing.channels[channelIndex].data;
+    for (let index = 0; index < data.length; index++) {
+      const shading = 1 - occlusion[index] * Math.min(1, 2 * density[index]);
+      data[index] = lerp(data[index] * shading, cloth[index], clothingWeight[index]);
+    }
+  });
   return { grid: bust, image, alpha };
 }

@@ -60,3 +60,8 @@ export function sampleOutlinePlane(
     matrix[1] * xMm + matrix[5] * yMm + matrix[9] * OUTLINE_Z_MM + matrix[13],
   );
 }
+
+/** Returns 0 for a pixel left of the head's midline and 1 for a pixel right of it. */
+export function getSideIndex(bust: Bust, index: number): number {
+  return bust.x[index] > 0 ? 1 : 0;
+}

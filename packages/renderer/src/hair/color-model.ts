@@ -63,6 +63,11 @@ export function measureTexture({ photo, head }: Scene, viewport: Viewport): Plan
   return blurPlane(energy, Math.max(1, TEXTURE_SIGMA_MM * viewport.head.pixelsPerMm));
 }
 
+/** Returns the standard deviation of white noise that gives `textureEnergy` on a flat `green`. */
+export function getNoiseSigma(textureEnergy: number, green: number): number {
+  return textureEnergy * MAX_TEXTURE_ENERGY * (green + SHADOW_OFFSET);
+}
+
 function quantizeValue(value: number, binCount: number): number {
   return clamp(value * binCount, 0, binCount - 1) | 0;
 }
@@ -96,24 +101,16 @@ export function computeFeatureBins(image: Image, texture: Plane, skinColor: Rgb)
   return bins;
 }
 
-/** Returns the model of the pixels that `isSample` selects; it is all zero if there are none. */
-export function buildColorModel(
-  bins: FeatureBins,
-  isSample: (index: number) => boolean,
-): ColorModel {
+/** Returns the model of the pixels at `sampleIndices`; it is all zero if there are none. */
+export function buildColorModel(bins: FeatureBins, sampleIndices: readonly number[]): ColorModel {
   let model = new Float32Array(CELL_COUNT);
-  let sampleCount = 0;
-  for (let index = 0; index < bins.length; index++) {
-    if (!isSample(index)) continue;
-    model[bins[index]]++;
-    sampleCount++;
-  }
+  for (const index of sampleIndices) model[bins[index]] += 1 / sampleIndices.length;
   let stride = 1;
   for (const { binCount, spread } of AXES) {
     const smoothed = new Float32Array(CELL_COUNT);
     for (let cell = 0; cell < CELL_COUNT; cell++) {
-      if (model[cell] === 0) continue;
-      const mass = stride === 1 ? model[cell] / sampleCount : model[cell];
+      const mass = model[cell];
+      if (mass === 0) continue;
       const bin = ((cell / stride) | 0) % binCount;
       smoothed[cell] += mass * (1 - 2 * spread);
       if (bin > 0) smoothed[cell - stride] += mass * spread;

@@ -1,90 +1,173 @@
-/** Bayesian segmentation with per-photo colour models, seeded and weighted by head geometry. */
-import type { Rgb } from "../image/color";
+/** Bayesian segmentation: per-photo appearance models, weighted by priors from the head's geometry. */
 import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
 import { createEdgeAwareBlur } from "../image/edge-aware-blur";
 import { selectConnected } from "../image/flood-fill";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { clamp, lerp, smoothstep } from "../math/scalar";
-import type { Bust } from "./bust";
-import { buildColorModel, computeFeatureBins } from "./color-model";
-import { createFaceMask, createLowerFaceMask } from "./face-regions";
+import { createPlane, getPixelIndex, type Plane } from "../image/plane";
+import { createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { projectToImage } from "../scene/head";
+import { learnAppearance, type AppearanceModels } from "./appearance-models";
+import { getSideIndex, OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
+import { createLowerFaceMask } from "./face-regions";
 
+/** Probabilities on the bust's grid. What they leave of 1 is the background. */
 export interface Segmentation {
   readonly hairMask: Plane;
+  /** Includes the features of the face and a beard. */
   readonly skinMask: Plane;
   readonly clothingMask: Plane;
 }
-const hyp = (a: number, b: number) => Math.sqrt(a * a + b * b);
 
-export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
-  const { x, y, faceX, faceY } = bust;
-  const { pixelsPerMm } = bust.head;
-  const bins = computeFeatureBins(bust.image, bust.texture, skinColor);
-  const person = blurPlane(bust.personMask, 4 * pixelsPerMm).data;
-  const face = blurPlane(createFaceMask(bust), 3 * pixelsPerMm).data;
+interface Ellipse {
+  readonly x: number;
+  readonly y: number;
+  readonly radiusX: number;
+  readonly radiusY: number;
+}
+
+const EAR_MM: Ellipse = { x: 83, y: 6, radiusX: 17, radiusY: 36 };
+const FOREHEAD_MM: Ellipse = { x: 0, y: 45, radiusX: 73, radiusY: 70 };
+const NECK_MM: Ellipse = { x: 0, y: -100, radiusX: 54, radiusY: 130 };
+/** Loose hair may cover the cheeks, but never the features inside this ellipse. */
+const FEATURES_MM: Ellipse = { x: 0, y: -10, radiusX: 48, radiusY: 110 };
+/** Over head-space y: how far a beard extends beyond the jaw. */
+const BEARD_DEPTH_CURVE_MM: Curve = [
+  [-75, 16],
+  [-45, 5],
+  [-10, 3],
+  [0, 0],
+];
+/** Where the body becomes likely, above the shoulder. Loose hair is likelier than a collar. */
+const COLLAR_HEIGHT_MM = [75, 25] as const;
+const TORSO_HEIGHT_MM = [45, -5] as const;
+const SHOULDER_COLUMNS_MM = createRange(120, 180, 20);
+const SHOULDER_ROWS_MM = createRange(-190, -30, 4);
+const SHOULDER_PROBE_DEPTHS_MM = createRange(8, 28, 5);
+const SHOULDER_SLOPE = 0.38;
+const AVERAGE_SHOULDER_Y_MM = -140;
+
+/** Likelihood of a colour that a model has not seen. */
+const UNSEEN = { skin: 4e-6, hair: 8e-6, clothing: 1e-5, background: 4e-6 };
+const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 8 };
+const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9 };
+const CLOTHING_PRIOR = 2;
+const COLLAR_PRIOR_UNDER_HAIR = 0.01;
+const BACKGROUND_PRIOR = 3;
+
+const SMOOTHING_SIGMA_MM = 5;
+const SMOOTHING_SIGMA_COLOR = 0.2;
+/** A region of hair must reach above this height; any other is a part of the clothes. */
+const MIN_HAIR_TOP_Y_MM = -85;
+
+/** Returns 1 inside `ellipse` and 0 outside, with a soft edge. */
+function sampleEllipse(ellipse: Ellipse, x: number, y: number): number {
+  const offsetX = (x - ellipse.x) / ellipse.radiusX;
+  const offsetY = (y - ellipse.y) / ellipse.radiusY;
+  return smoothstep(1.45, 0.7, offsetX * offsetX + offsetY * offsetY);
+}
+
+/** Returns the height of the silhouette's shoulder, or the average if hair hides it altogether. */
+function measureShoulderY(
+  bust: Bust,
+  { bins, hair, clothing }: AppearanceModels,
+  side: number,
+): number {
+  const heights = SHOULDER_COLUMNS_MM.flatMap((x) => {
+    const y = SHOULDER_ROWS_MM.find(
+      (rowY) => sampleOutlinePlane(bust, bust.personMask, side * x, rowY) < 0.5,
+    );
+    if (y === undefined) return [];
+    const hairProbes = SHOULDER_PROBE_DEPTHS_MM.filter((depthMm) => {
+      const probe = projectToImage(bust.head, side * x, y - depthMm, OUTLINE_Z_MM);
+      const bin = bins[getPixelIndex(bust, probe.x, probe.y)];
+      return hair[bin] > clothing[bin];
+    });
+    return hairProbes.length > 1 ? [] : [y + SHOULDER_SLOPE * (x - SHOULDER_COLUMNS_MM[0])];
+  });
+  return heights.length > 0 ? Math.min(...heights) : AVERAGE_SHOULDER_Y_MM;
+}
+
+function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
+  const { bins, softPerson, faceDistanceMm } = models;
+  const shoulderYs = [-1, 1].map((side) => measureShoulderY(bust, models, side));
   const lowerFace = createLowerFaceMask(bust).data;
-  const isCheek = (i: number) =>
-    face[i] > 0.98 && faceY[i] < 14 && faceY[i] > -25 && (Math.abs(faceX[i]) > 20 || faceY[i] > 0);
-  const cheek = buildColorModel(bins, isCheek);
-  const background = buildColorModel(bins, (i) => person[i] < 0.03 && Math.abs(x[i]) < 170);
-  const isCrown = (i: number) =>
-    person[i] > 0.88 && y[i] > 50 && hyp(x[i] / 73, (lerp(y[i], faceY[i], 0.6) - 45) / 72) > 1;
-  const crown = buildColorModel(bins, isCrown);
-  const hair = buildColorModel(bins, (i) => isCrown(i) && crown[bins[i]] > 2 * cheek[bins[i]]);
-  const skin = buildColorModel(
-    bins,
-    (i) =>
-      isCheek(i) ||
-      ((face[i] > 0.9 || (Math.abs(x[i]) < 40 && y[i] < -80 && y[i] > -130)) &&
-        cheek[bins[i]] > 0.5 * hair[bins[i]]),
-  );
-  const clothing = buildColorModel(
-    bins,
-    (i) =>
-      person[i] > 0.9 &&
-      skin[bins[i]] < 1e-4 &&
-      (y[i] < -180 || (y[i] < -110 && (Math.abs(x[i]) > 130 || hair[bins[i]] < 2e-5))),
-  );
-  const h = createPlane(bust),
-    s = createPlane(bust),
-    c = createPlane(bust);
-  for (let i = 0; i < bins.length; i++) {
-    if (lowerFace[i]) {
-      s.data[i] = 1;
+  const [hairMask, skinMask, clothingMask] = [
+    createPlane(bust),
+    createPlane(bust),
+    createPlane(bust),
+  ];
+  for (let index = 0; index < bins.length; index++) {
+    const person = softPerson[index];
+    if (person < 0.01 && lowerFace[index] === 0) continue;
+    const isLoose = models.hasLooseHair[getSideIndex(bust, index)];
+    const isCheekBare = !isLoose || models.hasBeard;
+    if (
+      lowerFace[index] > 0 &&
+      (isCheekBare || sampleEllipse(FEATURES_MM, bust.faceX[index], bust.faceY[index]) > 0.5)
+    ) {
+      skinMask.data[index] = 1;
       continue;
     }
-    if (person[i] < 0.01) continue;
-    const X = Math.abs(x[i]),
-      Y = y[i],
-      bin = bins[i];
-    const ear = smoothstep(1.3, 0.8, hyp((X - 83) / 17, (Y - 6) / 36));
-    const neck = smoothstep(63, 48, X) * smoothstep(0, -30, Y);
-    const forehead = smoothstep(1.15, 0.85, hyp(X / 73, (faceY[i] - 45) / 70));
-    const S =
-      (skin[bin] + 4e-6) *
-      (0.01 + 1.5 * ear + 8 * neck + forehead + face[i] + smoothstep(-70, -110, Y));
-    const H =
-      (hair[bin] + 8e-6 * smoothstep(-40, 40, Y)) *
-      smoothstep(0, 0.5, person[i]) *
-      (1 - 0.9 * neck) *
-      (1 - 0.6 * ear);
-    const B = (background[bin] + 4e-6) * 3 * smoothstep(1, 0.4, person[i]);
-    const C =
-      (clothing[bin] + 2e-5) * 2 * smoothstep(-50, -110, Y) * smoothstep(0.2, 0.7, person[i]);
-    const total = S + H + B + C;
-    h.data[i] = H / total;
-    s.data[i] = S / total;
-    c.data[i] = C / total;
+    const x = Math.abs(bust.x[index]);
+    const y = bust.y[index];
+    const ear = sampleEllipse(EAR_MM, x, y);
+    const neck = sampleEllipse(NECK_MM, x, y);
+    const face =
+      sampleEllipse(FOREHEAD_MM, x, bust.faceY[index]) + smoothstep(3, 0, faceDistanceMm[index]);
+    const height = y - shoulderYs[getSideIndex(bust, index)];
+    const collar =
+      smoothstep(COLLAR_HEIGHT_MM[0], COLLAR_HEIGHT_MM[1], height) *
+      smoothstep(0, EAR_MM.y - EAR_MM.radiusY, y);
+    const torso = smoothstep(TORSO_HEIGHT_MM[0], TORSO_HEIGHT_MM[1], height) * collar;
+    const body = isLoose ? torso + COLLAR_PRIOR_UNDER_HAIR * collar : collar;
+    const skinPrior =
+      SKIN_PRIORS.anywhere +
+      ear * (isLoose ? SKIN_PRIORS.earUnderHair : SKIN_PRIORS.ear) +
+      SKIN_PRIORS.neck * neck +
+      face +
+      torso;
+    const hairPrior =
+      smoothstep(0, 0.5, person) *
+      (1 - HAIR_SUPPRESSION.neck * neck) *
+      (1 - HAIR_SUPPRESSION.ear * ear);
+
+    const bin = bins[index];
+    const skin = (models.skin[bin] + UNSEEN.skin) * skinPrior;
+    const hair = (models.hair[bin] + UNSEEN.hair * (1 - torso)) * hairPrior;
+    const clothing =
+      (models.clothing[bin] + UNSEEN.clothing * torso) *
+      CLOTHING_PRIOR *
+      body *
+      smoothstep(0.2, 0.7, person);
+    const background =
+      (models.background[bin] + UNSEEN.background) * BACKGROUND_PRIOR * smoothstep(1, 0.4, person);
+    const total = skin + hair + clothing + background;
+    const beard =
+      models.hasBeard && faceDistanceMm[index] < evaluateCurve(BEARD_DEPTH_CURVE_MM, y) ? hair : 0;
+    hairMask.data[index] = (hair - beard) / total;
+    skinMask.data[index] = (skin + beard) / total;
+    clothingMask.data[index] = clothing / total;
   }
-  const blur = createEdgeAwareBlur(bust.image, 5 * pixelsPerMm, 0.2);
-  const soft = blur(h);
-  const support = blurPlane(
-    selectConnected(soft, (i) => y[i] > -70),
+  return { hairMask, skinMask, clothingMask };
+}
+
+export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
+  const posteriors = computePosteriors(bust, learnAppearance(bust, skinColor));
+  const smoothMask = createEdgeAwareBlur(
+    bust.image,
+    SMOOTHING_SIGMA_MM * bust.head.pixelsPerMm,
+    SMOOTHING_SIGMA_COLOR,
+  );
+  const hairMask = smoothMask(posteriors.hairMask);
+  const clothingMask = smoothMask(posteriors.clothingMask);
+  const attached = blurPlane(
+    selectConnected(hairMask, (index) => bust.y[index] > MIN_HAIR_TOP_Y_MM),
     1.5,
   ).data;
-  return {
-    hairMask: generatePlane(bust, (i) => soft.data[i] * clamp(support[i] * 6)),
-    skinMask: blur(s),
-    clothingMask: blur(c),
-  };
+  for (let index = 0; index < attached.length; index++) {
+    const detached = hairMask.data[index] * smoothstep(0.15, 0, attached[index]);
+    hairMask.data[index] -= detached;
+    if (bust.y[index] < MIN_HAIR_TOP_Y_MM) clothingMask.data[index] += detached;
+  }
+  return { hairMask, clothingMask, skinMask: smoothMask(posteriors.skinMask) };
 }

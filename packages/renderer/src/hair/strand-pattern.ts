@@ -29,6 +29,8 @@ export interface StrandPattern {
   readonly coherence: number;
   /** Median gradient at strand scale, relative to the brightness. */
   readonly contrast: number;
+  /** 1 if the strands run up and down in the photo, and -1 if they run across. */
+  readonly verticality: number;
 }
 
 function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
@@ -50,6 +52,7 @@ function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
   });
   return {
     coherence: Math.hypot(anisotropy, shear) / energy,
+    verticality: anisotropy / energy,
     contrast: computeQuantile(contrasts, 0.5),
   };
 }
@@ -63,6 +66,10 @@ export function measureStrandPattern(scene: Scene, positions: readonly Point[]):
   return {
     coherence: computeQuantile(
       patterns.map(({ coherence }) => coherence),
+      0.5,
+    ),
+    verticality: computeQuantile(
+      patterns.map(({ verticality }) => verticality),
       0.5,
     ),
     contrast: computeQuantile(

@@ -51,14 +51,15 @@ export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
   const image = readImage(scene.photo, viewport);
   const bins = computeFeatureBins(image, measureTexture(scene, viewport), scene.skinColor);
   const face = createFaceMask(viewport).data;
-  const skinModel = buildColorModel(bins, (index) => face[index] > 0 && y[index] < CHEEK_MAX_Y_MM);
-  const crownModel = buildColorModel(
-    bins,
-    (index) =>
-      y[index] > CROWN_MIN_Y_MM &&
-      y[index] < CROWN_MAX_Y_MM &&
-      Math.abs(x[index]) < CROWN_HALF_WIDTH_MM,
-  );
+  const cheekIndices: number[] = [];
+  const crownIndices: number[] = [];
+  for (let index = 0; index < bins.length; index++) {
+    if (face[index] > 0 && y[index] < CHEEK_MAX_Y_MM) cheekIndices.push(index);
+    const isAtCrownHeight = y[index] > CROWN_MIN_Y_MM && y[index] < CROWN_MAX_Y_MM;
+    if (isAtCrownHeight && Math.abs(x[index]) < CROWN_HALF_WIDTH_MM) crownIndices.push(index);
+  }
+  const skinModel = buildColorModel(bins, cheekIndices);
+  const crownModel = buildColorModel(bins, crownIndices);
   const posterior = generatePlane(viewport, (index) => {
     const crown = crownModel[bins[index]];
     return crown / (crown + SKIN_PRIOR * skinModel[bins[index]] + MIN_SKIN_LIKELIHOOD);

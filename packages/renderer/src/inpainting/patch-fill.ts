@@ -126,7 +126,7 @@ function votePatches({ image, known, targetIndices, matches, patchOffsets }: Lev
     for (let tap = 0; tap < patchOffsets.length; tap++) {
       const index = target + patchOffsets[tap];
       const source = matches[target] + patchOffsets[tap];
-      if (known[index] === 1 || known[source] === 0) continue;
+      if (known[index] > 0 || known[source] === 0) continue;
       const weight = 1 / ++voteCounts[index];
       red[index] += (red[source] - red[index]) * weight;
       green[index] += (green[source] - green[index]) * weight;
@@ -176,7 +176,7 @@ function synthesizeLevel(image: Image, known: Plane, target: Plane, depth: numbe
 
 /**
  * Fills the pixels where `target` is 1 with patches of those where `known` is 1, and the
- * remainder smoothly. Both masks are binary. The cost is proportional to the area of `target`.
+ * remainder smoothly.  The cost is proportional to the area of `target`.
  */
 export function fillPatches(image: Image, known: Plane, target: Plane): Image {
   return synthesizeLevel(fillSmooth(image, known), known, target, 0).image;

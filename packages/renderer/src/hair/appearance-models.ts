@@ -1,0 +1,181 @@
+/** Learns what hair, skin, clothes and background look like from where each is nearly certain. */
+import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
+import { computeDistanceMm } from "../image/distance";
+import { lerp } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { getSideIndex, type Bust } from "./bust";
+import {
+  buildColorModel,
+  computeFeatureBins,
+  type ColorModel,
+  type FeatureBins,
+} from "./color-model";
+import { createFaceMask } from "./face-regions";
+
+export interface AppearanceModels {
+  readonly bins: FeatureBins;
+  /** The person mask, blurred by its uncertainty. */
+  readonly softPerson: Float32Array;
+  readonly faceDistanceMm: Float32Array;
+  readonly hair: ColorModel;
+  readonly skin: ColorModel;
+  readonly clothing: ColorModel;
+  readonly background: ColorModel;
+  /** `[left, right]`: whether loose hair hangs beside the ear lobe. */
+  readonly hasLooseHair: readonly boolean[];
+  readonly hasBeard: boolean;
+}
+
+type SeedRegion =
+  "background" | "cheek" | "chin" | "face" | "crown" | "neck" | "besideEar" | "besideJaw" | "chest";
+/** Pixel indices per region. */
+type Seeds = Record<SeedRegion, number[]>;
+
+const PERSON_SIGMA_MM = 4;
+const MAX_BACKGROUND_PROBABILITY = 0.03;
+const MIN_PERSON_PROBABILITY = 0.88;
+const BACKGROUND_MAX_X_MM = 170;
+const CHEEK_MM = { minY: -25, maxY: 14, noseHalfWidth: 20, maxX: 62 };
+const CHIN_MM = { maxY: -68, halfWidth: 30 };
+/** Hair is expected outside this ellipse around the forehead. */
+const FOREHEAD_MM = { centerY: 45, radius: 72 };
+const NECK_MM = { minY: -130, halfWidth: 40 };
+const BESIDE_EAR_MM = { minY: -42, maxY: -8, minFaceDistance: 4, maxFaceDistance: 22 };
+const BESIDE_JAW_MM = { minY: -75, maxFaceDistance: 26 };
+const CHEST_MM = { maxY: -148, necklineY: -190, necklineHalfWidth: 60 };
+const SEED_SPACING_MM = 3;
+
+/** A seed counts for a class if that class has this many times more of its colour than a rival. */
+const DOMINANCE = 2;
+const MIN_LOOSE_HAIR_AREA_MM2 = 260;
+/** A bearded chin has this much more texture energy than the cheeks. */
+const MIN_BEARD_TEXTURE_EXCESS = 0.13;
+const MAX_SKIN_LIKELIHOOD_OF_CLOTHING = 1e-4;
+
+function classifyFacePixel({ faceX, faceY }: Bust, index: number): SeedRegion | undefined {
+  const x = Math.abs(faceX[index]);
+  const y = faceY[index];
+  if (x > CHEEK_MM.maxX) return "face";
+  if (y > CHEEK_MM.minY && y < CHEEK_MM.maxY && (x > CHEEK_MM.noseHalfWidth || y > 0))
+    return "cheek";
+  return y < CHIN_MM.maxY && x < CHIN_MM.halfWidth ? "chin" : "face";
+}
+
+function classifyOuterPixel(
+  bust: Bust,
+  index: number,
+  faceDistanceMm: number,
+): SeedRegion | undefined {
+  const x = Math.abs(bust.x[index]);
+  const y = bust.y[index];
+  if (y > FOREHEAD_MM.centerY) {
+    const height = lerp(y, bust.faceY[index], 0.6) - FOREHEAD_MM.centerY;
+    return x * x + height * height > FOREHEAD_MM.radius ** 2 ? "crown" : undefined;
+  }
+  if (x < NECK_MM.halfWidth && y > NECK_MM.minY) return "neck";
+  if (y < (x < CHEST_MM.necklineHalfWidth ? CHEST_MM.necklineY : CHEST_MM.maxY)) return "chest";
+  if (y < BESIDE_JAW_MM.minY || faceDistanceMm > BESIDE_JAW_MM.maxFaceDistance) return undefined;
+  if (faceDistanceMm < BESIDE_EAR_MM.minFaceDistance) return undefined;
+  const isBesideEar =
+    y > BESIDE_EAR_MM.minY &&
+    y < BESIDE_EAR_MM.maxY &&
+    faceDistanceMm < BESIDE_EAR_MM.maxFaceDistance;
+  return isBesideEar ? "besideEar" : "besideJaw";
+}
+
+function collectSeeds(
+  bust: Bust,
+  softPerson: Float32Array,
+  faceDistanceMm: Float32Array,
+  step: number,
+): Seeds {
+  const seeds: Seeds = {
+    background: [],
+    cheek: [],
+    chin: [],
+    face: [],
+    crown: [],
+    neck: [],
+    besideEar: [],
+    besideJaw: [],
+    chest: [],
+  };
+  for (let row = 0; row < bust.height; row += step) {
+    for (let index = row * bust.width; index < (row + 1) * bust.width; index += step) {
+      let region: SeedRegion | undefined;
+      if (faceDistanceMm[index] === 0) region = classifyFacePixel(bust, index);
+      else if (softPerson[index] > MIN_PERSON_PROBABILITY)
+        region = classifyOuterPixel(bust, index, faceDistanceMm[index]);
+      else if (
+        softPerson[index] < MAX_BACKGROUND_PROBABILITY &&
+        Math.abs(bust.x[index]) < BACKGROUND_MAX_X_MM
+      )
+        region = "background";
+      if (region) seeds[region].push(index);
+    }
+  }
+  return seeds;
+}
+
+export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
+  const { pixelsPerMm } = bust.head;
+  const bins = computeFeatureBins(bust.image, bust.texture, skinColor);
+  const softPerson = blurPlane(bust.personMask, PERSON_SIGMA_MM * pixelsPerMm).data;
+  const faceDistanceMm = computeDistanceMm(createFaceMask(bust), pixelsPerMm).data;
+  const step = Math.max(1, Math.round(SEED_SPACING_MM * pixelsPerMm));
+  const seeds = collectSeeds(bust, softPerson, faceDistanceMm, step);
+  const selectSeeds = (indices: number[], model: ColorModel, rival: ColorModel, minRatio: number) =>
+    indices.filter((index) => model[bins[index]] > minRatio * rival[bins[index]]);
+
+  const cheek = buildColorModel(bins, seeds.cheek);
+  const crownSeeds = selectSeeds(seeds.crown, buildColorModel(bins, seeds.crown), cheek, DOMINANCE);
+  const crown = buildColorModel(bins, crownSeeds);
+  const skinSeeds = selectSeeds(
+    [...seeds.face, ...seeds.chin, ...seeds.neck],
+    cheek,
+    crown,
+    1 / DOMINANCE,
+  );
+  const skin = buildColorModel(bins, [...seeds.cheek, ...skinSeeds]);
+
+  const hairBesideEars = selectSeeds(seeds.besideEar, crown, skin, 1);
+  const hasLooseHair = [0, 1].map((sideIndex) => {
+    const seedCount = hairBesideEars.filter(
+      (index) => getSideIndex(bust, index) === sideIndex,
+    ).length;
+    return seedCount * (step / pixelsPerMm) ** 2 > MIN_LOOSE_HAIR_AREA_MM2;
+  });
+  // Loose hair is darker beside the neck, and often lighter at its ends, than on the crown.
+  const chest = buildColorModel(bins, seeds.chest);
+  const looseSeeds = [...seeds.besideEar, ...seeds.besideJaw].filter(
+    (index) => hasLooseHair[getSideIndex(bust, index)],
+  );
+  const loose = buildColorModel(bins, looseSeeds);
+  const looseHairSeeds = selectSeeds(
+    selectSeeds(looseSeeds, loose, skin, DOMINANCE),
+    loose,
+    chest,
+    1 / DOMINANCE,
+  );
+  const hair = buildColorModel(bins, [...crownSeeds, ...looseHairSeeds]);
+  const clothingSeeds = selectSeeds(
+    seeds.chest,
+    chest,
+    hair,
+    hasLooseHair.includes(true) ? DOMINANCE : 1 / DOMINANCE ** 2,
+  ).filter((index) => skin[bins[index]] < MAX_SKIN_LIKELIHOOD_OF_CLOTHING);
+  const getMeanTexture = (indices: number[]) =>
+    computeMean(indices.map((index) => bust.texture.data[index]));
+  return {
+    bins,
+    softPerson,
+    faceDistanceMm,
+    hair,
+    skin,
+    clothing: buildColorModel(bins, clothingSeeds),
+    background: buildColorModel(bins, seeds.background),
+    hasLooseHair,
+    hasBeard: getMeanTexture(seeds.chin) - getMeanTexture(seeds.cheek) > MIN_BEARD_TEXTURE_EXCESS,
+  };
+}
