@@ -14,7 +14,7 @@ export interface BeardAppearance {
 }
 
 /** Light that the skin reflects into the beard warms it. */
-const SKIN_BOUNCE_WEIGHT = 0.3;
+const SKIN_BOUNCE_WEIGHT = 0.2;
 /** Pigmented hair stays darker than the skin, so that stubble shows on every skin tone. */
 const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_LUMINANCE: Curve = [
   [0.3, 0.26],

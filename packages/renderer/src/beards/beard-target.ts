@@ -22,15 +22,15 @@ export interface BeardTarget {
 }
 
 const ILLUMINATION_SIGMA_MM = 6;
-const MIN_ILLUMINATION = 0.35;
-const MAX_ILLUMINATION = 1.3;
+const MIN_ILLUMINATION = 0.25;
+const MAX_ILLUMINATION = 1.4;
 
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
 function estimateIllumination(scene: Scene, face: LowerFace): Plane {
   const luminance = blurWithinSkin(face, computeLuminancePlane(face.image), ILLUMINATION_SIGMA_MM);
   const skinLuminance = getLuminance(scene.skinColor) + 1e-3;
   return generatePlane(luminance, (index) =>
-    clamp(luminance.data[index] / skinLuminance, MIN_ILLUMINATION, MAX_ILLUMINATION),
+    clamp((luminance.data[index] / skinLuminance) ** 2, MIN_ILLUMINATION, MAX_ILLUMINATION),
   );
 }
 

@@ -4,7 +4,7 @@ import { compositeShadow } from "../image/compositor";
 import { multiplyPlanes } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { createRandom } from "../math/random";
-import { lerp, smoothstep } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
@@ -23,6 +23,13 @@ import { excludeMouth } from "./mouth-mask";
 
 const RANDOM_SEED = 11;
 const MAX_PIXELS_PER_MM = 4.5;
+/** Fewer and wider strands keep their contrast in a small photo, at equal coverage. */
+const STRAND_WIDTH_MM_BY_PIXELS_PER_MM: Curve = [
+  [1.2, 0.27],
+  [2.2, 0.2],
+  [3.5, 0.125],
+];
+const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
 const THROAT_MM = { y: -120, z: -30 };
 /** Dark hair below the surface of the skin gives it a blue-grey cast. */
@@ -72,13 +79,10 @@ export function drawBeard(
   const random = createRandom(RANDOM_SEED);
   const viewport = createRegionViewport(scene.head, chart.viewport.region, MAX_PIXELS_PER_MM);
   const strands = new StrandBuffer(viewport.head);
-  const follicles = scatterFollicles(
-    { ...target, growthMask },
-    densityMap,
-    style.strandsPerCm2,
-    random,
-  );
-  groomBeard(strands, follicles, style, appearance, random);
+  const strandWidthMm = evaluateCurve(STRAND_WIDTH_MM_BY_PIXELS_PER_MM, viewport.head.pixelsPerMm);
+  const strandsPerCm2 = (style.strandsPerCm2 * NOMINAL_STRAND_WIDTH_MM) / strandWidthMm;
+  const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
+  groomBeard(strands, follicles, style, appearance, strandWidthMm, random);
   drawStrands(scene, viewport, strands, {
     pigmentColor: appearance.pigmentColor,
     greyColor: appearance.greyColor,

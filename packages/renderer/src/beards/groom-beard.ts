@@ -9,9 +9,8 @@ import type { Follicle } from "./follicles";
 import { getMoustacheWeight } from "./growth-field";
 import { MAX_POINT_COUNT, traceBeardStrand } from "./trace-beard-strand";
 
-const STRAND_WIDTH_MM = 0.2;
-const TIP_WIDTH_SCALE = 0.65;
-const EDGE_WIDTH_SCALE = 0.7;
+const TIP_WIDTH_SCALE = 0.55;
+const EDGE_WIDTH_SCALE = 0.5;
 const ROOT_TONE = 0.75;
 const TIP_TONE = 1.3;
 /** Standard deviations of the log tone. */
@@ -44,6 +43,7 @@ export function groomBeard(
   follicles: readonly Follicle[],
   style: BeardStyle,
   appearance: BeardAppearance,
+  strandWidthMm: number,
   random: Random,
 ): void {
   const points = new Float32Array(MAX_POINT_COUNT * 3);
@@ -53,7 +53,7 @@ export function groomBeard(
     const patchNoise = sampleNoise2D(-u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
     const tone = Math.exp(STRAND_TONE_SIGMA * sampleNormal(random) + PATCH_TONE_SIGMA * patchNoise);
     const gloss = MAX_GLOSS * random() * random() * random();
-    const widthMm = STRAND_WIDTH_MM * lerp(EDGE_WIDTH_SCALE, 1, density);
+    const widthMm = strandWidthMm * lerp(EDGE_WIDTH_SCALE, 1, density);
     const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction);
     strands.beginStrand(isGrey ? 1 : 0, 0);
     for (let index = 0; index < pointCount; index++) {

@@ -1,5 +1,7 @@
 import type { BeardLookId } from "@facewise/contract";
+import { copyGlasses } from "../glasses/copy-glasses";
 import { analyzeHair } from "../hair/analyze-hair";
+import { compositeImage } from "../image/compositor";
 import type { Scene } from "../scene/scene";
 import { chooseBeardAppearance } from "./beard-appearance";
 import { BEARD_STYLES } from "./beard-styles";
@@ -14,6 +16,7 @@ export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<vo
   const style = BEARD_STYLES[lookId];
   const hair = await analyzeHair(scene, "coarse");
   const face = await readLowerFace(scene, hair);
+  const glasses = copyGlasses(scene);
   const existingBeard = findExistingBeard(face);
   if (existingBeard) shaveBeard(scene, face, existingBeard, style);
   const bareFace = { ...face, image: existingBeard?.bareSkin ?? face.image };
@@ -23,4 +26,5 @@ export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<vo
     style,
     chooseBeardAppearance(hair, scene.skinColor, existingBeard),
   );
+  if (glasses) compositeImage(scene.photo, glasses.grid, glasses.image, glasses.alpha);
 }

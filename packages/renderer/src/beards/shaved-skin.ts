@@ -24,7 +24,8 @@ const ENVELOPE_DEVIATION_COUNT = 1.8;
 /** Below this range of the expected brightness, hair hides the skin. */
 const VISIBLE_SKIN_RATIO_RANGE = [0.55, 0.9] as const;
 const MIN_PHOTO_SHADING_WEIGHT = 0.16;
-const MAX_PHOTO_SHADING_WEIGHT = 0.85;
+const MAX_PHOTO_SHADING_WEIGHT = 0.9;
+const JAW_EDGE_MM = 4;
 const SHAVED_SKIN_TINT: Rgb = [0.985, 1, 1.01];
 
 /** Returns each pixel's difference from the local mean, and the factor near 1 that replaces it. */
@@ -59,12 +60,11 @@ function recoverShading(face: LowerFace, beard: ExistingBeard, deviation: Plane)
   const observed = blurWithinSkin(face, envelope, SHADING_SIGMA_MM).data;
   return generatePlane(deviation, (index) => {
     const ratio = observed[index] / (expected[index] + 1e-3);
+    const neckWeight = smoothstep(-JAW_EDGE_MM, JAW_EDGE_MM, face.outlineDistanceMm.data[index]);
     // Light hair cannot darken the skin, so what is darker than expected is a real shadow.
-    if (beard.isLighterThanSkin)
-      return Math.min(1, lerp(1, ratio, smoothstep(-4, 4, face.outlineDistanceMm.data[index])));
-    const visibility =
-      (1 - beard.opacity) *
-      smoothstep(VISIBLE_SKIN_RATIO_RANGE[0], VISIBLE_SKIN_RATIO_RANGE[1], ratio);
+    if (beard.isLighterThanSkin) return Math.min(1, lerp(1, ratio, neckWeight));
+    const brightness = smoothstep(VISIBLE_SKIN_RATIO_RANGE[0], VISIBLE_SKIN_RATIO_RANGE[1], ratio);
+    const visibility = (1 - beard.opacity ** 2) * Math.max(brightness, neckWeight);
     return lerp(
       1,
       ratio,

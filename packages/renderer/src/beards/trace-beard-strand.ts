@@ -34,13 +34,13 @@ const COILY = {
 };
 
 /** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
-const EDGE_LENGTH_SCALE = 0.55;
+const EDGE_LENGTH_SCALE = 0.45;
 const MIN_LENGTH_SCALE = 0.6;
 const MAX_LENGTH_SCALE = 1.15;
 /** Hair lies flatter and more evenly on the sides, and where it is long enough to be combed. */
 const TRIM_SCALE_BY_U: Curve = [
-  [45, 1],
-  [85, 0.55],
+  [40, 1],
+  [75, 0.5],
 ];
 const TRIM_SCALE_BY_LENGTH_MM: Curve = [
   [3, 1.25],

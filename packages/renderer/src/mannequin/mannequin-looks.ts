@@ -9,7 +9,7 @@ import { createPlane } from "../image/plane";
 import type { Mannequin } from "./mannequin";
 
 const HAIR_COLOR: HairColor = {
-  pigment: [0.25, 0.175, 0.13],
+  pigment: [0.245, 0.18, 0.14],
   grey: [0.75, 0.73, 0.7],
   greyFraction: 0,
   highlight: [0.48, 0.36, 0.27],

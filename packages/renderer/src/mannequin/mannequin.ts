@@ -6,7 +6,7 @@ import { compositeImage } from "../image/compositor";
 import { mapChannels } from "../image/image";
 import { BYTES_PER_PIXEL } from "../image/photo";
 import { createPlane, generatePlane, type Size } from "../image/plane";
-import { resamplePlane, resizePlane } from "../image/resample";
+import { resamplePlane } from "../image/resample";
 import { FAR_DEPTH } from "../raster/triangles";
 import { CANONICAL_POINTS } from "../scene/face-mesh";
 import { computeCoronalCoordinates, fitHead } from "../scene/head";
@@ -30,6 +30,8 @@ export interface Mannequin {
 }
 
 const SUPERSAMPLING_FACTOR = 2;
+/** Blurs and shadows need the relief beyond the edge of the picture. */
+const MARGIN_PER_HEIGHT = 0.05;
 const BACKGROUND_COLOR: Rgb = [0xe8 / 255, 0xf1 / 255, 0xf6 / 255];
 const CLAY_COLOR: Rgb = [0.9, 0.83, 0.77];
 const LIGHTING: Lighting = {
@@ -42,18 +44,33 @@ const BLUR_SIGMA_PX = 0.45;
 function createFramedViewport(
   { width, height, topMm, bottomMm }: MannequinFraming,
   scale: number,
+  marginPx: number,
 ): Viewport {
-  const size = { width: width * scale, height: height * scale };
-  const pixelsPerMm = size.height / (topMm - bottomMm);
+  const region = {
+    left: 0 - marginPx,
+    top: 0 - marginPx,
+    width: width + 2 * marginPx,
+    height: height + 2 * marginPx,
+  };
+  const size = { width: region.width * scale, height: region.height * scale };
+  const pixelsPerMm = (scale * height) / (topMm - bottomMm);
   const imagePoints = CANONICAL_POINTS.map(
     ({ x, y, z }) =>
-      new Vector3(size.width / 2 + x * pixelsPerMm, (topMm - y) * pixelsPerMm, z * pixelsPerMm),
+      new Vector3(
+        size.width / 2 + x * pixelsPerMm,
+        scale * marginPx + (topMm - y) * pixelsPerMm,
+        z * pixelsPerMm,
+      ),
   );
-  return { ...size, region: { left: 0, top: 0, width, height }, head: fitHead(imagePoints) };
+  return { ...size, region, head: fitHead(imagePoints) };
 }
 
 export function createMannequin(framing: MannequinFraming): Mannequin {
-  const fine = createFramedViewport(framing, SUPERSAMPLING_FACTOR);
+  const fine = createFramedViewport(
+    framing,
+    SUPERSAMPLING_FACTOR,
+    Math.ceil(MARGIN_PER_HEIGHT * framing.height),
+  );
   const { x, y } = computeCoronalCoordinates(fine.head, fine, 0);
   const head = sculptHead(fine, x.data, y.data).data;
   const ears = x.data.map((xMm, index) => getEarDepth(xMm, y.data[index]));
@@ -62,7 +79,7 @@ export function createMannequin(framing: MannequinFraming): Mannequin {
     head[index] === FAR_DEPTH ? Math.max(ears[index], body[index]) : head[index],
   );
 
-  const viewport = createFramedViewport(framing, 1);
+  const viewport = createFramedViewport(framing, 1, 0);
   const { width, height } = viewport;
   const photo = {
     width,
@@ -73,15 +90,16 @@ export function createMannequin(framing: MannequinFraming): Mannequin {
   compositeImage(
     photo,
     viewport,
-    mapChannels(image, (channel) => resizePlane(channel, viewport)),
+    mapChannels(image, (channel) => resamplePlane(channel, fine, viewport)),
     createPlane(viewport, 1),
   );
 
   const createMask = (part: Float32Array) =>
-    resizePlane(
+    resamplePlane(
       generatePlane(fine, (index) =>
         Number(part[index] !== FAR_DEPTH && part[index] === depth.data[index]),
       ),
+      fine,
       viewport,
     );
   const personMask = createMask(depth.data);

@@ -4,28 +4,28 @@ import { FAR_DEPTH } from "../raster/triangles";
 import { computeSmoothMax, createSpline, evaluateGaussian, sumBumps, type Bump } from "./relief";
 
 const AXIS_Z_MM = -46;
-const NECK_RADIUS_MM = 48.5;
+const NECK_RADIUS_MM = 49;
 const CHEST_HALF_THICKNESS_MM = 105;
 /** The chest reaches most of its thickness this far below the shoulder line. */
 const CHEST_RISE_MM = 130;
 const BLEND_RADIUS_MM2 = 2700;
 const getShoulderY = createSpline([
-  [-50, -140],
-  [0, -132],
-  [50, -140],
-  [110, -158],
-  [170, -175],
-  [205, -202],
+  [-50, -128],
+  [0, -120],
+  [50, -128],
+  [110, -148],
+  [170, -166],
+  [205, -194],
   [225, -270],
   [235, -420],
 ]);
 
 const getClavicleY = createSpline([
-  [0, -176],
-  [20, -174],
-  [60, -170],
-  [110, -173],
-  [170, -180],
+  [0, -170],
+  [20, -168],
+  [60, -163],
+  [110, -165],
+  [170, -172],
 ]);
 const getClavicleHeight = createSpline([
   [0, 0],
@@ -41,10 +41,10 @@ const NECK_MUSCLE_X_BY_Y: Curve = [
   [-190, 8],
   [-60, 52],
 ];
-const NECK_MUSCLE = { heightMm: 1.8, sigmaMm: 8, startYMm: -180, fullYMm: -140 };
+const NECK_MUSCLE = { heightMm: 1.8, sigmaMm: 8, startYMm: -174, fullYMm: -135 };
 const SOFT_FORMS: readonly Bump[] = Object.values({
-  sternalNotch: { x: 0, y: -165, sigmaX: 8, sigmaY: 9, height: -2.5 },
-  clavicleHollow: { x: 56, y: -157, sigmaX: 20, sigmaY: 8, height: -2.5 },
+  sternalNotch: { x: 0, y: -159, sigmaX: 8, sigmaY: 9, height: -2.5 },
+  clavicleHollow: { x: 56, y: -150, sigmaX: 20, sigmaY: 8, height: -2.5 },
 });
 
 /** Returns the head-space z of the neck and shoulders at (x, y), or `FAR_DEPTH` beside them. */

@@ -35,10 +35,10 @@ const CAVITY_SCALES = [
 const BACK_Z_MM = -50;
 
 const CLAY_RAMP: readonly { readonly light: number; readonly color: Rgb }[] = [
-  { light: 0, color: [0.43, 0.355, 0.32] },
-  { light: 0.35, color: [0.7, 0.615, 0.56] },
-  { light: 0.65, color: [0.855, 0.785, 0.725] },
-  { light: 1.05, color: [0.975, 0.94, 0.9] },
+  { light: 0, color: [0.37, 0.3, 0.265] },
+  { light: 0.35, color: [0.655, 0.565, 0.505] },
+  { light: 0.65, color: [0.83, 0.755, 0.69] },
+  { light: 1.05, color: [0.975, 0.935, 0.89] },
 ];
 
 /** Returns the smaller one-sided difference, which never spans an outline. */

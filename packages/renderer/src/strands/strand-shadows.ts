@@ -38,6 +38,7 @@ const TORSO_SHADOW_WEIGHT = 0.35;
 
 function computeBlockedLight(size: Size, depth: Plane, lights: readonly ShadowedLight[]): Plane {
   const blocked = createPlane(size);
+  const stepPx = depth.width / size.width;
   const totalIntensity = lights.reduce((sum, light) => sum + light.intensity, 0);
   for (let row = 0; row < size.height; row++) {
     const y = ((row + 0.5) * depth.height) / size.height;
@@ -45,11 +46,17 @@ function computeBlockedLight(size: Size, depth: Plane, lights: readonly Shadowed
       const x = ((column + 0.5) * depth.width) / size.width;
       const z = depth.data[getPixelIndex(depth, x, y)];
       if (z === FAR_DEPTH) continue;
-      for (const { opacityMap, intensity } of lights) {
+      const slopeX =
+        (depth.data[getPixelIndex(depth, x + stepPx, y)] -
+          depth.data[getPixelIndex(depth, x - stepPx, y)]) /
+        (2 * stepPx);
+      for (const { opacityMap, intensity, direction } of lights) {
         const opacity = sampleOpacity(opacityMap, x, y, z);
         if (opacity === 0) continue;
+        // Skin that faces away from a light has none of it to lose.
+        const facing = smoothstep(0, direction.z / 2, direction.z - slopeX * direction.x);
         blocked.data[row * size.width + column] +=
-          (intensity / totalIntensity) * (1 - Math.exp(-SHADOW_EXTINCTION * opacity));
+          facing * (intensity / totalIntensity) * (1 - Math.exp(-SHADOW_EXTINCTION * opacity));
       }
     }
   }
