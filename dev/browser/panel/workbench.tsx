@@ -9,11 +9,13 @@ import { ServerSwitchFields } from "./server-switches";
 
 const SWITCH_NAMES = Object.keys(SWITCH_VALUES) as SwitchName[];
 const PHONE_SIZE_NAMES = Object.keys(PHONE_SIZES) as PhoneSizeName[];
+const FONT_SCALES = ["1", "1.3", "2"];
 
 /** The app in a phone-sized frame, beside the switches of its stand-ins. */
 function Workbench() {
   const switches = useStore(switchStore);
   const [sizeName, setSizeName] = useState(PHONE_SIZE_NAMES[0]);
+  const [fontScale, setFontScale] = useState(FONT_SCALES[0]);
   const { width, height, insetTop, insetBottom } = PHONE_SIZES[sizeName];
   return (
     <main className="workbench">
@@ -21,7 +23,7 @@ function Workbench() {
         title="Facewise"
         width={width}
         height={height}
-        src={`/?insetTop=${insetTop}&insetBottom=${insetBottom}`}
+        src={`/?insetTop=${insetTop}&insetBottom=${insetBottom}&fontScale=${fontScale}`}
       />
       <aside>
         <h2>Phone</h2>
@@ -30,6 +32,12 @@ function Workbench() {
           values={PHONE_SIZE_NAMES}
           value={sizeName}
           onChange={setSizeName}
+        />
+        <SelectField
+          label="text scale"
+          values={FONT_SCALES}
+          value={fontScale}
+          onChange={setFontScale}
         />
         {SWITCH_NAMES.map((name) => (
           <SelectField

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useIsLargeText } from "../hooks/use-is-large-text";
 import { spacing } from "../theme/tokens";
 
-const ITEM_WIDTHS = { tile: 124, card: 160 } as const;
-const LARGE_TEXT_WIDTH_SCALE = 1.55;
+const ITEM_WIDTHS = { tile: 104, card: 164 } as const;
+const LARGE_TEXT_WIDTH_SCALE = 1.6;
 
 interface HorizontalListProps<Item> {
   readonly items: readonly Item[];

@@ -10,8 +10,13 @@ import { FINISH_LABELS } from "../domain/labels";
 const SWATCH_SIZE = 32;
 const PATTERN_PATHS = {
   gloss: "M6 14 A11 11 0 0 1 17 5 A17 17 0 0 0 6 14 Z",
-  mottled:
-    "M8 8 q5 -4 7 0 t-4 6 t-3 -6 Z M19 12 q6 -3 7 2 t-5 4 t-2 -6 Z M9 20 q5 -2 9 2 t-2 5 t-7 -7 Z",
+  mottled: [
+    "M3 14 q3 -8 12 -11 q-1 4 -5 6 t-7 5 Z",
+    "M8 18 q4 -6 9 -8 t7 -5 q1 4 -5 8 t-11 5 Z",
+    "M8 26 q2 -5 8 -7 q0 5 -8 7 Z",
+    "M19 18 q4 -5 10 -7 q0 6 -10 7 Z",
+    "M15 29 q5 -6 13 -8 q-3 7 -13 8 Z",
+  ].join(" "),
 };
 
 interface FinishPickerProps {
@@ -52,7 +57,7 @@ export function FinishPicker({ finishIds, selectedFinishId, onSelect }: FinishPi
                   stroke={colors.text}
                   strokeOpacity={0.3}
                 />
-                <Path d={PATTERN_PATHS[pattern]} fill={patternColor} />
+                <Path d={PATTERN_PATHS[pattern]} fill={patternColor} fillOpacity={0.75} />
               </Svg>
             </Touchable>
           );

@@ -15,7 +15,7 @@ import { ShopNoteList } from "../components/shop-note-list";
 import { useReadyPreview } from "../hooks/use-previews";
 
 /** A narrower picture would cut off the sides of a haircut. */
-const MIN_ASPECT_RATIO = 0.64;
+const MIN_ASPECT_RATIO = 0.58;
 
 /** The preview at full size, with the screen kept awake, to hand to an optician or barber. */
 export function ShopScreen({ navigation, route }: ScreenProps<"Shop">) {
