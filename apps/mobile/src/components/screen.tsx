@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../theme/tokens";
 
@@ -8,12 +8,11 @@ interface ScreenProps {
   readonly children?: ReactNode;
 }
 
-/** The page background, the status bar style and the top safe-area inset. */
+/** The page background and the top safe-area inset. */
 export function Screen({ isDark = false, children }: ScreenProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, isDark && styles.darkScreen, { paddingTop: top }]}>
-      <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
       {children}
     </View>
   );

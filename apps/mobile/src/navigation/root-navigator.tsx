@@ -41,7 +41,9 @@ const THEME: Theme = {
   },
 };
 
-const FADE_OPTIONS: NativeStackNavigationOptions = { animation: "fade" };
+const DARK_OPTIONS: NativeStackNavigationOptions = { statusBarStyle: "light" };
+const ANALYSING_OPTIONS: NativeStackNavigationOptions = { ...DARK_OPTIONS, animation: "fade" };
+const SHOP_OPTIONS: NativeStackNavigationOptions = { statusBarHidden: true, animation: "fade" };
 
 export function RootNavigator() {
   const { systemUi } = useServices();
@@ -50,6 +52,7 @@ export function RootNavigator() {
 
   const screenOptions: NativeStackNavigationOptions = {
     headerShown: false,
+    statusBarStyle: "dark",
     // Swipe-back starts at the edge only: elsewhere it would take drags from the Compare divider.
     fullScreenGestureEnabled: false,
     animation: isMotionReduced ? "fade" : "default",
@@ -64,8 +67,16 @@ export function RootNavigator() {
         {install ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Capture" component={CaptureScreen} options={modalOptions} />
-            <Stack.Screen name="Analysing" component={AnalysingScreen} options={FADE_OPTIONS} />
+            <Stack.Screen
+              name="Capture"
+              component={CaptureScreen}
+              options={{ ...modalOptions, ...DARK_OPTIONS }}
+            />
+            <Stack.Screen
+              name="Analysing"
+              component={AnalysingScreen}
+              options={ANALYSING_OPTIONS}
+            />
             <Stack.Screen name="Result" component={ResultScreen} />
             <Stack.Screen name="HowItWorks" component={HowItWorksScreen} />
             <Stack.Screen name="Analyses" component={AnalysesScreen} />
@@ -73,9 +84,9 @@ export function RootNavigator() {
             <Stack.Screen name="LookDetail" component={LookDetailScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} options={modalOptions} />
             <Stack.Screen name="Previews" component={PreviewsScreen} />
-            <Stack.Screen name="Compare" component={CompareScreen} />
-            <Stack.Screen name="Shop" component={ShopScreen} options={FADE_OPTIONS} />
-            <Stack.Screen name="SideBySide" component={SideBySideScreen} />
+            <Stack.Screen name="Compare" component={CompareScreen} options={DARK_OPTIONS} />
+            <Stack.Screen name="Shop" component={ShopScreen} options={SHOP_OPTIONS} />
+            <Stack.Screen name="SideBySide" component={SideBySideScreen} options={DARK_OPTIONS} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="WelcomeReplay" component={WelcomeReplayScreen} />
             <Stack.Screen name="Legal" component={LegalScreen} />

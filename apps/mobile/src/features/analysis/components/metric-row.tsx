@@ -23,7 +23,7 @@ export function MetricRow({ metric, analysis }: MetricRowProps) {
   const { ticks, markerPosition, band } = computeMetricScale(metric, analysis[metric]);
   const score = formatMetric(metric, analysis[metric]);
   const measuredValue = formatMetric(metric, analysis.measuredMetrics[metric]);
-  const description = `${bandNames[band.index]} · ${measuredValue} on the photo`;
+  const description = `${bandNames[band.index]} · measured ${measuredValue}`;
 
   return (
     <View

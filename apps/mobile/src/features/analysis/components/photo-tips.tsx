@@ -7,6 +7,7 @@ const TIP_TEXT: Record<PhotoTip, string> = {
   mouth_open: "An open mouth adds length. Close your lips.",
   chin_up: "Your chin is raised. Hold the phone at eye level.",
   chin_down: "Your chin is lowered. Hold the phone at eye level.",
+  cropped: "Part of your face is out of the picture. Show your hairline and your chin.",
   small: "Your face is small in the picture. Move a little closer.",
   dark: "The photo is dark. Face a window or a lamp.",
   blurred: "The photo is blurred. Hold the phone still.",

@@ -16,7 +16,7 @@ import { useAnalysis } from "../hooks/use-analyses";
 const METHOD_SECTIONS = [
   {
     heading: "From lengths to scores",
-    body: "Length, forehead and jaw are each divided by your cheek width, so the size of the photo does not matter. These ratios are close together for almost everyone. A score spreads them out, and allows for the tilt of your head and your expression.",
+    body: "Length, forehead and jaw are each divided by your cheek width, so the size of the photo does not matter. These ratios are close together for almost everyone. A score spreads them out, so it shows how you compare with other faces.",
   },
   {
     heading: "From scores to a shape",
@@ -66,7 +66,7 @@ export function HowItWorksScreen({ route }: ScreenProps<"HowItWorks">) {
           <MeasuredPhoto analysis={analysis} />
           <Section
             title="Measured on this phone"
-            description="Lengths are in pixels of your photo."
+            description="In pixels of your photo, adjusted to a level head and a relaxed mouth."
           >
             <ListCard>
               {listMeasurements(analysis).map(({ name, method, value }) => (

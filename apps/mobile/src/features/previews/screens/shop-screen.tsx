@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
-import { Pressable, StatusBar, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../../../app/services-context";
 import { IconButton } from "../../../components/icon-button";
@@ -35,7 +35,6 @@ export function ShopScreen({ navigation, route }: ScreenProps<"Shop">) {
   const { preview, analysis, imagePath } = readyPreview;
   return (
     <View style={styles.screen}>
-      <StatusBar hidden />
       <Pressable
         role="button"
         aria-label={showsNotes ? "Hide notes" : "Show notes"}
