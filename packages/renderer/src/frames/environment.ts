@@ -14,8 +14,8 @@ interface AreaLight {
 const MAP_SIZE = { width: 64, height: 64 };
 const MAP_RADIUS = MAP_SIZE.width / 2;
 
-const KEY_LIGHT: AreaLight = { radiance: 13, halfSize: 0.23 };
-const FILL_LIGHT: AreaLight = { radiance: 7, halfSize: 0.24 };
+const KEY_LIGHT: AreaLight = { radiance: 22, halfSize: 0.18 };
+const FILL_LIGHT: AreaLight = { radiance: 13, halfSize: 0.2 };
 const PENUMBRA_EDGES = [1.4, 0.5] as const;
 const MIN_LIGHT_COSINE = 0.8;
 

@@ -12,7 +12,7 @@ const EXACT_BAND_MM = 3 * CELL_SIZE_MM;
 
 const BEVEL_RADIUS_MM = 1.2;
 /** Polishing leaves the front slightly convex: this share of the tilt decays beyond the bevel. */
-const CONVEXITY = 0.24;
+const CONVEXITY = 0.3;
 const CONVEXITY_DECAY_MM = 1.4;
 
 function getNodePosition(node: number): Vector2 {

@@ -21,24 +21,28 @@ const MIRRORED_FACE_GAIN = 0.3;
 
 const ACETATE_REFLECTANCE = 0.04;
 const ACETATE_GRAZING_REFLECTANCE = 0.6;
-const ACETATE_GLINT_GAIN = 0.6;
+const ACETATE_GLINT_EXPONENT = 1.5;
 const BACKLIGHT_GAIN = 1.6;
 
 /** A wire a few pixels wide averages the room to one colour; glints restore its variation. */
-const METAL_GLINT_EXPONENT = 1.25;
-const MAX_METAL_RADIANCE = 3.5;
+const METAL_GLINT_EXPONENT = 2.3;
+const MAX_METAL_RADIANCE = 5;
 /** Micro-roughness spreads the key light into a highlight that follows the whole wire. */
-const METAL_SHEEN_RADIANCE = 1.5;
+const METAL_SHEEN_RADIANCE = 1;
 const METAL_SHEEN_COSINE = 0.9;
-const METAL_ROOM_GAIN = 0.55;
+const METAL_ROOM_GAIN = 0.75;
+/** Light from the room that reaches the sides of a wire, more of it from above. */
+const METAL_AMBIENT_RADIANCE = { below: 0.03, above: 0.4 };
 
 /** Lateral displacement of the face seen through the bevel of clear acetate. */
 const REFRACTION_OFFSET_MM = 3;
-const CRYSTAL_HAZE = 0.13;
-const CRYSTAL_REFLECTANCE = 0.09;
+const CRYSTAL_HAZE = 0.03;
+const CRYSTAL_REFLECTANCE = 0.06;
 /** Total internal reflection pipes light to the bevel and darkens the outermost edge. */
-const CRYSTAL_BEVEL_GLOW = 0.42;
-const CRYSTAL_EDGE_TRANSMITTANCE = 0.3;
+const CRYSTAL_BEVEL_GLOW = 0.6;
+const CRYSTAL_BEVEL_NORMAL_Z = { flat: 0.95, bevel: 0.8 };
+const CRYSTAL_GLOW_EDGES = [-0.5, 0.9] as const;
+const CRYSTAL_EDGE_TRANSMITTANCE = 0.22;
 
 function getFaceWeight({ normal }: SurfaceSample): number {
   return smoothstep(ROOM_NORMAL_Z, FACE_NORMAL_Z, normal.z);
@@ -56,7 +60,7 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     const irradiance = getIrradiance(sample, lighting);
     const room =
       sampleEnvironment(environment, sample.normal.x, sample.normal.y) *
-      (1 + ACETATE_GLINT_GAIN * sample.glint);
+      Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
     const faceWeight = getFaceWeight(sample);
     const reflectance = lerp(
       ACETATE_REFLECTANCE,
@@ -86,6 +90,13 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     const mirror = METAL_ROOM_GAIN * sampleEnvironment(environment, normal.x, normal.y);
+    const ambient =
+      lerp(
+        METAL_AMBIENT_RADIANCE.below,
+        METAL_AMBIENT_RADIANCE.above,
+        smoothstep(0.5, -1, normal.y),
+      ) *
+      (1 + sample.glint);
     const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfway));
     const room =
       Math.min(MAX_METAL_RADIANCE, mirror + METAL_SHEEN_RADIANCE * sheen * sheen) *
@@ -94,8 +105,9 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
     const faceWeight = getFaceWeight(sample);
     for (let channel = 0; channel < 3; channel++) {
       const face = MIRRORED_FACE_GAIN * decodeSrgb(background.channels[channel].data[index]);
+      const white = lighting.whiteLevel[channel];
       output[channel] =
-        reflectance[channel] * lerp(room * lighting.whiteLevel[channel], face, faceWeight);
+        reflectance[channel] * (lerp(room * white, face, faceWeight) + ambient * white);
     }
     output[3] = 1;
   };
@@ -112,18 +124,23 @@ function createCrystalShader({ transmittance }: CrystalMaterial, context: Shadin
       row + 0.5 - normal.y * offsetPx,
     );
     const edgeWeight = getFaceWeight(sample);
-    const bevelWeight = smoothstep(0.99, 0.85, normal.z) * (1 - edgeWeight);
+    const bevelWeight =
+      smoothstep(CRYSTAL_BEVEL_NORMAL_Z.flat, CRYSTAL_BEVEL_NORMAL_Z.bevel, normal.z) *
+      (1 - edgeWeight);
     const scattered =
       CRYSTAL_HAZE * getIrradiance(sample, lighting) +
-      CRYSTAL_BEVEL_GLOW * bevelWeight * smoothstep(-1, 1, glint + normal.y);
-    const mirrored = CRYSTAL_REFLECTANCE * sampleEnvironment(environment, normal.x, normal.y);
+      CRYSTAL_BEVEL_GLOW * bevelWeight * smoothstep(...CRYSTAL_GLOW_EDGES, glint + normal.y / 2);
+    const mirrored =
+      CRYSTAL_REFLECTANCE *
+      sampleEnvironment(environment, normal.x, normal.y) *
+      Math.exp(ACETATE_GLINT_EXPONENT * glint);
     const added = (scattered + mirrored) * getSideExposure(sample, lighting);
     const edgeGain = lerp(1, CRYSTAL_EDGE_TRANSMITTANCE, edgeWeight);
     for (let channel = 0; channel < 3; channel++) {
       const transmitted =
         transmittance[channel] * decodeSrgb(background.channels[channel].data[index]);
       output[channel] =
-        edgeGain * (transmitted * (1 - scattered) + added * lighting.whiteLevel[channel]);
+        edgeGain * transmitted * (1 - scattered) + added * lighting.whiteLevel[channel];
     }
     output[3] = 1;
   };

@@ -1,20 +1,30 @@
 /** What hides parts of a frame: the head, the ears, hair and head coverings. */
 import type { Vector3 } from "three";
-import type { Plane, Size } from "../image/plane";
+import { findUpperFaceCover } from "../hair/upper-face-cover";
+import type { Image } from "../image/image";
+import { createPlane, type Plane, type Size } from "../image/plane";
+import type { Grid } from "../image/resample";
 import { lerp, smoothstep } from "../math/scalar";
 import { createMesh, rasterizeMesh } from "../raster/triangles";
 import { FACE_CONTOUR_INDICES, FACE_TRIANGLES } from "../scene/face-mesh";
+import type { Scene } from "../scene/scene";
+import { createSkinTest } from "../scene/skin-resemblance";
+import type { Ear } from "./ears";
 import type { FrameCamera } from "./frame-camera";
 import type { FramePass } from "./frame-pass";
+import { hasFringe } from "./fringe";
 
 const REAR_OF_HEAD_Z_MM = -150;
 /** The mesh's depth is approximate, so a part fades out only this far behind it. */
 const HIDDEN_DEPTH_MM = { visible: -4, hidden: -7 };
 /** A temple disappears over this range of z, relative to the ear. */
-const EAR_FADE_MM = { visible: 10, hidden: -3 };
+const EAR_FADE_MM = { visible: 0, hidden: -8 };
 /** Hair in front of the face covers a rim; hair beside the face lies behind the end pieces. */
-const FRINGE_X_MM = { inFront: 52, behind: 62 };
-const TEMPLE_Z_MM = { uncovered: -12, covered: -30 };
+const FRINGE_X_MM = { inFront: 46, behind: 66 };
+const FRINGE_CLEARANCE_MM = { inFront: 18, behind: 34 };
+/** A half-covered rim would look transparent, so the cover's edge is sharpened to this range. */
+const FRINGE_EDGE = [0.3, 0.75] as const;
+const TEMPLE_Z_MM = { start: -16, underCover: -30 };
 
 /** Rasterizes the face mesh with its contour extruded to the rear. `facePoints` is in frame space. */
 export function renderHeadDepth(
@@ -37,25 +47,45 @@ export function renderHeadDepth(
   return rasterizeMesh(size, createMesh(points, FACE_TRIANGLES.concat(sideTriangles))).depth;
 }
 
+/** The plane and the image have the size of `grid`. */
+interface Occluders {
+  readonly grid: Grid;
+  readonly headDepth: Plane;
+  readonly background: Image;
+  readonly ears: readonly Ear[];
+  readonly pixelsPerMm: number;
+}
+
 export function createVisibilityTest(
-  headDepth: Plane,
-  cover: Plane,
-  ears: readonly Vector3[],
-  { pixelsPerMm }: FrameCamera,
+  scene: Scene,
+  occluders: Occluders,
 ): FramePass["getVisibility"] {
+  const { grid, headDepth, background, ears, pixelsPerMm } = occluders;
+  const cover = hasFringe(scene) ? findUpperFaceCover(scene, grid) : createPlane(grid);
+  const [red, green, blue] = background.channels.map((channel) => channel.data);
+  const testSkin = createSkinTest(scene.skinColor);
   return ({ column, row, position }, depthPx) => {
     const index = row * headDepth.width + column;
     const clearanceMm = (depthPx - headDepth.data[index]) / pixelsPerMm;
-    const ear = ears[position.x < 0 ? 0 : 1];
-    const coverWeight = lerp(
-      smoothstep(FRINGE_X_MM.behind, FRINGE_X_MM.inFront, Math.abs(position.x)),
-      0,
-      smoothstep(TEMPLE_Z_MM.uncovered, TEMPLE_Z_MM.covered, position.z),
-    );
+    const visibility = smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm);
+    if (position.z > TEMPLE_Z_MM.start) {
+      const fringeWeight =
+        smoothstep(FRINGE_X_MM.behind, FRINGE_X_MM.inFront, Math.abs(position.x)) *
+        smoothstep(FRINGE_CLEARANCE_MM.behind, FRINGE_CLEARANCE_MM.inFront, clearanceMm);
+      return position.y > 0
+        ? visibility * (1 - smoothstep(...FRINGE_EDGE, fringeWeight * cover.data[index]))
+        : visibility;
+    }
+
+    // A temple lies on short hair, but passes under whatever covers the ear.
+    const { restPoint, isVisible } = ears[position.x < 0 ? 0 : 1];
+    const bareness = isVisible
+      ? 1
+      : testSkin(red[index], green[index], blue[index]) * (1 - cover.data[index]);
     return (
-      smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm) *
-      smoothstep(EAR_FADE_MM.hidden, EAR_FADE_MM.visible, position.z - ear.z) *
-      (1 - coverWeight * cover.data[index])
+      visibility *
+      lerp(1, bareness, smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, position.z)) *
+      smoothstep(EAR_FADE_MM.hidden, EAR_FADE_MM.visible, position.z - restPoint.z)
     );
   };
 }

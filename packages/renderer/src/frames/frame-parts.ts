@@ -1,7 +1,7 @@
 /** Assembles a frame in frame space, with its surface patterns baked into the vertices. */
 import { Box2, Box3, Vector2, Vector3, type BufferGeometry } from "three";
 import { sampleNoise2D, sampleNoise3D } from "../math/noise";
-import { smoothstep } from "../math/scalar";
+import { lerp, smoothstep } from "../math/scalar";
 import { buildAcetateFront, buildRivet } from "./acetate-parts";
 import type { FrameCamera } from "./frame-camera";
 import type { FrameStyle } from "./frame-styles";
@@ -26,15 +26,17 @@ export interface FramePart {
 
 const LENS_RING_SCALES = [1, 0.5, 0.001];
 const LENS_HALF_THICKNESS_MM = 1.2;
-const LENS_EDGE_HALF_WIDTH_MM = 0.5;
+const LENS_EDGE_HALF_WIDTH_MM = 0.6;
 
-const PATCH_CYCLES_PER_MM = 0.1;
+const PATCH_CYCLES_PER_MM = 0.075;
 const FLECK_CYCLES_PER_MM = 0.3;
-const FLECK_WEIGHT = 0.3;
+const FLECK_WEIGHT = 0.22;
 /** Patches are drawn out diagonally when the sheet is pressed. */
 const PATCH_SHEAR = 0.5;
-const PATCH_NOISE_EDGES = [-0.85, 0.3] as const;
-const GLINT_CYCLES_PER_MM = 0.035;
+const PATCH_NOISE_EDGES = [-0.95, 0.4] as const;
+const GLINT_CYCLES_PER_MM = 0.03;
+const SPARKLE_CYCLES_PER_MM = 0.11;
+const SPARKLE_WEIGHT = 0.3;
 
 /** Two octaves of noise, of which the finer also warps the coarser. */
 function computePatchWeight(x: number, y: number, z: number): number {
@@ -46,6 +48,12 @@ function computePatchWeight(x: number, y: number, z: number): number {
     z * PATCH_CYCLES_PER_MM,
   );
   return smoothstep(...PATCH_NOISE_EDGES, patch + fleck);
+}
+
+function computeGlint(x: number, y: number): number {
+  const glint = sampleNoise2D(x * GLINT_CYCLES_PER_MM, y * GLINT_CYCLES_PER_MM);
+  const sparkle = sampleNoise2D(x * SPARKLE_CYCLES_PER_MM, y * SPARKLE_CYCLES_PER_MM);
+  return lerp(glint, sparkle, SPARKLE_WEIGHT);
 }
 
 /** Returns the part on the given `side` (-1 or 1) from `geometry`, which has x >= 0. */
@@ -61,7 +69,7 @@ function createPart(surface: Surface, geometry: BufferGeometry, side: number): F
     const y = positions[vertex * 3 + 1];
     const z = positions[vertex * 3 + 2];
     if (surface === "acetate") patchWeights[vertex] = computePatchWeight(x, y, z);
-    glints[vertex] = sampleNoise2D(x * GLINT_CYCLES_PER_MM, (y + z) * GLINT_CYCLES_PER_MM);
+    glints[vertex] = computeGlint(x, y + z);
   }
   const indices = new Uint32Array(geometry.index?.array ?? []);
   return { surface, positions, normals, indices, patchWeights, glints };

@@ -136,7 +136,7 @@ export const FRAME_STYLES: Readonly<Record<FrameLookId, FrameStyle>> = {
       "C 20.5 -21 9.8 -12.5 9.8 -1.8 C 9.8 8.5 20.5 14.2 35 14.2",
     hingeMm: { x: 67, y: 3 },
     wire: {
-      rimRadiusMm: 0.9,
+      rimRadiusMm: 0.8,
       barRadiusMm: 0.9,
       barPaths: ["M 0 6.6 C 4 6.6 7.5 5.6 11 3.6"],
     },
@@ -148,7 +148,7 @@ export const FRAME_STYLES: Readonly<Record<FrameLookId, FrameStyle>> = {
       "C 8 12 14 14.7 22 16",
     hingeMm: { x: 69, y: 4 },
     wire: {
-      rimRadiusMm: 0.95,
+      rimRadiusMm: 0.85,
       barRadiusMm: 0.95,
       barPaths: ["M 0 8 C 3.5 8 6 7 8 5", "M 0 16 C 8 16 16 16.2 26 16.7"],
     },

@@ -1,6 +1,5 @@
 import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
 import { Vector3 } from "three";
-import { findUpperFaceCover } from "../hair/upper-face-cover";
 import { blurPlane } from "../image/blur";
 import { scaleRgb, type Rgb } from "../image/color";
 import { compositeLayer, compositeShadow } from "../image/compositor";
@@ -48,19 +47,23 @@ export function renderFrame(
   const photoCamera = fitFrameCamera(head);
   const photoToFrame = photoCamera.frameToImage.clone().invert();
   const facePoints = head.imagePoints.map((point) => point.clone().applyMatrix4(photoToFrame));
-  const ears = locateEars(facePoints);
-  const parts = buildFrame(style, ears);
+  const ears = locateEars(scene, photoCamera, facePoints);
+  const parts = buildFrame(
+    style,
+    ears.map((ear) => ear.restPoint),
+  );
 
   const grid = createFrameGrid(scene, parts, photoCamera);
   const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
   const headDepth = renderHeadDepth(grid, facePoints, camera);
-  const getVisibility = createVisibilityTest(
-    headDepth,
-    findUpperFaceCover(scene, grid),
-    ears,
-    camera,
-  );
   const background = readImage(photo, grid);
+  const getVisibility = createVisibilityTest(scene, {
+    grid,
+    headDepth,
+    background,
+    ears,
+    pixelsPerMm: camera.pixelsPerMm,
+  });
   const layer = renderFrameLayer({
     style,
     finishId,

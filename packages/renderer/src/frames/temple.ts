@@ -9,7 +9,7 @@ import { END_PIECE_DEPTH_MM } from "./wire-parts";
 const SEGMENT_COUNT = 56;
 const ACETATE_HINGE_DEPTH_MM = 1.5;
 /** Share of its outward travel that the temple has made halfway to the ear. */
-const BOW_FRACTION = 0.65;
+const BOW_FRACTION = 0.55;
 /** The tip, relative to the point where the temple rests on the ear. */
 const TIP_PATH_MM: Vector3Tuple[] = [
   [0, 0, 0],

@@ -2,8 +2,10 @@
 import { resizePlane } from "../image/resample";
 import { createRange } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
+import type { Scene } from "../scene/scene";
+import type { BoundsMm } from "../scene/viewport";
 import { computeBandEvidence } from "./band-evidence";
-import { createVerticalRays, sampleStrip, STEP_MM, type FrontView } from "./front-view";
+import { createFrontView, createVerticalRays, sampleStrip, STEP_MM } from "./front-view";
 import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
 
 export interface Bar {
@@ -12,6 +14,7 @@ export interface Bar {
   readonly evidence: number;
 }
 
+const BOUNDS_MM: BoundsMm = { x: [-16, 16], y: [14, 62], z: [45, 75] };
 const STRIP = { rays: createVerticalRays(createRange(-7, 7, 1)), minOffsetMm: -6, maxOffsetMm: 24 };
 /** Averaging adjacent rays into this many groups suppresses pores and noise. */
 const RAY_GROUP_COUNT = 5;
@@ -25,9 +28,12 @@ const PATH: PathConstraints = {
 /** A bar crosses every group, so its evidence is that of the weaker ones. */
 const EVIDENCE_QUANTILE = 0.25;
 const MIN_BAR_SEPARATION_MM = 3;
+const MIN_BRIDGE_EVIDENCE = 0.17;
+const MIN_SECOND_BAR_EVIDENCE = 0.36;
 
-/** Returns the two likeliest bars, the stronger first. Only a double bridge has a real second. */
-export function findBars(view: FrontView): [Bar, Bar] {
+/** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */
+export function findBars(scene: Scene): Bar[] {
+  const view = createFrontView(scene, BOUNDS_MM);
   const luminance = sampleStrip(view, view.luminance, STRIP);
   const { width } = luminance;
   const evidence = computeBandEvidence(resizePlane(luminance, { width, height: RAY_GROUP_COUNT }));
@@ -46,5 +52,9 @@ export function findBars(view: FrontView): [Bar, Bar] {
       evidence: computeQuantile(values, EVIDENCE_QUANTILE),
     };
   }
-  return [extractBar(), extractBar()];
+
+  const bridge = extractBar();
+  if (bridge.evidence < MIN_BRIDGE_EVIDENCE) return [];
+  const secondBar = extractBar();
+  return secondBar.evidence < MIN_SECOND_BAR_EVIDENCE ? [bridge] : [bridge, secondBar];
 }

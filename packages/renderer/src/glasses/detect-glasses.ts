@@ -16,31 +16,23 @@ export interface Glasses {
 }
 
 /** A fringe imitates the bar and creases imitate the rims, but a bare face rarely has both. */
-const MIN_BAR_EVIDENCE = 0.17;
 const MIN_RIM_EVIDENCE = 0.17;
 const MIN_TOTAL_EVIDENCE = 0.56;
 const RIM_EVIDENCE_QUANTILE = 0.3;
-const MIN_SECOND_BAR_EVIDENCE = 0.36;
 
-const BRIDGE_BOUNDS_MM: BoundsMm = { x: [-16, 16], y: [14, 62], z: [45, 75] };
 const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-28, 72], z: [-45, 65] };
 
 export function detectGlasses(scene: Scene): Glasses | undefined {
-  const [bridge, secondBar] = findBars(createFrontView(scene, BRIDGE_BOUNDS_MM));
-  if (bridge.evidence < MIN_BAR_EVIDENCE) return undefined;
+  const bars = findBars(scene);
+  if (bars.length === 0) return undefined;
 
   const view = createFrontView(scene, FRAME_BOUNDS_MM);
   const features = createFeatureMasks(view);
   const lenses = traceLensOutlines(view, features.brows);
   const lowerRimEvidence = lenses.flatMap((lens) => selectLowerArc(lens.evidence));
   const rimEvidence = computeQuantile(lowerRimEvidence, RIM_EVIDENCE_QUANTILE);
-  if (rimEvidence < MIN_RIM_EVIDENCE || bridge.evidence + rimEvidence < MIN_TOTAL_EVIDENCE)
+  if (rimEvidence < MIN_RIM_EVIDENCE || bars[0].evidence + rimEvidence < MIN_TOTAL_EVIDENCE)
     return undefined;
 
-  return {
-    view,
-    features,
-    lenses,
-    bars: secondBar.evidence < MIN_SECOND_BAR_EVIDENCE ? [bridge] : [bridge, secondBar],
-  };
+  return { view, features, lenses, bars };
 }

@@ -11,7 +11,7 @@ import { hasTintedLenses } from "./sunglasses";
 /** An eye cannot be inpainted, so a frame that crosses more of the eyes would leave a piece. */
 const MAX_EYE_COVERAGE = 0.2;
 
-export function measureEyeCoverage({ features }: Glasses, frameMask: Plane): number {
+function measureEyeCoverage({ features }: Glasses, frameMask: Plane): number {
   return computeMean(frameMask.data.filter((_, index) => features.eyeDistanceMm.data[index] === 0));
 }
 

@@ -10,9 +10,9 @@ import { computeDistanceMm } from "../image/distance";
 import { generatePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
+import { createSkinTest } from "../scene/skin-resemblance";
 import type { Viewport } from "../scene/viewport";
 import type { FrontView } from "./front-view";
-import { measureSkinResemblance } from "./skin-resemblance";
 
 export interface FeatureMasks {
   /** The openings between the lids, with the lashes. */
@@ -50,6 +50,12 @@ export function featherDistance(
   { full, none }: { full: number; none: number },
 ): Plane {
   return generatePlane(distanceMm, (index) => smoothstep(none, full, distanceMm.data[index]));
+}
+
+function measureSkinResemblance({ image, skinColor }: FrontView): Plane {
+  const [red, green, blue] = image.channels.map((channel) => channel.data);
+  const testSkin = createSkinTest(skinColor);
+  return generatePlane(image, (index) => testSkin(red[index], green[index], blue[index]));
 }
 
 function measureTextureContrast(

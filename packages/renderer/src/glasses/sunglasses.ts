@@ -2,13 +2,14 @@
 import { computeTrimmedMean, type Rgb } from "../image/color";
 import { getPatchPositions, readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { findBars } from "./bridge";
 
 /** Each is `[left, right]`. No lens reaches the lower cheek. */
 const UNDER_EYE_INDICES = [230, 450];
 const LOWER_CHEEK_INDICES = [206, 426];
 const PATCH: Patch = { halfWidthMm: 8, halfHeightMm: 3, stepMm: 1.5 };
 /** A lens is tinted if it transmits less than this share of some sRGB component. */
-const MIN_CLEAR_TRANSMITTANCE = 0.55;
+const MIN_CLEAR_TRANSMITTANCE = 0.6;
 const BLACK_OFFSET = 0.02;
 
 function readSkin({ photo, head }: Scene, landmarkIndex: number): Rgb {
@@ -16,7 +17,7 @@ function readSkin({ photo, head }: Scene, landmarkIndex: number): Rgb {
   return computeTrimmedMean(readColors(photo, positions), 0.6, 0.9);
 }
 
-export function measureTransmittance(scene: Scene, side: number): number {
+function measureTransmittance(scene: Scene, side: number): number {
   const underEye = readSkin(scene, UNDER_EYE_INDICES[side]);
   const cheek = readSkin(scene, LOWER_CHEEK_INDICES[side]);
   return Math.min(
@@ -25,5 +26,9 @@ export function measureTransmittance(scene: Scene, side: number): number {
 }
 
 export function hasTintedLenses(scene: Scene): boolean {
-  return [0, 1].every((side) => measureTransmittance(scene, side) < MIN_CLEAR_TRANSMITTANCE);
+  const isTinted = [0, 1].every(
+    (side) => measureTransmittance(scene, side) < MIN_CLEAR_TRANSMITTANCE,
+  );
+  // Overhead sunlight darkens the eye sockets too, but puts no bar across the nose.
+  return isTinted && findBars(scene).length > 0;
 }
