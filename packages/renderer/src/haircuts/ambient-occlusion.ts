@@ -4,11 +4,11 @@
  */
 import { blurPlane } from "../image/blur";
 import { createPlane, getPixelIndex } from "../image/plane";
-import { lerp } from "../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import { SKULL_CENTER_MM } from "../scene/skull";
-import type { Viewport } from "../scene/viewport";
-import { VERTEX_LAYOUT, type StrandBuffer } from "../strands/strand-buffer";
+import { VERTEX_LAYOUT } from "../strands/strand-buffer";
+import type { GrownHair } from "./grow-strands";
 
 const CELL_MM = 1.5;
 const RADIUS_MM = 4;
@@ -18,18 +18,23 @@ const DEPTH_SCALE_MM = 7;
 const HALF_EXPOSURE_LAYER_COUNT = 2;
 /** The top of the head recedes from the camera but is open to the sky, so height counts as depth. */
 const SKY_DEPTH_GAIN = 1;
-const MIN_EXPOSURE = 0.2;
+/** By the hair's luminance: fair and white hair scatters light into its gaps. */
+const MIN_EXPOSURE_CURVE: Curve = [
+  [0.3, 0.2],
+  [0.7, 0.55],
+];
 
 export function applyAmbientOcclusion(
-  { vertices, vertexCount }: StrandBuffer,
-  viewport: Viewport,
+  { strands, viewport }: GrownHair,
+  hairLuminance: number,
 ): void {
+  const { vertices, vertexCount } = strands;
   const { stride, width, exposure } = VERTEX_LAYOUT;
   const { head } = viewport;
   const cellsPerPx = 1 / (CELL_MM * head.pixelsPerMm);
   const sums = createPlane({
-    width: Math.ceil(viewport.width * cellsPerPx),
-    height: Math.ceil(viewport.height * cellsPerPx),
+    width: Math.ceil(viewport.width * cellsPerPx) | 0,
+    height: Math.ceil(viewport.height * cellsPerPx) | 0,
   });
   const center = projectToImage(head, SKULL_CENTER_MM.x, SKULL_CENTER_MM.y, SKULL_CENTER_MM.z);
   const weights = new Float32Array(vertexCount);
@@ -55,11 +60,12 @@ export function applyAmbientOcclusion(
     const areaPx = vertices[offset + width] * Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     sums.data[cellIndices[index]] += weights[index] * areaPx * cellsPerPx * cellsPerPx;
   }
+  const minExposure = evaluateCurve(MIN_EXPOSURE_CURVE, hairLuminance);
   const blurredSums = blurPlane(sums, RADIUS_MM / CELL_MM).data;
   for (let index = 0; index < vertexCount; index++) {
     const layerCount = Math.max(0, blurredSums[cellIndices[index]]) / weights[index];
     vertices[index * stride + exposure] *= lerp(
-      MIN_EXPOSURE,
+      minExposure,
       1,
       1 / (1 + layerCount / HALF_EXPOSURE_LAYER_COUNT),
     );

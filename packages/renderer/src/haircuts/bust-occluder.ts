@@ -23,6 +23,8 @@ export const SHADOW_MARGIN_MM = 24;
 const EAR_POSITION_MM = { x: 80, y: 10, z: -22 };
 const NECK_POSITION_MM = { y: -90, z: -48 };
 const EARLOBE_Y_MM = -45;
+/** The skull, on which sideburns grow, lies up to this far beneath the face mesh. */
+const SIDEBURN_DEPTH_MM = 10;
 /** The chest comes forward by this much per millimetre below the neck. */
 const CHEST_SLOPE = 0.3;
 /** Hanging hair fades in over the edge of the jaw and the neck, which lies in its shade. */
@@ -80,7 +82,7 @@ function fadeMargins(
   }
 }
 
-function renderBustDepth(viewport: Viewport, alpha: Plane): Plane {
+function renderBustDepth(viewport: Viewport, alpha: Plane, faceSetbackMm: number): Plane {
   const { width, height, head } = viewport;
   const faceDepths = renderFaceDepth(viewport).data;
   const skullDepths = renderSkullDepth(viewport).data;
@@ -97,7 +99,10 @@ function renderBustDepth(viewport: Viewport, alpha: Plane): Plane {
       if (alpha.data[index] === 0) continue;
       const earDepth = column < betweenEarlobes.x ? leftEar.z : rightEar.z;
       const flatDepth = row < betweenEarlobes.y ? earDepth : bodyDepth;
-      const headDepth = Math.max(faceDepths[index], skullDepths[index]);
+      const headDepth = Math.max(
+        faceDepths[index] - faceSetbackMm * head.pixelsPerMm,
+        skullDepths[index],
+      );
       depth.data[index] = headDepth === FAR_DEPTH ? flatDepth : headDepth;
     }
   }
@@ -112,5 +117,5 @@ export function createBustOccluder(
 ): Occluder {
   const alpha = resamplePlane(createSilhouette(masks, coversEars), masks.viewport, viewport);
   fadeMargins(alpha, viewport, photo);
-  return { depth: renderBustDepth(viewport, alpha), alpha };
+  return { depth: renderBustDepth(viewport, alpha, coversEars ? 0 : SIDEBURN_DEPTH_MM), alpha };
 }

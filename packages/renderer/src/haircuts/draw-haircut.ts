@@ -1,23 +1,22 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
 import type { HairColor } from "../hair/hair-color";
-import { lerpRgb, scaleRgb } from "../image/color";
+import { getLuminance, lerpRgb, scaleRgb } from "../image/color";
 import type { Scene } from "../scene/scene";
 import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
-import { createBustOccluder, type BustMasks } from "./bust-occluder";
+import type { BustMasks } from "./bust-occluder";
 import { growStrands } from "./grow-strands";
-import { paintHairBacking } from "./hair-backing";
 import type { HaircutStyle } from "./haircut-style";
 import { AVERAGE_HAIRLINE, type Hairline } from "./hairline";
 import { AVERAGE_OVERHEAD_INTENSITY, createOverheadLight } from "./overhead-light";
-import { paintScalpUnderlay } from "./scalp-underlay";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
+import { paintUnderlay } from "./underlay";
 
 /** The optional properties default to those of an average person with straight hair. */
 export interface BaldPerson {
   readonly masks: BustMasks;
-  readonly hairColor: Omit<HairColor, "highlight"> & Partial<HairColor>;
+  readonly hairColor: HairColor;
   readonly hairline?: Hairline;
   /** 0 for straight hair and 1 for coily hair. */
   readonly curliness?: number;
@@ -47,16 +46,12 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
     overheadIntensity = AVERAGE_OVERHEAD_INTENSITY,
   } = person;
   const style = selectStyle(lookId, person.curliness);
-  const { strands, viewport } = growStrands(scene, style, hairline, hairColor);
-  applyAmbientOcclusion(strands, viewport);
-
+  const hair = growStrands(scene, style, { masks, hairline, hairColor });
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
-  const innerColor = scaleRgb(meanColor, INNER_HAIR_BRIGHTNESS);
-  const occluder = createBustOccluder(scene.photo, viewport, masks, style.coverage.coversEars);
-  paintScalpUnderlay(scene, style, hairline, innerColor);
-  paintHairBacking(scene, viewport, strands, occluder.alpha, innerColor);
-  drawStrands(scene, viewport, strands, {
-    occluder,
+  applyAmbientOcclusion(hair, getLuminance(meanColor));
+  paintUnderlay(scene, hair, style, hairline, scaleRgb(meanColor, INNER_HAIR_BRIGHTNESS));
+  drawStrands(scene, hair.viewport, hair.strands, {
+    occluder: hair.occluder,
     pigmentColor: hairColor.pigment,
     greyColor: hairColor.grey,
     litColor: hairColor.highlight,

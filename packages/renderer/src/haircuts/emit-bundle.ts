@@ -26,6 +26,7 @@ const STRAND_HIGHLIGHT_SIGMA = 0.03;
 const NAPE_EXPOSURE = 0.6;
 
 const distancesMm: number[] = [];
+const isEmitted: boolean[] = [];
 const widths: number[] = [];
 const tones: number[] = [];
 const exposures: number[] = [];
@@ -56,15 +57,15 @@ function prepareBundle(emitter: Emitter, section: Section, { root, points }: Gui
   }
 }
 
-/** Fills `points` with a shortened copy of the guide at a random offset from it. */
+/** Fills `points` with the first `extent` (0 to 1) of the guide, at a random offset from it. */
 function offsetStrand(
   points: Float32Array,
   guide: Guide,
   bundle: StrandBundle,
+  extent: number,
   random: Random,
 ): void {
   const segmentCount = points.length / 3 - 1;
-  const extent = 1 - bundle.thinning * random() * random();
   const { root, points: source } = guide;
   const x = sampleNormal(random);
   const y = sampleNormal(random);
@@ -86,38 +87,65 @@ function offsetStrand(
   }
 }
 
+/** Fills `isEmitted`: a point is emitted if it or a neighbour is visible. */
+function markEmittedPoints({ visibility }: Emitter, { points }: Guide): void {
+  const pointCount = points.length / 3;
+  isEmitted.length = pointCount;
+  isEmitted.fill(false);
+  for (let index = 0; index < pointCount; index++) {
+    if (!visibility.isPointVisible(points, index * 3)) continue;
+    isEmitted[Math.max(0, index - 1)] = true;
+    isEmitted[index] = true;
+    isEmitted[Math.min(pointCount - 1, index + 1)] = true;
+  }
+}
+
+function emitStrand(
+  emitter: Emitter,
+  { bundle, segmentCount }: Section,
+  guide: Guide,
+  points: Float32Array,
+): void {
+  const { strands, toneContrast, random } = emitter;
+  const isLoose = segmentCount >= SEGMENTS_PER_BEND && random() < LOOSE_FRACTION;
+  const frizzMm = bundle.frizzMm * (isLoose ? LOOSE_FRIZZ : 1);
+  const extent = 1 - bundle.thinning * random() * random();
+  offsetStrand(points, guide, bundle, extent, random);
+  applyFrizz(points, frizzMm, segmentCount / SEGMENTS_PER_BEND, random);
+
+  const widthMm = bundle.widthMm * (isLoose ? LOOSE_WIDTH : 1);
+  const tone = Math.exp(
+    Math.sqrt(toneContrast) * guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random),
+  );
+  const gloss = tone * Math.exp(STRAND_GLOSS_SIGMA * sampleNormal(random));
+  const greyAmount = sampleGreyAmount(emitter, guide);
+  const highlightShift =
+    LOCK_HIGHLIGHT_SIGMA * guide.deviation.height + STRAND_HIGHLIGHT_SIGMA * sampleNormal(random);
+  let previousIndex = -Infinity;
+  for (let index = 0; index <= segmentCount; index++) {
+    if (!isEmitted[Math.round(index * extent)]) continue;
+    if (index > previousIndex + 1) strands.beginStrand(greyAmount, highlightShift);
+    previousIndex = index;
+    strands.addVertex(
+      points[index * 3],
+      points[index * 3 + 1],
+      points[index * 3 + 2],
+      widthMm * widths[index],
+      tone * tones[index],
+      exposures[index],
+      gloss * tones[index] * (1 + GLINT_AMPLITUDE * (random() - 0.5)),
+    );
+  }
+}
+
 export function emitBundles(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
-  const { strands, random } = emitter;
-  const { bundle, segmentCount } = section;
-  const points = new Float32Array((segmentCount + 1) * 3);
+  const points = new Float32Array((section.segmentCount + 1) * 3);
   for (const guide of guides) {
+    markEmittedPoints(emitter, guide);
+    if (!isEmitted.includes(true)) continue;
     prepareBundle(emitter, section, guide);
-    for (let strandIndex = 0; strandIndex < bundle.strandCount; strandIndex++) {
-      const isLoose = segmentCount >= SEGMENTS_PER_BEND && random() < LOOSE_FRACTION;
-      const frizzMm = bundle.frizzMm * (isLoose ? LOOSE_FRIZZ : 1);
-      offsetStrand(points, guide, bundle, random);
-      applyFrizz(points, frizzMm, segmentCount / SEGMENTS_PER_BEND, random);
-      const widthMm = bundle.widthMm * (isLoose ? LOOSE_WIDTH : 1);
-      const tone = Math.exp(
-        Math.sqrt(emitter.toneContrast) * guide.logTone + STRAND_TONE_SIGMA * sampleNormal(random),
-      );
-      const gloss = tone * Math.exp(STRAND_GLOSS_SIGMA * sampleNormal(random));
-      strands.beginStrand(
-        sampleGreyAmount(emitter, guide),
-        LOCK_HIGHLIGHT_SIGMA * guide.deviation.height +
-          STRAND_HIGHLIGHT_SIGMA * sampleNormal(random),
-      );
-      for (let index = 0; index <= segmentCount; index++) {
-        strands.addVertex(
-          points[index * 3],
-          points[index * 3 + 1],
-          points[index * 3 + 2],
-          widthMm * widths[index],
-          tone * tones[index],
-          exposures[index],
-          gloss * tones[index] * (1 + GLINT_AMPLITUDE * (random() - 0.5)),
-        );
-      }
+    for (let index = 0; index < section.bundle.strandCount; index++) {
+      emitStrand(emitter, section, guide, points);
     }
   }
 }

@@ -58,8 +58,9 @@ function traceCoil(
 }
 
 export function emitCoils(emitter: Emitter, coils: Coils, guides: readonly Guide[]): void {
-  const { strands, hairline, random } = emitter;
+  const { strands, visibility, hairline, random } = emitter;
   for (const guide of guides) {
+    if (!visibility.isPointVisible(guide.points, guide.points.length - 3)) continue;
     const density = getFollicleDensity(hairline, guide.root);
     const depthExponent = lerp(
       HAIRLINE_DEPTH_EXPONENT,

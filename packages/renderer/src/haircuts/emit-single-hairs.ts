@@ -20,7 +20,7 @@ interface HairKind {
 }
 
 const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.16, droopRad: 0, tone: 0.6, gloss: 0.2 };
-const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.08, droopRad: 0.12, tone: 1.15, gloss: 2 };
+const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.12, droopRad: 0.14, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -36,7 +36,7 @@ const MAX_VELLUS_WIDTH_MM = 0.1;
 const VELLUS_FLATTENING = 0.6;
 const FLYAWAY_WIDTH_MM = 0.085;
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.35;
+const FLYAWAY_LIFT = 0.25;
 
 const position = new Vector3();
 const step = new Vector3();

@@ -4,10 +4,12 @@ import { clamp, lerp, type Curve } from "../math/scalar";
 import type { StrandBuffer } from "../strands/strand-buffer";
 import type { Guide } from "./guide";
 import type { Hairline } from "./hairline";
+import type { VisibilityGrid } from "./visibility-grid";
 
 /** What every kind of strand needs to be added to a haircut. */
 export interface Emitter {
   readonly strands: StrandBuffer;
+  readonly visibility: VisibilityGrid;
   readonly hairline: Hairline;
   readonly fade: Curve;
   readonly greyFraction: number;

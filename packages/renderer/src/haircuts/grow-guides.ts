@@ -69,7 +69,7 @@ function followParent(points: Float32Array, parent: Guide, attraction: number): 
 export function growGuides(section: Section, context: GrowthContext, seed: number): Guide[][] {
   const { shape, segmentCount } = section;
   const tracePath =
-    shape.kind === "combed" ? createCombTracer(shape) : createDrapeTracer(shape, context.gravity);
+    shape.kind === "combed" ? createCombTracer(shape, context) : createDrapeTracer(shape, context);
   const valueCount = (segmentCount + 1) * 3;
   let parents: Guide[] = [];
   return section.levels.map((level, levelIndex) => {

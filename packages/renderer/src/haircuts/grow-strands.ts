@@ -4,10 +4,13 @@ import type { HairColor } from "../hair/hair-color";
 import { getLuminance } from "../image/color";
 import { createRandom } from "../math/random";
 import { evaluateCurve, type Curve } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { CANONICAL_POINTS, CHIN_INDEX } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
-import { SHADOW_MARGIN_MM } from "./bust-occluder";
+import { createBustOccluder, SHADOW_MARGIN_MM, type BustMasks } from "./bust-occluder";
 import { emitBundles } from "./emit-bundle";
 import { emitCoils } from "./emit-coils";
 import { emitFlyaways, emitVellus } from "./emit-single-hairs";
@@ -16,8 +19,19 @@ import type { Guide } from "./guide";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./hairline";
 import { getCameraDirection } from "./scalp-plane";
+import { VisibilityGrid } from "./visibility-grid";
+
+/** `strands` and `occluder` are in the pixels of `viewport`, which encloses the hair. */
+export interface GrownHair {
+  readonly viewport: Viewport;
+  readonly strands: StrandBuffer;
+  readonly occluder: Occluder;
+}
 
 const MAX_PIXELS_PER_MM = 3;
+/** Strands taper and overlap, so a bundle hides this share of their summed width. */
+const BUNDLE_WIDTH_FRACTION = 0.7;
+const BROW_TOP_INDICES = [105, 334];
 /** Every level of every section has its own random sequence. */
 const SEEDS_PER_SECTION = 10;
 const SEEDS_PER_STYLE = 100;
@@ -26,6 +40,11 @@ const TONE_CONTRAST_CURVE: Curve = [
   [0.25, 1],
   [0.55, 1.9],
 ];
+
+/** Returns how far the landmarks lie above those of the average face. */
+function measureOffsetYMm({ head }: Scene, indices: readonly number[]): number {
+  return computeMean(indices.map((index) => head.points[index].y - CANONICAL_POINTS[index].y));
+}
 
 function createHairViewport({ head, photo }: Scene, guides: readonly Guide[]): Viewport {
   const box = new Box3();
@@ -39,37 +58,42 @@ function createHairViewport({ head, photo }: Scene, guides: readonly Guide[]): V
   return createRegionViewport(head, region, MAX_PIXELS_PER_MM);
 }
 
-/** Returns the strands in the pixels of a viewport that encloses them. */
 export function growStrands(
   scene: Scene,
   style: HaircutStyle,
-  hairline: Hairline,
-  { pigment, greyFraction }: Pick<HairColor, "pigment" | "greyFraction">,
-): { strands: StrandBuffer; viewport: Viewport } {
+  { masks, hairline, hairColor }: { masks: BustMasks; hairline: Hairline; hairColor: HairColor },
+): GrownHair {
   const context = {
     hairline,
     gravity: new Vector3(0, 1, 0).transformDirection(scene.head.imageToHead),
     cameraDirection: getCameraDirection(scene.head),
+    browOffsetMm: measureOffsetYMm(scene, BROW_TOP_INDICES),
+    chinOffsetMm: measureOffsetYMm(scene, [CHIN_INDEX]),
   };
   const levelsBySection = style.sections.map((section, index) =>
     growGuides(section, context, style.seed * SEEDS_PER_STYLE + index * SEEDS_PER_SECTION),
   );
   const viewport = createHairViewport(scene, levelsBySection.flat(2));
+  const occluder = createBustOccluder(scene.photo, viewport, masks, style.coverage.coversEars);
+  const ribbons = style.sections.map(({ bundle, levels }, index) => ({
+    guides: levelsBySection[index][levels.length - 1],
+    widthMm: BUNDLE_WIDTH_FRACTION * bundle.strandCount * bundle.widthMm,
+  }));
   const emitter = {
+    visibility: new VisibilityGrid(viewport, occluder, ribbons),
     strands: new StrandBuffer(viewport.head),
     hairline,
     fade: style.fade,
-    greyFraction,
-    toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(pigment)),
+    greyFraction: hairColor.greyFraction,
+    toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(hairColor.pigment)),
     random: createRandom(style.seed),
   };
   style.sections.forEach((section, index) => {
-    const levels = levelsBySection[index];
-    const guides = levels[levels.length - 1];
+    const { guides } = ribbons[index];
     emitBundles(emitter, section, guides);
     emitFlyaways(emitter, section, guides);
     if (section.coils) emitCoils(emitter, section.coils, guides);
-    if (section.vellusLengthMm > 0) emitVellus(emitter, section, levels[0]);
+    if (section.vellusLengthMm > 0) emitVellus(emitter, section, levelsBySection[index][0]);
   });
-  return { strands: emitter.strands, viewport };
+  return { strands: emitter.strands, viewport, occluder };
 }

@@ -25,6 +25,9 @@ export interface GrowthContext {
   readonly hairline: Hairline;
   readonly gravity: Vector3;
   readonly cameraDirection: Vector3;
+  /** Heights above those of the average face. A fringe follows the brows, and hanging hair the chin. */
+  readonly browOffsetMm: number;
+  readonly chinOffsetMm: number;
 }
 
 /** Returns the guide whose root is nearest to `root`, or undefined if `guides` is empty. */

@@ -136,6 +136,8 @@ export interface HaircutStyle {
   readonly fade: Curve;
   /** Opacity of the hair-coloured underlay on the scalp. */
   readonly scalpOpacity: number;
+  /** Whether the hair beyond the head is a solid mass, through which no background shows. */
+  readonly hasBacking?: boolean;
   /** The x of a parting, along which the scalp shows. */
   readonly partingXMm?: number;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */

@@ -1,4 +1,5 @@
 import type { HaircutLookId } from "@facewise/contract";
+import { copyGlasses } from "../glasses/copy-glasses";
 import { analyzeHair } from "../hair/analyze-hair";
 import { removeHair } from "../hair-removal/remove-hair";
 import { compositeImage } from "../image/compositor";
@@ -16,8 +17,10 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   const hairline = fitHairline(analysis);
   const keepsHairline = style.keepsOwnHairline && analysis.hairlineYMm !== undefined;
   const strip = keepsHairline && copyHairlineStrip(scene, analysis, hairline, style);
+  const glasses = copyGlasses(scene);
   const masks = removeHair(scene, analysis, style.coverage);
   if (strip) compositeImage(scene.photo, strip.viewport, strip.image, strip.alpha);
+  if (glasses) compositeImage(scene.photo, glasses.grid, glasses.image, glasses.alpha);
   drawHaircut(scene, lookId, {
     masks,
     hairline,

@@ -6,7 +6,7 @@ import { renderSkullDepth } from "../scene/head-depth";
 import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../scene/skull";
 import type { BoundsMm, Viewport } from "../scene/viewport";
 
-export const SCALP_BOUNDS_MM: BoundsMm = { x: [-90, 90], y: [-10, 145], z: [-130, 50] };
+export const SCALP_BOUNDS_MM: BoundsMm = { x: [-94, 94], y: [-10, 145], z: [-130, 50] };
 
 /** Below the front edge of the skull mesh, its depth map shows the inside of the back. */
 const MIN_FACING_COSINE = -0.2;

@@ -2,7 +2,7 @@
 import { MathUtils, Vector3 } from "three";
 import { evaluateCurve } from "../math/scalar";
 import { getSkullDirection, getSkullPoint } from "../scene/skull";
-import type { Deviation } from "./guide";
+import type { Deviation, GrowthContext } from "./guide";
 import type { CombedShape } from "./haircut-style";
 
 /** A comb point's weight falls to 1/e at about 20 degrees from it. */
@@ -93,7 +93,7 @@ function findCutExtent(points: Float32Array, { cutYMm }: CombedShape, offsetMm: 
   return 1;
 }
 
-export function createCombTracer(shape: CombedShape) {
+export function createCombTracer(shape: CombedShape, { browOffsetMm }: GrowthContext) {
   const centers = shape.points.map(({ azimuthDeg, elevationDeg }) =>
     getSkullDirection(azimuthDeg * MathUtils.DEG2RAD, elevationDeg * MathUtils.DEG2RAD),
   );
@@ -108,7 +108,7 @@ export function createCombTracer(shape: CombedShape) {
     const extent = findCutExtent(
       points,
       shape,
-      CUT_DEVIATION_MM * shape.reachSigma * deviation.length,
+      CUT_DEVIATION_MM * shape.reachSigma * deviation.length - browOffsetMm,
     );
     if (extent < 1) traceArch(points, root, comb, extent);
   };

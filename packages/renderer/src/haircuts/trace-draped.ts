@@ -3,7 +3,7 @@ import { MathUtils, Vector3 } from "three";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
-import type { Deviation } from "./guide";
+import type { Deviation, GrowthContext } from "./guide";
 import type { DrapedShape, FallProfile } from "./haircut-style";
 import { setFromPolar } from "./hairline";
 
@@ -125,14 +125,14 @@ function displaceFallPoint(
   target.z += forwardMm + amplitudeMm * Math.cos(phaseRad);
 }
 
-export function createDrapeTracer(shape: DrapedShape, gravity: Vector3) {
+export function createDrapeTracer(shape: DrapedShape, { gravity, chinOffsetMm }: GrowthContext) {
   const { side } = shape;
   return (points: Float32Array, root: Vector3, deviation: Deviation): void => {
     const drape = planDrape(shape, root, deviation);
     setFromPolar(exitPoint, (side * Math.PI) / 2, drape.exitPolarRad);
     const arcLengthMm = LIFT_DISTANCE_MM + SCALP_RADIUS_MM * root.angleTo(exitPoint);
     setArcPoint(exitPoint, drape, side, arcLengthMm, arcLengthMm);
-    const tipYMm = lerp(drape.front.tipYMm, drape.back.tipYMm, drape.blend);
+    const tipYMm = chinOffsetMm + lerp(drape.front.tipYMm, drape.back.tipYMm, drape.blend);
     const lengthMm = arcLengthMm + exitPoint.y - tipYMm + shape.tipSigmaMm * deviation.length;
     const segmentCount = points.length / 3 - 1;
     for (let index = 0; index <= segmentCount; index++) {

@@ -25,6 +25,8 @@ const EXPOSURE_SAMPLE_STEP = 23;
 const MIN_EXPOSURE_ALPHA = 0.1;
 const DIFFUSE_QUANTILE = 0.6;
 const SPECULAR_QUANTILE = 0.95;
+/** A measured hair colour already includes the sheen that covers all of the hair. */
+const SPECULAR_FLOOR_PER_MEDIAN = 0.7;
 const GLINT_STRENGTH = 0.3;
 const LIT_INTENSITY_RANGE = [0.6, 2.2] as const;
 const MIN_ALPHA = 0.002;
@@ -71,7 +73,7 @@ function createColorRamp(color: Rgb, litColor: Rgb, blackLevel: Rgb): Float32Arr
   return ramp;
 }
 
-function measureGains(pixels: Float32Array): { diffuseGain: number; specularGain: number } {
+function measureExposure(pixels: Float32Array) {
   const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
   const diffuseSamples: number[] = [];
   const specularSamples: number[] = [];
@@ -82,9 +84,11 @@ function measureGains(pixels: Float32Array): { diffuseGain: number; specularGain
     );
     specularSamples.push(pixels[offset + specular] / pixels[offset + alpha]);
   }
+  const specularFloor = SPECULAR_FLOOR_PER_MEDIAN * computeQuantile(specularSamples, 0.5);
   return {
+    specularFloor,
     diffuseGain: 1 / (computeQuantile(diffuseSamples, DIFFUSE_QUANTILE) || 1),
-    specularGain: 1 / (computeQuantile(specularSamples, SPECULAR_QUANTILE) || 1),
+    specularGain: 1 / (computeQuantile(specularSamples, SPECULAR_QUANTILE) - specularFloor || 1),
   };
 }
 
@@ -96,7 +100,7 @@ export function colorizeStrands(
   { whiteLevel, blackLevel }: Lighting,
 ): Layer {
   const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
-  const { diffuseGain, specularGain } = measureGains(pixels);
+  const { diffuseGain, specularGain, specularFloor } = measureExposure(pixels);
   const { pigmentColor, greyColor, litColor = pigmentColor } = material;
   const litHue = scaleRgb(litColor, getLuminance(pigmentColor) / (getLuminance(litColor) || 1));
   const pigmentRamp = createColorRamp(pigmentColor, litHue, blackLevel);
@@ -127,7 +131,7 @@ export function colorizeStrands(
       Math.min(RAMP_STEP_COUNT - 1, (diffuse / coverage) * diffuseGain * RAMP_STEPS_PER_UNIT) | 0;
     // Cuticle scales and twists break a highlight into glints. The factor's mean is 1.
     const glint = lerp(1, 4 * random() * random(), GLINT_STRENGTH);
-    const sheen = (glint * pixels[offset + specular]) / coverage;
+    const sheen = glint * Math.max(0, pixels[offset + specular] / coverage - specularFloor);
     opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const base = lerp(

@@ -125,6 +125,7 @@ export const AFRO: HaircutStyle = {
   ],
   scalpOpacity: 0.95,
   keepsOwnHairline: true,
+  hasBacking: true,
   gloss: 0.5,
   contactShadowStrength: 0.25,
 };

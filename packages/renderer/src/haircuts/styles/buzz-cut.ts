@@ -71,7 +71,7 @@ export const BUZZ_CUT: HaircutStyle = {
     [45, 0.7],
     [90, 1],
   ],
-  scalpOpacity: 0.3,
+  scalpOpacity: 0.4,
   gloss: 0.9,
   contactShadowStrength: 0.04,
 };

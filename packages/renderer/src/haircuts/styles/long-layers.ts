@@ -17,9 +17,9 @@ const RIGHT_SHAPE: DrapedShape = {
   turnSigmaDeg: 3,
   profiles: [
     {
-      rootAngleDeg: 40,
+      rootAngleDeg: 38,
       exitAzimuthDeg: 51,
-      sagDeg: 9,
+      sagDeg: 8,
       volumeMm: 12,
       tipYMm: -125,
       outwardMm: [
@@ -37,9 +37,9 @@ const RIGHT_SHAPE: DrapedShape = {
       ],
     },
     {
-      rootAngleDeg: 58,
-      exitAzimuthDeg: 62,
-      sagDeg: 7,
+      rootAngleDeg: 56,
+      exitAzimuthDeg: 59,
+      sagDeg: 14,
       volumeMm: 17,
       tipYMm: -200,
       outwardMm: [
@@ -59,7 +59,7 @@ const RIGHT_SHAPE: DrapedShape = {
     {
       rootAngleDeg: 88,
       exitAzimuthDeg: 86,
-      sagDeg: 3,
+      sagDeg: 6,
       volumeMm: 18,
       tipYMm: -220,
       outwardMm: [
@@ -114,7 +114,7 @@ const RIGHT_SIDE: Section = {
   bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM }],
   segmentCount: 28,
   vellusLengthMm: 12,
-  flyaways: { count: 300, lengthMm: 40 },
+  flyaways: { count: 700, lengthMm: 24 },
   levels: [
     { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
     { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 2.2, toneSigma: 0.14 },
@@ -125,8 +125,8 @@ const RIGHT_SIDE: Section = {
     widthMm: 0.19,
     rootSpreadMm: 1.3,
     tipSpreadMm: 1.3,
-    frizzMm: 0.9,
-    thinning: 0.25,
+    frizzMm: 1.1,
+    thinning: 0.3,
   },
   tone: [
     [0, 0.6],
@@ -183,7 +183,7 @@ const LEFT_NAPE: Section = {
 /** Loose waves past the collarbone from an off-centre parting; the shortest layer frames the jaw. */
 export const LONG_LAYERS: HaircutStyle = {
   sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE],
-  seed: 1,
+  seed: 3,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [
     [0, 1],
@@ -192,6 +192,7 @@ export const LONG_LAYERS: HaircutStyle = {
   scalpOpacity: 0.9,
   partingXMm: PARTING_X_MM,
   keepsOwnHairline: true,
+  hasBacking: true,
   gloss: 1.4,
   contactShadowStrength: 0.45,
 };

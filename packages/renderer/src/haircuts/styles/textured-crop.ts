@@ -268,7 +268,7 @@ const COILY_TOP: Section = {
 /** Choppy locks of 3 to 5 cm, combed forward into a short fringe, over faded sides. */
 export const TEXTURED_CROP: HaircutStyle = {
   sections: [TOP, SIDES],
-  seed: 1,
+  seed: 5,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
     [10, 0.4],

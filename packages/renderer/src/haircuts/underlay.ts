@@ -1,0 +1,112 @@
+/** A flat layer of hair colour on the scalp and inside the outline, in place of the inner strands. */
+import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
+import { compositeLayer } from "../image/compositor";
+import { createImage } from "../image/image";
+import { createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
+import { resamplePlane, resizePlane } from "../image/resample";
+import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import type { Scene } from "../scene/scene";
+import { createViewport, type Viewport } from "../scene/viewport";
+import { VERTEX_LAYOUT } from "../strands/strand-buffer";
+import type { GrownHair } from "./grow-strands";
+import type { HaircutStyle } from "./haircut-style";
+import type { Hairline } from "./hairline";
+import { getBorderOffsetMm, getFollicleDensity, getPartingClosure } from "./scalp";
+import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp-plane";
+
+const SCALP_PIXELS_PER_MM = 1;
+const SCALP_EDGE_SIGMA_PX = 0.6;
+const PARTING_HALF_WIDTH_MM = 10;
+const PARTING_OPACITY = 0.05;
+
+const BACKING_CELL_MM = 3;
+/** A cell with this many vertices is inside the hair; a flyaway alone has fewer. */
+const FULL_CELL_VERTEX_COUNT = 5;
+const EROSION_SIGMA_MM = 4;
+/** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
+const FILL_RANGE = [0.85, 0.99] as const;
+const HAIR_RANGE = [0.1, 0.3] as const;
+
+function computeScalpAlpha(
+  scene: Scene,
+  viewport: Viewport,
+  style: HaircutStyle,
+  hairline: Hairline,
+): Plane {
+  const { scalpOpacity, fade, partingXMm = Infinity } = style;
+  const coarse = createViewport(scene, SCALP_BOUNDS_MM, SCALP_PIXELS_PER_MM);
+  const alpha = generateScalpPlane(coarse, (root, point) => {
+    const density = getFollicleDensity(hairline, root);
+    if (density === 0) return 0;
+    const partingDistanceMm = Math.abs(point.x + getBorderOffsetMm(root) - partingXMm);
+    const cover = clamp(
+      Math.sqrt(partingDistanceMm / PARTING_HALF_WIDTH_MM) + getPartingClosure(root),
+    );
+    const thickness = density * evaluateCurve(fade, point.y);
+    return scalpOpacity * density * thickness * thickness * lerp(PARTING_OPACITY, 1, cover);
+  });
+  return resamplePlane(blurPlane(alpha, SCALP_EDGE_SIGMA_PX), coarse, viewport);
+}
+
+function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane {
+  const { vertices, vertexCount } = strands;
+  const cellPx = BACKING_CELL_MM * viewport.head.pixelsPerMm;
+  const occupancy = createPlane({
+    width: Math.ceil(viewport.width / cellPx) | 0,
+    height: Math.ceil(viewport.height / cellPx) | 0,
+  });
+  const scaleX = occupancy.width / viewport.width;
+  const scaleY = occupancy.height / viewport.height;
+  for (let index = 0; index < vertexCount; index++) {
+    const offset = index * VERTEX_LAYOUT.stride;
+    const cellIndex = getPixelIndex(
+      occupancy,
+      vertices[offset] * scaleX,
+      vertices[offset + 1] * scaleY,
+    );
+    occupancy.data[cellIndex] = Math.min(1, occupancy.data[cellIndex] + 1 / FULL_CELL_VERTEX_COUNT);
+  }
+  // Hair behind the person is culled, so the person also counts as occupied.
+  const filled = generatePlane(occupancy, (index, column, row) =>
+    Math.max(
+      occupancy.data[index],
+      samplePlane(occluder.alpha, (column + 0.5) / scaleX, (row + 0.5) / scaleY),
+    ),
+  );
+  const [nearbyHair, nearbyFill] = [occupancy, filled].map(
+    (plane) => blurPlane(plane, EROSION_SIGMA_MM / BACKING_CELL_MM).data,
+  );
+  const interior = generatePlane(
+    occupancy,
+    (index) =>
+      smoothstep(...FILL_RANGE, nearbyFill[index]) * smoothstep(...HAIR_RANGE, nearbyHair[index]),
+  );
+  return resizePlane(interior, viewport);
+}
+
+export function paintUnderlay(
+  scene: Scene,
+  hair: GrownHair,
+  style: HaircutStyle,
+  hairline: Hairline,
+  color: Rgb,
+): void {
+  const { viewport, occluder } = hair;
+  const backing = (style.hasBacking ? computeBackingAlpha(hair) : createPlane(viewport)).data;
+  const layer = {
+    color: createImage(viewport),
+    alpha: computeScalpAlpha(scene, viewport, style, hairline),
+  };
+  const [red, green, blue] = layer.color.channels.map((channel) => channel.data);
+  const alpha = layer.alpha.data;
+  for (let index = 0; index < alpha.length; index++) {
+    const opacity = Math.min(1, alpha[index] + backing[index] * (1 - occluder.alpha.data[index]));
+    if (opacity === 0) continue;
+    alpha[index] = opacity;
+    red[index] = opacity * color[0];
+    green[index] = opacity * color[1];
+    blue[index] = opacity * color[2];
+  }
+  compositeLayer(scene.photo, viewport, layer, scene.grainSigma);
+}
