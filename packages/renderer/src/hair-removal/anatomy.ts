@@ -36,12 +36,13 @@ const SIDEBURN_Y_MM = 16;
 const MIN_SIDEBURN_HEAD_VALUE = 0.01;
 const MIN_HAIR_PROBABILITY = 0.35;
 
-const HANGING_STEP_MM = 2;
+const HANGING_STEP_MM = 1.5;
 const HANGING_COLUMNS_MM = createRange(46, 150, HANGING_STEP_MM);
 const HANGING_MIN_Y_MM = -130;
 /** Narrower regions are the shaded edge of the neck or of a beard. */
-const MIN_LOCK_WIDTH_MM = 5;
-const MIN_HANGING_AREA_MM2 = 40;
+const MIN_LOCK_WIDTH_MM = 6.5;
+const MIN_LOCK_LENGTH_MM = 6;
+const LOBE_HEIGHT_MM = 8;
 /** The fitted outline replaces the observed one within this distance of hair. */
 const OUTLINE_BLEND_MM = [22, 10] as const;
 
@@ -54,18 +55,34 @@ function createHeadMask({ bust }: HairAnalysis): Plane {
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 
-function detectLongHair({ bust, hairMask }: HairAnalysis, headMask: Plane, ear: Ear): boolean {
-  if (ear.hiddenAboveYMm === -Infinity) return true;
-  const sampleHair = createSideSampler(bust, hairMask, ear.side);
-  const sampleHead = createSideSampler(bust, headMask, ear.side);
-  let areaMm2 = 0;
-  for (const y of createRange(HANGING_MIN_Y_MM, ear.bottomYMm, HANGING_STEP_MM)) {
+/** Sums, over the rows below the ear, the hair that lies between the body and the background. */
+function detectLongHair(
+  { bust, hairMask, skinMask, clothingMask, hasBeard }: HairAnalysis,
+  ear: Ear,
+): boolean {
+  if (ear.hiddenAboveYMm === -Infinity && !hasBeard) return true;
+  const [sampleHair, sampleSkin, sampleClothing] = [hairMask, skinMask, clothingMask].map((mask) =>
+    createSideSampler(bust, mask, ear.side),
+  );
+  const measureLockWidthMm = (y: number) => {
+    let widthMm = 0;
     for (const x of HANGING_COLUMNS_MM) {
-      const isLock = sampleHair(x, y) > 0.6 && sampleHair(x + MIN_LOCK_WIDTH_MM, y) > 0.6;
-      if (isLock && sampleHead(x, y) < 0.1) areaMm2 += HANGING_STEP_MM ** 2;
+      const hair = sampleHair(x, y);
+      const clothing = sampleClothing(x, y);
+      if (hair + clothing + sampleSkin(x, y) < 0.3) break;
+      widthMm = Math.max(0, widthMm + (Math.round(hair) - clothing) * HANGING_STEP_MM);
     }
-  }
-  return areaMm2 > MIN_HANGING_AREA_MM2;
+    return widthMm;
+  };
+  const widthsMm = createRange(
+    HANGING_MIN_Y_MM,
+    ear.bottomYMm + LOBE_HEIGHT_MM,
+    HANGING_STEP_MM,
+  ).map(measureLockWidthMm);
+  return (
+    widthsMm.filter((widthMm) => widthMm > MIN_LOCK_WIDTH_MM).length * HANGING_STEP_MM >
+    MIN_LOCK_LENGTH_MM
+  );
 }
 
 function createBodyMask(
@@ -96,7 +113,7 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const { bust, hairMask, isBald } = analysis;
   const headMask = createHeadMask(analysis);
   const ears = SIDES.map((side) => fitEar(analysis, headMask, side));
-  const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, headMask, ear));
+  const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, ear));
   const shoulders = hasLongHair.includes(true)
     ? SIDES.map((side) => fitShoulder(analysis, side))
     : [];

@@ -11,7 +11,7 @@ import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { lerp, smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
+import { computeMean, computeQuantile } from "../math/statistics";
 import type { Anatomy } from "./anatomy";
 import type { Fill } from "./fill";
 
@@ -39,7 +39,7 @@ const PLAIN_MARGIN_MM = 55;
 const OPAQUE_FRACTION = 0.7;
 const FLYAWAY_MARGIN_MM = 4;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
-const PLAIN_KNOWN_WEIGHT = 0.02;
+const PLAIN_KNOWN_WEIGHT = 0.07;
 const LOBE_FADE_MM = 8;
 const GRAIN_SAMPLE_STRIDE = 17;
 const GRAIN_QUANTILE = 0.3;
@@ -60,11 +60,17 @@ function estimatePlainness(bust: Bust, detail: Plane, ring: Plane): Float32Array
   const sigmaPx = CLUTTER_SIGMA_MM * bust.head.pixelsPerMm;
   const weights = blurPlane(ring, sigmaPx).data;
   const details = blurPlane(multiplyPlanes(ring, detail), sigmaPx).data;
+  // On a wall that is plain as a whole, a local cluster of detail is hair.
+  const gain = smoothstep(
+    0,
+    DETAIL_FRACTION[1],
+    computeMean(details) / (computeMean(weights) + Number.EPSILON),
+  );
   return generatePlane(bust, (index) =>
     smoothstep(
       DETAIL_FRACTION[0],
       DETAIL_FRACTION[1],
-      details[index] / (weights[index] + MIN_RING_WEIGHT),
+      (gain * details[index]) / (weights[index] + MIN_RING_WEIGHT),
     ),
   ).data;
 }

@@ -21,13 +21,13 @@ const LOWER_SOCKET_INDICES = [
   [446, 261, 449, 451, 453, 464],
 ];
 const UPPER_EYELID_INDICES = [
-  [173, 157, 158, 159, 160, 161, 130],
-  [398, 384, 385, 386, 387, 388, 359],
+  [157, 158, 159, 160, 161],
+  [384, 385, 386, 387, 388],
 ];
 
-/** An eyebrow is hidden if hair covers this much of the line just above it. */
-const PROBE_OFFSET_MM = 4;
-const MIN_HIDDEN_FRACTION = 0.45;
+/** A point of an eyebrow is hidden if hair covers the forehead just above it. */
+const PROBE_OFFSET_MM = 3;
+const MIN_HIDDEN_COVERAGE = 0.5;
 
 const BROW_Z_MM = 45;
 const BROW_BOUNDS_MM: BoundsMm = { x: [-75, 75], y: [25, 75], z: [10, 60] };
@@ -51,25 +51,32 @@ const HAIRS_PER_MM = 1.1;
 const HAIR_LENGTH_MM = 5;
 const STRAND_CONTRAST = 0.22;
 
-/** Returns, for the left and the right eyebrow, whether hair hangs over it. */
-export function detectHiddenBrows({ bust, hairMask, isBald }: HairAnalysis): boolean[] {
+/** Returns, for the left and the right eyebrow, whether hair hangs over each of its landmarks. */
+export function detectHiddenBrowPoints({ bust, hairMask, isBald }: HairAnalysis): boolean[][] {
   return UPPER_BROW_INDICES.map((indices) => {
-    const coverage = indices.map((index) => {
+    const coverages = indices.map((index) => {
       const { x, y, z } = bust.head.points[index];
       const probe = projectToImage(bust.head, x, y + PROBE_OFFSET_MM, z);
-      return samplePlane(hairMask, probe.x, probe.y);
+      return isBald ? 0 : samplePlane(hairMask, probe.x, probe.y);
     });
-    return !isBald && computeMean(coverage) > MIN_HIDDEN_FRACTION;
+    return coverages.map(
+      (coverage) => Math.max(coverage, computeMean(coverages)) > MIN_HIDDEN_COVERAGE,
+    );
   });
 }
 
-/** Returns the eyes, together with each eyebrow that is not hidden. */
-export function createEyeMask({ bust }: HairAnalysis, isBrowHidden: readonly boolean[]): Plane {
-  const [left, right] = isBrowHidden.map((isHidden, sideIndex) => {
-    const top = isHidden
-      ? UPPER_EYELID_INDICES[sideIndex]
-      : [LOWER_BROW_INDICES[sideIndex][0], ...UPPER_BROW_INDICES[sideIndex]];
-    return fillLandmarkPolygon(bust, [...top, ...LOWER_SOCKET_INDICES[sideIndex]]).data;
+/** Returns the eyes, together with the parts of the eyebrows that are not hidden. */
+export function createEyeMask(
+  { bust }: HairAnalysis,
+  hiddenBrowPoints: readonly boolean[][],
+): Plane {
+  const [left, right] = hiddenBrowPoints.map((points, sideIndex) => {
+    const top = points.map(
+      (isHidden, index) => (isHidden ? UPPER_EYELID_INDICES : UPPER_BROW_INDICES)[sideIndex][index],
+    );
+    const innerEnd = points[0] ? [] : [LOWER_BROW_INDICES[sideIndex][0]];
+    return fillLandmarkPolygon(bust, [...innerEnd, ...top, ...LOWER_SOCKET_INDICES[sideIndex]])
+      .data;
   });
   return generatePlane(bust, (index) => left[index] + right[index]);
 }

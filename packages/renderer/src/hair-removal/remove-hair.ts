@@ -8,7 +8,7 @@ import { createRegionViewport, type Viewport } from "../scene/viewport";
 import { fitAnatomy } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
-import { createEyeMask, detectHiddenBrows, drawEyebrow } from "./eyebrows";
+import { createEyeMask, detectHiddenBrowPoints, drawEyebrow } from "./eyebrows";
 import { compositeFill } from "./fill";
 import { computeMatte, magnifyMask } from "./matte";
 import { reconstructScalp } from "./scalp";
@@ -57,19 +57,19 @@ export function removeHair(
   );
   const skinTexture = createSkinTexture(scene);
   const strands = findStrayStrands(bust, hairDistanceMm);
-  const isBrowHidden = detectHiddenBrows(analysis);
+  const hiddenBrowPoints = detectHiddenBrowPoints(analysis);
   const scalp = reconstructScalp(
     scene,
     analysis,
     anatomy,
     strands,
-    createEyeMask(analysis, isBrowHidden),
+    createEyeMask(analysis, hiddenBrowPoints),
   );
   if (anatomy.shoulders.length > 0)
     compositeFill(scene, reconstructTorso(scene, analysis, anatomy, strands), { skinTexture });
   compositeFill(scene, scalp, { skinTexture });
-  isBrowHidden.forEach((isHidden, sideIndex) => {
-    if (isHidden) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
+  hiddenBrowPoints.forEach((points, sideIndex) => {
+    if (points.includes(true)) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
   });
   for (const ear of anatomy.ears) {
     if (!coverage.coversEars) drawHiddenEar(scene, bust, anatomy, ear, scalp.image, skinTexture);

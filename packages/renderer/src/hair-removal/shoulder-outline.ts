@@ -22,7 +22,7 @@ const REFERENCE_X_MM = 100;
 const AVERAGE_SHOULDER_Y_MM = -128;
 const AVERAGE_SLOPE = 0.38;
 const JAW_CORNER_INDICES = [172, 397];
-const NECK_WIDTH_PER_JAW_WIDTH = 0.92;
+const NECK_WIDTH_PER_JAW_WIDTH = 0.88;
 /** The shoulders stay nearly level when the head rolls. */
 const COUNTER_ROLL_FRACTION = 0.75;
 /** The trapezius rounds off the corner between neck and shoulder. */
@@ -46,7 +46,7 @@ const CANDIDATES = {
 
 /** Scores are in square millimetres of body; priors are per squared unit of deviation. */
 const HAIR_SCORE = -0.06;
-const PRIOR_WEIGHTS: ShoulderShape = { neckXMm: 0.7, shoulderYMm: 0.35, slope: 3000 };
+const PRIOR_WEIGHTS: ShoulderShape = { neckXMm: 1.3, shoulderYMm: 0.35, slope: 3000 };
 const MAX_SNAP_MM = 9;
 const SNAP_SMOOTHING_MM = 14;
 

@@ -11,18 +11,20 @@ import type { Scene } from "../scene/scene";
 import type { Anatomy } from "./anatomy";
 import type { Fill } from "./fill";
 
-/** Hair never hangs here, under the chin; what looks like it is a beard or a shadow. */
+/** Under a bearded chin, hair in this region is the beard. */
 const THROAT_MM = { halfWidth: 32, minY: -150 };
 const DENSITY_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
 const MARGIN_CURVE_MM: Curve = [
-  [0.04, 4],
-  [0.2, 14],
+  [0.02, 5],
+  [0.12, 16],
 ];
+/** What lies among this much hair is a highlight of it. */
+const ENCLOSING_DENSITY = [0.12, 0.25] as const;
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 const GAP_DISTANCE_MM = 10;
 /** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
-const SHADOW_DISTANCE_MM = 25;
+const SHADOW_DISTANCE_MM = 30;
 const MAX_SHADOW_BRIGHTNESS = 0.42;
 const MIN_CLASS_PROBABILITY = 0.8;
 /** The chin lends its colour to a neck of which nothing is visible. */
@@ -30,14 +32,14 @@ const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
 
 /** An average neckline, which decides between skin and clothes far from any visible part. */
 const NECKLINE_MM = { besideNeck: 16, aboveShoulder: 15, depth: 70 };
-const NECKLINE_PRIOR_WEIGHT = 0.004;
+const NECKLINE_PRIOR_WEIGHT = 0.012;
 const NECKLINE_SIGMA_MM = 2.5;
 const NECKLINE_HALF_RANGE = 0.05;
 
 /** Rebuilt skin darkens toward the outline of the neck and under the jaw. */
 const SHADING_SIGMA_MM = 8;
 const RIM_DARKENING = 0.35;
-const JAW_DARKENING = 0.25;
+const JAW_DARKENING = 0.5;
 
 function findHole(
   { skinColor }: Scene,
@@ -50,7 +52,11 @@ function findHole(
   return generatePlane(bust, (index) => {
     if (anatomy.bodyMask.data[index] < 0.3 || anatomy.headMask.data[index] > 0.5) return 0;
     if (!anatomy.hasLongHair[getSideIndex(bust, index)]) return 0;
-    if (Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth && bust.y[index] > THROAT_MM.minY)
+    if (
+      analysis.hasBeard &&
+      Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth &&
+      bust.y[index] > THROAT_MM.minY
+    )
       return 0;
     const distanceMm = anatomy.hairDistanceMm.data[index];
     const isGap =
@@ -102,8 +108,9 @@ export function reconstructTorso(
   const alpha = generatePlane(bust, (index) => {
     if (body[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
+    const enclosed = smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]);
     return (
-      smoothstep(marginMm, marginMm / 2, holeDistanceMm[index]) *
+      Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
       smoothstep(0.01, 0.2, body[index]) *
       smoothstep(0.7, 0.4, head[index])
     );

@@ -1,5 +1,5 @@
 import { computeTrimmedMean, getLuminance } from "../image/color";
-import { createPlane, type Plane } from "../image/plane";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
@@ -11,20 +11,21 @@ import {
   measureHairColor,
   type HairColor,
 } from "./hair-color";
-import { findHairSamples, type HairSample } from "./hair-samples";
+import { findHairSamples } from "./hair-samples";
 import { measureCrownY, traceHairline } from "./hairline";
+import { detectHeadCovering, type Crown } from "./head-covering";
 import { segmentHair, type Segmentation } from "./segment-hair";
-import { estimateCurliness, measureStrandPattern, type StrandPattern } from "./strand-pattern";
+import { estimateCurliness, measureStrandPattern } from "./strand-pattern";
 
-/** `fine` resolves ears and outlines for hair removal; `coarse` is enough for colours and occlusion. */
+/** `fine` resolves ears and outlines for hair removal; `coarse` suffices for colour and occlusion. */
 const PIXELS_PER_MM = { coarse: 0.25, fine: 0.7 };
 
-const MIN_HAIR_SAMPLE_COUNT = 60;
+const MIN_HAIR_SAMPLE_COUNT = 40;
 /** A bare or shaved scalp adds no height, has no strand direction, and is nearly skin-coloured. */
 const BARE_SCALP = {
-  maxCrownYMm: 146,
-  maxCoherence: 0.36,
-  minLuminancePerSkin: 0.52,
+  maxCrownYMm: 145,
+  maxCoherence: 0.41,
+  minLuminancePerSkin: 0.5,
   minRelativeSaturation: 0.35,
 };
 /** Hair that begins lower than this is a fringe. */
@@ -33,10 +34,10 @@ const MIN_HAIRLINE_Y_MM = 84;
 /** The person's own hair. Every mask lies on the grid of `bust`. */
 export interface HairAnalysis extends Segmentation {
   readonly bust: Bust;
-  /** A hat or headscarf; all zero unless `isCovered`. */
+  /** A hat or a headscarf, with the clothes that it runs into; all zero unless `isCovered`. */
   readonly coveringMask: Plane;
   readonly isCovered: boolean;
-  /** Whether the top of the head is bare. The sides may still have hair. */
+  /** Whether the scalp shows on top of the head. The sides may still have hair. */
   readonly isBald: boolean;
   /** Head-space y of the hairline's middle; undefined if it is bald or hidden by a fringe. */
   readonly hairlineYMm: number | undefined;
@@ -46,17 +47,12 @@ export interface HairAnalysis extends Segmentation {
   readonly beardColor: HairColor;
 }
 
-function detectBaldness(
-  scene: Scene,
-  bust: Bust,
-  samples: readonly HairSample[],
-  { coherence }: StrandPattern,
-): boolean {
+function detectBaldness(scene: Scene, bust: Bust, { samples, pattern }: Crown): boolean {
   if (samples.length < MIN_HAIR_SAMPLE_COUNT) return true;
   const color = computeTrimmedMean(readColors(scene.photo, samples), 0.3, 0.7);
   return (
     measureCrownY(bust) < BARE_SCALP.maxCrownYMm &&
-    coherence < BARE_SCALP.maxCoherence &&
+    pattern.coherence < BARE_SCALP.maxCoherence &&
     getLuminance(color) > BARE_SCALP.minLuminancePerSkin * getLuminance(scene.skinColor) &&
     getRelativeSaturation(scene, color) > BARE_SCALP.minRelativeSaturation
   );
@@ -69,23 +65,30 @@ export async function analyzeHair(
 ): Promise<HairAnalysis> {
   const bust = await readBust(scene, PIXELS_PER_MM[resolution]);
   const segmentation = segmentHair(bust, scene.skinColor);
-  const samples = findHairSamples(scene, bust, segmentation.hairMask);
-  const pattern = measureStrandPattern(scene, samples);
-  const hairlineYMm = computeQuantile(traceHairline(bust, segmentation.hairMask), 0.6);
-  const isCovered = false as boolean;
-  const isBald = detectBaldness(scene, bust, samples, pattern);
-  const hairColor =
-    isBald || isCovered
-      ? inferHairColor(scene, isCovered ? [] : samples)
-      : measureHairColor(scene, samples);
+  const { hairMask, clothingMask } = segmentation;
+  const samples = findHairSamples(scene, bust, hairMask);
+  const crown = {
+    samples,
+    pattern: measureStrandPattern(scene, samples),
+    edgeYsMm: traceHairline(bust, hairMask),
+  };
+  const isBald = detectBaldness(scene, bust, crown);
+  const isCovered = !isBald && detectHeadCovering(scene, crown);
+  const isHairVisible = !isBald && !isCovered;
+  const hairColor = isHairVisible
+    ? measureHairColor(scene, samples)
+    : inferHairColor(scene, isCovered ? [] : samples);
+  const hairlineYMm = computeQuantile(crown.edgeYsMm, 0.6);
   return {
     bust,
     ...segmentation,
-    coveringMask: createPlane(bust),
+    coveringMask: isCovered
+      ? generatePlane(bust, (index) => hairMask.data[index] + clothingMask.data[index])
+      : createPlane(bust),
     isCovered,
     isBald,
-    hairlineYMm: isBald || isCovered || hairlineYMm < MIN_HAIRLINE_Y_MM ? undefined : hairlineYMm,
-    curliness: isCovered ? 0 : estimateCurliness(pattern),
+    hairlineYMm: isHairVisible && hairlineYMm >= MIN_HAIRLINE_Y_MM ? hairlineYMm : undefined,
+    curliness: isCovered ? 0 : estimateCurliness(crown.pattern),
     hairColor,
     beardColor: deriveBeardColor(scene, hairColor),
   };

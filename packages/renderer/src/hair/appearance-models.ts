@@ -2,9 +2,11 @@
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
-import { lerp } from "../math/scalar";
+import { mapChannels } from "../image/image";
+import { generatePlane } from "../image/plane";
+import { createRange, lerp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
-import { getSideIndex, type Bust } from "./bust";
+import { getSideIndex, sampleOutlinePlane, type Bust } from "./bust";
 import {
   buildColorModel,
   computeFeatureBins,
@@ -20,6 +22,7 @@ export interface AppearanceModels {
   readonly faceDistanceMm: Float32Array;
   readonly hair: ColorModel;
   readonly skin: ColorModel;
+  readonly shadedSkin: ColorModel;
   readonly clothing: ColorModel;
   readonly background: ColorModel;
   /** `[left, right]`: whether loose hair hangs beside the ear lobe. */
@@ -44,7 +47,10 @@ const NECK_MM = { minY: -130, halfWidth: 40 };
 const BESIDE_EAR_MM = { minY: -42, maxY: -8, minFaceDistance: 4, maxFaceDistance: 22 };
 const BESIDE_JAW_MM = { minY: -75, maxFaceDistance: 26 };
 const CHEST_MM = { maxY: -148, necklineY: -190, necklineHalfWidth: 60 };
+const NECK_GAP_X_MM = 95;
+const NECK_GAP_ROWS_MM = createRange(-110, -50, 5);
 const SEED_SPACING_MM = 3;
+const SHADE_GAINS = [0.75, 0.55, 0.4];
 
 /** A seed counts for a class if that class has this many times more of its colour than a rival. */
 const DOMINANCE = 2;
@@ -118,6 +124,24 @@ function collectSeeds(
   return seeds;
 }
 
+/** Returns the model that the pixels at `indices` would have under varying amounts of shade. */
+function buildShadedModel(bust: Bust, indices: readonly number[], skinColor: Rgb): ColorModel {
+  const size = { width: indices.length, height: SHADE_GAINS.length };
+  const image = mapChannels(bust.image, ({ data }) =>
+    generatePlane(size, (_, column, row) => data[indices[column]] * SHADE_GAINS[row]),
+  );
+  const texture = generatePlane(size, (_, column) => bust.texture.data[indices[column]]);
+  const bins = computeFeatureBins(image, texture, skinColor);
+  return buildColorModel(bins, [...bins.keys()]);
+}
+
+/** Returns whether the silhouette shows that the hair on one side ends above the shoulder. */
+function narrowsAtNeck(bust: Bust, side: number): boolean {
+  return NECK_GAP_ROWS_MM.some(
+    (y) => sampleOutlinePlane(bust, bust.personMask, side * NECK_GAP_X_MM, y) < 0.5,
+  );
+}
+
 export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
   const { pixelsPerMm } = bust.head;
   const bins = computeFeatureBins(bust.image, bust.texture, skinColor);
@@ -159,12 +183,14 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     1 / DOMINANCE,
   );
   const hair = buildColorModel(bins, [...crownSeeds, ...looseHairSeeds]);
-  const clothingSeeds = selectSeeds(
-    seeds.chest,
-    chest,
-    hair,
-    hasLooseHair.includes(true) ? DOMINANCE : 1 / DOMINANCE ** 2,
-  ).filter((index) => skin[bins[index]] < MAX_SKIN_LIKELIHOOD_OF_CLOTHING);
+  const mayCoverChest = hasLooseHair.map(
+    (isLoose, sideIndex) => isLoose && !narrowsAtNeck(bust, 2 * sideIndex - 1),
+  );
+  const clothingSeeds = seeds.chest.filter((index) => {
+    const bin = bins[index];
+    const minRatio = mayCoverChest[getSideIndex(bust, index)] ? DOMINANCE : 1 / DOMINANCE ** 2;
+    return chest[bin] > minRatio * hair[bin] && skin[bin] < MAX_SKIN_LIKELIHOOD_OF_CLOTHING;
+  });
   const getMeanTexture = (indices: number[]) =>
     computeMean(indices.map((index) => bust.texture.data[index]));
   return {
@@ -173,6 +199,7 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     faceDistanceMm,
     hair,
     skin,
+    shadedSkin: buildShadedModel(bust, seeds.cheek, skinColor),
     clothing: buildColorModel(bins, clothingSeeds),
     background: buildColorModel(bins, seeds.background),
     hasLooseHair,

@@ -5,6 +5,7 @@ import { createEdgeAwareBlur } from "../image/edge-aware-blur";
 import { selectConnected } from "../image/flood-fill";
 import { createPlane, getPixelIndex, type Plane } from "../image/plane";
 import { createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
 import { projectToImage } from "../scene/head";
 import { learnAppearance, type AppearanceModels } from "./appearance-models";
 import { getSideIndex, OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
@@ -16,6 +17,7 @@ export interface Segmentation {
   /** Includes the features of the face and a beard. */
   readonly skinMask: Plane;
   readonly clothingMask: Plane;
+  readonly hasBeard: boolean;
 }
 
 interface Ellipse {
@@ -28,6 +30,8 @@ interface Ellipse {
 const EAR_MM: Ellipse = { x: 83, y: 6, radiusX: 17, radiusY: 36 };
 const FOREHEAD_MM: Ellipse = { x: 0, y: 45, radiusX: 73, radiusY: 70 };
 const NECK_MM: Ellipse = { x: 0, y: -100, radiusX: 54, radiusY: 130 };
+/** The part of the neck that loose hair leaves bare. */
+const THROAT_MM: Ellipse = { ...NECK_MM, radiusX: 42 };
 /** Loose hair may cover the cheeks, but never the features inside this ellipse. */
 const FEATURES_MM: Ellipse = { x: 0, y: -10, radiusX: 48, radiusY: 110 };
 /** Over head-space y: how far a beard extends beyond the jaw. */
@@ -38,17 +42,21 @@ const BEARD_DEPTH_CURVE_MM: Curve = [
   [0, 0],
 ];
 /** Where the body becomes likely, above the shoulder. Loose hair is likelier than a collar. */
-const COLLAR_HEIGHT_MM = [75, 25] as const;
-const TORSO_HEIGHT_MM = [45, -5] as const;
-const SHOULDER_COLUMNS_MM = createRange(120, 180, 20);
+const COLLAR_HEIGHT_MM = [60, 10] as const;
+const TORSO_HEIGHT_MM = [18, -22] as const;
+const SHOULDER_COLUMNS_MM = createRange(110, 170, 15);
 const SHOULDER_ROWS_MM = createRange(-190, -30, 4);
 const SHOULDER_PROBE_DEPTHS_MM = createRange(8, 28, 5);
 const SHOULDER_SLOPE = 0.38;
-const AVERAGE_SHOULDER_Y_MM = -140;
+const AVERAGE_SHOULDER_Y_MM = -136;
 
 /** Likelihood of a colour that a model has not seen. */
 const UNSEEN = { skin: 4e-6, hair: 8e-6, clothing: 1e-5, background: 4e-6 };
-const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 8 };
+const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 1, throat: 6 };
+/** Without loose hair, a dark edge of the cheek or the neck is usually shade. */
+const SHADED_SKIN_PRIOR = 2;
+const SHADE_DISTANCE_MM = 18;
+const BARE_CHEEK_GAIN = 4;
 const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9 };
 const CLOTHING_PRIOR = 2;
 const COLLAR_PRIOR_UNDER_HAIR = 0.01;
@@ -56,8 +64,6 @@ const BACKGROUND_PRIOR = 3;
 
 const SMOOTHING_SIGMA_MM = 5;
 const SMOOTHING_SIGMA_COLOR = 0.2;
-/** A region of hair must reach above this height; any other is a part of the clothes. */
-const MIN_HAIR_TOP_Y_MM = -85;
 
 /** Returns 1 inside `ellipse` and 0 outside, with a soft edge. */
 function sampleEllipse(ellipse: Ellipse, x: number, y: number): number {
@@ -76,7 +82,7 @@ function measureShoulderY(
     const y = SHOULDER_ROWS_MM.find(
       (rowY) => sampleOutlinePlane(bust, bust.personMask, side * x, rowY) < 0.5,
     );
-    if (y === undefined) return [];
+    if (y === undefined || y === SHOULDER_ROWS_MM[0]) return [];
     const hairProbes = SHOULDER_PROBE_DEPTHS_MM.filter((depthMm) => {
       const probe = projectToImage(bust.head, side * x, y - depthMm, OUTLINE_Z_MM);
       const bin = bins[getPixelIndex(bust, probe.x, probe.y)];
@@ -84,12 +90,17 @@ function measureShoulderY(
     });
     return hairProbes.length > 1 ? [] : [y + SHOULDER_SLOPE * (x - SHOULDER_COLUMNS_MM[0])];
   });
-  return heights.length > 0 ? Math.min(...heights) : AVERAGE_SHOULDER_Y_MM;
+  return computeQuantile(heights, 0.5, AVERAGE_SHOULDER_Y_MM);
 }
 
-function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
+function getHeightAboveShoulder(bust: Bust, shoulderYs: readonly number[], index: number): number {
+  const rise = SHOULDER_SLOPE * (SHOULDER_COLUMNS_MM[0] - Math.abs(bust.x[index]));
+  return bust.y[index] - shoulderYs[getSideIndex(bust, index)] - rise;
+}
+
+function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: readonly number[]) {
   const { bins, softPerson, faceDistanceMm } = models;
-  const shoulderYs = [-1, 1].map((side) => measureShoulderY(bust, models, side));
+
   const lowerFace = createLowerFaceMask(bust).data;
   const [hairMask, skinMask, clothingMask] = [
     createPlane(bust),
@@ -100,10 +111,10 @@ function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
     const person = softPerson[index];
     if (person < 0.01 && lowerFace[index] === 0) continue;
     const isLoose = models.hasLooseHair[getSideIndex(bust, index)];
-    const isCheekBare = !isLoose || models.hasBeard;
+
     if (
       lowerFace[index] > 0 &&
-      (isCheekBare || sampleEllipse(FEATURES_MM, bust.faceX[index], bust.faceY[index]) > 0.5)
+      (models.hasBeard || sampleEllipse(FEATURES_MM, bust.faceX[index], bust.faceY[index]) > 0.5)
     ) {
       skinMask.data[index] = 1;
       continue;
@@ -111,10 +122,10 @@ function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
     const x = Math.abs(bust.x[index]);
     const y = bust.y[index];
     const ear = sampleEllipse(EAR_MM, x, y);
-    const neck = sampleEllipse(NECK_MM, x, y);
+    const neck = sampleEllipse(isLoose ? THROAT_MM : NECK_MM, x, y);
     const face =
       sampleEllipse(FOREHEAD_MM, x, bust.faceY[index]) + smoothstep(3, 0, faceDistanceMm[index]);
-    const height = y - shoulderYs[getSideIndex(bust, index)];
+    const height = getHeightAboveShoulder(bust, shoulderYs, index);
     const collar =
       smoothstep(COLLAR_HEIGHT_MM[0], COLLAR_HEIGHT_MM[1], height) *
       smoothstep(0, EAR_MM.y - EAR_MM.radiusY, y);
@@ -123,7 +134,8 @@ function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
     const skinPrior =
       SKIN_PRIORS.anywhere +
       ear * (isLoose ? SKIN_PRIORS.earUnderHair : SKIN_PRIORS.ear) +
-      SKIN_PRIORS.neck * neck +
+      SKIN_PRIORS.throat * neck +
+      SKIN_PRIORS.neck * sampleEllipse(NECK_MM, x, y) +
       face +
       torso;
     const hairPrior =
@@ -132,7 +144,14 @@ function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
       (1 - HAIR_SUPPRESSION.ear * ear);
 
     const bin = bins[index];
-    const skin = (models.skin[bin] + UNSEEN.skin) * skinPrior;
+    const shade = isLoose
+      ? 0
+      : SHADED_SKIN_PRIOR *
+        smoothstep(SHADE_DISTANCE_MM, 0, faceDistanceMm[index]) *
+        smoothstep(EAR_MM.y, EAR_MM.y - EAR_MM.radiusY, y);
+    const cheekGain = isLoose || lowerFace[index] === 0 ? 1 : BARE_CHEEK_GAIN;
+    const skin =
+      ((models.skin[bin] + UNSEEN.skin) * skinPrior + models.shadedSkin[bin] * shade) * cheekGain;
     const hair = (models.hair[bin] + UNSEEN.hair * (1 - torso)) * hairPrior;
     const clothing =
       (models.clothing[bin] + UNSEEN.clothing * torso) *
@@ -152,7 +171,12 @@ function computePosteriors(bust: Bust, models: AppearanceModels): Segmentation {
 }
 
 export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
-  const posteriors = computePosteriors(bust, learnAppearance(bust, skinColor));
+  const models = learnAppearance(bust, skinColor);
+  const shoulderYs = [-1, 1].map((side) => measureShoulderY(bust, models, side));
+
+  const posteriors = computePosteriors(bust, models, shoulderYs);
+  const isAboveShoulder = (index: number) =>
+    getHeightAboveShoulder(bust, shoulderYs, index) > TORSO_HEIGHT_MM[0];
   const smoothMask = createEdgeAwareBlur(
     bust.image,
     SMOOTHING_SIGMA_MM * bust.head.pixelsPerMm,
@@ -160,14 +184,17 @@ export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
   );
   const hairMask = smoothMask(posteriors.hairMask);
   const clothingMask = smoothMask(posteriors.clothingMask);
-  const attached = blurPlane(
-    selectConnected(hairMask, (index) => bust.y[index] > MIN_HAIR_TOP_Y_MM),
-    1.5,
-  ).data;
+  // A region of hair reaches above the shoulder; any other is a part of the clothes.
+  const attached = blurPlane(selectConnected(hairMask, isAboveShoulder), 1.5).data;
   for (let index = 0; index < attached.length; index++) {
     const detached = hairMask.data[index] * smoothstep(0.15, 0, attached[index]);
     hairMask.data[index] -= detached;
-    if (bust.y[index] < MIN_HAIR_TOP_Y_MM) clothingMask.data[index] += detached;
+    if (detached > 0 && !isAboveShoulder(index)) clothingMask.data[index] += detached;
   }
-  return { hairMask, clothingMask, skinMask: smoothMask(posteriors.skinMask) };
+  return {
+    hairMask,
+    clothingMask,
+    skinMask: smoothMask(posteriors.skinMask),
+    hasBeard: models.hasBeard,
+  };
 }

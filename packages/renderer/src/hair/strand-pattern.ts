@@ -29,8 +29,6 @@ export interface StrandPattern {
   readonly coherence: number;
   /** Median gradient at strand scale, relative to the brightness. */
   readonly contrast: number;
-  /** 1 if the strands run up and down in the photo, and -1 if they run across. */
-  readonly verticality: number;
 }
 
 function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
@@ -52,7 +50,6 @@ function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
   });
   return {
     coherence: Math.hypot(anisotropy, shear) / energy,
-    verticality: anisotropy / energy,
     contrast: computeQuantile(contrasts, 0.5),
   };
 }
@@ -66,10 +63,6 @@ export function measureStrandPattern(scene: Scene, positions: readonly Point[]):
   return {
     coherence: computeQuantile(
       patterns.map(({ coherence }) => coherence),
-      0.5,
-    ),
-    verticality: computeQuantile(
-      patterns.map(({ verticality }) => verticality),
       0.5,
     ),
     contrast: computeQuantile(

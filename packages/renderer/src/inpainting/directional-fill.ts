@@ -32,9 +32,11 @@ function countStepsToKnown(
   stepY: number,
   maxStepCount: number,
 ): number {
+  const startColumn = index % width;
+  const startRow = (index / width) | 0;
   for (let step = 1; step <= maxStepCount; step++) {
-    const column = (index % width) + Math.round(step * stepX);
-    const row = Math.floor(index / width) + Math.round(step * stepY);
+    const column = startColumn + Math.round(step * stepX);
+    const row = startRow + Math.round(step * stepY);
     if (column < 0 || row < 0 || column >= width || row >= height) break;
     if (data[row * width + column] > 0.5) return step;
   }

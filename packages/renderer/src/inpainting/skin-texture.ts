@@ -11,24 +11,31 @@ import type { Scene } from "../scene/scene";
 /** Landmarks on the cheeks and the forehead. The smoothest hold no hair, wrinkle or frame. */
 const SOURCE_INDICES = [50, 280, 101, 330, 36, 266, 187, 411, 151, 108, 337];
 const SOURCE_COUNT = 5;
-const PATCH_SIZE_MM = 14;
-const HIGH_PASS_SIGMA_MM = 2.5;
+const PATCH_SIZE_MM = 12;
+const HIGH_PASS_SIGMA_MM = 1.6;
 const PATCHES_PER_SIDE = 8;
 /** Larger deviations are moles or hairs, whose repetition would be visible. */
 const MAX_DEVIATION = 0.06;
 
 function readDetail({ photo, head }: Scene, center: Point, size: number): Plane {
-  const luminance = generatePlane({ width: size, height: size }, (_, column, row) =>
-    getLuminance(readPhotoColor(photo, center.x + column - size / 2, center.y + row - size / 2)),
+  const sigmaPx = HIGH_PASS_SIGMA_MM * head.pixelsPerMm;
+  // Without padding, a gradient would leave a bright and a dark border on the patch.
+  const padding = Math.ceil(2 * sigmaPx);
+  const width = size + 2 * padding;
+  const luminance = generatePlane({ width, height: width }, (_, column, row) =>
+    getLuminance(readPhotoColor(photo, center.x + column - width / 2, center.y + row - width / 2)),
   );
-  const mean = blurPlane(luminance, HIGH_PASS_SIGMA_MM * head.pixelsPerMm).data;
-  return generatePlane(luminance, (index) =>
-    clamp(
+  const mean = blurPlane(luminance, sigmaPx).data;
+  const detail = generatePlane({ width: size, height: size }, (_, column, row) => {
+    const index = (row + padding) * width + column + padding;
+    return clamp(
       (luminance.data[index] - mean[index]) / (mean[index] + 0.01),
       -MAX_DEVIATION,
       MAX_DEVIATION,
-    ),
-  );
+    );
+  });
+  const bias = computeMean(detail.data);
+  return generatePlane(detail, (index) => detail.data[index] - bias);
 }
 
 /** Returns a seamless tile of relative luminance deviations. Call it before the face is edited. */

@@ -1,0 +1,105 @@
+/** Tells a hat or a headscarf from hair by its edge, its colour and whether it wraps the throat. */
+import { getLuminance, type Rgb } from "../image/color";
+import { createRange } from "../math/scalar";
+import { computeMean, computeQuantile } from "../math/statistics";
+import { CHIN_INDEX } from "../scene/face-mesh";
+import { projectToImage } from "../scene/head";
+import { readColors } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import { OUTLINE_Z_MM } from "./bust";
+import { getRelativeSaturation, getWhite } from "./hair-color";
+import type { HairSample } from "./hair-samples";
+import { measureStrandPattern, type StrandPattern } from "./strand-pattern";
+
+/** What the segmentation found on top of the head, which may be hair, a bare scalp or fabric. */
+export interface Crown {
+  readonly samples: readonly HairSample[];
+  readonly pattern: StrandPattern;
+  /** Head-space y of its lower edge, at even steps across the forehead. */
+  readonly edgeYsMm: readonly number[];
+}
+
+/** A brim or a cuff is level and smooth, and lower than a hairline. */
+const BRIM = { maxYMm: 90, maxSpreadMm: 16, maxRoughnessMm: 1.1 };
+/** A blunt fringe is level too, but it ends below this range; a hairline lies above it. */
+const MID_FOREHEAD_Y_MM = [66, 83] as const;
+const BAND_MM = { halfWidth: 45, height: 30 };
+const MIN_STRAND_COHERENCE = 0.34;
+const MIN_STRAND_CONTRAST = 0.06;
+
+/** Chroma beyond the range of natural hair. Blue sheen on black hair exceeds only the first. */
+const MIN_TINTED_CHROMA = 0.05;
+const MIN_VIVID_CHROMA = 0.16;
+const MIN_COLORED_FRACTION = 0.45;
+const MAX_NATURAL_RED_PER_GREEN = 2.2;
+
+const THROAT_COLUMNS_MM = createRange(-30, 30, 15);
+const THROAT_DEPTHS_MM = createRange(8, 24, 8);
+const EAR_COLUMNS_MM = [-85, -81, 81, 85];
+const EAR_ROWS_MM = createRange(-16, 16, 8);
+/** Saturation and luminance as fractions of those of the face. */
+const MIN_SKIN_SIMILARITY = 0.4;
+const MAX_WRAPPED_SKIN_FRACTION = 0.35;
+
+function hasStrands({ coherence, contrast }: StrandPattern): boolean {
+  return coherence > MIN_STRAND_COHERENCE && contrast > MIN_STRAND_CONTRAST;
+}
+
+function detectBrim(scene: Scene, { samples, edgeYsMm }: Crown): boolean {
+  const yMm = computeQuantile(edgeYsMm, 0.5);
+  const spreadMm = computeQuantile(edgeYsMm, 0.9) - computeQuantile(edgeYsMm, 0.1);
+  const roughnessMm = computeMean(
+    edgeYsMm.slice(2).map((y, index) => Math.abs(y - 2 * edgeYsMm[index + 1] + edgeYsMm[index])),
+  );
+  if (yMm > BRIM.maxYMm || spreadMm > BRIM.maxSpreadMm || roughnessMm > BRIM.maxRoughnessMm)
+    return false;
+  if (yMm > MID_FOREHEAD_Y_MM[0] && yMm < MID_FOREHEAD_Y_MM[1]) return true;
+  const band = samples.filter(
+    (sample) => Math.abs(sample.xMm) < BAND_MM.halfWidth && sample.yMm < yMm + BAND_MM.height,
+  );
+  return measureStrandPattern(scene, band).coherence < MIN_STRAND_COHERENCE;
+}
+
+function hasUnnaturalColor(scene: Scene, { samples }: Crown, minChroma: number): boolean {
+  const white = getWhite(scene);
+  const unnaturalColors = readColors(scene.photo, samples).filter((color) => {
+    const red = color[0] / white[0];
+    const green = color[1] / white[1];
+    const blue = color[2] / white[2];
+    return (
+      Math.max(green - red, blue - green, blue - red, red - MAX_NATURAL_RED_PER_GREEN * green) >
+      minChroma
+    );
+  });
+  return unnaturalColors.length > MIN_COLORED_FRACTION * samples.length;
+}
+
+function isSkinColored(scene: Scene, color: Rgb): boolean {
+  return (
+    getRelativeSaturation(scene, color) > MIN_SKIN_SIMILARITY &&
+    getLuminance(color) > MIN_SKIN_SIMILARITY * getLuminance(scene.skinColor)
+  );
+}
+
+function areEarsAndThroatHidden(scene: Scene): boolean {
+  const isHidden = (columnsMm: readonly number[], rowsMm: readonly number[]) => {
+    const positions = columnsMm.flatMap((x) =>
+      rowsMm.map((y) => projectToImage(scene.head, x, y, OUTLINE_Z_MM)),
+    );
+    const skinColors = readColors(scene.photo, positions).filter((color) =>
+      isSkinColored(scene, color),
+    );
+    return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
+  };
+  const throatRowsMm = THROAT_DEPTHS_MM.map((depthMm) => scene.head.points[CHIN_INDEX].y - depthMm);
+  return isHidden(EAR_COLUMNS_MM, EAR_ROWS_MM) && isHidden(THROAT_COLUMNS_MM, throatRowsMm);
+}
+
+export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
+  if (detectBrim(scene, crown)) return true;
+  if (!hasStrands(crown.pattern) && hasUnnaturalColor(scene, crown, MIN_VIVID_CHROMA)) return true;
+  const isFabric =
+    crown.pattern.contrast < MIN_STRAND_CONTRAST ||
+    hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA);
+  return isFabric && areEarsAndThroatHidden(scene);
+}
