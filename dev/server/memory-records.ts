@@ -26,6 +26,18 @@ export function createMemoryRecords(): Omit<PreviewRecords, "enqueueJob" | "publ
 
   return {
     findJob: async (jobId) => jobs.get(jobId),
+    async findJobSnapshot(jobId) {
+      const job = jobs.get(jobId);
+      if (!job) return undefined;
+      const installUsages = [...usages.values()].filter(
+        (usage) => usage.installId === job.installId,
+      );
+      return {
+        ...job,
+        hasResult: job.resultKey !== null && images.has(job.resultKey),
+        usageCountByDay: Object.fromEntries(installUsages.map(({ day, count }) => [day, count])),
+      };
+    },
     findJobByIdempotencyKey: async (installId, key) =>
       [...jobs.values()].find((job) => job.installId === installId && job.idempotencyKey === key),
     listOverdueJobs: async (now, installId) =>

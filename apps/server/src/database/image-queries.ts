@@ -1,18 +1,28 @@
+/** The only module that queries `job_image`. A PostgreSQL crash or failover empties that table. */
+import { sql, type Expression } from "kysely";
 import type { PreviewRecords } from "../previews/preview-store";
 import type { Database } from "./schema";
 
-/** The only module that queries `job_image`. A PostgreSQL crash or failover empties that table. */
-export function createImageQueries(database: Database) {
-  const selectImage = (key: string) => database.selectFrom("jobImage").where("key", "=", key);
+/** Returns the SQL condition that an image with `key` exists. */
+export function buildImageExists(key: string | Expression<string>) {
+  return sql<boolean>`EXISTS (SELECT FROM job_image WHERE key = ${key})`;
+}
 
+export function createImageQueries(database: Database) {
   return {
     async hasImage(key) {
-      const row = await selectImage(key).select("key").executeTakeFirst();
-      return row !== undefined;
+      const row = await database
+        .selectNoFrom(buildImageExists(key).as("hasImage"))
+        .executeTakeFirstOrThrow();
+      return row.hasImage;
     },
 
     async readImage(key) {
-      const row = await selectImage(key).select("bytes").executeTakeFirst();
+      const row = await database
+        .selectFrom("jobImage")
+        .select("bytes")
+        .where("key", "=", key)
+        .executeTakeFirst();
       return row?.bytes;
     },
 

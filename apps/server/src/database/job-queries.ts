@@ -1,4 +1,6 @@
-import type { PreviewRecords } from "../previews/preview-store";
+import { sql } from "kysely";
+import type { JobSnapshot, PreviewRecords } from "../previews/preview-store";
+import { buildImageExists } from "./image-queries";
 import { MAINTENANCE_BATCH_SIZE, type Database } from "./schema";
 
 export function createJobQueries(database: Database) {
@@ -6,6 +8,19 @@ export function createJobQueries(database: Database) {
 
   return {
     findJob: (jobId) => selectJobs().where("id", "=", jobId).executeTakeFirst(),
+
+    async findJobSnapshot(jobId) {
+      const { rows } = await sql<JobSnapshot>`
+        SELECT job.*, ${buildImageExists(sql.ref("job.result_key"))} AS has_result, (
+          SELECT coalesce(json_object_agg(day, count), '{}')
+          FROM daily_usage
+          WHERE install_id = job.install_id
+        ) AS usage_count_by_day
+        FROM preview_job AS job
+        WHERE job.id = ${jobId}
+      `.execute(database);
+      return rows.at(0);
+    },
 
     findJobByIdempotencyKey: (installId, key) =>
       selectJobs()

@@ -36,6 +36,8 @@ export async function openPostgresStore(
     publishJobEnd: (jobId) => queue.publishJobEnd(executor, jobId),
   });
 
+  const pooledRecords = createRecords(database);
+
   const runLockedTransaction: PreviewStore["runTransaction"] = (installId, operation) =>
     database
       .transaction()
@@ -50,7 +52,7 @@ export async function openPostgresStore(
   const installMutex = new AsyncLock();
 
   return {
-    runQuery: (operation) => operation(createRecords(database)).catch(throwStorageError),
+    runQuery: (operation) => operation(pooledRecords).catch(throwStorageError),
 
     runTransaction: (installId, operation) =>
       installMutex

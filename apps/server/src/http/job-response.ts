@@ -1,7 +1,7 @@
-import type { PreviewJobResponse, Quota } from "@facewise/contract";
-import type { PreviewJob } from "../previews/preview-store";
+import type { PreviewJobResponse } from "@facewise/contract";
+import type { JobWithQuota } from "../previews/read-job";
 
-export function createJobResponse(job: PreviewJob, quota: Quota): PreviewJobResponse {
+export function createJobResponse({ job, quota }: JobWithQuota): PreviewJobResponse {
   return {
     id: job.id,
     status: job.status,

@@ -4,7 +4,6 @@ import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import * as z from "zod";
 import { deleteInstall, deleteJob } from "../previews/deletion";
 import type { JobReference, PreviewContext } from "../previews/preview-store";
-import { readQuota } from "../previews/quota";
 import { readResult, waitForJob } from "../previews/read-job";
 import { getInstallId, requireInstallId } from "./authentication";
 import { HttpError } from "./errors";
@@ -63,9 +62,9 @@ export function registerJobRoutes(app: FastifyInstance, context: PreviewContext)
 
   routes.get("/previews/:id", { onRequest, schema: getJobSchema }, async (request) => {
     const timeoutMs = parseWaitMs(request.headers.prefer);
-    const job = await waitForJob(context, getJobReference(request), timeoutMs);
-    if (!job) throw new HttpError("not_found", "This install has no job with this id");
-    return createJobResponse(job, await readQuota(context, job));
+    const state = await waitForJob(context, getJobReference(request), timeoutMs);
+    if (!state) throw new HttpError("not_found", "This install has no job with this id");
+    return createJobResponse(state);
   });
 
   routes.get(

@@ -55,7 +55,7 @@ export function registerSubmissionRoute(app: FastifyInstance, options: AppOption
     });
     switch (admission.outcome) {
       case "admitted":
-        return reply.status(202).send(createJobResponse(admission.job, admission.quota));
+        return reply.status(202).send(createJobResponse(admission));
       case "daily_limit_reached":
         throw new HttpError(
           "daily_limit_reached",

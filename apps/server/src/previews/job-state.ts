@@ -25,14 +25,9 @@ export function isExpired(job: PreviewJob, now: Date): boolean {
   return job.expiresAt <= now;
 }
 
-/** Finds the job, unless it has expired or belongs to another install. */
-export async function findVisibleJob(
-  records: PreviewRecords,
-  reference: JobReference,
-  now: Date,
-): Promise<PreviewJob | undefined> {
-  const job = await records.findJob(reference.id);
-  return job?.installId === reference.installId && !isExpired(job, now) ? job : undefined;
+/** An expired job and another install's job are treated as if they did not exist. */
+export function isVisible(job: PreviewJob, reference: JobReference, now: Date): boolean {
+  return job.installId === reference.installId && !isExpired(job, now);
 }
 
 async function endJob(records: PreviewRecords, endedJob: PreviewJob): Promise<PreviewJob> {
@@ -73,13 +68,13 @@ export async function failJob(
  * Detects a failure that `job.status` does not show yet: a missed deadline, or a result that a
  * PostgreSQL crash removed.
  */
-export async function detectFailure(
-  records: PreviewRecords,
+export function detectFailure(
   job: PreviewJob,
+  hasResult: boolean,
   now: Date,
-): Promise<JobErrorCode | undefined> {
+): JobErrorCode | undefined {
   if (isOverdue(job, now)) return "timeout";
-  if (job.resultKey && !(await records.hasImage(job.resultKey))) return "image_lost";
+  if (job.status === "done" && !hasResult) return "image_lost";
   return undefined;
 }
 
@@ -89,7 +84,8 @@ export async function reconcileJob(
   job: PreviewJob,
   now: Date,
 ): Promise<PreviewJob> {
-  const errorCode = await detectFailure(records, job, now);
+  const hasResult = job.resultKey !== null && (await records.hasImage(job.resultKey));
+  const errorCode = detectFailure(job, hasResult, now);
   return errorCode ? failJob(records, job, errorCode) : job;
 }
 
@@ -104,15 +100,15 @@ export function withLockedJob<Result>(
 ): Promise<Result | undefined> {
   return context.store.runTransaction(reference.installId, async (records) => {
     const now = context.getNow();
-    const job = await findVisibleJob(records, reference, now);
-    return job && operation(await reconcileJob(records, job, now), records);
+    const job = await records.findJob(reference.id);
+    if (!job || !isVisible(job, reference, now)) return undefined;
+    return operation(await reconcileJob(records, job, now), records);
   });
 }
 
-/** Locks the install and returns the job's reconciled state. */
 export function lockAndReconcileJob(
   context: PreviewContext,
   reference: JobReference,
-): Promise<PreviewJob | undefined> {
-  return withLockedJob(context, reference, (job) => job);
+): Promise<void> {
+  return withLockedJob(context, reference, () => undefined);
 }

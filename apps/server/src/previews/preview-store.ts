@@ -22,6 +22,14 @@ export interface PreviewJob {
 
 export type JobReference = Pick<PreviewJob, "id" | "installId">;
 
+/** A job with everything else that its status response depends on. */
+export interface JobSnapshot extends PreviewJob {
+  /** Whether the image with `resultKey` exists. */
+  readonly hasResult: boolean;
+  /** The usage of the job's install. */
+  readonly usageCountByDay: Partial<Record<string, number>>;
+}
+
 export interface DailyUsage {
   readonly installId: string;
   readonly day: string;
@@ -39,6 +47,7 @@ export interface JobImage {
 /** The storage operations on jobs, usage and images. They apply no rules. */
 export interface PreviewRecords {
   findJob(jobId: string): Promise<PreviewJob | undefined>;
+  findJobSnapshot(jobId: string): Promise<JobSnapshot | undefined>;
   findJobByIdempotencyKey(installId: string, key: string): Promise<PreviewJob | undefined>;
   /** Lists unfinished jobs with `deadlineAt <= now`, of one install or of all. */
   listOverdueJobs(now: Date, installId?: string): Promise<PreviewJob[]>;

@@ -1,5 +1,4 @@
 import { DAILY_PREVIEW_LIMIT, MAX_UTC_OFFSET_MINUTES, type Quota } from "@facewise/contract";
-import type { PreviewContext, PreviewJob } from "./preview-store";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -27,13 +26,4 @@ export function createQuota(day: LocalDay, usageCount: number): Quota {
     remainingCount: Math.max(0, DAILY_PREVIEW_LIMIT - usageCount),
     resetsAt: day.endsAt.toISOString(),
   };
-}
-
-/** Reads today's quota of the install that owns `job`, at the job's UTC offset. */
-export async function readQuota(context: PreviewContext, job: PreviewJob): Promise<Quota> {
-  const day = getLocalDay(context.getNow(), job.utcOffsetMinutes);
-  const usageCount = await context.store.runQuery((records) =>
-    records.getUsageCount(job.installId, day.date),
-  );
-  return createQuota(day, usageCount);
 }

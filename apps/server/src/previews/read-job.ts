@@ -1,19 +1,34 @@
 import { on } from "node:events";
+import type { Quota } from "@facewise/contract";
 import pTimeout from "p-timeout";
-import { detectFailure, findVisibleJob, isUnfinished, lockAndReconcileJob } from "./job-state";
+import { detectFailure, isUnfinished, isVisible, lockAndReconcileJob } from "./job-state";
 import type { JobReference, PreviewContext, PreviewJob } from "./preview-store";
+import { createQuota, getLocalDay } from "./quota";
 
-/** Reads the job's current state. Takes the install's lock only to store a detected failure. */
+export interface JobWithQuota {
+  readonly job: PreviewJob;
+  readonly quota: Quota;
+}
+
+/**
+ * Reads the job, and today's quota at the job's UTC offset, in one query. Takes the install's lock
+ * only to store a detected failure.
+ */
 async function readJob(
   context: PreviewContext,
   reference: JobReference,
-): Promise<PreviewJob | undefined> {
+): Promise<JobWithQuota | undefined> {
+  const snapshot = await context.store.runQuery((records) => records.findJobSnapshot(reference.id));
   const now = context.getNow();
-  const { job, errorCode } = await context.store.runQuery(async (records) => {
-    const job = await findVisibleJob(records, reference, now);
-    return { job, errorCode: job && (await detectFailure(records, job, now)) };
-  });
-  return errorCode ? lockAndReconcileJob(context, reference) : job;
+  if (!snapshot || !isVisible(snapshot, reference, now)) return undefined;
+
+  const { hasResult, usageCountByDay, ...job } = snapshot;
+  if (detectFailure(job, hasResult, now)) {
+    await lockAndReconcileJob(context, reference);
+    return readJob(context, reference);
+  }
+  const day = getLocalDay(now, job.utcOffsetMinutes);
+  return { job, quota: createQuota(day, usageCountByDay[day.date] ?? 0) };
 }
 
 /**
@@ -24,15 +39,15 @@ export async function waitForJob(
   context: PreviewContext,
   reference: JobReference,
   timeoutMs: number,
-): Promise<PreviewJob | undefined> {
+): Promise<JobWithQuota | undefined> {
   if (timeoutMs === 0) return readJob(context, reference);
 
   // Subscribing before the first read leaves no interval in which the job can end unnoticed.
   const jobEnds = on(context.store.jobEndEvents, reference.id);
   try {
-    const job = await readJob(context, reference);
-    if (!job || !isUnfinished(job)) return job;
-    await pTimeout(jobEnds.next(), { milliseconds: timeoutMs, message: false });
+    const initialState = await readJob(context, reference);
+    if (!initialState || !isUnfinished(initialState.job)) return initialState;
+    await pTimeout(jobEnds.next(), { milliseconds: timeoutMs, fallback: () => undefined });
     return await readJob(context, reference);
   } finally {
     await jobEnds.return?.();
@@ -44,7 +59,7 @@ export async function readResult(
   context: PreviewContext,
   reference: JobReference,
 ): Promise<Uint8Array | undefined> {
-  const resultKey = (await readJob(context, reference))?.resultKey;
+  const resultKey = (await readJob(context, reference))?.job.resultKey;
   if (!resultKey) return undefined;
   return context.store.runQuery((records) => records.readImage(resultKey));
 }

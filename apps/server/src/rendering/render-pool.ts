@@ -1,6 +1,7 @@
 import type { RenderRequest } from "@facewise/renderer";
 import type { Logger } from "pino";
 import { Piscina } from "piscina";
+import sharp from "sharp";
 import type { RenderOutcome, RenderPreview } from "./render-preview";
 
 export interface RenderPool {
@@ -9,23 +10,30 @@ export interface RenderPool {
   close(): Promise<void>;
 }
 
+/** A blank photo runs the decoder and the face detector, and then ends as `no_face`. */
+async function createWarmUpRequest(): Promise<RenderRequest> {
+  const image = sharp({ create: { width: 256, height: 256, channels: 3, background: "gray" } });
+  return { photo: await image.jpeg().toBuffer(), promptKey: "frame-round" };
+}
+
 /**
  * Starts `threadCount` render threads and resolves when they have loaded the models. Renders run
  * off the main thread, where they would block the queue's heartbeats.
  */
 export async function startRenderPool(threadCount: number, logger: Logger): Promise<RenderPool> {
-  const pool = new Piscina<RenderRequest | undefined, RenderOutcome>({
+  const pool = new Piscina<RenderRequest, RenderOutcome>({
     filename: new URL("./render-thread.ts", import.meta.url).href,
     execArgv: ["--import", new URL("./register-tsx.js", import.meta.url).href],
     minThreads: threadCount,
     maxThreads: threadCount,
   });
   pool.on("error", (error) => logger.error({ err: error }, "render thread failed"));
-  await Promise.all(
-    Array.from({ length: threadCount }, () => pool.run(undefined, { name: "confirmReady" })),
-  );
+
+  const warmUpRequest = await createWarmUpRequest();
+  await Promise.all(Array.from({ length: threadCount }, () => pool.run(warmUpRequest)));
+
   return {
-    renderPreview: (request, signal) => pool.run(request, { name: "renderPreview", signal }),
+    renderPreview: (request, signal) => pool.run(request, { signal }),
     close: () => pool.destroy(),
   };
 }

@@ -4,7 +4,7 @@ import type { RenderOutcome } from "./render-preview";
 
 const renderer = await createRenderer();
 
-export async function renderPreview(request: RenderRequest): Promise<RenderOutcome> {
+export default async function renderPreview(request: RenderRequest): Promise<RenderOutcome> {
   try {
     return { image: await renderer.renderLook(request) };
   } catch (error) {
@@ -12,6 +12,3 @@ export async function renderPreview(request: RenderRequest): Promise<RenderOutco
     throw error;
   }
 }
-
-/** An empty task. Its completion shows that the thread has loaded this module. */
-export function confirmReady(): void {}

@@ -22,7 +22,7 @@ export function describeWaiting(backend) {
 
       await endJob(server, id);
 
-      expect((await waiting)?.status).toBe(expectedStatus);
+      expect((await waiting)?.job.status).toBe(expectedStatus);
     });
 
     it("does not wait for a job that has ended", async () => {
@@ -30,7 +30,11 @@ export function describeWaiting(backend) {
       const { id } = await server.client.createJob();
       await server.processJob(id);
 
-      const job = await waitForJob(server.options, await server.findStoredJob(id), WAIT_TIMEOUT_MS);
+      const { job } = await waitForJob(
+        server.options,
+        await server.findStoredJob(id),
+        WAIT_TIMEOUT_MS,
+      );
 
       expect(job.status).toBe("done");
     });
