@@ -1,10 +1,12 @@
 import { classifyShape } from "./classification/classify-shape";
-import { toNormalizedPoint, toPixelPoint } from "./geometry/coordinates";
+import { toFaceGeometry, toNormalizedPoint } from "./geometry/coordinates";
 import { calibrateMetrics } from "./measurement/calibration";
-import { measureFace, type FaceMeasurement } from "./measurement/measure-face";
-import { findPhotoTips } from "./photo-tips";
+import { measureFace } from "./measurement/measure-face";
+import type { Line, MeasurementLines } from "./measurement/measurement-lines";
+import { findPhotoTips } from "./photo/photo-tips";
 import type {
   AnalysisOutcome,
+  DetectedFace,
   FaceDetection,
   FaceOverlay,
   ImageSize,
@@ -25,40 +27,45 @@ export function analyzeFace(detection: FaceDetection): AnalysisOutcome {
     return { status: "not_frontal" };
   }
 
-  const points = face.points.map((point) => toPixelPoint(point, detection));
-  const { geometry, ...measurements } = measureFace(points);
-  const scores = calibrateMetrics(measurements.measuredMetrics);
+  const geometry = toFaceGeometry(face, detection);
+  const measurement = measureFace(geometry);
+  const { faceLength, cheekWidth, jawWidth, foreheadWidth, measuredMetrics } = measurement;
+  const scores = calibrateMetrics(measuredMetrics);
   return {
     status: "ok",
     analysis: {
       shape: classifyShape(scores).shape,
       ...scores,
-      ...measurements,
+      faceLength,
+      cheekWidth,
+      jawWidth,
+      foreheadWidth,
+      measuredMetrics,
       yawDeg,
       rollDeg,
       pitchDeg,
-      photoTips: findPhotoTips(face, points, measurements.cheekWidth),
+      photoTips: findPhotoTips(face, geometry.points, measurement),
       imageWidth,
       imageHeight,
     },
     points: face.points,
-    overlay: createOverlay(geometry, detection),
+    overlay: createOverlay(measurement.lines, face, detection),
   };
 }
 
-function createOverlay(geometry: FaceMeasurement["geometry"], size: ImageSize): FaceOverlay {
+function createOverlay(lines: MeasurementLines, face: DetectedFace, size: ImageSize): FaceOverlay {
   const normalizePoint = (point: PixelPoint) => toNormalizedPoint(point, size);
-  const normalizeLine = ([start, end]: readonly [PixelPoint, PixelPoint]): OverlayLine => [
+  const normalizeLine = ([start, end]: Line): OverlayLine => [
     normalizePoint(start),
     normalizePoint(end),
   ];
-  const [upper, vertex, chin] = geometry.jawAngle;
+  const [upper, vertex, chin] = lines.leftJawAngle;
   return {
-    outline: geometry.outline.map(normalizePoint),
-    faceLength: normalizeLine(geometry.faceLength),
-    foreheadWidth: normalizeLine(geometry.foreheadWidth),
-    cheekWidth: normalizeLine(geometry.cheekWidth),
-    jawWidth: normalizeLine(geometry.jawWidth),
+    outline: face.outline,
+    faceLength: normalizeLine(lines.faceLength),
+    foreheadWidth: normalizeLine(lines.foreheadWidth),
+    cheekWidth: normalizeLine(lines.cheekWidth),
+    jawWidth: normalizeLine(lines.jawWidth),
     jawAngle: [normalizePoint(upper), normalizePoint(vertex), normalizePoint(chin)],
   };
 }

@@ -1,7 +1,13 @@
 import { toNormalizedPoint } from "./geometry/coordinates";
 import { estimateHeadPose } from "./geometry/head-pose";
+import { measurePlanarDistance } from "./geometry/vectors";
 import { detectLandmarks } from "./landmarks/detect-landmarks";
-import { measurePhotoQuality } from "./photo-quality";
+import { computeFaceRegion } from "./landmarks/face-mesh";
+import { LEFT_CHEEKBONE_INDEX, RIGHT_CHEEKBONE_INDEX } from "./landmarks/landmark-indices";
+import { estimateOutline } from "./outline/estimate-outline";
+import { refineOutline } from "./outline/refine-outline";
+import { createLumaSampler } from "./photo/luma-sampler";
+import { measurePhotoQuality } from "./photo/photo-quality";
 import type { FaceDetection, FaceModels, PixelBuffer } from "./types";
 
 /** Runs every step of an analysis that reads `pixels`. Pass the result to `analyzeFace`. */
@@ -10,10 +16,17 @@ export async function detectFace(pixels: PixelBuffer, models: FaceModels): Promi
   const { faceCount, points } = await detectLandmarks(pixels, models);
   if (!points) return { ...size, faceCount };
 
+  const sampleLuma = createLumaSampler(pixels);
+  const meshWidth = measurePlanarDistance(
+    points[LEFT_CHEEKBONE_INDEX],
+    points[RIGHT_CHEEKBONE_INDEX],
+  );
+  const outline = refineOutline(estimateOutline(points), meshWidth, sampleLuma);
   const face = {
     ...estimateHeadPose(points),
     points: points.map((point) => toNormalizedPoint(point, size)),
-    quality: measurePhotoQuality(pixels, points),
+    outline: outline.map((point) => toNormalizedPoint(point, size)),
+    quality: measurePhotoQuality(sampleLuma, computeFaceRegion(points)),
   };
   return { ...size, faceCount, face };
 }

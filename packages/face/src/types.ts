@@ -15,6 +15,7 @@ export const PHOTO_TIPS = [
   "mouth_open",
   "chin_up",
   "chin_down",
+  "cropped",
   "small",
   "dark",
   "blurred",
@@ -79,7 +80,16 @@ export interface LandmarkDetection {
 export interface DetectedFace extends HeadPose {
   /** The 468 mesh landmarks. */
   readonly points: readonly NormalizedPoint[];
+  /** See `FaceGeometry.outline`. */
+  readonly outline: readonly NormalizedPoint[];
   readonly quality: PhotoQuality;
+}
+
+export interface FaceGeometry {
+  /** The 468 mesh landmarks. */
+  readonly points: readonly PixelPoint[];
+  /** One vertex for each of `FACE_CONTOUR_INDICES`, moved to the hairline and the face's edges. */
+  readonly outline: readonly PixelPoint[];
 }
 
 /** Everything that an analysis needs from the pixels, as JSON-serializable data. */
@@ -118,7 +128,7 @@ export interface FaceOverlay {
 /** The inherited metrics are calibrated scores, rounded to display precision. */
 export interface FaceAnalysis extends FaceMetrics {
   readonly shape: FaceShape;
-  /** The four lengths are in pixels, as measured. */
+  /** The four lengths are in pixels, corrected to a level head and a relaxed mouth. */
   readonly faceLength: number;
   readonly cheekWidth: number;
   readonly jawWidth: number;

@@ -4,7 +4,7 @@ import { toNormalizedPoint } from "../src/geometry/coordinates";
 import { CALIBRATION } from "../src/measurement/calibration";
 import { mapMetrics } from "../src/measurement/metrics";
 import type { FaceDetection, FaceMetrics, FaceShape } from "../src/types";
-import { createFacePoints } from "./synthetic-face";
+import { createFaceGeometry } from "./synthetic-face";
 
 /** For each shape, scores that give it with no near alternative. */
 export const SCORES_BY_SHAPE: Readonly<Record<FaceShape, FaceMetrics>> = {
@@ -64,16 +64,17 @@ export function createFaceDetection(options: FaceDetectionOptions = {}): FaceDet
   if (faceCount !== 1) return { ...size, faceCount };
 
   const scores = { ...SCORES_BY_SHAPE.oval, ...options.scores };
-  const points = createFacePoints({
+  const { points, outline } = createFaceGeometry({
     metrics: { ...invertCalibration(scores), ...options.measuredMetrics },
     centerX: imageWidth / 2,
     centerY: imageHeight / 2,
     cheekWidth: options.isSmall ? 60 : Math.min(imageWidth, imageHeight) / 2,
-    isSmiling: options.isSmiling ?? false,
-    isMouthOpen: options.isMouthOpen ?? false,
+    isSmiling: options.isSmiling,
+    isMouthOpen: options.isMouthOpen,
   });
   const face = {
     points: points.map((point) => toNormalizedPoint(point, size)),
+    outline: outline.map((point) => toNormalizedPoint(point, size)),
     yawDeg,
     rollDeg,
     pitchDeg,

@@ -1,9 +1,15 @@
-import { METRIC_DECIMAL_COUNTS, METRIC_NAMES, roundMetrics } from "../measurement/metrics";
+import { METRIC_NAMES, roundMetrics } from "../measurement/metrics";
 import type { FaceMetrics, FaceShape } from "../types";
 import { classifyShape } from "./classify-shape";
 
-/** In units of the last displayed digit: 0.02 for a ratio and 2 degrees for the angle. */
-const MAX_STEP_COUNT = 2;
+/** About the mean difference between the scores of two photos of one person. */
+const SCORE_MARGINS: FaceMetrics = {
+  lengthWidthRatio: 0.04,
+  jawCheekRatio: 0.02,
+  foreheadCheekRatio: 0.03,
+  jawAngleDeg: 1,
+};
+const MARGIN_FRACTIONS = [0.25, -0.25, 0.5, -0.5, 0.75, -0.75, 1, -1];
 
 /**
  * Returns the shape that the smallest change to one of `scores` would give, or undefined when no
@@ -12,21 +18,13 @@ const MAX_STEP_COUNT = 2;
 export function findNearestAlternativeShape(scores: FaceMetrics): FaceShape | undefined {
   const roundedScores = roundMetrics(scores);
   const { shape } = classifyShape(roundedScores);
-  for (let stepCount = 1; stepCount <= MAX_STEP_COUNT; stepCount++) {
-    const alternativeShape = listNeighbors(roundedScores, stepCount)
-      .map((neighbor) => classifyShape(neighbor).shape)
-      .find((neighborShape) => neighborShape !== shape);
-    if (alternativeShape) return alternativeShape;
-  }
-  return undefined;
-}
-
-function listNeighbors(scores: FaceMetrics, stepCount: number): FaceMetrics[] {
-  return METRIC_NAMES.flatMap((name) => {
-    const distance = stepCount / 10 ** METRIC_DECIMAL_COUNTS[name];
-    return [
-      { ...scores, [name]: scores[name] - distance },
-      { ...scores, [name]: scores[name] + distance },
-    ];
-  });
+  const nearbyScores = MARGIN_FRACTIONS.flatMap((fraction) =>
+    METRIC_NAMES.map((name) => ({
+      ...roundedScores,
+      [name]: roundedScores[name] + fraction * SCORE_MARGINS[name],
+    })),
+  );
+  return nearbyScores
+    .map((candidate) => classifyShape(candidate).shape)
+    .find((candidateShape) => candidateShape !== shape);
 }

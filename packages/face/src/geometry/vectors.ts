@@ -24,14 +24,6 @@ export function computeDotProduct(first: Vector, second: Vector): number {
   return first.x * second.x + first.y * second.y + first.z * second.z;
 }
 
-export function computeCrossProduct(first: Vector, second: Vector): Vector {
-  return {
-    x: first.y * second.z - first.z * second.y,
-    y: first.z * second.x - first.x * second.z,
-    z: first.x * second.y - first.y * second.x,
-  };
-}
-
 /** Returns `start` at `fraction` 0 and `end` at 1, and extrapolates beyond them. */
 export function interpolatePoint(start: PixelPoint, end: PixelPoint, fraction: number): PixelPoint {
   return addVectors(start, scaleVector(subtractVectors(end, start), fraction));
@@ -54,7 +46,7 @@ export function measurePlanarAngleDeg(
 ): number {
   const firstArm = subtractVectors(first, vertex);
   const secondArm = subtractVectors(second, vertex);
-  const sine = computeCrossProduct(firstArm, secondArm).z;
+  const sine = firstArm.x * secondArm.y - firstArm.y * secondArm.x;
   const cosine = firstArm.x * secondArm.x + firstArm.y * secondArm.y;
   return Math.abs(Math.atan2(sine, cosine)) * DEGREES_PER_RADIAN;
 }

@@ -1,114 +1,62 @@
-import { computeHeadAxes, projectOntoAxes, unprojectFromAxes } from "../geometry/head-pose";
 import {
-  computeMidpoint,
-  interpolatePoint,
+  DEGREES_PER_RADIAN,
   measurePlanarAngleDeg,
   measurePlanarDistance,
 } from "../geometry/vectors";
-import * as indices from "../landmarks/landmark-indices";
-import type { FaceMetrics, PixelPoint } from "../types";
+import type { FaceGeometry, FaceMetrics } from "../types";
+import { CALIBRATION, type Calibration } from "./calibration";
+import { locateMeasurementLines, type MeasurementLines } from "./measurement-lines";
+import { mapMetrics } from "./metrics";
+import { computePostureFactor, measurePosture, type Posture } from "./posture";
 
-/** Removing the full estimated pitch overcorrects the jaw. */
-const PITCH_FRACTION = 0.5;
-/** Chin-to-hairline distance relative to the distance from the chin to the top of the mesh. */
-export const HAIRLINE_FACTOR = 1.13;
-/** Position of the jaw line between the eyes (0) and the chin (1). */
-export const JAW_LEVEL = 0.8;
-
-type Line = readonly [PixelPoint, PixelPoint];
-
+/** Lengths are in pixels. They and `measuredMetrics` are corrected to `NEUTRAL_POSTURE`. */
 export interface FaceMeasurement {
   readonly faceLength: number;
   readonly cheekWidth: number;
   readonly jawWidth: number;
   readonly foreheadWidth: number;
+  /** Each ratio is the quotient of two of the lengths. */
   readonly measuredMetrics: FaceMetrics;
-  /** Where each measurement lies in the image. */
-  readonly geometry: {
-    readonly outline: readonly PixelPoint[];
-    readonly faceLength: Line;
-    readonly foreheadWidth: Line;
-    readonly cheekWidth: Line;
-    readonly jawWidth: Line;
-    readonly jawAngle: readonly [PixelPoint, PixelPoint, PixelPoint];
-  };
+  readonly posture: Posture;
+  readonly lines: MeasurementLines;
 }
 
-/** Measures the 468 landmarks `imagePoints` as seen from the front. Lengths are in pixels. */
-export function measureFace(imagePoints: readonly PixelPoint[]): FaceMeasurement {
-  const axes = computeHeadAxes(imagePoints, PITCH_FRACTION);
-  const points = imagePoints.map((point) => projectOntoAxes(point, axes));
-  const toImage = (point: PixelPoint) => unprojectFromAxes(point, axes);
-  const toImageLine = ([start, end]: Line): Line => [toImage(start), toImage(end)];
-  const findChord = (y: number): Line => [
-    intersectContour(
-      indices.LEFT_CONTOUR_INDICES.map((index) => points[index]),
-      y,
-    ),
-    intersectContour(
-      indices.RIGHT_CONTOUR_INDICES.map((index) => points[index]),
-      y,
-    ),
-  ];
-
-  const chin = points[indices.CHIN_INDEX];
-  const top = points[indices.FOREHEAD_TOP_INDEX];
-  const eyeY = computeMidpoint(
-    points[indices.LEFT_EYE_OUTER_INDEX],
-    points[indices.RIGHT_EYE_OUTER_INDEX],
-  ).y;
-  const browY = computeMidpoint(
-    points[indices.LEFT_BROW_TOP_INDEX],
-    points[indices.RIGHT_BROW_TOP_INDEX],
-  ).y;
-  const hairline = { ...top, y: chin.y + (top.y - chin.y) * HAIRLINE_FACTOR };
-  const cheekLine: Line = [
-    points[indices.LEFT_CHEEKBONE_INDEX],
-    points[indices.RIGHT_CHEEKBONE_INDEX],
-  ];
-  const jawLine = findChord(eyeY + JAW_LEVEL * (chin.y - eyeY));
-  const foreheadLine = findChord(browY);
-  const leftCorner = points[indices.LEFT_JAW_CORNER_INDEX];
-  const rightCorner = points[indices.RIGHT_JAW_CORNER_INDEX];
-  const foreheadStretch = (hairline.y - browY) / (top.y - browY);
-  const outline = indices.FACE_CONTOUR_INDICES.map((index) => points[index]).map((point) =>
-    point.y < browY ? { ...point, y: browY + (point.y - browY) * foreheadStretch } : point,
+/** Measures `face` in the image plane, then removes the effects of pitch and expression. */
+export function measureFace(
+  face: FaceGeometry,
+  calibration: Calibration = CALIBRATION,
+): FaceMeasurement {
+  const lines = locateMeasurementLines(face);
+  const posture = measurePosture(face.points);
+  const apparentMetrics = computeApparentMetrics(lines, posture);
+  const measuredMetrics = mapMetrics(
+    (name) => apparentMetrics[name] / computePostureFactor(posture, calibration[name].sensitivity),
   );
-
-  const faceLength = measurePlanarDistance(hairline, chin);
-  const cheekWidth = measurePlanarDistance(...cheekLine);
-  const jawWidth = measurePlanarDistance(...jawLine);
-  const foreheadWidth = measurePlanarDistance(...foreheadLine);
+  const cheekWidth = measurePlanarDistance(...lines.cheekWidth);
   return {
-    faceLength,
+    faceLength: cheekWidth * measuredMetrics.lengthWidthRatio,
     cheekWidth,
-    jawWidth,
-    foreheadWidth,
-    measuredMetrics: {
-      lengthWidthRatio: faceLength / cheekWidth,
-      jawCheekRatio: jawWidth / cheekWidth,
-      foreheadCheekRatio: foreheadWidth / cheekWidth,
-      jawAngleDeg:
-        (measurePlanarAngleDeg(cheekLine[0], leftCorner, chin) +
-          measurePlanarAngleDeg(cheekLine[1], rightCorner, chin)) /
-        2,
-    },
-    geometry: {
-      outline: outline.map(toImage),
-      faceLength: toImageLine([hairline, chin]),
-      foreheadWidth: toImageLine(foreheadLine),
-      cheekWidth: toImageLine(cheekLine),
-      jawWidth: toImageLine(jawLine),
-      jawAngle: [toImage(cheekLine[0]), toImage(leftCorner), toImage(chin)],
-    },
+    jawWidth: cheekWidth * measuredMetrics.jawCheekRatio,
+    foreheadWidth: cheekWidth * measuredMetrics.foreheadCheekRatio,
+    measuredMetrics,
+    posture,
+    lines,
   };
 }
 
-/** `contour` runs from top to bottom. Throws `RangeError` if `y` does not intersect it. */
-function intersectContour(contour: readonly PixelPoint[], y: number): PixelPoint {
-  const lowerIndex = contour.findIndex((point) => point.y > y);
-  if (lowerIndex < 1) throw new RangeError(`y=${y} does not intersect the contour`);
-  const upper = contour[lowerIndex - 1];
-  const lower = contour[lowerIndex];
-  return interpolatePoint(upper, lower, (y - upper.y) / (lower.y - upper.y));
+/** Returns the metrics before any fitted correction. Only foreshortening of the length is undone. */
+export function computeApparentMetrics(
+  lines: MeasurementLines,
+  { pitchDeg }: Posture,
+): FaceMetrics {
+  const cheekWidth = measurePlanarDistance(...lines.cheekWidth);
+  const foreshortening = Math.cos(pitchDeg / DEGREES_PER_RADIAN);
+  const leftJawAngleDeg = measurePlanarAngleDeg(...lines.leftJawAngle);
+  const rightJawAngleDeg = measurePlanarAngleDeg(...lines.rightJawAngle);
+  return {
+    lengthWidthRatio: measurePlanarDistance(...lines.faceLength) / foreshortening / cheekWidth,
+    jawCheekRatio: measurePlanarDistance(...lines.jawWidth) / cheekWidth,
+    foreheadCheekRatio: measurePlanarDistance(...lines.foreheadWidth) / cheekWidth,
+    jawAngleDeg: (leftJawAngleDeg + rightJawAngleDeg) / 2,
+  };
 }
