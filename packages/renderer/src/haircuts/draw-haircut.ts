@@ -1,7 +1,8 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
 import type { HairColor } from "../hair/hair-color";
-import { getLuminance, lerpRgb, scaleRgb } from "../image/color";
+import { createRgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { clamp, lerp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
@@ -30,7 +31,20 @@ const OVERHEAD_GLOSS_GAIN = 0.5;
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const SHADOW_CELL_MM = 2.2;
 const CAST_SHADOW_STRENGTH = 0.55;
+/** Multiplier of the pigment's chroma, by its chroma per luminance. */
+const SATURATION_CURVE: Curve = [
+  [0.3, 1.2],
+  [0.7, 0.9],
+];
 const INNER_HAIR_BRIGHTNESS = 0.65;
+
+/** Compensates for the rendered sheen, which dulls a muted colour and intensifies a vivid one. */
+function correctSaturation(pigment: Rgb): Rgb {
+  const luminance = getLuminance(pigment);
+  const chroma = Math.max(...pigment) - Math.min(...pigment);
+  const saturation = evaluateCurve(SATURATION_CURVE, chroma / (luminance + Number.EPSILON));
+  return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
+}
 
 function selectStyle(lookId: HaircutLookId, curliness = 0): HaircutStyle {
   const style = HAIRCUT_STYLES[lookId];
@@ -42,17 +56,21 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   const {
     masks,
     hairColor,
-    hairline = AVERAGE_HAIRLINE,
+
     overheadIntensity = AVERAGE_OVERHEAD_INTENSITY,
   } = person;
   const style = selectStyle(lookId, person.curliness);
+  const hairline = {
+    ...(person.hairline ?? AVERAGE_HAIRLINE),
+    softness: style.hairlineSoftness ?? 1,
+  };
   const hair = growStrands(scene, style, { masks, hairline, hairColor });
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
   applyAmbientOcclusion(hair, getLuminance(meanColor));
   paintUnderlay(scene, hair, style, hairline, scaleRgb(meanColor, INNER_HAIR_BRIGHTNESS));
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,
-    pigmentColor: hairColor.pigment,
+    pigmentColor: correctSaturation(hairColor.pigment),
     greyColor: hairColor.grey,
     litColor: hairColor.highlight,
     extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],

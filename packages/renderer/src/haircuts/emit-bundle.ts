@@ -7,7 +7,7 @@ import { measureDistances, type Guide } from "./guide";
 import type { Section, StrandBundle } from "./haircut-style";
 import { getFollicleDensity } from "./scalp";
 
-const STRAND_TONE_SIGMA = 0.24;
+const STRAND_TONE_SIGMA = 0.3;
 /** Share of the strands that wander from their bundle as single hairs, and their multipliers. */
 const LOOSE_FRACTION = 0.12;
 const LOOSE_FRIZZ = 5;
@@ -23,7 +23,7 @@ const SEGMENTS_PER_BEND = 5;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const STRAND_HIGHLIGHT_SIGMA = 0.03;
-const NAPE_EXPOSURE = 0.6;
+const NAPE_EXPOSURE = 0.5;
 
 const distancesMm: number[] = [];
 const isEmitted: boolean[] = [];
@@ -34,9 +34,10 @@ const exposures: number[] = [];
 /** Hair between the jaw, the neck and the outer hair receives little ambient light. */
 function getExposure(x: number, y: number, z: number): number {
   const openness = Math.max(
-    smoothstep(62, 105, Math.abs(x)),
-    smoothstep(10, 70, y),
-    smoothstep(-45, 25, z),
+    smoothstep(68, 92, Math.abs(x)),
+    smoothstep(30, 90, y),
+    smoothstep(-90, -160, y),
+    smoothstep(10, 50, z),
   );
   return lerp(NAPE_EXPOSURE, 1, openness);
 }

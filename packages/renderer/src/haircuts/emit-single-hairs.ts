@@ -6,7 +6,7 @@ import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
 import { sampleGreyAmount, setRandomNormal, type Emitter } from "./emitter";
 import { findNearestGuide, type Guide } from "./guide";
 import type { Section } from "./haircut-style";
-import { setFromPolar } from "./hairline";
+import { getPolarAngleDeg, setFromPolar } from "./hairline";
 import { getFollicleDensity, isWithinBounds } from "./scalp";
 
 interface HairKind {
@@ -73,7 +73,7 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
   for (let index = 0; index < VELLUS_COUNT; index++) {
     const bearingDeg = MAX_BEARING_DEG * (2 * random() - 1);
     const polarDeg =
-      hairline[Math.round(bearingDeg) + 180] +
+      getPolarAngleDeg(hairline, bearingDeg) +
       POLAR_OFFSET_DEG +
       POLAR_SIGMA_DEG * sampleNormal(random);
     setFromPolar(root, bearingDeg * MathUtils.DEG2RAD, polarDeg * MathUtils.DEG2RAD);

@@ -134,6 +134,8 @@ export interface HaircutStyle {
   readonly coverage: HaircutCoverage;
   /** Relative thickness of the hair by y in millimetres. Values below 1 produce a fade. */
   readonly fade: Curve;
+  /** 1, the default, for a natural hairline; lower for one that is lined up with clippers. */
+  readonly hairlineSoftness?: number;
   /** Opacity of the hair-coloured underlay on the scalp. */
   readonly scalpOpacity: number;
   /** Whether the hair beyond the head is a solid mass, through which no background shows. */

@@ -10,8 +10,12 @@ import { sampleNoise2D } from "../math/noise";
 import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { getSkullPoint } from "../scene/skull";
 
-/** Polar angle in degrees for each whole degree of bearing, from -180 to 180. */
-export type Hairline = Float32Array;
+export interface Hairline {
+  /** For each whole degree of bearing, from -180 to 180. */
+  readonly polarAnglesDeg: Float32Array;
+  /** Relative width of the band in which the hair thickens; 1 for a natural hairline. */
+  readonly softness: number;
+}
 
 /** The forehead, the recess at its corner, the temple point, the sideburn and the nape. */
 const AVERAGE_POLAR_DEG: Curve = [
@@ -58,13 +62,14 @@ export function setFromPolar(target: Vector3, bearingRad: number, polarRad: numb
 }
 
 function createHairline(offsetsDeg: Float32Array): Hairline {
-  return Float32Array.from(BEARINGS_DEG, (bearingDeg, index) =>
+  const polarAnglesDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg, index) =>
     IRREGULARITY_OCTAVES.reduce(
       (sum, { periodDeg, amplitudeDeg }) =>
         sum + amplitudeDeg * sampleNoise2D(bearingDeg / periodDeg, periodDeg),
       evaluateCurve(AVERAGE_POLAR_DEG, Math.abs(bearingDeg)) + offsetsDeg[index],
     ),
   );
+  return { polarAnglesDeg, softness: 1 };
 }
 
 export const AVERAGE_HAIRLINE = createHairline(new Float32Array(BEARINGS_DEG.length));
@@ -101,8 +106,12 @@ export function fitHairline(analysis: HairAnalysis): Hairline {
   );
 }
 
+export function getPolarAngleDeg({ polarAnglesDeg }: Hairline, bearingDeg: number): number {
+  return polarAnglesDeg[Math.round(bearingDeg) - BEARINGS_DEG[0]];
+}
+
 /** Returns the distance along the scalp from the hairline to the unit `direction`; negative on the face. */
 export function getHairlineDistanceMm(hairline: Hairline, { x, y, z }: Vector3Like): number {
-  const index = Math.round(Math.atan2(x, y) * MathUtils.RAD2DEG) + 180;
-  return (Math.acos(clamp(z, -1, 1)) * MathUtils.RAD2DEG - hairline[index]) * SCALP_MM_PER_DEG;
+  const hairlineDeg = getPolarAngleDeg(hairline, Math.atan2(x, y) * MathUtils.RAD2DEG);
+  return (Math.acos(clamp(z, -1, 1)) * MathUtils.RAD2DEG - hairlineDeg) * SCALP_MM_PER_DEG;
 }

@@ -28,7 +28,7 @@ const normal = new Vector3();
 
 /** Returns the follicle density, from 0 on the face to 1 behind the hairline. */
 export function getFollicleDensity(hairline: Hairline, root: Vector3Like): number {
-  const softness = lerp(1, TEMPLE_SOFTNESS, root.x * root.x);
+  const softness = hairline.softness * lerp(1, TEMPLE_SOFTNESS, root.x * root.x);
   const distanceMm = getHairlineDistanceMm(hairline, root) / softness;
   if (distanceMm > FULL_HAIR_MM + TUFT_DEPTH_MM) return 1;
   if (distanceMm < FIRST_HAIR_MM - TUFT_DEPTH_MM) return 0;

@@ -28,6 +28,7 @@ const SPECULAR_QUANTILE = 0.95;
 /** A measured hair colour already includes the sheen that covers all of the hair. */
 const SPECULAR_FLOOR_PER_MEDIAN = 0.7;
 const GLINT_STRENGTH = 0.3;
+const DIFFUSE_GLINT_STRENGTH = 0.07;
 const LIT_INTENSITY_RANGE = [0.6, 2.2] as const;
 const MIN_ALPHA = 0.002;
 const AMBIENT_INTENSITY = 0.03;
@@ -127,10 +128,11 @@ export function colorizeStrands(
     if (coverage < MIN_ALPHA) continue;
     const diffuse = pixels[offset + pigment] + pixels[offset + grey];
     const greyShare = pixels[offset + grey] / (diffuse + 1e-9);
-    const step =
-      Math.min(RAMP_STEP_COUNT - 1, (diffuse / coverage) * diffuseGain * RAMP_STEPS_PER_UNIT) | 0;
-    // Cuticle scales and twists break a highlight into glints. The factor's mean is 1.
-    const glint = lerp(1, 4 * random() * random(), GLINT_STRENGTH);
+    // Cuticle scales and twists break reflections into glints. The mean of `speckle` is 0.
+    const speckle = 4 * random() * random() - 1;
+    const intensity = (diffuse / coverage) * diffuseGain * (1 + DIFFUSE_GLINT_STRENGTH * speckle);
+    const step = Math.min(RAMP_STEP_COUNT - 1, intensity * RAMP_STEPS_PER_UNIT) | 0;
+    const glint = 1 + GLINT_STRENGTH * speckle;
     const sheen = glint * Math.max(0, pixels[offset + specular] / coverage - specularFloor);
     opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {

@@ -105,11 +105,11 @@ const RIGHT_SIDE: Section = {
     { guideCount: 800, attraction: 0.65, variation: 0.35, frizzMm: 1, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 5,
-    widthMm: 0.17,
+    strandCount: 4,
+    widthMm: 0.22,
     rootSpreadMm: 1.2,
     tipSpreadMm: 1,
-    frizzMm: 0.9,
+    frizzMm: 0.8,
     thinning: 0.12,
   },
   tone: [
@@ -179,15 +179,15 @@ const FRINGE: Section = {
   flyaways: { count: 120, lengthMm: 16 },
   levels: [
     { guideCount: 18, attraction: 0, variation: 0.7, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 70, attraction: 0.35, variation: 0.7, frizzMm: 1.6, toneSigma: 0.15 },
-    { guideCount: 850, attraction: 0.7, variation: 0.35, frizzMm: 0.8, toneSigma: 0.1 },
+    { guideCount: 70, attraction: 0.3, variation: 0.7, frizzMm: 1, toneSigma: 0.15 },
+    { guideCount: 850, attraction: 0.7, variation: 0.35, frizzMm: 0.4, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 5,
-    widthMm: 0.2,
+    strandCount: 4,
+    widthMm: 0.24,
     rootSpreadMm: 1.2,
     tipSpreadMm: 0.6,
-    frizzMm: 0.6,
+    frizzMm: 0.3,
     thinning: 0.22,
   },
   tone: [
@@ -263,6 +263,6 @@ export const BOB_WITH_FRINGE: HaircutStyle = {
   ],
   scalpOpacity: 0.9,
   hasBacking: true,
-  gloss: 1.6,
-  contactShadowStrength: 0.45,
+  gloss: 1.5,
+  contactShadowStrength: 0.55,
 };

@@ -10,7 +10,7 @@ const SCALP: Section = {
   ],
   bundle: {
     strandCount: 3,
-    widthMm: 0.16,
+    widthMm: 0.19,
     rootSpreadMm: 1,
     tipSpreadMm: 1,
     frizzMm: 0.8,
@@ -67,11 +67,12 @@ export const BUZZ_CUT: HaircutStyle = {
   seed: 1,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
-    [10, 0.45],
-    [45, 0.7],
-    [90, 1],
+    [10, 0.5],
+    [45, 0.78],
+    [85, 1],
   ],
-  scalpOpacity: 0.4,
-  gloss: 0.9,
+  scalpOpacity: 0.42,
+  hairlineSoftness: 0.55,
+  gloss: 0.8,
   contactShadowStrength: 0.04,
 };

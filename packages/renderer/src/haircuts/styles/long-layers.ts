@@ -121,8 +121,8 @@ const RIGHT_SIDE: Section = {
     { guideCount: 800, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
   ],
   bundle: {
-    strandCount: 5,
-    widthMm: 0.19,
+    strandCount: 4,
+    widthMm: 0.23,
     rootSpreadMm: 1.3,
     tipSpreadMm: 1.3,
     frizzMm: 1.1,
@@ -193,6 +193,6 @@ export const LONG_LAYERS: HaircutStyle = {
   partingXMm: PARTING_X_MM,
   keepsOwnHairline: true,
   hasBacking: true,
-  gloss: 1.4,
-  contactShadowStrength: 0.45,
+  gloss: 1.3,
+  contactShadowStrength: 0.6,
 };

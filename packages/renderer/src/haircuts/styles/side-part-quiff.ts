@@ -18,8 +18,8 @@ const TOP: Section = {
     { guideCount: 2000, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 5,
-    widthMm: 0.13,
+    strandCount: 4,
+    widthMm: 0.16,
     rootSpreadMm: 1.3,
     tipSpreadMm: 0.7,
     frizzMm: 0.9,
@@ -124,8 +124,8 @@ const PARTED_SIDE: Section = {
     { guideCount: 650, attraction: 0.4, variation: 0.4, frizzMm: 0.5, toneSigma: 0.14 },
   ],
   bundle: {
-    strandCount: 5,
-    widthMm: 0.12,
+    strandCount: 4,
+    widthMm: 0.15,
     rootSpreadMm: 1,
     tipSpreadMm: 0.8,
     frizzMm: 0.5,
@@ -176,8 +176,8 @@ const SIDES: Section = {
     { guideCount: 2200, attraction: 0.3, variation: 0.6, frizzMm: 0.3, toneSigma: 0.22 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.12,
+    strandCount: 3,
+    widthMm: 0.17,
     rootSpreadMm: 1.4,
     tipSpreadMm: 1,
     frizzMm: 0.8,

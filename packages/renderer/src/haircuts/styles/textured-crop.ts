@@ -15,10 +15,10 @@ const TOP: Section = {
   ],
   bundle: {
     strandCount: 4,
-    widthMm: 0.15,
+    widthMm: 0.16,
     rootSpreadMm: 1.2,
     tipSpreadMm: 0.7,
-    frizzMm: 1,
+    frizzMm: 0.8,
     thinning: 0.4,
   },
   tone: [
@@ -140,8 +140,8 @@ const SIDES: Section = {
     { guideCount: 2800, attraction: 0.1, variation: 0.7, frizzMm: 0.2, toneSigma: 0.25 },
   ],
   bundle: {
-    strandCount: 3,
-    widthMm: 0.15,
+    strandCount: 2,
+    widthMm: 0.21,
     rootSpreadMm: 1.2,
     tipSpreadMm: 1.2,
     frizzMm: 0.7,
@@ -276,6 +276,7 @@ export const TEXTURED_CROP: HaircutStyle = {
     [85, 1],
   ],
   scalpOpacity: 0.8,
+  hairlineSoftness: 0.75,
   coilyVariant: { sections: [COILY_TOP, SIDES], gloss: 0.45 },
   gloss: 1.1,
   contactShadowStrength: 0.2,
