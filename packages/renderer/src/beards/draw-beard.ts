@@ -1,14 +1,15 @@
 /** Draws a beard on skin that is ready for it: follicle shadow first, then the strands. */
+import { Box3 } from "three";
 import { getLuminance, scaleRgb, type Rgb } from "../image/color";
 import { compositeShadow } from "../image/compositor";
 import { multiplyPlanes } from "../image/plane";
-import { resizePlane } from "../image/resample";
+import { resamplePlane } from "../image/resample";
 import { createRandom } from "../math/random";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createRegionViewport, type Viewport } from "../scene/viewport";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import { drawStrands } from "../strands/draw-strands";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
@@ -17,7 +18,7 @@ import type { BeardStyle } from "./beard-styles";
 import { renderBeardDepth } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
 import { createDensityMap, renderDensity } from "./density-map";
-import { scatterFollicles } from "./follicles";
+import { scatterFollicles, type Follicle } from "./follicles";
 import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
 
@@ -35,9 +36,25 @@ const THROAT_MM = { y: -120, z: -30 };
 /** Dark hair below the surface of the skin gives it a blue-grey cast. */
 const FOLLICLE_ABSORPTION: Rgb = [0.1, 0.085, 0.07];
 const GLOSS = 0.8;
+const SHADOW_MARGIN_MM = 16;
+/** A strand and its shadow end this many lengths below the root. */
+const DROP_PER_LENGTH = 1.2;
 const SHADOW_CELL_MM = 1.6;
 const CAST_SHADOW_STRENGTH = { pigmented: 0.4, grey: 0.25 };
 const CONTACT_SHADOW_PER_MM = 0.008;
+
+function createStrandViewport(
+  { head, photo }: Scene,
+  follicles: readonly Follicle[],
+  style: BeardStyle,
+): Viewport {
+  const box = new Box3().setFromPoints(
+    follicles.map((follicle) => follicle.root.clone().applyMatrix4(head.headToImage)),
+  );
+  box.expandByScalar(SHADOW_MARGIN_MM * head.pixelsPerMm);
+  box.max.y += DROP_PER_LENGTH * style.lengthMm.chin * head.pixelsPerMm;
+  return createRegionViewport(head, getEnclosingRegion(box, photo), MAX_PIXELS_PER_MM);
+}
 
 function createOccluder({ chart, personMask }: BeardTarget, viewport: Viewport): Occluder {
   const depth = renderBeardDepth(chart.surface, viewport);
@@ -45,7 +62,7 @@ function createOccluder({ chart, personMask }: BeardTarget, viewport: Viewport):
   for (let index = 0; index < depth.data.length; index++) {
     if (depth.data[index] === FAR_DEPTH) depth.data[index] = throatDepth;
   }
-  return { depth, alpha: resizePlane(personMask, viewport) };
+  return { depth, alpha: resamplePlane(personMask, chart.viewport, viewport) };
 }
 
 function getFollicleAbsorption(
@@ -64,10 +81,8 @@ export function drawBeard(
 ): void {
   const { chart } = target;
   const densityMap = createDensityMap(style);
-  const growthMask = excludeMouth(
-    multiplyPlanes(target.growthMask, target.writeMask),
-    chart.viewport,
-  );
+  const writeMask = excludeMouth(target.writeMask, chart.viewport);
+  const growthMask = multiplyPlanes(target.growthMask, writeMask);
   const follicleShadow = multiplyPlanes(renderDensity(densityMap, chart), growthMask);
   compositeShadow(
     scene.photo,
@@ -77,18 +92,19 @@ export function drawBeard(
   );
 
   const random = createRandom(RANDOM_SEED);
-  const viewport = createRegionViewport(scene.head, chart.viewport.region, MAX_PIXELS_PER_MM);
-  const strands = new StrandBuffer(viewport.head);
-  const strandWidthMm = evaluateCurve(STRAND_WIDTH_MM_BY_PIXELS_PER_MM, viewport.head.pixelsPerMm);
+
+  const strandWidthMm = evaluateCurve(STRAND_WIDTH_MM_BY_PIXELS_PER_MM, scene.head.pixelsPerMm);
   const strandsPerCm2 = (style.strandsPerCm2 * NOMINAL_STRAND_WIDTH_MM) / strandWidthMm;
   const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
+  const viewport = createStrandViewport(scene, follicles, style);
+  const strands = new StrandBuffer(viewport.head);
   groomBeard(strands, follicles, style, appearance, strandWidthMm, random);
   drawStrands(scene, viewport, strands, {
     pigmentColor: appearance.pigmentColor,
     greyColor: appearance.greyColor,
     gloss: GLOSS,
     occluder: createOccluder(target, viewport),
-    writeMask: excludeMouth(resizePlane(target.writeMask, viewport), viewport),
+    writeMask: resamplePlane(writeMask, chart.viewport, viewport),
     volumeCenterMm: VOLUME_CENTER_MM,
     shadowCellMm: SHADOW_CELL_MM,
     castShadowStrength: lerp(

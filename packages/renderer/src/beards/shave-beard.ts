@@ -2,7 +2,7 @@
 import { blurPlane } from "../image/blur";
 import { compositeImage } from "../image/compositor";
 import type { Image } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { generatePlane, multiplyPlanes, samplePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
@@ -54,13 +54,19 @@ function extendSurroundings(skin: Image, face: LowerFace, levels: Plane): void {
   const known = generatePlane(levels, (index) =>
     Number(levels.data[index] < THICK_BEARD_LEVELS[1]),
   );
-  const inside = thresholdLevels(resizePlane(levels, skin), NEW_OUTLINE_LEVELS).data;
-  fillSmooth(face.image, known).channels.forEach((channel, channelIndex) => {
-    const surroundings = resizePlane(channel, skin).data;
-    const { data } = skin.channels[channelIndex];
-    for (let index = 0; index < data.length; index++)
-      data[index] = lerp(surroundings[index], data[index], inside[index]);
-  });
+  const surroundings = fillSmooth(face.image, known).channels;
+  const fineLevels = resizePlane(levels, skin).data;
+  for (let index = 0; index < fineLevels.length; index++) {
+    const level = fineLevels[index];
+    if (level < THICK_BEARD_LEVELS[0] / 4 || level >= NEW_OUTLINE_LEVELS[1]) continue;
+    const x = (((index % skin.width) + 0.5) * levels.width) / skin.width;
+    const y = ((Math.floor(index / skin.width) + 0.5) * levels.height) / skin.height;
+    const skinWeight = smoothstep(NEW_OUTLINE_LEVELS[0], NEW_OUTLINE_LEVELS[1], level);
+    for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
+      const { data } = skin.channels[channelIndex];
+      data[index] = lerp(samplePlane(surroundings[channelIndex], x, y), data[index], skinWeight);
+    }
+  }
 }
 
 /** Only the jaw gets a new outline. The neck and the ears keep their own. */

@@ -4,13 +4,14 @@ import { blurPlane } from "../image/blur";
 import { getLuminance } from "../image/color";
 import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
 import { mapChannels } from "../image/image";
-import { multiplyPlanes, type Plane } from "../image/plane";
+import type { Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
 import { colorizeStrands, type HairMaterial } from "./colorize-strands";
-import { createOpacityMap, sampleCoverage } from "./opacity-map";
+import { sampleCoverage } from "./coverage-samples";
+import { createOpacityMap } from "./opacity-map";
 import { rasterizeStrands, type Occluder } from "./rasterize-strands";
 import { shadeStrands, type HairLight } from "./shade-strands";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
@@ -32,6 +33,7 @@ const LIGHT_HAIR = { luminance: 0.65, extinction: 0.4 };
 /** Blur that antialiasing already gives a strand. */
 const RASTER_SIGMA_PX = 0.6;
 const MIN_BLUR_SIGMA_PX = 0.3;
+const FULL_MASK_WEIGHT = 0.999;
 /** Roots may lie this far behind the occluder, whose depth is approximate. */
 const DEPTH_BIAS_MM = 5;
 
@@ -55,16 +57,21 @@ function computeExtinction(
   );
 }
 
-function mapLayer({ color, alpha }: Layer, transform: (plane: Plane) => Plane): Layer {
-  return { color: mapChannels(color, transform), alpha: transform(alpha) };
+function applyWriteMask(planes: readonly Plane[], { data: weights }: Plane): void {
+  for (let index = 0; index < weights.length; index++) {
+    if (weights[index] >= FULL_MASK_WEIGHT) continue;
+    for (const { data } of planes) data[index] *= weights[index];
+  }
 }
 
 function matchPhotoBlur(layer: Layer, scene: Scene, viewport: Viewport): Layer {
   const photoSigmaPx = (scene.blurSigmaPx * viewport.width) / viewport.region.width;
   const sigmaPx = Math.sqrt(Math.max(0, photoSigmaPx ** 2 - RASTER_SIGMA_PX ** 2));
-  return sigmaPx < MIN_BLUR_SIGMA_PX
-    ? layer
-    : mapLayer(layer, (plane) => blurPlane(plane, sigmaPx));
+  if (sigmaPx < MIN_BLUR_SIGMA_PX) return layer;
+  return {
+    color: mapChannels(layer.color, (channel) => blurPlane(channel, sigmaPx)),
+    alpha: blurPlane(layer.alpha, sigmaPx),
+  };
 }
 
 /** Draws `strands` and their shadows into `scene.photo`. Planes in `options` have the size of `viewport`. */
@@ -80,21 +87,18 @@ export function drawStrands(
   const samples = sampleCoverage(strands, options.shadowCellMm * head.pixelsPerMm);
   const lights = [...extraLights, ...scene.lighting.lights].map((light) => ({
     ...light,
-    opacityMap: createOpacityMap(samples, light.direction, center),
+    opacityMap: createOpacityMap(samples, light.direction),
   }));
   const shading = shadeStrands(strands, lights, center, computeExtinction(strands, options));
   const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
-  let layer = matchPhotoBlur(
+  const layer = matchPhotoBlur(
     colorizeStrands(pixels, viewport, options, scene.lighting),
     scene,
     viewport,
   );
   const skinLights = lights.slice(extraLights.length);
-  let shadow = computeStrandShadow(head, layer.alpha, occluder, skinLights, options);
-  if (writeMask) {
-    layer = mapLayer(layer, (plane) => multiplyPlanes(plane, writeMask));
-    shadow = multiplyPlanes(shadow, writeMask);
-  }
+  const shadow = computeStrandShadow(head, layer.alpha, occluder, skinLights, options);
+  if (writeMask) applyWriteMask([...layer.color.channels, layer.alpha, shadow], writeMask);
   compositeShadow(scene.photo, viewport, shadow);
   compositeLayer(scene.photo, viewport, layer, scene.grainSigma);
 }

@@ -13,7 +13,7 @@ export const VERTEX_LAYOUT = {
   stride: 9,
 } as const;
 
-const INITIAL_VERTEX_CAPACITY = 1 << 18;
+const INITIAL_VERTEX_CAPACITY = 1 << 16;
 
 export class StrandBuffer {
   vertices = new Float32Array(INITIAL_VERTEX_CAPACITY * VERTEX_LAYOUT.stride);
