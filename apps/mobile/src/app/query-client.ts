@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from "@tanstack/react-query";
+import { MutationCache, notifyManager, QueryClient } from "@tanstack/react-query";
 import { showToast } from "../components/toast";
 
 declare module "@tanstack/react-query" {
@@ -16,6 +16,9 @@ export const RECORD_QUERY_OPTIONS = {
 } as const;
 
 export function createQueryClient(): QueryClient {
+  // With the default timer, the second tap of a double tap can precede the render of `isPending`.
+  notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
+
   return new QueryClient({
     // Most operations use local storage, so none waits for a connection.
     defaultOptions: {

@@ -11,7 +11,10 @@ export const FILE_MUTATION_SCOPE = { id: "files" };
  * Deletes what an interrupted write or delete left behind: temporary files, and the files and
  * landmarks whose ID has no key. Deletes no stored file when listing the keys fails.
  */
-export async function deleteOrphans({ fileStore, recordStore }: AppServices): Promise<void> {
+export async function deleteOrphans({
+  fileStore,
+  recordStore,
+}: Pick<AppServices, "fileStore" | "recordStore">): Promise<void> {
   const fileNames = await fileStore.listFileNames();
   const keys = await recordStore.listKeys();
   const ownerKeys = keys.filter((key) => !key.startsWith(LANDMARKS_KEY_PREFIX));

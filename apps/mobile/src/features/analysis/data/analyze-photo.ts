@@ -8,12 +8,13 @@ import type { Analysis } from "../domain/analysis";
 import { computeFaceBounds } from "../domain/face-crop";
 import { saveAnalysis } from "./analysis-records";
 
-type AnalysisStatus = "ok" | "model_failed" | CaptureProblem;
+type AnalysisStatus = "ok" | "aborted" | "model_failed" | CaptureProblem;
 
 async function createAnalysis(
   services: AppServices,
   sourceUri: string,
   id: string,
+  signal: AbortSignal | undefined,
 ): Promise<AnalysisStatus> {
   const { faceLandmarker, fileStore, photoImporter } = services;
   const photoPath = getImageFileName(id);
@@ -27,6 +28,7 @@ async function createAnalysis(
     .detectFace(fileStore.getUri(photoPath))
     .then(analyzeFace)
     .catch(() => ({ status: "model_failed" as const }));
+  if (signal?.aborted) return "aborted";
   if (outcome.status !== "ok") return outcome.status;
 
   const { points, overlay } = outcome;
@@ -53,17 +55,18 @@ async function createAnalysis(
 export async function analyzePhoto(
   services: AppServices,
   sourceUri: string,
+  signal?: AbortSignal,
 ): Promise<{ status: AnalysisStatus; analysisId: string }> {
   const { fileStore, recordStore } = services;
   const analysisId = createUuid();
-  const status = await createAnalysis(services, sourceUri, analysisId);
+  const status = await createAnalysis(services, sourceUri, analysisId, signal);
 
   const deletions: Promise<void>[] = [];
   if (status !== "ok") {
     deletions.push(recordStore.deleteRecords([getLandmarksKey(analysisId)]));
     deletions.push(fileStore.deleteFile(getImageFileName(analysisId)));
   }
-  if (status !== "model_failed") deletions.push(fileStore.deleteTemporaryFiles());
+  if (!signal && status !== "model_failed") deletions.push(fileStore.deleteTemporaryFiles());
   // The cleanup at the next launch repeats a deletion that fails.
   await Promise.allSettled(deletions);
 

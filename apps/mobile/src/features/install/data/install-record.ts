@@ -28,34 +28,39 @@ export function getInstallQuery({ recordStore }: AppServices) {
   });
 }
 
-/** Stores an install with a new ID. It keeps the subscription state of `previousInstall`. */
-export async function createInstall(
-  services: AppServices,
-  previousInstall?: Install,
-): Promise<void> {
-  const install: Install = {
-    schemaVersion: 1,
-    id: createUuid(),
-    createdAt: new Date().toISOString(),
-    isPro: previousInstall?.isPro ?? false,
-    proCheckedAt: previousInstall?.proCheckedAt,
-    purchaseStartedAt: previousInstall?.purchaseStartedAt,
-  };
+function generateInstall(): Install {
+  return { schemaVersion: 1, id: createUuid(), createdAt: new Date().toISOString(), isPro: false };
+}
+
+export async function createInstall(services: AppServices): Promise<void> {
+  const install = generateInstall();
   await services.recordStore.writeRecord(INSTALL_KEY, install);
   services.queryClient.setQueryData(getInstallQuery(services).queryKey, install);
 }
 
+/** Keeps only the subscription state. The old ID goes out of use even when the write rejects. */
+export function replaceInstall(
+  services: AppServices,
+  { isPro, proCheckedAt, purchaseStartedAt }: Install,
+): Promise<void> {
+  const install: Install = { ...generateInstall(), isPro, proCheckedAt, purchaseStartedAt };
+  services.queryClient.setQueryData(getInstallQuery(services).queryKey, install);
+  return services.recordStore.writeRecord(INSTALL_KEY, install);
+}
+
+/**
+ * Updates what the install caches from the store and the server. Never rejects: after a failed
+ * write the changes last until the app exits, so a purchase or a preview does not fail with it.
+ */
 export async function updateInstall(
   services: AppServices,
   getChanges: (install: Install) => Partial<Install>,
 ): Promise<void> {
-  const updatedInstall = await services.recordStore.updateRecord(
-    INSTALL_KEY,
-    installSchema,
-    (install) => ({
-      ...install,
-      ...getChanges(install),
-    }),
+  const { queryClient, recordStore } = services;
+  const applyChanges = (install: Install): Install => ({ ...install, ...getChanges(install) });
+  queryClient.setQueryData(
+    getInstallQuery(services).queryKey,
+    (install) => install && applyChanges(install),
   );
-  services.queryClient.setQueryData(getInstallQuery(services).queryKey, updatedInstall);
+  await recordStore.updateRecord(INSTALL_KEY, installSchema, applyChanges).catch(() => undefined);
 }

@@ -15,7 +15,11 @@ const MIN_POLL_DELAY_MS = 1;
 
 const MAX_RETRY_COUNT = 2;
 const RETRY_DELAY_MS = 1_000;
-const TRANSIENT_ERROR_CODES: readonly PreviewErrorCode[] = ["unreachable", "service_unavailable"];
+const TRANSIENT_ERROR_CODES: readonly PreviewErrorCode[] = [
+  "unreachable",
+  "internal_error",
+  "service_unavailable",
+];
 
 /**
  * Drives a pending `preview` until it is ready or failed. The timeout counts from mount, so a

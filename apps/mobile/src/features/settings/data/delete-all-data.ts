@@ -1,7 +1,7 @@
 import type { AppServices } from "../../../app/services-context";
 import { deleteOrphans } from "../../../storage/delete-orphans";
 import { getAnalysesQuery } from "../../analysis/data/analysis-records";
-import { createInstall, type Install } from "../../install/data/install-record";
+import { replaceInstall, type Install } from "../../install/data/install-record";
 import { getPreviewsQuery, PREVIEW_POLL_QUERY_KEY } from "../../previews/data/preview-records";
 import { deleteRemoteInstall } from "../../previews/data/remote-deletion";
 import { DEFAULT_PREFERENCES, getPreferencesQuery } from "./preferences-record";
@@ -23,7 +23,7 @@ export async function deleteAllData(
   const [isRemoteDataDeleted] = await Promise.all([
     deleteRemoteInstall(services, install.id),
     deleteOrphans(services),
-    createInstall(services, install),
+    replaceInstall(services, install),
   ]);
   return { isRemoteDataDeleted };
 }

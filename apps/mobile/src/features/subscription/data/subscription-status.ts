@@ -4,7 +4,7 @@ import { isFuture } from "date-fns/isFuture";
 import { isWithinInterval } from "date-fns/isWithinInterval";
 import type { AppServices } from "../../../app/services-context";
 import type { PurchaseOutcome, SubscriptionStatus } from "../../../app/services/billing";
-import { updateInstall, type Install } from "../../install/data/install-record";
+import { getInstallQuery, updateInstall, type Install } from "../../install/data/install-record";
 
 const STATUS_CACHE_HOURS = 24;
 /** After this time, launch stops asking the store about a purchase that never completed. */
@@ -45,10 +45,15 @@ export async function restorePurchases(services: AppServices): Promise<Subscript
 
 /** A purchase that rejects stays marked as unfinished, because the store may have charged for it. */
 export async function purchaseSubscription(services: AppServices): Promise<PurchaseOutcome> {
+  const previousInstall = services.queryClient.getQueryData(getInstallQuery(services).queryKey);
   await updateInstall(services, () => ({ purchaseStartedAt: new Date().toISOString() }));
   const outcome = await services.billing.purchase();
   if (outcome === "purchased") await cacheStatus(services, true);
-  if (outcome === "cancelled")
-    await updateInstall(services, () => ({ purchaseStartedAt: undefined }));
+  if (outcome === "cancelled") {
+    // An earlier purchase may still be pending.
+    await updateInstall(services, () => ({
+      purchaseStartedAt: previousInstall?.purchaseStartedAt,
+    }));
+  }
   return outcome;
 }
