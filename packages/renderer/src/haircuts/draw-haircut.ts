@@ -2,7 +2,7 @@
 import type { HaircutLookId } from "@facewise/contract";
 import type { HairColor } from "../hair/hair-color";
 import { createRgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
-import { clamp, lerp } from "../math/scalar";
+import { clamp, evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
