@@ -10,10 +10,19 @@ export interface Occluder {
 }
 
 /** A pixel takes no further strands once it has this alpha. */
-export const OPAQUE_ALPHA = 0.985;
+export const OPAQUE_ALPHA = 0.95;
+
+const { stride: VERTEX_STRIDE, width: VERTEX_WIDTH } = VERTEX_LAYOUT;
+const {
+  stride: SHADING_STRIDE,
+  pigment: PIGMENT,
+  grey: GREY,
+  specular: SPECULAR,
+  alpha: ALPHA,
+} = SHADING_LAYOUT;
 
 const DEPTH_BUCKET_COUNT = 8192;
-const DEPTH_BUCKETS_PER_PX = 1;
+const DEPTH_BUCKETS_PER_PX = 0.5;
 
 /** Counting sort. Returns the end vertex of each segment, nearest segment first. */
 function sortSegments({ vertices, vertexCount }: StrandBuffer): Int32Array {
@@ -37,20 +46,28 @@ function sortSegments({ vertices, vertexCount }: StrandBuffer): Int32Array {
   return order;
 }
 
+/** The layer being drawn, and what every segment reads. */
+interface RasterTarget extends Occluder {
+  readonly pixels: Float32Array;
+  /** 1 where `pixels` is opaque. Unlike `pixels`, it is small enough to stay in the cache. */
+  readonly opaqueFlags: Uint8Array;
+  readonly depthBiasPx: number;
+}
+
 /** Steps along the segment's major axis and covers a span of pixels on its minor axis. */
 function drawSegment(
-  pixels: Float32Array,
+  target: RasterTarget,
   vertices: Float32Array,
   shading: Float32Array,
   endIndex: number,
-  occluder: Occluder,
-  depthBiasPx: number,
 ): void {
-  const { stride } = VERTEX_LAYOUT;
-  const { stride: shadingStride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
-  const { width, height, data: occluderDepths } = occluder.depth;
-  const end = endIndex * stride;
-  const start = end - stride;
+  const { pixels, opaqueFlags } = target;
+  const width = target.depth.width | 0;
+  const height = target.depth.height | 0;
+  const occluderDepths = target.depth.data;
+  const occluderAlphas = target.alpha.data;
+  const end = endIndex * VERTEX_STRIDE;
+  const start = end - VERTEX_STRIDE;
   const deltaX = vertices[end] - vertices[start];
   const deltaY = vertices[end + 1] - vertices[start + 1];
   const isSteep = Math.abs(deltaY) > Math.abs(deltaX);
@@ -59,7 +76,6 @@ function drawSegment(
 
   const minorDelta = isSteep ? deltaX : deltaY;
   const majorStart = vertices[isSteep ? start + 1 : start];
-  const minorStart = vertices[isSteep ? start : start + 1];
   const majorStride = isSteep ? width : 1;
   const minorStride = isSteep ? 1 : width;
   const minorLimit = isSteep ? width : height;
@@ -70,41 +86,47 @@ function drawSegment(
   );
   const inverseDelta = 1 / majorDelta;
   const thickness =
-    vertices[end + VERTEX_LAYOUT.width] *
+    vertices[end + VERTEX_WIDTH] *
     Math.sqrt(deltaX * deltaX + deltaY * deltaY) *
     Math.abs(inverseDelta);
   // A strand thinner than a pixel is drawn one pixel wide and proportionally transparent.
-  const halfSpan = Math.max(1, thickness) / 2;
+  const span = Math.max(1, thickness);
   const opacity = Math.min(1, thickness);
-  const startDepth = vertices[start + 2] + depthBiasPx;
+  const minorStart = vertices[isSteep ? start : start + 1] - span / 2;
+  const startDepth = vertices[start + 2] + target.depthBiasPx;
   const depthDelta = vertices[end + 2] - vertices[start + 2];
-  const endShading = endIndex * shadingStride;
-  const startShading = endShading - shadingStride;
+  const endShading = endIndex * SHADING_STRIDE;
+  const startPigment = shading[endShading - SHADING_STRIDE + PIGMENT];
+  const startGrey = shading[endShading - SHADING_STRIDE + GREY];
+  const startSpecular = shading[endShading - SHADING_STRIDE + SPECULAR];
+  const pigmentDelta = shading[endShading + PIGMENT] - startPigment;
+  const greyDelta = shading[endShading + GREY] - startGrey;
+  const specularDelta = shading[endShading + SPECULAR] - startSpecular;
 
-  for (let major = majorMin | 0; major < majorMax; major++) {
-    const entry = Math.max(major, majorMin);
-    const exit = Math.min(major + 1, majorMax);
-    const fraction = ((entry + exit) / 2 - majorStart) * inverseDelta;
-    const center = minorStart + minorDelta * fraction;
-    const minorMin = Math.max(0, center - halfSpan);
-    const minorMax = Math.min(minorLimit, center + halfSpan);
+  const majorEnd = (majorMax + 0.5) | 0;
+  for (let major = (majorMin + 0.5) | 0; major < majorEnd; major++) {
+    const fraction = (major + 0.5 - majorStart) * inverseDelta;
+    const spanStart = minorStart + minorDelta * fraction;
+    const minorMin = Math.max(0, spanStart);
+    const minorMax = Math.min(minorLimit, spanStart + span);
     for (let minor = minorMin | 0; minor < minorMax; minor++) {
-      const pixelIndex = major * majorStride + minor * minorStride;
-      const target = pixelIndex * shadingStride;
-      if (pixels[target + alpha] >= OPAQUE_ALPHA) continue;
-      const area = (exit - entry) * (Math.min(minor + 1, minorMax) - Math.max(minor, minorMin));
-      let weight = (1 - pixels[target + alpha]) * opacity * area;
-      if (startDepth + depthDelta * fraction < occluderDepths[pixelIndex])
-        weight *= 1 - occluder.alpha.data[pixelIndex];
-      const endWeight = weight * fraction;
-      const startWeight = weight - endWeight;
-      pixels[target + pigment] +=
-        startWeight * shading[startShading + pigment] + endWeight * shading[endShading + pigment];
-      pixels[target + grey] +=
-        startWeight * shading[startShading + grey] + endWeight * shading[endShading + grey];
-      pixels[target + specular] +=
-        startWeight * shading[startShading + specular] + endWeight * shading[endShading + specular];
-      pixels[target + alpha] += weight;
+      const pixelIndex = (Math.imul(major, majorStride) + Math.imul(minor, minorStride)) | 0;
+      if (opaqueFlags[pixelIndex] === 1) continue;
+      const offset = Math.imul(pixelIndex, SHADING_STRIDE);
+      const alpha = pixels[offset + ALPHA];
+      let weight =
+        (1 - alpha) * opacity * (Math.min(minor + 1, minorMax) - Math.max(minor, minorMin));
+      const occlusion =
+        startDepth + depthDelta * fraction < occluderDepths[pixelIndex]
+          ? occluderAlphas[pixelIndex]
+          : 0;
+      if (occlusion >= 1) continue;
+      weight *= 1 - occlusion;
+      pixels[offset + PIGMENT] += weight * (startPigment + pigmentDelta * fraction);
+      pixels[offset + GREY] += weight * (startGrey + greyDelta * fraction);
+      pixels[offset + SPECULAR] += weight * (startSpecular + specularDelta * fraction);
+      pixels[offset + ALPHA] = alpha + weight;
+      if (alpha + weight >= OPAQUE_ALPHA) opaqueFlags[pixelIndex] = 1;
     }
   }
 }
@@ -116,13 +138,19 @@ function drawSegment(
 export function rasterizeStrands(
   strands: StrandBuffer,
   shading: Float32Array,
-  occluder: Occluder,
+  { depth, alpha }: Occluder,
   depthBiasPx: number,
 ): Float32Array {
-  const pixels = new Float32Array(occluder.depth.data.length * SHADING_LAYOUT.stride);
+  const pixels = new Float32Array(depth.data.length * SHADING_STRIDE);
+  const target = {
+    depth,
+    alpha,
+    pixels,
+    opaqueFlags: new Uint8Array(depth.data.length),
+    depthBiasPx,
+  };
   const order = sortSegments(strands);
-  for (let rank = 0; rank < order.length; rank++) {
-    drawSegment(pixels, strands.vertices, shading, order[rank], occluder, depthBiasPx);
-  }
+  for (let rank = 0; rank < order.length; rank++)
+    drawSegment(target, strands.vertices, shading, order[rank]);
   return pixels;
 }
