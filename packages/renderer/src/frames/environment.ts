@@ -16,7 +16,7 @@ const MAP_RADIUS = MAP_SIZE.width / 2;
 
 const KEY_LIGHT: AreaLight = { radiance: 22, halfSize: 0.18 };
 const FILL_LIGHT: AreaLight = { radiance: 13, halfSize: 0.2 };
-const PENUMBRA_EDGES = [1.4, 0.5] as const;
+const PENUMBRA_EDGES = { none: 1.4, full: 0.5 };
 const MIN_LIGHT_COSINE = 0.8;
 
 const FLOOR_RADIANCE = 0.22;
@@ -46,8 +46,8 @@ function getLightRadiance(direction: Vector3, center: Vector3, light: AreaLight)
   const vertical = Math.abs(direction.y - cosine * center.y) / scale;
   return (
     light.radiance *
-    smoothstep(...PENUMBRA_EDGES, horizontal) *
-    smoothstep(...PENUMBRA_EDGES, vertical)
+    smoothstep(PENUMBRA_EDGES.none, PENUMBRA_EDGES.full, horizontal) *
+    smoothstep(PENUMBRA_EDGES.none, PENUMBRA_EDGES.full, vertical)
   );
 }
 

@@ -41,7 +41,7 @@ const CRYSTAL_REFLECTANCE = 0.06;
 /** Total internal reflection pipes light to the bevel and darkens the outermost edge. */
 const CRYSTAL_BEVEL_GLOW = 0.6;
 const CRYSTAL_BEVEL_NORMAL_Z = { flat: 0.95, bevel: 0.8 };
-const CRYSTAL_GLOW_EDGES = [-0.5, 0.9] as const;
+const CRYSTAL_GLOW_EDGES = { none: -0.5, full: 0.9 };
 const CRYSTAL_EDGE_TRANSMITTANCE = 0.22;
 
 function getFaceWeight({ normal }: SurfaceSample): number {
@@ -129,7 +129,9 @@ function createCrystalShader({ transmittance }: CrystalMaterial, context: Shadin
       (1 - edgeWeight);
     const scattered =
       CRYSTAL_HAZE * getIrradiance(sample, lighting) +
-      CRYSTAL_BEVEL_GLOW * bevelWeight * smoothstep(...CRYSTAL_GLOW_EDGES, glint + normal.y / 2);
+      CRYSTAL_BEVEL_GLOW *
+        bevelWeight *
+        smoothstep(CRYSTAL_GLOW_EDGES.none, CRYSTAL_GLOW_EDGES.full, glint + normal.y / 2);
     const mirrored =
       CRYSTAL_REFLECTANCE *
       sampleEnvironment(environment, normal.x, normal.y) *

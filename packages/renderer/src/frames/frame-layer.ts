@@ -1,12 +1,11 @@
-/** Draws a frame in three passes: lenses, frosted parts, then the body. */
+/** Assigns a shader to each surface of a frame and draws its parts. */
 import type { FinishId } from "@facewise/contract";
 import { scaleRgb } from "../image/color";
 import type { Layer } from "../image/compositor";
-import { createImage, type Image } from "../image/image";
-import { createPlane } from "../image/plane";
+import type { Image } from "../image/image";
+import type { Plane } from "../image/plane";
 import { clamp } from "../math/scalar";
 import type { Lighting } from "../scene/lighting";
-import { bakeEnvironment } from "./environment";
 import { createFinishShader } from "./finish-shaders";
 import { FINISH_MATERIALS } from "./finishes";
 import { drawPass, type FramePass } from "./frame-pass";
@@ -19,26 +18,14 @@ export interface FrameLayerOptions extends Pick<FramePass, "parts" | "camera" | 
   readonly style: FrameStyle;
   readonly finishId: FinishId;
   readonly lighting: Lighting;
+  readonly environment: Plane;
   /** Sets the size of the layer. */
   readonly background: Image;
 }
 
-interface PassSettings {
-  readonly surfaces: readonly Surface[];
-  readonly samplesPerMm: number;
-  readonly minSupersampling: number;
-}
-
-const PASSES: readonly PassSettings[] = [
-  { surfaces: ["lens"], samplesPerMm: 0, minSupersampling: 1 },
-  {
-    surfaces: ["mountedLensEdge", "bareLensEdge", "nosePad"],
-    samplesPerMm: 5,
-    minSupersampling: 1,
-  },
-  // Highlights on wire alias at a lower rate.
-  { surfaces: ["acetate", "metal"], samplesPerMm: 8, minSupersampling: 2 },
-];
+/** Highlights on wire alias at a lower rate. */
+const SAMPLES_PER_MM = 8;
+const MIN_SUPERSAMPLING = 2;
 const MAX_SUPERSAMPLING = 6;
 
 const MOUNTED_LENS_EDGE_OPACITY = 0.3;
@@ -50,7 +37,7 @@ function createShaders(options: FrameLayerOptions): Record<Surface, Shader> {
   const context = {
     lighting,
     background,
-    environment: bakeEnvironment(lighting),
+    environment: options.environment,
     pixelsPerMm: camera.pixelsPerMm,
   };
   const metalFinishId = style.acetate?.hardwareFinishId ?? finishId;
@@ -69,18 +56,14 @@ const FLARE_PER_BLACK_LEVEL = 0.7;
 
 export function renderFrameLayer(options: FrameLayerOptions): Layer {
   const { parts, camera, getVisibility, background, lighting } = options;
-  const layer = { color: createImage(background), alpha: createPlane(background) };
-  const shaders = createShaders(options);
-  for (const { surfaces, samplesPerMm, minSupersampling } of PASSES) {
-    const supersampling = Math.round(samplesPerMm / camera.pixelsPerMm);
-    drawPass(layer, {
-      parts: parts.filter((part) => surfaces.includes(part.surface)),
-      camera,
-      shaders,
-      supersampling: clamp(supersampling, minSupersampling, MAX_SUPERSAMPLING) | 0,
-      flare: scaleRgb(lighting.blackLevel, FLARE_PER_BLACK_LEVEL),
-      getVisibility,
-    });
-  }
-  return layer;
+  const hasEdges = parts.some((part) => part.surface !== "lens");
+  const supersampling = Math.round(SAMPLES_PER_MM / camera.pixelsPerMm);
+  return renderPass(background, {
+    parts,
+    camera,
+    shaders: createShaders(options),
+    supersampling: hasEdges ? clamp(supersampling, MIN_SUPERSAMPLING, MAX_SUPERSAMPLING) | 0 : 1,
+    flare: scaleRgb(lighting.blackLevel, FLARE_PER_BLACK_LEVEL),
+    getVisibility,
+  });
 }

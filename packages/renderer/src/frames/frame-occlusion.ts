@@ -1,9 +1,7 @@
 /** What hides parts of a frame: the head, the ears, hair and head coverings. */
 import type { Vector3 } from "three";
-import { findUpperFaceCover } from "../hair/upper-face-cover";
 import type { Image } from "../image/image";
-import { createPlane, type Plane, type Size } from "../image/plane";
-import type { Grid } from "../image/resample";
+import type { Plane, Size } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
 import { createMesh, rasterizeMesh } from "../raster/triangles";
 import { FACE_CONTOUR_INDICES, FACE_TRIANGLES } from "../scene/face-mesh";
@@ -12,7 +10,6 @@ import { createSkinTest } from "../scene/skin-resemblance";
 import type { Ear } from "./ears";
 import type { FrameCamera } from "./frame-camera";
 import type { FramePass } from "./frame-pass";
-import { hasFringe } from "./fringe";
 
 const REAR_OF_HEAD_Z_MM = -150;
 /** The mesh's depth is approximate, so a part fades out only this far behind it. */
@@ -23,7 +20,7 @@ const EAR_FADE_MM = { visible: 0, hidden: -8 };
 const FRINGE_X_MM = { inFront: 46, behind: 66 };
 const FRINGE_CLEARANCE_MM = { inFront: 18, behind: 34 };
 /** A half-covered rim would look transparent, so the cover's edge is sharpened to this range. */
-const FRINGE_EDGE = [0.3, 0.75] as const;
+const FRINGE_EDGE = { none: 0.3, full: 0.75 };
 const TEMPLE_Z_MM = { start: -16, underCover: -30 };
 
 /** Rasterizes the face mesh with its contour extruded to the rear. `facePoints` is in frame space. */
@@ -47,9 +44,10 @@ export function renderHeadDepth(
   return rasterizeMesh(size, createMesh(points, FACE_TRIANGLES.concat(sideTriangles))).depth;
 }
 
-/** The plane and the image have the size of `grid`. */
+/** The planes and the image have the size of the frame's layer. */
 interface Occluders {
-  readonly grid: Grid;
+  /** Opacity of a fringe or a head covering. */
+  readonly cover: Plane;
   readonly headDepth: Plane;
   readonly background: Image;
   readonly ears: readonly Ear[];
@@ -60,8 +58,7 @@ export function createVisibilityTest(
   scene: Scene,
   occluders: Occluders,
 ): FramePass["getVisibility"] {
-  const { grid, headDepth, background, ears, pixelsPerMm } = occluders;
-  const cover = hasFringe(scene) ? findUpperFaceCover(scene, grid) : createPlane(grid);
+  const { cover, headDepth, background, ears, pixelsPerMm } = occluders;
   const [red, green, blue] = background.channels.map((channel) => channel.data);
   const testSkin = createSkinTest(scene.skinColor);
   return ({ column, row, position }, depthPx) => {
@@ -69,12 +66,14 @@ export function createVisibilityTest(
     const clearanceMm = (depthPx - headDepth.data[index]) / pixelsPerMm;
     const visibility = smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm);
     if (position.z > TEMPLE_Z_MM.start) {
+      if (position.y < 0 || cover.data[index] === 0) return visibility;
       const fringeWeight =
         smoothstep(FRINGE_X_MM.behind, FRINGE_X_MM.inFront, Math.abs(position.x)) *
         smoothstep(FRINGE_CLEARANCE_MM.behind, FRINGE_CLEARANCE_MM.inFront, clearanceMm);
-      return position.y > 0
-        ? visibility * (1 - smoothstep(...FRINGE_EDGE, fringeWeight * cover.data[index]))
-        : visibility;
+      return (
+        visibility *
+        (1 - smoothstep(FRINGE_EDGE.none, FRINGE_EDGE.full, fringeWeight * cover.data[index]))
+      );
     }
 
     // A temple lies on short hair, but passes under whatever covers the ear.

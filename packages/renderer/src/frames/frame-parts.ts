@@ -25,7 +25,7 @@ export interface FramePart {
 }
 
 const LENS_RING_SCALES = [1, 0.5, 0.001];
-const LENS_HALF_THICKNESS_MM = 1.2;
+const LENS_HALF_THICKNESS_MM = 0.7;
 const LENS_EDGE_HALF_WIDTH_MM = 0.6;
 
 const PATCH_CYCLES_PER_MM = 0.075;
@@ -33,7 +33,7 @@ const FLECK_CYCLES_PER_MM = 0.3;
 const FLECK_WEIGHT = 0.22;
 /** Patches are drawn out diagonally when the sheet is pressed. */
 const PATCH_SHEAR = 0.5;
-const PATCH_NOISE_EDGES = [-0.95, 0.4] as const;
+const PATCH_NOISE_EDGES = { none: -0.95, full: 0.4 };
 const GLINT_CYCLES_PER_MM = 0.03;
 const SPARKLE_CYCLES_PER_MM = 0.11;
 const SPARKLE_WEIGHT = 0.3;
@@ -47,7 +47,7 @@ function computePatchWeight(x: number, y: number, z: number): number {
     y * PATCH_CYCLES_PER_MM,
     z * PATCH_CYCLES_PER_MM,
   );
-  return smoothstep(...PATCH_NOISE_EDGES, patch + fleck);
+  return smoothstep(PATCH_NOISE_EDGES.none, PATCH_NOISE_EDGES.full, patch + fleck);
 }
 
 function computeGlint(x: number, y: number): number {
@@ -95,7 +95,11 @@ function buildFront(style: FrameStyle): FramePart[] {
   addPair("lens", buildLens(lens));
   addPair(
     wire?.rimRadiusMm === 0 ? "bareLensEdge" : "mountedLensEdge",
-    sweepOutline(lens, LENS_HALF_THICKNESS_MM, (wire?.rimRadiusMm ?? 0) + LENS_EDGE_HALF_WIDTH_MM),
+    sweepOutline(
+      lens,
+      LENS_HALF_THICKNESS_MM,
+      (wire?.rimRadiusMm ?? 0) + LENS_EDGE_HALF_WIDTH_MM,
+    ).translate(0, 0, -LENS_HALF_THICKNESS_MM),
   );
   if (acetate) addPair("acetate", buildAcetateFront(acetate, lens));
   if (acetate?.hasRivets) addPair("metal", buildRivet(style.hingeMm));

@@ -1,7 +1,9 @@
-/** One supersampled, deferred-shading pass over parts that hide each other. */
+/** One multisampled, deferred-shading pass over parts that hide each other. */
 import { Matrix3, Vector3 } from "three";
 import { encodeSrgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
+import { createImage } from "../image/image";
+import { createPlane, type Size } from "../image/plane";
 import { computeBarycentricWeights, rasterizeMesh, type Mesh } from "../raster/triangles";
 import { CAMERA_DISTANCE_MM, type FrameCamera } from "./frame-camera";
 import type { FramePart, Surface } from "./frame-parts";
@@ -100,25 +102,26 @@ function compressHighlight(value: number): number {
 }
 
 /** Tone mapping follows averaging, so that a highlight narrower than a pixel keeps its energy. */
-function blendPixel(
-  { color, alpha }: Layer,
-  index: number,
-  sums: Float64Array,
-  pass: FramePass,
-): void {
-  const coverage = sums[3] / (pass.supersampling * pass.supersampling);
-  for (let channel = 0; channel < 3; channel++) {
-    const { data } = color.channels[channel];
-    const value = encodeSrgb(compressHighlight(sums[channel] / sums[3] + pass.flare[channel]));
-    data[index] += (value - data[index]) * coverage;
+function blendRow({ color, alpha }: Layer, row: number, sums: Float64Array, pass: FramePass): void {
+  const { width } = alpha;
+  for (let column = 0; column < width; column++) {
+    const alphaSum = sums[column * 4 + 3];
+    if (alphaSum === 0) continue;
+    const index = row * width + column;
+    const coverage = alphaSum / (pass.supersampling * pass.supersampling);
+    for (let channel = 0; channel < 3; channel++) {
+      const { data } = color.channels[channel];
+      const radiance = sums[column * 4 + channel] / alphaSum + pass.flare[channel];
+      data[index] += (encodeSrgb(compressHighlight(radiance)) - data[index]) * coverage;
+    }
+    alpha.data[index] += (1 - alpha.data[index]) * coverage;
   }
-  alpha.data[index] += (1 - alpha.data[index]) * coverage;
 }
 
-/** Draws `pass.parts` over the contents of `layer`. */
-export function drawPass(layer: Layer, pass: FramePass): void {
+export function renderPass(size: Size, pass: FramePass): Layer {
   const { supersampling, getVisibility } = pass;
-  const { width, height } = layer.alpha;
+  const { width, height } = size;
+  const layer = { color: createImage(size), alpha: createPlane(size) };
   const sampleWidth = width * supersampling;
   const mesh = createPassMesh(pass);
   const { depth, triangleOffsets } = rasterizeMesh(
@@ -135,31 +138,53 @@ export function drawPass(layer: Layer, pass: FramePass): void {
     glint: 0,
   };
   const color = new Float64Array(4);
-  const sums = new Float64Array(4);
+  const sums = new Float64Array(4 * width);
 
-  function accumulateSample(x: number, y: number): void {
-    const triangleOffset = triangleOffsets[y * sampleWidth + x];
-    interpolateSample(mesh, triangleOffset, x, y, sample);
-    const visibility = getVisibility(sample, depth.data[y * sampleWidth + x] / supersampling);
+  /** Shades one of the pixel's samples in sample row `y`, weighted by how many are covered. */
+  function accumulateSamples(column: number, y: number): void {
+    const rowOffset = y * sampleWidth;
+    let coveredCount = 0;
+    let shadedX = 0;
+    // Starting at a different sample in each row spreads the shaded ones across the pixel.
+    let phase = y % supersampling;
+    for (let step = 0; step < supersampling; step++) {
+      const x = column * supersampling + phase;
+      phase = phase === 0 ? supersampling - 1 : phase - 1;
+      if (triangleOffsets[rowOffset + x] < 0) continue;
+      coveredCount++;
+      shadedX = x;
+    }
+    const triangleOffset = triangleOffsets[rowOffset + shadedX];
+    sample.column = column;
+    interpolateSample(mesh, triangleOffset, shadedX, y, sample);
+    const visibility = getVisibility(sample, depth.data[rowOffset + shadedX] / supersampling);
     if (visibility === 0) return;
     shaders[mesh.partIndices[mesh.indices[triangleOffset]]](sample, color);
-    const alpha = color[3] * visibility;
-    for (let channel = 0; channel < 3; channel++) sums[channel] += alpha * color[channel];
-    sums[3] += alpha;
+    const alpha = color[3] * visibility * coveredCount;
+    for (let channel = 0; channel < 3; channel++)
+      sums[column * 4 + channel] += alpha * color[channel];
+    sums[column * 4 + 3] += alpha;
   }
 
   for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      sample.column = column;
-      sample.row = row;
-      for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
-        for (let x = column * supersampling; x < (column + 1) * supersampling; x++) {
-          if (triangleOffsets[y * sampleWidth + x] >= 0) accumulateSample(x, y);
-        }
+    sample.row = row;
+    sums.fill(0);
+    for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
+      const offsets = triangleOffsets.subarray(y * sampleWidth, (y + 1) * sampleWidth);
+      for (let x = findCoveredSample(offsets, 0); x < sampleWidth;) {
+        const column = (x / supersampling) | 0;
+        accumulateSamples(column, y);
+        x = findCoveredSample(offsets, (column + 1) * supersampling);
       }
-      if (sums[3] === 0) continue;
-      blendPixel(layer, row * width + column, sums, pass);
-      sums.fill(0);
     }
+    blendRow(layer, row, sums, pass);
   }
+  return layer;
+}
+
+/** Returns the first covered index from `startIndex`, or the length of `triangleOffsets`. */
+function findCoveredSample(triangleOffsets: Int32Array, startIndex: number): number {
+  let index = startIndex;
+  while (index < triangleOffsets.length && triangleOffsets[index] < 0) index++;
+  return index;
 }

@@ -5,6 +5,7 @@ import type { Rgb } from "../image/color";
 import { createImage } from "../image/image";
 import type { Size } from "../image/plane";
 import { createLights, type Lighting } from "../scene/lighting";
+import { bakeEnvironment } from "./environment";
 import { createFrameCamera } from "./frame-camera";
 import { renderFrameLayer } from "./frame-layer";
 import { buildFrame, computeImageBounds } from "./frame-parts";
@@ -44,6 +45,7 @@ export function renderFramePicture(
     parts,
     camera: createFrameCamera(origin, ORIENTATION, pixelsPerMm),
     lighting: STUDIO_LIGHTING,
+    environment: bakeEnvironment(STUDIO_LIGHTING),
     background: createImage({ width, height }, BACKDROP_COLOR),
     getVisibility: () => 1,
   });

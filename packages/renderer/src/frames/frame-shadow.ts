@@ -20,8 +20,6 @@ interface ShadowLight {
   readonly share: number;
 }
 
-export const SHADOW_PIXELS_PER_MM = 0.9;
-
 const KEY_LIGHT = { spread: 0.1, share: 0.48 };
 const AMBIENT_LIGHT: ShadowLight = { slopeX: 0, slopeY: -0.3, spread: 0.5, share: 0.42 };
 

@@ -23,7 +23,7 @@ const GLARE = {
 
 const EDGE_TRANSMITTANCE = 0.25;
 const EDGE_GLOW = 0.85;
-const EDGE_GLOW_EDGES = [-0.5, 0.8] as const;
+const EDGE_GLOW_EDGES = { none: -0.5, full: 0.8 };
 const EDGE_REFLECTANCE = 0.1;
 /** A ray near the silhouette crosses more material than one that meets it head on. */
 const FACING_OPACITY_GAIN = 0.7;
@@ -51,7 +51,8 @@ export function createFrostedShader(opacity: number, context: ShadingContext): S
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     // Light from above leaves through the side that faces down.
-    const glow = EDGE_GLOW * smoothstep(...EDGE_GLOW_EDGES, sample.glint + normal.y);
+    const glow =
+      EDGE_GLOW * smoothstep(EDGE_GLOW_EDGES.none, EDGE_GLOW_EDGES.full, sample.glint + normal.y);
     const mirrored = EDGE_REFLECTANCE * sampleEnvironment(environment, normal.x, normal.y);
     const added = (glow + mirrored) * normal.z * normal.z * getSideExposure(sample, lighting);
     for (let channel = 0; channel < 3; channel++) {

@@ -1,36 +1,107 @@
 import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
 import { Vector3 } from "three";
+import { findUpperFaceCover } from "../hair/upper-face-cover";
 import { blurPlane } from "../image/blur";
 import { scaleRgb, type Rgb } from "../image/color";
-import { compositeLayer, compositeShadow } from "../image/compositor";
-import { mapChannels } from "../image/image";
+import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
+import { createImage, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import type { Plane } from "../image/plane";
-import { resizePlane, type Grid } from "../image/resample";
+import { createPlane, type Plane } from "../image/plane";
+import { resamplePlane, type Grid } from "../image/resample";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
-import { locateEars } from "./ears";
+import { locateEars, type Ear } from "./ears";
+import { bakeEnvironment } from "./environment";
 import { FINISH_MATERIALS } from "./finishes";
 import { transformCamera, type FrameCamera } from "./frame-camera";
 import { fitFrameCamera } from "./frame-fit";
 import { renderFrameLayer } from "./frame-layer";
 import { createVisibilityTest, renderHeadDepth } from "./frame-occlusion";
 import { buildFrame, computeImageBounds, type FramePart } from "./frame-parts";
-import { renderFrameShadow, SHADOW_PIXELS_PER_MM } from "./frame-shadow";
-import { FRAME_STYLES } from "./frame-styles";
+import { renderFrameShadow } from "./frame-shadow";
+import { FRAME_STYLES, type FrameStyle } from "./frame-styles";
+import { hasFringe } from "./fringe";
 
-/** Room for the shadow around the frame, in image axes. */
-const LEADING_MARGIN_MM = new Vector3(4, 7, 0);
-const TRAILING_MARGIN_MM = new Vector3(4, 20, 0);
+/** A frame placed on one face. */
+interface Fitting {
+  readonly style: FrameStyle;
+  readonly finishId: FinishId;
+  readonly environment: Plane;
+  readonly ears: readonly Ear[];
+}
+
+/** A grid to draw on, with the camera and the occluders in its pixels. */
+interface Target {
+  readonly grid: Grid;
+  readonly camera: FrameCamera;
+  readonly headDepth: Plane;
+  readonly cover: Plane;
+}
+
+/** Lenses and shadows have no fine detail. */
+const SOFT_PIXELS_PER_MM = 0.7;
+const BLUR_MARGIN_PX = 4;
+/** Room for the shadow before and after the frame, along the image's axes. */
+const SHADOW_MARGIN_MM = { before: new Vector3(3, 5, 0), after: new Vector3(3, 16, 0) };
 const SHADOW_ABSORPTION: Rgb = [0.82, 0.92, 0.95];
 const CRYSTAL_SHADOW_OPACITY = 0.45;
 
-function createFrameGrid(scene: Scene, parts: readonly FramePart[], camera: FrameCamera): Grid {
-  const bounds = computeImageBounds(parts, camera);
-  bounds.min.addScaledVector(LEADING_MARGIN_MM, -camera.pixelsPerMm);
-  bounds.max.addScaledVector(TRAILING_MARGIN_MM, camera.pixelsPerMm);
-  const region = getEnclosingRegion(bounds, scene.photo);
-  return { width: region.width, height: region.height, region };
+/** Returns a target at the photo's resolution, and a coarse one that also covers the shadow. */
+function createTargets(
+  scene: Scene,
+  parts: readonly FramePart[],
+  photoCamera: FrameCamera,
+  facePoints: readonly Vector3[],
+): Target[] {
+  const { photo, head } = scene;
+  const bounds = computeImageBounds(parts, photoCamera).expandByScalar(BLUR_MARGIN_PX);
+  const sharpGrid = createRegionViewport(head, getEnclosingRegion(bounds, photo));
+  bounds.min.addScaledVector(SHADOW_MARGIN_MM.before, -photoCamera.pixelsPerMm);
+  bounds.max.addScaledVector(SHADOW_MARGIN_MM.after, photoCamera.pixelsPerMm);
+  const softGrid = createRegionViewport(
+    head,
+    getEnclosingRegion(bounds, photo),
+    SOFT_PIXELS_PER_MM,
+  );
+  const fringe = hasFringe(scene) ? findUpperFaceCover(scene, softGrid) : undefined;
+  return [sharpGrid, softGrid].map((grid) => {
+    const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
+    const cover = fringe ? resamplePlane(fringe, softGrid, grid) : createPlane(grid);
+    return { grid, camera, cover, headDepth: renderHeadDepth(grid, facePoints, camera) };
+  });
+}
+
+function renderParts(
+  scene: Scene,
+  fitting: Fitting,
+  parts: readonly FramePart[],
+  target: Target,
+  background: Image,
+): Layer {
+  const { camera, headDepth, cover } = target;
+  const occluders = {
+    headDepth,
+    cover,
+    background,
+    ears: fitting.ears,
+    pixelsPerMm: camera.pixelsPerMm,
+  };
+  const getVisibility = createVisibilityTest(scene, occluders);
+  return renderFrameLayer({
+    ...fitting,
+    parts,
+    camera,
+    lighting: scene.lighting,
+    background,
+    getVisibility,
+  });
+}
+
+function blurLayer({ color, alpha }: Layer, sigmaPx: number): Layer {
+  return {
+    color: mapChannels(color, (channel) => blurPlane(channel, sigmaPx)),
+    alpha: blurPlane(alpha, sigmaPx),
+  };
 }
 
 /** Draws the frame on a bare face. Throws `RangeError` if it is not offered in `finishId`. */
@@ -53,43 +124,22 @@ export function renderFrame(
     ears.map((ear) => ear.restPoint),
   );
 
-  const grid = createFrameGrid(scene, parts, photoCamera);
-  const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
-  const headDepth = renderHeadDepth(grid, facePoints, camera);
-  const background = readImage(photo, grid);
-  const getVisibility = createVisibilityTest(scene, {
-    grid,
-    headDepth,
-    background,
-    ears,
-    pixelsPerMm: camera.pixelsPerMm,
-  });
-  const layer = renderFrameLayer({
-    style,
-    finishId,
-    parts,
-    camera,
-    lighting,
-    background,
-    getVisibility,
-  });
-
-  const shadowGrid = createRegionViewport(head, grid.region, SHADOW_PIXELS_PER_MM);
-  const shadowCamera = transformCamera(photoCamera, getPhotoToGrid(shadowGrid));
+  const fitting = { style, finishId, ears, environment: bakeEnvironment(lighting) };
+  const [sharp, soft] = createTargets(scene, parts, photoCamera, facePoints);
+  const bodyParts = parts.filter((part) => part.surface !== "lens");
+  const lensParts = parts.filter((part) => part.surface === "lens");
+  const body = renderParts(scene, fitting, bodyParts, sharp, readImage(photo, sharp.grid));
+  const lenses = renderParts(scene, fitting, lensParts, soft, createImage(soft.grid));
+  const coverage = resamplePlane(body.alpha, sharp.grid, soft.grid);
   const shadow = renderFrameShadow(
-    resizePlane(layer.alpha, shadowGrid),
-    renderHeadDepth(shadowGrid, facePoints, shadowCamera),
-    shadowCamera,
+    coverage,
+    soft.headDepth,
+    soft.camera,
     lighting.lights[0].direction,
   );
-  const opacity = FINISH_MATERIALS[finishId].kind === "crystal" ? CRYSTAL_SHADOW_OPACITY : 1;
-  compositeShadow(photo, shadowGrid, shadow, scaleRgb(SHADOW_ABSORPTION, opacity));
 
-  const blur = (plane: Plane) => blurPlane(plane, scene.blurSigmaPx);
-  compositeLayer(
-    photo,
-    grid,
-    { color: mapChannels(layer.color, blur), alpha: blur(layer.alpha) },
-    scene.grainSigma,
-  );
+  const shadowOpacity = FINISH_MATERIALS[finishId].kind === "crystal" ? CRYSTAL_SHADOW_OPACITY : 1;
+  compositeShadow(photo, soft.grid, shadow, scaleRgb(SHADOW_ABSORPTION, shadowOpacity));
+  compositeLayer(photo, soft.grid, lenses);
+  compositeLayer(photo, sharp.grid, blurLayer(body, scene.blurSigmaPx), scene.grainSigma);
 }

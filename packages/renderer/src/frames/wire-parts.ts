@@ -35,8 +35,8 @@ const PAD_TRANSFORM = new Matrix4()
   .makeRotationFromEuler(new Euler(0, 0.8, 0.33, "ZYX"))
   .setPosition(-1, -5, -4.5);
 const PAD_ARM_RADII_MM = [0.45, 0.45] as const;
-const PAD_CORE_RADII_MM = [1, 2, 0.6] as const;
-const PAD_RADII_MM = [3.2, 6, 1] as const;
+const PAD_CORE_RADII_MM = [1.1, 2.1, 1.15] as const;
+const PAD_RADII_MM = [3.2, 6, 0.8] as const;
 
 function findNearestPoint(outline: readonly Vector2[], target: Point): Vector2 {
   return outline.reduce((nearest, point) =>

@@ -34,7 +34,7 @@ export function measureExtents(
   isClosed = false,
 ): number[] {
   const strip = { rays, minOffsetMm: 0, maxOffsetMm: maxExtentMm + STEP_MM };
-  const { width, height, data } = sampleStrip(view, view.luminance, strip);
+  const { width, height, data } = sampleStrip(view, view.fineLuminance, strip);
   const brows = sampleStrip(view, features.brows, strip).data;
   const skinLuminance = getLuminance(view.skinColor);
   const insets = sampleStrip(view, features.faceInsetMm, strip).data;

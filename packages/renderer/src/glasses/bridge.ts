@@ -34,7 +34,7 @@ const MIN_SECOND_BAR_EVIDENCE = 0.36;
 /** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */
 export function findBars(scene: Scene): Bar[] {
   const view = createFrontView(scene, BOUNDS_MM);
-  const luminance = sampleStrip(view, view.luminance, STRIP);
+  const luminance = sampleStrip(view, view.fineLuminance, STRIP);
   const { width } = luminance;
   const evidence = computeBandEvidence(resizePlane(luminance, { width, height: RAY_GROUP_COUNT }));
 

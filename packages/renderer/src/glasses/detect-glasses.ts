@@ -20,7 +20,7 @@ const MIN_RIM_EVIDENCE = 0.17;
 const MIN_TOTAL_EVIDENCE = 0.56;
 const RIM_EVIDENCE_QUANTILE = 0.3;
 
-const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-28, 72], z: [-45, 65] };
+const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 66], z: [-30, 60] };
 
 export function detectGlasses(scene: Scene): Glasses | undefined {
   const bars = findBars(scene);

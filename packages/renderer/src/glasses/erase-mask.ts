@@ -1,12 +1,11 @@
 import { drawEyebrow } from "../hair-removal/eyebrows";
+import { compositeFill } from "../hair-removal/fill";
 import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
-import { compositeImage } from "../image/compositor";
 import { computeDistanceMm } from "../image/distance";
-import { getPixel, mapChannels } from "../image/image";
+import { getPixel } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
 import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
-import { lerp, smoothstep } from "../math/scalar";
+import { smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
@@ -41,23 +40,21 @@ function estimateBrowColor({ view, features }: Glasses, mask: Plane): Rgb {
 /** Inpaints `mask` and a margin around it in `scene.photo`. */
 export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): void {
   const { viewport } = glasses.view;
-  const { region, head } = viewport;
-  const margin = featherDistance(computeDistanceMm(mask, head.pixelsPerMm), HOLE_MARGIN_MM).data;
+  const margin = featherDistance(
+    computeDistanceMm(mask, viewport.head.pixelsPerMm),
+    HOLE_MARGIN_MM,
+  ).data;
   const hole = generatePlane(
     viewport,
     (index) => margin[index] * (1 - glasses.features.eyes.data[index]),
   );
   const { image, skinWeight } = fillBehindFrame(glasses, hole);
 
-  const tile = createSkinTexture(scene);
-  const weights = resizePlane(skinWeight, region).data;
-  const texture = generatePlane(region, (index, column, row) =>
-    lerp(1, sampleSkinTexture(tile, column, row), weights[index]),
+  compositeFill(
+    scene,
+    { grid: viewport, image, alpha: hole },
+    { skinTexture: createSkinTexture(scene) },
   );
-  const fill = mapChannels(image, (channel) =>
-    multiplyPlanes(resizePlane(channel, region), texture),
-  );
-  compositeImage(scene.photo, viewport, fill, resizePlane(hole, region));
 
   const erasedSkin = { grid: viewport, image, alpha: multiplyPlanes(hole, skinWeight) };
   const browColor = estimateBrowColor(glasses, mask);

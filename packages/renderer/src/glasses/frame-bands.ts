@@ -141,7 +141,7 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
     minOffsetMm: yMm - BAR_SEARCH_MM,
     maxOffsetMm: yMm + BAR_SEARCH_MM,
   };
-  const evidence = computeBandEvidence(sampleStrip(view, view.luminance, strip));
+  const evidence = computeBandEvidence(sampleStrip(view, view.fineLuminance, strip));
   return createOpenBand(
     glasses,
     moveRaysToPath(strip, findSmoothPath(evidence, BAR_PATH)),
@@ -182,7 +182,9 @@ function traceTemple(glasses: Glasses, { points }: LensOutline, side: number): B
     rays: createVerticalRays(distances.map((x) => (side === 0 ? -x : x))),
     ...TEMPLE_Y_MM,
   };
-  const evidence = subtractClutter(computeBandEvidence(sampleStrip(view, view.luminance, strip)));
+  const evidence = subtractClutter(
+    computeBandEvidence(sampleStrip(view, view.fineLuminance, strip)),
+  );
   const hingeY = Math.min(...glasses.bars.map((bar) => bar.yMm)) + HINGE_ABOVE_BRIDGE_MM;
   const scores = generatePlane(evidence, (index, column, row) => {
     const deviationMm = Math.abs(strip.minOffsetMm + column * STEP_MM - hingeY);

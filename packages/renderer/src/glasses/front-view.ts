@@ -13,6 +13,8 @@ export interface FrontView {
   readonly frameToImage: Matrix4;
   readonly image: Image;
   readonly luminance: Plane;
+  /** The same region at a resolution that resolves wire. */
+  readonly fineLuminance: Plane;
   readonly skinColor: Rgb;
 }
 
@@ -30,10 +32,12 @@ export interface Strip {
 
 export const STEP_MM = 0.5;
 
-const PIXELS_PER_MM = 1.8;
+const PIXELS_PER_MM = 1.1;
+const FINE_PIXELS_PER_MM = 1.7;
 
 export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
   const viewport = createViewport(scene, bounds, PIXELS_PER_MM);
+  const fineImage = readImage(scene.photo, createViewport(scene, bounds, FINE_PIXELS_PER_MM));
   const image = readImage(scene.photo, viewport);
   const { frameToImage } = fitFrameCamera(viewport.head);
   return {
@@ -41,6 +45,7 @@ export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
     frameToImage,
     image,
     luminance: computeLuminancePlane(image),
+    fineLuminance: computeLuminancePlane(fineImage),
     skinColor: scene.skinColor,
   };
 }
@@ -67,7 +72,7 @@ export function locateLandmark(view: FrontView, landmarkIndex: number): Point {
   return far.lerp(near, far.z / (far.z - near.z));
 }
 
-/** Samples `plane`, which has the size of the view: one row per ray, one column per `STEP_MM`. */
+/** Samples `plane`, which covers the view: one row per ray, one column per `STEP_MM`. */
 export function sampleStrip(
   view: FrontView,
   plane: Plane,
@@ -75,6 +80,8 @@ export function sampleStrip(
 ): Plane {
   const width = Math.round((maxOffsetMm - minOffsetMm) / STEP_MM) + 1;
   const samples = createPlane({ width, height: rays.length });
+  const scaleX = plane.width / view.viewport.width;
+  const scaleY = plane.height / view.viewport.height;
   rays.forEach((ray, row) => {
     const start = projectFrontPoint(view, getRayPoint(ray, minOffsetMm));
     const step = projectFrontPoint(view, getRayPoint(ray, maxOffsetMm))
@@ -83,8 +90,8 @@ export function sampleStrip(
     for (let column = 0; column < width; column++) {
       samples.data[row * width + column] = samplePlane(
         plane,
-        start.x + column * step.x,
-        start.y + column * step.y,
+        (start.x + column * step.x) * scaleX,
+        (start.y + column * step.y) * scaleY,
       );
     }
   });

@@ -5,6 +5,7 @@ import { compositeShadow } from "../image/compositor";
 import type { Photo } from "../image/photo";
 import { generatePlane, type Plane } from "../image/plane";
 import { clamp, smoothstep } from "../math/scalar";
+import { computeMean } from "../math/statistics";
 import type { Glasses } from "./detect-glasses";
 
 const GLARE_CHANNEL_INDICES = [1, 2];
@@ -14,6 +15,7 @@ const CHANNEL_PER_RED = { skin: 0.78, glare: 1 };
 const LUMINANCE = { lashes: 0.25, glare: 0.45 };
 const MIN_FACE_INSET_MM = 8;
 const SMOOTHING_SIGMA_MM = 0.6;
+const MIN_MEAN_EXCESS = 0.001;
 const MIN_DIVISOR = 1e-3;
 
 /** Edits `photo` and the view's copy of it. */
@@ -36,6 +38,7 @@ export function removeLensGlare(photo: Photo, { view, features }: Glasses, lensM
         (1 - features.brows.data[index])
       );
     });
+    if (computeMean(excess.data) < MIN_MEAN_EXCESS) continue;
     const attenuation = blurPlane(excess, SMOOTHING_SIGMA_MM * viewport.head.pixelsPerMm);
     compositeShadow(
       photo,

@@ -47,7 +47,7 @@ const EYE_MARGIN_MM = { x: 4, y: 1.5 };
 const EYE_PENALTY = 0.3;
 const BROW_DISCOUNT = 0.2;
 const MIRROR_OFFSETS_X_MM = createRange(-5, 5, 0.5);
-const MIRROR_OFFSETS_Y_MM = createRange(-2, 2, 0.5);
+const MIRROR_OFFSETS_Y_MM = createRange(-1.5, 1.5, 0.5);
 const ASYMMETRY_COST_PER_SQUARE_MM = 0.02;
 
 const ANGLES = Array.from({ length: RAY_COUNT }, (_, index) => (2 * Math.PI * index) / RAY_COUNT);
@@ -72,7 +72,7 @@ function computeRimEvidence(view: FrontView, brows: Plane, side: number): Plane 
     minOffsetMm: MIN_RADIUS_MM,
     maxOffsetMm: MAX_RADIUS_MM,
   };
-  const evidence = computeBandEvidence(sampleStrip(view, view.luminance, strip));
+  const evidence = computeBandEvidence(sampleStrip(view, view.fineLuminance, strip));
   const browWeights = sampleStrip(view, brows, strip).data;
   const [inner, outer, upper, lower] = [
     INNER_EYE_CORNER_INDICES,

@@ -1,7 +1,8 @@
-/** Gaussian blur, approximated by two passes of an extended box filter (Gwosdek et al. 2011). */
+/** Gaussian blur, approximated by an extended box filter (Gwosdek et al. 2011). */
 import { clonePlane, type Plane } from "./plane";
 
-const PASS_COUNT = 2;
+/** Up to this variance, one pass of three taps is already bell-shaped. */
+const MAX_SINGLE_PASS_VARIANCE = 0.55;
 
 /** `2 * radius + 1` taps of `innerWeight`, and one tap of `outerWeight` at each end. */
 interface BoxKernel {
@@ -21,17 +22,22 @@ function createBoxKernel(variance: number): BoxKernel {
 
 function filterRows(source: Float32Array, target: Float32Array, width: number, kernel: BoxKernel) {
   const { innerWeight, outerWeight } = kernel;
-  const radius = kernel.radius | 0;
-  for (let first = 0; first < source.length; first += width) {
-    const last = first + width - 1;
-    let sum = radius * source[first];
-    for (let offset = 0; offset <= radius; offset++) sum += source[Math.min(first + offset, last)];
-    let previous = source[first];
-    for (let index = first; index <= last; index++) {
-      const next = source[Math.min(index + radius + 1, last)];
-      target[index] = sum * innerWeight + (previous + next) * outerWeight;
-      previous = source[Math.max(index - radius, first)];
-      sum += next - previous;
+  const padding = (kernel.radius + 1) | 0;
+  const span = 2 * padding;
+  const padded = new Float32Array(width + span);
+  for (let offset = 0; offset < source.length; offset += width) {
+    padded.set(source.subarray(offset, offset + width), padding);
+    for (let column = 0; column < padding; column++) {
+      padded[column] = source[offset];
+      padded[padding + width + column] = source[offset + width - 1];
+    }
+    let sum = 0;
+    for (let column = 0; column < span; column++) sum += padded[column];
+    for (let column = 0; column < width; column++) {
+      const first = padded[column];
+      const last = padded[column + span];
+      target[offset + column] = (sum - first) * innerWeight + (first + last) * outerWeight;
+      sum += last - first;
     }
   }
 }
@@ -67,10 +73,11 @@ function filterColumns(
 
 /** Returns a blurred copy with a clamped border. The cost does not depend on `sigmaPx`. */
 export function blurPlane(plane: Plane, sigmaPx: number): Plane {
-  const kernel = createBoxKernel(sigmaPx ** 2 / PASS_COUNT);
+  const passCount = sigmaPx ** 2 > MAX_SINGLE_PASS_VARIANCE ? 2 : 1;
+  const kernel = createBoxKernel(sigmaPx ** 2 / passCount);
   const output = clonePlane(plane);
   const intermediate = new Float32Array(plane.data.length);
-  for (let passIndex = 0; passIndex < PASS_COUNT; passIndex++) {
+  for (let passIndex = 0; passIndex < passCount; passIndex++) {
     filterRows(output.data, intermediate, plane.width, kernel);
     filterColumns(intermediate, output.data, plane.width, kernel);
   }

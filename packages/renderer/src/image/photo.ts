@@ -1,7 +1,7 @@
 import type { Rgb } from "./color";
 import { createImage, type Image } from "./image";
 import { getPixelIndex, type Size } from "./plane";
-import type { Grid } from "./resample";
+import type { Grid, Region } from "./resample";
 
 /** The decoded photo: 8-bit sRGB in RGBA order. Only the compositor writes to it. */
 export interface Photo extends Size {
@@ -38,9 +38,26 @@ function sumRows(
   }
 }
 
+function copyRegion({ width: photoWidth, data }: Photo, region: Region): Image {
+  const { left, top, width, height } = region;
+  const image = createImage(region);
+  const [red, green, blue] = image.channels.map((channel) => channel.data);
+  for (let row = 0; row < height; row++) {
+    let offset = ((top + row) * photoWidth + left) * BYTES_PER_PIXEL;
+    for (let index = row * width; index < (row + 1) * width; index++) {
+      red[index] = data[offset] / 255;
+      green[index] = data[offset + 1] / 255;
+      blue[index] = data[offset + 2] / 255;
+      offset += BYTES_PER_PIXEL;
+    }
+  }
+  return image;
+}
+
 /** Copies the region of `grid` by area averaging. `grid` must not be finer than the photo. */
 export function readImage(photo: Photo, grid: Grid): Image {
   const { width, height, region } = grid;
+  if (width === region.width && height === region.height) return copyRegion(photo, region);
   const image = createImage(grid);
   const [red, green, blue] = image.channels.map((channel) => channel.data);
   const gain = (width * height) / (region.width * region.height * 255);

@@ -65,10 +65,10 @@ export function samplePlane({ width, height, data }: Plane, x: number, y: number
   return upper + (lower - upper) * (clampedY - row);
 }
 
-export function multiplyPlanes(first: Plane, second: Plane): Plane {
-  const product = createPlane(first);
-  for (let index = 0; index < product.data.length; index++) {
-    product.data[index] = first.data[index] * second.data[index];
-  }
+export function multiplyPlanes(first: Plane, { data: factors }: Plane): Plane {
+  const product = clonePlane(first);
+  const { data } = product;
+  const { length } = data;
+  for (let index = 0; index < length; index++) data[index] *= factors[index];
   return product;
 }

@@ -90,10 +90,15 @@ function resampleColumns(source: Plane, height: number, start: number, step: num
 function resampleWindow(plane: Plane, window: Region, { width, height }: Size): Plane {
   const stepX = window.width / width;
   const stepY = window.height / height;
+  const firstRow = clamp(window.top - 1, 0, plane.height - 1) | 0;
+  const endRow = clamp(window.top + window.height + 2, firstRow + 1, plane.height) | 0;
+  const data = plane.data.subarray(firstRow * plane.width, endRow * plane.width);
+  const rows = { width: plane.width, height: endRow - firstRow, data };
+  const top = window.top - firstRow;
   // The row pass is the slower one, so it runs on whichever plane has fewer rows.
-  return height < plane.height
-    ? resampleRows(resampleColumns(plane, height, window.top, stepY), width, window.left, stepX)
-    : resampleColumns(resampleRows(plane, width, window.left, stepX), height, window.top, stepY);
+  return height < rows.height
+    ? resampleRows(resampleColumns(rows, height, top, stepY), width, window.left, stepX)
+    : resampleColumns(resampleRows(rows, width, window.left, stepX), height, top, stepY);
 }
 
 export function resizePlane(plane: Plane, size: Size): Plane {
