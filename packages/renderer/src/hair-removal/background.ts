@@ -1,30 +1,47 @@
 /**
- * The background behind the hair. A plain wall is interpolated over a wide margin, which also
- * removes flyaways and the hair's shadow. Clutter gets a narrow margin and patch synthesis.
+ * The background behind the hair. A plain wall is interpolated at low resolution over a wide
+ * margin, which also removes flyaways. Clutter gets a narrow margin and patch synthesis.
  */
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { getSideIndex, type Bust } from "../hair/bust";
-import { getNoiseSigma } from "../hair/color-model";
+import { OUTLINE_Z_MM, type Bust } from "../hair/bust";
+import { getRelativeNoiseSigma } from "../hair/color-model";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { mapChannels } from "../image/image";
+import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { resizePlane } from "../image/resample";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
+import { createRandom, sampleNormal } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
-import type { Anatomy } from "./anatomy";
+import { computeCoronalCoordinates } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import { createRegionViewport, type Viewport } from "../scene/viewport";
 import type { Fill } from "./fill";
+import type { Subject } from "./subject";
 
 export interface Background extends Fill {
-  readonly grainSigma: number;
-  /** 1 where clutter behind the person had to be invented. */
-  readonly synthesized: Plane;
+  /** A tile of the wall's noise, as relative deviations. */
+  readonly grain: Plane;
+  /** The visible area in which clutter had to be invented. */
+  readonly synthesizedAreaMm2: number;
 }
 
-const DETAIL_SIGMA_MM = 2;
+/** Masks of the surroundings of the person, on a grid coarser than the bust's. */
+interface Wall extends Viewport {
+  readonly personDistanceMm: Plane;
+  /** The share of each pixel that is an edge, a pattern or a flyaway. */
+  readonly detail: Plane;
+  readonly ring: Plane;
+  /** 1 where the nearby background is plain and 0 where it is cluttered. */
+  readonly plainness: Plane;
+}
+
+const WALL_PIXELS_PER_MM = 0.3;
+const DETAIL_RADIUS_PX = 2;
 /** A pixel is detail if it differs from its surroundings by an absolute plus a relative amount. */
-const MIN_DETAIL_CONTRAST = 0.005;
-const MIN_RELATIVE_DETAIL_CONTRAST = 0.01;
+const MIN_DETAIL_CONTRAST = 0.006;
+const MIN_RELATIVE_DETAIL_CONTRAST = 0.012;
 /** Clutter is judged in this band around the person, which lies beyond most flyaways. */
 const RING_MM = [22, 80] as const;
 const CLUTTER_SIGMA_MM = 32;
@@ -33,31 +50,41 @@ const DETAIL_FRACTION = [0.13, 0.08] as const;
 const MIN_RING_WEIGHT = 0.005;
 
 /** Widths of the replaced margin around the person. */
-const CLUTTERED_MARGIN_MM = 6;
-const PLAIN_MARGIN_MM = 55;
+const CLUTTERED_MARGIN_MM = 8;
+const PLAIN_MARGIN_MM = { shortHair: 36, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
-const OPAQUE_FRACTION = 0.7;
+const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
-const PLAIN_KNOWN_WEIGHT = 0.07;
+const PLAIN_KNOWN_WEIGHT = 0.2;
 const LOBE_FADE_MM = 8;
-const GRAIN_SAMPLE_STRIDE = 17;
-const GRAIN_QUANTILE = 0.3;
 
-function findDetail({ image, head }: Bust): Plane {
-  const green = image.channels[1];
-  const mean = blurPlane(green, DETAIL_SIGMA_MM * head.pixelsPerMm).data;
-  return generatePlane(green, (index) =>
-    Math.abs(green.data[index] - mean[index]) >
-    MIN_DETAIL_CONTRAST + MIN_RELATIVE_DETAIL_CONTRAST * mean[index]
-      ? 1
-      : 0,
-  );
+const GRAIN_SAMPLE_STRIDE = 7;
+const GRAIN_QUANTILE = 0.3;
+const grainRandom = createRandom(4);
+const UNIT_GRAIN = generatePlane({ width: 96, height: 96 }, () => sampleNormal(grainRandom));
+
+function findDetail({ image }: Bust): Plane {
+  const { width, data } = image.channels[1];
+  const detail = createPlane(image);
+  const rowStride = DETAIL_RADIUS_PX * width;
+  for (let rowStart = rowStride; rowStart < data.length - rowStride; rowStart += width) {
+    for (
+      let index = rowStart + DETAIL_RADIUS_PX;
+      index < rowStart + width - DETAIL_RADIUS_PX;
+      index++
+    ) {
+      const rowSum = data[index - DETAIL_RADIUS_PX] + data[index + DETAIL_RADIUS_PX];
+      const mean = (rowSum + data[index - rowStride] + data[index + rowStride]) / 4;
+      if (Math.abs(data[index] - mean) > MIN_DETAIL_CONTRAST + MIN_RELATIVE_DETAIL_CONTRAST * mean)
+        detail.data[index] = 1;
+    }
+  }
+  return detail;
 }
 
-/** Returns 1 where the nearby background is plain and 0 where it is cluttered. */
-function estimatePlainness(bust: Bust, detail: Plane, ring: Plane): Float32Array {
-  const sigmaPx = CLUTTER_SIGMA_MM * bust.head.pixelsPerMm;
+function estimatePlainness(viewport: Viewport, detail: Plane, ring: Plane): Plane {
+  const sigmaPx = CLUTTER_SIGMA_MM * viewport.head.pixelsPerMm;
   const weights = blurPlane(ring, sigmaPx).data;
   const details = blurPlane(multiplyPlanes(ring, detail), sigmaPx).data;
   // On a wall that is plain as a whole, a local cluster of detail is hair.
@@ -66,77 +93,123 @@ function estimatePlainness(bust: Bust, detail: Plane, ring: Plane): Float32Array
     DETAIL_FRACTION[1],
     computeMean(details) / (computeMean(weights) + Number.EPSILON),
   );
-  return generatePlane(bust, (index) =>
+  return generatePlane(viewport, (index) =>
     smoothstep(
       DETAIL_FRACTION[0],
       DETAIL_FRACTION[1],
       (gain * details[index]) / (weights[index] + MIN_RING_WEIGHT),
     ),
-  ).data;
+  );
 }
 
-function estimateGrainSigma({ image, texture }: Bust, ring: Plane): number {
-  const sigmas: number[] = [];
-  for (let index = 0; index < ring.data.length; index += GRAIN_SAMPLE_STRIDE) {
-    if (ring.data[index] > 0)
-      sigmas.push(getNoiseSigma(texture.data[index], image.channels[1].data[index]));
+function analyzeWall(scene: Scene, { bust, hairMask, headMask }: Subject): Wall {
+  const viewport = createRegionViewport(scene.head, bust.region, WALL_PIXELS_PER_MM);
+  const person = generatePlane(bust, (index) =>
+    Math.min(1, bust.personMask.data[index] + hairMask.data[index] + headMask.data[index]),
+  );
+  const personDistanceMm = computeDistanceMm(
+    resizePlane(person, viewport),
+    viewport.head.pixelsPerMm,
+  );
+  const { data } = personDistanceMm;
+  const ring = generatePlane(viewport, (index) =>
+    data[index] > RING_MM[0] && data[index] < RING_MM[1] ? 1 : 0,
+  );
+  const detail = resizePlane(findDetail(bust), viewport);
+  return {
+    ...viewport,
+    personDistanceMm,
+    detail,
+    ring,
+    plainness: estimatePlainness(viewport, detail, ring),
+  };
+}
+
+function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, wall: Wall): Plane {
+  const { x, y } = computeCoronalCoordinates(wall.head, wall, OUTLINE_Z_MM);
+  const isAnyLong = hasLongHair.includes(true);
+  const plainMarginMm = isAnyLong ? PLAIN_MARGIN_MM.longHair : PLAIN_MARGIN_MM.shortHair;
+  const hairDistances = resizePlane(hairDistanceMm, wall).data;
+  return generatePlane(wall, (index) => {
+    const plainness = wall.plainness.data[index];
+    const distanceMm = wall.personDistanceMm.data[index];
+    const marginMm = lerp(CLUTTERED_MARGIN_MM, plainMarginMm, plainness);
+    if (distanceMm > marginMm) return 0;
+    const sideIndex = x.data[index] > 0 ? 1 : 0;
+    const aboveLobe = smoothstep(-LOBE_FADE_MM, 0, y.data[index] - ears[sideIndex].bottomYMm);
+    const nearLongHair = hasLongHair[sideIndex]
+      ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - CLUTTERED_MARGIN_MM)
+      : 0;
+    const flyaways = isAnyLong
+      ? plainness *
+        smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
+        smoothstep(3 * marginMm, 2 * marginMm, hairDistances[index])
+      : 0;
+    return (
+      Math.max(aboveLobe, nearLongHair, flyaways) *
+      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm)
+    );
+  });
+}
+
+function findKnownPixels(wall: Wall, alpha: Plane): Plane {
+  const nearDetail = blurPlane(wall.detail, 0.7).data;
+  return generatePlane(wall, (index) => {
+    if (wall.personDistanceMm.data[index] < OPAQUE_FRACTION * CLUTTERED_MARGIN_MM) return 0;
+    if (wall.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
+    return nearDetail[index] > 0.02 ? 0 : PLAIN_KNOWN_WEIGHT;
+  });
+}
+
+function createGrain(bust: Bust, wall: Wall): Plane {
+  const texture = resizePlane(bust.texture, wall).data;
+  const energies: number[] = [];
+  for (let index = 0; index < texture.length; index += GRAIN_SAMPLE_STRIDE) {
+    if (wall.ring.data[index] > 0) energies.push(texture[index]);
   }
-  return computeQuantile(sigmas, GRAIN_QUANTILE);
+  const sigma = getRelativeNoiseSigma(computeQuantile(energies, GRAIN_QUANTILE));
+  return generatePlane(UNIT_GRAIN, (index) => sigma * UNIT_GRAIN.data[index]);
 }
 
 /** `silhouette` is the person without hair; the caller keeps the fill behind it. */
 export function reconstructBackground(
-  { bust, hairMask }: HairAnalysis,
-  anatomy: Anatomy,
+  scene: Scene,
+  subject: Subject,
   silhouette: Plane,
 ): Background {
-  const { pixelsPerMm } = bust.head;
-  const person = generatePlane(bust, (index) =>
-    Math.max(bust.personMask.data[index] + hairMask.data[index], silhouette.data[index]),
+  const { bust } = subject;
+  const wall = analyzeWall(scene, subject);
+  const alpha = computeAlpha(subject, wall);
+  const known = findKnownPixels(wall, alpha);
+  const grain = createGrain(bust, wall);
+  const clutter = generatePlane(wall, (index) =>
+    wall.plainness.data[index] < 0.5 ? alpha.data[index] : 0,
   );
-  const distanceMm = computeDistanceMm(person, pixelsPerMm).data;
-  const ring = generatePlane(bust, (index) =>
-    distanceMm[index] > RING_MM[0] && distanceMm[index] < RING_MM[1] ? 1 : 0,
-  );
-  const detail = findDetail(bust);
-  const detailDistanceMm = computeDistanceMm(detail, pixelsPerMm).data;
-  const plainness = estimatePlainness(bust, detail, ring);
+  if (!clutter.data.includes(1)) {
+    const image = fillSmooth(
+      mapChannels(bust.image, (channel) => resizePlane(channel, wall)),
+      known,
+    );
+    return { grid: wall, image, alpha, grain, synthesizedAreaMm2: 0 };
+  }
 
-  const hasLongHair = anatomy.hasLongHair.includes(true);
-  const alpha = generatePlane(bust, (index) => {
-    const marginMm = lerp(CLUTTERED_MARGIN_MM, PLAIN_MARGIN_MM, plainness[index]);
-    if (distanceMm[index] > marginMm || silhouette.data[index] > 0.999) return 0;
-    const sideIndex = getSideIndex(bust, index);
-    const aboveLobe = smoothstep(
-      -LOBE_FADE_MM,
-      0,
-      bust.y[index] - anatomy.ears[sideIndex].bottomYMm,
-    );
-    const nearLongHair = anatomy.hasLongHair[sideIndex]
-      ? smoothstep(
-          marginMm,
-          OPAQUE_FRACTION * marginMm,
-          anatomy.hairDistanceMm.data[index] - CLUTTERED_MARGIN_MM,
-        )
-      : 0;
-    const flyaways = hasLongHair
-      ? plainness[index] * smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm[index])
-      : 0;
-    return (
-      Math.max(aboveLobe, nearLongHair, flyaways) *
-      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm[index])
-    );
-  });
-  const known = generatePlane(bust, (index) => {
-    if (distanceMm[index] < OPAQUE_FRACTION * CLUTTERED_MARGIN_MM) return 0;
-    if (plainness[index] < 0.5 || alpha.data[index] < 0.5) return 1;
-    return detailDistanceMm[index] < FLYAWAY_MARGIN_MM ? 0 : PLAIN_KNOWN_WEIGHT;
-  });
-  const synthesized = generatePlane(bust, (index) =>
-    known.data[index] === 0 && plainness[index] < 0.5 && alpha.data[index] > 0 ? 1 : 0,
-  );
-  const image = synthesized.data.includes(1)
-    ? fillPatches(bust.image, known, synthesized)
-    : fillSmooth(bust.image, known);
-  return { grid: bust, image, alpha, synthesized, grainSigma: estimateGrainSigma(bust, ring) };
+  const hole = resizePlane(
+    generatePlane(wall, (index) => (known.data[index] === 0 ? 1 : 0)),
+    bust,
+  ).data;
+  const fineKnown = generatePlane(bust, (index) => (hole[index] < 0.5 ? 1 : 0));
+  const target = resizePlane(clutter, bust);
+  let pixelCount = 0;
+  for (let index = 0; index < hole.length; index++) {
+    target.data[index] =
+      target.data[index] > 0 && hole[index] >= 0.5 && silhouette.data[index] < 0.99 ? 1 : 0;
+    pixelCount += target.data[index];
+  }
+  return {
+    grid: bust,
+    image: fillPatches(bust.image, fineKnown, target),
+    alpha: resizePlane(alpha, bust),
+    grain,
+    synthesizedAreaMm2: pixelCount / bust.head.pixelsPerMm ** 2,
+  };
 }

@@ -1,20 +1,21 @@
 /** Draws the hidden part of an ear: the tone of the cheek, shaded by the folds of an average ear. */
-import { SplineCurve, Vector2 } from "three";
-import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "../hair/bust";
+import { Box3, SplineCurve, Vector2 } from "three";
+import { OUTLINE_Z_MM } from "../hair/bust";
 import { createRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
-import type { Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
 import { sampleNoise2D } from "../math/noise";
 import { lerp, smoothstep } from "../math/scalar";
-import { computeCoronalCoordinates } from "../scene/head";
+import { computeCoronalCoordinates, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createViewport } from "../scene/viewport";
-import type { Anatomy } from "./anatomy";
+import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
 import type { Ear } from "./ear-outline";
+import type { Fill } from "./fill";
+import { projectOutline } from "./outline-fitting";
+import type { Subject } from "./subject";
 
 /** A soft stroke. `path` is in fractions of the ear's width and height. */
 interface Fold {
@@ -124,7 +125,9 @@ const MAP_SIZE = { width: 36, height: 110 };
 /** Light scatters through the cartilage, so an ear is redder than the cheek, most of all in shadow. */
 const TINT: Rgb = [1, 0.96, 0.975];
 const SHADOW_EXPONENTS: Rgb = [0.85, 1.12, 1.2];
+const MARGIN_MM = 4;
 const CHEEK_INSET_MM = 16;
+const CHEEK_Y_MM = -8;
 const MOTTLE_AMPLITUDE = 0.045;
 const MOTTLE_PERIOD_MM = 8;
 /** The drawn part fades into the bare part over this distance below the hair. */
@@ -166,29 +169,31 @@ function sampleShading(ear: Ear, xMm: number, yMm: number): number {
   return shade + MOTTLE_AMPLITUDE * sampleNoise2D(xMm / MOTTLE_PERIOD_MM, yMm / MOTTLE_PERIOD_MM);
 }
 
-/** Draws slightly beyond the ear's outline, which the background then trims. `skin` is on `bust`. */
+/** Draws slightly beyond the ear's outline, which the background then trims.  */
 export function drawHiddenEar(
   scene: Scene,
-  bust: Bust,
-  anatomy: Anatomy,
+  subject: Subject,
   ear: Ear,
-  skin: Image,
+  skin: Fill,
   skinTexture: Plane,
 ): void {
-  const viewport = createViewport(scene, {
-    x: ear.side > 0 ? [50, 120] : [-120, -50],
-    y: [ear.bottomYMm - 5, ear.topYMm + 5],
-    z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
-  });
+  const { bust } = subject;
+  const bounds = new Box3()
+    .setFromPoints(projectOutline(scene, ear.outline, ear.side))
+    .expandByScalar(MARGIN_MM * scene.head.pixelsPerMm);
+  const viewport = createRegionViewport(scene.head, getEnclosingRegion(bounds, scene.photo));
   const { x, y } = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
-  const head = resamplePlane(anatomy.headMask, bust, viewport).data;
-  const shape = resamplePlane(anatomy.earMask, bust, viewport).data;
+  const head = resamplePlane(subject.headMask, bust, viewport).data;
+  const shape = resamplePlane(subject.earMask, bust, viewport).data;
   const cheekXMm = ear.side * (ear.rootXMm - CHEEK_INSET_MM);
+  const cheek = projectToImage(scene.head, cheekXMm, CHEEK_Y_MM, OUTLINE_Z_MM).applyMatrix4(
+    getPhotoToGrid(skin.grid),
+  );
   const tone = createRgb(
     (channelIndex) =>
-      TINT[channelIndex] * sampleOutlinePlane(bust, skin.channels[channelIndex], cheekXMm, -8),
+      TINT[channelIndex] * samplePlane(skin.image.channels[channelIndex], cheek.x, cheek.y),
   );
-  const hairDistanceMm = resamplePlane(anatomy.hairDistanceMm, bust, viewport).data;
+  const hairDistanceMm = resamplePlane(subject.hairDistanceMm, bust, viewport).data;
   const image = readImage(scene.photo, viewport);
   const alpha = createPlane(viewport);
   for (let index = 0; index < shape.length; index++) {
@@ -210,6 +215,7 @@ export function drawHiddenEar(
       smoothstep(REMNANT_DISTANCE_MM[0], REMNANT_DISTANCE_MM[1], hairDistanceMm[index]) *
       smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness);
     alpha.data[index] = coverage * Math.max(hidden, remnant);
+    if (alpha.data[index] === 0) continue;
     image.channels.forEach(({ data }, channelIndex) => {
       data[index] = tone[channelIndex] * shade ** SHADOW_EXPONENTS[channelIndex];
     });

@@ -1,5 +1,5 @@
 /** Protects the eyes and eyebrows from the skin fill, and redraws an eyebrow that a fringe hid. */
-import type { HairAnalysis } from "../hair/analyze-hair";
+import type { Bust } from "../hair/bust";
 import { fillLandmarkPolygon, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
@@ -14,6 +14,7 @@ import { computeCoronalCoordinates, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type BoundsMm } from "../scene/viewport";
 import type { Fill } from "./fill";
+import type { Subject } from "./subject";
 
 /** `[left, right]`: under the eye from its outer corner inward, and along the upper eyelid outward. */
 const LOWER_SOCKET_INDICES = [
@@ -52,7 +53,7 @@ const HAIR_LENGTH_MM = 5;
 const STRAND_CONTRAST = 0.22;
 
 /** Returns, for the left and the right eyebrow, whether hair hangs over each of its landmarks. */
-export function detectHiddenBrowPoints({ bust, hairMask, isBald }: HairAnalysis): boolean[][] {
+export function detectHiddenBrowPoints({ bust, hairMask, isBald }: Subject): boolean[][] {
   return UPPER_BROW_INDICES.map((indices) => {
     const coverages = indices.map((index) => {
       const { x, y, z } = bust.head.points[index];
@@ -66,10 +67,7 @@ export function detectHiddenBrowPoints({ bust, hairMask, isBald }: HairAnalysis)
 }
 
 /** Returns the eyes, together with the parts of the eyebrows that are not hidden. */
-export function createEyeMask(
-  { bust }: HairAnalysis,
-  hiddenBrowPoints: readonly boolean[][],
-): Plane {
+export function createEyeMask(bust: Bust, hiddenBrowPoints: readonly boolean[][]): Plane {
   const [left, right] = hiddenBrowPoints.map((points, sideIndex) => {
     const top = points.map(
       (isHidden, index) => (isHidden ? UPPER_EYELID_INDICES : UPPER_BROW_INDICES)[sideIndex][index],

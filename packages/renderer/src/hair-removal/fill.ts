@@ -1,12 +1,12 @@
-/** A reconstructed surface at mask resolution, and its magnification into the photo. */
-import { Box3, Vector3 } from "three";
-import { compositeLayer } from "../image/compositor";
-import { mapChannels, type Image } from "../image/image";
-import type { Plane } from "../image/plane";
-import { resamplePlane, type Grid, type Region } from "../image/resample";
-import { sampleSkinTexture } from "../inpainting/skin-texture";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
+/** A reconstructed surface at mask resolution, and its magnification into the photo row by row. */
+import { compositeLayer, type Layer } from "../image/compositor";
+import { createImage, type Image } from "../image/image";
+import type { Photo } from "../image/photo";
+import { createPlane, type Plane } from "../image/plane";
+import type { Grid, Region } from "../image/resample";
+import { clamp, lerp } from "../math/scalar";
+import { getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
+import { findMaskBounds } from "./subject";
 
 export interface Fill {
   readonly grid: Grid;
@@ -14,63 +14,96 @@ export interface Fill {
   readonly alpha: Plane;
 }
 
-interface FillOptions {
-  /** A sharp mask of what lies in front of the fill. */
-  readonly foreground?: { readonly grid: Grid; readonly mask: Plane };
-  readonly skinTexture?: Plane;
-  readonly grainSigma?: number;
+/** A mask at photo resolution. */
+export interface Matte {
+  readonly region: Region;
+  readonly alpha: Plane;
 }
 
-const MIN_ALPHA = 0.004;
+/** Returns the part of the photo that `fill` changes. */
+export function getFillRegion(photo: Photo, { grid, alpha }: Fill): Region {
+  const bounds = findMaskBounds(alpha).applyMatrix4(getPhotoToGrid(grid).invert());
+  return getEnclosingRegion(bounds, photo);
+}
 
-/** Returns the part of the photo in which `mask` is not zero, or undefined if there is none. */
-export function findMaskRegion(
-  scene: Scene,
-  grid: Grid,
-  mask: Plane,
-  marginPx = 1,
-): Region | undefined {
-  const box = new Box3();
-  const point = new Vector3();
-  for (let row = 0; row < mask.height; row++) {
-    const offset = row * mask.width;
-    let first = 0;
-    let last = mask.width - 1;
-    while (first <= last && mask.data[offset + first] < MIN_ALPHA) first++;
-    while (last > first && mask.data[offset + last] < MIN_ALPHA) last--;
-    if (first <= last)
-      box.expandByPoint(point.set(first, row, 0)).expandByPoint(point.set(last + 1, row + 1, 0));
-  }
-  if (box.isEmpty()) return undefined;
-  return getEnclosingRegion(
-    box.expandByScalar(marginPx).applyMatrix4(getPhotoToGrid(grid).invert()),
-    scene.photo,
+/** Returns, for each column of `region`, the fractional column of `grid` at its centre. */
+export function mapColumns(grid: Grid, region: Region): Float32Array {
+  const scale = grid.width / grid.region.width;
+  return new Float32Array(region.width).map((_, column) =>
+    clamp((region.left + column + 0.5 - grid.region.left) * scale - 0.5, 0, grid.width - 1),
   );
 }
 
-export function compositeFill(
-  scene: Scene,
-  fill: Fill,
-  { foreground, skinTexture, grainSigma }: FillOptions,
+/** Writes the values of `plane` along `photoRow` to `output`, and repeats the last one. */
+export function interpolateRow(
+  { width, height, data }: Plane,
+  { region }: Grid,
+  photoRow: number,
+  output: Float32Array,
 ): void {
-  const region = findMaskRegion(scene, fill.grid, fill.alpha, 0);
-  if (!region) return;
-  const viewport = createRegionViewport(scene.head, region);
-  const alpha = resamplePlane(fill.alpha, fill.grid, viewport);
-  const color = mapChannels(fill.image, (channel) => resamplePlane(channel, fill.grid, viewport));
-  const occlusion = foreground && resamplePlane(foreground.mask, foreground.grid, viewport).data;
-  const [red, green, blue] = color.channels.map((channel) => channel.data);
-  for (let row = 0; row < viewport.height; row++) {
-    for (let column = 0; column < viewport.width; column++) {
-      const index = row * viewport.width + column;
-      if (occlusion) alpha.data[index] *= 1 - occlusion[index];
-      if (alpha.data[index] === 0) continue;
-      const gain =
-        alpha.data[index] * (skinTexture ? sampleSkinTexture(skinTexture, column, row) : 1);
-      red[index] *= gain;
-      green[index] *= gain;
-      blue[index] *= gain;
-    }
+  const y = clamp(((photoRow + 0.5 - region.top) * height) / region.height - 0.5, 0, height - 1);
+  const upper = Math.floor(y) * width;
+  const lower = Math.ceil(y) * width;
+  const fraction = y - Math.floor(y);
+  for (let column = 0; column < width; column++)
+    output[column] = lerp(data[upper + column], data[lower + column], fraction);
+  output[width] = output[width - 1];
+}
+
+/**
+ * Draws `fill`, modulated by a repeating `texture` of relative deviations. If `foreground` is
+ * given, the fill stays behind it and within its region.
+ */
+export function compositeFill(photo: Photo, fill: Fill, texture: Plane, foreground?: Matte): void {
+  const region = foreground?.region ?? getFillRegion(photo, fill);
+  const { left, top, width, height } = region;
+  const columns = mapColumns(fill.grid, region);
+  const planes = [...fill.image.channels, fill.alpha];
+  const rows = planes.map(() => new Float32Array(fill.grid.width + 1));
+  const layer = {
+    color: createImage({ width, height: 1 }),
+    alpha: createPlane({ width, height: 1 }),
+  };
+  const unoccluded = new Float32Array(width);
+  for (let row = 0; row < height; row++) {
+    planes.forEach((plane, index) => interpolateRow(plane, fill.grid, top + row, rows[index]));
+    const occlusion = foreground?.alpha.data.subarray(row * width) ?? unoccluded;
+    const textureOffset = (row % texture.height) * texture.width;
+    magnifyRow(
+      rows,
+      columns,
+      occlusion,
+      texture.data.subarray(textureOffset, textureOffset + texture.width),
+      layer,
+    );
+    compositeLayer(
+      photo,
+      { width, height: 1, region: { left, top: top + row, width, height: 1 } },
+      layer,
+    );
   }
-  compositeLayer(scene.photo, viewport, { color, alpha }, grainSigma);
+}
+
+function magnifyRow(
+  rgba: readonly Float32Array[],
+  columns: Float32Array,
+  occlusion: Float32Array,
+  texture: Float32Array,
+  layer: Layer,
+): void {
+  const [red, green, blue, alpha] = rgba;
+  const [outputRed, outputGreen, outputBlue] = layer.color.channels.map(({ data }) => data);
+  const outputAlpha = layer.alpha.data.fill(0);
+  for (let column = 0; column < columns.length; column++) {
+    if (occlusion[column] === 1) continue;
+    const first = columns[column] | 0;
+    const fraction = columns[column] - first;
+    const opacity = lerp(alpha[first], alpha[first + 1], fraction) * (1 - occlusion[column]);
+    if (opacity === 0) continue;
+    const gain = opacity * (1 + texture[column % texture.length]);
+    outputAlpha[column] = opacity;
+    outputRed[column] = gain * lerp(red[first], red[first + 1], fraction);
+    outputGreen[column] = gain * lerp(green[first], green[first + 1], fraction);
+    outputBlue[column] = gain * lerp(blue[first], blue[first + 1], fraction);
+  }
 }

@@ -1,92 +1,84 @@
-/** Sharp masks at photo resolution: magnified contours, refined by a difference matte. */
+/** The silhouette at photo resolution: its magnified contour, refined by a difference matte. */
 import type { Bust } from "../hair/bust";
-import type { Image } from "../image/image";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
-import { getPixelIndex, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import { clamp, lerp, smoothstep } from "../math/scalar";
-import type { Viewport } from "../scene/viewport";
+import { createPlane, getPixelIndex, type Plane } from "../image/plane";
+import type { Region } from "../image/resample";
+import { lerp, smoothstep } from "../math/scalar";
 import { MASK_SIGMA_PX } from "./anatomy";
-
-const EDGE_HALF_WIDTH_PX = 1.1;
-/** The person's colour is read this many mask pixels inside the edge. */
-const INTERIOR_OFFSET_PX = 3;
-/** The matte is trusted away from hair, and where person and background differ in colour. */
-const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
-const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
-const MIN_EDGE_VALUE = 0.04;
-
-/** Returns the change in a blurred mask's value over half the width of a sharp edge. */
-function getEdgeHalfRange(bust: Bust, viewport: Viewport): number {
-  const sigmaPx = (MASK_SIGMA_PX * viewport.head.pixelsPerMm) / bust.head.pixelsPerMm;
-  return EDGE_HALF_WIDTH_PX / (sigmaPx * Math.sqrt(2 * Math.PI));
-}
-
-/** Returns the inside of the 0.5 contour of `mask`, anti-aliased on `viewport`. */
-export function magnifyMask(mask: Plane, bust: Bust, viewport: Viewport): Plane {
-  const halfRange = getEdgeHalfRange(bust, viewport);
-  const magnified = resamplePlane(mask, bust, viewport);
-  const { data } = magnified;
-  for (let index = 0; index < data.length; index++)
-    data[index] = smoothstep(0.5 - halfRange, 0.5 + halfRange, data[index]);
-  return magnified;
-}
+import { interpolateRow, mapColumns, type Matte } from "./fill";
 
 interface MatteSource {
   readonly photo: Photo;
   readonly bust: Bust;
   readonly silhouette: Plane;
-  readonly background: Image;
   readonly hairDistanceMm: Plane;
 }
 
+const EDGE_HALF_WIDTH_PX = 1.3;
+/** The colours of person and background are read this many mask pixels to each side. */
+const PROBE_OFFSET_PX = 3;
+/** The matte is trusted away from hair, and where person and background differ in colour. */
+const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
+const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
+/** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */
+const MIN_EDGE_VALUE = 0.06;
+
 /** Projects the photo's colour at (x, y) on the line from the background to the person. */
 function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: number): number {
-  const { photo, bust, silhouette, background } = source;
+  const { photo, bust, silhouette, hairDistanceMm } = source;
+  const { data } = silhouette;
   const maskX = ((x - bust.region.left) * bust.width) / bust.region.width;
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
-  const index = getPixelIndex(bust, maskX, maskY);
+  const distanceMm = hairDistanceMm.data[getPixelIndex(silhouette, maskX, maskY)];
+  if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;
   const slopeX =
-    silhouette.data[getPixelIndex(bust, maskX + 1, maskY)] -
-    silhouette.data[getPixelIndex(bust, maskX - 1, maskY)];
+    data[getPixelIndex(silhouette, maskX + 1, maskY)] -
+    data[getPixelIndex(silhouette, maskX - 1, maskY)];
   const slopeY =
-    silhouette.data[getPixelIndex(bust, maskX, maskY + 1)] -
-    silhouette.data[getPixelIndex(bust, maskX, maskY - 1)];
-  const step = INTERIOR_OFFSET_PX / (Math.sqrt(slopeX * slopeX + slopeY * slopeY) + 1e-6);
-  const interiorIndex = getPixelIndex(bust, maskX + slopeX * step, maskY + slopeY * step);
-  const photoOffset = getPixelIndex(photo, x, y) * BYTES_PER_PIXEL;
+    data[getPixelIndex(silhouette, maskX, maskY + 1)] -
+    data[getPixelIndex(silhouette, maskX, maskY - 1)];
+  const step = PROBE_OFFSET_PX / (Math.sqrt(slopeX * slopeX + slopeY * slopeY) + Number.EPSILON);
+  const inside = getPixelIndex(silhouette, maskX + slopeX * step, maskY + slopeY * step);
+  const outside = getPixelIndex(silhouette, maskX - slopeX * step, maskY - slopeY * step);
+  const photoOffset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL;
   let projection = 0;
-  let squaredContrast = 1e-6;
+  let squaredContrast = Number.EPSILON;
   for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
-    const behind = background.channels[channelIndex].data[index];
-    const contrast = bust.image.channels[channelIndex].data[interiorIndex] - behind;
-    projection += (photo.data[photoOffset + channelIndex] / 255 - behind) * contrast;
+    const channel = bust.image.channels[channelIndex].data;
+    const contrast = channel[inside] - channel[outside];
+    projection += (photo.data[photoOffset + channelIndex] / 255 - channel[outside]) * contrast;
     squaredContrast += contrast * contrast;
   }
   const trust =
-    smoothstep(
-      TRUSTED_HAIR_DISTANCE_MM[0],
-      TRUSTED_HAIR_DISTANCE_MM[1],
-      source.hairDistanceMm.data[index],
-    ) * smoothstep(TRUSTED_SQUARED_CONTRAST[0], TRUSTED_SQUARED_CONTRAST[1], squaredContrast);
-  return lerp(contourAlpha, clamp((projection / squaredContrast - 0.2) / 0.6), trust);
+    smoothstep(TRUSTED_HAIR_DISTANCE_MM[0], TRUSTED_HAIR_DISTANCE_MM[1], distanceMm) *
+    smoothstep(TRUSTED_SQUARED_CONTRAST[0], TRUSTED_SQUARED_CONTRAST[1], squaredContrast);
+  return lerp(contourAlpha, smoothstep(0.15, 0.85, projection / squaredContrast), trust);
 }
 
-/** Returns the opacity on `viewport` of the person without hair. `source.photo` must be unedited. */
-export function computeMatte(source: MatteSource, viewport: Viewport): Plane {
-  const { width, height, region } = viewport;
-  const halfRange = getEdgeHalfRange(source.bust, viewport);
-  const matte = resamplePlane(source.silhouette, source.bust, viewport);
-  const { data } = matte;
-  for (let index = 0; index < data.length; index++) {
-    const value = data[index];
-    if (value < MIN_EDGE_VALUE || value > 1 - MIN_EDGE_VALUE) {
-      data[index] = value < 0.5 ? 0 : 1;
-      continue;
+/** Returns the opacity in `region` of the person without hair. `source.photo` must be unedited. */
+export function computeMatte(source: MatteSource, region: Region): Matte {
+  const { bust, silhouette } = source;
+  const sigmaPx = (MASK_SIGMA_PX * bust.region.width) / bust.width;
+  const halfRange = EDGE_HALF_WIDTH_PX / (sigmaPx * Math.sqrt(2 * Math.PI));
+  const columns = mapColumns(bust, region);
+  const values = new Float32Array(bust.width + 1);
+  const alpha = createPlane(region);
+  for (let row = 0; row < region.height; row++) {
+    interpolateRow(silhouette, bust, region.top + row, values);
+    for (let column = 0; column < columns.length; column++) {
+      const first = columns[column] | 0;
+      const value = lerp(values[first], values[first + 1], columns[column] - first);
+      if (value < MIN_EDGE_VALUE) continue;
+      alpha.data[row * columns.length + column] =
+        value > 1 - MIN_EDGE_VALUE
+          ? 1
+          : refineAlpha(
+              source,
+              region.left + column + 0.5,
+              region.top + row + 0.5,
+              smoothstep(0.5 - halfRange, 0.5 + halfRange, value),
+            );
     }
-    const x = region.left + (((index % width) + 0.5) * region.width) / width;
-    const y = region.top + ((Math.floor(index / width) + 0.5) * region.height) / height;
-    data[index] = refineAlpha(source, x, y, smoothstep(0.5 - halfRange, 0.5 + halfRange, value));
   }
-  return matte;
+  return { region, alpha };
 }

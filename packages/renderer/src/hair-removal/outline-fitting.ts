@@ -13,7 +13,7 @@ export const SIDES = [-1, 1] as const;
 /** Returns a mask's value at a point of one side, in millimetres. */
 export type SideSampler = (xMm: number, yMm: number) => number;
 
-const ASCENT_ROUND_COUNT = 4;
+const ASCENT_ROUND_COUNT = 3;
 const EDGE_HALF_WIDTH_MM = 2;
 /** Edge strength with which a point that finds no edge holds on to its position. */
 const TEMPLATE_WEIGHT = 0.15;
@@ -22,7 +22,11 @@ export function createSideSampler(viewport: Viewport, plane: Plane, side: Side):
   return (xMm, yMm) => sampleOutlinePlane(viewport, plane, side * xMm, yMm);
 }
 
-export function projectOutline({ head }: Viewport, outline: readonly Vector2[], side: Side) {
+export function projectOutline(
+  { head }: Pick<Viewport, "head">,
+  outline: readonly Vector2[],
+  side: Side,
+) {
   return outline.map(({ x, y }) => projectToImage(head, side * x, y, OUTLINE_Z_MM));
 }
 

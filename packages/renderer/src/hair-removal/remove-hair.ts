@@ -1,18 +1,26 @@
+/** Removes the person's hair by rebuilding what lies behind it: body, head, ears, background. */
+import { Box3, Vector3 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
+import { OUTLINE_Z_MM } from "../hair/bust";
+import { generatePlane, type Plane } from "../image/plane";
+import type { Region } from "../image/resample";
 import { createSkinTexture } from "../inpainting/skin-texture";
 import { RenderError } from "../render-error";
 import type { Scene } from "../scene/scene";
-import { createRegionViewport, type Viewport } from "../scene/viewport";
+import {
+  createRegionViewport,
+  createViewport,
+  getEnclosingRegion,
+  type Viewport,
+} from "../scene/viewport";
 import { fitAnatomy } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
-import { createEyeMask, detectHiddenBrowPoints, drawEyebrow } from "./eyebrows";
-import { compositeFill } from "./fill";
-import { computeMatte, magnifyMask } from "./matte";
+import { detectHiddenBrowPoints, drawEyebrow } from "./eyebrows";
+import { compositeFill, getFillRegion } from "./fill";
+import { computeMatte } from "./matte";
 import { reconstructScalp } from "./scalp";
-import { findStrayStrands } from "./stray-strands";
+import type { Subject } from "./subject";
 import { reconstructTorso } from "./torso";
 
 /** What the new haircut hides, and therefore need not be reconstructed. */
@@ -25,70 +33,82 @@ export interface HaircutCoverage {
   readonly coversShoulders: boolean;
 }
 
-/** Soft masks of the person without hair, on the grid of `viewport`. */
+/** The person without hair, whom new hair passes in front of or behind. */
 export interface Occluder {
   readonly viewport: Viewport;
-  /** The skull and the face. */
-  readonly head: Plane;
-  /** All zero if the haircut covers the ears. */
-  readonly ears: Plane;
-  /** The neck and the shoulders. */
-  readonly body: Plane;
+  /** Opacity on `viewport`. It includes the ears unless the haircut covers them. */
+  readonly silhouette: Plane;
 }
 
+/** How far a new haircut and its shadow reach. */
+const HAIRCUT_HALF_WIDTH_MM = 135;
+const HAIRCUT_TOP_Y_MM = 165;
+const HAIRCUT_BOTTOM_Y_MM = { aboveEars: -70, overEars: -140, overShoulders: -290 };
+
+function getOccluderRegion(
+  scene: Scene,
+  coverage: HaircutCoverage,
+  backgroundRegion: Region,
+): Region {
+  let bottomYMm = coverage.coversEars
+    ? HAIRCUT_BOTTOM_Y_MM.overEars
+    : HAIRCUT_BOTTOM_Y_MM.aboveEars;
+  if (coverage.coversShoulders) bottomYMm = HAIRCUT_BOTTOM_Y_MM.overShoulders;
+  const { region } = createViewport(scene, {
+    x: [-HAIRCUT_HALF_WIDTH_MM, HAIRCUT_HALF_WIDTH_MM],
+    y: [bottomYMm, HAIRCUT_TOP_Y_MM],
+    z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
+  });
+  const corners = [region, backgroundRegion].flatMap(({ left, top, width, height }) => [
+    new Vector3(left, top),
+    new Vector3(left + width, top + height),
+  ]);
+  return getEnclosingRegion(new Box3().setFromPoints(corners), scene.photo);
+}
+
+function createSilhouette(
+  { headMask, earMask, bodyMask }: Subject,
+  { coversEars }: HaircutCoverage,
+): Plane {
+  return generatePlane(headMask, (index) =>
+    Math.max(headMask.data[index], coversEars ? 0 : earMask.data[index], bodyMask.data[index]),
+  );
+}
+
+/**
+ * Edits `scene.photo` in place to show a bald person. Throws `RenderError`, before any edit, if a
+ * covering hides the hair or if too much of the picture would have to be invented.
+ */
 export function removeHair(
   scene: Scene,
   analysis: HairAnalysis,
   coverage: HaircutCoverage,
 ): Occluder {
-  if (analysis.isCovered) throw new RenderError("head_covered", "A head covering hides the hair");
-  const { bust } = analysis;
-  const anatomy = fitAnatomy(analysis);
-  const { headMask, bodyMask, hairDistanceMm } = anatomy;
-  const earMask = coverage.coversEars ? createPlane(bust) : anatomy.earMask;
-  const silhouette = generatePlane(bust, (i) =>
-    Math.max(headMask.data[i], earMask.data[i], bodyMask.data[i]),
-  );
-  const background = reconstructBackground(analysis, anatomy, silhouette, coverage.coversEars);
-  const viewport = createRegionViewport(scene.head, bust.region, 2.5);
-  const matte = computeMatte(
-    { photo: scene.photo, bust, silhouette, background: background.image, hairDistanceMm },
-    viewport,
-  );
+  if (analysis.isCovered)
+    throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
+  const { photo } = scene;
+  const subject: Subject = { ...analysis, ...fitAnatomy(analysis) };
+  const { bust, hairDistanceMm } = subject;
+  const silhouette = createSilhouette(subject, coverage);
+  const background = reconstructBackground(scene, subject, silhouette);
+  const torso = reconstructTorso(scene, subject);
+  if (process.env.DBG)
+    console.log("clutter", background.synthesizedAreaMm2 | 0, "torso", torso?.areaMm2);
+
+  const hiddenBrowPoints = detectHiddenBrowPoints(subject);
+  const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
+  const region = getOccluderRegion(scene, coverage, getFillRegion(photo, background));
+  const matte = computeMatte({ photo, bust, silhouette, hairDistanceMm }, region);
   const skinTexture = createSkinTexture(scene);
-  const strands = findStrayStrands(bust, hairDistanceMm);
-  const hiddenBrowPoints = detectHiddenBrowPoints(analysis);
-  const scalp = reconstructScalp(
-    scene,
-    analysis,
-    anatomy,
-    strands,
-    createEyeMask(analysis, hiddenBrowPoints),
-  );
-  if (anatomy.shoulders.length > 0)
-    compositeFill(scene, reconstructTorso(scene, analysis, anatomy, strands), { skinTexture });
-  compositeFill(scene, scalp, { skinTexture });
+
+  if (torso) compositeFill(photo, torso, skinTexture);
+  compositeFill(photo, scalp, skinTexture);
   hiddenBrowPoints.forEach((points, sideIndex) => {
     if (points.includes(true)) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
   });
-  for (const ear of anatomy.ears) {
-    if (!coverage.coversEars) drawHiddenEar(scene, bust, anatomy, ear, scalp.image, skinTexture);
+  if (!coverage.coversEars) {
+    for (const ear of subject.ears) drawHiddenEar(scene, subject, ear, scalp, skinTexture);
   }
-  compositeFill(scene, background, {
-    foreground: { grid: viewport, mask: matte },
-    grainSigma: background.grainSigma,
-  });
-  const head = magnifyMask(headMask, bust, viewport);
-  const ears = resamplePlane(
-    generatePlane(bust, (i) => (earMask.data[i] > bodyMask.data[i] + 0.01 ? 1 : 0)),
-    bust,
-    viewport,
-  );
-  const body = createPlane(viewport);
-  for (let i = 0; i < body.data.length; i++) {
-    head.data[i] = Math.min(head.data[i], matte.data[i]);
-    ears.data[i] *= matte.data[i] - head.data[i];
-    body.data[i] = matte.data[i] - head.data[i] - ears.data[i];
-  }
-  return { viewport, head, ears, body };
+  compositeFill(photo, background, background.grain, matte);
+  return { viewport: createRegionViewport(scene.head, region), silhouette: matte.alpha };
 }

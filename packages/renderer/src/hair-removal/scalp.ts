@@ -1,5 +1,4 @@
 /** Skin for the scalp, the forehead and the cheeks: a membrane of albedo under modelled shading. */
-import type { HairAnalysis } from "../hair/analyze-hair";
 import { getSideIndex, type Bust } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
@@ -9,9 +8,12 @@ import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
-import type { Anatomy } from "./anatomy";
+import { createEyeMask } from "./eyebrows";
 import type { Fill } from "./fill";
+import { findStrayStrands } from "./stray-strands";
+import { cropSubject, type Subject } from "./subject";
 
+const CROP_MARGIN_MM = 3;
 /** The head darkens toward its outline, where the surface turns away from the light. */
 const RIM_WIDTH_MM = 45;
 const RIM_DARKENING = 0.3;
@@ -39,8 +41,7 @@ const EYE_MARGIN_MM = [0.5, 4.5] as const;
 const RELIGHT_DISTANCE_MM = 22;
 
 interface ScalpContext {
-  readonly analysis: HairAnalysis;
-  readonly anatomy: Anatomy;
+  readonly subject: Subject;
   readonly strands: Plane;
   /** Distance to the head's outline, from inside. */
   readonly insetMm: Float32Array;
@@ -50,18 +51,14 @@ interface ScalpContext {
 }
 
 function isHole(context: ScalpContext, index: number): boolean {
-  const {
-    analysis: { bust, isBald },
-    anatomy,
-    insetMm,
-    eyeDistanceMm,
-  } = context;
-  if (anatomy.headMask.data[index] < 0.01 || eyeDistanceMm[index] < EYE_MARGIN_MM[1] / 2)
+  const { subject, insetMm, eyeDistanceMm } = context;
+  const { bust, isBald } = subject;
+  if (subject.headMask.data[index] < 0.01 || eyeDistanceMm[index] < EYE_MARGIN_MM[1] / 2)
     return false;
   const isForehead = bust.faceY[index] > FOREHEAD_MIN_Y_MM;
   if (isForehead && bust.personMask.data[index] < MIN_PERSON_PROBABILITY) return true;
   if (isBald) return false;
-  const hairDistanceMm = anatomy.hairDistanceMm.data[index];
+  const hairDistanceMm = subject.hairDistanceMm.data[index];
   if (hairDistanceMm === 0) return true;
   if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
   const isStrand = context.strands.data[index] > 0;
@@ -74,13 +71,12 @@ function isHole(context: ScalpContext, index: number): boolean {
   return (
     isStrand &&
     insetMm[index] < MAX_CHEEK_STRAND_INSET_MM &&
-    anatomy.hasLongHair[getSideIndex(bust, index)]
+    subject.hasLongHair[getSideIndex(bust, index)]
   );
 }
 
 function computeAlpha(context: ScalpContext): Plane {
-  const { bust } = context.analysis;
-  const { headMask, bodyMask, earMask } = context.anatomy;
+  const { bust, headMask, bodyMask, earMask } = context.subject;
   const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
   const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {
@@ -103,28 +99,30 @@ function computeHighlight({ lighting }: Scene, bust: Bust, index: number): numbe
   return HIGHLIGHT_GAIN * Math.exp(-offsetX * offsetX - offsetY * offsetY);
 }
 
+/** The forehead is relit only if `isForeheadVisible`, that is, if no new fringe will shade it. */
 export function reconstructScalp(
   scene: Scene,
-  analysis: HairAnalysis,
-  anatomy: Anatomy,
-  strands: Plane,
-  eyeMask: Plane,
+  person: Subject,
+  hiddenBrowPoints: readonly boolean[][],
+  isForeheadVisible: boolean,
 ): Fill {
-  const { bust, skinMask, isBald } = analysis;
+  const subject = cropSubject(person, person.headMask, CROP_MARGIN_MM);
+  const { bust, skinMask, isBald } = subject;
   const { pixelsPerMm } = bust.head;
   const { skinColor } = scene;
-  const head = anatomy.headMask.data;
+  const head = subject.headMask.data;
   const insetMm = computeDistanceMm(
     generatePlane(bust, (index) => 1 - head[index]),
     pixelsPerMm,
   ).data;
-  const eyeDistanceMm = computeDistanceMm(eyeMask, pixelsPerMm).data;
+  const eyeDistanceMm = computeDistanceMm(createEyeMask(bust, hiddenBrowPoints), pixelsPerMm).data;
   const shading = insetMm.map((mm) => 1 - RIM_DARKENING * Math.max(0, 1 - mm / RIM_WIDTH_MM) ** 2);
   const albedo = mapChannels(bust.image, ({ data }) =>
     generatePlane(bust, (index) => data[index] / shading[index]),
   );
   const brightness = albedo.channels[1].data.map((green) => green / skinColor[1]);
-  const alpha = computeAlpha({ analysis, anatomy, strands, insetMm, eyeDistanceMm, brightness });
+  const strands = findStrayStrands(subject);
+  const alpha = computeAlpha({ subject, strands, insetMm, eyeDistanceMm, brightness });
 
   const known = generatePlane(bust, (index) => {
     if (head[index] < 0.95 || alpha.data[index] > 0.7 || eyeDistanceMm[index] < EYE_MARGIN_MM[1])
@@ -137,8 +135,11 @@ export function reconstructScalp(
   const image = mapChannels(fillSmooth(albedo, known), (channel) => blurPlane(channel, 1));
   for (let index = 0; index < head.length; index++) {
     const isFilled = alpha.data[index] > 0;
-    const relight = isFilled ? smoothstep(0, RELIGHT_DISTANCE_MM, sourceDistanceMm[index]) : 0;
-    const highlight = isFilled ? computeHighlight(scene, bust, index) * skinColor[0] : 0;
+    const relight =
+      isFilled && isForeheadVisible
+        ? smoothstep(0, RELIGHT_DISTANCE_MM, sourceDistanceMm[index])
+        : 0;
+    const highlight = relight > 0 ? computeHighlight(scene, bust, index) * skinColor[0] : 0;
     const mottle = isFilled
       ? sampleNoise2D(bust.x[index] / MOTTLE_PERIOD_MM.x, bust.y[index] / MOTTLE_PERIOD_MM.y)
       : 0;

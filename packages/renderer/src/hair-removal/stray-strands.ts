@@ -1,6 +1,6 @@
 /** Single strands are too thin for the segmentation; a ridge filter finds them near the hair. */
-import type { Bust } from "../hair/bust";
 import { createPlane, type Plane } from "../image/plane";
+import type { Subject } from "./subject";
 
 const HALF_WIDTH_MM = 2.8;
 const MAX_HAIR_DISTANCE_MM = 28;
@@ -9,7 +9,7 @@ const MIN_CONTRAST = 0.012;
 const MIN_RELATIVE_CONTRAST = 0.045;
 
 /** Returns 1 on thin dark lines. Horizontal lines are left out, since wrinkles run that way. */
-export function findStrayStrands(bust: Bust, hairDistanceMm: Plane): Plane {
+export function findStrayStrands({ bust, hairDistanceMm }: Subject): Plane {
   const { width, height, data } = bust.image.channels[1];
   const radius = Math.max(1, Math.round(HALF_WIDTH_MM * bust.head.pixelsPerMm));
   const strands = createPlane(bust);

@@ -1,6 +1,5 @@
 /** The neck and the clothes under long hair, filled apart so that the neckline stays an edge. */
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { getSideIndex, type Bust } from "../hair/bust";
+import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { generatePlane, type Plane } from "../image/plane";
@@ -8,8 +7,17 @@ import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
-import type { Anatomy } from "./anatomy";
 import type { Fill } from "./fill";
+import { findStrayStrands } from "./stray-strands";
+import { cropSubject, type Subject } from "./subject";
+
+export interface Torso extends Fill {
+  /** The area of the body that hair hid. */
+  readonly areaMm2: number;
+}
+
+/** Skin and clothes are copied from within this distance of the hair. */
+const SOURCE_MARGIN_MM = 50;
 
 /** Under a bearded chin, hair in this region is the beard. */
 const THROAT_MM = { halfWidth: 32, minY: -150 };
@@ -41,24 +49,20 @@ const SHADING_SIGMA_MM = 8;
 const RIM_DARKENING = 0.35;
 const JAW_DARKENING = 0.5;
 
-function findHole(
-  { skinColor }: Scene,
-  analysis: HairAnalysis,
-  anatomy: Anatomy,
-  strands: Plane,
-): Plane {
-  const { bust, skinMask, clothingMask } = analysis;
+function findHole({ skinColor }: Scene, subject: Subject): Plane {
+  const strands = findStrayStrands(subject);
+  const { bust, skinMask, clothingMask } = subject;
   const green = bust.image.channels[1].data;
   return generatePlane(bust, (index) => {
-    if (anatomy.bodyMask.data[index] < 0.3 || anatomy.headMask.data[index] > 0.5) return 0;
-    if (!anatomy.hasLongHair[getSideIndex(bust, index)]) return 0;
+    if (subject.bodyMask.data[index] < 0.3 || subject.headMask.data[index] > 0.5) return 0;
+    if (!subject.hasLongHair[getSideIndex(bust, index)]) return 0;
     if (
-      analysis.hasBeard &&
+      subject.hasBeard &&
       Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth &&
       bust.y[index] > THROAT_MM.minY
     )
       return 0;
-    const distanceMm = anatomy.hairDistanceMm.data[index];
+    const distanceMm = subject.hairDistanceMm.data[index];
     const isGap =
       distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
     const isShadow =
@@ -69,7 +73,7 @@ function findHole(
   });
 }
 
-function isAboveNeckline(bust: Bust, { shoulders }: Anatomy, index: number): boolean {
+function isAboveNeckline({ bust, shoulders }: Subject, index: number): boolean {
   const { neckXMm, shoulderYMm } = shoulders[getSideIndex(bust, index)];
   const across = bust.x[index] / (neckXMm + NECKLINE_MM.besideNeck);
   const down =
@@ -78,31 +82,29 @@ function isAboveNeckline(bust: Bust, { shoulders }: Anatomy, index: number): boo
 }
 
 /** Extends the visible boundary between skin and clothes; the 0.5 contour is the neckline. */
-function extendNeckline(
-  { bust, skinMask }: HairAnalysis,
-  anatomy: Anatomy,
-  visible: Float32Array,
-): Plane {
+function extendNeckline(subject: Subject, visible: Float32Array): Plane {
+  const { bust, skinMask } = subject;
   const labels = generatePlane(bust, (index) =>
-    visible[index] > 0 ? skinMask.data[index] : Number(isAboveNeckline(bust, anatomy, index)),
+    visible[index] > 0 ? skinMask.data[index] : Number(isAboveNeckline(subject, index)),
   );
   const weights = generatePlane(bust, (index) =>
-    Math.max(visible[index], NECKLINE_PRIOR_WEIGHT * anatomy.bodyMask.data[index]),
+    Math.max(visible[index], NECKLINE_PRIOR_WEIGHT * subject.bodyMask.data[index]),
   );
   return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
 }
 
-export function reconstructTorso(
-  scene: Scene,
-  analysis: HairAnalysis,
-  anatomy: Anatomy,
-  strands: Plane,
-): Fill {
-  const { bust, skinMask, clothingMask } = analysis;
+/** Returns undefined if no hair hangs below the ears. */
+export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
+  if (!person.hasLongHair.includes(true)) return undefined;
+  const nearHair = generatePlane(person.bust, (index) =>
+    person.hairDistanceMm.data[index] < GAP_DISTANCE_MM ? person.bodyMask.data[index] : 0,
+  );
+  const subject = cropSubject(person, nearHair, SOURCE_MARGIN_MM);
+  const { bust, skinMask, clothingMask } = subject;
   const { pixelsPerMm } = bust.head;
-  const body = anatomy.bodyMask.data;
-  const head = anatomy.headMask.data;
-  const hole = findHole(scene, analysis, anatomy, strands);
+  const body = subject.bodyMask.data;
+  const head = subject.headMask.data;
+  const hole = findHole(scene, subject);
   const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
   const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
   const alpha = generatePlane(bust, (index) => {
@@ -127,7 +129,7 @@ export function reconstructTorso(
     clothingMask.data[index] > MIN_CLASS_PROBABILITY ? visible[index] : 0,
   );
   const isClothed = knownClothing.data.includes(1);
-  const neckline = extendNeckline(analysis, anatomy, visible).data;
+  const neckline = extendNeckline(subject, visible).data;
   const clothingWeight = generatePlane(bust, (index) =>
     isClothed ? smoothstep(NECKLINE_HALF_RANGE, -NECKLINE_HALF_RANGE, neckline[index] - 0.5) : 0,
   ).data;
@@ -150,5 +152,10 @@ export function reconstructTorso(
       data[index] = lerp(data[index] * shading, cloth[index], clothingWeight[index]);
     }
   });
-  return { grid: bust, image, alpha };
+  return {
+    grid: bust,
+    image,
+    alpha,
+    areaMm2: hole.data.reduce((sum, value) => sum + value) / pixelsPerMm ** 2,
+  };
 }

@@ -18,9 +18,9 @@ import { segmentHair, type Segmentation } from "./segment-hair";
 import { estimateCurliness, measureStrandPattern } from "./strand-pattern";
 
 /** `fine` resolves ears and outlines for hair removal; `coarse` suffices for colour and occlusion. */
-const PIXELS_PER_MM = { coarse: 0.25, fine: 0.7 };
+const PIXELS_PER_MM = { coarse: 0.25, fine: 0.6 };
 
-const MIN_HAIR_SAMPLE_COUNT = 40;
+const MIN_HAIR_SAMPLE_COUNT = 25;
 /** A bare or shaved scalp adds no height, has no strand direction, and is nearly skin-coloured. */
 const BARE_SCALP = {
   maxCrownYMm: 145,
@@ -77,7 +77,7 @@ export async function analyzeHair(
   const isHairVisible = !isBald && !isCovered;
   const hairColor = isHairVisible
     ? measureHairColor(scene, samples)
-    : inferHairColor(scene, isCovered ? [] : samples);
+    : inferHairColor(scene, isCovered ? [] : samples, segmentation.hasBeard);
   const hairlineYMm = computeQuantile(crown.edgeYsMm, 0.6);
   return {
     bust,

@@ -54,7 +54,8 @@ const SHADE_GAINS = [0.75, 0.55, 0.4];
 
 /** A seed counts for a class if that class has this many times more of its colour than a rival. */
 const DOMINANCE = 2;
-const MIN_LOOSE_HAIR_AREA_MM2 = 260;
+const MIN_LOOSE_HAIR_AREA_MM2 = 240;
+const MIN_LOCK_AREA_MM2 = 30;
 /** A bearded chin has this much more texture energy than the cheeks. */
 const MIN_BEARD_TEXTURE_EXCESS = 0.13;
 const MAX_SKIN_LIKELIHOOD_OF_CLOTHING = 1e-4;
@@ -164,12 +165,17 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
   const skin = buildColorModel(bins, [...seeds.cheek, ...skinSeeds]);
 
   const hairBesideEars = selectSeeds(seeds.besideEar, crown, skin, 1);
-  const hasLooseHair = [0, 1].map((sideIndex) => {
+  const looseAreasMm2 = [0, 1].map((sideIndex) => {
     const seedCount = hairBesideEars.filter(
       (index) => getSideIndex(bust, index) === sideIndex,
     ).length;
-    return seedCount * (step / pixelsPerMm) ** 2 > MIN_LOOSE_HAIR_AREA_MM2;
+    return seedCount * (step / pixelsPerMm) ** 2;
   });
+  // Once one side is loose, a thin lock is enough evidence for the other.
+  const hasLooseHair = looseAreasMm2.map(
+    (areaMm2) =>
+      areaMm2 > MIN_LOCK_AREA_MM2 && Math.max(...looseAreasMm2) > MIN_LOOSE_HAIR_AREA_MM2,
+  );
   // Loose hair is darker beside the neck, and often lighter at its ends, than on the crown.
   const chest = buildColorModel(bins, seeds.chest);
   const looseSeeds = [...seeds.besideEar, ...seeds.besideJaw].filter(

@@ -12,8 +12,8 @@ export const FOREHEAD_Z_MM = 40;
 
 /** Wide enough for an afro, and long enough for hair that reaches the chest. */
 const BUST_BOUNDS_MM: BoundsMm = {
-  x: [-220, 220],
-  y: [-320, 250],
+  x: [-205, 205],
+  y: [-300, 235],
   z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
 };
 

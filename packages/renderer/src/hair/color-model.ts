@@ -63,9 +63,9 @@ export function measureTexture({ photo, head }: Scene, viewport: Viewport): Plan
   return blurPlane(energy, Math.max(1, TEXTURE_SIGMA_MM * viewport.head.pixelsPerMm));
 }
 
-/** Returns the standard deviation of white noise that gives `textureEnergy` on a flat `green`. */
-export function getNoiseSigma(textureEnergy: number, green: number): number {
-  return textureEnergy * MAX_TEXTURE_ENERGY * (green + SHADOW_OFFSET);
+/** Returns the relative standard deviation of the white noise that has `textureEnergy`. */
+export function getRelativeNoiseSigma(textureEnergy: number): number {
+  return textureEnergy * MAX_TEXTURE_ENERGY * (1 + SHADOW_OFFSET);
 }
 
 function quantizeValue(value: number, binCount: number): number {

@@ -31,10 +31,10 @@ export interface HairColor {
 const BROW_INDICES = [65, 52, 66, 105, 295, 282, 296, 334];
 const CHIN_INDICES = [199, 175, 208, 428, 171, 396];
 const LANDMARK_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 3, stepMm: 1 };
-const MIN_SAMPLE_COUNT = 30;
+const MIN_SAMPLE_COUNT = 15;
 
 /** Above this height, hair mirrors the ceiling light and thin hair shows the scalp. */
-const SHEEN_MIN_Y_MM = 112;
+const SHEEN_MIN_Y_MM = 105;
 /** Hair remains here on a bald head. */
 const SIDE_MIN_X_MM = 62;
 const SIDE_Y_MM = [38, 90] as const;
@@ -57,12 +57,23 @@ const STUBBLE_GREY_FRACTION_CURVE: Curve = [
   [0.5, 0.4],
   [0.7, 0.95],
 ];
+/** Dark stubble on pale skin looks slightly grey, so weak evidence is discounted. */
+const GREY_EVIDENCE_CURVE: Curve = [
+  [0.25, 0],
+  [0.6, 0.6],
+  [1, 1],
+];
 /** Over relative luminance: the rank of the pigment, since the top ranks of dark hair are sheen. */
 const PIGMENT_RANK_CURVE: Curve = [
   [0.2, 0.38],
   [0.4, 0.6],
 ];
 const RANK_HALF_RANGE = 0.2;
+/** Over relative saturation: sunlight bleaches the top of fair hair, but not of black hair. */
+const MAX_PIGMENT_PER_SIDE_CURVE: Curve = [
+  [0.15, 0.9],
+  [0.7, 1.4],
+];
 
 /** Luminances relative to white. */
 const GREY_LUMINANCE = 0.72;
@@ -124,30 +135,50 @@ function readBrowPigment(scene: Scene): Rgb {
   return limitLuminance(pigment, 0, MAX_BROW_PIGMENT_LUMINANCE * getLuminance(getWhite(scene)));
 }
 
-/** The least saturated third of the side hair holds the least skin. */
-function estimateSideGreyFraction(scene: Scene, samples: readonly HairSample[]): number {
+function readSideColors({ photo }: Scene, samples: readonly HairSample[]): Rgb[] {
   const sideSamples = samples.filter(
     ({ xMm, yMm }) => Math.abs(xMm) > SIDE_MIN_X_MM && yMm > SIDE_Y_MM[0] && yMm < SIDE_Y_MM[1],
   );
-  if (sideSamples.length < MIN_SAMPLE_COUNT) return 0;
-  const colors = readColors(scene.photo, sideSamples).sort(
+  return readColors(photo, sideSamples);
+}
+
+/** Sheen and a thinning crown lighten the top of the head, so the sides bound the pigment. */
+function limitBySides(scene: Scene, pigment: Rgb, samples: readonly HairSample[]): Rgb {
+  const colors = readSideColors(scene, samples);
+  if (colors.length < MIN_SAMPLE_COUNT) return pigment;
+  const gain = evaluateCurve(MAX_PIGMENT_PER_SIDE_CURVE, getRelativeSaturation(scene, pigment));
+  return limitLuminance(pigment, 0, gain * getLuminance(computeTrimmedMean(colors, 0.3, 0.7)));
+}
+
+/** The least saturated third of the side hair holds the least skin. */
+function estimateSideGreyFraction(scene: Scene, samples: readonly HairSample[]): number {
+  const colors = readSideColors(scene, samples).sort(
     (first, second) => getSaturation(first) - getSaturation(second),
   );
+  if (colors.length < MIN_SAMPLE_COUNT) return 0;
   const color = computeTrimmedMean(colors.slice(0, colors.length / 3), 0.2, 0.8);
   return estimateGreyFraction(scene, color, STUBBLE_GREY_FRACTION_CURVE);
 }
 
 /** For a bald, shaved or covered head: from the eyebrows, the chin and what `samples` remain. */
-export function inferHairColor(scene: Scene, samples: readonly HairSample[]): HairColor {
+export function inferHairColor(
+  scene: Scene,
+  samples: readonly HairSample[],
+  hasBeard: boolean,
+): HairColor {
   const chin = computeTrimmedMean(
     readLandmarkColors(scene, CHIN_INDICES, LANDMARK_PATCH),
     0.3,
     0.9,
   );
-  const greyFraction = Math.max(
+  const beardGreyFraction = hasBeard
+    ? estimateGreyFraction(scene, chin, STUBBLE_GREY_FRACTION_CURVE)
+    : 0;
+  const evidence = Math.max(
     estimateSideGreyFraction(scene, samples),
-    SCALP_GREY_PER_BEARD_GREY * estimateGreyFraction(scene, chin, STUBBLE_GREY_FRACTION_CURVE),
+    SCALP_GREY_PER_BEARD_GREY * beardGreyFraction,
   );
+  const greyFraction = evaluateCurve(GREY_EVIDENCE_CURVE, evidence);
   const pigment = desaturateColor(scene, readBrowPigment(scene), greyFraction);
   const grey = scaleRgb(getWhite(scene), GREY_LUMINANCE);
   const highlight = lerpRgb(scaleRgb(pigment, HIGHLIGHT_GAIN), getWhite(scene), greyFraction);
@@ -185,7 +216,11 @@ export function measureHairColor(scene: Scene, samples: readonly HairSample[]): 
   const whiteLuminance = getLuminance(getWhite(scene));
   const ownGrey = limitLuminance(brightStrands, GREY_LUMINANCE * whiteLuminance, 1);
   return {
-    pigment: desaturateColor(scene, pigment, GREY_DESATURATION * greyFraction),
+    pigment: desaturateColor(
+      scene,
+      limitBySides(scene, pigment, samples),
+      GREY_DESATURATION * greyFraction,
+    ),
     grey: lerpRgb(scaleRgb(getWhite(scene), GREY_LUMINANCE), ownGrey, greyFraction),
     greyFraction,
     highlight: computeTrimmedMean(allColors, 0.85, 0.96),

@@ -1,14 +1,13 @@
 /** Point samples of the photo, which keep the contrast between strands at any mask resolution. */
 import type { Rgb } from "../image/color";
-import { samplePlane, type Plane, type Point } from "../image/plane";
+import type { Plane, Point } from "../image/plane";
 import { createRange } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import { getPatchPositions, readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { getPhotoToGrid } from "../scene/viewport";
-import { OUTLINE_Z_MM, type Bust } from "./bust";
+import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
 
-const STEP_MM = 2.5;
+const STEP_MM = 3.5;
 const COLUMNS_MM = createRange(-110, 110, STEP_MM);
 const ROWS_MM = createRange(0, 170, STEP_MM);
 const MIN_HAIR_PROBABILITY = 0.6;
@@ -21,18 +20,14 @@ export interface HairSample extends Point {
 }
 
 /** Returns a regular lattice of the positions above the ear lobes that `hairMask` selects. */
-export function findHairSamples(scene: Scene, bust: Bust, hairMask: Plane): HairSample[] {
-  const photoToBust = getPhotoToGrid(bust);
+export function findHairSamples({ photo, head }: Scene, bust: Bust, hairMask: Plane): HairSample[] {
   const samples: HairSample[] = [];
   for (const yMm of ROWS_MM) {
     for (const xMm of COLUMNS_MM) {
-      const point = projectToImage(scene.head, xMm, yMm, OUTLINE_Z_MM);
-      const { x, y } = point;
-      point.applyMatrix4(photoToBust);
-      const isInside = point.x > 0 && point.y > 0 && point.x < bust.width && point.y < bust.height;
-      if (!isInside || samplePlane(hairMask, point.x, point.y) < MIN_HAIR_PROBABILITY) continue;
-      if (samplePlane(bust.personMask, point.x, point.y) < MIN_PERSON_PROBABILITY) continue;
-      samples.push({ x, y, xMm, yMm });
+      if (sampleOutlinePlane(bust, hairMask, xMm, yMm) < MIN_HAIR_PROBABILITY) continue;
+      if (sampleOutlinePlane(bust, bust.personMask, xMm, yMm) < MIN_PERSON_PROBABILITY) continue;
+      const { x, y } = projectToImage(head, xMm, yMm, OUTLINE_Z_MM);
+      if (x > 0 && y > 0 && x < photo.width && y < photo.height) samples.push({ x, y, xMm, yMm });
     }
   }
   return samples;

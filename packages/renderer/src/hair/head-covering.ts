@@ -35,11 +35,12 @@ const MAX_NATURAL_RED_PER_GREEN = 2.2;
 
 const THROAT_COLUMNS_MM = createRange(-30, 30, 15);
 const THROAT_DEPTHS_MM = createRange(8, 24, 8);
-const EAR_COLUMNS_MM = [-85, -81, 81, 85];
-const EAR_ROWS_MM = createRange(-16, 16, 8);
+/** Landmarks on the edge of the face, in front of the ears and below them. */
+const EAR_INDICES = [234, 93, 132, 454, 323, 361];
+const EAR_OFFSETS_MM = [5, 9];
 /** Saturation and luminance as fractions of those of the face. */
 const MIN_SKIN_SIMILARITY = 0.4;
-const MAX_WRAPPED_SKIN_FRACTION = 0.35;
+const MAX_WRAPPED_SKIN_FRACTION = 0.45;
 
 function hasStrands({ coherence, contrast }: StrandPattern): boolean {
   return coherence > MIN_STRAND_COHERENCE && contrast > MIN_STRAND_CONTRAST;
@@ -82,17 +83,25 @@ function isSkinColored(scene: Scene, color: Rgb): boolean {
 }
 
 function areEarsAndThroatHidden(scene: Scene): boolean {
-  const isHidden = (columnsMm: readonly number[], rowsMm: readonly number[]) => {
-    const positions = columnsMm.flatMap((x) =>
-      rowsMm.map((y) => projectToImage(scene.head, x, y, OUTLINE_Z_MM)),
-    );
+  const { head } = scene;
+  const throat = THROAT_COLUMNS_MM.flatMap((x) =>
+    THROAT_DEPTHS_MM.map((depthMm) => {
+      const chin = head.points[CHIN_INDEX];
+      return projectToImage(head, x, chin.y - depthMm, chin.z);
+    }),
+  );
+  const ears = EAR_INDICES.flatMap((index) =>
+    EAR_OFFSETS_MM.map((offsetMm) => {
+      const { x, y, z } = head.points[index];
+      return projectToImage(head, x + Math.sign(x) * offsetMm, y, z);
+    }),
+  );
+  return [throat, ears].every((positions) => {
     const skinColors = readColors(scene.photo, positions).filter((color) =>
       isSkinColored(scene, color),
     );
     return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
-  };
-  const throatRowsMm = THROAT_DEPTHS_MM.map((depthMm) => scene.head.points[CHIN_INDEX].y - depthMm);
-  return isHidden(EAR_COLUMNS_MM, EAR_ROWS_MM) && isHidden(THROAT_COLUMNS_MM, throatRowsMm);
+  });
 }
 
 export function detectHeadCovering(scene: Scene, crown: Crown): boolean {

@@ -7,7 +7,7 @@ import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 
 const PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 5, stepMm: 1.25 };
-const PATCH_COUNT = 60;
+const PATCH_COUNT = 40;
 const GRADIENT_STEP_MM = 0.5;
 const SHADOW_OFFSET = 0.08;
 
@@ -31,14 +31,20 @@ export interface StrandPattern {
   readonly contrast: number;
 }
 
-function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
+function measurePatch(
+  { photo, head }: Scene,
+  center: Point,
+  offsets: readonly Point[],
+): StrandPattern {
   const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
   const readGreen = (x: number, y: number) =>
     photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
   let anisotropy = 0;
   let shear = 0;
   let energy = Number.EPSILON;
-  const contrasts = getPatchPositions(head, center, PATCH).map(({ x, y }) => {
+  const contrasts = offsets.map((offset) => {
+    const x = center.x + offset.x;
+    const y = center.y + offset.y;
     const gradientX = readGreen(x + step, y) - readGreen(x - step, y);
     const gradientY = readGreen(x, y + step) - readGreen(x, y - step);
     // Dividing by the magnitude keeps one strong edge, such as the hairline, from dominating.
@@ -56,10 +62,11 @@ function measurePatch({ photo, head }: Scene, center: Point): StrandPattern {
 
 /** Returns the median pattern of patches spread evenly over `positions`. */
 export function measureStrandPattern(scene: Scene, positions: readonly Point[]): StrandPattern {
+  const offsets = getPatchPositions(scene.head, { x: 0, y: 0 }, PATCH);
   const stride = Math.ceil(positions.length / PATCH_COUNT);
   const patterns = positions
     .filter((_, index) => index % stride === 0)
-    .map((center) => measurePatch(scene, center));
+    .map((center) => measurePatch(scene, center, offsets));
   return {
     coherence: computeQuantile(
       patterns.map(({ coherence }) => coherence),

@@ -9,12 +9,12 @@ import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
 import type { Viewport } from "../scene/viewport";
 import type { Occluder } from "../strands/rasterize-strands";
 
-/** Soft masks of a person without hair, on the grid `viewport`. */
+/** A person without hair, on the grid `viewport`. */
 export interface BustMasks {
   readonly viewport: Viewport;
-  readonly head: Plane;
-  readonly ears: Plane;
-  readonly body: Plane;
+  readonly silhouette: Plane;
+  /** Ears that `silhouette` leaves out; they are added unless the haircut covers them. */
+  readonly ears?: Plane;
 }
 
 /** The viewport needs this much room around the hair. Shadows fade out within it. */
@@ -31,14 +31,13 @@ const CHEST_SLOPE = 0.3;
 const SHADED_EDGE_SIGMA_MM = 2.5;
 const SHADED_EDGE_THRESHOLD = 0.4;
 
-function createSilhouette({ viewport, head, ears, body }: BustMasks, coversEars: boolean): Plane {
-  const earWeight = coversEars ? 0 : 1;
-  const silhouette = generatePlane(head, (index) =>
-    Math.min(1, head.data[index] + body.data[index] + earWeight * ears.data[index]),
-  );
-  if (!coversEars) return silhouette;
+function createSilhouette({ viewport, silhouette, ears }: BustMasks, coversEars: boolean): Plane {
+  if (!coversEars) {
+    if (!ears) return silhouette;
+    return generatePlane(ears, (index) => Math.min(1, silhouette.data[index] + ears.data[index]));
+  }
   const { data } = blurPlane(silhouette, SHADED_EDGE_SIGMA_MM * viewport.head.pixelsPerMm);
-  return generatePlane(head, (index) => smoothstep(SHADED_EDGE_THRESHOLD, 1, data[index]));
+  return generatePlane(silhouette, (index) => smoothstep(SHADED_EDGE_THRESHOLD, 1, data[index]));
 }
 
 /** Returns weights that fall to 0 at both ends, except at an end that is the photo's edge. */

@@ -103,8 +103,9 @@ export function createMannequin(framing: MannequinFraming): Mannequin {
       viewport,
     );
   const personMask = createMask(depth.data);
+  const headAndBody = head.map((value, index) => (value === FAR_DEPTH ? body[index] : value));
   return {
-    masks: { viewport, head: createMask(head), ears: createMask(ears), body: createMask(body) },
+    masks: { viewport, silhouette: createMask(headAndBody), ears: createMask(ears) },
     scene: {
       photo,
       head: viewport.head,

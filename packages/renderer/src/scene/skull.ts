@@ -2,7 +2,7 @@
 import { Vector3, type Vector3Like } from "three";
 
 export const SKULL_CENTER_MM: Vector3Like = { x: 0, y: 45, z: -43 };
-export const SKULL_RADII_MM: Vector3Like = { x: 79.5, y: 93, z: 98 };
+export const SKULL_RADII_MM: Vector3Like = { x: 81, y: 91, z: 98 };
 
 const UPPER_SQUARENESS = 0.13;
 const LOWER_SQUARENESS = 0.45;

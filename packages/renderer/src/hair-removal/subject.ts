@@ -1,0 +1,82 @@
+/** All that is known about the person, and smaller copies of it for work on one surface. */
+import { Box3, Matrix4, Vector3 } from "three";
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { mapChannels } from "../image/image";
+import { createPlane, type Plane } from "../image/plane";
+import type { Region } from "../image/resample";
+import { transformHead } from "../scene/head";
+import { getEnclosingRegion } from "../scene/viewport";
+import type { Anatomy } from "./anatomy";
+
+export interface Subject
+  extends
+    Anatomy,
+    Pick<HairAnalysis, "bust" | "hairMask" | "skinMask" | "clothingMask" | "isBald" | "hasBeard"> {}
+
+const MIN_MASK_VALUE = 0.004;
+
+/** Returns the box, in the mask's pixels, in which `mask` is not zero. It may be empty. */
+export function findMaskBounds({ width, height, data }: Plane): Box3 {
+  const box = new Box3();
+  const point = new Vector3();
+  for (let row = 0; row < height; row++) {
+    let first = 0;
+    let last = width - 1;
+    while (first <= last && data[row * width + first] < MIN_MASK_VALUE) first++;
+    while (last > first && data[row * width + last] < MIN_MASK_VALUE) last--;
+    if (first > last) continue;
+    box.expandByPoint(point.set(first, row, 0)).expandByPoint(point.set(last + 1, row + 1, 0));
+  }
+  return box;
+}
+
+function cropPlane(plane: Plane, window: Region): Plane {
+  const cropped = createPlane(window);
+  for (let row = 0; row < window.height; row++) {
+    const start = (window.top + row) * plane.width + window.left;
+    cropped.data.set(plane.data.subarray(start, start + window.width), row * window.width);
+  }
+  return cropped;
+}
+
+/** Returns the part of `subject` that `mask` covers. Its region may end within a photo pixel. */
+export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Subject {
+  const { bust } = subject;
+  const window = getEnclosingRegion(
+    findMaskBounds(mask).expandByScalar(marginMm * bust.head.pixelsPerMm),
+    bust,
+  );
+  const crop = (plane: Plane) => cropPlane(plane, window);
+  const cropValues = (data: Float32Array) =>
+    crop({ width: bust.width, height: bust.height, data }).data;
+  const scaleX = bust.region.width / bust.width;
+  const scaleY = bust.region.height / bust.height;
+  return {
+    ...subject,
+    bust: {
+      width: window.width,
+      height: window.height,
+      region: {
+        left: bust.region.left + window.left * scaleX,
+        top: bust.region.top + window.top * scaleY,
+        width: window.width * scaleX,
+        height: window.height * scaleY,
+      },
+      head: transformHead(bust.head, new Matrix4().makeTranslation(-window.left, -window.top, 0)),
+      image: mapChannels(bust.image, crop),
+      texture: crop(bust.texture),
+      personMask: crop(bust.personMask),
+      x: cropValues(bust.x),
+      y: cropValues(bust.y),
+      faceX: cropValues(bust.faceX),
+      faceY: cropValues(bust.faceY),
+    },
+    hairMask: crop(subject.hairMask),
+    skinMask: crop(subject.skinMask),
+    clothingMask: crop(subject.clothingMask),
+    headMask: crop(subject.headMask),
+    earMask: crop(subject.earMask),
+    bodyMask: crop(subject.bodyMask),
+    hairDistanceMm: crop(subject.hairDistanceMm),
+  };
+}
