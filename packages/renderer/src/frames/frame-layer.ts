@@ -8,7 +8,7 @@ import { clamp } from "../math/scalar";
 import type { Lighting } from "../scene/lighting";
 import { createFinishShader } from "./finish-shaders";
 import { FINISH_MATERIALS } from "./finishes";
-import { drawPass, type FramePass } from "./frame-pass";
+import { renderPass, type FramePass } from "./frame-pass";
 import type { Surface } from "./frame-parts";
 import type { FrameStyle } from "./frame-styles";
 import { createFrostedShader, createLensShader } from "./lens-shaders";

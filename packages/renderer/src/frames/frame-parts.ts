@@ -112,15 +112,24 @@ function buildFront(style: FrameStyle): FramePart[] {
 
 const frontByStyle = new WeakMap<FrameStyle, FramePart[]>();
 
-/** Returns every part of the frame, with a temple to each of the frame-space `ears`. */
-export function buildFrame(style: FrameStyle, ears: readonly Vector3[]): FramePart[] {
+export interface Frame {
+  /** Drawn in a pass of their own, because the body shows through them. */
+  readonly lenses: readonly FramePart[];
+  readonly body: readonly FramePart[];
+}
+
+/** Builds the frame with a temple to each of the frame-space `ears`. */
+export function buildFrame(style: FrameStyle, ears: readonly Vector3[]): Frame {
   const front = frontByStyle.get(style) ?? buildFront(style);
   frontByStyle.set(style, front);
   const templeSurface = style.acetate ? "acetate" : "metal";
   const temples = ears.map((ear) =>
     createPart(templeSurface, buildTemple(style, ear), Math.sign(ear.x)),
   );
-  return [...front, ...temples];
+  return {
+    lenses: front.filter((part) => part.surface === "lens"),
+    body: [...front.filter((part) => part.surface !== "lens"), ...temples],
+  };
 }
 
 export function computeImageBounds(parts: readonly FramePart[], camera: FrameCamera): Box3 {

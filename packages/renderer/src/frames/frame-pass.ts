@@ -102,7 +102,12 @@ function compressHighlight(value: number): number {
 }
 
 /** Tone mapping follows averaging, so that a highlight narrower than a pixel keeps its energy. */
-function blendRow({ color, alpha }: Layer, row: number, sums: Float64Array, pass: FramePass): void {
+function resolveRow(
+  { color, alpha }: Layer,
+  row: number,
+  sums: Float64Array,
+  pass: FramePass,
+): void {
   const { width } = alpha;
   for (let column = 0; column < width; column++) {
     const alphaSum = sums[column * 4 + 3];
@@ -112,9 +117,9 @@ function blendRow({ color, alpha }: Layer, row: number, sums: Float64Array, pass
     for (let channel = 0; channel < 3; channel++) {
       const { data } = color.channels[channel];
       const radiance = sums[column * 4 + channel] / alphaSum + pass.flare[channel];
-      data[index] += (encodeSrgb(compressHighlight(radiance)) - data[index]) * coverage;
+      data[index] = encodeSrgb(compressHighlight(radiance)) * coverage;
     }
-    alpha.data[index] += (1 - alpha.data[index]) * coverage;
+    alpha.data[index] = coverage;
   }
 }
 
@@ -177,7 +182,7 @@ export function renderPass(size: Size, pass: FramePass): Layer {
         x = findCoveredSample(offsets, (column + 1) * supersampling);
       }
     }
-    blendRow(layer, row, sums, pass);
+    resolveRow(layer, row, sums, pass);
   }
   return layer;
 }

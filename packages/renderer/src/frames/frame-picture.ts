@@ -1,7 +1,8 @@
 import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { Euler, Matrix4, Vector3 } from "three";
 import type { Rgb } from "../image/color";
+import type { Layer } from "../image/compositor";
 import { createImage } from "../image/image";
 import type { Size } from "../image/plane";
 import { createLights, type Lighting } from "../scene/lighting";
@@ -25,36 +26,45 @@ const STUDIO_LIGHTING: Lighting = {
 /** Seen only through translucent parts and in reflections. */
 const BACKDROP_COLOR: Rgb = [0.82, 0.82, 0.82];
 
+function openLayer({ color, alpha }: Layer): Sharp {
+  const { width, height } = alpha;
+  const pixels = Uint8ClampedArray.from({ length: width * height * 4 }, (_, offset) => {
+    const opacity = alpha.data[offset >> 2];
+    return (
+      255 * (offset % 4 === 3 ? opacity : color.channels[offset % 4].data[offset >> 2] / opacity)
+    );
+  });
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
+}
+
 /** Returns a PNG of the frame alone in three-quarter view, centred on transparency. */
-export function renderFramePicture(
+export async function renderFramePicture(
   lookId: FrameLookId,
   { width, height }: Size,
   finishId: FinishId = FRAME_FINISH_IDS[lookId][0],
 ): Promise<Buffer> {
   const style = FRAME_STYLES[lookId];
-  const parts = buildFrame(style, EARS_MM);
+  const frame = buildFrame(style, EARS_MM);
   const pixelsPerMm = width / FIELD_WIDTH_MM;
   const bounds = computeImageBounds(
-    parts,
+    frame.body,
     createFrameCamera(new Vector3(), ORIENTATION, pixelsPerMm),
   );
   const origin = new Vector3(width / 2, height / 2, 0).sub(bounds.getCenter(new Vector3()));
-  const { color, alpha } = renderFrameLayer({
-    style,
-    finishId,
-    parts,
-    camera: createFrameCamera(origin, ORIENTATION, pixelsPerMm),
-    lighting: STUDIO_LIGHTING,
-    environment: bakeEnvironment(STUDIO_LIGHTING),
-    background: createImage({ width, height }, BACKDROP_COLOR),
-    getVisibility: () => 1,
-  });
-  const planes = [...color.channels, alpha];
-  const pixels = Uint8ClampedArray.from(
-    { length: width * height * 4 },
-    (_, offset) => planes[offset % 4].data[offset >> 2] * 255,
+  const [body, lenses] = [frame.body, frame.lenses].map((parts) =>
+    renderFrameLayer({
+      style,
+      finishId,
+      parts,
+      camera: createFrameCamera(origin, ORIENTATION, pixelsPerMm),
+      lighting: STUDIO_LIGHTING,
+      environment: bakeEnvironment(STUDIO_LIGHTING),
+      background: createImage({ width, height }, BACKDROP_COLOR),
+      getVisibility: () => 1,
+    }),
   );
-  return sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } })
+  return openLayer(body)
+    .composite([{ input: await openLayer(lenses).png().toBuffer() }])
     .png()
     .toBuffer();
 }

@@ -119,17 +119,15 @@ export function renderFrame(
   const photoToFrame = photoCamera.frameToImage.clone().invert();
   const facePoints = head.imagePoints.map((point) => point.clone().applyMatrix4(photoToFrame));
   const ears = locateEars(scene, photoCamera, facePoints);
-  const parts = buildFrame(
+  const frame = buildFrame(
     style,
     ears.map((ear) => ear.restPoint),
   );
 
   const fitting = { style, finishId, ears, environment: bakeEnvironment(lighting) };
-  const [sharp, soft] = createTargets(scene, parts, photoCamera, facePoints);
-  const bodyParts = parts.filter((part) => part.surface !== "lens");
-  const lensParts = parts.filter((part) => part.surface === "lens");
-  const body = renderParts(scene, fitting, bodyParts, sharp, readImage(photo, sharp.grid));
-  const lenses = renderParts(scene, fitting, lensParts, soft, createImage(soft.grid));
+  const [sharp, soft] = createTargets(scene, frame.body, photoCamera, facePoints);
+  const body = renderParts(scene, fitting, frame.body, sharp, readImage(photo, sharp.grid));
+  const lenses = renderParts(scene, fitting, frame.lenses, soft, createImage(soft.grid));
   const coverage = resamplePlane(body.alpha, sharp.grid, soft.grid);
   const shadow = renderFrameShadow(
     coverage,
