@@ -9,6 +9,7 @@ import { samplePlane } from "../image/plane";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { getSkullPoint } from "../scene/skull";
+import type { Viewport } from "../scene/viewport";
 
 export interface Hairline {
   /** For each whole degree of bearing, from -180 to 180. */
@@ -16,6 +17,8 @@ export interface Hairline {
   /** Relative width of the band in which the hair thickens; 1 for a natural hairline. */
   readonly softness: number;
 }
+
+type OwnHair = Pick<HairAnalysis, "hairMask" | "isBald"> & { readonly bust: Viewport };
 
 /** The forehead, the recess at its corner, the temple point, the sideburn and the nape. */
 const AVERAGE_POLAR_DEG: Curve = [
@@ -74,7 +77,7 @@ function createHairline(offsetsDeg: Float32Array): Hairline {
 
 export const AVERAGE_HAIRLINE = createHairline(new Float32Array(BEARINGS_DEG.length));
 
-function measureOffsetDeg({ bust, hairMask }: HairAnalysis, bearingDeg: number): number {
+function measureOffsetDeg({ bust, hairMask }: OwnHair, bearingDeg: number): number {
   const averageDeg = evaluateCurve(AVERAGE_POLAR_DEG, Math.abs(bearingDeg));
   const point = new Vector3();
   const firstOffsetDeg = SEARCH_OFFSETS_DEG.find((offsetDeg) => {
@@ -91,7 +94,7 @@ function measureOffsetDeg({ bust, hairMask }: HairAnalysis, bearingDeg: number):
 }
 
 /** Follows the person's own hairline where it is visible, and the average one elsewhere. */
-export function fitHairline(analysis: HairAnalysis): Hairline {
+export function fitHairline(analysis: OwnHair): Hairline {
   if (analysis.isBald) return AVERAGE_HAIRLINE;
   const offsetsDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
     Math.abs(bearingDeg) > MAX_FITTED_BEARING_DEG ? 0 : measureOffsetDeg(analysis, bearingDeg),
