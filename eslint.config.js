@@ -35,7 +35,10 @@ export default defineConfig(
           basePath: import.meta.dirname,
           zones: [
             { target: "packages", from: ["apps", "dev", "tools", "e2e"] },
-            { target: ["apps/mobile/src", "apps/mobile/index.js"], from: "apps/mobile/test" },
+            {
+              target: ["apps/mobile/src/**/!(*.test).{ts,tsx}", "apps/mobile/index.js"],
+              from: "apps/mobile/test",
+            },
             { target: "apps", from: ["dev", "tools", "e2e"] },
             { target: "apps/mobile", from: ["apps/server", "packages/renderer"] },
             {

@@ -48,6 +48,7 @@ export function ConfirmationSheet({
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      backdropProps={{ "aria-hidden": true }}
       onClose={handleClose}
       overlayColor={colors.darkPage}
       defaultOverlayOpacity={BACKDROP_OPACITY}

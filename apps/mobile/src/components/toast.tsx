@@ -10,10 +10,11 @@ import { Text } from "./text";
 const BASE_DURATION_MS = 2_000;
 const DURATION_PER_CHARACTER_MS = 50;
 
-const useToastStore = create<{ message: string | undefined }>(() => ({ message: undefined }));
+/** `toastId` makes a repeated message a new toast. */
+const useToastStore = create<{ toastId: number; message?: string }>(() => ({ toastId: 0 }));
 
 export function showToast(message: string): void {
-  useToastStore.setState({ message });
+  useToastStore.setState(({ toastId }) => ({ toastId: toastId + 1, message }));
 }
 
 function hideToast(): void {
@@ -22,9 +23,9 @@ function hideToast(): void {
 
 /** Displays the latest `showToast` message above every screen. */
 export function ToastHost() {
-  const message = useToastStore((state) => state.message);
+  const { toastId, message } = useToastStore();
   useEffect(() => hideToast, []);
-  return message === undefined ? null : <Toast key={message} message={message} />;
+  return message === undefined ? null : <Toast key={toastId} message={message} />;
 }
 
 function Toast({ message }: { readonly message: string }) {

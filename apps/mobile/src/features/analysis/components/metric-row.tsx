@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { formatPercent } from "../../../components/format-percent";
 import { Text } from "../../../components/text";
 import { TitledText } from "../../../components/titled-text";
+import { useIsLargeText } from "../../../hooks/use-is-large-text";
 import { colors, radii, spacing } from "../../../theme/tokens";
 import type { Analysis } from "../domain/analysis";
 import { computeMetricScale } from "../domain/metric-scale";
@@ -19,6 +20,7 @@ interface MetricRowProps {
 
 /** One score on a scale whose ticks are the thresholds of the rules. */
 export function MetricRow({ metric, analysis }: MetricRowProps) {
+  const isLargeText = useIsLargeText();
   const { title, bandNames } = METRIC_TEXT[metric];
   const { ticks, markerPosition, band } = computeMetricScale(metric, analysis[metric]);
   const score = formatMetric(metric, analysis[metric]);
@@ -32,7 +34,7 @@ export function MetricRow({ metric, analysis }: MetricRowProps) {
       aria-label={`${title}: score ${score}. ${description}`}
       style={styles.row}
     >
-      <View style={styles.header}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <TitledText title={title} detail={description} />
         <View>
           <Text variant="heading" align="right">
@@ -69,6 +71,7 @@ export function MetricRow({ metric, analysis }: MetricRowProps) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  stackedHeader: { alignItems: "flex-start" },
   scoreCaption: { marginTop: -spacing.xs },
   scale: { height: 38 },
   track: {

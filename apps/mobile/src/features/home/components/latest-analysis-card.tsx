@@ -16,6 +16,8 @@ import { createOutlinePath } from "../../analysis/domain/svg-paths";
 import { useOverlay } from "../../analysis/hooks/use-overlay";
 
 const MIN_PHOTO_HEIGHT = 200;
+/** Fits the longest shape name. */
+const MIN_SUMMARY_WIDTH = 164;
 
 interface LatestAnalysisCardProps {
   readonly analysis: Analysis;
@@ -38,7 +40,9 @@ export function LatestAnalysisCard({ analysis }: LatestAnalysisCardProps) {
         <Text variant="overline" color="primary">
           Your face shape
         </Text>
-        <Text variant="title">{name}</Text>
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {name}
+        </Text>
         <Text variant="detail" color="textMuted">
           {summary}
         </Text>
@@ -87,8 +91,8 @@ function OutlinedPhoto({ analysis }: LatestAnalysisCardProps) {
 const styles = StyleSheet.create({
   rowLayout: { flexDirection: "row" },
   photo: { minHeight: MIN_PHOTO_HEIGHT },
-  photoColumn: { width: "45%" },
+  photoColumn: { flex: 1 },
   summary: { gap: spacing.xs, padding: spacing.lg },
-  summaryColumn: { flex: 1 },
+  summaryColumn: { width: "55%", minWidth: MIN_SUMMARY_WIDTH },
   link: { flexDirection: "row", alignItems: "center", marginTop: "auto", paddingTop: spacing.sm },
 });

@@ -44,10 +44,16 @@ export function CategoryFilter({ selectedCategory, onSelect }: CategoryFilterPro
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.page, paddingBottom: spacing.sm },
+  touchTarget: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+  },
   chip: {
-    paddingHorizontal: spacing.lg,
+    alignItems: "center",
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
     borderWidth: 1,

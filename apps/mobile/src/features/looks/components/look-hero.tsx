@@ -1,10 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { ScanIndicator } from "../../../components/scan-indicator";
+import { useIsShortScreen } from "../../../hooks/use-is-short-screen";
 import { colors, radii, spacing } from "../../../theme/tokens";
 import { FacePhoto } from "../../analysis/components/face-photo";
 import type { Analysis } from "../../analysis/domain/analysis";
 import type { Preview, TryOnSelection } from "../../previews/domain/preview";
 import { LOOK_PICTURE_ASPECT_RATIO, LookPicture } from "./look-picture";
+
+const SHORT_SCREEN_ASPECT_RATIO = 1.4;
 
 interface LookHeroProps {
   readonly analysis: Analysis;
@@ -14,13 +17,20 @@ interface LookHeroProps {
 
 /** The catalogue picture, or the user's photo once the look is being rendered onto it. */
 export function LookHero({ analysis, selection, preview }: LookHeroProps) {
-  const picture = <LookPicture lookId={selection.lookId} finishId={selection.finishId} />;
+  const aspectRatio = useIsShortScreen() ? SHORT_SCREEN_ASPECT_RATIO : LOOK_PICTURE_ASPECT_RATIO;
+  const picture = (
+    <LookPicture
+      lookId={selection.lookId}
+      finishId={selection.finishId}
+      aspectRatio={aspectRatio}
+    />
+  );
   if (!preview || preview.status === "failed") return <View style={styles.hero}>{picture}</View>;
   return (
     <FacePhoto
       analysis={analysis}
       imagePath={preview.imagePath}
-      aspectRatio={LOOK_PICTURE_ASPECT_RATIO}
+      aspectRatio={aspectRatio}
       framing="face"
       style={styles.hero}
     >

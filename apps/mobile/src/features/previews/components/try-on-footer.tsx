@@ -27,6 +27,9 @@ export function TryOnFooter({ selection, preview }: TryOnFooterProps) {
   const isOnline = useIsOnline();
   const remainingCount = useRemainingCount();
   const isLimitReached = isPro && remainingCount === 0;
+  const isRefusalOutdated =
+    (preview?.errorCode === "daily_limit_reached" && remainingCount > 0) ||
+    (preview?.errorCode === "subscription_required" && isPro);
   usePreviewOutcomeNavigation(preview);
 
   function renderStatus() {
@@ -34,7 +37,7 @@ export function TryOnFooter({ selection, preview }: TryOnFooterProps) {
       return <Caption text="Saved on this phone. Opening it is free." />;
     if (preview?.status === "pending")
       return <Caption text="You can leave. It will be waiting on Home." />;
-    if (preview) return <PreviewFailureNotice preview={preview} />;
+    if (preview && !isRefusalOutdated) return <PreviewFailureNotice preview={preview} />;
     if (isLimitReached) return <Notice tone="warning" title={DAILY_LIMIT_TEXT} />;
     if (!isPro) return <Caption text="Previews are part of Facewise Pro" />;
     return <Caption text={`${remainingCount} of ${DAILY_PREVIEW_LIMIT} previews left today`} />;

@@ -37,7 +37,9 @@ function LicenceCard({ name, licence, text }: (typeof licences)[number]) {
         style={styles.header}
       >
         <TitledText title={name} detail={licence} />
-        <Chevron size={sizes.icon} color={colors.textMuted} />
+        <View>
+          <Chevron size={sizes.icon} color={colors.textMuted} />
+        </View>
       </Touchable>
       {isExpanded && (
         <Text variant="detail" color="textSecondary" style={styles.text}>

@@ -1,28 +1,30 @@
 import Plus from "lucide-react-native/icons/plus";
 import { StyleSheet, View } from "react-native";
-import { colors, radii, sizes } from "../../../theme/tokens";
+import { useLayoutSize } from "../../../hooks/use-layout-size";
+import { colors, radii, sizes, spacing } from "../../../theme/tokens";
 import { FacePhoto } from "../../analysis/components/face-photo";
 import { MannequinPicture } from "../../analysis/components/mannequin-picture";
 import { useAnalysis } from "../../analysis/hooks/use-analyses";
 import { LookPicture } from "../../looks/components/look-picture";
 import type { TryOnSelection } from "../../previews/domain/preview";
 
-const HALF_ASPECT_RATIO = 0.78;
+const MIN_HEIGHT = 140;
 
-/** The user's photo with the look that they tapped, or an example when there is none. */
+/** The user's photo with the look that they tapped, or an example. It fills the free height. */
 export function PaywallHero({ selection }: { readonly selection: TryOnSelection | undefined }) {
   const analysis = useAnalysis(selection?.analysisId);
+  const { aspectRatio, onLayout } = useLayoutSize();
   if (!selection || !analysis) return <MannequinPicture variant="comparison" style={styles.hero} />;
   return (
-    <View aria-hidden style={[styles.hero, styles.halves]}>
+    <View aria-hidden onLayout={onLayout} style={styles.hero}>
       <View style={styles.half}>
-        <FacePhoto analysis={analysis} aspectRatio={HALF_ASPECT_RATIO} framing="face" />
+        <FacePhoto analysis={analysis} aspectRatio={aspectRatio / 2} framing="face" />
       </View>
-      <View style={styles.half}>
+      <View style={[styles.half, styles.rightHalf]}>
         <LookPicture
           lookId={selection.lookId}
           finishId={selection.finishId}
-          aspectRatio={HALF_ASPECT_RATIO}
+          aspectRatio={aspectRatio / 2}
         />
       </View>
       <View style={styles.plus}>
@@ -33,18 +35,14 @@ export function PaywallHero({ selection }: { readonly selection: TryOnSelection 
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    width: "100%",
-    aspectRatio: 2 * HALF_ASPECT_RATIO,
-    overflow: "hidden",
-    borderRadius: radii.photo,
-  },
-  halves: { flexDirection: "row", alignItems: "center", justifyContent: "center" },
-  half: { flex: 1 },
+  hero: { flexGrow: 1, minHeight: MIN_HEIGHT, overflow: "hidden", borderRadius: radii.photo },
+  half: { position: "absolute", width: "50%" },
+  rightHalf: { right: 0 },
   plus: {
     position: "absolute",
-    bottom: "8%",
-    padding: 6,
+    bottom: spacing.lg,
+    alignSelf: "center",
+    padding: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },

@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 import { Screen, ScreenFooter, scrollContentStyle } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { TextButton } from "../../../components/text-button";
+import { useIsShortScreen } from "../../../hooks/use-is-short-screen";
 import type { ScreenProps } from "../../../navigation/routes";
 import { useRequestPreview } from "../../previews/hooks/use-request-preview";
 import { PaywallHero } from "../components/paywall-hero";
@@ -16,6 +17,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
   const selection = route.params;
   const isPro = useIsPro();
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const request = useRequestPreview();
   const restoration = useRestorePurchases();
 
@@ -41,7 +43,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
         }
       />
       <ScrollView contentContainerStyle={scrollContentStyle}>
-        <PaywallHero selection={selection} />
+        {!isShortScreen && <PaywallHero selection={selection} />}
         <ProBenefits />
       </ScrollView>
       <ScreenFooter hasSeparator>

@@ -5,7 +5,7 @@ import { colors, radii } from "../../../theme/tokens";
 import { MannequinPicture } from "../../analysis/components/mannequin-picture";
 
 const RING_RADII = [34, 48, 62];
-const BADGE_SIZE = 64;
+const BADGE_SIZE = 56;
 
 /** A face inside a phone, behind a shield. */
 export function PrivacyPicture({ style }: { readonly style: StyleProp<ViewStyle> }) {
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   badge: {
     position: "absolute",
     right: -BADGE_SIZE / 2,
-    bottom: "8%",
+    bottom: "5%",
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     alignItems: "center",
