@@ -42,12 +42,12 @@ const SCALP_MM_PER_DEG = 1.55;
 /** The person's hairline is searched at these offsets from the average one. */
 const SEARCH_OFFSETS_DEG = createRange(-16, 9, 0.5);
 /** Hair that begins between these offsets is increasingly likely to be a fringe. */
-const LOWEST_HAIRLINE_OFFSET_DEG = -7;
-const FRINGE_OFFSET_DEG = -13;
+const LOWEST_HAIRLINE_OFFSET_DEG = -5;
+const FRINGE_OFFSET_DEG = -12;
 /** The hair mask begins where the hair is dense, this far behind the first hairs. */
 const MASK_LAG_DEG = 2;
 /** Swept hair hides one side of a hairline, so each side rises by this share toward its mirror image. */
-const SYMMETRY_WEIGHT = 0.6;
+const SYMMETRY_WEIGHT = 0.75;
 const MAX_FITTED_BEARING_DEG = 105;
 const SMOOTHING_SIGMA_DEG = 5;
 const IRREGULARITY_OCTAVES = [

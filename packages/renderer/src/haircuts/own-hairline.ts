@@ -31,9 +31,9 @@ const OVERHANG_DISTANCE_MM = -3;
 const OVERHANG_SIGMA_MM = 7;
 const MAX_OVERHANG_COVERAGE = 0.1;
 /** Cosines to the camera between which the strip fades out toward the outline of the skull. */
-const GRAZING_COSINES = [0.2, 0.45] as const;
+const GRAZING_COSINES = { min: 0.2, max: 0.45 };
 /** Values of the style's fade between which the new hair is thick enough to continue the old. */
-const THICKNESS_RANGE = [0.6, 0.95] as const;
+const THICKNESS_RANGE = { min: 0.6, max: 0.95 };
 
 /** Call it before the hair is removed, and composite the result afterwards. */
 export function copyHairlineStrip(
@@ -56,8 +56,8 @@ export function copyHairlineStrip(
     (root, point, index) =>
       evaluateCurve(STRIP_OPACITY, getHairlineDistanceMm(hairline, root)) *
       smoothstep(MAX_OVERHANG_COVERAGE, 0, overhang[index]) *
-      smoothstep(...GRAZING_COSINES, root.dot(cameraDirection)) *
-      smoothstep(...THICKNESS_RANGE, evaluateCurve(style.fade, point.y)),
+      smoothstep(GRAZING_COSINES.min, GRAZING_COSINES.max, root.dot(cameraDirection)) *
+      smoothstep(THICKNESS_RANGE.min, THICKNESS_RANGE.max, evaluateCurve(style.fade, point.y)),
   );
   const viewport = createViewport(scene, SCALP_BOUNDS_MM);
   return {

@@ -25,8 +25,8 @@ const BACKING_CELL_MM = 3;
 const FULL_CELL_VERTEX_COUNT = 5;
 const EROSION_SIGMA_MM = 4;
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
-const FILL_RANGE = [0.85, 0.99] as const;
-const HAIR_RANGE = [0.1, 0.3] as const;
+const FILL_RANGE = { min: 0.85, max: 0.99 };
+const HAIR_RANGE = { min: 0.1, max: 0.3 };
 
 function computeScalpAlpha(
   scene: Scene,
@@ -80,7 +80,8 @@ function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane 
   const interior = generatePlane(
     occupancy,
     (index) =>
-      smoothstep(...FILL_RANGE, nearbyFill[index]) * smoothstep(...HAIR_RANGE, nearbyHair[index]),
+      smoothstep(FILL_RANGE.min, FILL_RANGE.max, nearbyFill[index]) *
+      smoothstep(HAIR_RANGE.min, HAIR_RANGE.max, nearbyHair[index]),
   );
   return resizePlane(interior, viewport);
 }

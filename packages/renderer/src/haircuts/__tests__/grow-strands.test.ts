@@ -9,13 +9,13 @@ import { VERTEX_LAYOUT } from "../../strands/strand-buffer";
 import { growStrands } from "../grow-strands";
 import { AVERAGE_HAIRLINE } from "../hairline";
 import { HAIRCUT_STYLES } from "../styles/haircut-styles";
-import { BROWN_HAIR, MANNEQUIN } from "./fixtures";
+import { BROWN_HAIR, EMPTY_MASKS, MANNEQUIN } from "./fixtures";
 
 const UPRIGHT_HEAD = MANNEQUIN.scene.head;
 
 /** Returns the image-space vertices of the haircut. */
 function growVertices(lookId: HaircutLookId, head: Head) {
-  const person = { masks: MANNEQUIN.masks, hairline: AVERAGE_HAIRLINE, hairColor: BROWN_HAIR };
+  const person = { masks: EMPTY_MASKS, hairline: AVERAGE_HAIRLINE, hairColor: BROWN_HAIR };
   const { strands, viewport } = growStrands(
     { ...MANNEQUIN.scene, head },
     HAIRCUT_STYLES[lookId],

@@ -102,11 +102,11 @@ const RIGHT_SIDE: Section = {
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.1 },
     { guideCount: 130, attraction: 0.3, variation: 0.6, frizzMm: 2, toneSigma: 0.15 },
-    { guideCount: 800, attraction: 0.65, variation: 0.35, frizzMm: 1, toneSigma: 0.12 },
+    { guideCount: 640, attraction: 0.65, variation: 0.35, frizzMm: 1, toneSigma: 0.12 },
   ],
   bundle: {
     strandCount: 4,
-    widthMm: 0.22,
+    widthMm: 0.25,
     rootSpreadMm: 1.2,
     tipSpreadMm: 1,
     frizzMm: 0.8,
@@ -140,11 +140,11 @@ const RIGHT_NAPE: Section = {
   vellusLengthMm: 0,
   levels: [
     { guideCount: 40, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 380, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
+    { guideCount: 300, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
   ],
   bundle: {
-    strandCount: 3,
-    widthMm: 0.55,
+    strandCount: 2,
+    widthMm: 0.7,
     rootSpreadMm: 2,
     tipSpreadMm: 1.6,
     frizzMm: 1,

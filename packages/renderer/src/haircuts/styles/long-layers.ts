@@ -118,11 +118,11 @@ const RIGHT_SIDE: Section = {
   levels: [
     { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
     { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 2.2, toneSigma: 0.14 },
-    { guideCount: 800, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 660, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
   ],
   bundle: {
     strandCount: 4,
-    widthMm: 0.23,
+    widthMm: 0.26,
     rootSpreadMm: 1.3,
     tipSpreadMm: 1.3,
     frizzMm: 1.1,
@@ -153,11 +153,11 @@ const RIGHT_NAPE: Section = {
   vellusLengthMm: 0,
   levels: [
     { guideCount: 40, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 380, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
+    { guideCount: 300, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
   ],
   bundle: {
-    strandCount: 3,
-    widthMm: 0.55,
+    strandCount: 2,
+    widthMm: 0.7,
     rootSpreadMm: 2,
     tipSpreadMm: 1.6,
     frizzMm: 1,
