@@ -2,6 +2,7 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { createRange, lerp, smoothstep } from "../math/scalar";
@@ -57,10 +58,10 @@ function createHeadMask({ bust }: HairAnalysis): Plane {
 
 /** Sums, over the rows below the ear, the hair that lies between the body and the background. */
 function detectLongHair(
-  { bust, hairMask, skinMask, clothingMask, hasBeard }: HairAnalysis,
+  { bust, hairMask, skinMask, clothingMask, hasBeard, hasLooseHair }: HairAnalysis,
   ear: Ear,
 ): boolean {
-  if (ear.hiddenAboveYMm === -Infinity && !hasBeard) return true;
+  if (hasLooseHair.includes(true) || (ear.hiddenAboveYMm === -Infinity && !hasBeard)) return true;
   const [sampleHair, sampleSkin, sampleClothing] = [hairMask, skinMask, clothingMask].map((mask) =>
     createSideSampler(bust, mask, ear.side),
   );
@@ -109,13 +110,13 @@ function createBodyMask(
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 
-export function fitAnatomy(analysis: HairAnalysis): Anatomy {
+export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
   const { bust, hairMask, isBald } = analysis;
   const headMask = createHeadMask(analysis);
   const ears = SIDES.map((side) => fitEar(analysis, headMask, side));
   const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, ear));
   const shoulders = hasLongHair.includes(true)
-    ? SIDES.map((side) => fitShoulder(analysis, side))
+    ? SIDES.map((side) => fitShoulder(analysis, skinColor, side))
     : [];
   const removedHair = generatePlane(bust, (index) => {
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;

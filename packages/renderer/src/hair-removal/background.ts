@@ -44,9 +44,10 @@ const MIN_DETAIL_CONTRAST = 0.006;
 const MIN_RELATIVE_DETAIL_CONTRAST = 0.012;
 /** Clutter is judged in this band around the person, which lies beyond most flyaways. */
 const RING_MM = [22, 80] as const;
-const CLUTTER_SIGMA_MM = 32;
+const CLUTTER_SIGMAS_MM = [30, 90];
+const CLUTTER_CELL_PX = 4;
 /** The share of detail in the band, from cluttered to plain. */
-const DETAIL_FRACTION = [0.13, 0.08] as const;
+const DETAIL_FRACTION = [0.11, 0.07] as const;
 const MIN_RING_WEIGHT = 0.005;
 
 /** Widths of the replaced margin around the person. */
@@ -84,22 +85,26 @@ function findDetail({ image }: Bust): Plane {
 }
 
 function estimatePlainness(viewport: Viewport, detail: Plane, ring: Plane): Plane {
-  const sigmaPx = CLUTTER_SIGMA_MM * viewport.head.pixelsPerMm;
-  const weights = blurPlane(ring, sigmaPx).data;
-  const details = blurPlane(multiplyPlanes(ring, detail), sigmaPx).data;
-  // On a wall that is plain as a whole, a local cluster of detail is hair.
-  const gain = smoothstep(
-    0,
-    DETAIL_FRACTION[1],
-    computeMean(details) / (computeMean(weights) + Number.EPSILON),
-  );
-  return generatePlane(viewport, (index) =>
+  const ringDetail = multiplyPlanes(ring, detail);
+  const [local, regional] = CLUTTER_SIGMAS_MM.map((sigmaMm) => {
+    const size = {
+      width: Math.ceil(viewport.width / CLUTTER_CELL_PX),
+      height: Math.ceil(viewport.height / CLUTTER_CELL_PX),
+    };
+    const sigmaPx = (sigmaMm * viewport.head.pixelsPerMm) / CLUTTER_CELL_PX;
+    const weights = blurPlane(resizePlane(ring, size), sigmaPx).data;
+    const details = blurPlane(resizePlane(ringDetail, size), sigmaPx).data;
+    return generatePlane(size, (index) => details[index] / (weights[index] + MIN_RING_WEIGHT));
+  });
+  // On a wall that is plain at the larger scale, a local cluster of detail is hair.
+  const plainness = generatePlane(local, (index) =>
     smoothstep(
       DETAIL_FRACTION[0],
       DETAIL_FRACTION[1],
-      (gain * details[index]) / (weights[index] + MIN_RING_WEIGHT),
+      Math.min(local.data[index], regional.data[index]),
     ),
   );
+  return resizePlane(plainness, viewport);
 }
 
 function analyzeWall(scene: Scene, { bust, hairMask, headMask }: Subject): Wall {

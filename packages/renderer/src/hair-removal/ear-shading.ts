@@ -125,16 +125,17 @@ const MAP_SIZE = { width: 36, height: 110 };
 /** Light scatters through the cartilage, so an ear is redder than the cheek, most of all in shadow. */
 const TINT: Rgb = [1, 0.96, 0.975];
 const SHADOW_EXPONENTS: Rgb = [0.85, 1.12, 1.2];
-const MARGIN_MM = 4;
+const MARGIN_MM = 6;
 const CHEEK_INSET_MM = 16;
 const CHEEK_Y_MM = -8;
 const MOTTLE_AMPLITUDE = 0.045;
 const MOTTLE_PERIOD_MM = 8;
 /** The drawn part fades into the bare part over this distance below the hair. */
 const BLEND_HEIGHT_MM = 10;
-/** On the bare part, a pixel this near to hair and this much darker than the drawing is hair too. */
-const REMNANT_DISTANCE_MM = [5, 2] as const;
-const REMNANT_BRIGHTNESS = [1, 0.6] as const;
+/** On the bare part, a pixel among this much hair and this dark for its fold is hair too. */
+const REMNANT_DENSITY = [0.1, 0.25] as const;
+const REMNANT_BRIGHTNESS = [0.92, 0.6] as const;
+const DENSITY_SIGMA_MM = 3.5;
 
 function renderShadingMap(): Plane {
   const folds = Object.values(FOLDS).map((fold) => ({
@@ -193,7 +194,10 @@ export function drawHiddenEar(
     (channelIndex) =>
       TINT[channelIndex] * samplePlane(skin.image.channels[channelIndex], cheek.x, cheek.y),
   );
-  const hairDistanceMm = resamplePlane(subject.hairDistanceMm, bust, viewport).data;
+  const hairDensity = blurPlane(
+    resamplePlane(subject.hairMask, bust, viewport),
+    DENSITY_SIGMA_MM * viewport.head.pixelsPerMm,
+  ).data;
   const image = readImage(scene.photo, viewport);
   const alpha = createPlane(viewport);
   for (let index = 0; index < shape.length; index++) {
@@ -212,7 +216,7 @@ export function drawHiddenEar(
     );
     const brightness = image.channels[0].data[index] / (tone[0] * shade);
     const remnant =
-      smoothstep(REMNANT_DISTANCE_MM[0], REMNANT_DISTANCE_MM[1], hairDistanceMm[index]) *
+      smoothstep(REMNANT_DENSITY[0], REMNANT_DENSITY[1], hairDensity[index]) *
       smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness);
     alpha.data[index] = coverage * Math.max(hidden, remnant);
     if (alpha.data[index] === 0) continue;

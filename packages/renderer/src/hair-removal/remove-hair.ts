@@ -87,7 +87,7 @@ export function removeHair(
   if (analysis.isCovered)
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   const { photo } = scene;
-  const subject: Subject = { ...analysis, ...fitAnatomy(analysis) };
+  const subject: Subject = { ...analysis, ...fitAnatomy(analysis, scene.skinColor) };
   const { bust, hairDistanceMm } = subject;
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(scene, subject, silhouette);

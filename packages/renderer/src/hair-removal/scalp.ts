@@ -17,9 +17,11 @@ const CROP_MARGIN_MM = 3;
 /** The head darkens toward its outline, where the surface turns away from the light. */
 const RIM_WIDTH_MM = 45;
 const RIM_DARKENING = 0.3;
+const SOCKET_WIDTH_MM = 11;
+const SOCKET_DARKENING = 0.16;
 /** The forehead's highlight, which moves toward the key light. */
-const HIGHLIGHT_MM = { y: 74, radiusX: 34, radiusY: 24, lightShift: 30 };
-const HIGHLIGHT_GAIN = 0.13;
+const HIGHLIGHT_MM = { y: 74, radiusX: 42, radiusY: 28, lightShift: 30 };
+const HIGHLIGHT_GAIN = 0.17;
 const MOTTLE_PERIOD_MM = { x: 16, y: 9 };
 /** Per channel: blood makes skin vary most in green. */
 const MOTTLE_AMPLITUDES = [0.008, 0.014, 0.013];
@@ -38,7 +40,7 @@ const MAX_SHADOW_BRIGHTNESS = 0.8;
 const MIN_SOURCE_BRIGHTNESS = 0.5;
 const EYE_MARGIN_MM = [0.5, 4.5] as const;
 /** The skin next to hair lies in its shade, so the fill brightens to lit skin over this distance. */
-const RELIGHT_DISTANCE_MM = 22;
+const RELIGHT_DISTANCE_MM = 15;
 
 interface ScalpContext {
   readonly subject: Subject;
@@ -62,6 +64,7 @@ function isHole(context: ScalpContext, index: number): boolean {
   if (hairDistanceMm === 0) return true;
   if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
   const isStrand = context.strands.data[index] > 0;
+  const isGap = hairDistanceMm < MAX_SHADOW_DISTANCE_MM && subject.skinMask.data[index] < 0.5;
   if (isForehead) {
     return (
       isStrand ||
@@ -69,7 +72,7 @@ function isHole(context: ScalpContext, index: number): boolean {
     );
   }
   return (
-    isStrand &&
+    (isStrand || isGap) &&
     insetMm[index] < MAX_CHEEK_STRAND_INSET_MM &&
     subject.hasLongHair[getSideIndex(bust, index)]
   );
@@ -134,6 +137,7 @@ export function reconstructScalp(
   const sourceDistanceMm = computeDistanceMm(known, pixelsPerMm).data;
   const image = mapChannels(fillSmooth(albedo, known), (channel) => blurPlane(channel, 1));
   for (let index = 0; index < head.length; index++) {
+    if (head[index] === 0) continue;
     const isFilled = alpha.data[index] > 0;
     const relight =
       isFilled && isForeheadVisible
@@ -143,13 +147,14 @@ export function reconstructScalp(
     const mottle = isFilled
       ? sampleNoise2D(bust.x[index] / MOTTLE_PERIOD_MM.x, bust.y[index] / MOTTLE_PERIOD_MM.y)
       : 0;
+    const gain =
+      shading[index] *
+      (1 - SOCKET_DARKENING * smoothstep(SOCKET_WIDTH_MM, 0, eyeDistanceMm[index]));
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const { data } = image.channels[channelIndex];
       const lit = Math.max(data[index], skinColor[channelIndex] + highlight);
       data[index] =
-        lerp(data[index], lit, relight) *
-        shading[index] *
-        (1 + mottle * MOTTLE_AMPLITUDES[channelIndex]);
+        lerp(data[index], lit, relight) * gain * (1 + mottle * MOTTLE_AMPLITUDES[channelIndex]);
     }
   }
   return { grid: bust, image, alpha };

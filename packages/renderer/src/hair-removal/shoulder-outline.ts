@@ -1,8 +1,9 @@
 /** Fits the outline of the neck and one shoulder. Where hair hides them, priors decide. */
 import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { clamp, createRange } from "../math/scalar";
-import { createSideSampler, maximizeScore, snapOutline, type Side } from "./outline-fitting";
+import type { Rgb } from "../image/color";
+import { clamp, createRange, smoothstep } from "../math/scalar";
+import { createSideSampler, maximizeScore, SIDES, snapOutline, type Side } from "./outline-fitting";
 
 interface ShoulderShape {
   readonly neckXMm: number;
@@ -31,9 +32,9 @@ const FILLET_WIDTH_MM = 7;
 const DELTOID_X_MM = 175;
 const DELTOID_CURVATURE_PER_MM = 0.012;
 
-const STEP_MM = 2;
+const STEP_MM = 3;
 const TOP_Y_MM = -20;
-const BOTTOM_Y_MM = -240;
+const BOTTOM_Y_MM = -224;
 /** The outline extends beyond any viewport, so that a polygon closed there covers the chest. */
 const FAR_CORNER_MM = new Vector2(330, -600);
 const COLUMNS_MM = createRange(31, 181, STEP_MM);
@@ -47,6 +48,8 @@ const CANDIDATES = {
 /** Scores are in square millimetres of body; priors are per squared unit of deviation. */
 const HAIR_SCORE = -0.06;
 const PRIOR_WEIGHTS: ShoulderShape = { neckXMm: 1.3, shoulderYMm: 0.35, slope: 3000 };
+/** Relative to the face. Among loose hair, darker skin may as well be hair. */
+const LIT_BRIGHTNESS = [0.3, 0.55] as const;
 const MAX_SNAP_MM = 9;
 const SNAP_SMOOTHING_MM = 14;
 
@@ -82,17 +85,23 @@ function getExpectedShape({ bust: { head } }: HairAnalysis, side: Side): Shoulde
   };
 }
 
-export function fitShoulder(analysis: HairAnalysis, side: Side): Shoulder {
+export function fitShoulder(analysis: HairAnalysis, skinColor: Rgb, side: Side): Shoulder {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const [sampleSkin, sampleClothing, sampleHair] = [skinMask, clothingMask, hairMask].map((mask) =>
     createSideSampler(bust, mask, side),
   );
-  const sampleBody = (x: number, y: number) => sampleSkin(x, y) + sampleClothing(x, y);
+  const sampleGreen = createSideSampler(bust, bust.image.channels[1], side);
+  const sampleLitSkin = (x: number, y: number) =>
+    sampleSkin(x, y) *
+    smoothstep(LIT_BRIGHTNESS[0], LIT_BRIGHTNESS[1], sampleGreen(x, y) / skinColor[1]);
+  const sampleBody = (x: number, y: number) =>
+    (analysis.hasLooseHair[SIDES.indexOf(side)] ? sampleLitSkin(x, y) : sampleSkin(x, y)) +
+    sampleClothing(x, y);
   const cumulativeScores = COLUMNS_MM.map((x) => {
     let sum = 0;
     return ROWS_MM.map((y) => {
       const body = sampleBody(x, y);
-      const hair = sampleHair(x, y);
+      const hair = sampleHair(x, y) + sampleSkin(x, y) + sampleClothing(x, y) - body;
       sum += (body + HAIR_SCORE * hair - (1 - body - hair)) * STEP_MM ** 2;
       return sum;
     });

@@ -8,10 +8,7 @@ import { transformHead } from "../scene/head";
 import { getEnclosingRegion } from "../scene/viewport";
 import type { Anatomy } from "./anatomy";
 
-export interface Subject
-  extends
-    Anatomy,
-    Pick<HairAnalysis, "bust" | "hairMask" | "skinMask" | "clothingMask" | "isBald" | "hasBeard"> {}
+export type Subject = HairAnalysis & Anatomy;
 
 const MIN_MASK_VALUE = 0.004;
 
@@ -74,6 +71,7 @@ export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Su
     hairMask: crop(subject.hairMask),
     skinMask: crop(subject.skinMask),
     clothingMask: crop(subject.clothingMask),
+    coveringMask: crop(subject.coveringMask),
     headMask: crop(subject.headMask),
     earMask: crop(subject.earMask),
     bodyMask: crop(subject.bodyMask),

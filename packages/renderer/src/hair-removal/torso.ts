@@ -2,12 +2,14 @@
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
-import { generatePlane, type Plane } from "../image/plane";
+import { mapChannels, type Image } from "../image/image";
+import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Fill } from "./fill";
+import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
 import { cropSubject, type Subject } from "./subject";
 
@@ -20,7 +22,7 @@ export interface Torso extends Fill {
 const SOURCE_MARGIN_MM = 50;
 
 /** Under a bearded chin, hair in this region is the beard. */
-const THROAT_MM = { halfWidth: 32, minY: -150 };
+const THROAT_MM = { halfWidth: 32, minY: -135 };
 const DENSITY_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
 const MARGIN_CURVE_MM: Curve = [
@@ -32,65 +34,81 @@ const ENCLOSING_DENSITY = [0.12, 0.25] as const;
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 const GAP_DISTANCE_MM = 10;
 /** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
-const SHADOW_DISTANCE_MM = 30;
+const SHADOW_DISTANCE_MM = 45;
 const MAX_SHADOW_BRIGHTNESS = 0.42;
 const MIN_CLASS_PROBABILITY = 0.8;
 /** The chin lends its colour to a neck of which nothing is visible. */
 const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
 
-/** An average neckline, which decides between skin and clothes far from any visible part. */
-const NECKLINE_MM = { besideNeck: 16, aboveShoulder: 15, depth: 70 };
-const NECKLINE_PRIOR_WEIGHT = 0.012;
+/** The fitted neckline yields to the visible one only close to it. */
+const NECKLINE_PRIOR_WEIGHT = 0.06;
 const NECKLINE_SIGMA_MM = 2.5;
-const NECKLINE_HALF_RANGE = 0.05;
+const NECKLINE_HALF_RANGE = 0.08;
 
 /** Rebuilt skin darkens toward the outline of the neck and under the jaw. */
 const SHADING_SIGMA_MM = 8;
-const RIM_DARKENING = 0.35;
-const JAW_DARKENING = 0.5;
+const RIM_DARKENING = 0.3;
+const JAW_DARKENING = 0.36;
+const JAW_SHADOW_DROP_MM = 10;
 
-function findHole({ skinColor }: Scene, subject: Subject): Plane {
+function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Plane {
   const strands = findStrayStrands(subject);
   const { bust, skinMask, clothingMask } = subject;
   const green = bust.image.channels[1].data;
   return generatePlane(bust, (index) => {
     if (subject.bodyMask.data[index] < 0.3 || subject.headMask.data[index] > 0.5) return 0;
     if (!subject.hasLongHair[getSideIndex(bust, index)]) return 0;
-    if (
-      subject.hasBeard &&
-      Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth &&
-      bust.y[index] > THROAT_MM.minY
-    )
-      return 0;
+    const isThroat =
+      Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth && bust.y[index] > THROAT_MM.minY;
+    if (subject.hasBeard && isThroat) return 0;
     const distanceMm = subject.hairDistanceMm.data[index];
     const isGap =
       distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
     const isShadow =
+      subject.hasLooseHair[getSideIndex(bust, index)] &&
       distanceMm < SHADOW_DISTANCE_MM &&
-      skinMask.data[index] > 0.5 &&
+      (skinMask.data[index] > 0.5 || (isThroat && bareRegion.data[index] > 0)) &&
       green[index] < MAX_SHADOW_BRIGHTNESS * skinColor[1];
     return distanceMm === 0 || isGap || isShadow ? 1 : strands.data[index];
   });
 }
 
-function isAboveNeckline({ bust, shoulders }: Subject, index: number): boolean {
-  const { neckXMm, shoulderYMm } = shoulders[getSideIndex(bust, index)];
-  const across = bust.x[index] / (neckXMm + NECKLINE_MM.besideNeck);
-  const down =
-    Math.max(0, shoulderYMm + NECKLINE_MM.aboveShoulder - bust.y[index]) / NECKLINE_MM.depth;
-  return across * across + down * down < 1;
-}
-
 /** Extends the visible boundary between skin and clothes; the 0.5 contour is the neckline. */
-function extendNeckline(subject: Subject, visible: Float32Array): Plane {
+function extendNeckline(subject: Subject, bareRegion: Plane, visible: Float32Array): Plane {
   const { bust, skinMask } = subject;
   const labels = generatePlane(bust, (index) =>
-    visible[index] > 0 ? skinMask.data[index] : Number(isAboveNeckline(subject, index)),
+    visible[index] > 0 ? skinMask.data[index] : bareRegion.data[index],
   );
   const weights = generatePlane(bust, (index) =>
     Math.max(visible[index], NECKLINE_PRIOR_WEIGHT * subject.bodyMask.data[index]),
   );
   return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
+}
+
+/** Interpolates the skin's albedo, and shades it as a cylinder in the shadow of the jaw. */
+function fillNeck(
+  { skinColor }: Scene,
+  { bust, bodyMask, headMask }: Subject,
+  known: Plane,
+): Image {
+  const { pixelsPerMm } = bust.head;
+  const shadowOffset = Math.round(JAW_SHADOW_DROP_MM * pixelsPerMm) * bust.width;
+  const light = generatePlane(
+    bust,
+    (index) =>
+      1 -
+      Math.max(
+        RIM_DARKENING * (1 - bodyMask.data[index]),
+        JAW_DARKENING * headMask.data[Math.max(index % bust.width, index - shadowOffset)],
+      ),
+  );
+  const shading = blurPlane(light, SHADING_SIGMA_MM * pixelsPerMm);
+  const albedo = mapChannels(bust.image, ({ data }, channelIndex) =>
+    generatePlane(bust, (index) =>
+      Math.min(data[index] / shading.data[index], Math.max(data[index], skinColor[channelIndex])),
+    ),
+  );
+  return mapChannels(fillSmooth(albedo, known), (channel) => multiplyPlanes(channel, shading));
 }
 
 /** Returns undefined if no hair hangs below the ears. */
@@ -104,7 +122,8 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   const { pixelsPerMm } = bust.head;
   const body = subject.bodyMask.data;
   const head = subject.headMask.data;
-  const hole = findHole(scene, subject);
+  const bareRegion = estimateBareRegion(subject);
+  const hole = findHole(scene, subject, bareRegion);
   const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
   const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
   const alpha = generatePlane(bust, (index) => {
@@ -129,7 +148,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
     clothingMask.data[index] > MIN_CLASS_PROBABILITY ? visible[index] : 0,
   );
   const isClothed = knownClothing.data.includes(1);
-  const neckline = extendNeckline(subject, visible).data;
+  const neckline = extendNeckline(subject, bareRegion, visible).data;
   const clothingWeight = generatePlane(bust, (index) =>
     isClothed ? smoothstep(NECKLINE_HALF_RANGE, -NECKLINE_HALF_RANGE, neckline[index] - 0.5) : 0,
   ).data;
@@ -138,19 +157,11 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   );
 
   const clothing = fillPatches(bust.image, knownClothing, hiddenClothing);
-  const image = fillSmooth(bust.image, knownSkin);
-  const occlusion = blurPlane(
-    generatePlane(bust, (index) =>
-      Math.max(RIM_DARKENING * (1 - body[index]), JAW_DARKENING * head[index]),
-    ),
-    SHADING_SIGMA_MM * pixelsPerMm,
-  ).data;
+  const image = fillNeck(scene, subject, knownSkin);
   image.channels.forEach(({ data }, channelIndex) => {
     const cloth = clothing.channels[channelIndex].data;
-    for (let index = 0; index < data.length; index++) {
-      const shading = 1 - occlusion[index] * Math.min(1, 2 * density[index]);
-      data[index] = lerp(data[index] * shading, cloth[index], clothingWeight[index]);
-    }
+    for (let index = 0; index < data.length; index++)
+      data[index] = lerp(data[index], cloth[index], clothingWeight[index]);
   });
   return {
     grid: bust,

@@ -27,6 +27,7 @@ export interface AppearanceModels {
   readonly background: ColorModel;
   /** `[left, right]`: whether loose hair hangs beside the ear lobe. */
   readonly hasLooseHair: readonly boolean[];
+  readonly mayCoverChest: readonly boolean[];
   readonly hasBeard: boolean;
 }
 
@@ -46,7 +47,7 @@ const FOREHEAD_MM = { centerY: 45, radius: 72 };
 const NECK_MM = { minY: -130, halfWidth: 40 };
 const BESIDE_EAR_MM = { minY: -42, maxY: -8, minFaceDistance: 4, maxFaceDistance: 22 };
 const BESIDE_JAW_MM = { minY: -75, maxFaceDistance: 26 };
-const CHEST_MM = { maxY: -148, necklineY: -190, necklineHalfWidth: 60 };
+const CHEST_MM = { maxY: -148, necklineY: -190, necklineHalfWidth: 60, bottomStrip: 30 };
 const NECK_GAP_X_MM = 95;
 const NECK_GAP_ROWS_MM = createRange(-110, -50, 5);
 const SEED_SPACING_MM = 3;
@@ -73,6 +74,7 @@ function classifyOuterPixel(
   bust: Bust,
   index: number,
   faceDistanceMm: number,
+  isAtBottom: boolean,
 ): SeedRegion | undefined {
   const x = Math.abs(bust.x[index]);
   const y = bust.y[index];
@@ -82,6 +84,8 @@ function classifyOuterPixel(
   }
   if (x < NECK_MM.halfWidth && y > NECK_MM.minY) return "neck";
   if (y < (x < CHEST_MM.necklineHalfWidth ? CHEST_MM.necklineY : CHEST_MM.maxY)) return "chest";
+  // A tight crop shows no chest, so its lower edge is the best sample of the clothes.
+  if (isAtBottom && y < BESIDE_JAW_MM.minY) return "chest";
   if (y < BESIDE_JAW_MM.minY || faceDistanceMm > BESIDE_JAW_MM.maxFaceDistance) return undefined;
   if (faceDistanceMm < BESIDE_EAR_MM.minFaceDistance) return undefined;
   const isBesideEar =
@@ -109,11 +113,12 @@ function collectSeeds(
     chest: [],
   };
   for (let row = 0; row < bust.height; row += step) {
+    const isAtBottom = bust.height - row < CHEST_MM.bottomStrip * bust.head.pixelsPerMm;
     for (let index = row * bust.width; index < (row + 1) * bust.width; index += step) {
       let region: SeedRegion | undefined;
       if (faceDistanceMm[index] === 0) region = classifyFacePixel(bust, index);
       else if (softPerson[index] > MIN_PERSON_PROBABILITY)
-        region = classifyOuterPixel(bust, index, faceDistanceMm[index]);
+        region = classifyOuterPixel(bust, index, faceDistanceMm[index], isAtBottom);
       else if (
         softPerson[index] < MAX_BACKGROUND_PROBABILITY &&
         Math.abs(bust.x[index]) < BACKGROUND_MAX_X_MM
@@ -189,8 +194,9 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     1 / DOMINANCE,
   );
   const hair = buildColorModel(bins, [...crownSeeds, ...looseHairSeeds]);
-  const mayCoverChest = hasLooseHair.map(
-    (isLoose, sideIndex) => isLoose && !narrowsAtNeck(bust, 2 * sideIndex - 1),
+  const mayCoverChest = looseAreasMm2.map(
+    (areaMm2, sideIndex) =>
+      areaMm2 > MIN_LOOSE_HAIR_AREA_MM2 && !narrowsAtNeck(bust, 2 * sideIndex - 1),
   );
   const clothingSeeds = seeds.chest.filter((index) => {
     const bin = bins[index];
@@ -209,6 +215,7 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     clothing: buildColorModel(bins, clothingSeeds),
     background: buildColorModel(bins, seeds.background),
     hasLooseHair,
+    mayCoverChest,
     hasBeard: getMeanTexture(seeds.chin) - getMeanTexture(seeds.cheek) > MIN_BEARD_TEXTURE_EXCESS,
   };
 }

@@ -35,9 +35,9 @@ const MAX_NATURAL_RED_PER_GREEN = 2.2;
 
 const THROAT_COLUMNS_MM = createRange(-30, 30, 15);
 const THROAT_DEPTHS_MM = createRange(8, 24, 8);
-/** Landmarks on the edge of the face, in front of the ears and below them. */
-const EAR_INDICES = [234, 93, 132, 454, 323, 361];
-const EAR_OFFSETS_MM = [5, 9];
+/** A scarf that covers the ears has this share of its area below the eyes. */
+const EYE_LEVEL_Y_MM = 25;
+const MIN_LOW_SAMPLE_FRACTION = 0.07;
 /** Saturation and luminance as fractions of those of the face. */
 const MIN_SKIN_SIMILARITY = 0.4;
 const MAX_WRAPPED_SKIN_FRACTION = 0.45;
@@ -82,26 +82,22 @@ function isSkinColored(scene: Scene, color: Rgb): boolean {
   );
 }
 
-function areEarsAndThroatHidden(scene: Scene): boolean {
-  const { head } = scene;
-  const throat = THROAT_COLUMNS_MM.flatMap((x) =>
-    THROAT_DEPTHS_MM.map((depthMm) => {
-      const chin = head.points[CHIN_INDEX];
-      return projectToImage(head, x, chin.y - depthMm, chin.z);
-    }),
+function isThroatHidden(scene: Scene): boolean {
+  const chin = scene.head.points[CHIN_INDEX];
+  const positions = THROAT_COLUMNS_MM.flatMap((x) =>
+    THROAT_DEPTHS_MM.map((depthMm) => projectToImage(scene.head, x, chin.y - depthMm, chin.z)),
   );
-  const ears = EAR_INDICES.flatMap((index) =>
-    EAR_OFFSETS_MM.map((offsetMm) => {
-      const { x, y, z } = head.points[index];
-      return projectToImage(head, x + Math.sign(x) * offsetMm, y, z);
-    }),
+  const skinColors = readColors(scene.photo, positions).filter((color) =>
+    isSkinColored(scene, color),
   );
-  return [throat, ears].every((positions) => {
-    const skinColors = readColors(scene.photo, positions).filter((color) =>
-      isSkinColored(scene, color),
-    );
-    return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
-  });
+  return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
+}
+
+function reachesBelowEyes({ samples }: Crown): boolean {
+  return (
+    samples.filter(({ yMm }) => yMm < EYE_LEVEL_Y_MM).length >
+    MIN_LOW_SAMPLE_FRACTION * samples.length
+  );
 }
 
 export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
@@ -110,5 +106,5 @@ export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
   const isFabric =
     crown.pattern.contrast < MIN_STRAND_CONTRAST ||
     hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA);
-  return isFabric && areEarsAndThroatHidden(scene);
+  return isFabric && reachesBelowEyes(crown) && isThroatHidden(scene);
 }

@@ -18,6 +18,8 @@ export interface Segmentation {
   readonly skinMask: Plane;
   readonly clothingMask: Plane;
   readonly hasBeard: boolean;
+  /** `[left, right]`: whether loose hair hangs beside the ear lobe. */
+  readonly hasLooseHair: readonly boolean[];
 }
 
 interface Ellipse {
@@ -57,7 +59,7 @@ const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 1, thro
 const SHADED_SKIN_PRIOR = 2;
 const SHADE_DISTANCE_MM = 18;
 const BARE_CHEEK_GAIN = 4;
-const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9 };
+const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9, chest: 0.9 };
 const CLOTHING_PRIOR = 2;
 const COLLAR_PRIOR_UNDER_HAIR = 0.01;
 const BACKGROUND_PRIOR = 3;
@@ -138,8 +140,12 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
       SKIN_PRIORS.neck * sampleEllipse(NECK_MM, x, y) +
       face +
       torso;
+    const chestSuppression = models.mayCoverChest[getSideIndex(bust, index)]
+      ? 0
+      : HAIR_SUPPRESSION.chest;
     const hairPrior =
       smoothstep(0, 0.5, person) *
+      (1 - chestSuppression * torso) *
       (1 - HAIR_SUPPRESSION.neck * neck) *
       (1 - HAIR_SUPPRESSION.ear * ear);
 
@@ -196,5 +202,6 @@ export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
     clothingMask,
     skinMask: smoothMask(posteriors.skinMask),
     hasBeard: models.hasBeard,
+    hasLooseHair: models.hasLooseHair,
   };
 }
