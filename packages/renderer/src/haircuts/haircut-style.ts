@@ -149,5 +149,5 @@ export interface HaircutStyle {
   /** Whether the hair is thick enough at the front to grow out of the photographed hairline. */
   readonly keepsOwnHairline?: boolean;
   /** Replacements for a person with coily hair. Without them, the haircut shows it straightened. */
-  readonly coilyVariant?: Pick<HaircutStyle, "sections" | "gloss">;
+  readonly coilyVariant?: Partial<Pick<HaircutStyle, "sections" | "gloss">>;
 }

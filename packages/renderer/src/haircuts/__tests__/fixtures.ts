@@ -5,10 +5,9 @@ import { createMannequin } from "../../mannequin/mannequin";
 export const MANNEQUIN = createMannequin({ width: 200, height: 240, topMm: 210, bottomMm: -240 });
 
 const { viewport } = MANNEQUIN.masks;
-const emptyMask = createPlane(viewport);
 
 /** Masks that hide no hair, for a head in any pose. */
-export const EMPTY_MASKS = { viewport, head: emptyMask, ears: emptyMask, body: emptyMask };
+export const EMPTY_MASKS = { viewport, silhouette: createPlane(viewport) };
 
 export const BROWN_HAIR: HairColor = {
   pigment: [0.2, 0.14, 0.1],

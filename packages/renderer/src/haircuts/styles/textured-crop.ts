@@ -192,6 +192,67 @@ const SIDES: Section = {
   },
 };
 
+const COILY_SIDES: Section = {
+  bounds: [{ normal: [0, -1, 0], offsetMm: -RIDGE_HEIGHT_MM }],
+  segmentCount: 1,
+  vellusLengthMm: 3,
+  levels: [
+    { guideCount: 200, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 3000, attraction: 0, variation: 0.7, frizzMm: 0, toneSigma: 0.25 },
+  ],
+  bundle: {
+    strandCount: 3,
+    widthMm: 0.22,
+    rootSpreadMm: 1.2,
+    tipSpreadMm: 1.2,
+    frizzMm: 1.2,
+    thinning: 0.6,
+  },
+  tone: [
+    [0, 0.75],
+    [8, 0.95],
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: true,
+    turnSigmaDeg: 80,
+    reachSigma: 0.2,
+    heightSigma: 0.2,
+    points: [
+      {
+        azimuthDeg: 85,
+        elevationDeg: 40,
+        reachMm: 3,
+        archHeightMm: 4,
+        tipHeightMm: 7,
+        rootLean: 1,
+        rootDirection: [0, 1, 0],
+        tipDirection: [0, 1, 0],
+      },
+      {
+        azimuthDeg: 85,
+        elevationDeg: 18,
+        reachMm: 2.5,
+        archHeightMm: 1.5,
+        tipHeightMm: 2.5,
+        rootLean: 1,
+        rootDirection: [0, -1, 0],
+        tipDirection: [0, -1, 0],
+      },
+      {
+        azimuthDeg: 85,
+        elevationDeg: -8,
+        reachMm: 2,
+        archHeightMm: 0.7,
+        tipHeightMm: 1,
+        rootLean: 1,
+        rootDirection: [0, -1, 0],
+        tipDirection: [0, -1, 0],
+      },
+    ],
+  },
+};
+
 const COILY_TOP: Section = {
   bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
   segmentCount: 2,
@@ -200,7 +261,7 @@ const COILY_TOP: Section = {
   flyaways: { count: 200, lengthMm: 6 },
   levels: [
     { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.14 },
-    { guideCount: 1900, attraction: 0.7, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 2200, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
   ],
   bundle: {
     strandCount: 2,
@@ -219,7 +280,7 @@ const COILY_TOP: Section = {
     isMirrored: true,
     turnSigmaDeg: 40,
     reachSigma: 0.3,
-    heightSigma: 0.12,
+    heightSigma: 0.1,
     points: [
       {
         azimuthDeg: 0,
@@ -235,8 +296,8 @@ const COILY_TOP: Section = {
         azimuthDeg: 0,
         elevationDeg: 75,
         reachMm: 5,
-        archHeightMm: 11,
-        tipHeightMm: 21,
+        archHeightMm: 9,
+        tipHeightMm: 18,
         rootLean: 1,
         rootDirection: [0, 0, 1],
         tipDirection: [0, 0, 1],
@@ -244,9 +305,9 @@ const COILY_TOP: Section = {
       {
         azimuthDeg: 85,
         elevationDeg: 55,
-        reachMm: 8,
-        archHeightMm: 10,
-        tipHeightMm: 20,
+        reachMm: 4,
+        archHeightMm: 9,
+        tipHeightMm: 18,
         rootLean: 1,
         rootDirection: [0, 1, 0.5],
         tipDirection: [0, 1, 0.5],
@@ -254,9 +315,9 @@ const COILY_TOP: Section = {
       {
         azimuthDeg: 80,
         elevationDeg: 30,
-        reachMm: 6,
-        archHeightMm: 3,
-        tipHeightMm: 6,
+        reachMm: 4,
+        archHeightMm: 5,
+        tipHeightMm: 9,
         rootLean: 1,
         rootDirection: [0, 1, 0],
         tipDirection: [0, 1, 0],
@@ -277,7 +338,7 @@ export const TEXTURED_CROP: HaircutStyle = {
   ],
   scalpOpacity: 0.8,
   hairlineSoftness: 0.75,
-  coilyVariant: { sections: [COILY_TOP, SIDES], gloss: 0.45 },
+  coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.45 },
   gloss: 1.1,
   contactShadowStrength: 0.2,
 };
