@@ -1,6 +1,7 @@
 /** Draws the hidden part of an ear: the tone of the cheek, shaded by the folds of an average ear. */
 import { Box3, SplineCurve, Vector2 } from "three";
 import { OUTLINE_Z_MM } from "../hair/bust";
+import { blurPlane } from "../image/blur";
 import { createRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
 import { readImage } from "../image/photo";
