@@ -76,7 +76,11 @@ export class AppDriver {
   async openLook(category: string, lookTitle: string) {
     await this.pressControl("All looks");
     await this.pressControl(category, "radio");
-    await this.pressControl(new RegExp(`^${lookTitle}\\.`));
+    const card = this.getControl(new RegExp(`^${lookTitle}\\.`));
+    // The grid is virtualized, so a card exists only once it is near the screen.
+    while (!(await card.isVisible()))
+      await this.page.getByRole("button").last().scrollIntoViewIfNeeded();
+    await card.click();
   }
 
   /** From Look Detail, on the first try-on. */

@@ -25,3 +25,11 @@ export async function readFile(page: Page, fileName: string) {
 export function deleteFile(page: Page, fileName: string) {
   return callStore(page, FILE_STORE, "deleteFile", fileName);
 }
+
+export async function readRecord(page: Page, key: string) {
+  return JSON.parse(await callStore<string>(page, KEY_VALUE_STORE, "getItem", key)) as object;
+}
+
+export function writeRecord(page: Page, key: string, record: object) {
+  return callStore(page, KEY_VALUE_STORE, "setItem", key, JSON.stringify(record));
+}

@@ -11,6 +11,9 @@ import { TitledText } from "../../../components/titled-text";
 import { Touchable } from "../../../components/touchable";
 import { colors, sizes, spacing } from "../../../theme/tokens";
 
+/** Lets a scoped package name wrap. */
+const ZERO_WIDTH_SPACE = "\u200B";
+
 export function LicencesScreen() {
   const contentStyle = useScrollContentStyle();
   return (
@@ -36,7 +39,10 @@ function LicenceCard({ name, licence, text }: (typeof licences)[number]) {
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.header}
       >
-        <TitledText title={name} detail={licence} />
+        <TitledText
+          title={name.replaceAll("/", `/${ZERO_WIDTH_SPACE}`).replaceAll(", ", "\n")}
+          detail={licence}
+        />
         <View>
           <Chevron size={sizes.icon} color={colors.textMuted} />
         </View>
