@@ -61,9 +61,9 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 0,
   },
   "beard-goatee": {
-    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 3.5 }],
+    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 4.5 }],
     strandsPerCm2: 70,
-    lengthMm: { moustache: 6, cheeks: 7, chin: 10 },
+    lengthMm: { moustache: 6, cheeks: 7, chin: 9 },
     necklineMm: 14,
   },
   "beard-circle-beard": {
@@ -73,8 +73,8 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 16,
   },
   "beard-chin-strap": {
-    zones: [{ outline: JAW_BAND, density: 1, featherMm: 2 }],
-    strandsPerCm2: 100,
+    zones: [{ outline: JAW_BAND, density: 1, featherMm: 2.5 }],
+    strandsPerCm2: 78,
     lengthMm: { moustache: 5, cheeks: 5.5, chin: 5.5 },
     necklineMm: 14,
   },

@@ -39,7 +39,9 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
   const hairMask = resamplePlane(hair.hairMask, hair.bust, chart.viewport).data;
   const coveringMask = resamplePlane(hair.coveringMask, hair.bust, chart.viewport).data;
   const writeMask = generatePlane(skinMask, (index) => {
+    const overlap = face.outlineDistanceMm.data[index] < 0 ? face.hairVicinity.data[index] : 0;
     const cover = Math.max(
+      overlap,
       smoothstep(0.15, 0.5, hairMask[index]),
       smoothstep(0, 0.1, coveringMask[index]),
     );

@@ -30,12 +30,17 @@ const STRAND_WIDTH_MM_BY_PIXELS_PER_MM: Curve = [
   [2.2, 0.2],
   [3.5, 0.125],
 ];
+/** Dark hair has little contrast with dark skin, and needs more coverage to show equally. */
+const WIDTH_GAIN_BY_SKIN_LUMINANCE: Curve = [
+  [0.22, 1.9],
+  [0.48, 1],
+];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
 const THROAT_MM = { y: -120, z: -30 };
 /** Dark hair below the surface of the skin gives it a blue-grey cast. */
 const FOLLICLE_ABSORPTION: Rgb = [0.1, 0.085, 0.07];
-const GLOSS = 0.8;
+const GLOSS = { wavy: 0.8, coily: 1.3 };
 const SHADOW_MARGIN_MM = 16;
 /** A strand and its shadow end this many lengths below the root. */
 const DROP_PER_LENGTH = 1.2;
@@ -98,11 +103,18 @@ export function drawBeard(
   const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
   const viewport = createStrandViewport(scene, follicles, style);
   const strands = new StrandBuffer(viewport.head);
-  groomBeard(strands, follicles, style, appearance, strandWidthMm, random);
+  groomBeard(
+    strands,
+    follicles,
+    style,
+    appearance,
+    strandWidthMm * evaluateCurve(WIDTH_GAIN_BY_SKIN_LUMINANCE, getLuminance(scene.skinColor)),
+    random,
+  );
   drawStrands(scene, viewport, strands, {
     pigmentColor: appearance.pigmentColor,
     greyColor: appearance.greyColor,
-    gloss: GLOSS,
+    gloss: lerp(GLOSS.wavy, GLOSS.coily, appearance.coilWeight),
     occluder: createOccluder(target, viewport),
     writeMask: resamplePlane(writeMask, chart.viewport, viewport),
     volumeCenterMm: VOLUME_CENTER_MM,

@@ -28,7 +28,7 @@ const MIN_THROAT_DISTANCE_MM = 24;
 const THROAT_SAMPLE_WEIGHT = 0.03;
 
 /** Each range runs from bare skin to certain hair. */
-const TEXTURE_EXCESS_RANGE = [0.06, 0.2] as const;
+const TEXTURE_EXCESS_RANGE = [0.04, 0.17] as const;
 const REDNESS_RATIO_RANGE = [0.85, 0.6] as const;
 const TEXTURE_SIGMA_MM = 1.5;
 const MARGIN_SIGMA_MM = 3;

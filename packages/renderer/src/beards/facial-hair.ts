@@ -55,17 +55,19 @@ const JAW_EXTENT: ZoneOutline = [
 const EXTENT_FEATHER_MM = 1.5;
 /** How far hair may extend beyond the outline of the face: down the neck, but not onto the ears. */
 const REACH_BY_V_MM: Curve = [
-  [-75, 42],
-  [-45, 26],
-  [-25, 14],
-  [-10, 9],
+  [-75, 55],
+  [-45, 30],
+  [-25, 20],
+  [-10, 10],
 ];
 
 /** Each range runs from bare skin to certain hair. */
-const TEXTURE_EXCESS_RANGE = [0.11, 0.2] as const;
+const TEXTURE_EXCESS_RANGE = [0.28, 0.46] as const;
 const TEXTURE_RANGE = [0.36, 0.46] as const;
 const LUMINANCE_RATIO_RANGE = [0.55, 0.35] as const;
 const REDNESS_DEFICIT_RANGE = [0.45, 0.7] as const;
+const TEXTURE_NOISE_FLOOR = 0.15;
+const MIN_CONFIDENCE = 0.25;
 const COLOR_EVIDENCE_GAIN = 2;
 
 function measureWindow(
@@ -105,7 +107,8 @@ export function findFacialHairZones(face: LowerFace): FacialHairZones | undefine
   const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
   const [upperLip, chin, jaw] = [UPPER_LIP_WINDOW, CHIN_WINDOW, JAW_WINDOW].map((window) => {
     const statistics = measureWindow(face, luminance, window);
-    const textureExcess = statistics.texture - reference.texture;
+    const textureExcess =
+      (statistics.texture - reference.texture) / (reference.texture + TEXTURE_NOISE_FLOOR);
     const darkness = smoothstep(
       ...LUMINANCE_RATIO_RANGE,
       statistics.luminance / (reference.luminance + 1e-3),
@@ -113,16 +116,18 @@ export function findFacialHairZones(face: LowerFace): FacialHairZones | undefine
     const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
     // Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin.
     const gain = 1 + COLOR_EVIDENCE_GAIN * Math.max(darkness, greyness);
-    return (
-      smoothstep(...TEXTURE_EXCESS_RANGE, gain * textureExcess) *
-      smoothstep(...TEXTURE_RANGE, gain * statistics.texture)
-    );
+    return {
+      confidence: smoothstep(...TEXTURE_EXCESS_RANGE, gain * textureExcess),
+      roughness: smoothstep(...TEXTURE_RANGE, gain * statistics.texture),
+    };
   });
-  if (upperLip === 0 && chin === 0) return undefined;
+  // The edges of the nose and lip add texture, so a moustache alone needs more evidence.
+  const moustacheConfidence = upperLip.confidence * Math.max(upperLip.roughness, chin.confidence);
+  if (Math.max(moustacheConfidence, chin.confidence) < MIN_CONFIDENCE) return undefined;
   const zones = [
-    { outline: UPPER_LIP_EXTENT, density: upperLip },
-    { outline: CHIN_EXTENT, density: chin },
-    { outline: JAW_EXTENT, density: Math.min(chin, jaw) },
+    { outline: UPPER_LIP_EXTENT, density: moustacheConfidence },
+    { outline: CHIN_EXTENT, density: chin.confidence },
+    { outline: JAW_EXTENT, density: Math.min(chin.confidence, jaw.confidence) },
   ].map((zone) => ({ ...zone, featherMm: EXTENT_FEATHER_MM }));
   const map = createDensityMap({ zones, necklineMm: 0 });
   const { u, v } = face.chart;

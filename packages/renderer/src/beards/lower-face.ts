@@ -7,6 +7,7 @@ import { computeDistanceMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { renderBeardChart, type BeardChart } from "./beard-surface";
 import { renderMouthMask } from "./mouth-mask";
@@ -17,9 +18,13 @@ export interface LowerFace {
   readonly chart: BeardChart;
   readonly image: Image;
   readonly texture: Plane;
+  /** Share of the texture of hair that the blur of the photo leaves, up to 1. */
+  readonly sharpness: number;
   /** Saturation toward red: about 1 on skin, lit or not, and 0 on grey hair or a white collar. */
   readonly redness: Plane;
   readonly personMask: Plane;
+  /** 1 on and near scalp hair, which may continue in front of the jaw. */
+  readonly hairVicinity: Plane;
   readonly mouthMask: Plane;
   /** Distance in the image from the outline of the face; negative inside it. */
   readonly outlineDistanceMm: Plane;
@@ -27,9 +32,12 @@ export interface LowerFace {
   readonly skinMask: Plane;
 }
 
-/** Bounds the noise of redness in shadows and in photos without colour. */
+/** Bounds the noise of redness in shadows. */
 const SHADOW_OFFSET = 0.05;
-const MIN_SKIN_REDNESS = 0.03;
+/** Skin outside this range is in coloured light, which shifts grey hair along with it. */
+const NEUTRAL_LIGHT_SKIN_CHROMA = { min: 0.17, max: 0.3 };
+const HAIR_VICINITY_SIGMA_MM = 6;
+const SHARP_BLUR_SIGMA_PX = 0.6;
 
 function computeOutlineDistance({ viewport }: BeardChart): Plane {
   const face = createFaceMask(viewport);
@@ -45,13 +53,20 @@ function computeRedness(image: Image, skinColor: Rgb): Plane {
   const red = image.channels[0].data;
   const luminance = computeLuminancePlane(image).data;
   const skinLuminance = getLuminance(skinColor);
-  const skinRedness = Math.max(
-    MIN_SKIN_REDNESS,
-    (skinColor[0] - skinLuminance) / (skinLuminance + SHADOW_OFFSET),
-  );
-  return generatePlane(
-    image,
-    (index) => (red[index] - luminance[index]) / ((luminance[index] + SHADOW_OFFSET) * skinRedness),
+  const skinChroma = (skinColor[0] - skinLuminance) / (skinLuminance + SHADOW_OFFSET);
+  const unit = clamp(skinChroma, NEUTRAL_LIGHT_SKIN_CHROMA.min, NEUTRAL_LIGHT_SKIN_CHROMA.max);
+  return generatePlane(image, (index) => {
+    const chroma = (red[index] - luminance[index]) / (luminance[index] + SHADOW_OFFSET);
+    return 1 + (chroma - skinChroma) / unit;
+  });
+}
+
+function computeHairVicinity({ hairMask, bust }: HairAnalysis, { viewport }: BeardChart): Plane {
+  const { data } = blurPlane(hairMask, HAIR_VICINITY_SIGMA_MM * bust.head.pixelsPerMm);
+  return resamplePlane(
+    generatePlane(bust, (index) => smoothstep(0.05, 0.25, data[index])),
+    bust,
+    viewport,
   );
 }
 
@@ -64,7 +79,9 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
     image,
     redness: computeRedness(image, scene.skinColor),
     texture: measureTexture(scene, chart.viewport),
+    sharpness: Math.min(1, SHARP_BLUR_SIGMA_PX / scene.blurSigmaPx) ** 2,
     personMask: await scene.readPersonMask(chart.viewport),
+    hairVicinity: computeHairVicinity(hair, chart),
     mouthMask: renderMouthMask(chart.viewport, 0),
     outlineDistanceMm: computeOutlineDistance(chart),
   };

@@ -25,18 +25,22 @@ const MAX_OUTLINE_DISTANCE_MM = -3;
 const MAX_DARK_LUMINANCE_RATIO = 0.6;
 const MIN_GREY_LUMINANCE_RATIO = 0.85;
 const MAX_GREY_REDNESS = 0.55;
+/** Smooth pixels within these limits can be skin in shadow, or shaved skin with dark roots. */
+const MIN_SHADOW_LUMINANCE_RATIO = 0.3;
+const MIN_SHAVED_SKIN_REDNESS = 0.22;
 /** Share of the beard's pixels that show only hair, from stubble to an opaque beard. */
 const HAIR_SHARE_RANGE = [0.1, 0.35] as const;
 const MIN_COLOR_SAMPLE_SHARE = 0.1;
 
 const THROAT = { maxUMm: 22, minDistanceMm: 18, maxDistanceMm: 34 };
 const MIN_HAIR_TEXTURE = 0.35;
+const MIN_HANGING_HAIR_TEXTURE = 0.2;
 const MAX_HAIR_COLOR_DIFFERENCE = 0.14;
 const MIN_HIDDEN_THROAT_SHARE = 0.55;
 
 /** Returns the share of the throat that has the texture of hair and the colour `hairColor`. */
 function measureHiddenThroat(
-  { chart, image, texture, outlineDistanceMm }: LowerFace,
+  { chart, image, texture, sharpness, outlineDistanceMm }: LowerFace,
   hairColor: Rgb,
 ): number {
   const matches: number[] = [];
@@ -51,7 +55,9 @@ function measureHiddenThroat(
       ({ data }, channelIndex) =>
         Math.abs(data[index] - hairColor[channelIndex]) < MAX_HAIR_COLOR_DIFFERENCE,
     );
-    matches.push(Number(hasHairColor && texture.data[index] > MIN_HAIR_TEXTURE));
+    matches.push(
+      Number(hasHairColor && texture.data[index] > MIN_HANGING_HAIR_TEXTURE * sharpness),
+    );
   });
   return computeMean(matches);
 }
@@ -69,8 +75,11 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
     const color = getPixel(face.image, index);
     const skin = getPixel(bareSkin, index);
     const luminanceRatio = getLuminance(color) / getLuminance(skin);
-    const isNeutral = face.redness.data[index] < MAX_GREY_REDNESS;
-    if (luminanceRatio < MAX_DARK_LUMINANCE_RATIO) darkColors.push(color);
+    const isRough = face.texture.data[index] > MIN_HAIR_TEXTURE * face.sharpness;
+    const isNeutral =
+      face.redness.data[index] < (isRough ? MAX_GREY_REDNESS : MIN_SHAVED_SKIN_REDNESS);
+    if (luminanceRatio < (isRough ? MAX_DARK_LUMINANCE_RATIO : MIN_SHADOW_LUMINANCE_RATIO))
+      darkColors.push(color);
     if (luminanceRatio > MIN_GREY_LUMINANCE_RATIO && isNeutral) greyColors.push(color);
   }
   const hairCount = darkColors.length + greyColors.length;

@@ -1,6 +1,6 @@
 import { blurPlane } from "../image/blur";
 import { clonePlane, type Plane } from "../image/plane";
-import { clamp } from "../math/scalar";
+import { smoothstep } from "../math/scalar";
 import { fillPolygon } from "../raster/polygon";
 import type { Viewport } from "../scene/viewport";
 
@@ -33,6 +33,7 @@ export function renderMouthMask(viewport: Viewport, upperLipInset: number): Plan
 export function excludeMouth(mask: Plane, viewport: Viewport): Plane {
   const mouth = renderMouthMask(viewport, MOUSTACHE_OVERLAP).data;
   const result = clonePlane(mask);
-  for (let index = 0; index < mouth.length; index++) result.data[index] *= clamp(1 - mouth[index]);
+  for (let index = 0; index < mouth.length; index++)
+    result.data[index] *= smoothstep(0.6, 0.1, mouth[index]);
   return result;
 }

@@ -69,7 +69,7 @@ function selectSamples(face: UnsegmentedFace, coarseSkin: Float32Array) {
     const isFace =
       distanceMm < -OUTLINE_ERROR_MM / 2 &&
       face.chart.v.data[index] < MAX_SAMPLE_V_MM &&
-      face.mouthMask.data[index] < UNLIKELY_PROBABILITY &&
+      face.mouthMask.data[index] + face.hairVicinity.data[index] < UNLIKELY_PROBABILITY &&
       person > CERTAIN_PROBABILITY;
     const isNeck = distanceMm > OUTLINE_ERROR_MM && coarseSkin[index] > CERTAIN_PROBABILITY;
     const isBeyondBeard = distanceMm > (person < UNLIKELY_PROBABILITY ? 0 : BEARD_REACH_MM);

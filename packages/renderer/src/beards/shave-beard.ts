@@ -37,8 +37,9 @@ const STUBBLE_LEVELS: LevelRange = [0.66, 0.95];
 const MIN_THICK_BEARD_OPACITY = 0.3;
 const NEW_OUTLINE_REACH_BY_V_MM: Curve = [
   [-85, 28],
-  [-60, 15],
-  [-22, 14],
+  [-62, 13],
+  [-40, 16],
+  [-22, 16],
   [-5, -6],
 ];
 /** A moustache can hide this share of the upper lip, which is then less red than skin. */

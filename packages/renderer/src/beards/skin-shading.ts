@@ -14,18 +14,18 @@ const BRIGHTNESS_BY_U: Curve = [
 const BRIGHTNESS_BY_OUTLINE_DISTANCE: Curve = [
   [-24, 1],
   [-13, 0.94],
-  [-6, 0.84],
-  [-1, 0.7],
-  [3, 0.56],
-  [9, 0.53],
-  [22, 0.66],
+  [-6, 0.83],
+  [-1, 0.68],
+  [3, 0.5],
+  [9, 0.48],
+  [22, 0.64],
   [40, 0.76],
 ];
 /** Toward the ears, `BRIGHTNESS_BY_U` already accounts for the curve of the jaw. */
 const JAW_CURVE_WEIGHT_BY_U: Curve = [
   [20, 1],
-  [60, 0.55],
-  [90, 0.1],
+  [60, 0.7],
+  [90, 0.15],
 ];
 
 /** Gaussian highlights and shadows on both halves of the chart, in millimetres. */

@@ -17,7 +17,6 @@ export const MAX_POINT_COUNT = 20;
 
 /** A person's beard lies between these two textures. Slopes are relative to the growth direction. */
 const WAVY = {
-  lengthScale: 1,
   liftSlope: 0.55,
   scatterSlope: 0.5,
   coilRadiusMm: 0.75,
@@ -25,12 +24,11 @@ const WAVY = {
   segmentMm: 2.3,
 };
 const COILY = {
-  lengthScale: 0.6,
-  liftSlope: 1,
-  scatterSlope: 0.8,
-  coilRadiusMm: 0.8,
+  liftSlope: 0.9,
+  scatterSlope: 0.75,
+  coilRadiusMm: 1,
   coilPeriodMm: 3.4,
-  segmentMm: 0.85,
+  segmentMm: 0.8,
 };
 
 /** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
@@ -50,6 +48,14 @@ const TRIM_SCALE_BY_LENGTH_MM: Curve = [
 const STRAY_PROBABILITY = 0.03;
 const STRAY_SCATTER_SCALE = 1.8;
 const MOUSTACHE_COIL_SCALE = 0.6;
+/** Coils shorten a strand once it is long enough to turn. */
+const COILED_LENGTH_MM: Curve = [
+  [0, 0],
+  [1.5, 1.7],
+  [5, 4],
+  [12, 7],
+  [30, 16],
+];
 const COIL_SIZE_SIGMA = 0.2;
 const DROOP_PER_MM = 0.011;
 /** Tips curve back toward the skin, which gives a groomed outline. */
@@ -85,9 +91,9 @@ export function traceBeardStrand(
 ): number {
   const { root, u, v, density } = follicle;
   const weight = coilWeight * lerp(1, MOUSTACHE_COIL_SCALE, getMoustacheWeight(follicle));
+  const growthLengthMm = getGrowthLengthMm(follicle, style);
   const lengthMm =
-    getGrowthLengthMm(follicle, style) *
-    lerp(WAVY.lengthScale, COILY.lengthScale, weight) *
+    lerp(growthLengthMm, evaluateCurve(COILED_LENGTH_MM, growthLengthMm), weight) *
     lerp(EDGE_LENGTH_SCALE, 1, density) *
     lerp(MIN_LENGTH_SCALE, MAX_LENGTH_SCALE, random());
 
@@ -109,7 +115,7 @@ export function traceBeardStrand(
   const along = v * lerp(CLUMP_FREQUENCY_PER_MM.along, CLUMP_FREQUENCY_PER_MM.across, weight);
   const clumpOffsetMm =
     evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) *
-    Math.min(MAX_CLUMP_OFFSET_MM, CLUMP_SLOPE * lengthMm * (1 + weight));
+    Math.min(MAX_CLUMP_OFFSET_MM, CLUMP_SLOPE * lengthMm * (1 + 1.5 * weight));
   bend.x += clumpOffsetMm * sampleNoise2D(across, along);
   bend.addScaledVector(normal, clumpOffsetMm * sampleNoise2D(across, -along));
 

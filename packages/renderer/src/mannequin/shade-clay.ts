@@ -15,10 +15,10 @@ const FILL_DIRECTION = new Vector3(0.65, 0.35, 0.55).normalize();
 const RIM_DIRECTION = new Vector3(0.92, -0.3, -0.25).normalize();
 const HALF_DIRECTION = new Vector3(0, 0, 1).add(KEY_DIRECTION).normalize();
 
-const INTENSITY = { key: 0.64, fill: 0.12, rim: 0.3, ambient: 0.23, sheen: 0.09 };
+const INTENSITY = { key: 0.64, fill: 0.12, bounce: 0.08, rim: 0.3, ambient: 0.23, sheen: 0.09 };
 const KEY_WRAP = 0.2;
 const SHEEN_EXPONENT = 22;
-const SHADOW_STRENGTH = 0.55;
+const SHADOW_STRENGTH = 0.48;
 /** Light that enters the clay leaves it about this far away. */
 const SCATTER_SIGMA_MM = 0.7;
 
@@ -112,10 +112,11 @@ export function shadeClay(depth: Plane, pixelsPerMm: number, background: Rgb): I
     const key = INTENSITY.key * clamp(lerp(normal.dot(KEY_DIRECTION), 1, KEY_WRAP)) ** 1.4;
     const sheen = INTENSITY.sheen * clamp(normal.dot(HALF_DIRECTION)) ** SHEEN_EXPONENT;
     const fill = INTENSITY.fill * smoothstep(-0.4, 1, normal.dot(FILL_DIRECTION));
+    const bounce = INTENSITY.bounce * smoothstep(0.3, 1, normal.y);
     const rim = INTENSITY.rim * clamp(normal.dot(RIM_DIRECTION)) ** 2;
     return (
       (key + sheen) * (1 - SHADOW_STRENGTH * shadow[index]) +
-      (INTENSITY.ambient + fill + rim) * ambientVisibility[index]
+      (INTENSITY.ambient + fill + bounce + rim) * ambientVisibility[index]
     );
   });
   return mapChannels(createImage(depth, background), ({ data }, channelIndex) => {

@@ -35,6 +35,8 @@ const MAX_CONTACT_COVERAGE = 0.6;
 const NECK_Y_MM = -110;
 const TORSO_Y_MM = -160;
 const TORSO_SHADOW_WEIGHT = 0.35;
+/** A shadow that is longer than the viewport fades out before its border. */
+const BORDER_FADE_MM = 14;
 
 function computeBlockedLight(size: Size, depth: Plane, lights: readonly ShadowedLight[]): Plane {
   const blocked = createPlane(size);
@@ -86,12 +88,15 @@ export function computeStrandShadow(
   const contact = blurPlane(resizePlane(coverage, size), CONTACT_SIGMA_MM * pixelsPerMm).data;
   const neckRow = projectToImage(head, 0, NECK_Y_MM, 0).y * scale;
   const torsoRow = projectToImage(head, 0, TORSO_Y_MM, 0).y * scale;
-  const shadow = generatePlane(size, (index, _, row) => {
+  const shadow = generatePlane(size, (index, column, row) => {
+    const borderPx = Math.min(column, row, size.width - 1 - column, size.height - 1 - row);
     const direct = 1 - (options.castShadowStrength * (umbra[index] + penumbra[index])) / 2;
     const ambient =
       1 - options.contactShadowStrength * Math.min(MAX_CONTACT_COVERAGE, contact[index]);
     return (
-      (1 - direct * ambient) * lerp(1, TORSO_SHADOW_WEIGHT, smoothstep(neckRow, torsoRow, row))
+      (1 - direct * ambient) *
+      smoothstep(0, BORDER_FADE_MM * pixelsPerMm, borderPx) *
+      lerp(1, TORSO_SHADOW_WEIGHT, smoothstep(neckRow, torsoRow, row))
     );
   });
   return multiplyPlanes(resizePlane(shadow, coverage), occluder.alpha);

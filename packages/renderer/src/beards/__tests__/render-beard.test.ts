@@ -1,0 +1,154 @@
+import { BEARD_LOOK_IDS } from "@facewise/contract";
+import { describe, expect, it } from "vitest";
+import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
+import { createScene, openBareFacePhoto } from "../../../test/scenes";
+import { readPhotoColor } from "../../image/photo";
+import { getPixelIndex } from "../../image/plane";
+import { fillPolygon } from "../../raster/polygon";
+import { CHIN_INDEX, NOSE_BRIDGE_INDEX } from "../../scene/face-mesh";
+import type { Scene } from "../../scene/scene";
+import {
+  CHIN_FRONT_INDEX,
+  JAW_SIDE_INDEX,
+  measureLuminance,
+  overlayShapes,
+  renderOnCopy,
+  UPPER_LIP_SKIN_INDEX,
+} from "./helpers";
+
+/** The teeth and the inner half of the lower lip. */
+const MOUTH_INDICES = [80, 81, 82, 13, 312, 311, 310, 319, 403, 316, 15, 86, 179, 89];
+
+const scene = await createScene();
+
+function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly number[]) {
+  return findChangedPixels(before.photo, after.photo, 4).filter(({ x, y }) =>
+    // The margin excludes the antialiased edge of the shape.
+    [-2, 2].every((offsetX) =>
+      [-2, 2].every((offsetY) =>
+        readPhotoColor(before.photo, x + offsetX, y + offsetY).every(
+          (component, index) => Math.round(component * 255) === color[index],
+        ),
+      ),
+    ),
+  ).length;
+}
+
+describe.each(BEARD_LOOK_IDS)("renderBeard with %s", async (lookId) => {
+  const changedPixels = findChangedPixels(scene.photo, (await renderOnCopy(scene, lookId)).photo);
+  const { imagePoints, pixelsPerMm } = scene.head;
+
+  it("changes pixels only around the lower face", () => {
+    const outsidePixels = changedPixels.filter(
+      ({ x, y }) =>
+        y < imagePoints[NOSE_BRIDGE_INDEX].y - 20 * pixelsPerMm ||
+        y > imagePoints[CHIN_INDEX].y + 70 * pixelsPerMm ||
+        Math.abs(x - imagePoints[CHIN_INDEX].x) > 110 * pixelsPerMm,
+    );
+
+    expect(changedPixels.length).toBeGreaterThan(500);
+    expect(outsidePixels).toHaveLength(0);
+  });
+
+  it("leaves the teeth and lower lip of a smile untouched", () => {
+    const mouth = fillPolygon(
+      scene.photo,
+      MOUTH_INDICES.map((index) => imagePoints[index]),
+    );
+
+    expect(
+      changedPixels.filter(({ x, y }) => mouth.data[getPixelIndex(mouth, x, y)] > 0),
+    ).toHaveLength(0);
+  });
+});
+
+describe("renderBeard", () => {
+  it.each([
+    ["beard-moustache", [true, false, false]],
+    ["beard-goatee", [false, true, false]],
+    ["beard-circle-beard", [true, true, false]],
+    ["beard-short-boxed", [true, true, true]],
+  ] as const)("%s covers [upper lip, chin, jaw] as %j", async (lookId, expected) => {
+    const result = await renderOnCopy(scene, lookId);
+
+    const coverage = [UPPER_LIP_SKIN_INDEX, CHIN_FRONT_INDEX, JAW_SIDE_INDEX].map(
+      (index) => measureLuminance(result, index) < 0.88 * measureLuminance(scene, index),
+    );
+
+    expect(coverage).toEqual(expected);
+  });
+
+  it("is deterministic", async () => {
+    const first = await renderOnCopy(scene, "beard-goatee");
+    const second = await renderOnCopy(scene, "beard-goatee");
+
+    expect(findChangedPixels(first.photo, second.photo)).toHaveLength(0);
+  });
+
+  it("draws a darker beard in a darker photo", async () => {
+    const darkScene = await createScene(openBareFacePhoto().linear(0.5, 0));
+
+    const normal = await renderOnCopy(scene, "beard-full-beard");
+    const dark = await renderOnCopy(darkScene, "beard-full-beard");
+
+    expect(measureLuminance(dark, CHIN_INDEX)).toBeLessThan(
+      0.7 * measureLuminance(normal, CHIN_INDEX),
+    );
+  });
+
+  it("draws a warmer beard in a warmer photo", async () => {
+    const warmScene = await createScene(
+      openBareFacePhoto().removeAlpha().linear([1, 0.9, 0.7], [0, 0, 0]),
+    );
+    const measureWarmth = async (source: Scene) => {
+      const [red, , blue] = measureMeanColor(
+        await renderOnCopy(source, "beard-full-beard"),
+        source.head.imagePoints[CHIN_INDEX],
+      );
+      return red / blue;
+    };
+
+    expect(await measureWarmth(warmScene)).toBeGreaterThan(1.1 * (await measureWarmth(scene)));
+  });
+
+  it("keeps light stubble visible on dark skin", async () => {
+    const darkScene = await createScene(openBareFacePhoto().linear(0.35, 0));
+
+    const result = await renderOnCopy(darkScene, "beard-light-stubble");
+
+    expect(measureLuminance(result, CHIN_FRONT_INDEX)).toBeLessThan(
+      0.8 * measureLuminance(darkScene, CHIN_FRONT_INDEX),
+    );
+  });
+
+  it("renders a face whose chin is outside the photo", async () => {
+    const height = Math.round(scene.head.imagePoints[CHIN_FRONT_INDEX].y);
+    const croppedScene = await createScene(
+      openBareFacePhoto().extract({ left: 170, top: 0, width: 340, height }),
+    );
+
+    const result = await renderOnCopy(croppedScene, "beard-full-beard");
+
+    expect(measureLuminance(result, UPPER_LIP_SKIN_INDEX)).toBeLessThan(
+      0.9 * measureLuminance(croppedScene, UPPER_LIP_SKIN_INDEX),
+    );
+  });
+
+  it("leaves a headscarf untouched", async () => {
+    const scarf = `<ellipse cy="-10" rx="106" ry="122" fill="none" stroke="rgb(30,70,150)" stroke-width="70"/>`;
+    const coveredScene = await overlayShapes(scene, scarf);
+
+    const result = await renderOnCopy(coveredScene, "beard-full-beard");
+
+    expect(countChangedPixelsOfColor(coveredScene, result, [30, 70, 150])).toBe(0);
+  });
+
+  it("leaves long hair in front of the jaw untouched", async () => {
+    const hair = `<path d="M-72 -150 L-88 40 A88 88 0 0 0 88 40 L72 -150" fill="none" stroke="rgb(45,30,22)" stroke-width="44"/>`;
+    const longHairScene = await overlayShapes(scene, hair);
+
+    const result = await renderOnCopy(longHairScene, "beard-full-beard");
+
+    expect(countChangedPixelsOfColor(longHairScene, result, [45, 30, 22])).toBe(0);
+  });
+});
