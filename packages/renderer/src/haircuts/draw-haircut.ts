@@ -36,7 +36,11 @@ const SATURATION_CURVE: Curve = [
   [0.3, 1.2],
   [0.7, 0.9],
 ];
-const INNER_HAIR_BRIGHTNESS = 0.65;
+/** Relative brightness of the underlay, by the hair's luminance. */
+const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
+  [0.4, 0.65],
+  [0.7, 0.9],
+];
 
 /** Compensates for the rendered sheen, which dulls a muted colour and intensifies a vivid one. */
 function correctSaturation(pigment: Rgb): Rgb {
@@ -66,8 +70,10 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   };
   const hair = growStrands(scene, style, { masks, hairline, hairColor });
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
-  applyAmbientOcclusion(hair, getLuminance(meanColor));
-  paintUnderlay(scene, hair, style, hairline, scaleRgb(meanColor, INNER_HAIR_BRIGHTNESS));
+  const luminance = getLuminance(meanColor);
+  const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
+  applyAmbientOcclusion(hair, luminance);
+  paintUnderlay(scene, hair, style, hairline, underlayColor);
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,
     pigmentColor: correctSaturation(hairColor.pigment),

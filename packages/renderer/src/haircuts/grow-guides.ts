@@ -1,7 +1,7 @@
 /** Hierarchical clumping: each level's guides inherit from, and converge on, those of the coarser one. */
 import { Vector3 } from "three";
 import { createRandom, sampleNormal, type Random } from "../math/random";
-import { lerp, smoothstep } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { applyFrizz } from "./frizz";
 import { findNearestGuide, type Deviation, type GrowthContext, type Guide } from "./guide";
 import type { ClumpLevel, Section } from "./haircut-style";
@@ -20,7 +20,12 @@ const SEGMENTS_PER_BEND = 13;
 const HIDDEN_COSINE = -0.55;
 const VISIBLE_COSINE = -0.15;
 /** Draped hair from the back of the head shows only beside the neck, so it can be sparser. */
-const HIDDEN_DRAPE_DENSITY = 0.3;
+const HIDDEN_DRAPE_DENSITY = 0.25;
+/** By the root's |x|: draped hair from the top covers that from the sides, which can be sparser. */
+const DRAPE_DENSITY_CURVE: Curve = [
+  [0.3, 1],
+  [0.7, 0.5],
+];
 
 type RootContext = Pick<GrowthContext, "hairline" | "cameraDirection">;
 
@@ -43,7 +48,9 @@ function getRootWeight(
     smoothstep(HIDDEN_COSINE, VISIBLE_COSINE, root.dot(context.cameraDirection)),
   );
   if (visibility === 0 || !isWithinBounds(section.bounds, root, random)) return 0;
-  return visibility * getFollicleDensity(context.hairline, root) ** 2;
+  const coveredWeight =
+    section.shape.kind === "draped" ? evaluateCurve(DRAPE_DENSITY_CURVE, Math.abs(root.x)) : 1;
+  return visibility * coveredWeight * getFollicleDensity(context.hairline, root) ** 2;
 }
 
 function varyDeviation(parent: Deviation, { variation }: ClumpLevel, random: Random): Deviation {

@@ -23,7 +23,7 @@ const PARTING_OPACITY = 0.05;
 const BACKING_CELL_MM = 3;
 /** A cell with this many vertices is inside the hair; a flyaway alone has fewer. */
 const FULL_CELL_VERTEX_COUNT = 5;
-const EROSION_SIGMA_MM = 4;
+const EROSION_SIGMA_MM = 5;
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
 const FILL_RANGE = { min: 0.85, max: 0.99 };
 const HAIR_RANGE = { min: 0.1, max: 0.3 };

@@ -7,9 +7,9 @@ const SCALP: Section = {
   coils: { countPerGuide: 7, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.5, widthMm: 0.16 },
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
-    { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.07 },
-    { guideCount: 700, attraction: 0.15, variation: 0.7, frizzMm: 2.2, toneSigma: 0.1 },
-    { guideCount: 3400, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
+    { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.1 },
+    { guideCount: 600, attraction: 0.2, variation: 0.8, frizzMm: 2.2, toneSigma: 0.14 },
+    { guideCount: 3400, attraction: 0.65, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 1,
@@ -104,8 +104,8 @@ const SCALP: Section = {
         azimuthDeg: 120,
         elevationDeg: -20,
         reachMm: 5,
-        archHeightMm: 11,
-        tipHeightMm: 20,
+        archHeightMm: 6,
+        tipHeightMm: 11,
         rootLean: 1,
         rootDirection: [0, 1, 0],
         tipDirection: [0, 1, 0],

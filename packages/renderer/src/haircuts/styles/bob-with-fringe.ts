@@ -102,12 +102,12 @@ const RIGHT_SIDE: Section = {
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.1 },
     { guideCount: 130, attraction: 0.3, variation: 0.6, frizzMm: 2, toneSigma: 0.15 },
-    { guideCount: 640, attraction: 0.65, variation: 0.35, frizzMm: 1, toneSigma: 0.12 },
+    { guideCount: 720, attraction: 0.65, variation: 0.28, frizzMm: 1, toneSigma: 0.1 },
   ],
   bundle: {
     strandCount: 4,
-    widthMm: 0.25,
-    rootSpreadMm: 1.2,
+    widthMm: 0.22,
+    rootSpreadMm: 1.8,
     tipSpreadMm: 1,
     frizzMm: 0.8,
     thinning: 0.12,

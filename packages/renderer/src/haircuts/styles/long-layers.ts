@@ -118,12 +118,12 @@ const RIGHT_SIDE: Section = {
   levels: [
     { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
     { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 2.2, toneSigma: 0.14 },
-    { guideCount: 660, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 740, attraction: 0.6, variation: 0.22, frizzMm: 1, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 4,
-    widthMm: 0.26,
-    rootSpreadMm: 1.3,
+    widthMm: 0.22,
+    rootSpreadMm: 1.9,
     tipSpreadMm: 1.3,
     frizzMm: 1.1,
     thinning: 0.3,
@@ -180,9 +180,81 @@ const LEFT_NAPE: Section = {
   shape: { ...RIGHT_SHAPE, side: -1 },
 };
 
+/** Fine hair that lies on the scalp beside the parting. */
+const RIGHT_ROOTS: Section = {
+  bounds: [
+    { normal: [1, 0, 0], offsetMm: PARTING_X_MM + 1 },
+    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM - 12 },
+    { normal: [0, 1, 0], offsetMm: 40 },
+  ],
+  segmentCount: 5,
+  vellusLengthMm: 0,
+  flyaways: { count: 60, lengthMm: 12 },
+  levels: [{ guideCount: 260, attraction: 0, variation: 1, frizzMm: 1, toneSigma: 0.15 }],
+  bundle: {
+    strandCount: 4,
+    widthMm: 0.09,
+    rootSpreadMm: 0.9,
+    tipSpreadMm: 2,
+    frizzMm: 1,
+    thinning: 0.4,
+  },
+  tone: [
+    [0, 0.6],
+    [35, 0.9],
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: false,
+    turnSigmaDeg: 10,
+    reachSigma: 0.2,
+    heightSigma: 0.25,
+    points: [
+      {
+        azimuthDeg: 0,
+        elevationDeg: 60,
+        reachMm: 34,
+        archHeightMm: 7,
+        tipHeightMm: 6,
+        rootLean: 0.6,
+        rootDirection: [1, 0, -0.15],
+        tipDirection: [1, 0, -0.15],
+      },
+    ],
+  },
+};
+
+const LEFT_ROOTS: Section = {
+  ...RIGHT_ROOTS,
+  bounds: [
+    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + 1 },
+    { normal: [1, 0, 0], offsetMm: PARTING_X_MM - 12 },
+    { normal: [0, 1, 0], offsetMm: 40 },
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: false,
+    turnSigmaDeg: 10,
+    reachSigma: 0.2,
+    heightSigma: 0.25,
+    points: [
+      {
+        azimuthDeg: 0,
+        elevationDeg: 60,
+        reachMm: 34,
+        archHeightMm: 7,
+        tipHeightMm: 6,
+        rootLean: 0.6,
+        rootDirection: [-1, 0, -0.15],
+        tipDirection: [-1, 0, -0.15],
+      },
+    ],
+  },
+};
+
 /** Loose waves past the collarbone from an off-centre parting; the shortest layer frames the jaw. */
 export const LONG_LAYERS: HaircutStyle = {
-  sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE],
+  sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE, LEFT_ROOTS, RIGHT_ROOTS],
   seed: 3,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [
