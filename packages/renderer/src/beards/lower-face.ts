@@ -7,6 +7,7 @@ import { computeDistanceMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { renderBeardChart, type BeardChart } from "./beard-surface";

@@ -1,6 +1,6 @@
 /** The typical shading of a shaved lower face, which gives filled skin its relief. */
 import { createPlane, type Plane } from "../image/plane";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { BeardChart } from "./beard-surface";
 
 /** Brightness relative to the middle of the face. */
