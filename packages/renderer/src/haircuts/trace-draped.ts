@@ -12,6 +12,8 @@ const SCALP_RADIUS_MM = 95;
 const LIFT_DISTANCE_MM = 9;
 /** Height of the hair that grows above the ears, relative to the hair from the parting. */
 const INNER_LAYER_HEIGHT = 0.15;
+/** Its own weight flattens the hair by this share where it bends over the side of the skull. */
+const RIDGE_COMPRESSION = 0.3;
 const MAX_HEIGHT_DEVIATION = 0.45;
 /** Share of the sag by the share of the arc. It ends flat, so that the arc joins the fall smoothly. */
 const SAG_PROFILE: Curve = [
@@ -96,7 +98,8 @@ function setArcPoint(
     lerp(drape.rootPolarRad, drape.exitPolarRad, fraction * (2 - fraction)) -
     drape.sagRad * evaluateCurve(SAG_PROFILE, fraction);
   const rise = 1 - Math.exp(-distanceMm / LIFT_DISTANCE_MM);
-  const heightMm = rise * lerp(drape.liftMm, drape.heightMm, fraction);
+  const compression = 1 - RIDGE_COMPRESSION * Math.sin(Math.PI * fraction) ** 2;
+  const heightMm = rise * compression * lerp(drape.liftMm, drape.heightMm, fraction);
   getSkullPoint(setFromPolar(target, bearingRad, polarRad), heightMm, target);
 }
 

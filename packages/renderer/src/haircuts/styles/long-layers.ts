@@ -7,8 +7,8 @@ const RIGHT_SHAPE: DrapedShape = {
   side: 1,
   rootLiftMm: 9,
   waveAmplitudeMm: [
-    [-160, 10],
-    [-60, 6],
+    [-160, 12],
+    [-60, 7.5],
     [0, 1.5],
     [45, 0],
   ],
@@ -117,15 +117,15 @@ const RIGHT_SIDE: Section = {
   flyaways: { count: 700, lengthMm: 24 },
   levels: [
     { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
-    { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 2.2, toneSigma: 0.14 },
-    { guideCount: 740, attraction: 0.6, variation: 0.22, frizzMm: 1, toneSigma: 0.08 },
+    { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 1.8, toneSigma: 0.16 },
+    { guideCount: 740, attraction: 0.6, variation: 0.22, frizzMm: 0.7, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 4,
     widthMm: 0.22,
     rootSpreadMm: 1.9,
     tipSpreadMm: 1.3,
-    frizzMm: 1.1,
+    frizzMm: 0.8,
     thinning: 0.3,
   },
   tone: [
