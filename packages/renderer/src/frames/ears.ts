@@ -25,7 +25,7 @@ const PROBE_HEIGHT_MM = 10;
 const DEVIATION_COST_PER_MM = 0.013;
 /** The helix rises this far above the point where the ear joins the head. */
 const HELIX_HEIGHT_MM = 4;
-const MIN_VISIBLE_SKIN_SHARE = 0.25;
+const MIN_VISIBLE_SKIN_SHARE = 0.4;
 /** Keeps the temple off the backdrop when a close camera hides the ear behind the face. */
 const HIDDEN_EAR_INSET_MM = 3;
 

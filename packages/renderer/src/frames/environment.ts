@@ -14,7 +14,7 @@ interface AreaLight {
 const MAP_SIZE = { width: 64, height: 64 };
 const MAP_RADIUS = MAP_SIZE.width / 2;
 
-const KEY_LIGHT: AreaLight = { radiance: 22, halfSize: 0.18 };
+const KEY_LIGHT: AreaLight = { radiance: 19, halfSize: 0.18 };
 const FILL_LIGHT: AreaLight = { radiance: 13, halfSize: 0.2 };
 const PENUMBRA_EDGES = { none: 1.4, full: 0.5 };
 const MIN_LIGHT_COSINE = 0.8;

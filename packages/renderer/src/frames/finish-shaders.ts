@@ -22,15 +22,16 @@ const MIRRORED_FACE_GAIN = 0.3;
 const ACETATE_REFLECTANCE = 0.04;
 const ACETATE_GRAZING_REFLECTANCE = 0.6;
 const ACETATE_GLINT_EXPONENT = 1.5;
+const BEVEL_TRANSMITTANCE = 0.5;
 const BACKLIGHT_GAIN = 1.6;
 
 /** A wire a few pixels wide averages the room to one colour; glints restore its variation. */
-const METAL_GLINT_EXPONENT = 2.3;
-const MAX_METAL_RADIANCE = 5;
+const METAL_GLINT_EXPONENT = 2.1;
+const MAX_METAL_RADIANCE = 3.5;
 /** Micro-roughness spreads the key light into a highlight that follows the whole wire. */
 const METAL_SHEEN_RADIANCE = 1;
 const METAL_SHEEN_COSINE = 0.9;
-const METAL_ROOM_GAIN = 0.75;
+const METAL_ROOM_GAIN = 0.6;
 /** Light from the room that reaches the sides of a wire, more of it from above. */
 const METAL_AMBIENT_RADIANCE = { below: 0.03, above: 0.4 };
 
@@ -43,6 +44,8 @@ const CRYSTAL_BEVEL_GLOW = 0.6;
 const CRYSTAL_BEVEL_NORMAL_Z = { flat: 0.95, bevel: 0.8 };
 const CRYSTAL_GLOW_EDGES = { none: -0.5, full: 0.9 };
 const CRYSTAL_EDGE_TRANSMITTANCE = 0.22;
+const CRYSTAL_TEMPLE_EDGE_WEIGHT = 0.45;
+const TEMPLE_START_Z_MM = -12;
 
 function getFaceWeight({ normal }: SurfaceSample): number {
   return smoothstep(ROOM_NORMAL_Z, FACE_NORMAL_Z, normal.z);
@@ -62,6 +65,8 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
       sampleEnvironment(environment, sample.normal.x, sample.normal.y) *
       Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
     const faceWeight = getFaceWeight(sample);
+    // A ray that enters at the bevel travels farther through the pigment.
+    const pathGain = lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z));
     const reflectance = lerp(
       ACETATE_REFLECTANCE,
       ACETATE_GRAZING_REFLECTANCE,
@@ -71,7 +76,8 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
       const white = lighting.whiteLevel[channel] * exposure;
       const behind = decodeSrgb(background.channels[channel].data[index]);
       const root = lerp(baseRoots[channel], patchRoots[channel], sample.patchWeight);
-      const diffuse = root * root * lerp(irradiance * white, BACKLIGHT_GAIN * behind, translucency);
+      const diffuse =
+        pathGain * root * root * lerp(irradiance * white, BACKLIGHT_GAIN * behind, translucency);
       const specular = lerp(room * white, MIRRORED_FACE_GAIN * behind, faceWeight);
       output[channel] = lerp(diffuse, specular, reflectance);
     }
@@ -123,7 +129,10 @@ function createCrystalShader({ transmittance }: CrystalMaterial, context: Shadin
       column + 0.5 - normal.x * offsetPx,
       row + 0.5 - normal.y * offsetPx,
     );
-    const edgeWeight = getFaceWeight(sample);
+    const edgeWeight =
+      sample.position.z < TEMPLE_START_Z_MM
+        ? CRYSTAL_TEMPLE_EDGE_WEIGHT * (1 + normal.y * normal.y)
+        : getFaceWeight(sample);
     const bevelWeight =
       smoothstep(CRYSTAL_BEVEL_NORMAL_Z.flat, CRYSTAL_BEVEL_NORMAL_Z.bevel, normal.z) *
       (1 - edgeWeight);

@@ -28,14 +28,14 @@ export const FINISH_MATERIALS: Readonly<Record<FinishId, FinishMaterial>> = {
   black: { kind: "acetate", albedo: [0.003, 0.003, 0.0035], translucency: 0 },
   tortoiseshell: {
     kind: "acetate",
-    albedo: [0.23, 0.07, 0.01],
+    albedo: [0.32, 0.105, 0.014],
     patchAlbedo: [0.005, 0.003, 0.002],
-    translucency: 0.2,
+    translucency: 0.1,
   },
   honey: {
     kind: "acetate",
-    albedo: [0.42, 0.18, 0.025],
-    patchAlbedo: [0.03, 0.009, 0.003],
+    albedo: [0.47, 0.205, 0.028],
+    patchAlbedo: [0.06, 0.018, 0.004],
     translucency: 0.3,
   },
   clear: { kind: "crystal", transmittance: [0.9, 0.91, 0.93] },

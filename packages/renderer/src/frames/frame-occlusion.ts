@@ -1,8 +1,9 @@
 /** What hides parts of a frame: the head, the ears, hair and head coverings. */
 import type { Vector3 } from "three";
 import type { Image } from "../image/image";
-import type { Plane, Size } from "../image/plane";
-import { lerp, smoothstep } from "../math/scalar";
+import { getPixelIndex, type Plane, type Size } from "../image/plane";
+import { sampleNoise2D } from "../math/noise";
+import { clamp, lerp, smoothstep } from "../math/scalar";
 import { createMesh, rasterizeMesh } from "../raster/triangles";
 import { FACE_CONTOUR_INDICES, FACE_TRIANGLES } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
@@ -10,18 +11,23 @@ import { createSkinTest } from "../scene/skin-resemblance";
 import type { Ear } from "./ears";
 import type { FrameCamera } from "./frame-camera";
 import type { FramePass } from "./frame-pass";
+import type { SurfaceSample } from "./shading";
 
 const REAR_OF_HEAD_Z_MM = -150;
 /** The mesh's depth is approximate, so a part fades out only this far behind it. */
 const HIDDEN_DEPTH_MM = { visible: -4, hidden: -7 };
 /** A temple disappears over this range of z, relative to the ear. */
 const EAR_FADE_MM = { visible: 0, hidden: -8 };
-/** Hair in front of the face covers a rim; hair beside the face lies behind the end pieces. */
-const FRINGE_X_MM = { inFront: 46, behind: 66 };
-const FRINGE_CLEARANCE_MM = { inFront: 18, behind: 34 };
-/** A half-covered rim would look transparent, so the cover's edge is sharpened to this range. */
-const FRINGE_EDGE = { none: 0.3, full: 0.75 };
-const TEMPLE_Z_MM = { start: -16, underCover: -30 };
+/** Hair farther out lies behind the end piece, unless it continues a fringe that reaches this x. */
+const FRINGE_MAX_X_MM = 46;
+/** Hair that is lower than this hangs behind the lens. */
+const FRINGE_Y_MM = { behind: 0, inFront: 14 };
+/** A half-covered rim would look transparent, so the edge of the cover is broken into strands. */
+const STRANDS_PER_MM = 0.55;
+const STRAND_LENGTH_MM = 25;
+const STRAND_THRESHOLD_AMPLITUDE = 0.33;
+const STRAND_SOFTNESS = 0.16;
+const TEMPLE_Z_MM = { start: -14, underCover: -24 };
 
 /** Rasterizes the face mesh with its contour extruded to the rear. `facePoints` is in frame space. */
 export function renderHeadDepth(
@@ -44,6 +50,24 @@ export function renderHeadDepth(
   return rasterizeMesh(size, createMesh(points, FACE_TRIANGLES.concat(sideTriangles))).depth;
 }
 
+function getFringeOpacity(
+  cover: Plane,
+  { column, row, position }: SurfaceSample,
+  pixelsPerMm: number,
+): number {
+  const overhangMm = position.x - clamp(position.x, -FRINGE_MAX_X_MM, FRINGE_MAX_X_MM);
+  const innerCover = cover.data[getPixelIndex(cover, column - overhangMm * pixelsPerMm, row)];
+  const density =
+    Math.min(innerCover, cover.data[row * cover.width + column]) *
+    smoothstep(FRINGE_Y_MM.behind, FRINGE_Y_MM.inFront, position.y);
+  const strand = sampleNoise2D(position.x * STRANDS_PER_MM, position.y / STRAND_LENGTH_MM);
+  return smoothstep(
+    -STRAND_SOFTNESS,
+    STRAND_SOFTNESS,
+    density - 0.5 + STRAND_THRESHOLD_AMPLITUDE * strand,
+  );
+}
+
 /** The planes and the image have the size of the frame's layer. */
 interface Occluders {
   /** Opacity of a fringe or a head covering. */
@@ -61,28 +85,22 @@ export function createVisibilityTest(
   const { cover, headDepth, background, ears, pixelsPerMm } = occluders;
   const [red, green, blue] = background.channels.map((channel) => channel.data);
   const testSkin = createSkinTest(scene.skinColor);
-  return ({ column, row, position }, depthPx) => {
+  return (sample, depthPx) => {
+    const { column, row, position } = sample;
     const index = row * headDepth.width + column;
     const clearanceMm = (depthPx - headDepth.data[index]) / pixelsPerMm;
     const visibility = smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm);
     if (position.z > TEMPLE_Z_MM.start) {
-      if (position.y < 0 || cover.data[index] === 0) return visibility;
-      const fringeWeight =
-        smoothstep(FRINGE_X_MM.behind, FRINGE_X_MM.inFront, Math.abs(position.x)) *
-        smoothstep(FRINGE_CLEARANCE_MM.behind, FRINGE_CLEARANCE_MM.inFront, clearanceMm);
-      return (
-        visibility *
-        (1 - smoothstep(FRINGE_EDGE.none, FRINGE_EDGE.full, fringeWeight * cover.data[index]))
-      );
+      if (cover.data[index] === 0) return visibility;
+      return visibility * (1 - getFringeOpacity(cover, sample, pixelsPerMm));
     }
 
     // A temple lies on short hair, but passes under whatever covers the ear.
     const { restPoint, isVisible } = ears[position.x < 0 ? 0 : 1];
-    const bareness = isVisible
-      ? 1
-      : testSkin(red[index], green[index], blue[index]) * (1 - cover.data[index]);
+    const bareness = isVisible ? 1 : testSkin(red[index], green[index], blue[index]);
     return (
       visibility *
+      (1 - cover.data[index]) *
       lerp(1, bareness, smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, position.z)) *
       smoothstep(EAR_FADE_MM.hidden, EAR_FADE_MM.visible, position.z - restPoint.z)
     );

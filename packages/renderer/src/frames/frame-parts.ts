@@ -28,12 +28,12 @@ const LENS_RING_SCALES = [1, 0.5, 0.001];
 const LENS_HALF_THICKNESS_MM = 0.7;
 const LENS_EDGE_HALF_WIDTH_MM = 0.6;
 
-const PATCH_CYCLES_PER_MM = 0.075;
+const PATCH_CYCLES_PER_MM = 0.085;
 const FLECK_CYCLES_PER_MM = 0.3;
 const FLECK_WEIGHT = 0.22;
 /** Patches are drawn out diagonally when the sheet is pressed. */
 const PATCH_SHEAR = 0.5;
-const PATCH_NOISE_EDGES = { none: -0.95, full: 0.4 };
+const PATCH_NOISE_EDGES = { none: -0.85, full: 0.35 };
 const GLINT_CYCLES_PER_MM = 0.03;
 const SPARKLE_CYCLES_PER_MM = 0.11;
 const SPARKLE_WEIGHT = 0.3;

@@ -1,4 +1,4 @@
-/** One multisampled, deferred-shading pass over parts that hide each other. */
+/** One supersampled, deferred-shading pass over parts that hide each other. */
 import { Matrix3, Vector3 } from "three";
 import { encodeSrgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
@@ -145,27 +145,15 @@ export function renderPass(size: Size, pass: FramePass): Layer {
   const color = new Float64Array(4);
   const sums = new Float64Array(4 * width);
 
-  /** Shades one of the pixel's samples in sample row `y`, weighted by how many are covered. */
-  function accumulateSamples(column: number, y: number): void {
-    const rowOffset = y * sampleWidth;
-    let coveredCount = 0;
-    let shadedX = 0;
-    // Starting at a different sample in each row spreads the shaded ones across the pixel.
-    let phase = y % supersampling;
-    for (let step = 0; step < supersampling; step++) {
-      const x = column * supersampling + phase;
-      phase = phase === 0 ? supersampling - 1 : phase - 1;
-      if (triangleOffsets[rowOffset + x] < 0) continue;
-      coveredCount++;
-      shadedX = x;
-    }
-    const triangleOffset = triangleOffsets[rowOffset + shadedX];
+  function accumulateSample(x: number, y: number): void {
+    const triangleOffset = triangleOffsets[y * sampleWidth + x];
+    const column = (x / supersampling) | 0;
     sample.column = column;
-    interpolateSample(mesh, triangleOffset, shadedX, y, sample);
-    const visibility = getVisibility(sample, depth.data[rowOffset + shadedX] / supersampling);
+    interpolateSample(mesh, triangleOffset, x, y, sample);
+    const visibility = getVisibility(sample, depth.data[y * sampleWidth + x] / supersampling);
     if (visibility === 0) return;
     shaders[mesh.partIndices[mesh.indices[triangleOffset]]](sample, color);
-    const alpha = color[3] * visibility * coveredCount;
+    const alpha = color[3] * visibility;
     for (let channel = 0; channel < 3; channel++)
       sums[column * 4 + channel] += alpha * color[channel];
     sums[column * 4 + 3] += alpha;
@@ -176,10 +164,10 @@ export function renderPass(size: Size, pass: FramePass): Layer {
     sums.fill(0);
     for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
       const offsets = triangleOffsets.subarray(y * sampleWidth, (y + 1) * sampleWidth);
-      for (let x = findCoveredSample(offsets, 0); x < sampleWidth;) {
-        const column = (x / supersampling) | 0;
-        accumulateSamples(column, y);
-        x = findCoveredSample(offsets, (column + 1) * supersampling);
+      let x = findCoveredSample(offsets, 0);
+      while (x < sampleWidth) {
+        accumulateSample(x, y);
+        x = findCoveredSample(offsets, x + 1);
       }
     }
     resolveRow(layer, row, sums, pass);

@@ -17,7 +17,7 @@ const ORIENTATION = new Matrix4()
   .makeScale(1, -1, 1)
   .multiply(new Matrix4().makeRotationFromEuler(new Euler(0.16, -0.38, 0)));
 /** The picture's width; one scale for all styles keeps their sizes comparable. */
-const FIELD_WIDTH_MM = 185;
+const FIELD_WIDTH_MM = 170;
 const STUDIO_LIGHTING: Lighting = {
   lights: createLights(new Vector3(-0.3, -0.6, 1).normalize()),
   whiteLevel: [1, 1, 1],
@@ -51,7 +51,11 @@ export async function renderFramePicture(
     createFrameCamera(new Vector3(), ORIENTATION, pixelsPerMm),
   );
   const origin = new Vector3(width / 2, height / 2, 0).sub(bounds.getCenter(new Vector3()));
-  const [body, lenses] = [frame.body, frame.lenses].map((parts) =>
+  const solidParts = frame.body.filter(
+    ({ surface }) => surface === "acetate" || surface === "metal",
+  );
+  const frostedParts = frame.body.filter((part) => !solidParts.includes(part));
+  const [bottomLayer, ...upperLayers] = [frame.lenses, frostedParts, solidParts].map((parts) =>
     renderFrameLayer({
       style,
       finishId,
@@ -63,8 +67,8 @@ export async function renderFramePicture(
       getVisibility: () => 1,
     }),
   );
-  return openLayer(body)
-    .composite([{ input: await openLayer(lenses).png().toBuffer() }])
-    .png()
-    .toBuffer();
+  const overlays = await Promise.all(
+    upperLayers.map(async (layer) => ({ input: await openLayer(layer).png().toBuffer() })),
+  );
+  return openLayer(bottomLayer).composite(overlays).png().toBuffer();
 }

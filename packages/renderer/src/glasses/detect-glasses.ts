@@ -22,6 +22,19 @@ const RIM_EVIDENCE_QUANTILE = 0.3;
 
 const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 66], z: [-30, 60] };
 
+function measureRimEvidence(lenses: readonly LensOutline[]): number {
+  return computeQuantile(
+    lenses.flatMap((lens) => selectLowerArc(lens.evidence)),
+    RIM_EVIDENCE_QUANTILE,
+  );
+}
+
+/** Returns the evidence for rims in the current pixels of `scene`, after `glasses` were erased. */
+export function measureRemainingRims(scene: Scene, glasses: Glasses): number {
+  const view = createFrontView(scene, FRAME_BOUNDS_MM);
+  return measureRimEvidence(traceLensOutlines(view, glasses.features.brows));
+}
+
 export function detectGlasses(scene: Scene): Glasses | undefined {
   const bars = findBars(scene);
   if (bars.length === 0) return undefined;
@@ -29,8 +42,7 @@ export function detectGlasses(scene: Scene): Glasses | undefined {
   const view = createFrontView(scene, FRAME_BOUNDS_MM);
   const features = createFeatureMasks(view);
   const lenses = traceLensOutlines(view, features.brows);
-  const lowerRimEvidence = lenses.flatMap((lens) => selectLowerArc(lens.evidence));
-  const rimEvidence = computeQuantile(lowerRimEvidence, RIM_EVIDENCE_QUANTILE);
+  const rimEvidence = measureRimEvidence(lenses);
   if (rimEvidence < MIN_RIM_EVIDENCE || bars[0].evidence + rimEvidence < MIN_TOTAL_EVIDENCE)
     return undefined;
 

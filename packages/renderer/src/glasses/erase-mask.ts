@@ -4,7 +4,7 @@ import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color"
 import { computeDistanceMm } from "../image/distance";
 import { getPixel } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
+import { createSkinTexture } from "../inpainting/skin-texture";
 import { smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
@@ -50,11 +50,7 @@ export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): void {
   );
   const { image, skinWeight } = fillBehindFrame(glasses, hole);
 
-  compositeFill(
-    scene,
-    { grid: viewport, image, alpha: hole },
-    { skinTexture: createSkinTexture(scene) },
-  );
+  compositeFill(scene.photo, { grid: viewport, image, alpha: hole }, createSkinTexture(scene));
 
   const erasedSkin = { grid: viewport, image, alpha: multiplyPlanes(hole, skinWeight) };
   const browColor = estimateBrowColor(glasses, mask);

@@ -9,7 +9,7 @@ export type SkinTest = (red: number, green: number, blue: number) => number;
 const LUMINANCE = { other: 0.3, skin: 0.44 };
 const REDNESS = { other: 0.3, skin: 0.55 };
 /** Redness beyond that of lit skin, as in red cloth. */
-const EXCESS_REDNESS = { skin: 0.45, other: 0.65 };
+const EXCESS_REDNESS = { skin: 0.3, other: 0.5 };
 const MIN_DIVISOR = 0.02;
 
 export function createSkinTest(skinColor: Rgb): SkinTest {

@@ -1,0 +1,170 @@
+import { FRAME_FINISH_IDS, FRAME_LOOK_IDS } from "@facewise/contract";
+import { Box2, MathUtils, Vector2 } from "three";
+import { describe, expect, it } from "vitest";
+import { paintRectangle, scaleColors } from "../../../test/painting";
+import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
+import { cloneScene, createScene, openScenePhoto } from "../../../test/scenes";
+import { computeTrimmedMean, getLuminance } from "../../image/color";
+import { readPhotoColor } from "../../image/photo";
+import { computeMean } from "../../math/statistics";
+import { INNER_EYE_CORNER_INDICES, OUTER_EYE_CORNER_INDICES } from "../../scene/face-mesh";
+import { getMidpoint, projectToImage } from "../../scene/head";
+import { getEyePositions, readColors } from "../../scene/patches";
+import { renderFrame } from "../render-frame";
+
+const scene = await createScene();
+
+function drawFrame(original, lookId, finishId?) {
+  const result = cloneScene(original);
+  renderFrame(result, lookId, finishId);
+  return result;
+}
+
+function findRimPixels(original, lookId) {
+  return findChangedPixels(original.photo, drawFrame(original, lookId, "black").photo, 90);
+}
+
+function getEyeCenter({ head }, side) {
+  const indices = [INNER_EYE_CORNER_INDICES[side], OUTER_EYE_CORNER_INDICES[side]] as const;
+  return new Vector2().copy(getMidpoint(head.imagePoints, indices));
+}
+
+/** Returns the centre of the rim pixels that surround each eye. */
+function findLensCenters(original) {
+  const rimPixels = findRimPixels(original, "frame-round").map(({ x, y }) => new Vector2(x, y));
+  return [0, 1].map((side) => {
+    const eye = getEyeCenter(original, side);
+    const nearestBySector = new Map();
+    for (const pixel of rimPixels.toSorted((a, b) => b.distanceTo(eye) - a.distanceTo(eye))) {
+      nearestBySector.set(Math.floor((pixel.clone().sub(eye).angle() * 8) / Math.PI), pixel);
+    }
+    return new Box2().setFromPoints([...nearestBySector.values()]).getCenter(new Vector2());
+  });
+}
+
+function measureRimColor(original) {
+  const { photo } = drawFrame(original, "frame-round", "honey");
+  return computeTrimmedMean(readColors(photo, findRimPixels(scene, "frame-round")), 0, 0.5);
+}
+
+function measureEyeDetail({ photo, head }) {
+  const positions = getEyePositions(head, { halfWidthMm: 12, halfHeightMm: 4, stepMm: 1 });
+  return computeMean(
+    positions.map(({ x, y }) =>
+      Math.abs(readPhotoColor(photo, x + 1, y)[1] - readPhotoColor(photo, x, y)[1]),
+    ),
+  );
+}
+
+describe("placement", () => {
+  it("centres each lens on its eye", () => {
+    const offsetsMm = findLensCenters(scene).map((center, side) =>
+      center.sub(getEyeCenter(scene, side)).divideScalar(scene.head.pixelsPerMm),
+    );
+
+    expect(Math.max(...offsetsMm.map((offset) => offset.length()))).toBeLessThan(9);
+  });
+
+  it("follows a roll of 20 degrees", async () => {
+    const rolled = await createScene(openScenePhoto(scene).rotate(20));
+
+    const [uprightDeg, rolledDeg] = [scene, rolled].map((original) => {
+      const [left, right] = findLensCenters(original);
+      return MathUtils.radToDeg(Math.atan2(right.y - left.y, right.x - left.x));
+    });
+
+    expect(Math.abs(rolledDeg - uprightDeg - 20)).toBeLessThan(2);
+  });
+
+  it.each(FRAME_LOOK_IDS)("%s changes no pixel away from the eyes", (lookId) => {
+    const { head, photo } = scene;
+    const center = getMidpoint(head.imagePoints, OUTER_EYE_CORNER_INDICES);
+
+    const changedPixels = findChangedPixels(photo, drawFrame(scene, lookId).photo);
+
+    const distantPixels = changedPixels.filter(
+      ({ x, y }) =>
+        Math.abs(x - center.x) > 100 * head.pixelsPerMm ||
+        Math.abs(y - center.y) > 60 * head.pixelsPerMm,
+    );
+    expect(changedPixels.length).toBeGreaterThan(1000);
+    expect(distantPixels).toEqual([]);
+  });
+
+  it("keeps the detail of the eyes", () => {
+    const detail = measureEyeDetail(drawFrame(scene, "frame-wayfarer"));
+
+    expect(detail / measureEyeDetail(scene)).toBeGreaterThan(0.8);
+  });
+
+  it("passes under a fringe", () => {
+    const withFringe = cloneScene(scene);
+    paintRectangle(withFringe, { x: [-75, 75], y: [38, 125], z: 50 }, [0.25, 0.25, 0.3]);
+    const topRim = projectToImage(scene.head, 32, 47, 50);
+
+    const [bareChange, fringeChange] = [scene, withFringe].map((original) => {
+      const after = measureMeanColor(drawFrame(original, "frame-wayfarer"), topRim);
+      return 1 - getLuminance(after) / getLuminance(measureMeanColor(original, topRim));
+    });
+
+    expect(bareChange).toBeGreaterThan(0.25);
+    expect(Math.abs(fringeChange)).toBeLessThan(0.05);
+  });
+});
+
+describe("lighting", () => {
+  it("is darker in a darker photo", async () => {
+    const dark = await createScene(scaleColors(scene, [0.5, 0.5, 0.5]));
+
+    const ratio = getLuminance(measureRimColor(dark)) / getLuminance(measureRimColor(scene));
+
+    expect(ratio).toBeLessThan(0.7);
+  });
+
+  it("is warmer in a warmer photo", async () => {
+    const warm = await createScene(scaleColors(scene, [1, 0.8, 0.55]));
+
+    const [neutralRedness, warmRedness] = [scene, warm]
+      .map(measureRimColor)
+      .map(([red, green]) => red / green);
+
+    expect(warmRedness / neutralRedness).toBeGreaterThan(1.12);
+  });
+});
+
+describe("finishes", () => {
+  it.each(FRAME_LOOK_IDS)("%s looks different in each finish", (lookId) => {
+    const photos = FRAME_FINISH_IDS[lookId].map(
+      (finishId) => drawFrame(scene, lookId, finishId).photo,
+    );
+
+    const changedCounts = photos.flatMap((photo, index) =>
+      photos.slice(index + 1).map((other) => findChangedPixels(photo, other, 10).length),
+    );
+
+    expect(Math.min(...changedCounts)).toBeGreaterThan(50);
+  });
+
+  it("shows the skin through clear acetate", () => {
+    const positions = findRimPixels(scene, "frame-wayfarer");
+    const { photo } = drawFrame(scene, "frame-wayfarer", "clear");
+
+    const [red, , blue] = computeTrimmedMean(readColors(photo, positions), 0, 1);
+
+    const [skinRed, , skinBlue] = computeTrimmedMean(readColors(scene.photo, positions), 0, 1);
+    expect(red - blue).toBeGreaterThan(0.6 * (skinRed - skinBlue));
+  });
+
+  it.each(["frame-rimless", "frame-oversized"] as const)("%s is visible on dark skin", (lookId) => {
+    const darkSkin = cloneScene(scene);
+    paintRectangle(darkSkin, { x: [-100, 100], y: [-40, 80], z: 40 }, [0.22, 0.15, 0.12]);
+
+    const visiblePixels = findChangedPixels(darkSkin.photo, drawFrame(darkSkin, lookId).photo, 50);
+
+    expect(visiblePixels.length / scene.head.pixelsPerMm ** 2).toBeGreaterThan(300);
+  });
+
+  it("rejects a finish in which the frame is not offered", () => {
+    expect(() => drawFrame(scene, "frame-aviator", "clear")).toThrow(RangeError);
+  });
+});

@@ -1,0 +1,18 @@
+import { expect, it } from "vitest";
+import { blurPlane } from "../blur";
+import { createPlane, generatePlane } from "../plane";
+
+it.each([0.45, 1, 4.3])("spreads an impulse to a standard deviation of %f px", (sigmaPx) => {
+  const impulse = generatePlane({ width: 41, height: 1 }, (index) => Number(index === 20));
+
+  const { data } = blurPlane(impulse, sigmaPx);
+
+  const variance = data.reduce((sum, value, index) => sum + value * (index - 20) ** 2, 0);
+  expect(Math.sqrt(variance)).toBeCloseTo(sigmaPx, 3);
+});
+
+it("keeps a constant plane that is smaller than the kernel", () => {
+  const { data } = blurPlane(createPlane({ width: 3, height: 2 }, 0.5), 10);
+
+  expect([...data]).toEqual(Array(6).fill(expect.closeTo(0.5, 5)));
+});
