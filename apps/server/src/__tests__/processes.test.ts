@@ -22,16 +22,19 @@ describe("the worker process", () => {
   });
   afterAll(() => worker.stop("SIGKILL"));
 
-  it("renders a look on the uploaded photo", async () => {
-    const { client } = await startServer();
-    const { id } = await client.createJob({ photoBase64: PORTRAIT.toString("base64") });
+  it.each(["frame-round", "beard-full-beard", "haircut-long-layers"])(
+    "renders %s",
+    async (lookId) => {
+      const { client } = await startServer();
+      const { id } = await client.createJob({ lookId, photoBase64: PORTRAIT.toString("base64") });
 
-    expect((await client.waitForJobEnd(id)).status).toBe("done");
+      expect((await client.waitForJobEnd(id)).status).toBe("done");
 
-    const result = Buffer.from(await (await client.getResult(id)).arrayBuffer());
-    expect(await sharp(result).metadata()).toMatchObject({ format: "jpeg", width: 512 });
-    expect(result.equals(PORTRAIT)).toBe(false);
-  });
+      const result = Buffer.from(await (await client.getResult(id)).arrayBuffer());
+      expect(await sharp(result).metadata()).toMatchObject({ format: "jpeg", width: 512 });
+      expect(result.equals(PORTRAIT)).toBe(false);
+    },
+  );
 
   it.each([
     ["a truncated JPEG", "invalid_photo", PORTRAIT.subarray(0, PORTRAIT.length / 2)],

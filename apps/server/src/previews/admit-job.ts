@@ -33,7 +33,10 @@ export type Admission =
   | { readonly outcome: "daily_limit_reached"; readonly quota: Quota }
   | { readonly outcome: "rate_limited" | "aborted" };
 
-/** Finds the job that has the request's idempotency key and can still deliver a result. */
+/**
+ * Finds the job that has the request's idempotency key and can still deliver a result. A job that
+ * cannot is deleted or failed, which frees the key.
+ */
 async function findRepeatedJob(
   records: PreviewRecords,
   request: JobRequest,

@@ -75,7 +75,7 @@ export interface PreviewRecords {
   publishJobEnd(jobId: string): Promise<void>;
 }
 
-export type RecordsOperation<Result> = (records: PreviewRecords) => Promise<Result>;
+type RecordsOperation<Result> = (records: PreviewRecords) => Promise<Result>;
 
 export interface PreviewStore {
   /** Runs `operation` without a lock: for reads, and for deleting expired records. */

@@ -17,8 +17,8 @@ async function createWarmUpRequest(): Promise<RenderRequest> {
 }
 
 /**
- * Starts `threadCount` render threads and resolves when they have loaded the models. Renders run
- * off the main thread, where they would block the queue's heartbeats.
+ * Starts `threadCount` render threads and resolves when they are warm. A render on the main thread
+ * would block the queue's heartbeats.
  */
 export async function startRenderPool(threadCount: number, logger: Logger): Promise<RenderPool> {
   const pool = new Piscina<RenderRequest, RenderOutcome>({
