@@ -31,15 +31,15 @@ const SCORE_ANCHORS: Record<MetricName, readonly [ScoreAnchor, ScoreAnchor?]> = 
     { score: 1, quantile: 0.98 },
   ],
   foreheadCheekRatio: [
-    { score: 0.85, quantile: 0.15 },
+    { score: 0.85, quantile: 0.1 },
     { score: 0.95, quantile: 0.5 },
   ],
-  jawAngleDeg: [{ score: 130, quantile: 0.2 }],
+  jawAngleDeg: [{ score: 130, quantile: 0.25 }],
 };
 
 const SIGNIFICANT_DIGIT_COUNT = 4;
 /** The sensitivity of a metric has this many coefficients. */
-const MIN_PAIR_COUNT = 3;
+const MIN_PAIR_COUNT = 4;
 
 /** Throws `RangeError` if `samples` lack smile pairs or pitch pairs. */
 export function fitCalibration(samples: readonly Sample[]): Calibration {
@@ -75,16 +75,24 @@ function fitSensitivity(
 ): Calibration[MetricName]["sensitivity"] {
   const observeFace = (face: FaceGeometry) => {
     const { lines, posture } = measureFace(face);
-    const logMetric = Math.log(computeApparentMetrics(lines, posture)[name]);
-    return [logMetric, posture.pitchDeg, posture.lipGap, posture.mouthCornerLift];
+    const logMetric = Math.log(computeApparentMetrics(lines)[name]);
+    return [
+      logMetric,
+      posture.pitchDeg,
+      posture.squaredPitch,
+      posture.lipGap,
+      posture.mouthCornerLift,
+    ];
   };
   const changes = Matrix.sub(
     pairs.map(({ faces }) => observeFace(faces[1])),
     pairs.map(({ faces }) => observeFace(faces[0])),
   );
-  const coefficients = solve(changes.subMatrixColumn([1, 2, 3]), changes.getColumnVector(0));
-  const [pitchDeg, lipGap, mouthCornerLift] = coefficients.to1DArray().map(roundConstant);
-  return { pitchDeg, lipGap, mouthCornerLift };
+  const coefficients = solve(changes.subMatrixColumn([1, 2, 3, 4]), changes.getColumnVector(0));
+  const [pitchDeg, squaredPitch, lipGap, mouthCornerLift] = coefficients
+    .to1DArray()
+    .map(roundConstant);
+  return { pitchDeg, squaredPitch, lipGap, mouthCornerLift };
 }
 
 function fitScoreLine(

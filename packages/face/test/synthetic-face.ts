@@ -2,7 +2,7 @@ import { DEGREES_PER_RADIAN, interpolatePoint } from "../src/geometry/vectors";
 import * as indices from "../src/landmarks/landmark-indices";
 import { MIRROR_INDICES } from "../src/landmarks/mirror-indices";
 import { CALIBRATION } from "../src/measurement/calibration";
-import { JAW_LINE_FRACTION } from "../src/measurement/measurement-lines";
+import { CHEEK_LINE_FRACTION, JAW_LINE_FRACTION } from "../src/measurement/measurement-lines";
 import { mapMetrics } from "../src/measurement/metrics";
 import { computePostureFactor, NEUTRAL_POSTURE } from "../src/measurement/posture";
 import type { FaceGeometry, FaceMetrics, PixelPoint } from "../src/types";
@@ -31,7 +31,7 @@ const UPPER_FACE_FRACTION = 0.4;
  */
 export function createFaceGeometry(options: FaceGeometryOptions): FaceGeometry {
   const posture = {
-    pitchDeg: 0,
+    ...NEUTRAL_POSTURE,
     lipGap: options.isMouthOpen ? 0.15 : NEUTRAL_POSTURE.lipGap,
     mouthCornerLift: options.isSmiling ? 0.04 : NEUTRAL_POSTURE.mouthCornerLift,
   };
@@ -67,7 +67,7 @@ function createRightContour(metrics: FaceMetrics): PixelPoint[] {
   const top = createPoint(0, -UPPER_FACE_FRACTION * metrics.lengthWidthRatio);
   const chin = createPoint(0, top.y + metrics.lengthWidthRatio);
   const temple = createPoint(metrics.foreheadCheekRatio / 2, BROW_Y);
-  const cheekbone = createPoint(0.5, 0.1);
+  const cheekbone = createPoint(0.5, CHEEK_LINE_FRACTION * chin.y);
   const jaw = createPoint(metrics.jawCheekRatio / 2, JAW_LINE_FRACTION * chin.y);
   // The apex of an isosceles triangle over the line from the cheekbone to the chin.
   const apexHeight = 0.5 / Math.tan(metrics.jawAngleDeg / DEGREES_PER_RADIAN / 2);

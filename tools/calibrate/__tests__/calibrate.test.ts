@@ -36,6 +36,7 @@ const SAMPLES = Array.from({ length: 11 }, (_, index) => {
     { path: `london/smiling/${index}.jpg`, face: createFace({ measuredMetrics, ...expression }) },
     { path: `pose/person${index}_pitch0_yaw0.jpg`, face: createPitchedFace(measuredMetrics, 0) },
     { path: `pose/person${index}_pitch-15_yaw0.jpg`, face: createPitchedFace(measuredMetrics, 15) },
+    { path: `pose/person${index}_pitch15_yaw0.jpg`, face: createPitchedFace(measuredMetrics, -15) },
   ];
 }).flat();
 
@@ -46,6 +47,7 @@ describe("fitCalibration", () => {
     expect(calibration.jawCheekRatio.sensitivity).toEqual({
       ...CALIBRATION.jawCheekRatio.sensitivity,
       pitchDeg: JAW_PITCH_SENSITIVITY,
+      squaredPitch: expect.closeTo(0, 8),
     });
   });
 

@@ -3,11 +3,14 @@ import { describe, expect, it } from "vitest";
 import { ASTRONAUT_PHOTO_PATH, GRACE_HOPPER_PHOTO_PATH } from "../../test/photos";
 import { analyzeFace } from "../analyze-face";
 import { detectFace } from "../detect-face";
+import { toPixelPoint } from "../geometry/coordinates";
+import { estimateHeadPose } from "../geometry/head-pose";
 import { NOSE_TIP_INDEX } from "../landmarks/landmark-indices";
 import { METRIC_NAMES } from "../measurement/metrics";
 import { loadFaceModels, readPhoto } from "../node";
 
 const MAX_RELATIVE_METRIC_ERROR = 0.02;
+const NOSE_TIP = { x: 224, y: 130 };
 
 const models = await loadFaceModels();
 const pixels = await readPhoto(ASTRONAUT_PHOTO_PATH);
@@ -22,7 +25,7 @@ describe("detectFace with the real models", () => {
   it("locates the tip of the nose", () => {
     const [x, y] = detection.face.points[NOSE_TIP_INDEX];
 
-    expect(Math.hypot(x * 512 - 224, y * 512 - 130)).toBeLessThan(5);
+    expect(Math.hypot(x * 512 - NOSE_TIP.x, y * 512 - NOSE_TIP.y)).toBeLessThan(5);
   });
 
   it("returns data that JSON preserves", () => {
@@ -114,13 +117,17 @@ describe("detectFace with the real models", () => {
     });
   });
 
-  it("rejects a head whose mesh is turned by 25 degrees", async () => {
-    const runMesh = async (input) =>
-      (await models.runMesh(input)).map((output) => turnMesh(output, 25));
+  it.each([-25, 25])("rejects the detected mesh when it is turned by %d degrees", (yawDeg) => {
+    const cos = Math.cos((yawDeg * Math.PI) / 180);
+    const sin = Math.sin((yawDeg * Math.PI) / 180);
+    const turnedPoints = detection.face.points
+      .map((point) => toPixelPoint(point, detection))
+      .map(({ x, y, z }) => ({ x: x * cos - z * sin, y, z: x * sin + z * cos }));
 
-    const turnedDetection = await detectFace(pixels, { ...models, runMesh });
+    const face = { ...detection.face, ...estimateHeadPose(turnedPoints) };
 
-    expect(analyzeFace(turnedDetection)).toEqual({ status: "not_frontal" });
+    expect(face.yawDeg - detection.face.yawDeg).toBeCloseTo(yawDeg, 0);
+    expect(analyzeFace({ ...detection, face })).toEqual({ status: "not_frontal" });
   });
 
   it("rejects pixel data whose length does not match the dimensions", async () => {
@@ -133,17 +140,3 @@ describe("detectFace with the real models", () => {
     await expect(detectFace(pixels, swappedModels)).rejects.toThrow("No model output has length");
   });
 });
-
-/** Rotates the x, y, z triples of `output` about the vertical axis through the crop's centre. */
-function turnMesh(output, yawDeg) {
-  const cropCenter = 96;
-  const cos = Math.cos((yawDeg * Math.PI) / 180);
-  const sin = Math.sin((yawDeg * Math.PI) / 180);
-  for (let offset = 0; offset + 2 < output.length; offset += 3) {
-    const x = output[offset] - cropCenter;
-    const z = output[offset + 2];
-    output[offset] = cropCenter + x * cos - z * sin;
-    output[offset + 2] = x * sin + z * cos;
-  }
-  return output;
-}

@@ -15,24 +15,44 @@ export type Calibration = Readonly<Record<MetricName, MetricCalibration>>;
 /** The output of `npm run calibrate`. docs/measurement.md describes the method. */
 export const CALIBRATION: Calibration = {
   lengthWidthRatio: {
-    sensitivity: { pitchDeg: 0.0003848, lipGap: 0.2657, mouthCornerLift: -0.3012 },
-    gain: 3.163,
-    offset: -3.143,
+    sensitivity: {
+      pitchDeg: 0.00002574,
+      squaredPitch: -0.00008295,
+      lipGap: 0.1416,
+      mouthCornerLift: -0.1158,
+    },
+    gain: 3.224,
+    offset: -3.217,
   },
   jawCheekRatio: {
-    sensitivity: { pitchDeg: -0.00925, lipGap: -0.552, mouthCornerLift: 0.5849 },
-    gain: 1.894,
-    offset: -0.4932,
+    sensitivity: {
+      pitchDeg: -0.008443,
+      squaredPitch: 0.00001652,
+      lipGap: -0.5116,
+      mouthCornerLift: 0.4779,
+    },
+    gain: 2.034,
+    offset: -0.5856,
   },
   foreheadCheekRatio: {
-    sensitivity: { pitchDeg: 0.003607, lipGap: 0.02315, mouthCornerLift: -0.3133 },
-    gain: 3.907,
-    offset: -2.724,
+    sensitivity: {
+      pitchDeg: 0.004431,
+      squaredPitch: -0.00003164,
+      lipGap: 0.1523,
+      mouthCornerLift: -0.5394,
+    },
+    gain: 3.448,
+    offset: -2.307,
   },
   jawAngleDeg: {
-    sensitivity: { pitchDeg: 0.003585, lipGap: 0.1951, mouthCornerLift: -0.2464 },
+    sensitivity: {
+      pitchDeg: 0.004365,
+      squaredPitch: -0.00003033,
+      lipGap: 0.2572,
+      mouthCornerLift: -0.356,
+    },
     gain: 1,
-    offset: 2.086,
+    offset: 0.8417,
   },
 };
 

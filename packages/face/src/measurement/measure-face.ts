@@ -1,8 +1,4 @@
-import {
-  DEGREES_PER_RADIAN,
-  measurePlanarAngleDeg,
-  measurePlanarDistance,
-} from "../geometry/vectors";
+import { measurePlanarAngleDeg, measurePlanarDistance } from "../geometry/vectors";
 import type { FaceGeometry, FaceMetrics } from "../types";
 import { CALIBRATION, type Calibration } from "./calibration";
 import { locateMeasurementLines, type MeasurementLines } from "./measurement-lines";
@@ -28,7 +24,7 @@ export function measureFace(
 ): FaceMeasurement {
   const lines = locateMeasurementLines(face);
   const posture = measurePosture(face.points);
-  const apparentMetrics = computeApparentMetrics(lines, posture);
+  const apparentMetrics = computeApparentMetrics(lines);
   const measuredMetrics = mapMetrics(
     (name) => apparentMetrics[name] / computePostureFactor(posture, calibration[name].sensitivity),
   );
@@ -44,17 +40,13 @@ export function measureFace(
   };
 }
 
-/** Returns the metrics before any fitted correction. Only foreshortening of the length is undone. */
-export function computeApparentMetrics(
-  lines: MeasurementLines,
-  { pitchDeg }: Posture,
-): FaceMetrics {
+/** Returns the metrics of `lines` as they appear in the photo. */
+export function computeApparentMetrics(lines: MeasurementLines): FaceMetrics {
   const cheekWidth = measurePlanarDistance(...lines.cheekWidth);
-  const foreshortening = Math.cos(pitchDeg / DEGREES_PER_RADIAN);
   const leftJawAngleDeg = measurePlanarAngleDeg(...lines.leftJawAngle);
   const rightJawAngleDeg = measurePlanarAngleDeg(...lines.rightJawAngle);
   return {
-    lengthWidthRatio: measurePlanarDistance(...lines.faceLength) / foreshortening / cheekWidth,
+    lengthWidthRatio: measurePlanarDistance(...lines.faceLength) / cheekWidth,
     jawCheekRatio: measurePlanarDistance(...lines.jawWidth) / cheekWidth,
     foreheadCheekRatio: measurePlanarDistance(...lines.foreheadWidth) / cheekWidth,
     jawAngleDeg: (leftJawAngleDeg + rightJawAngleDeg) / 2,

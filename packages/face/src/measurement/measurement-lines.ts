@@ -10,19 +10,18 @@ import {
   FACE_CONTOUR_INDICES,
   FOREHEAD_TOP_INDEX,
   LEFT_BROW_TOP_INDEX,
-  LEFT_CHEEKBONE_INDEX,
   LEFT_CONTOUR_INDICES,
   LEFT_EYE_OUTER_INDEX,
   LEFT_JAW_CORNER_INDEX,
   RIGHT_BROW_TOP_INDEX,
-  RIGHT_CHEEKBONE_INDEX,
   RIGHT_CONTOUR_INDICES,
   RIGHT_EYE_OUTER_INDEX,
   RIGHT_JAW_CORNER_INDEX,
 } from "../landmarks/landmark-indices";
 import type { FaceGeometry, PixelPoint } from "../types";
 
-/** Position of the jaw line between the eyes (0) and the chin (1). */
+// Positions between the eyes (0) and the chin (1).
+export const CHEEK_LINE_FRACTION = 0.2;
 export const JAW_LINE_FRACTION = 0.8;
 
 export type Line = readonly [start: PixelPoint, end: PixelPoint];
@@ -47,10 +46,11 @@ export function locateMeasurementLines({ points, outline }: FaceGeometry): Measu
   ];
 
   const chin = getVertex(CHIN_INDEX);
-  const leftCheekbone = getVertex(LEFT_CHEEKBONE_INDEX);
-  const rightCheekbone = getVertex(RIGHT_CHEEKBONE_INDEX);
   const browCenter = computeMidpoint(points[LEFT_BROW_TOP_INDEX], points[RIGHT_BROW_TOP_INDEX]);
   const eyeCenter = computeMidpoint(points[LEFT_EYE_OUTER_INDEX], points[RIGHT_EYE_OUTER_INDEX]);
+  const [leftCheekbone, rightCheekbone] = findChordThrough(
+    interpolatePoint(eyeCenter, chin, CHEEK_LINE_FRACTION),
+  );
   return {
     faceLength: [getVertex(FOREHEAD_TOP_INDEX), chin],
     foreheadWidth: findChordThrough(browCenter),

@@ -16,13 +16,20 @@ import type { PixelPoint } from "../types";
  */
 export interface Posture {
   readonly pitchDeg: number;
+  /** In square degrees. Foreshortening is the same whether the chin is raised or lowered. */
+  readonly squaredPitch: number;
   readonly lipGap: number;
   /** Height of the mouth's corners above its centre. */
   readonly mouthCornerLift: number;
 }
 
 /** The mesh of a level head with a relaxed, closed mouth. */
-export const NEUTRAL_POSTURE: Posture = { pitchDeg: 0, lipGap: 0.02, mouthCornerLift: -0.015 };
+export const NEUTRAL_POSTURE: Posture = {
+  pitchDeg: 0,
+  squaredPitch: 0,
+  lipGap: 0.02,
+  mouthCornerLift: -0.015,
+};
 
 /** `points` are the 468 mesh landmarks. */
 export function measurePosture(points: readonly PixelPoint[]): Posture {
@@ -33,8 +40,10 @@ export function measurePosture(points: readonly PixelPoint[]): Posture {
   const upperLipLevel = getLevel(UPPER_LIP_INNER_INDEX);
   const lowerLipLevel = getLevel(LOWER_LIP_INNER_INDEX);
   const cornerLevel = (getLevel(LEFT_MOUTH_CORNER_INDEX) + getLevel(RIGHT_MOUTH_CORNER_INDEX)) / 2;
+  const { pitchDeg } = estimateHeadPose(points);
   return {
-    pitchDeg: estimateHeadPose(points).pitchDeg,
+    pitchDeg,
+    squaredPitch: pitchDeg ** 2,
     lipGap: lowerLipLevel - upperLipLevel,
     mouthCornerLift: (upperLipLevel + lowerLipLevel) / 2 - cornerLevel,
   };
@@ -44,6 +53,7 @@ export function measurePosture(points: readonly PixelPoint[]): Posture {
 export function computePostureFactor(posture: Posture, sensitivity: Posture): number {
   return Math.exp(
     sensitivity.pitchDeg * (posture.pitchDeg - NEUTRAL_POSTURE.pitchDeg) +
+      sensitivity.squaredPitch * (posture.squaredPitch - NEUTRAL_POSTURE.squaredPitch) +
       sensitivity.lipGap * (posture.lipGap - NEUTRAL_POSTURE.lipGap) +
       sensitivity.mouthCornerLift * (posture.mouthCornerLift - NEUTRAL_POSTURE.mouthCornerLift),
   );

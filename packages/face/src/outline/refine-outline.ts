@@ -19,8 +19,8 @@ import { computeMeanStates } from "./forward-backward";
 /** Distances below are in steps, which makes the search independent of the face's size. */
 const STEPS_PER_CHEEK_WIDTH = 200;
 const SEARCH_RADIUS_STEPS = 18;
-/** Standard deviation of the prior on a vertex's offset. */
-const OFFSET_SIGMA_STEPS = 20;
+/** Standard deviation of the prior on an offset. A wider prior reaches the outer edge of hair. */
+const OFFSET_SIGMA_STEPS = 12;
 /** Standard deviation of the difference between the offsets of adjacent vertices. */
 const SMOOTHNESS_SIGMA_STEPS = 2;
 /** Half the baseline of the central difference along the normal. */
