@@ -42,6 +42,11 @@ const HANGING_COLUMNS_MM = createRange(46, 150, HANGING_STEP_MM);
 const HANGING_MIN_Y_MM = -130;
 /** Narrower regions are the shaded edge of the neck or of a beard. */
 const MIN_LOCK_WIDTH_MM = 6.5;
+/** A lock begins with an edge, whereas shade sets in gradually. */
+const LOCK_EDGE_MM = 2.5;
+const MIN_LOCK_CONTRAST = 0.22;
+/** A narrower ear is turned away, and the hair that seems to cover it lies in front of it. */
+const MIN_FRONTAL_EAR_WIDTH_MM = 11;
 const MIN_LOCK_LENGTH_MM = 6;
 const LOBE_HEIGHT_MM = 8;
 /** The fitted outline replaces the observed one within this distance of hair. */
@@ -62,18 +67,24 @@ function detectLongHair(
   ear: Ear,
 ): boolean {
   if (hasLooseHair.includes(true) || (ear.hiddenAboveYMm === -Infinity && !hasBeard)) return true;
+  if (ear.hiddenAboveYMm < Infinity && ear.widthMm >= MIN_FRONTAL_EAR_WIDTH_MM) return true;
   const [sampleHair, sampleSkin, sampleClothing] = [hairMask, skinMask, clothingMask].map((mask) =>
     createSideSampler(bust, mask, ear.side),
   );
+  const sampleGreen = createSideSampler(bust, bust.image.channels[1], ear.side);
   const measureLockWidthMm = (y: number) => {
     let widthMm = 0;
+    let edgeXMm = 0;
     for (const x of HANGING_COLUMNS_MM) {
       const hair = sampleHair(x, y);
       const clothing = sampleClothing(x, y);
       if (hair + clothing + sampleSkin(x, y) < 0.3) break;
+      if (widthMm === 0) edgeXMm = x;
       widthMm = Math.max(0, widthMm + (Math.round(hair) - clothing) * HANGING_STEP_MM);
     }
-    return widthMm;
+    const inner = sampleGreen(edgeXMm - LOCK_EDGE_MM, y);
+    const outer = sampleGreen(edgeXMm + LOCK_EDGE_MM, y);
+    return Math.abs(inner - outer) > MIN_LOCK_CONTRAST * inner ? widthMm : 0;
   };
   const widthsMm = createRange(
     HANGING_MIN_Y_MM,

@@ -13,7 +13,7 @@ import { fillPatches } from "../inpainting/patch-fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { createRandom, sampleNormal } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
-import { computeMean, computeQuantile } from "../math/statistics";
+import { computeQuantile } from "../math/statistics";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
@@ -30,7 +30,7 @@ export interface Background extends Fill {
 /** Masks of the surroundings of the person, on a grid coarser than the bust's. */
 interface Wall extends Viewport {
   readonly personDistanceMm: Plane;
-  /** The share of each pixel that is an edge, a pattern or a flyaway. */
+  /** The strength of edges, patterns and flyaways, in multiples of the least visible contrast. */
   readonly detail: Plane;
   readonly ring: Plane;
   /** 1 where the nearby background is plain and 0 where it is cluttered. */
@@ -42,12 +42,13 @@ const DETAIL_RADIUS_PX = 2;
 /** A pixel is detail if it differs from its surroundings by an absolute plus a relative amount. */
 const MIN_DETAIL_CONTRAST = 0.006;
 const MIN_RELATIVE_DETAIL_CONTRAST = 0.012;
+const MAX_DETAIL = 5;
 /** Clutter is judged in this band around the person, which lies beyond most flyaways. */
 const RING_MM = [22, 80] as const;
 const CLUTTER_SIGMAS_MM = [30, 90];
 const CLUTTER_CELL_PX = 4;
-/** The share of detail in the band, from cluttered to plain. */
-const DETAIL_FRACTION = [0.11, 0.07] as const;
+/** The mean detail in the band, from cluttered to plain. */
+const DETAIL_FRACTION = [0.17, 0.11] as const;
 const MIN_RING_WEIGHT = 0.005;
 
 /** Widths of the replaced margin around the person. */
@@ -56,6 +57,7 @@ const PLAIN_MARGIN_MM = { shortHair: 36, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
+const FLYAWAY_REACH_MM = [140, 100] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
 const PLAIN_KNOWN_WEIGHT = 0.2;
 const LOBE_FADE_MM = 8;
@@ -77,8 +79,9 @@ function findDetail({ image }: Bust): Plane {
     ) {
       const rowSum = data[index - DETAIL_RADIUS_PX] + data[index + DETAIL_RADIUS_PX];
       const mean = (rowSum + data[index - rowStride] + data[index + rowStride]) / 4;
-      if (Math.abs(data[index] - mean) > MIN_DETAIL_CONTRAST + MIN_RELATIVE_DETAIL_CONTRAST * mean)
-        detail.data[index] = 1;
+      const contrast =
+        Math.abs(data[index] - mean) / (MIN_DETAIL_CONTRAST + MIN_RELATIVE_DETAIL_CONTRAST * mean);
+      if (contrast > 1) detail.data[index] = Math.min(contrast, MAX_DETAIL);
     }
   }
   return detail;
@@ -145,11 +148,10 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, wall: Wall
     const nearLongHair = hasLongHair[sideIndex]
       ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - CLUTTERED_MARGIN_MM)
       : 0;
-    const flyaways = isAnyLong
-      ? plainness *
-        smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
-        smoothstep(3 * marginMm, 2 * marginMm, hairDistances[index])
-      : 0;
+    const flyaways =
+      plainness *
+      smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
+      smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
     return (
       Math.max(aboveLobe, nearLongHair, flyaways) *
       smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm)

@@ -27,7 +27,7 @@ const UPPER_EYELID_INDICES = [
 ];
 
 /** A point of an eyebrow is hidden if hair covers the forehead just above it. */
-const PROBE_OFFSET_MM = 3;
+const PROBE_OFFSETS_MM = [3, 6];
 const MIN_HIDDEN_COVERAGE = 0.5;
 
 const BROW_Z_MM = 45;
@@ -57,8 +57,12 @@ export function detectHiddenBrowPoints({ bust, hairMask, isBald }: Subject): boo
   return UPPER_BROW_INDICES.map((indices) => {
     const coverages = indices.map((index) => {
       const { x, y, z } = bust.head.points[index];
-      const probe = projectToImage(bust.head, x, y + PROBE_OFFSET_MM, z);
-      return isBald ? 0 : samplePlane(hairMask, probe.x, probe.y);
+      const probes = PROBE_OFFSETS_MM.map((offsetMm) =>
+        projectToImage(bust.head, x, y + offsetMm, z),
+      );
+      return isBald
+        ? 0
+        : Math.min(...probes.map((probe) => samplePlane(hairMask, probe.x, probe.y)));
     });
     return coverages.map(
       (coverage) => Math.max(coverage, computeMean(coverages)) > MIN_HIDDEN_COVERAGE,

@@ -19,6 +19,9 @@ const EDGE_HALF_WIDTH_PX = 1.3;
 const PROBE_OFFSET_PX = 3;
 /** The matte is trusted away from hair, and where person and background differ in colour. */
 const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
+/** Below the ears, wisps surround the hair by this much more. */
+const NAPE_Y_MM = -32;
+const NAPE_MARGIN_MM = 10;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 /** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */
 const MIN_EDGE_VALUE = 0.06;
@@ -29,7 +32,8 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const { data } = silhouette;
   const maskX = ((x - bust.region.left) * bust.width) / bust.region.width;
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
-  const distanceMm = hairDistanceMm.data[getPixelIndex(silhouette, maskX, maskY)];
+  const index = getPixelIndex(silhouette, maskX, maskY);
+  const distanceMm = hairDistanceMm.data[index] - (bust.y[index] < NAPE_Y_MM ? NAPE_MARGIN_MM : 0);
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;
   const slopeX =
     data[getPixelIndex(silhouette, maskX + 1, maskY)] -

@@ -19,6 +19,7 @@ import { drawHiddenEar } from "./ear-shading";
 import { detectHiddenBrowPoints, drawEyebrow } from "./eyebrows";
 import { compositeFill, getFillRegion } from "./fill";
 import { computeMatte } from "./matte";
+import { assertRemovable } from "./removability";
 import { reconstructScalp } from "./scalp";
 import type { Subject } from "./subject";
 import { reconstructTorso } from "./torso";
@@ -92,10 +93,15 @@ export function removeHair(
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(scene, subject, silhouette);
   const torso = reconstructTorso(scene, subject);
-  if (process.env.DBG)
-    console.log("clutter", background.synthesizedAreaMm2 | 0, "torso", torso?.areaMm2);
 
   const hiddenBrowPoints = detectHiddenBrowPoints(subject);
+  assertRemovable(
+    scene,
+    hiddenBrowPoints,
+    background,
+    coverage.coversShoulders ? undefined : torso,
+  );
+
   const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
   const region = getOccluderRegion(scene, coverage, getFillRegion(photo, background));
   const matte = computeMatte({ photo, bust, silhouette, hairDistanceMm }, region);

@@ -1,12 +1,17 @@
 /** Skin for the scalp, the forehead and the cheeks: a membrane of albedo under modelled shading. */
 import { getSideIndex, type Bust } from "../hair/bust";
+import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
+import { computeTrimmedMean, getLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { mapChannels } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import { generatePlane, samplePlane, type Plane } from "../image/plane";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { CHEEK_INDICES } from "../scene/face-mesh";
+import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { createEyeMask } from "./eyebrows";
 import type { Fill } from "./fill";
@@ -17,6 +22,8 @@ const CROP_MARGIN_MM = 3;
 /** The head darkens toward its outline, where the surface turns away from the light. */
 const RIM_WIDTH_MM = 45;
 const RIM_DARKENING = 0.3;
+const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
+const MAX_SLOPE_PER_MM = 0.005;
 const SOCKET_WIDTH_MM = 11;
 const SOCKET_DARKENING = 0.16;
 /** The forehead's highlight, which moves toward the key light. */
@@ -39,8 +46,14 @@ const MAX_SHADOW_DISTANCE_MM = 16;
 const MAX_SHADOW_BRIGHTNESS = 0.8;
 const MIN_SOURCE_BRIGHTNESS = 0.5;
 const EYE_MARGIN_MM = [0.5, 4.5] as const;
-/** The skin next to hair lies in its shade, so the fill brightens to lit skin over this distance. */
-const RELIGHT_DISTANCE_MM = 15;
+/** Skin below a fringe lies in its shade, so the fill brightens to lit skin over this distance. */
+const RELIGHT_DISTANCE_MM = 20;
+const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
+const RELIT_FOREHEAD_COVERAGE = [0.45, 0.9] as const;
+/** Skin among this much hair is a gap in a fringe, and is replaced with it. */
+const ENCLOSING_DENSITY = [0.3, 0.5] as const;
+const DENSITY_SIGMA_MM = 9;
+const ALBEDO_SIGMA_MM = 3.5;
 
 interface ScalpContext {
   readonly subject: Subject;
@@ -82,17 +95,40 @@ function computeAlpha(context: ScalpContext): Plane {
   const { bust, headMask, bodyMask, earMask } = context.subject;
   const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
   const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
+  const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {
     if (headMask.data[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, bust.y[index]);
     // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
     const neighbor = Math.max(bodyMask.data[index], earMask.data[index]);
     return (
-      smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]) *
+      Math.max(
+        smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]),
+        smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]),
+      ) *
       smoothstep(EYE_MARGIN_MM[0], EYE_MARGIN_MM[1], context.eyeDistanceMm[index]) *
       smoothstep(0, 0.2, headMask.data[index] - neighbor / 4)
     );
   });
+}
+
+/** Returns the relative change of the skin's brightness per millimetre toward the right. */
+function measureLateralSlope(scene: Scene): number {
+  const [left, right] = CHEEK_INDICES.map((index) =>
+    getLuminance(computeTrimmedMean(readLandmarkColors(scene, [index], CHEEK_PATCH), 0.3, 0.9)),
+  );
+  const [leftX, rightX] = CHEEK_INDICES.map((index) => scene.head.points[index].x);
+  const slope = (2 * (right - left)) / (right + left + Number.EPSILON) / (rightX - leftX);
+  return clamp(slope, -MAX_SLOPE_PER_MM, MAX_SLOPE_PER_MM);
+}
+
+/** Returns how much of the middle of the forehead `alpha` replaces. */
+function measureForeheadCoverage({ head }: Bust, alpha: Plane): number {
+  return computeMean(
+    FOREHEAD_INDICES.map((index) =>
+      samplePlane(alpha, head.imagePoints[index].x, head.imagePoints[index].y),
+    ),
+  );
 }
 
 function computeHighlight({ lighting }: Scene, bust: Bust, index: number): number {
@@ -119,7 +155,11 @@ export function reconstructScalp(
     pixelsPerMm,
   ).data;
   const eyeDistanceMm = computeDistanceMm(createEyeMask(bust, hiddenBrowPoints), pixelsPerMm).data;
-  const shading = insetMm.map((mm) => 1 - RIM_DARKENING * Math.max(0, 1 - mm / RIM_WIDTH_MM) ** 2);
+  const slope = measureLateralSlope(scene);
+  const shading = generatePlane(bust, (index) => {
+    const rim = Math.max(0, 1 - insetMm[index] / RIM_WIDTH_MM);
+    return (1 - RIM_DARKENING * rim * rim) * (1 + slope * bust.faceX[index]);
+  }).data;
   const albedo = mapChannels(bust.image, ({ data }) =>
     generatePlane(bust, (index) => data[index] / shading[index]),
   );
@@ -134,15 +174,22 @@ export function reconstructScalp(
       ? 1
       : 0;
   });
+  const coverage = isForeheadVisible ? measureForeheadCoverage(bust, alpha) : 0;
+  const relightWeight = smoothstep(
+    RELIT_FOREHEAD_COVERAGE[0],
+    RELIT_FOREHEAD_COVERAGE[1],
+    coverage,
+  );
   const sourceDistanceMm = computeDistanceMm(known, pixelsPerMm).data;
-  const image = mapChannels(fillSmooth(albedo, known), (channel) => blurPlane(channel, 1));
+  const image = mapChannels(fillSmooth(albedo, known), (channel) =>
+    blurPlane(channel, ALBEDO_SIGMA_MM * pixelsPerMm),
+  );
   for (let index = 0; index < head.length; index++) {
     if (head[index] === 0) continue;
     const isFilled = alpha.data[index] > 0;
-    const relight =
-      isFilled && isForeheadVisible
-        ? smoothstep(0, RELIGHT_DISTANCE_MM, sourceDistanceMm[index])
-        : 0;
+    const relight = isFilled
+      ? relightWeight * smoothstep(0, RELIGHT_DISTANCE_MM, sourceDistanceMm[index])
+      : 0;
     const highlight = relight > 0 ? computeHighlight(scene, bust, index) * skinColor[0] : 0;
     const mottle = isFilled
       ? sampleNoise2D(bust.x[index] / MOTTLE_PERIOD_MM.x, bust.y[index] / MOTTLE_PERIOD_MM.y)

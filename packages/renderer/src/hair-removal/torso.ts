@@ -16,6 +16,8 @@ import { cropSubject, type Subject } from "./subject";
 export interface Torso extends Fill {
   /** The area of the body that hair hid. */
   readonly areaMm2: number;
+  /** Range of the brightness of the nearby clothes, relative to that of the face. */
+  readonly clothingContrast: number;
 }
 
 /** Skin and clothes are copied from within this distance of the hair. */
@@ -111,6 +113,13 @@ function fillNeck(
   return mapChannels(fillSmooth(albedo, known), (channel) => multiplyPlanes(channel, shading));
 }
 
+function measureContrast(image: Image, mask: Plane): number {
+  const values = image.channels[1].data.filter(
+    (_, index) => index % 3 === 0 && mask.data[index] > 0,
+  );
+  return computeQuantile(values, 0.9) - computeQuantile(values, 0.1);
+}
+
 /** Returns undefined if no hair hangs below the ears. */
 export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
   if (!person.hasLongHair.includes(true)) return undefined;
@@ -167,6 +176,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
     grid: bust,
     image,
     alpha,
+    clothingContrast: measureContrast(bust.image, knownClothing) / scene.skinColor[1],
     areaMm2: hole.data.reduce((sum, value) => sum + value) / pixelsPerMm ** 2,
   };
 }

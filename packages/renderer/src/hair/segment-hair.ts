@@ -58,7 +58,7 @@ const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 1, thro
 /** Without loose hair, a dark edge of the cheek or the neck is usually shade. */
 const SHADED_SKIN_PRIOR = 2;
 const SHADE_DISTANCE_MM = 18;
-const BARE_CHEEK_GAIN = 4;
+
 const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9, chest: 0.9 };
 const CLOTHING_PRIOR = 2;
 const COLLAR_PRIOR_UNDER_HAIR = 0.01;
@@ -116,7 +116,9 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
 
     if (
       lowerFace[index] > 0 &&
-      (models.hasBeard || sampleEllipse(FEATURES_MM, bust.faceX[index], bust.faceY[index]) > 0.5)
+      (!isLoose ||
+        models.hasBeard ||
+        sampleEllipse(FEATURES_MM, bust.faceX[index], bust.faceY[index]) > 0.5)
     ) {
       skinMask.data[index] = 1;
       continue;
@@ -155,9 +157,8 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
       : SHADED_SKIN_PRIOR *
         smoothstep(SHADE_DISTANCE_MM, 0, faceDistanceMm[index]) *
         smoothstep(EAR_MM.y, EAR_MM.y - EAR_MM.radiusY, y);
-    const cheekGain = isLoose || lowerFace[index] === 0 ? 1 : BARE_CHEEK_GAIN;
-    const skin =
-      ((models.skin[bin] + UNSEEN.skin) * skinPrior + models.shadedSkin[bin] * shade) * cheekGain;
+
+    const skin = (models.skin[bin] + UNSEEN.skin) * skinPrior + models.shadedSkin[bin] * shade;
     const hair = (models.hair[bin] + UNSEEN.hair * (1 - torso)) * hairPrior;
     const clothing =
       (models.clothing[bin] + UNSEEN.clothing * torso) *
