@@ -66,8 +66,10 @@ function detectLongHair(
   { bust, hairMask, skinMask, clothingMask, hasBeard, hasLooseHair }: HairAnalysis,
   ear: Ear,
 ): boolean {
-  if (hasLooseHair.includes(true) || (ear.hiddenAboveYMm === -Infinity && !hasBeard)) return true;
-  if (ear.hiddenAboveYMm < Infinity && ear.widthMm >= MIN_FRONTAL_EAR_WIDTH_MM) return true;
+  const isEarHidden =
+    ear.hiddenAboveYMm === -Infinity ||
+    (ear.hiddenAboveYMm < Infinity && ear.widthMm >= MIN_FRONTAL_EAR_WIDTH_MM);
+  if (hasLooseHair.includes(true) || (isEarHidden && !hasBeard)) return true;
   const [sampleHair, sampleSkin, sampleClothing] = [hairMask, skinMask, clothingMask].map((mask) =>
     createSideSampler(bust, mask, ear.side),
   );

@@ -7,6 +7,7 @@ import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { Fill } from "./fill";
 import { estimateBareRegion } from "./neckline";
