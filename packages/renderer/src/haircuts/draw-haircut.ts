@@ -1,29 +1,16 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
-import type { HairColor } from "../hair/hair-color";
 import { createRgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { clamp, evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
-import type { BustMasks } from "./bust-occluder";
+import { AVERAGE_TRAITS, type BaldPerson } from "./bald-person";
 import { growStrands } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
-import { AVERAGE_HAIRLINE, type Hairline } from "./hairline";
-import { AVERAGE_OVERHEAD_INTENSITY, createOverheadLight } from "./overhead-light";
+import { createOverheadLight } from "./overhead-light";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 import { paintUnderlay } from "./underlay";
-
-/** The optional properties default to those of an average person with straight hair. */
-export interface BaldPerson {
-  readonly masks: BustMasks;
-  readonly hairColor: HairColor;
-  readonly hairline?: Hairline;
-  /** 0 for straight hair and 1 for coily hair. */
-  readonly curliness?: number;
-  /** Of the light above the head, relative to the key light. */
-  readonly overheadIntensity?: number;
-}
 
 const MIN_COILY_CURLINESS = 0.8;
 /** Multiplier of the gloss per unit of overhead light, on top of 1. */
@@ -50,25 +37,19 @@ function correctSaturation(pigment: Rgb): Rgb {
   return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
 }
 
-function selectStyle(lookId: HaircutLookId, curliness = 0): HaircutStyle {
+function selectStyle(lookId: HaircutLookId, curliness: number): HaircutStyle {
   const style = HAIRCUT_STYLES[lookId];
   return curliness < MIN_COILY_CURLINESS ? style : { ...style, ...style.coilyVariant };
 }
 
 /** Draws the haircut into `scene.photo`, which shows `person` without hair. */
 export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
-  const {
-    masks,
-    hairColor,
+  const traits = { ...AVERAGE_TRAITS, ...person };
+  const { hairColor, overheadIntensity } = traits;
+  const style = selectStyle(lookId, traits.curliness);
+  const hairline = { ...traits.hairline, softness: style.hairlineSoftness ?? 1 };
+  const hair = growStrands(scene, style, { ...traits, hairline });
 
-    overheadIntensity = AVERAGE_OVERHEAD_INTENSITY,
-  } = person;
-  const style = selectStyle(lookId, person.curliness);
-  const hairline = {
-    ...(person.hairline ?? AVERAGE_HAIRLINE),
-    softness: style.hairlineSoftness ?? 1,
-  };
-  const hair = growStrands(scene, style, { masks, hairline, hairColor });
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
   const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));

@@ -1,6 +1,5 @@
 /** Turns a style into strands: guides first, then every kind of strand that follows them. */
 import { Box3, Vector3 } from "three";
-import type { HairColor } from "../hair/hair-color";
 import { getLuminance } from "../image/color";
 import { createRandom } from "../math/random";
 import { evaluateCurve, type Curve } from "../math/scalar";
@@ -10,14 +9,14 @@ import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
-import { createBustOccluder, SHADOW_MARGIN_MM, type BustMasks } from "./bust-occluder";
+import type { BaldPerson } from "./bald-person";
+import { createBustOccluder, SHADOW_MARGIN_MM } from "./bust-occluder";
 import { emitBundles } from "./emit-bundle";
 import { emitCoils } from "./emit-coils";
 import { emitFlyaways, emitVellus } from "./emit-single-hairs";
 import { growGuides } from "./grow-guides";
 import type { Guide } from "./guide";
 import type { HaircutStyle } from "./haircut-style";
-import type { Hairline } from "./hairline";
 import { getCameraDirection } from "./scalp-plane";
 import { VisibilityGrid } from "./visibility-grid";
 
@@ -61,10 +60,11 @@ function createHairViewport({ head, photo }: Scene, guides: readonly Guide[]): V
 export function growStrands(
   scene: Scene,
   style: HaircutStyle,
-  { masks, hairline, hairColor }: { masks: BustMasks; hairline: Hairline; hairColor: HairColor },
+  { masks, hairline, hairColor, skullExcessMm }: Required<BaldPerson>,
 ): GrownHair {
   const context = {
     hairline,
+    skullExcessMm,
     gravity: new Vector3(0, 1, 0).transformDirection(scene.head.imageToHead),
     cameraDirection: getCameraDirection(scene.head),
     browOffsetMm: measureOffsetYMm(scene, BROW_TOP_INDICES),

@@ -28,6 +28,7 @@ export interface GrowthContext {
   /** Heights above those of the average face. A fringe follows the brows, and hanging hair the chin. */
   readonly browOffsetMm: number;
   readonly chinOffsetMm: number;
+  readonly skullExcessMm: number;
 }
 
 /** Returns the guide whose root is nearest to `root`, or undefined if `guides` is empty. */

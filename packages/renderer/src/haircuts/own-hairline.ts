@@ -31,9 +31,9 @@ const OVERHANG_DISTANCE_MM = -3;
 const OVERHANG_SIGMA_MM = 7;
 const MAX_OVERHANG_COVERAGE = 0.1;
 /** Cosines to the camera between which the strip fades out toward the outline of the skull. */
-const GRAZING_COSINES = { min: 0.2, max: 0.45 };
+const GRAZING_COSINES = { min: 0.08, max: 0.35 };
 /** Values of the style's fade between which the new hair is thick enough to continue the old. */
-const THICKNESS_RANGE = { min: 0.6, max: 0.95 };
+const THICKNESS_RANGE = { min: 0.3, max: 0.85 };
 
 /** Call it before the hair is removed, and composite the result afterwards. */
 export function copyHairlineStrip(

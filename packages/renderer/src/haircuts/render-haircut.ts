@@ -4,6 +4,7 @@ import { analyzeHair } from "../hair/analyze-hair";
 import { removeHair } from "../hair-removal/remove-hair";
 import { compositeImage } from "../image/compositor";
 import type { Scene } from "../scene/scene";
+import { measureSkullExcessMm } from "./crown-fit";
 import { drawHaircut } from "./draw-haircut";
 import { fitHairline } from "./hairline";
 import { estimateOverheadIntensity } from "./overhead-light";
@@ -26,6 +27,7 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
     hairline,
     hairColor: analysis.hairColor,
     curliness: analysis.curliness,
+    skullExcessMm: measureSkullExcessMm(analysis.bust),
     overheadIntensity: estimateOverheadIntensity(analysis),
   });
 }

@@ -2,6 +2,7 @@
 import { MathUtils, Vector3 } from "three";
 import { evaluateCurve } from "../math/scalar";
 import { getSkullDirection, getSkullPoint } from "../scene/skull";
+import { fitHeightMm } from "./crown-fit";
 import type { Deviation, GrowthContext } from "./guide";
 import type { CombedShape } from "./haircut-style";
 
@@ -93,7 +94,10 @@ function findCutExtent(points: Float32Array, { cutYMm }: CombedShape, offsetMm: 
   return 1;
 }
 
-export function createCombTracer(shape: CombedShape, { browOffsetMm }: GrowthContext) {
+export function createCombTracer(
+  shape: CombedShape,
+  { browOffsetMm, skullExcessMm }: GrowthContext,
+) {
   const centers = shape.points.map(({ azimuthDeg, elevationDeg }) =>
     getSkullDirection(azimuthDeg * MathUtils.DEG2RAD, elevationDeg * MathUtils.DEG2RAD),
   );
@@ -101,8 +105,9 @@ export function createCombTracer(shape: CombedShape, { browOffsetMm }: GrowthCon
     const comb = interpolateComb(shape, centers, root);
     const heightScale = Math.exp(shape.heightSigma * deviation.height);
     comb.reachMm *= Math.exp(shape.reachSigma * deviation.length);
-    comb.archHeightMm *= Math.sqrt(heightScale);
-    comb.tipHeightMm *= heightScale;
+    comb.archHeightMm =
+      fitHeightMm(comb.archHeightMm, root, skullExcessMm) * Math.sqrt(heightScale);
+    comb.tipHeightMm = fitHeightMm(comb.tipHeightMm, root, skullExcessMm) * heightScale;
     comb.turnRad = shape.turnSigmaDeg * MathUtils.DEG2RAD * deviation.turn;
     traceArch(points, root, comb, 1);
     const extent = findCutExtent(

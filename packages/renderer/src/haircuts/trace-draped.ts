@@ -3,6 +3,7 @@ import { MathUtils, Vector3 } from "three";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
+import { fitHeightMm } from "./crown-fit";
 import type { Deviation, GrowthContext } from "./guide";
 import type { DrapedShape, FallProfile } from "./haircut-style";
 import { setFromPolar } from "./hairline";
@@ -54,7 +55,12 @@ interface Drape {
 const point = new Vector3();
 const exitPoint = new Vector3();
 
-function planDrape(shape: DrapedShape, root: Vector3, deviation: Deviation): Drape {
+function planDrape(
+  shape: DrapedShape,
+  root: Vector3,
+  deviation: Deviation,
+  skullExcessMm: number,
+): Drape {
   const { profiles, side } = shape;
   const rootPolarRad = Math.acos(root.z);
   const rootAngleDeg = rootPolarRad * MathUtils.RAD2DEG;
@@ -79,7 +85,7 @@ function planDrape(shape: DrapedShape, root: Vector3, deviation: Deviation): Dra
     rootPolarRad,
     exitPolarRad: (exitAzimuthDeg + shape.turnSigmaDeg * deviation.turn) * MathUtils.DEG2RAD,
     sagRad: layer * lerp(front.sagDeg, back.sagDeg, blend) * MathUtils.DEG2RAD,
-    liftMm: shape.rootLiftMm * heightScale,
+    liftMm: fitHeightMm(shape.rootLiftMm, root, skullExcessMm) * heightScale,
     heightMm: lerp(front.volumeMm, back.volumeMm, blend) * heightScale,
     wavePhaseRad: WAVE_NOISE_RAD * waveNoise + WAVE_SIGMA_RAD * deviation.length,
   };
@@ -128,10 +134,13 @@ function displaceFallPoint(
   target.z += forwardMm + amplitudeMm * Math.cos(phaseRad);
 }
 
-export function createDrapeTracer(shape: DrapedShape, { gravity, chinOffsetMm }: GrowthContext) {
+export function createDrapeTracer(
+  shape: DrapedShape,
+  { gravity, chinOffsetMm, skullExcessMm }: GrowthContext,
+) {
   const { side } = shape;
   return (points: Float32Array, root: Vector3, deviation: Deviation): void => {
-    const drape = planDrape(shape, root, deviation);
+    const drape = planDrape(shape, root, deviation, skullExcessMm);
     setFromPolar(exitPoint, (side * Math.PI) / 2, drape.exitPolarRad);
     const arcLengthMm = LIFT_DISTANCE_MM + SCALP_RADIUS_MM * root.angleTo(exitPoint);
     setArcPoint(exitPoint, drape, side, arcLengthMm, arcLengthMm);

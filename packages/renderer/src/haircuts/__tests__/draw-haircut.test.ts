@@ -5,7 +5,8 @@ import { cloneScene } from "../../../test/scenes";
 import { getLuminance } from "../../image/color";
 import { projectToImage } from "../../scene/head";
 import type { Scene } from "../../scene/scene";
-import { drawHaircut, type BaldPerson } from "../draw-haircut";
+import type { BaldPerson } from "../bald-person";
+import { drawHaircut } from "../draw-haircut";
 import { BROWN_HAIR, MANNEQUIN } from "./fixtures";
 
 /** The mannequin and its background are lighter than this, and `BROWN_HAIR` is darker. */

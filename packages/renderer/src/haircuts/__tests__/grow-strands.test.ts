@@ -6,8 +6,8 @@ import { CHIN_INDEX } from "../../scene/face-mesh";
 import { projectToImage, transformHead, type Head } from "../../scene/head";
 import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
 import { VERTEX_LAYOUT } from "../../strands/strand-buffer";
+import { AVERAGE_TRAITS } from "../bald-person";
 import { growStrands } from "../grow-strands";
-import { AVERAGE_HAIRLINE } from "../hairline";
 import { HAIRCUT_STYLES } from "../styles/haircut-styles";
 import { BROWN_HAIR, EMPTY_MASKS, MANNEQUIN } from "./fixtures";
 
@@ -15,7 +15,7 @@ const UPRIGHT_HEAD = MANNEQUIN.scene.head;
 
 /** Returns the image-space vertices of the haircut. */
 function growVertices(lookId: HaircutLookId, head: Head) {
-  const person = { masks: EMPTY_MASKS, hairline: AVERAGE_HAIRLINE, hairColor: BROWN_HAIR };
+  const person = { ...AVERAGE_TRAITS, masks: EMPTY_MASKS, hairColor: BROWN_HAIR };
   const { strands, viewport } = growStrands(
     { ...MANNEQUIN.scene, head },
     HAIRCUT_STYLES[lookId],

@@ -1,0 +1,28 @@
+import type { HairColor } from "../hair/hair-color";
+import type { BustMasks } from "./bust-occluder";
+import { AVERAGE_HAIRLINE, type Hairline } from "./hairline";
+import { AVERAGE_OVERHEAD_INTENSITY } from "./overhead-light";
+
+/** What a haircut adapts to, measured from the person's own hair before it is removed. */
+interface HairTraits {
+  readonly hairline: Hairline;
+  /** 0 for straight hair and 1 for coily hair. */
+  readonly curliness: number;
+  /** Height by which the generic skull exceeds the person's own. */
+  readonly skullExcessMm: number;
+  /** Of the light above the head, relative to the key light. */
+  readonly overheadIntensity: number;
+}
+
+/** Missing traits default to `AVERAGE_TRAITS`. */
+export interface BaldPerson extends Partial<HairTraits> {
+  readonly masks: BustMasks;
+  readonly hairColor: HairColor;
+}
+
+export const AVERAGE_TRAITS: HairTraits = {
+  hairline: AVERAGE_HAIRLINE,
+  curliness: 0,
+  skullExcessMm: 0,
+  overheadIntensity: AVERAGE_OVERHEAD_INTENSITY,
+};
