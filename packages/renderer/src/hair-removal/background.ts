@@ -18,13 +18,15 @@ import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
 import type { Fill } from "./fill";
-import type { Subject } from "./subject";
+import { measureAreaMm2, type Subject } from "./subject";
 
 export interface Background extends Fill {
   /** A tile of the wall's noise, as relative deviations. */
   readonly grain: Plane;
-  /** The visible area in which clutter had to be invented. */
+  /** The area in which clutter had to be invented and stays visible. */
   readonly synthesizedAreaMm2: number;
+  /** The area of real background near the person, from which the fill is taken. */
+  readonly sourceAreaMm2: number;
 }
 
 /** Masks of the surroundings of the person, on a grid coarser than the bust's. */
@@ -178,17 +180,18 @@ function createGrain(bust: Bust, wall: Wall): Plane {
   return generatePlane(UNIT_GRAIN, (index) => sigma * UNIT_GRAIN.data[index]);
 }
 
-/** `silhouette` is the person without hair; the caller keeps the fill behind it. */
+/** `isHidden` selects the pixels of the bust that the person or the new hair will hide. */
 export function reconstructBackground(
   scene: Scene,
   subject: Subject,
-  silhouette: Plane,
+  isHidden: (index: number) => boolean,
 ): Background {
   const { bust } = subject;
   const wall = analyzeWall(scene, subject);
   const alpha = computeAlpha(subject, wall);
   const known = findKnownPixels(wall, alpha);
   const grain = createGrain(bust, wall);
+  const sourceAreaMm2 = measureAreaMm2(wall, wall.ring);
   const clutter = generatePlane(wall, (index) =>
     wall.plainness.data[index] < 0.5 ? alpha.data[index] : 0,
   );
@@ -197,7 +200,7 @@ export function reconstructBackground(
       mapChannels(bust.image, (channel) => resizePlane(channel, wall)),
       known,
     );
-    return { grid: wall, image, alpha, grain, synthesizedAreaMm2: 0 };
+    return { grid: wall, image, alpha, grain, sourceAreaMm2, synthesizedAreaMm2: 0 };
   }
 
   const hole = resizePlane(
@@ -206,17 +209,16 @@ export function reconstructBackground(
   ).data;
   const fineKnown = generatePlane(bust, (index) => (hole[index] < 0.5 ? 1 : 0));
   const target = resizePlane(clutter, bust);
-  let pixelCount = 0;
+
   for (let index = 0; index < hole.length; index++) {
-    target.data[index] =
-      target.data[index] > 0 && hole[index] >= 0.5 && silhouette.data[index] < 0.99 ? 1 : 0;
-    pixelCount += target.data[index];
+    target.data[index] = target.data[index] > 0 && hole[index] >= 0.5 && !isHidden(index) ? 1 : 0;
   }
   return {
     grid: bust,
     image: fillPatches(bust.image, fineKnown, target),
     alpha: resizePlane(alpha, bust),
     grain,
-    synthesizedAreaMm2: pixelCount / bust.head.pixelsPerMm ** 2,
+    sourceAreaMm2,
+    synthesizedAreaMm2: measureAreaMm2(bust, target),
   };
 }

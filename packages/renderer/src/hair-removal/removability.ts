@@ -7,10 +7,13 @@ import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
 import type { Torso } from "./torso";
 
-const MAX_CLUTTER_AREA_MM2 = 16_000;
+const MAX_CLUTTER_AREA_MM2 = 15_000;
+/** With less of them in view, what the background and the clothes look like is unknown. */
+const MIN_BACKGROUND_AREA_MM2 = 500;
+const MIN_CLOTHING_AREA_MM2 = 400;
 const MAX_PLAIN_TORSO_AREA_MM2 = 26_000;
 /** Patch synthesis cannot invent a collar, a strap or a bold pattern over a larger area. */
-const MAX_PATTERNED_TORSO_AREA_MM2 = 3500;
+const MAX_PATTERNED_TORSO_AREA_MM2 = 3000;
 const MAX_PLAIN_CLOTHING_CONTRAST = 0.45;
 
 /** `[left, right]`: landmarks on the skin just below the eye. */
@@ -48,8 +51,16 @@ export function assertRemovable(
 ): void {
   assertAtMost("hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
   assertAtMost("clutterAreaMm2", background.synthesizedAreaMm2, MAX_CLUTTER_AREA_MM2);
+  if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
+    throw new RenderError(
+      "hair_not_removable",
+      `backgroundAreaMm2=${Math.round(background.sourceAreaMm2)}; expected at least ${MIN_BACKGROUND_AREA_MM2}`,
+    );
+  }
   if (!visibleTorso) return;
-  const isPlain = visibleTorso.clothingContrast <= MAX_PLAIN_CLOTHING_CONTRAST;
+  const isPlain =
+    visibleTorso.clothingAreaMm2 >= MIN_CLOTHING_AREA_MM2 &&
+    visibleTorso.clothingContrast <= MAX_PLAIN_CLOTHING_CONTRAST;
   assertAtMost(
     "torsoAreaMm2",
     visibleTorso.areaMm2,

@@ -46,6 +46,9 @@ const HAIRCUT_HALF_WIDTH_MM = 135;
 const HAIRCUT_TOP_Y_MM = 165;
 const HAIRCUT_BOTTOM_Y_MM = { aboveEars: -70, overEars: -140, overShoulders: -290 };
 
+/** The region in which hair that covers the ears is opaque. */
+const HANGING_HAIR_MM = { halfWidth: 85, topY: 70, bobY: -70 };
+
 function getOccluderRegion(
   scene: Scene,
   coverage: HaircutCoverage,
@@ -65,6 +68,16 @@ function getOccluderRegion(
     new Vector3(left + width, top + height),
   ]);
   return getEnclosingRegion(new Box3().setFromPoints(corners), scene.photo);
+}
+
+function isBehindHaircut(
+  { coversEars, coversShoulders }: HaircutCoverage,
+  xMm: number,
+  yMm: number,
+): boolean {
+  if (!coversEars || Math.abs(xMm) > HANGING_HAIR_MM.halfWidth || yMm > HANGING_HAIR_MM.topY)
+    return false;
+  return coversShoulders || yMm > HANGING_HAIR_MM.bobY;
 }
 
 function createSilhouette(
@@ -91,7 +104,12 @@ export function removeHair(
   const subject: Subject = { ...analysis, ...fitAnatomy(analysis, scene.skinColor) };
   const { bust, hairDistanceMm } = subject;
   const silhouette = createSilhouette(subject, coverage);
-  const background = reconstructBackground(scene, subject, silhouette);
+  const background = reconstructBackground(
+    scene,
+    subject,
+    (index) =>
+      silhouette.data[index] > 0.99 || isBehindHaircut(coverage, bust.x[index], bust.y[index]),
+  );
   const torso = reconstructTorso(scene, subject);
 
   const hiddenBrowPoints = detectHiddenBrowPoints(subject);

@@ -49,6 +49,8 @@ const EYE_MARGIN_MM = [0.5, 4.5] as const;
 /** Skin below a fringe lies in its shade, so the fill brightens to lit skin over this distance. */
 const RELIGHT_DISTANCE_MM = 20;
 const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
+const MIN_FRINGE_COVERAGE = 0.6;
+const BROW_LINE_Y_MM = 48;
 const RELIT_FOREHEAD_COVERAGE = [0.45, 0.9] as const;
 /** Skin among this much hair is a gap in a fringe, and is replaced with it. */
 const ENCLOSING_DENSITY = [0.3, 0.5] as const;
@@ -91,9 +93,22 @@ function isHole(context: ScalpContext, index: number): boolean {
   );
 }
 
+/** Under a fringe the whole forehead is replaced, since wisps and shadows cover what shows of it. */
+function findHole(context: ScalpContext): Plane {
+  const { bust, headMask } = context.subject;
+  const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
+  const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm);
+  if (measureForeheadCoverage(bust, density) < MIN_FRINGE_COVERAGE) return hole;
+  return generatePlane(bust, (index) => {
+    const isForehead =
+      bust.faceY[index] > BROW_LINE_Y_MM && context.eyeDistanceMm[index] > EYE_MARGIN_MM[1];
+    return isForehead ? Math.ceil(headMask.data[index]) : hole.data[index];
+  });
+}
+
 function computeAlpha(context: ScalpContext): Plane {
   const { bust, headMask, bodyMask, earMask } = context.subject;
-  const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
+  const hole = findHole(context);
   const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
   const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {

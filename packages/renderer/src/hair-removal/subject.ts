@@ -4,8 +4,9 @@ import type { HairAnalysis } from "../hair/analyze-hair";
 import { mapChannels } from "../image/image";
 import { createPlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
+import { computeMean } from "../math/statistics";
 import { transformHead } from "../scene/head";
-import { getEnclosingRegion } from "../scene/viewport";
+import { getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Anatomy } from "./anatomy";
 
 export type Subject = HairAnalysis & Anatomy;
@@ -25,6 +26,10 @@ export function findMaskBounds({ width, height, data }: Plane): Box3 {
     box.expandByPoint(point.set(first, row, 0)).expandByPoint(point.set(last + 1, row + 1, 0));
   }
   return box;
+}
+
+export function measureAreaMm2({ head }: Viewport, { data }: Plane): number {
+  return (computeMean(data) * data.length) / head.pixelsPerMm ** 2;
 }
 
 function cropPlane(plane: Plane, window: Region): Plane {

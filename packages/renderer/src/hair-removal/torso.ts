@@ -12,11 +12,13 @@ import type { Scene } from "../scene/scene";
 import type { Fill } from "./fill";
 import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
-import { cropSubject, type Subject } from "./subject";
+import { cropSubject, measureAreaMm2, type Subject } from "./subject";
 
 export interface Torso extends Fill {
   /** The area of the body that hair hid. */
   readonly areaMm2: number;
+  /** The area of visible clothes near the hair. */
+  readonly clothingAreaMm2: number;
   /** Range of the brightness of the nearby clothes, relative to that of the face. */
   readonly clothingContrast: number;
 }
@@ -178,6 +180,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
     image,
     alpha,
     clothingContrast: measureContrast(bust.image, knownClothing) / scene.skinColor[1],
-    areaMm2: hole.data.reduce((sum, value) => sum + value) / pixelsPerMm ** 2,
+    areaMm2: measureAreaMm2(bust, hole),
+    clothingAreaMm2: measureAreaMm2(bust, knownClothing),
   };
 }

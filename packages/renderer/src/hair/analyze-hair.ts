@@ -30,6 +30,7 @@ const BARE_SCALP = {
 };
 /** Hair that begins lower than this is a fringe. */
 const MIN_HAIRLINE_Y_MM = 84;
+const RECEDED_HAIRLINE_Y_MM = 110;
 
 /** The person's own hair. Every mask lies on the grid of `bust`. */
 export interface HairAnalysis extends Segmentation {
@@ -47,11 +48,11 @@ export interface HairAnalysis extends Segmentation {
   readonly beardColor: HairColor;
 }
 
-function detectBaldness(scene: Scene, bust: Bust, { samples, pattern }: Crown): boolean {
+function detectBaldness(scene: Scene, crownYMm: number, { samples, pattern }: Crown): boolean {
   if (samples.length < MIN_HAIR_SAMPLE_COUNT) return true;
   const color = computeTrimmedMean(readColors(scene.photo, samples), 0.3, 0.7);
   return (
-    measureCrownY(bust) < BARE_SCALP.maxCrownYMm &&
+    crownYMm < BARE_SCALP.maxCrownYMm &&
     pattern.coherence < BARE_SCALP.maxCoherence &&
     getLuminance(color) > BARE_SCALP.minLuminancePerSkin * getLuminance(scene.skinColor) &&
     getRelativeSaturation(scene, color) > BARE_SCALP.minRelativeSaturation
@@ -72,13 +73,19 @@ export async function analyzeHair(
     pattern: measureStrandPattern(scene, samples),
     edgeYsMm: traceHairline(bust, hairMask),
   };
-  const isBald = detectBaldness(scene, bust, crown);
+  const crownYMm = measureCrownY(bust);
+  const hairlineYMm = computeQuantile(crown.edgeYsMm, 0.6);
+  const isThin =
+    crownYMm < BARE_SCALP.maxCrownYMm &&
+    hairlineYMm > RECEDED_HAIRLINE_Y_MM &&
+    !segmentation.hasLooseHair.includes(true);
+  const isBald = detectBaldness(scene, crownYMm, crown);
   const isCovered = !isBald && detectHeadCovering(scene, crown);
   const isHairVisible = !isBald && !isCovered;
   const hairColor = isHairVisible
-    ? measureHairColor(scene, samples)
+    ? measureHairColor(scene, samples, isThin)
     : inferHairColor(scene, isCovered ? [] : samples, segmentation.hasBeard);
-  const hairlineYMm = computeQuantile(crown.edgeYsMm, 0.6);
+
   return {
     bust,
     ...segmentation,

@@ -57,8 +57,8 @@ const SHADE_GAINS = [0.75, 0.55, 0.4];
 const DOMINANCE = 2;
 const MIN_LOOSE_HAIR_AREA_MM2 = 240;
 const MIN_LOCK_AREA_MM2 = 30;
-/** A bearded chin has this much more texture energy than the cheeks. */
-const MIN_BEARD_TEXTURE_EXCESS = 0.13;
+/** A beard or a fringe has this much more texture energy than the cheeks. */
+const MIN_HAIR_TEXTURE_EXCESS = 0.13;
 const MAX_SKIN_LIKELIHOOD_OF_CLOTHING = 1e-4;
 
 function classifyFacePixel({ faceX, faceY }: Bust, index: number): SeedRegion | undefined {
@@ -161,8 +161,17 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
   const cheek = buildColorModel(bins, seeds.cheek);
   const crownSeeds = selectSeeds(seeds.crown, buildColorModel(bins, seeds.crown), cheek, DOMINANCE);
   const crown = buildColorModel(bins, crownSeeds);
+  const getMeanTexture = (indices: number[]) =>
+    computeMean(indices.map((index) => bust.texture.data[index]));
+  const cheekTexture = getMeanTexture(seeds.cheek);
+  // A fair fringe has the colour of skin, but not its smoothness.
+  const smoothFaceSeeds = seeds.face.filter(
+    (index) =>
+      bust.faceY[index] < FOREHEAD_MM.centerY ||
+      bust.texture.data[index] - cheekTexture < MIN_HAIR_TEXTURE_EXCESS,
+  );
   const skinSeeds = selectSeeds(
-    [...seeds.face, ...seeds.chin, ...seeds.neck],
+    [...smoothFaceSeeds, ...seeds.chin, ...seeds.neck],
     cheek,
     crown,
     1 / DOMINANCE,
@@ -203,8 +212,7 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     const minRatio = mayCoverChest[getSideIndex(bust, index)] ? DOMINANCE : 1 / DOMINANCE ** 2;
     return chest[bin] > minRatio * hair[bin] && skin[bin] < MAX_SKIN_LIKELIHOOD_OF_CLOTHING;
   });
-  const getMeanTexture = (indices: number[]) =>
-    computeMean(indices.map((index) => bust.texture.data[index]));
+
   return {
     bins,
     softPerson,
@@ -216,6 +224,6 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
     background: buildColorModel(bins, seeds.background),
     hasLooseHair,
     mayCoverChest,
-    hasBeard: getMeanTexture(seeds.chin) - getMeanTexture(seeds.cheek) > MIN_BEARD_TEXTURE_EXCESS,
+    hasBeard: getMeanTexture(seeds.chin) - cheekTexture > MIN_HAIR_TEXTURE_EXCESS,
   };
 }

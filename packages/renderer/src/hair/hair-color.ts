@@ -78,9 +78,9 @@ const MAX_PIGMENT_PER_SIDE_CURVE: Curve = [
 /** Luminances relative to white. */
 const GREY_LUMINANCE = 0.72;
 const MAX_BROW_PIGMENT_LUMINANCE = 0.3;
-/** Eyebrow pixels are mixed with skin, so the strands are darker and less saturated than they. */
-const BROW_PIGMENT_GAIN = 0.72;
-const BROW_DESATURATION = 0.4;
+/** Sparse hair, such as an eyebrow, is darker and less saturated than its mixture with skin. */
+const SPARSE_PIGMENT_GAIN = 0.72;
+const SPARSE_DESATURATION = 0.4;
 /** The scalp tints grey hair pink; this share of the tint is removed. */
 const GREY_DESATURATION = 0.7;
 /** A beard turns grey before the scalp does. */
@@ -131,7 +131,10 @@ function readBrowPigment(scene: Scene): Rgb {
     0.02,
     0.15,
   );
-  const pigment = scaleRgb(desaturateColor(scene, darkest, BROW_DESATURATION), BROW_PIGMENT_GAIN);
+  const pigment = scaleRgb(
+    desaturateColor(scene, darkest, SPARSE_DESATURATION),
+    SPARSE_PIGMENT_GAIN,
+  );
   return limitLuminance(pigment, 0, MAX_BROW_PIGMENT_LUMINANCE * getLuminance(getWhite(scene)));
 }
 
@@ -185,8 +188,12 @@ export function inferHairColor(
   return { pigment, grey, greyFraction, highlight };
 }
 
-/** For hair that hides the scalp. */
-export function measureHairColor(scene: Scene, samples: readonly HairSample[]): HairColor {
+/** For hair that covers the head. If `isThin`, the share of the scalp is taken out of its colour. */
+export function measureHairColor(
+  scene: Scene,
+  samples: readonly HairSample[],
+  isThin: boolean,
+): HairColor {
   const lowerSamples = samples.filter(({ yMm }) => yMm < SHEEN_MIN_Y_MM);
   const allColors = readColors(scene.photo, samples);
   const lowerColors =
@@ -218,8 +225,8 @@ export function measureHairColor(scene: Scene, samples: readonly HairSample[]): 
   return {
     pigment: desaturateColor(
       scene,
-      limitBySides(scene, pigment, samples),
-      GREY_DESATURATION * greyFraction,
+      scaleRgb(limitBySides(scene, pigment, samples), isThin ? SPARSE_PIGMENT_GAIN : 1),
+      Math.max(GREY_DESATURATION * greyFraction, isThin ? SPARSE_DESATURATION : 0),
     ),
     grey: lerpRgb(scaleRgb(getWhite(scene), GREY_LUMINANCE), ownGrey, greyFraction),
     greyFraction,
