@@ -1,6 +1,6 @@
 import type { HairColor } from "../hair/hair-color";
 import type { BustMasks } from "./bust-occluder";
-import { AVERAGE_HAIRLINE, type Hairline } from "./hairline";
+import { AVERAGE_HAIRLINE, type Hairline } from "./scalp/hairline";
 import { AVERAGE_OVERHEAD_INTENSITY } from "./overhead-light";
 
 /** What a haircut adapts to, measured from the person's own hair before it is removed. */

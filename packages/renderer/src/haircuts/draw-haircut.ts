@@ -50,14 +50,15 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   const hairline = { ...traits.hairline, softness: style.hairlineSoftness ?? 1 };
   const hair = growStrands(scene, style, { ...traits, hairline });
 
-  const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
+  const pigment = scaleRgb(hairColor.pigment, style.pigmentBrightness ?? 1);
+  const meanColor = lerpRgb(pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
   const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
   applyAmbientOcclusion(hair, luminance);
   paintUnderlay(scene, hair, style, hairline, underlayColor);
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,
-    pigmentColor: correctSaturation(hairColor.pigment),
+    pigmentColor: correctSaturation(pigment),
     greyColor: hairColor.grey,
     litColor: hairColor.highlight,
     extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],

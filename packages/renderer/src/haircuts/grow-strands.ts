@@ -11,14 +11,14 @@ import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
 import type { BaldPerson } from "./bald-person";
 import { createBustOccluder, SHADOW_MARGIN_MM } from "./bust-occluder";
-import { emitBundles } from "./emit-bundle";
-import { emitCoils } from "./emit-coils";
-import { emitFlyaways, emitVellus } from "./emit-single-hairs";
-import { growGuides } from "./grow-guides";
-import type { Guide } from "./guide";
+import { emitBundles } from "./emission/emit-bundle";
+import { emitCoils } from "./emission/emit-coils";
+import { emitFlyaways, emitVellus } from "./emission/emit-single-hairs";
+import { growGuides } from "./guides/grow-guides";
+import type { Guide } from "./guides/guide";
 import type { HaircutStyle } from "./haircut-style";
-import { getCameraDirection } from "./scalp-plane";
-import { VisibilityGrid } from "./visibility-grid";
+import { getCameraDirection } from "./scalp/scalp-plane";
+import { VisibilityGrid } from "./emission/visibility-grid";
 
 /** `strands` and `occluder` are in the pixels of `viewport`, which encloses the hair. */
 export interface GrownHair {

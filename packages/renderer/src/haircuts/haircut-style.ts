@@ -142,6 +142,8 @@ export interface HaircutStyle {
   readonly hasBacking?: boolean;
   /** The x of a parting, along which the scalp shows. */
   readonly partingXMm?: number;
+  /** Multiplier of the person's colour, 1 by default; lower if only the darker roots remain. */
+  readonly pigmentBrightness?: number;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */
   readonly gloss: number;
   /** Darkening, 0 to 1, of the skin next to the hair. */

@@ -4,11 +4,11 @@ import { analyzeHair } from "../hair/analyze-hair";
 import { removeHair } from "../hair-removal/remove-hair";
 import { compositeImage } from "../image/compositor";
 import type { Scene } from "../scene/scene";
-import { measureSkullExcessMm } from "./crown-fit";
+import { measureSkullExcessMm } from "./guides/crown-fit";
 import { drawHaircut } from "./draw-haircut";
-import { fitHairline } from "./hairline";
+import { fitHairline } from "./scalp/hairline";
 import { estimateOverheadIntensity } from "./overhead-light";
-import { copyHairlineStrip } from "./own-hairline";
+import { copyHairlineStrip } from "./scalp/own-hairline";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
 /** Replaces the person's hair in `scene.photo`. Throws `RenderError` if it cannot be removed. */

@@ -11,9 +11,9 @@ import { createViewport, type Viewport } from "../scene/viewport";
 import { VERTEX_LAYOUT } from "../strands/strand-buffer";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
-import type { Hairline } from "./hairline";
-import { getBorderOffsetMm, getFollicleDensity, getPartingClosure } from "./scalp";
-import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp-plane";
+import type { Hairline } from "./scalp/hairline";
+import { getBorderOffsetMm, getFollicleDensity, getPartingClosure } from "./scalp/roots";
+import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
 
 const SCALP_PIXELS_PER_MM = 1;
 const SCALP_EDGE_SIGMA_PX = 0.6;

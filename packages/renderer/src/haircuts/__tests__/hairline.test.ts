@@ -9,7 +9,7 @@ import {
   getPolarAngleDeg,
   setFromPolar,
   type Hairline,
-} from "../hairline";
+} from "../scalp/hairline";
 import { MANNEQUIN } from "./fixtures";
 
 /** Fits the hairline to a mask that has hair above `lowestYMm`. */

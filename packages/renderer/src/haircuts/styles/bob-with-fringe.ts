@@ -1,4 +1,5 @@
 import type { DrapedShape, HaircutStyle, Section } from "../haircut-style";
+import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
@@ -91,6 +92,8 @@ const RIGHT_SHAPE: DrapedShape = {
   ],
 };
 
+const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
+
 const RIGHT_SIDE: Section = {
   bounds: [
     { normal: [1, 0, 0], offsetMm: 0 },
@@ -126,45 +129,7 @@ const LEFT_SIDE: Section = {
     { normal: [-1, 0, 0], offsetMm: 0 },
     { normal: [-1, 0, -1], offsetMm: -12 },
   ],
-  shape: { ...RIGHT_SHAPE, side: -1 },
-};
-
-/** Wide strands that close the shaded space behind the neck at little cost. */
-const RIGHT_NAPE: Section = {
-  bounds: [
-    { normal: [1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
-    { normal: [0, -1, 0], offsetMm: -45 },
-  ],
-  segmentCount: 14,
-  vellusLengthMm: 0,
-  levels: [
-    { guideCount: 40, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 300, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
-  ],
-  bundle: {
-    strandCount: 2,
-    widthMm: 0.7,
-    rootSpreadMm: 2,
-    tipSpreadMm: 1.6,
-    frizzMm: 1,
-    thinning: 0.1,
-  },
-  tone: [
-    [0, 0.7],
-    [200, 1.1],
-  ],
-  shape: RIGHT_SHAPE,
-};
-
-const LEFT_NAPE: Section = {
-  ...RIGHT_NAPE,
-  bounds: [
-    { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
-    { normal: [0, -1, 0], offsetMm: -45 },
-  ],
-  shape: { ...RIGHT_SHAPE, side: -1 },
+  shape: LEFT_SHAPE,
 };
 
 /** A triangle from the top of the head to the corners of the forehead. */
@@ -254,7 +219,13 @@ const FRINGE: Section = {
 
 /** A chin-length bob that turns under at the ends, with a fringe to the eyebrows. */
 export const BOB_WITH_FRINGE: HaircutStyle = {
-  sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE, FRINGE],
+  sections: [
+    LEFT_SIDE,
+    RIGHT_SIDE,
+    { ...LEFT_NAPE, shape: LEFT_SHAPE },
+    { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
+    FRINGE,
+  ],
   seed: 5,
   coverage: { coversEars: true, coversForehead: true, coversShoulders: false },
   fade: [

@@ -73,6 +73,7 @@ export const BUZZ_CUT: HaircutStyle = {
   ],
   scalpOpacity: 0.42,
   hairlineSoftness: 0.55,
+  pigmentBrightness: 0.8,
   coilyVariant: { gloss: 0.3 },
   gloss: 0.8,
   contactShadowStrength: 0.04,

@@ -1,4 +1,5 @@
 import type { DrapedShape, HaircutStyle, Section } from "../haircut-style";
+import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 
 const PARTING_X_MM = -14;
 
@@ -110,6 +111,8 @@ const RIGHT_SHAPE: DrapedShape = {
   ],
 };
 
+const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
+
 const RIGHT_SIDE: Section = {
   bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM }],
   segmentCount: 28,
@@ -139,45 +142,7 @@ const RIGHT_SIDE: Section = {
 const LEFT_SIDE: Section = {
   ...RIGHT_SIDE,
   bounds: [{ normal: [-1, 0, 0], offsetMm: -PARTING_X_MM }],
-  shape: { ...RIGHT_SHAPE, side: -1 },
-};
-
-/** Wide strands that close the shaded space behind the neck at little cost. */
-const RIGHT_NAPE: Section = {
-  bounds: [
-    { normal: [1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
-    { normal: [0, -1, 0], offsetMm: -45 },
-  ],
-  segmentCount: 14,
-  vellusLengthMm: 0,
-  levels: [
-    { guideCount: 40, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 300, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
-  ],
-  bundle: {
-    strandCount: 2,
-    widthMm: 0.7,
-    rootSpreadMm: 2,
-    tipSpreadMm: 1.6,
-    frizzMm: 1,
-    thinning: 0.1,
-  },
-  tone: [
-    [0, 0.7],
-    [200, 1.1],
-  ],
-  shape: RIGHT_SHAPE,
-};
-
-const LEFT_NAPE: Section = {
-  ...RIGHT_NAPE,
-  bounds: [
-    { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
-    { normal: [0, -1, 0], offsetMm: -45 },
-  ],
-  shape: { ...RIGHT_SHAPE, side: -1 },
+  shape: LEFT_SHAPE,
 };
 
 /** Fine hair that lies on the scalp beside the parting. */
@@ -254,7 +219,14 @@ const LEFT_ROOTS: Section = {
 
 /** Loose waves past the collarbone from an off-centre parting; the shortest layer frames the jaw. */
 export const LONG_LAYERS: HaircutStyle = {
-  sections: [LEFT_SIDE, RIGHT_SIDE, LEFT_NAPE, RIGHT_NAPE, LEFT_ROOTS, RIGHT_ROOTS],
+  sections: [
+    LEFT_SIDE,
+    RIGHT_SIDE,
+    { ...LEFT_NAPE, shape: LEFT_SHAPE },
+    { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
+    LEFT_ROOTS,
+    RIGHT_ROOTS,
+  ],
   seed: 3,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [

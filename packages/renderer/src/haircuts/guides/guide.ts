@@ -1,5 +1,5 @@
 import type { Vector3 } from "three";
-import type { Hairline } from "./hairline";
+import type { Hairline } from "../scalp/hairline";
 
 /** Standard normal deviations of a guide from its section's shape. */
 export interface Deviation {

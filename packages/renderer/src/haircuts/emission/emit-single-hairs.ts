@@ -1,13 +1,13 @@
 /** Hairs outside the bundles: vellus hairs soften the hairline, and flyaways break the silhouette. */
 import { MathUtils, Vector3 } from "three";
-import { sampleNormal } from "../math/random";
-import { evaluateCurve, lerp } from "../math/scalar";
-import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
+import { sampleNormal } from "../../math/random";
+import { evaluateCurve, lerp } from "../../math/scalar";
+import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
 import { sampleGreyAmount, setRandomNormal, type Emitter } from "./emitter";
-import { findNearestGuide, type Guide } from "./guide";
-import type { Section } from "./haircut-style";
-import { getPolarAngleDeg, setFromPolar } from "./hairline";
-import { getFollicleDensity, isWithinBounds } from "./scalp";
+import { findNearestGuide, type Guide } from "../guides/guide";
+import type { Section } from "../haircut-style";
+import { getPolarAngleDeg, setFromPolar } from "../scalp/hairline";
+import { getFollicleDensity, isWithinBounds } from "../scalp/roots";
 
 interface HairKind {
   readonly segmentCount: number;
@@ -32,9 +32,12 @@ const POLAR_OFFSET_DEG = 1.5;
 const POLAR_SIGMA_DEG = 2.6;
 const MIN_VELLUS_WIDTH_MM = 0.04;
 const MAX_VELLUS_WIDTH_MM = 0.1;
+/** Relative length of the vellus hairs nearest to the face. */
+const FIRST_VELLUS_LENGTH = 0.4;
 /** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
 const VELLUS_FLATTENING = 0.6;
 const FLYAWAY_WIDTH_MM = 0.085;
+const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 2.4 };
 /** Largest slope at which a flyaway leaves its guide. */
 const FLYAWAY_LIFT = 0.25;
 
@@ -85,7 +88,8 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
     step.addScaledVector(root, -VELLUS_FLATTENING * step.dot(root));
     getSkullPoint(root, 0, position);
     const density = getFollicleDensity(hairline, root);
-    const lengthMm = section.vellusLengthMm * lerp(0.4, 1, density) * (0.5 + random());
+    const lengthMm =
+      section.vellusLengthMm * lerp(FIRST_VELLUS_LENGTH, 1, density) * (0.5 + random());
     const widthMm =
       lerp(MIN_VELLUS_WIDTH_MM, MAX_VELLUS_WIDTH_MM, density) * evaluateCurve(fade, position.y);
     strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
@@ -113,7 +117,8 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
       emitter,
       section,
       FLYAWAY,
-      flyaways.lengthMm * (0.4 + 2 * random() * random()),
+      flyaways.lengthMm *
+        lerp(FLYAWAY_LENGTH_RANGE.min, FLYAWAY_LENGTH_RANGE.max, random() * random()),
       FLYAWAY_WIDTH_MM,
     );
   }

@@ -1,12 +1,12 @@
 /** Hierarchical clumping: each level's guides inherit from, and converge on, those of the coarser one. */
 import { Vector3 } from "three";
-import { createRandom, sampleNormal, type Random } from "../math/random";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { createRandom, sampleNormal, type Random } from "../../math/random";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import { applyFrizz } from "./frizz";
 import { findNearestGuide, type Deviation, type GrowthContext, type Guide } from "./guide";
-import type { ClumpLevel, Section } from "./haircut-style";
-import { AVERAGE_HAIRLINE } from "./hairline";
-import { getFollicleDensity, isWithinBounds, sampleRoots } from "./scalp";
+import type { ClumpLevel, Section } from "../haircut-style";
+import { AVERAGE_HAIRLINE } from "../scalp/hairline";
+import { getFollicleDensity, isWithinBounds, sampleRoots } from "../scalp/roots";
 import { createCombTracer } from "./trace-combed";
 import { createDrapeTracer } from "./trace-draped";
 

@@ -1,10 +1,10 @@
 /** Where hair grows. A root is a unit direction from the skull's centre. */
 import { Vector3, type Vector3Like } from "three";
-import { sampleNoise2D } from "../math/noise";
-import type { Random } from "../math/random";
-import { lerp, smoothstep } from "../math/scalar";
-import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
-import type { HalfSpace } from "./haircut-style";
+import { sampleNoise2D } from "../../math/noise";
+import type { Random } from "../../math/random";
+import { lerp, smoothstep } from "../../math/scalar";
+import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
+import type { HalfSpace } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 
 /** Distances from the hairline between which the hair thickens. */
@@ -21,6 +21,9 @@ const BORDER_WAVE_MM = 1.3;
 const BORDER_WAVE_FREQUENCY = 4;
 /** Toward the crown, the two sides of a parting interleave over this width. */
 const CROWN_OVERLAP_MM = 22;
+/** The z of the roots between which a parting closes. */
+const OPEN_PARTING_Z = 0.45;
+const CLOSED_PARTING_Z = -0.2;
 const MAX_ATTEMPTS_PER_ROOT = 200;
 
 const offset = new Vector3();
@@ -43,7 +46,7 @@ export function getBorderOffsetMm({ y, z }: Vector3Like): number {
 
 /** Returns 0 at the forehead, where a parting is open, and 1 at the crown, where hair closes it. */
 export function getPartingClosure(root: Vector3Like): number {
-  return smoothstep(0.45, -0.2, root.z);
+  return smoothstep(OPEN_PARTING_Z, CLOSED_PARTING_Z, root.z);
 }
 
 export function isWithinBounds(

@@ -3,13 +3,13 @@
  * degrees the image's right), the angle from that axis at which the hair begins.
  */
 import { MathUtils, Vector3, type Vector3Like } from "three";
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
-import { samplePlane } from "../image/plane";
-import { sampleNoise2D } from "../math/noise";
-import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { getSkullPoint } from "../scene/skull";
-import type { Viewport } from "../scene/viewport";
+import type { HairAnalysis } from "../../hair/analyze-hair";
+import { blurPlane } from "../../image/blur";
+import { samplePlane } from "../../image/plane";
+import { sampleNoise2D } from "../../math/noise";
+import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { getSkullPoint } from "../../scene/skull";
+import type { Viewport } from "../../scene/viewport";
 
 export interface Hairline {
   /** For each whole degree of bearing, from -180 to 180. */

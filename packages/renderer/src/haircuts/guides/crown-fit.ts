@@ -1,9 +1,9 @@
 /** Lowers the hair on a head that is shorter than the generic skull, so that it does not tower. */
 import type { Vector3Like } from "three";
-import type { Bust } from "../hair/bust";
-import { measureCrownY } from "../hair/hairline";
-import { clamp } from "../math/scalar";
-import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../scene/skull";
+import type { Bust } from "../../hair/bust";
+import { measureCrownY } from "../../hair/hairline";
+import { clamp } from "../../math/scalar";
+import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
 
 /** Even flat hair adds this much to the outline of a head. */
 const OWN_HAIR_THICKNESS_MM = 9;

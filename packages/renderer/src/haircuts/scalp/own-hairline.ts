@@ -1,14 +1,14 @@
 /** Carries the photographed hairline, with its fine hairs and shading, over to the new haircut. */
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
-import type { Image } from "../image/image";
-import { readImage } from "../image/photo";
-import type { Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import type { Scene } from "../scene/scene";
-import { createViewport, type Viewport } from "../scene/viewport";
-import type { HaircutStyle } from "./haircut-style";
+import type { HairAnalysis } from "../../hair/analyze-hair";
+import { blurPlane } from "../../image/blur";
+import type { Image } from "../../image/image";
+import { readImage } from "../../image/photo";
+import type { Plane } from "../../image/plane";
+import { resamplePlane } from "../../image/resample";
+import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import type { Scene } from "../../scene/scene";
+import { createViewport, type Viewport } from "../../scene/viewport";
+import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
 

@@ -1,11 +1,11 @@
 /** Occlusion culling: a voxel grid of the hair between the camera and each point, built from the guides. */
 import { Vector3 } from "three";
-import { getPixelIndex } from "../image/plane";
-import { clamp } from "../math/scalar";
-import { projectToImage } from "../scene/head";
-import type { Viewport } from "../scene/viewport";
-import type { Occluder } from "../strands/rasterize-strands";
-import type { Guide } from "./guide";
+import { getPixelIndex } from "../../image/plane";
+import { clamp } from "../../math/scalar";
+import { projectToImage } from "../../scene/head";
+import type { Viewport } from "../../scene/viewport";
+import type { Occluder } from "../../strands/rasterize-strands";
+import type { Guide } from "../guides/guide";
 
 const CELL_MM = 3;
 const SLICE_MM = 10;

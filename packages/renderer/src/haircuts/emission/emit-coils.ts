@@ -1,12 +1,12 @@
 /** Coily hair: short helices scattered along the guides, mostly near the tips, where they are seen. */
 import { Vector3 } from "three";
-import { sampleNormal } from "../math/random";
-import { lerp } from "../math/scalar";
-import { applyCoil } from "../strands/coil";
+import { sampleNormal } from "../../math/random";
+import { lerp } from "../../math/scalar";
+import { applyCoil } from "../../strands/coil";
 import { sampleGreyAmount, setRandomNormal, type Emitter } from "./emitter";
-import type { Guide } from "./guide";
-import type { Coils } from "./haircut-style";
-import { getFollicleDensity } from "./scalp";
+import type { Guide } from "../guides/guide";
+import type { Coils } from "../haircut-style";
+import { getFollicleDensity } from "../scalp/roots";
 
 const TURN_COUNT = 1.5;
 const POINT_COUNT = 8;

@@ -1,10 +1,10 @@
 import { Vector3 } from "three";
-import { generatePlane, type Plane } from "../image/plane";
-import { FAR_DEPTH } from "../raster/triangles";
-import type { Head } from "../scene/head";
-import { renderSkullDepth } from "../scene/head-depth";
-import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../scene/skull";
-import type { BoundsMm, Viewport } from "../scene/viewport";
+import { generatePlane, type Plane } from "../../image/plane";
+import { FAR_DEPTH } from "../../raster/triangles";
+import type { Head } from "../../scene/head";
+import { renderSkullDepth } from "../../scene/head-depth";
+import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
+import type { BoundsMm, Viewport } from "../../scene/viewport";
 
 export const SCALP_BOUNDS_MM: BoundsMm = { x: [-94, 94], y: [-10, 145], z: [-130, 50] };
 

@@ -1,14 +1,16 @@
 /** Short hair: a Bézier arch over the scalp, along a comb field of normalized radial basis functions. */
 import { MathUtils, Vector3 } from "three";
-import { evaluateCurve } from "../math/scalar";
-import { getSkullDirection, getSkullPoint } from "../scene/skull";
+import { evaluateCurve } from "../../math/scalar";
+import { getSkullDirection, getSkullPoint } from "../../scene/skull";
 import { fitHeightMm } from "./crown-fit";
 import type { Deviation, GrowthContext } from "./guide";
-import type { CombedShape } from "./haircut-style";
+import type { CombedShape } from "../haircut-style";
 
 /** A comb point's weight falls to 1/e at about 20 degrees from it. */
 const KERNEL_CONCENTRATION = 16;
 const SCALP_RADIUS_MM = 90;
+/** Position of the arch's third control point, as a share of the reach. */
+const TIP_CONTROL_TRAVEL = 0.6;
 /** Share of a lock's turn that already applies at its root. */
 const ROOT_TURN_SHARE = 0.4;
 /** A lock's length deviation moves its cut by this much per unit of `reachSigma`. */
@@ -64,7 +66,7 @@ function traceArch(points: Float32Array, root: Vector3, comb: Comb, extent: numb
   getSkullPoint(position.copy(root), 0, point).toArray(points);
   for (let index = 1; index <= segmentCount; index++) {
     const fraction = (extent * index) / segmentCount;
-    const travel = evaluateBezier(comb.rootLean / 3, 0.6, 1, fraction);
+    const travel = evaluateBezier(comb.rootLean / 3, TIP_CONTROL_TRAVEL, 1, fraction);
     heading.lerpVectors(comb.rootDirection, comb.tipDirection, fraction).projectOnPlane(position);
     const turnRad = comb.turnRad * (ROOT_TURN_SHARE + fraction);
     heading.addScaledVector(point.crossVectors(position, heading), turnRad).normalize();

@@ -1,9 +1,9 @@
 import type { Vector3 } from "three";
-import { sampleNormal, type Random } from "../math/random";
-import { clamp, lerp, type Curve } from "../math/scalar";
-import type { StrandBuffer } from "../strands/strand-buffer";
-import type { Guide } from "./guide";
-import type { Hairline } from "./hairline";
+import { sampleNormal, type Random } from "../../math/random";
+import { clamp, lerp, type Curve } from "../../math/scalar";
+import type { StrandBuffer } from "../../strands/strand-buffer";
+import type { Guide } from "../guides/guide";
+import type { Hairline } from "../scalp/hairline";
 import type { VisibilityGrid } from "./visibility-grid";
 
 /** What every kind of strand needs to be added to a haircut. */

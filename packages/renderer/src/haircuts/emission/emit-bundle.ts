@@ -1,11 +1,11 @@
 /** Expands a guide into a bundle of strands, each with its own path, length, colour and gloss. */
-import { sampleNormal, type Random } from "../math/random";
-import { evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import { sampleNormal, type Random } from "../../math/random";
+import { evaluateCurve, lerp, smoothstep } from "../../math/scalar";
 import { sampleGreyAmount, type Emitter } from "./emitter";
-import { applyFrizz } from "./frizz";
-import { measureDistances, type Guide } from "./guide";
-import type { Section, StrandBundle } from "./haircut-style";
-import { getFollicleDensity } from "./scalp";
+import { applyFrizz } from "../guides/frizz";
+import { measureDistances, type Guide } from "../guides/guide";
+import type { Section, StrandBundle } from "../haircut-style";
+import { getFollicleDensity } from "../scalp/roots";
 
 const STRAND_TONE_SIGMA = 0.3;
 /** Share of the strands that wander from their bundle as single hairs, and their multipliers. */

@@ -1,12 +1,12 @@
 /** Long hair: an arc from the root over the skull, then a fall that is lofted between profiles. */
 import { MathUtils, Vector3 } from "three";
-import { sampleNoise2D } from "../math/noise";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { getSkullPoint, SKULL_CENTER_MM } from "../scene/skull";
+import { sampleNoise2D } from "../../math/noise";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
 import { fitHeightMm } from "./crown-fit";
 import type { Deviation, GrowthContext } from "./guide";
-import type { DrapedShape, FallProfile } from "./haircut-style";
-import { setFromPolar } from "./hairline";
+import type { DrapedShape, FallProfile } from "../haircut-style";
+import { setFromPolar } from "../scalp/hairline";
 
 const SCALP_RADIUS_MM = 95;
 /** Distance over which a strand rises from its root to the root lift. */

@@ -1,6 +1,6 @@
 /** Smooth random bends along a polyline, read from a table of simplex noise. */
-import { sampleNoise2D } from "../math/noise";
-import type { Random } from "../math/random";
+import { sampleNoise2D } from "../../math/noise";
+import type { Random } from "../../math/random";
 
 const TABLE_LENGTH = 16384;
 const SAMPLES_PER_WAVE = 64;

@@ -1,0 +1,139 @@
+/** The sections of the textured crop on coily hair: short twists over clipped sides. */
+import type { Section } from "../haircut-style";
+
+/** Height above the skull's centre at which the twists begin. */
+const RIDGE_HEIGHT_MM = 50;
+
+export const COILY_SIDES: Section = {
+  bounds: [{ normal: [0, -1, 0], offsetMm: -RIDGE_HEIGHT_MM }],
+  segmentCount: 1,
+  vellusLengthMm: 3,
+  levels: [
+    { guideCount: 200, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 3000, attraction: 0, variation: 0.7, frizzMm: 0, toneSigma: 0.25 },
+  ],
+  bundle: {
+    strandCount: 3,
+    widthMm: 0.22,
+    rootSpreadMm: 1.2,
+    tipSpreadMm: 0.6,
+    frizzMm: 0.6,
+    thinning: 0.6,
+  },
+  tone: [
+    [0, 0.75],
+    [8, 0.95],
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: true,
+    turnSigmaDeg: 80,
+    reachSigma: 0.2,
+    heightSigma: 0.1,
+    points: [
+      {
+        azimuthDeg: 85,
+        elevationDeg: 40,
+        reachMm: 6,
+        archHeightMm: 4,
+        tipHeightMm: 6,
+        rootLean: 1,
+        rootDirection: [0, 1, 0],
+        tipDirection: [0, 1, 0],
+      },
+      {
+        azimuthDeg: 85,
+        elevationDeg: 18,
+        reachMm: 4,
+        archHeightMm: 1.5,
+        tipHeightMm: 2,
+        rootLean: 1,
+        rootDirection: [0, -1, 0],
+        tipDirection: [0, -1, 0],
+      },
+      {
+        azimuthDeg: 85,
+        elevationDeg: -8,
+        reachMm: 2,
+        archHeightMm: 0.7,
+        tipHeightMm: 1,
+        rootLean: 1,
+        rootDirection: [0, -1, 0],
+        tipDirection: [0, -1, 0],
+      },
+    ],
+  },
+};
+
+export const COILY_TOP: Section = {
+  bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
+  segmentCount: 2,
+  vellusLengthMm: 4,
+  coils: { countPerGuide: 6, radiusMm: 1.3, periodMm: 2.4, spreadMm: 0.9, widthMm: 0.15 },
+  flyaways: { count: 200, lengthMm: 6 },
+  levels: [
+    { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.14 },
+    { guideCount: 2200, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
+  ],
+  bundle: {
+    strandCount: 2,
+    widthMm: 0.14,
+    rootSpreadMm: 1.2,
+    tipSpreadMm: 1,
+    frizzMm: 1.4,
+    thinning: 0.6,
+  },
+  tone: [
+    [0, 0.6],
+    [20, 0.8],
+  ],
+  shape: {
+    kind: "combed",
+    isMirrored: true,
+    turnSigmaDeg: 40,
+    reachSigma: 0.3,
+    heightSigma: 0.1,
+    points: [
+      {
+        azimuthDeg: 0,
+        elevationDeg: 40,
+        reachMm: 5,
+        archHeightMm: 6,
+        tipHeightMm: 11,
+        rootLean: 1,
+        rootDirection: [0, 0, 1],
+        tipDirection: [0, 0, 1],
+      },
+      {
+        azimuthDeg: 0,
+        elevationDeg: 75,
+        reachMm: 5,
+        archHeightMm: 9,
+        tipHeightMm: 18,
+        rootLean: 1,
+        rootDirection: [0, 0, 1],
+        tipDirection: [0, 0, 1],
+      },
+      {
+        azimuthDeg: 85,
+        elevationDeg: 55,
+        reachMm: 4,
+        archHeightMm: 9,
+        tipHeightMm: 18,
+        rootLean: 1,
+        rootDirection: [0, 1, 0.5],
+        tipDirection: [0, 1, 0.5],
+      },
+      {
+        azimuthDeg: 80,
+        elevationDeg: 30,
+        reachMm: 4,
+        archHeightMm: 5,
+        tipHeightMm: 9,
+        rootLean: 1,
+        rootDirection: [0, 1, 0],
+        tipDirection: [0, 1, 0],
+      },
+    ],
+  },
+};
