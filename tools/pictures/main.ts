@@ -7,7 +7,8 @@ import {
   FRAME_LOOK_IDS,
   HAIRCUT_LOOK_IDS,
 } from "@facewise/contract";
-import { measureFace, toNormalizedPoint, type PixelPoint } from "@facewise/face";
+import { analyzeFace, detectFace } from "@facewise/face";
+import { loadFaceModels, readPhoto } from "@facewise/face/node";
 import { createMannequinRenderer, renderFramePicture } from "@facewise/renderer";
 import { format, resolveConfig } from "prettier";
 import sharp from "sharp";
@@ -52,23 +53,21 @@ async function writeHaircutPictures(): Promise<void> {
   }
 }
 
-/** A `FaceOverlay` is the measured geometry with each point normalized. */
-async function serializeOverlay(landmarks: readonly PixelPoint[]): Promise<string> {
-  const size = { imageWidth: ILLUSTRATION_FRAMING.width, imageHeight: ILLUSTRATION_FRAMING.height };
-  const normalizePoint = (point: PixelPoint) =>
-    toNormalizedPoint(point, size).map((value) => Number(value.toFixed(OVERLAY_DECIMAL_COUNT)));
-  const entries = Object.entries(measureFace(landmarks).geometry).map(([name, points]) => [
-    name,
-    points.map(normalizePoint),
-  ]);
-  const formatOptions = { ...(await resolveConfig(ASSET_DIRECTORY)), parser: "json" };
-  return format(JSON.stringify(Object.fromEntries(entries)), formatOptions);
+/** Returns the JSON of the `FaceOverlay` that the app's own analysis gives for `picture`. */
+async function measureOverlay(picture: Buffer): Promise<string> {
+  const outcome = analyzeFace(await detectFace(await readPhoto(picture), await loadFaceModels()));
+  if (outcome.status !== "ok") throw new Error(`Mannequin analysis has status=${outcome.status}`);
+  const json = JSON.stringify(outcome.overlay, (_, value: unknown) =>
+    typeof value === "number" ? Number(value.toFixed(OVERLAY_DECIMAL_COUNT)) : value,
+  );
+  return format(json, { ...(await resolveConfig(ASSET_DIRECTORY)), parser: "json" });
 }
 
 async function writeIllustrations(): Promise<void> {
   const renderer = createMannequinRenderer(ILLUSTRATION_FRAMING);
   const haircutId = "haircut-side-part-quiff";
-  await writeAsset("illustrations/mannequin.jpg", await renderer.renderPicture({ haircutId }));
+  const picture = await renderer.renderPicture({ haircutId });
+  await writeAsset("illustrations/mannequin.jpg", picture);
   const styledPicture = await renderer.renderPicture({
     haircutId,
     beardId: "beard-heavy-stubble",
@@ -76,10 +75,7 @@ async function writeIllustrations(): Promise<void> {
   });
   await writeAsset("illustrations/mannequin-styled.jpg", styledPicture);
 
-  await writeAsset(
-    "illustrations/mannequin-overlay.json",
-    await serializeOverlay(renderer.landmarks),
-  );
+  await writeAsset("illustrations/mannequin-overlay.json", await measureOverlay(picture));
 }
 
 await writeFramePictures();

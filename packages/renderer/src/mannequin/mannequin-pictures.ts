@@ -1,6 +1,5 @@
 /** The app's catalogue pictures and illustrations. */
 import type { BeardLookId, FinishId, FrameLookId, HaircutLookId } from "@facewise/contract";
-import type { PixelPoint } from "@facewise/face";
 import { renderFrame } from "../frames/render-frame";
 import { encodePhoto } from "../image/codec";
 import { createMannequin, type MannequinFraming } from "./mannequin";
@@ -13,8 +12,6 @@ interface MannequinLooks {
 }
 
 interface MannequinRenderer {
-  /** The 468 landmarks in the pixels of each picture. */
-  readonly landmarks: readonly PixelPoint[];
   /** Returns a JPEG. */
   renderPicture(looks: MannequinLooks): Promise<Buffer>;
 }
@@ -23,7 +20,6 @@ interface MannequinRenderer {
 export function createMannequinRenderer(framing: MannequinFraming): MannequinRenderer {
   const baldMannequin = createMannequin(framing);
   return {
-    landmarks: baldMannequin.scene.head.imagePoints.map(({ x, y, z }) => ({ x, y, z: -z })),
     async renderPicture({ beardId, haircutId, frame }) {
       const mannequin = cloneMannequin(baldMannequin);
       if (beardId) await drawMannequinBeard(mannequin, beardId);
