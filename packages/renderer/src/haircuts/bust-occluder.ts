@@ -20,7 +20,7 @@ export interface BustMasks {
 /** The viewport needs this much room around the hair. Shadows fade out within it. */
 export const SHADOW_MARGIN_MM = 24;
 
-const EAR_POSITION_MM = { x: 80, y: 10, z: -22 };
+const EAR_POSITION_MM = { x: 80, y: 10, z: -8 };
 const NECK_POSITION_MM = { y: -90, z: -48 };
 const EARLOBE_Y_MM = -45;
 /** The skull, on which sideburns grow, lies up to this far beneath the face mesh. */
@@ -28,7 +28,7 @@ const SIDEBURN_DEPTH_MM = 10;
 /** The chest comes forward by this much per millimetre below the neck. */
 const CHEST_SLOPE = 0.3;
 /** Hanging hair fades in over the edge of the jaw and the neck, which lies in its shade. */
-const SHADED_EDGE_SIGMA_MM = 2.5;
+const SHADED_EDGE_SIGMA_MM = 1.7;
 const SHADED_EDGE_THRESHOLD = 0.4;
 
 function createSilhouette({ viewport, silhouette, ears }: BustMasks, coversEars: boolean): Plane {

@@ -8,7 +8,7 @@ import { resamplePlane, resizePlane } from "../image/resample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { createViewport, type Viewport } from "../scene/viewport";
-import { VERTEX_LAYOUT } from "../strands/strand-buffer";
+import { sampleCoverage } from "../strands/coverage-samples";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
@@ -21,8 +21,8 @@ const PARTING_HALF_WIDTH_MM = 10;
 const PARTING_OPACITY = 0.05;
 
 const BACKING_CELL_MM = 3;
-/** A cell with this many vertices is inside the hair; a flyaway alone has fewer. */
-const FULL_CELL_VERTEX_COUNT = 5;
+/** A cell is inside the hair once strands cover this share of it. */
+const FULL_CELL_COVERAGE = 0.3;
 const EROSION_SIGMA_MM = 5;
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
 const FILL_RANGE = { min: 0.85, max: 0.99 };
@@ -50,7 +50,6 @@ function computeScalpAlpha(
 }
 
 function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane {
-  const { vertices, vertexCount } = strands;
   const cellPx = BACKING_CELL_MM * viewport.head.pixelsPerMm;
   const occupancy = createPlane({
     width: Math.ceil(viewport.width / cellPx) | 0,
@@ -58,14 +57,14 @@ function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane 
   });
   const scaleX = occupancy.width / viewport.width;
   const scaleY = occupancy.height / viewport.height;
-  for (let index = 0; index < vertexCount; index++) {
-    const offset = index * VERTEX_LAYOUT.stride;
-    const cellIndex = getPixelIndex(
-      occupancy,
-      vertices[offset] * scaleX,
-      vertices[offset + 1] * scaleY,
+  const { values } = sampleCoverage(strands, cellPx / 2);
+  const fullCellAreaPx = FULL_CELL_COVERAGE * cellPx * cellPx;
+  for (let offset = 0; offset < values.length; offset += 4) {
+    const index = getPixelIndex(occupancy, values[offset] * scaleX, values[offset + 1] * scaleY);
+    occupancy.data[index] = Math.min(
+      1,
+      occupancy.data[index] + values[offset + 3] / fullCellAreaPx,
     );
-    occupancy.data[cellIndex] = Math.min(1, occupancy.data[cellIndex] + 1 / FULL_CELL_VERTEX_COUNT);
   }
   // Hair behind the person is culled, so the person also counts as occupied.
   const filled = generatePlane(occupancy, (index, column, row) =>

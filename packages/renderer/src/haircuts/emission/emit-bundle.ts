@@ -1,4 +1,5 @@
 /** Expands a guide into a bundle of strands, each with its own path, length, colour and gloss. */
+import { sampleNoise2D } from "../../math/noise";
 import { sampleNormal, type Random } from "../../math/random";
 import { evaluateCurve, lerp, smoothstep } from "../../math/scalar";
 import { sampleGreyAmount, type Emitter } from "./emitter";
@@ -23,7 +24,16 @@ const SEGMENTS_PER_BEND = 5;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const STRAND_HIGHLIGHT_SIGMA = 0.03;
-const NAPE_EXPOSURE = 0.5;
+/** Exposure in the shaded box around the jaw and the neck, and the soft faces of that box. */
+const SHADE_EXPOSURE = 0.5;
+const SHADE_SIDE_MM = { inner: 68, outer: 92 };
+const SHADE_TOP_MM = { inner: 30, outer: 90 };
+const SHADE_BOTTOM_MM = { inner: -90, outer: -160 };
+const SHADE_FRONT_MM = { inner: 10, outer: 50 };
+/** Patches of lighter and darker hair that span several locks. */
+const MOTTLE_AMPLITUDE = 0.3;
+const MOTTLE_WIDTH_MM = 50;
+const MOTTLE_HEIGHT_MM = 80;
 
 const distancesMm: number[] = [];
 const isEmitted: boolean[] = [];
@@ -34,16 +44,16 @@ const exposures: number[] = [];
 /** Hair between the jaw, the neck and the outer hair receives little ambient light. */
 function getExposure(x: number, y: number, z: number): number {
   const openness = Math.max(
-    smoothstep(68, 92, Math.abs(x)),
-    smoothstep(30, 90, y),
-    smoothstep(-90, -160, y),
-    smoothstep(10, 50, z),
+    smoothstep(SHADE_SIDE_MM.inner, SHADE_SIDE_MM.outer, Math.abs(x)),
+    smoothstep(SHADE_TOP_MM.inner, SHADE_TOP_MM.outer, y),
+    smoothstep(SHADE_BOTTOM_MM.inner, SHADE_BOTTOM_MM.outer, y),
+    smoothstep(SHADE_FRONT_MM.inner, SHADE_FRONT_MM.outer, z),
   );
-  return lerp(NAPE_EXPOSURE, 1, openness);
+  return lerp(SHADE_EXPOSURE, 1, openness);
 }
 
 /** Fills the per-point arrays that all strands of the bundle share. */
-function prepareBundle(emitter: Emitter, section: Section, { root, points }: Guide): void {
+function prepareBundle(emitter: Emitter, section: Section, { root, points, logTone }: Guide): void {
   const density = getFollicleDensity(emitter.hairline, root);
   const rootWidth = lerp(HAIRLINE_WIDTH_FRACTION, 1, density ** 3);
   const thickness = evaluateCurve(emitter.fade, points[1]);
@@ -53,8 +63,12 @@ function prepareBundle(emitter: Emitter, section: Section, { root, points }: Gui
     const taper = lerp(1, TIP_WIDTH_FRACTION, fraction * fraction * fraction);
     widths[index] =
       thickness * taper * Math.min(1, rootWidth + distancesMm[index] / THICKENING_DISTANCE_MM);
-    tones[index] = evaluateCurve(section.tone, distancesMm[index]) ** emitter.toneContrast;
-    exposures[index] = getExposure(points[index * 3], points[index * 3 + 1], points[index * 3 + 2]);
+    const x = points[index * 3];
+    const y = points[index * 3 + 1];
+    const mottle =
+      1 + MOTTLE_AMPLITUDE * sampleNoise2D(x / MOTTLE_WIDTH_MM + logTone, y / MOTTLE_HEIGHT_MM);
+    tones[index] = mottle * evaluateCurve(section.tone, distancesMm[index]) ** emitter.toneContrast;
+    exposures[index] = getExposure(x, y, points[index * 3 + 2]);
   }
 }
 

@@ -81,10 +81,12 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
   let parents: Guide[] = [];
   return section.levels.map((level, levelIndex) => {
     const random = createRandom(seed + levelIndex);
-    const rootContext = levelIndex === section.levels.length - 1 ? context : AVERAGE_PERSON;
+    const isFinestLevel = levelIndex === section.levels.length - 1;
+    const rootContext = isFinestLevel ? context : AVERAGE_PERSON;
     const bendCount = ((levelIndex + 1) * segmentCount) / SEGMENTS_PER_BEND;
     const roots = sampleRoots(
       level.guideCount,
+      isFinestLevel ? "even" : "random",
       (root) => getRootWeight(section, rootContext, root, random),
       random,
     );

@@ -25,6 +25,8 @@ const CROWN_OVERLAP_MM = 22;
 const OPEN_PARTING_Z = 0.45;
 const CLOSED_PARTING_Z = -0.2;
 const MAX_ATTEMPTS_PER_ROOT = 200;
+/** Increments of the R2 sequence (Roberts 2018). */
+const R2_STEPS = [0.7548776662466927, 0.5698402909980532];
 
 const offset = new Vector3();
 const normal = new Vector3();
@@ -63,21 +65,27 @@ export function isWithinBounds(
   );
 }
 
-/** Rejection sampling: returns up to `count` roots, distributed in proportion to `getWeight` (0 to 1). */
+/**
+ * Rejection sampling: returns up to `count` roots, distributed in proportion to `getWeight` (0 to 1).
+ * Even `spacing` draws the candidates from a low-discrepancy sequence, which leaves no bald spots.
+ */
 export function sampleRoots(
   count: number,
+  spacing: "even" | "random",
   getWeight: (root: Vector3) => number,
   random: Random,
 ): Vector3[] {
   const roots: Vector3[] = [];
   const root = new Vector3();
-  for (
-    let attempt = 0;
-    roots.length < count && attempt < count * MAX_ATTEMPTS_PER_ROOT;
-    attempt++
-  ) {
-    root.set(2 * random() - 1, 2 * random() - 1, 2 * random() - 1);
-    if (root.lengthSq() <= 1 && random() < getWeight(root.normalize())) roots.push(root.clone());
+  for (let index = 0; roots.length < count && index < count * MAX_ATTEMPTS_PER_ROOT; index++) {
+    if (spacing === "even") {
+      const polarRad = Math.acos(2 * ((index * R2_STEPS[0]) % 1) - 1);
+      root.setFromSphericalCoords(1, polarRad, 2 * Math.PI * ((index * R2_STEPS[1]) % 1));
+    } else {
+      root.set(2 * random() - 1, 2 * random() - 1, 2 * random() - 1);
+      if (root.lengthSq() > 1) continue;
+    }
+    if (random() < getWeight(root.normalize())) roots.push(root.clone());
   }
   return roots;
 }

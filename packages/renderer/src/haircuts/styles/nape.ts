@@ -4,20 +4,20 @@ import type { Section } from "../haircut-style";
 export const RIGHT_NAPE: Omit<Section, "shape"> = {
   bounds: [
     { normal: [1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
+    { normal: [0, 0, -1], offsetMm: 18 },
     { normal: [0, -1, 0], offsetMm: -45 },
   ],
   segmentCount: 14,
   vellusLengthMm: 0,
   levels: [
-    { guideCount: 40, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 300, attraction: 0.4, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
+    { guideCount: 40, attraction: 0, variation: 0.5, frizzMm: 3, toneSigma: 0.3 },
+    { guideCount: 300, attraction: 0.15, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
   ],
   bundle: {
     strandCount: 2,
     widthMm: 0.7,
     rootSpreadMm: 2,
-    tipSpreadMm: 1.6,
+    tipSpreadMm: 2,
     frizzMm: 1,
     thinning: 0.1,
   },
@@ -31,7 +31,7 @@ export const LEFT_NAPE: Omit<Section, "shape"> = {
   ...RIGHT_NAPE,
   bounds: [
     { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 0 },
+    { normal: [0, 0, -1], offsetMm: 18 },
     { normal: [0, -1, 0], offsetMm: -45 },
   ],
 };
