@@ -1,4 +1,5 @@
 import type { FinishId, LookId } from "@facewise/contract";
+import sharp from "sharp";
 import { drawLook } from "./draw-look";
 import { encodePhoto } from "./image/codec";
 import { loadSceneModels, readScene } from "./scene/read-scene";
@@ -21,6 +22,8 @@ export interface Renderer {
 
 /** Loads the models. Call it once per thread and keep the result. */
 export async function createRenderer(): Promise<Renderer> {
+  // The operation cache of libvips would keep photos in memory after their render.
+  sharp.cache(false);
   const models = await loadSceneModels();
   return {
     async renderLook({ photo, promptKey, finishId }) {

@@ -15,56 +15,67 @@ export interface Ear {
   readonly isVisible: boolean;
 }
 
+interface Probe {
+  /** Outward from the head. */
+  readonly columnsMm: readonly number[];
+  readonly rowsMm: readonly number[];
+}
+
 /** Relative to the temple landmark, with x pointing away from the head. */
 const REST_OFFSET_MM = { x: 7, z: -26 };
 const AVERAGE_TOP_Y_MM = 7;
-const TOP_CANDIDATES_Y_MM = createRange(-14, 24, 1);
-const PROBE_OFFSETS_X_MM = createRange(1, 9, 2);
-/** Skin is compared over this height below and above a candidate. */
-const PROBE_HEIGHT_MM = 10;
-const DEVIATION_COST_PER_MM = 0.013;
+const TOP_PROBE: Probe = { columnsMm: createRange(0, 8, 2), rowsMm: createRange(-24, 34, 1) };
+const BODY_PROBE: Probe = { columnsMm: createRange(-3, 3, 2), rowsMm: createRange(-28, -2, 2) };
+const COMPARED_ROW_COUNT = 10;
+const DEVIATION_COST_PER_SQUARE_MM = 0.0018;
 /** The helix rises this far above the point where the ear joins the head. */
 const HELIX_HEIGHT_MM = 4;
-const MIN_VISIBLE_SKIN_SHARE = 0.4;
+const MIN_VISIBLE_SKIN_SHARE = 0.5;
 /** Keeps the temple off the backdrop when a close camera hides the ear behind the face. */
 const HIDDEN_EAR_INSET_MM = 3;
 
-function locateEar({ photo, skinColor }: Scene, camera: FrameCamera, temple: Vector3): Ear {
-  const sign = Math.sign(temple.x);
-  const rest = new Vector3(sign * REST_OFFSET_MM.x, 0, REST_OFFSET_MM.z).add(temple);
+/** Returns the share of skin in each row of a frame-space grid around `origin`. */
+function measureSkinRows(
+  { photo, skinColor }: Scene,
+  camera: FrameCamera,
+  origin: Vector3,
+  probe: Probe,
+): number[] {
   const testSkin = createSkinTest(skinColor);
-  const rowsMm = createRange(
-    TOP_CANDIDATES_Y_MM[0] - PROBE_HEIGHT_MM,
-    Math.max(...TOP_CANDIDATES_Y_MM) + PROBE_HEIGHT_MM,
-    1,
-  );
-  const skinShares = rowsMm.map((offsetY) =>
+  const point = new Vector3();
+  return probe.rowsMm.map((y) =>
     computeMean(
-      PROBE_OFFSETS_X_MM.map((offsetX) => {
-        const { x, y } = new Vector3(sign * offsetX, offsetY, 0)
-          .add(rest)
+      probe.columnsMm.map((x) => {
+        point
+          .set(Math.sign(origin.x) * x, y, 0)
+          .add(origin)
           .applyMatrix4(camera.frameToImage);
-        return testSkin(...readPhotoColor(photo, x, y));
+        return testSkin(...readPhotoColor(photo, point.x, point.y));
       }),
     ),
   );
-  const scores = TOP_CANDIDATES_Y_MM.map((topY, index) => {
-    const below = computeMean(skinShares.slice(index, index + PROBE_HEIGHT_MM));
-    const above = computeMean(
-      skinShares.slice(index + PROBE_HEIGHT_MM, index + 2 * PROBE_HEIGHT_MM),
-    );
-    return below - above - DEVIATION_COST_PER_MM * Math.abs(topY - AVERAGE_TOP_Y_MM);
+}
+
+/** Returns the row of `TOP_PROBE` that has the most skin below it and the least above. */
+function findTopY(skinShares: readonly number[]): number {
+  const candidatesMm = TOP_PROBE.rowsMm.slice(COMPARED_ROW_COUNT, -COMPARED_ROW_COUNT);
+  const scores = candidatesMm.map((topY, index) => {
+    const rows = skinShares.slice(index, index + 2 * COMPARED_ROW_COUNT);
+    const contrast =
+      computeMean(rows.slice(0, COMPARED_ROW_COUNT)) - computeMean(rows.slice(COMPARED_ROW_COUNT));
+    return contrast - DEVIATION_COST_PER_SQUARE_MM * (topY - AVERAGE_TOP_Y_MM) ** 2;
   });
-  const topY = TOP_CANDIDATES_Y_MM[scores.indexOf(Math.max(...scores))];
-  const topIndex = TOP_CANDIDATES_Y_MM.indexOf(topY);
+  return candidatesMm[scores.indexOf(Math.max(...scores))];
+}
+
+function locateEar(scene: Scene, camera: FrameCamera, temple: Vector3): Ear {
+  const sign = Math.sign(temple.x);
+  const top = new Vector3(sign * REST_OFFSET_MM.x, 0, REST_OFFSET_MM.z).add(temple);
+  top.y += findTopY(measureSkinRows(scene, camera, top, TOP_PROBE));
   const isVisible =
-    computeMean(skinShares.slice(topIndex, topIndex + PROBE_HEIGHT_MM)) > MIN_VISIBLE_SKIN_SHARE;
-  const offset = new Vector3(
-    isVisible ? 0 : -sign * HIDDEN_EAR_INSET_MM,
-    topY - HELIX_HEIGHT_MM,
-    0,
-  );
-  return { restPoint: rest.add(offset), isVisible };
+    computeMean(measureSkinRows(scene, camera, top, BODY_PROBE)) > MIN_VISIBLE_SKIN_SHARE;
+  const offset = new Vector3(isVisible ? 0 : -sign * HIDDEN_EAR_INSET_MM, -HELIX_HEIGHT_MM, 0);
+  return { restPoint: top.add(offset), isVisible };
 }
 
 /** Returns the left and the right ear. `facePoints` is in frame space. */

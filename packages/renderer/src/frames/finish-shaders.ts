@@ -33,7 +33,7 @@ const METAL_SHEEN_RADIANCE = 1;
 const METAL_SHEEN_COSINE = 0.9;
 const METAL_ROOM_GAIN = 0.6;
 /** Light from the room that reaches the sides of a wire, more of it from above. */
-const METAL_AMBIENT_RADIANCE = { below: 0.03, above: 0.4 };
+const METAL_AMBIENT_RADIANCE = { below: 0.03, above: 0.3 };
 
 /** Lateral displacement of the face seen through the bevel of clear acetate. */
 const REFRACTION_OFFSET_MM = 3;

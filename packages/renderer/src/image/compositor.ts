@@ -4,7 +4,8 @@ import type { Rgb } from "./color";
 import { mapChannels, type Image } from "./image";
 import { BYTES_PER_PIXEL, type Photo } from "./photo";
 import { multiplyPlanes, type Plane } from "./plane";
-import { resizePlane, type Grid } from "./resample";
+import type { Grid } from "./resample";
+import { createRowMagnifier } from "./row-magnifier";
 
 export interface Layer {
   /** sRGB, premultiplied by `alpha`. */
@@ -22,28 +23,29 @@ const GRAIN_ROW_STRIDE = 3089;
 const grainRandom = createRandom(1);
 const GRAIN = Float32Array.from({ length: GRAIN_PERIOD }, () => sampleNormal(grainRandom));
 
-function magnifyToPhoto(plane: Plane, { region }: Grid): Float32Array {
-  const hasPhotoResolution = plane.width === region.width && plane.height === region.height;
-  return (hasPhotoResolution ? plane : resizePlane(plane, region)).data;
-}
-
 /** Draws `layer` over `photo` and adds noise of `grainSigma` (sRGB units) where it is opaque. */
 export function compositeLayer(photo: Photo, grid: Grid, layer: Layer, grainSigma = 0): void {
   const { left, top, width, height } = grid.region;
-  const alpha = magnifyToPhoto(layer.alpha, grid);
-  const [red, green, blue] = layer.color.channels.map((channel) => magnifyToPhoto(channel, grid));
+  const readAlphaRow = createRowMagnifier(layer.alpha, grid.region);
+  const colorReaders = layer.color.channels.map((channel) =>
+    createRowMagnifier(channel, grid.region),
+  );
   const { data } = photo;
   for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      const index = row * width + column;
-      if (alpha[index] < MIN_WEIGHT) continue;
+    const alpha = readAlphaRow(row);
+    let column = 0;
+    while (column < width && alpha[column] < MIN_WEIGHT) column++;
+    if (column === width) continue;
+    const [red, green, blue] = colorReaders.map((readRow) => readRow(row));
+    for (; column < width; column++) {
+      const opacity = alpha[column];
+      if (opacity < MIN_WEIGHT) continue;
       const offset = ((top + row) * photo.width + left + column) * BYTES_PER_PIXEL;
-      const transmittance = 1 - alpha[index];
-      const grain =
-        GRAIN[(row * GRAIN_ROW_STRIDE + column) % GRAIN_PERIOD] * grainSigma * alpha[index];
-      data[offset] = data[offset] * transmittance + (red[index] + grain) * 255;
-      data[offset + 1] = data[offset + 1] * transmittance + (green[index] + grain) * 255;
-      data[offset + 2] = data[offset + 2] * transmittance + (blue[index] + grain) * 255;
+      const transmittance = 1 - opacity;
+      const grain = GRAIN[(row * GRAIN_ROW_STRIDE + column) % GRAIN_PERIOD] * grainSigma * opacity;
+      data[offset] = data[offset] * transmittance + (red[column] + grain) * 255;
+      data[offset + 1] = data[offset + 1] * transmittance + (green[column] + grain) * 255;
+      data[offset + 2] = data[offset + 2] * transmittance + (blue[column] + grain) * 255;
     }
   }
 }
@@ -68,12 +70,13 @@ export function compositeShadow(
   absorption: Rgb = SKIN_SHADOW_ABSORPTION,
 ): void {
   const { left, top, width, height } = grid.region;
-  const weights = magnifyToPhoto(shadow, grid);
+  const readShadowRow = createRowMagnifier(shadow, grid.region);
   const [red, green, blue] = absorption;
   const { data } = photo;
   for (let row = 0; row < height; row++) {
+    const weights = readShadowRow(row);
     for (let column = 0; column < width; column++) {
-      const weight = weights[row * width + column];
+      const weight = weights[column];
       if (weight < MIN_WEIGHT) continue;
       const offset = ((top + row) * photo.width + left + column) * BYTES_PER_PIXEL;
       data[offset] *= 1 - weight * red;
