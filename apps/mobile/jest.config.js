@@ -1,6 +1,6 @@
 const sharedConfig = {
   preset: "@react-native/jest-preset",
-  resolver: "react-native-reanimated/jest/resolver.js",
+  resolver: "./test/resolver.js",
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [
     "node_modules/(?!(@react-native|@react-navigation|react-native|lucide-react-native|uuid))",

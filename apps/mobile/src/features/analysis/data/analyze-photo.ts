@@ -14,7 +14,7 @@ async function createAnalysis(
   services: AppServices,
   sourceUri: string,
   id: string,
-  signal: AbortSignal | undefined,
+  signal: AbortSignal,
 ): Promise<AnalysisStatus> {
   const { faceLandmarker, fileStore, photoImporter } = services;
   const photoPath = getImageFileName(id);
@@ -28,7 +28,7 @@ async function createAnalysis(
     .detectFace(fileStore.getUri(photoPath))
     .then(analyzeFace)
     .catch(() => ({ status: "model_failed" as const }));
-  if (signal?.aborted) return "aborted";
+  if (signal.aborted) return "aborted";
   if (outcome.status !== "ok") return outcome.status;
 
   const { points, overlay } = outcome;
@@ -50,25 +50,23 @@ async function createAnalysis(
 
 /**
  * Imports, measures and stores the photo at `sourceUri`. Any status but `ok` leaves no record or
- * stored file. `sourceUri` is deleted, except after `model_failed`, when a retry needs it.
+ * stored file. The caller deletes `sourceUri`.
  */
 export async function analyzePhoto(
   services: AppServices,
   sourceUri: string,
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): Promise<{ status: AnalysisStatus; analysisId: string }> {
   const { fileStore, recordStore } = services;
   const analysisId = createUuid();
   const status = await createAnalysis(services, sourceUri, analysisId, signal);
 
-  const deletions: Promise<void>[] = [];
   if (status !== "ok") {
-    deletions.push(recordStore.deleteRecords([getLandmarksKey(analysisId)]));
-    deletions.push(fileStore.deleteFile(getImageFileName(analysisId)));
+    // The cleanup at the next launch repeats a deletion that fails.
+    await Promise.allSettled([
+      recordStore.deleteRecords([getLandmarksKey(analysisId)]),
+      fileStore.deleteFile(getImageFileName(analysisId)),
+    ]);
   }
-  if (!signal && status !== "model_failed") deletions.push(fileStore.deleteTemporaryFiles());
-  // The cleanup at the next launch repeats a deletion that fails.
-  await Promise.allSettled(deletions);
-
   return { status, analysisId };
 }

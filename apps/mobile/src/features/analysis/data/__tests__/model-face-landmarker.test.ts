@@ -1,7 +1,7 @@
 import { createFaceLandmarker } from "../model-face-landmarker";
 
 const PHOTO_URI = "file:///photo.jpg";
-const ANCHOR_COUNT = 896;
+const ANCHOR_COUNT = 2304;
 const VALUES_PER_ANCHOR = 16;
 
 /** Its detector finds no face, and logs the start and end of each run in `runEvents`. */
