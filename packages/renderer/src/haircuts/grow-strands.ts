@@ -83,6 +83,7 @@ export function growStrands(
     visibility: new VisibilityGrid(viewport, occluder, ribbons),
     strands: new StrandBuffer(viewport.head),
     hairline,
+    cameraDirection: context.cameraDirection,
     fade: style.fade,
     greyFraction: hairColor.greyFraction,
     toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(hairColor.pigment)),

@@ -13,7 +13,7 @@ import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
 import { getBorderOffsetMm, getFollicleDensity, getPartingClosure } from "./scalp/roots";
-import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
+import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
 
 const SCALP_PIXELS_PER_MM = 1;
 const SCALP_EDGE_SIGMA_PX = 0.6;
@@ -36,6 +36,7 @@ function computeScalpAlpha(
 ): Plane {
   const { scalpOpacity, fade, partingXMm = Infinity } = style;
   const coarse = createViewport(scene, SCALP_BOUNDS_MM, SCALP_PIXELS_PER_MM);
+  const cameraDirection = getCameraDirection(scene.head);
   const alpha = generateScalpPlane(coarse, (root, point) => {
     const density = getFollicleDensity(hairline, root);
     if (density === 0) return 0;
@@ -44,7 +45,11 @@ function computeScalpAlpha(
       Math.sqrt(partingDistanceMm / PARTING_HALF_WIDTH_MM) + getPartingClosure(root),
     );
     const thickness = density * evaluateCurve(fade, point.y);
-    return scalpOpacity * density * thickness * thickness * lerp(PARTING_OPACITY, 1, cover);
+    const opacity =
+      scalpOpacity * density * thickness * thickness * lerp(PARTING_OPACITY, 1, cover);
+    // A ray at a grazing angle passes through more hair.
+    const slant = 1 - clamp(root.dot(cameraDirection));
+    return lerp(opacity, opacity * (2 - opacity), slant * slant);
   });
   return resamplePlane(blurPlane(alpha, SCALP_EDGE_SIGMA_PX), coarse, viewport);
 }

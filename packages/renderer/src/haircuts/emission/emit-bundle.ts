@@ -1,7 +1,7 @@
 /** Expands a guide into a bundle of strands, each with its own path, length, colour and gloss. */
 import { sampleNoise2D } from "../../math/noise";
 import { sampleNormal, type Random } from "../../math/random";
-import { evaluateCurve, lerp, smoothstep } from "../../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import { sampleGreyAmount, type Emitter } from "./emitter";
 import { applyFrizz } from "../guides/frizz";
 import { measureDistances, type Guide } from "../guides/guide";
@@ -16,6 +16,11 @@ const LOOSE_WIDTH = 0.5;
 const STRAND_GLOSS_SIGMA = 0.55;
 /** Range of the gloss along a strand, as it twists. */
 const GLINT_AMPLITUDE = 1.3;
+/** Width by the root's cosine to the camera: the background shines through hair on the outline. */
+const RIM_WIDTH_CURVE: Curve = [
+  [0.05, 0.45],
+  [0.5, 1],
+];
 const TIP_WIDTH_FRACTION = 0.35;
 /** A strand at the very hairline starts this thin, and has its full width after the distance. */
 const HAIRLINE_WIDTH_FRACTION = 0.25;
@@ -56,7 +61,8 @@ function getExposure(x: number, y: number, z: number): number {
 function prepareBundle(emitter: Emitter, section: Section, { root, points, logTone }: Guide): void {
   const density = getFollicleDensity(emitter.hairline, root);
   const rootWidth = lerp(HAIRLINE_WIDTH_FRACTION, 1, density ** 3);
-  const thickness = evaluateCurve(emitter.fade, points[1]);
+  const facing = section.shape.kind === "combed" ? root.dot(emitter.cameraDirection) : 1;
+  const thickness = evaluateCurve(emitter.fade, points[1]) * evaluateCurve(RIM_WIDTH_CURVE, facing);
   measureDistances(points, distancesMm);
   for (let index = 0; index <= section.segmentCount; index++) {
     const fraction = index / section.segmentCount;

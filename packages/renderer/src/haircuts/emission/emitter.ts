@@ -10,6 +10,8 @@ import type { VisibilityGrid } from "./visibility-grid";
 export interface Emitter {
   readonly strands: StrandBuffer;
   readonly visibility: VisibilityGrid;
+  /** Head-space unit vector. */
+  readonly cameraDirection: Vector3;
   readonly hairline: Hairline;
   readonly fade: Curve;
   readonly greyFraction: number;

@@ -41,7 +41,7 @@ const TOP: Section = {
       {
         azimuthDeg: 0,
         elevationDeg: 44,
-        reachMm: 40,
+        reachMm: 46,
         archHeightMm: 7,
         tipHeightMm: 4,
         rootLean: 0.8,
@@ -51,7 +51,7 @@ const TOP: Section = {
       {
         azimuthDeg: 0,
         elevationDeg: 64,
-        reachMm: 44,
+        reachMm: 50,
         archHeightMm: 14,
         tipHeightMm: 10,
         rootLean: 0.5,
@@ -71,7 +71,7 @@ const TOP: Section = {
       {
         azimuthDeg: 50,
         elevationDeg: 40,
-        reachMm: 34,
+        reachMm: 42,
         archHeightMm: 7,
         tipHeightMm: 4,
         rootLean: 0.8,
@@ -81,7 +81,7 @@ const TOP: Section = {
       {
         azimuthDeg: -50,
         elevationDeg: 40,
-        reachMm: 34,
+        reachMm: 42,
         archHeightMm: 7,
         tipHeightMm: 4,
         rootLean: 0.8,
