@@ -55,11 +55,11 @@ const MIN_RING_WEIGHT = 0.005;
 
 /** Widths of the replaced margin around the person. */
 const CLUTTERED_MARGIN_MM = 8;
-const PLAIN_MARGIN_MM = { shortHair: 36, longHair: 55 };
+const PLAIN_MARGIN_MM = { shortHair: 30, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
-const FLYAWAY_REACH_MM = [140, 100] as const;
+const FLYAWAY_REACH_MM = [115, 85] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
 const PLAIN_KNOWN_WEIGHT = 0.2;
 const LOBE_FADE_MM = 8;

@@ -5,7 +5,7 @@ import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
 import { createImage } from "../image/image";
-import { generatePlane, samplePlane, type Plane } from "../image/plane";
+import { generatePlane, samplePlane, type Plane, type Point } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
@@ -29,6 +29,10 @@ const UPPER_EYELID_INDICES = [
 /** A point of an eyebrow is hidden if hair covers the forehead just above it. */
 const PROBE_OFFSETS_MM = [3, 6];
 const MIN_HIDDEN_COVERAGE = 0.5;
+/** The tips of a fringe escape the mask, but darken the skin near it. Temples are dark anyway. */
+const MAX_WISP_BRIGHTNESS = 0.75;
+const MAX_WISP_DISTANCE_MM = 10;
+const MAX_WISP_X_MM = 46;
 
 const BROW_Z_MM = 45;
 const BROW_BOUNDS_MM: BoundsMm = { x: [-75, 75], y: [25, 75], z: [10, 60] };
@@ -53,7 +57,16 @@ const HAIR_LENGTH_MM = 5;
 const STRAND_CONTRAST = 0.22;
 
 /** Returns, for the left and the right eyebrow, whether hair hangs over each of its landmarks. */
-export function detectHiddenBrowPoints({ bust, hairMask, isBald }: Subject): boolean[][] {
+export function detectHiddenBrowPoints(
+  { bust, hairMask, hairDistanceMm, isBald }: Subject,
+  skinColor: Rgb,
+): boolean[][] {
+  const sampleCoverage = ({ x, y }: Point) => {
+    const isDark = samplePlane(bust.image.channels[1], x, y) < MAX_WISP_BRIGHTNESS * skinColor[1];
+    return isDark && samplePlane(hairDistanceMm, x, y) < MAX_WISP_DISTANCE_MM
+      ? 1
+      : samplePlane(hairMask, x, y);
+  };
   return UPPER_BROW_INDICES.map((indices) => {
     const coverages = indices.map((index) => {
       const { x, y, z } = bust.head.points[index];
@@ -62,7 +75,13 @@ export function detectHiddenBrowPoints({ bust, hairMask, isBald }: Subject): boo
       );
       return isBald
         ? 0
-        : Math.min(...probes.map((probe) => samplePlane(hairMask, probe.x, probe.y)));
+        : Math.min(
+            ...probes.map((probe) =>
+              Math.abs(x) < MAX_WISP_X_MM
+                ? sampleCoverage(probe)
+                : samplePlane(hairMask, probe.x, probe.y),
+            ),
+          );
     });
     return coverages.map(
       (coverage) => Math.max(coverage, computeMean(coverages)) > MIN_HIDDEN_COVERAGE,

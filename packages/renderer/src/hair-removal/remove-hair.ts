@@ -112,7 +112,7 @@ export function removeHair(
   );
   const torso = reconstructTorso(scene, subject);
 
-  const hiddenBrowPoints = detectHiddenBrowPoints(subject);
+  const hiddenBrowPoints = detectHiddenBrowPoints(subject, scene.skinColor);
   assertRemovable(
     scene,
     hiddenBrowPoints,

@@ -49,7 +49,7 @@ const EYE_MARGIN_MM = [0.5, 4.5] as const;
 /** Skin below a fringe lies in its shade, so the fill brightens to lit skin over this distance. */
 const RELIGHT_DISTANCE_MM = 20;
 const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
-const MIN_FRINGE_COVERAGE = 0.6;
+const MIN_FRINGE_COVERAGE = 0.5;
 const BROW_LINE_Y_MM = 48;
 const RELIT_FOREHEAD_COVERAGE = [0.45, 0.9] as const;
 /** Skin among this much hair is a gap in a fringe, and is replaced with it. */

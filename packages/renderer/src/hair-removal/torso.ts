@@ -36,6 +36,7 @@ const MARGIN_CURVE_MM: Curve = [
 ];
 /** What lies among this much hair is a highlight of it. */
 const ENCLOSING_DENSITY = [0.12, 0.25] as const;
+const ENCLOSURE_SIGMA_MM = 24;
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 const GAP_DISTANCE_MM = 10;
 /** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
@@ -138,10 +139,15 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   const hole = findHole(scene, subject, bareRegion);
   const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
   const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
+  const wideDensity = blurPlane(hole, ENCLOSURE_SIGMA_MM * pixelsPerMm).data;
   const alpha = generatePlane(bust, (index) => {
     if (body[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
-    const enclosed = smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]);
+    const enclosed = smoothstep(
+      ENCLOSING_DENSITY[0],
+      ENCLOSING_DENSITY[1],
+      Math.max(density[index], wideDensity[index] * skinMask.data[index]),
+    );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
       smoothstep(0.01, 0.2, body[index]) *

@@ -3,22 +3,14 @@ import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { readBust, type Bust } from "./bust";
-import {
-  deriveBeardColor,
-  getRelativeSaturation,
-  inferHairColor,
-  measureHairColor,
-  type HairColor,
-} from "./hair-color";
+import { readBust, type Bust, type Resolution } from "./bust";
+import { deriveBeardColor, inferHairColor, measureHairColor, type HairColor } from "./hair-color";
 import { findHairSamples } from "./hair-samples";
 import { measureCrownY, traceHairline } from "./hairline";
 import { detectHeadCovering, type Crown } from "./head-covering";
+import { getRelativeSaturation } from "./relative-color";
 import { segmentHair, type Segmentation } from "./segment-hair";
 import { estimateCurliness, measureStrandPattern } from "./strand-pattern";
-
-/** `fine` resolves ears and outlines for hair removal; `coarse` suffices for colour and occlusion. */
-const PIXELS_PER_MM = { coarse: 0.25, fine: 0.6 };
 
 const MIN_HAIR_SAMPLE_COUNT = 25;
 /** A bare or shaved scalp adds no height, has no strand direction, and is nearly skin-coloured. */
@@ -62,9 +54,9 @@ function detectBaldness(scene: Scene, crownYMm: number, { samples, pattern }: Cr
 /** Call it before the photo is edited. */
 export async function analyzeHair(
   scene: Scene,
-  resolution: keyof typeof PIXELS_PER_MM = "fine",
+  resolution: Resolution = "fine",
 ): Promise<HairAnalysis> {
-  const bust = await readBust(scene, PIXELS_PER_MM[resolution]);
+  const bust = await readBust(scene, resolution);
   const segmentation = segmentHair(bust, scene.skinColor);
   const { hairMask, clothingMask } = segmentation;
   const samples = findHairSamples(scene, bust, hairMask);

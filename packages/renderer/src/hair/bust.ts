@@ -3,19 +3,24 @@ import { readImage } from "../image/photo";
 import { samplePlane, type Plane } from "../image/plane";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
+import { createViewport, type Viewport } from "../scene/viewport";
 import { measureTexture } from "./color-model";
 
 /** Head-space z of the coronal plane through the ears, on which outlines are measured. */
 export const OUTLINE_Z_MM = -30;
 export const FOREHEAD_Z_MM = 40;
 
-/** Wide enough for an afro, and long enough for hair that reaches the chest. */
-const BUST_BOUNDS_MM: BoundsMm = {
-  x: [-205, 205],
-  y: [-300, 235],
-  z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
-};
+const OUTLINE_PLANE = [OUTLINE_Z_MM, OUTLINE_Z_MM] as const;
+/**
+ * `coarse` suffices for colours and for what hangs beside the jaw. `fine` resolves the ears, and
+ * spans an afro and hair that reaches the chest.
+ */
+const RESOLUTIONS = {
+  coarse: { pixelsPerMm: 0.25, boundsMm: { x: [-145, 145], y: [-205, 180], z: OUTLINE_PLANE } },
+  fine: { pixelsPerMm: 0.6, boundsMm: { x: [-195, 195], y: [-300, 235], z: OUTLINE_PLANE } },
+} as const;
+
+export type Resolution = keyof typeof RESOLUTIONS;
 
 /** The head and shoulders at the resolution of the hair masks. */
 export interface Bust extends Viewport {
@@ -30,8 +35,9 @@ export interface Bust extends Viewport {
   readonly faceY: Float32Array;
 }
 
-export async function readBust(scene: Scene, maxPixelsPerMm: number): Promise<Bust> {
-  const viewport = createViewport(scene, BUST_BOUNDS_MM, maxPixelsPerMm);
+export async function readBust(scene: Scene, resolution: Resolution): Promise<Bust> {
+  const { boundsMm, pixelsPerMm } = RESOLUTIONS[resolution];
+  const viewport = createViewport(scene, boundsMm, pixelsPerMm);
   const outline = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
   const forehead = computeCoronalCoordinates(viewport.head, viewport, FOREHEAD_Z_MM);
   return {

@@ -2,19 +2,19 @@
  * Hair colour as a mixture of pigmented and grey strands. Saturation is measured relative to the
  * skin and luminance relative to white, so that neither depends on the light.
  */
-import {
-  computeTrimmedMean,
-  createRgb,
-  encodeSrgb,
-  getLuminance,
-  lerpRgb,
-  scaleRgb,
-  type Rgb,
-} from "../image/color";
-import { clamp, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import { readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { readLandmarkColors, type HairSample } from "./hair-samples";
+import {
+  desaturateColor,
+  getRelativeLuminance,
+  getRelativeSaturation,
+  getSaturation,
+  getWhite,
+  limitLuminance,
+} from "./relative-color";
 
 /** sRGB colours as they appear in the photo, so they include its exposure and white balance. */
 export interface HairColor {
@@ -88,37 +88,6 @@ const SCALP_GREY_PER_BEARD_GREY = 0.7;
 const BEARD_BROW_WEIGHT = 0.45;
 const MAX_BEARD_LUMINANCE_PER_SKIN = 0.6;
 const HIGHLIGHT_GAIN = 1.5;
-const WHITE_WARMTH_GAIN = 0.6;
-
-/** Returns the scene's white without the pink cast that it takes from the skin and the sclera. */
-export function getWhite({ lighting }: Scene): Rgb {
-  const white = createRgb((channelIndex) => encodeSrgb(lighting.whiteLevel[channelIndex]));
-  const luminance = getLuminance(white);
-  const warmth = WHITE_WARMTH_GAIN * (white[0] - white[2]);
-  return [luminance + 0.4 * warmth, luminance, luminance - 0.6 * warmth];
-}
-
-function getRelativeLuminance(scene: Scene, color: Rgb): number {
-  return getLuminance(color) / getLuminance(getWhite(scene));
-}
-
-function getSaturation([red, , blue]: Rgb): number {
-  return (red - blue) / (red + 0.03);
-}
-
-/** Returns the red-blue saturation of `color` as a fraction of the skin's; negative for blue. */
-export function getRelativeSaturation({ skinColor }: Scene, color: Rgb): number {
-  return getSaturation(color) / Math.max(0.1, getSaturation(skinColor));
-}
-
-function desaturateColor(scene: Scene, color: Rgb, fraction: number): Rgb {
-  return lerpRgb(color, scaleRgb(getWhite(scene), getRelativeLuminance(scene, color)), fraction);
-}
-
-function limitLuminance(color: Rgb, min: number, max: number): Rgb {
-  const luminance = getLuminance(color) + Number.EPSILON;
-  return scaleRgb(color, clamp(luminance, min, max) / luminance);
-}
 
 function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
   const neutrality = evaluateCurve(NEUTRALITY_CURVE, getRelativeSaturation(scene, color));

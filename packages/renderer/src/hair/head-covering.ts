@@ -7,7 +7,7 @@ import { projectToImage } from "../scene/head";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { OUTLINE_Z_MM } from "./bust";
-import { getRelativeSaturation, getWhite } from "./hair-color";
+import { getRelativeSaturation, getWhite } from "./relative-color";
 import type { HairSample } from "./hair-samples";
 import { measureStrandPattern, type StrandPattern } from "./strand-pattern";
 

@@ -1,0 +1,174 @@
+import { beforeAll, describe, expect, it } from "vitest";
+import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
+import { cloneScene } from "../../../test/scenes";
+import {
+  BROWN,
+  createLongHair,
+  createPortrait,
+  createShortHair,
+  isInEllipse,
+  isOnShirt,
+  paintCoils,
+  paintFringe,
+  paintHat,
+  paintStrands,
+  SHIRT,
+  SKIN,
+  WALL,
+  type Painter,
+} from "../../hair/__tests__/portraits";
+import { analyzeHair } from "../../hair/analyze-hair";
+import { sampleOutlinePlane } from "../../hair/bust";
+import { getLuminance, type Rgb } from "../../image/color";
+import { projectToImage } from "../../scene/head";
+import { getPatchPositions, readColors } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
+import { removeHair } from "../remove-hair";
+
+const SHORT_CUT = { coversEars: false, coversForehead: false, coversShoulders: false };
+const LONG_CUT = { coversEars: true, coversForehead: false, coversShoulders: true };
+
+async function createBaldScene(original: Scene, coverage = SHORT_CUT) {
+  const scene = cloneScene(original);
+  return { ...scene, occluder: removeHair(scene, await analyzeHair(scene), coverage) };
+}
+
+function readColor(scene: Scene, x: number, y: number) {
+  return measureMeanColor(scene, projectToImage(scene.head, x, y, 0), 2);
+}
+
+function measureColorError(scene: Scene, x: number, y: number, expected: Rgb) {
+  return Math.max(
+    ...readColor(scene, x, y).map((value, index) => Math.abs(value - expected[index])),
+  );
+}
+
+function measureLuminanceRange({ photo, head }: Scene, x: number, y: number, radiusMm: number) {
+  const patch = { halfWidthMm: radiusMm, halfHeightMm: radiusMm, stepMm: 1 };
+  const luminances = readColors(
+    photo,
+    getPatchPositions(head, projectToImage(head, x, y, 0), patch),
+  ).map(getLuminance);
+  return Math.max(...luminances) - Math.min(...luminances);
+}
+
+describe("long hair", () => {
+  const paintFlyaway: Painter = (x, y) => Math.abs(x - 128) < 0.6 && Math.abs(y) < 40 && BROWN;
+  let scene: Scene;
+  beforeAll(async () => {
+    scene = await createBaldScene(createPortrait([createLongHair()], paintFlyaway));
+  });
+
+  it.each([
+    ["the wall above the crown", 0, 150, WALL],
+    ["the wall beside the neck", 90, -80, WALL],
+    ["the wall at the old outline", 115, 0, WALL],
+    ["the wall behind a flyaway", 128, 0, WALL],
+    ["the shirt", 95, -160, SHIRT],
+  ])("is replaced by %s", (_, x, y, expected) => {
+    expect(measureColorError(scene, x, y, expected)).toBeLessThan(0.02);
+  });
+
+  it("is replaced by skin on the scalp", () => {
+    expect(measureColorError(scene, 0, 112, SKIN)).toBeLessThan(0.1);
+  });
+
+  it("is replaced by a skin-coloured ear lobe", () => {
+    expect(measureColorError(scene, 77, -20, SKIN)).toBeLessThan(0.15);
+  });
+
+  it("is replaced by an ear with folds", () => {
+    expect(measureLuminanceRange(scene, 82, 2, 4)).toBeGreaterThan(0.15);
+  });
+});
+
+describe("a fringe", () => {
+  let scene: Scene;
+  beforeAll(async () => {
+    scene = await createBaldScene(createPortrait([paintFringe, createShortHair()]));
+  });
+
+  it.each([-33, 0, 33])("leaves no dark patch above the eyebrows at x = %i mm", (x) => {
+    expect(getLuminance(readColor(scene, x, 60))).toBeGreaterThan(0.9 * getLuminance(SKIN));
+  });
+
+  it("is replaced by skin with pores", () => {
+    expect(measureLuminanceRange(scene, 0, 76, 2)).toBeGreaterThan(0.012);
+  });
+
+  it("leaves eyebrows", () => {
+    expect(getLuminance(readColor(scene, 33, 49))).toBeLessThan(0.8 * getLuminance(SKIN));
+  });
+});
+
+describe("short hair", () => {
+  it("leaves the eyes, the lower face and the body untouched", async () => {
+    const original = createPortrait([createShortHair()]);
+    const { photo, head } = await createBaldScene(original);
+    const eyeCorner = projectToImage(head, 50, 35, 0);
+    const nape = projectToImage(head, 0, -50, 0);
+
+    const changedPixels = findChangedPixels(original.photo, photo, 2).filter(
+      ({ x, y }) => y > nape.y || (y > eyeCorner.y && Math.abs(x - nape.x) < eyeCorner.x - nape.x),
+    );
+
+    expect(changedPixels).toEqual([]);
+  });
+
+  it.each([
+    [1, SHORT_CUT],
+    [0, LONG_CUT],
+  ])("gives the ear an opacity of %i for %o", async (expected, coverage) => {
+    const { occluder } = await createBaldScene(createPortrait([createShortHair()]), coverage);
+
+    expect(sampleOutlinePlane(occluder.viewport, occluder.silhouette, 86, 0)).toBeCloseTo(expected);
+  });
+});
+
+it("keeps a shirt that has the colour of a bob", async () => {
+  const paintLongHair = createLongHair();
+  const paintBob: Painter = (x, y) => y > -60 && paintLongHair(x, y);
+  const paintShirt: Painter = (x, y) => isOnShirt(x, y) && paintStrands(BROWN, x, y);
+
+  const scene = await createBaldScene(createPortrait([paintBob, paintShirt]));
+
+  expect(measureColorError(scene, 95, -160, BROWN)).toBeLessThan(0.04);
+});
+
+describe("refusal", () => {
+  const paintStripes = (x: number, y: number): Rgb =>
+    Math.sin((x + y) / 4) > 0 ? [0.9, 0.9, 0.95] : [0.1, 0.2, 0.6];
+  const paintStripedShirt: Painter = (x, y) => isOnShirt(x, y) && paintStripes(x, y);
+
+  it("reports head_covered for a hat", async () => {
+    await expect(createBaldScene(createPortrait([paintHat]))).rejects.toMatchObject({
+      code: "head_covered",
+    });
+  });
+
+  it("reports hair_not_removable for hair over an eye", async () => {
+    const paintLock: Painter = (x, y) =>
+      x > 10 && x < 70 && y > 0 && y < 60 && paintStrands(BROWN, x, y);
+    const scene = createPortrait([paintLock, paintFringe, createShortHair()]);
+
+    await expect(createBaldScene(scene)).rejects.toMatchObject({ code: "hair_not_removable" });
+  });
+
+  it("reports hair_not_removable for voluminous hair in front of clutter", async () => {
+    const paintAfro: Painter = (x, y) =>
+      isInEllipse(x, y - 60, 140, 125) && !isInEllipse(x, y, 74, 105) && paintCoils(BROWN, x, y);
+
+    await expect(createBaldScene(createPortrait([paintAfro], paintStripes))).rejects.toMatchObject({
+      code: "hair_not_removable",
+    });
+  });
+
+  it("refuses long hair on a patterned shirt only if the haircut bares the shoulders", async () => {
+    const scene = createPortrait([createLongHair(), paintStripedShirt]);
+
+    await expect(createBaldScene(scene, SHORT_CUT)).rejects.toMatchObject({
+      code: "hair_not_removable",
+    });
+    await expect(createBaldScene(scene, LONG_CUT)).resolves.toHaveProperty("occluder");
+  });
+});

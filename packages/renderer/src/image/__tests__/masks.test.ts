@@ -1,0 +1,32 @@
+import { expect, it } from "vitest";
+import { computeDistanceMm } from "../distance";
+import { createEdgeAwareBlur } from "../edge-aware-blur";
+import { selectConnected } from "../flood-fill";
+import { generatePlane, samplePlane } from "../plane";
+
+const SIZE = { width: 20, height: 20 };
+
+it("computeDistanceMm is within 5% of the Euclidean distance", () => {
+  const corner = generatePlane(SIZE, (index) => Number(index === 0));
+
+  const distanceMm = samplePlane(computeDistanceMm(corner, 2), 12.5, 16.5);
+
+  expect(Math.abs(distanceMm - 10)).toBeLessThan(0.5);
+});
+
+it("selectConnected does not wrap from the end of a row to the start of the next", () => {
+  const borders = generatePlane(SIZE, (_, column) => Number(column === 0 || column === 19));
+  const expected = generatePlane(SIZE, (_, column) => Number(column === 0));
+
+  expect(selectConnected(borders, (index) => index === 0)).toEqual(expected);
+});
+
+it("createEdgeAwareBlur spreads a value up to an edge of the guide and no further", () => {
+  const step = generatePlane(SIZE, (_, column) => Number(column >= 10));
+  const blur = createEdgeAwareBlur({ ...SIZE, channels: [step, step, step] }, 4, 0.2);
+
+  const blurred = blur(generatePlane(SIZE, (_, column) => Number(column === 9)));
+
+  expect(samplePlane(blurred, 7.5, 10)).toBeGreaterThan(0.05);
+  expect(samplePlane(blurred, 11.5, 10)).toBeLessThan(0.001);
+});

@@ -1,0 +1,42 @@
+import { describe, expect, it } from "vitest";
+import type { Image } from "../../image/image";
+import { createPlane, generatePlane, samplePlane } from "../../image/plane";
+import { fillPatches } from "../patch-fill";
+import { fillPlane } from "../smooth-fill";
+
+const SIZE = { width: 65, height: 64 };
+const hole = generatePlane(SIZE, (_, column, row) =>
+  Number(Math.abs(column - 32) < 7 && Math.abs(row - 32) < 12),
+);
+const known = generatePlane(SIZE, (index) => 1 - hole.data[index]);
+
+describe("fillPlane", () => {
+  const ramp = generatePlane(SIZE, (index, column) => (known.data[index] * column) / 64);
+
+  it("continues a gradient across a hole", () => {
+    expect(samplePlane(fillPlane(ramp, known), 32.5, 32.5)).toBeCloseTo(0.5, 1);
+  });
+
+  it("keeps every known value", () => {
+    const knownValues = fillPlane(ramp, known).data.map(
+      (value, index) => value * known.data[index],
+    );
+
+    expect(knownValues).toEqual(ramp.data);
+  });
+
+  it("returns zeros if no pixel is known", () => {
+    expect(fillPlane(ramp, createPlane(SIZE))).toEqual(createPlane(SIZE));
+  });
+});
+
+describe("fillPatches", () => {
+  it("continues stripes across a hole", () => {
+    const stripes = generatePlane(SIZE, (index, _, row) => known.data[index] * ((row >> 3) % 2));
+    const image: Image = { ...SIZE, channels: [stripes, stripes, stripes] };
+
+    const [filled] = fillPatches(image, known, hole).channels;
+
+    expect(samplePlane(filled, 32, 28) - samplePlane(filled, 32, 36)).toBeGreaterThan(0.8);
+  });
+});
