@@ -23,8 +23,8 @@ interface ScoreAnchor {
  */
 const SCORE_ANCHORS: Record<MetricName, readonly [ScoreAnchor, ScoreAnchor?]> = {
   lengthWidthRatio: [
-    { score: 1.25, quantile: 0.45 },
-    { score: 1.5, quantile: 0.85 },
+    { score: 1.25, quantile: 0.48 },
+    { score: 1.5, quantile: 0.88 },
   ],
   jawCheekRatio: [
     { score: 0.75, quantile: 0.1 },

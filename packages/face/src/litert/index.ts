@@ -9,7 +9,7 @@ export async function createLiteRtModel(source: Uint8Array | string): Promise<Ru
   const inputShape = Array.from(model.getInputDetails()[0].shape);
 
   return async (input) => {
-    const inputTensor = new Tensor(input as Float32Array<ArrayBuffer>, inputShape);
+    const inputTensor = new Tensor(input, inputShape);
     try {
       const outputTensors = await model.run([inputTensor]);
       return outputTensors.map(copyAndDeleteTensor);

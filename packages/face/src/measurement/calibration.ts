@@ -16,20 +16,20 @@ export type Calibration = Readonly<Record<MetricName, MetricCalibration>>;
 export const CALIBRATION: Calibration = {
   lengthWidthRatio: {
     sensitivity: {
-      pitchDeg: 0.00002574,
+      pitchDeg: 0.00002582,
       squaredPitch: -0.00008295,
-      lipGap: 0.1416,
-      mouthCornerLift: -0.1158,
+      lipGap: 0.1417,
+      mouthCornerLift: -0.1159,
     },
-    gain: 3.224,
-    offset: -3.217,
+    gain: 3.175,
+    offset: -3.163,
   },
   jawCheekRatio: {
     sensitivity: {
       pitchDeg: -0.008443,
       squaredPitch: 0.00001652,
       lipGap: -0.5116,
-      mouthCornerLift: 0.4779,
+      mouthCornerLift: 0.4778,
     },
     gain: 2.034,
     offset: -0.5856,
