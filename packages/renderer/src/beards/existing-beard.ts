@@ -30,6 +30,7 @@ const THROAT_SAMPLE_WEIGHT = 0.03;
 /** Each range runs from bare skin to certain hair. */
 const TEXTURE_EXCESS_RANGE = [0.04, 0.17] as const;
 const REDNESS_RATIO_RANGE = [0.85, 0.6] as const;
+const MAX_COLOR_EVIDENCE_DISTANCE_MM = 18;
 const TEXTURE_SIGMA_MM = 1.5;
 const MARGIN_SIGMA_MM = 3;
 
@@ -78,6 +79,7 @@ function findHairPixels(
 ): Plane {
   const { pixelsPerMm } = face.chart.viewport.head;
   const texture = blurPlane(face.texture, TEXTURE_SIGMA_MM * pixelsPerMm).data;
+  const nearSkin = blurPlane(face.skinMask, MARGIN_SIGMA_MM * pixelsPerMm).data;
   const evidence = generatePlane(zones, (index) => {
     if (zones.data[index] < 0.01) return 0;
     const rednessRatio =
@@ -85,12 +87,14 @@ function findHairPixels(
     const roughness = smoothstep(
       TEXTURE_EXCESS_RANGE[0],
       TEXTURE_EXCESS_RANGE[1],
-      texture[index] - skinTexture,
+      (texture[index] - skinTexture) / face.sharpness,
     );
-    return (
-      face.skinMask.data[index] *
-      Math.max(roughness, smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio))
-    );
+    // Beyond the jaw, a collar can have the colour of hair, but it is smooth.
+    const isNearJaw = face.outlineDistanceMm.data[index] < MAX_COLOR_EVIDENCE_DISTANCE_MM;
+    const discoloration = isNearJaw
+      ? smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio)
+      : 0;
+    return smoothstep(0, 0.3, nearSkin[index]) * Math.max(roughness, discoloration);
   });
   const spread = blurPlane(evidence, MARGIN_SIGMA_MM * pixelsPerMm).data;
   return generatePlane(zones, (index) => zones.data[index] * smoothstep(0.03, 0.45, spread[index]));
@@ -100,7 +104,7 @@ export function findExistingBeard(face: LowerFace): ExistingBeard | undefined {
   const facialHair = findFacialHairZones(face);
   if (!facialHair) return undefined;
   const { zones, skinTexture } = facialHair;
-  const shading = renderSkinShading(face.chart, face.outlineDistanceMm);
+  const shading = renderSkinShading(face);
   const expectedSkin = estimateBareSkin(face, shading, selectSkinSamples(face, zones));
   const mask = findHairPixels(face, zones, skinTexture, expectedSkin);
   const bareSkin = estimateBareSkin(face, shading, selectSkinSamples(face, mask));

@@ -2,7 +2,7 @@
 import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
 import { getPixel, type Image } from "../image/image";
 import type { Plane } from "../image/plane";
-import { smoothstep } from "../math/scalar";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { LowerFace } from "./lower-face";
 
@@ -35,14 +35,18 @@ const MIN_COLOR_SAMPLE_SHARE = 0.1;
 const THROAT = { maxUMm: 22, minDistanceMm: 18, maxDistanceMm: 34 };
 const MIN_HAIR_TEXTURE = 0.35;
 const MIN_HANGING_HAIR_TEXTURE = 0.2;
-const MAX_HAIR_COLOR_DIFFERENCE = 0.14;
-const MIN_HIDDEN_THROAT_SHARE = 0.55;
+const COLOR_TOLERANCE_BY_LUMINANCE: Curve = [
+  [0.1, 0.09],
+  [0.7, 0.2],
+];
+const MIN_HIDDEN_THROAT_SHARE = 0.4;
 
 /** Returns the share of the throat that has the texture of hair and the colour `hairColor`. */
 function measureHiddenThroat(
   { chart, image, texture, sharpness, outlineDistanceMm }: LowerFace,
   hairColor: Rgb,
 ): number {
+  const tolerance = evaluateCurve(COLOR_TOLERANCE_BY_LUMINANCE, getLuminance(hairColor));
   const matches: number[] = [];
   outlineDistanceMm.data.forEach((distanceMm, index) => {
     if (
@@ -52,8 +56,7 @@ function measureHiddenThroat(
     )
       return;
     const hasHairColor = image.channels.every(
-      ({ data }, channelIndex) =>
-        Math.abs(data[index] - hairColor[channelIndex]) < MAX_HAIR_COLOR_DIFFERENCE,
+      ({ data }, channelIndex) => Math.abs(data[index] - hairColor[channelIndex]) < tolerance,
     );
     matches.push(
       Number(hasHairColor && texture.data[index] > MIN_HANGING_HAIR_TEXTURE * sharpness),
@@ -88,13 +91,14 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
     darkColors.length > minColorCount ? computeTrimmedMean(darkColors, 0, 0.35) : undefined;
   const greyColor =
     greyColors.length > minColorCount ? computeTrimmedMean(greyColors, 0.5, 0.95) : undefined;
+  const isLighterThanSkin = greyColors.length > Math.max(minColorCount, darkColors.length);
+  const mainColor = isLighterThanSkin ? greyColor : pigmentColor;
   return {
     opacity: smoothstep(...HAIR_SHARE_RANGE, hairCount / sampleCount),
-    isLighterThanSkin: greyColors.length > Math.max(minColorCount, darkColors.length),
+    isLighterThanSkin,
     greyFraction: greyColors.length / (hairCount || 1),
-    hidesNeck: [pigmentColor, greyColor].some(
-      (color) => color && measureHiddenThroat(face, color) > MIN_HIDDEN_THROAT_SHARE,
-    ),
+    hidesNeck:
+      mainColor !== undefined && measureHiddenThroat(face, mainColor) > MIN_HIDDEN_THROAT_SHARE,
     pigmentColor,
     greyColor,
   };

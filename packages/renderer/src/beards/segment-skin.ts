@@ -22,7 +22,12 @@ const SAMPLE_STEP = 3;
 
 const THROAT = { maxUMm: 55, maxDistanceMm: 28 };
 const MAX_SHADOW_BRIGHTNESS = 0.35;
-const SKIN_REDNESS = { min: 0.4, max: 2.4 };
+/** By brightness relative to the skin: fill light greys the shadows, while a bright grey is cloth. */
+const MIN_SKIN_REDNESS_BY_BRIGHTNESS: Curve = [
+  [0.75, 0.15],
+  [1, 0.4],
+];
+const MAX_SKIN_REDNESS = 2.4;
 
 const SKIN_LOG_ODDS_BY_OUTLINE_DISTANCE: Curve = [
   [-12, 6],
@@ -45,16 +50,20 @@ const SMOOTHING_SIGMA_COLOR = 0.25;
 function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: Rgb): Float32Array {
   const { viewport, u } = face.chart;
   const red = face.image.channels[0].data;
-  const maxShadowRed = MAX_SHADOW_BRIGHTNESS * skinColor[0];
   const skin = resamplePlane(hair.skinMask, hair.bust, viewport).data;
   for (let index = 0; index < skin.length; index++) {
     const distanceMm = face.outlineDistanceMm.data[index];
     const redness = face.redness.data[index];
+    if (distanceMm < 0) skin[index] *= 1 - face.hairVicinity.data[index];
+    const brightness = red[index] / skinColor[0];
+    const hasSkinHue =
+      redness > evaluateCurve(MIN_SKIN_REDNESS_BY_BRIGHTNESS, brightness) &&
+      redness < MAX_SKIN_REDNESS;
     const isNearFace = !hair.isCovered && distanceMm < THROAT.maxDistanceMm;
     const isThroat = isNearFace && Math.abs(u.data[index]) < THROAT.maxUMm;
-    if (isThroat && distanceMm < BEARD_REACH_MM && red[index] < maxShadowRed)
+    if (isThroat && distanceMm < BEARD_REACH_MM && brightness < MAX_SHADOW_BRIGHTNESS)
       skin[index] = face.personMask.data[index];
-    else if (redness < SKIN_REDNESS.min || redness > SKIN_REDNESS.max) skin[index] = 0;
+    else if (!hasSkinHue) skin[index] = 0;
     else if (isThroat || (isNearFace && hair.isBald)) skin[index] = face.personMask.data[index];
   }
   return skin;
@@ -94,7 +103,9 @@ export function segmentSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor
       evaluateCurve(SKIN_LOG_ODDS_BY_OUTLINE_DISTANCE, distanceMm) +
       COARSE_SKIN_LOG_ODDS * coarseSkin[index] +
       BACKGROUND_LOG_ODDS * smoothstep(0.7, 0.1, face.personMask.data[index]);
-    const skin = (skinModel[bins[index]] + MIN_LIKELIHOOD) * Math.exp(logOdds);
+    // Next to scalp hair, a colour that neither model knows is more likely a loose strand than skin.
+    const minLikelihood = MIN_LIKELIHOOD * (1 - face.hairVicinity.data[index]);
+    const skin = (skinModel[bins[index]] + minLikelihood) * Math.exp(logOdds);
     posterior.data[index] = skin / (skin + otherModel[bins[index]] + 2 * MIN_LIKELIHOOD);
   }
   const blur = createEdgeAwareBlur(

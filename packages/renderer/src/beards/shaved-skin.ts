@@ -7,9 +7,9 @@ import type { Rgb } from "../image/color";
 import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
+import { resamplePlane } from "../image/resample";
 import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
-import { lerp, smoothstep } from "../math/scalar";
+import { clamp, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
 import type { ExistingBeard } from "./existing-beard";
@@ -17,10 +17,10 @@ import { blurWithinSkin, type LowerFace } from "./lower-face";
 
 const DETAIL_SIGMA_MM = 1;
 const PORE_GAIN = 1.2;
-const MAX_TRACE_CONTRAST = 0.06;
+const MAX_TRACE_CONTRAST = 0.05;
 const SHADING_SIGMA_MM = 2;
 /** The skin between dark hairs is this many mean deviations brighter than the local mean. */
-const ENVELOPE_DEVIATION_COUNT = 1.8;
+const ENVELOPE_DEVIATION_COUNT = 2.2;
 /** Below this range of the expected brightness, hair hides the skin. */
 const VISIBLE_SKIN_RATIO_RANGE = [0.55, 0.9] as const;
 const MIN_PHOTO_SHADING_WEIGHT = 0.16;
@@ -53,9 +53,12 @@ function recoverShading(face: LowerFace, beard: ExistingBeard, deviation: Plane)
   const expected = computeLuminancePlane(beard.bareSkin).data;
   const luminance = computeLuminancePlane(face.image).data;
   const deviationCount = beard.isLighterThanSkin ? 0 : ENVELOPE_DEVIATION_COUNT;
-  const envelope = generatePlane(
-    deviation,
-    (index) => luminance[index] + deviationCount * deviation.data[index],
+  const envelope = generatePlane(deviation, (index) =>
+    clamp(
+      expected[index],
+      luminance[index],
+      luminance[index] + deviationCount * deviation.data[index],
+    ),
   );
   const observed = blurWithinSkin(face, envelope, SHADING_SIGMA_MM).data;
   return generatePlane(deviation, (index) => {
@@ -73,7 +76,7 @@ function recoverShading(face: LowerFace, beard: ExistingBeard, deviation: Plane)
   });
 }
 
-/** `viewport` covers the region of `face` at the resolution of the result. */
+/** Returns the shaved skin in `viewport`, which lies within the region of `face`. */
 export function synthesizeShavedSkin(
   scene: Scene,
   face: LowerFace,
@@ -81,12 +84,16 @@ export function synthesizeShavedSkin(
   viewport: Viewport,
 ): Image {
   const { deviation, detail } = separateDetail(scene, viewport);
-  const shading = recoverShading(face, beard, resizePlane(deviation, face.image));
+  const shading = recoverShading(
+    face,
+    beard,
+    resamplePlane(deviation, viewport, face.chart.viewport),
+  );
   return mapChannels(beard.bareSkin, ({ data }, channelIndex) => {
     const smooth = generatePlane(
       shading,
       (index) => data[index] * shading.data[index] * SHAVED_SKIN_TINT[channelIndex],
     );
-    return multiplyPlanes(resizePlane(smooth, viewport), detail);
+    return multiplyPlanes(resamplePlane(smooth, face.chart.viewport, viewport), detail);
   });
 }

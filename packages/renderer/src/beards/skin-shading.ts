@@ -1,7 +1,8 @@
 /** The typical shading of a shaved lower face, which gives filled skin its relief. */
 import { createPlane, type Plane } from "../image/plane";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
-import type { BeardChart } from "./beard-surface";
+import { computeQuantile } from "../math/statistics";
+import type { LowerFace } from "./lower-face";
 
 /** Brightness relative to the middle of the face. */
 const BRIGHTNESS_BY_U: Curve = [
@@ -27,6 +28,13 @@ const JAW_CURVE_WEIGHT_BY_U: Curve = [
   [60, 0.7],
   [90, 0.15],
 ];
+/** Frontal light, which brightens the neck, also leaves less shadow under the jaw. */
+const JAW_CONTRAST_BY_NECK_BRIGHTNESS: Curve = [
+  [0.6, 1.05],
+  [0.9, 0.72],
+];
+const LIT_SKIN_QUANTILE = 0.85;
+const SAMPLE_STEP = 7;
 
 /** Gaussian highlights and shadows on both halves of the chart, in millimetres. */
 const RELIEF_FEATURES = Object.values({
@@ -75,7 +83,24 @@ function computeRelief(u: number, v: number, nasolabialGain: number): number {
   return relief;
 }
 
-export function renderSkinShading(chart: BeardChart, outlineDistanceMm: Plane): Plane {
+/** Returns the brightness of the lit neck relative to the face, or 0 if no neck shows. */
+function measureNeckBrightness({ chart, image, skinMask, outlineDistanceMm }: LowerFace): number {
+  const neckValues: number[] = [];
+  const faceValues: number[] = [];
+  const red = image.channels[0].data;
+  for (let index = 0; index < red.length; index += SAMPLE_STEP) {
+    if (skinMask.data[index] < 1 || Math.abs(chart.u.data[index]) > MAX_RELIEF_U_MM) continue;
+    (outlineDistanceMm.data[index] > 0 ? neckValues : faceValues).push(red[index]);
+  }
+  return (
+    computeQuantile(neckValues, LIT_SKIN_QUANTILE) /
+    (computeQuantile(faceValues, LIT_SKIN_QUANTILE) || 1)
+  );
+}
+
+export function renderSkinShading(face: LowerFace): Plane {
+  const { chart, outlineDistanceMm } = face;
+  const contrast = evaluateCurve(JAW_CONTRAST_BY_NECK_BRIGHTNESS, measureNeckBrightness(face));
   const [leftCorner, rightCorner] = MOUTH_CORNER_INDICES.map(
     (index) => chart.surface.points[index],
   );
@@ -93,7 +118,7 @@ export function renderSkinShading(chart: BeardChart, outlineDistanceMm: Plane): 
         : 1;
     shading.data[index] =
       evaluateCurve(BRIGHTNESS_BY_U, u) *
-      lerp(1, jawCurve, evaluateCurve(JAW_CURVE_WEIGHT_BY_U, u)) *
+      lerp(1, jawCurve, contrast * evaluateCurve(JAW_CURVE_WEIGHT_BY_U, u)) *
       relief;
   }
   return shading;

@@ -23,9 +23,9 @@ const scene = await createScene();
 
 function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly number[]) {
   return findChangedPixels(before.photo, after.photo, 4).filter(({ x, y }) =>
-    // The margin excludes the antialiased edge of the shape.
-    [-2, 2].every((offsetX) =>
-      [-2, 2].every((offsetY) =>
+    // The beard fades out within this margin of the edge of the shape.
+    [-4, 4].every((offsetX) =>
+      [-4, 4].every((offsetY) =>
         readPhotoColor(before.photo, x + offsetX, y + offsetY).every(
           (component, index) => Math.round(component * 255) === color[index],
         ),
