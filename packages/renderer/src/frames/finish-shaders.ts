@@ -2,7 +2,6 @@
 import { decodeSrgb } from "../image/color";
 import { getPixelIndex } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
-import { sampleEnvironment } from "./environment";
 import type { AcetateMaterial, CrystalMaterial, FinishMaterial, MetalMaterial } from "./finishes";
 import {
   getGrazingWeight,
@@ -53,7 +52,7 @@ function getFaceWeight({ normal }: SurfaceSample): number {
 
 function createAcetateShader(material: AcetateMaterial, context: ShadingContext): Shader {
   const { albedo, patchAlbedo = albedo, translucency } = material;
-  const { lighting, environment, background } = context;
+  const { lighting, background } = context;
   // Pigments mix by absorption, which interpolation of the square roots approximates.
   const baseRoots = albedo.map(Math.sqrt);
   const patchRoots = patchAlbedo.map(Math.sqrt);
@@ -61,9 +60,7 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     const index = sample.row * background.width + sample.column;
     const exposure = getSideExposure(sample, lighting);
     const irradiance = getIrradiance(sample, lighting);
-    const room =
-      sampleEnvironment(environment, sample.normal.x, sample.normal.y) *
-      Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
+    const room = sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
     const faceWeight = getFaceWeight(sample);
     // A ray that enters at the bevel travels farther through the pigment.
     const pathGain = lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z));
@@ -86,7 +83,7 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
 }
 
 function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {
-  const { lighting, environment, background } = context;
+  const { lighting, background } = context;
   const keyDirection = lighting.lights[0].direction;
   const halfway = keyDirection
     .clone()
@@ -95,7 +92,7 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
   return (sample, output) => {
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
-    const mirror = METAL_ROOM_GAIN * sampleEnvironment(environment, normal.x, normal.y);
+    const mirror = METAL_ROOM_GAIN * sample.mirroredRadiance;
     const ambient =
       lerp(
         METAL_AMBIENT_RADIANCE.below,
@@ -120,7 +117,7 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
 }
 
 function createCrystalShader({ transmittance }: CrystalMaterial, context: ShadingContext): Shader {
-  const { lighting, environment, background, pixelsPerMm } = context;
+  const { lighting, background, pixelsPerMm } = context;
   const offsetPx = REFRACTION_OFFSET_MM * pixelsPerMm;
   return (sample, output) => {
     const { normal, column, row, glint } = sample;
@@ -142,9 +139,7 @@ function createCrystalShader({ transmittance }: CrystalMaterial, context: Shadin
         bevelWeight *
         smoothstep(CRYSTAL_GLOW_EDGES.none, CRYSTAL_GLOW_EDGES.full, glint + normal.y / 2);
     const mirrored =
-      CRYSTAL_REFLECTANCE *
-      sampleEnvironment(environment, normal.x, normal.y) *
-      Math.exp(ACETATE_GLINT_EXPONENT * glint);
+      CRYSTAL_REFLECTANCE * sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * glint);
     const added = (scattered + mirrored) * getSideExposure(sample, lighting);
     const edgeGain = lerp(1, CRYSTAL_EDGE_TRANSMITTANCE, edgeWeight);
     for (let channel = 0; channel < 3; channel++) {

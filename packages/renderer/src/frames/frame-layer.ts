@@ -29,7 +29,7 @@ const MIN_SUPERSAMPLING = 2;
 const MAX_SUPERSAMPLING = 6;
 
 const MOUNTED_LENS_EDGE_OPACITY = 0.3;
-const BARE_LENS_EDGE_OPACITY = 0.95;
+const BARE_LENS_EDGE_OPACITY = 0.75;
 const NOSE_PAD_OPACITY = 0.45;
 
 function createShaders(options: FrameLayerOptions): Record<Surface, Shader> {
@@ -37,7 +37,6 @@ function createShaders(options: FrameLayerOptions): Record<Surface, Shader> {
   const context = {
     lighting,
     background,
-    environment: options.environment,
     pixelsPerMm: camera.pixelsPerMm,
   };
   const metalFinishId = style.acetate?.hardwareFinishId ?? finishId;
@@ -61,6 +60,7 @@ export function renderFrameLayer(options: FrameLayerOptions): Layer {
   return renderPass(background, {
     parts,
     camera,
+    environment: options.environment,
     shaders: createShaders(options),
     supersampling: hasEdges ? clamp(supersampling, MIN_SUPERSAMPLING, MAX_SUPERSAMPLING) | 0 : 1,
     flare: scaleRgb(lighting.blackLevel, FLARE_PER_BLACK_LEVEL),

@@ -1,17 +1,22 @@
-/** One supersampled, deferred-shading pass over parts that hide each other. */
-import { Matrix3, Vector3 } from "three";
+/**
+ * One multisampled, deferred-shading pass. Coverage and reflections, which alias, are evaluated at
+ * every sample; the remainder of a shader runs once per pixel and row of samples.
+ */
+import { Vector3 } from "three";
 import { encodeSrgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
 import { createImage } from "../image/image";
-import { createPlane, type Size } from "../image/plane";
-import { computeBarycentricWeights, rasterizeMesh, type Mesh } from "../raster/triangles";
-import { CAMERA_DISTANCE_MM, type FrameCamera } from "./frame-camera";
+import { createPlane, type Plane, type Size } from "../image/plane";
+import { rasterizeMesh } from "../raster/triangles";
+import type { FrameCamera } from "./frame-camera";
 import type { FramePart, Surface } from "./frame-parts";
+import { addMirroredRadiance, createPassMesh, interpolateSample } from "./pass-mesh";
 import type { Shader, SurfaceSample } from "./shading";
 
 export interface FramePass {
   readonly parts: readonly FramePart[];
   readonly camera: FrameCamera;
+  readonly environment: Plane;
   readonly shaders: Readonly<Record<Surface, Shader>>;
   /** Samples per pixel along each axis. */
   readonly supersampling: number;
@@ -22,79 +27,6 @@ export interface FramePass {
 }
 
 const HIGHLIGHT_KNEE = 0.6;
-
-/** Per vertex: position (3), normal (3), patch weight and glint. */
-const ATTRIBUTE_COUNT = 8;
-
-interface PassMesh extends Mesh {
-  readonly attributes: Float32Array;
-  readonly partIndices: Uint8Array;
-}
-
-function createPassMesh({ parts, camera, supersampling }: FramePass): PassMesh {
-  const vertexCount = parts.reduce((sum, part) => sum + part.glints.length, 0);
-  const positions = new Float32Array(vertexCount * 3);
-  const attributes = new Float32Array(vertexCount * ATTRIBUTE_COUNT);
-  const partIndices = new Uint8Array(vertexCount);
-  const indices = new Uint32Array(parts.reduce((sum, part) => sum + part.indices.length, 0));
-  const rotation = new Matrix3().setFromMatrix4(camera.orientation);
-  const point = new Vector3();
-  const normal = new Vector3();
-  let vertex = 0;
-  let indexOffset = 0;
-  for (const [partIndex, part] of parts.entries()) {
-    for (let index = 0; index < part.indices.length; index++)
-      indices[indexOffset++] = vertex + part.indices[index];
-    for (let index = 0; index < part.glints.length; index++, vertex++) {
-      const offset = vertex * ATTRIBUTE_COUNT;
-      point.set(
-        part.positions[index * 3],
-        part.positions[index * 3 + 1],
-        part.positions[index * 3 + 2],
-      );
-      normal.set(part.normals[index * 3], part.normals[index * 3 + 1], part.normals[index * 3 + 2]);
-      // Tilting the normal by half the ray's angle gives the reflection of a perspective camera.
-      normal.addScaledVector(point, 0.5 / CAMERA_DISTANCE_MM).applyMatrix3(rotation);
-      point.toArray(attributes, offset);
-      normal.toArray(attributes, offset + 3);
-      attributes[offset + 6] = part.patchWeights[index];
-      attributes[offset + 7] = part.glints[index];
-      point
-        .applyMatrix4(camera.frameToImage)
-        .multiplyScalar(supersampling)
-        .toArray(positions, vertex * 3);
-      partIndices[vertex] = partIndex;
-    }
-  }
-  return { positions, indices, attributes, partIndices };
-}
-
-const weights = new Float64Array(3);
-const values = new Float64Array(ATTRIBUTE_COUNT);
-
-function interpolateSample(
-  mesh: PassMesh,
-  triangleOffset: number,
-  column: number,
-  row: number,
-  sample: SurfaceSample,
-): void {
-  const { indices, attributes } = mesh;
-  computeBarycentricWeights(mesh, triangleOffset, column + 0.5, row + 0.5, weights);
-  const first = indices[triangleOffset] * ATTRIBUTE_COUNT;
-  const second = indices[triangleOffset + 1] * ATTRIBUTE_COUNT;
-  const third = indices[triangleOffset + 2] * ATTRIBUTE_COUNT;
-  for (let index = 0; index < ATTRIBUTE_COUNT; index++) {
-    values[index] =
-      weights[0] * attributes[first + index] +
-      weights[1] * attributes[second + index] +
-      weights[2] * attributes[third + index];
-  }
-  sample.position.set(values[0], values[1], values[2]);
-  sample.normal.set(values[3], values[4], values[5]).normalize();
-  sample.patchWeight = values[6];
-  sample.glint = values[7];
-}
 
 function compressHighlight(value: number): number {
   if (value < HIGHLIGHT_KNEE) return value;
@@ -124,11 +56,11 @@ function resolveRow(
 }
 
 export function renderPass(size: Size, pass: FramePass): Layer {
-  const { supersampling, getVisibility } = pass;
+  const { supersampling, environment, getVisibility } = pass;
   const { width, height } = size;
   const layer = { color: createImage(size), alpha: createPlane(size) };
   const sampleWidth = width * supersampling;
-  const mesh = createPassMesh(pass);
+  const mesh = createPassMesh(pass.parts, pass.camera, supersampling);
   const { depth, triangleOffsets } = rasterizeMesh(
     { width: sampleWidth, height: height * supersampling },
     mesh,
@@ -141,19 +73,36 @@ export function renderPass(size: Size, pass: FramePass): Layer {
     row: 0,
     patchWeight: 0,
     glint: 0,
+    mirroredRadiance: 0,
   };
   const color = new Float64Array(4);
   const sums = new Float64Array(4 * width);
 
-  function accumulateSample(x: number, y: number): void {
-    const triangleOffset = triangleOffsets[y * sampleWidth + x];
-    const column = (x / supersampling) | 0;
+  /** Accumulates the samples from `startX` that share its pixel and part; returns the next x. */
+  function accumulateRun(startX: number, y: number): number {
+    const column = (startX / supersampling) | 0;
+    const partIndex = mesh.partIndices[mesh.indices[triangleOffsets[y * sampleWidth + startX]]];
+    let endX = startX;
+    sample.mirroredRadiance = 0;
+    for (; endX < (column + 1) * supersampling; endX++) {
+      const offset = triangleOffsets[y * sampleWidth + endX];
+      if (offset < 0 || mesh.partIndices[mesh.indices[offset]] !== partIndex) break;
+      addMirroredRadiance(mesh, offset, endX, y, environment, sample);
+    }
+    sample.mirroredRadiance /= endX - startX;
     sample.column = column;
+    shadeRun((startX + endX) >> 1, y, endX - startX, shaders[partIndex]);
+    return endX;
+  }
+
+  function shadeRun(x: number, y: number, sampleCount: number, shader: Shader): void {
+    const { column } = sample;
+    const triangleOffset = triangleOffsets[y * sampleWidth + x];
     interpolateSample(mesh, triangleOffset, x, y, sample);
     const visibility = getVisibility(sample, depth.data[y * sampleWidth + x] / supersampling);
     if (visibility === 0) return;
-    shaders[mesh.partIndices[mesh.indices[triangleOffset]]](sample, color);
-    const alpha = color[3] * visibility;
+    shader(sample, color);
+    const alpha = color[3] * visibility * sampleCount;
     for (let channel = 0; channel < 3; channel++)
       sums[column * 4 + channel] += alpha * color[channel];
     sums[column * 4 + 3] += alpha;
@@ -165,10 +114,7 @@ export function renderPass(size: Size, pass: FramePass): Layer {
     for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
       const offsets = triangleOffsets.subarray(y * sampleWidth, (y + 1) * sampleWidth);
       let x = findCoveredSample(offsets, 0);
-      while (x < sampleWidth) {
-        accumulateSample(x, y);
-        x = findCoveredSample(offsets, x + 1);
-      }
+      while (x < sampleWidth) x = findCoveredSample(offsets, accumulateRun(x, y));
     }
     resolveRow(layer, row, sums, pass);
   }

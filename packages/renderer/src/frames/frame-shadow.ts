@@ -20,12 +20,12 @@ interface ShadowLight {
   readonly share: number;
 }
 
-const KEY_LIGHT = { spread: 0.1, share: 0.48 };
+const KEY_LIGHT = { spread: 0.06, share: 0.52 };
 const AMBIENT_LIGHT: ShadowLight = { slopeX: 0, slopeY: -0.3, spread: 0.5, share: 0.42 };
 
 /** Each silhouette is blurred twice as much as the one before. */
 const BLUR_LEVEL_COUNT = 4;
-const MIN_BLUR_SIGMA_MM = 0.9;
+const MIN_BLUR_SIGMA_MM = 0.7;
 
 const MIN_GAP_MM = 2;
 const MAX_GAP_MM = 22;
@@ -65,7 +65,7 @@ export function renderFrameShadow(
 
   const imageToFrame = camera.frameToImage.clone().invert();
   const skin = new Vector3();
-  const shadow = generatePlane(coverage, (index, column, row) => {
+  return generatePlane(coverage, (index, column, row) => {
     if (headDepth.data[index] === FAR_DEPTH) return 0;
     skin.set(column + 0.5, row + 0.5, headDepth.data[index]).applyMatrix4(imageToFrame);
     const frontGapMm = clamp(getFrontDepth(skin.x, skin.y) - skin.z, MIN_GAP_MM, MAX_GAP_MM);
@@ -81,5 +81,4 @@ export function renderFrameShadow(
       (1 - (1 - occlusion) ** SRGB_EXPONENT) * smoothstep(FADE_Z_MM.none, FADE_Z_MM.full, skin.z)
     );
   });
-  return blurPlane(shadow, (MIN_BLUR_SIGMA_MM * pixelsPerMm) / 2);
 }

@@ -1,7 +1,6 @@
 /** Shaders of the transparent parts: coated lenses, their ground edges and nose pads. */
 import { decodeSrgb, type Rgb } from "../image/color";
 import { lerp, smoothstep } from "../math/scalar";
-import { sampleEnvironment } from "./environment";
 import { getSideExposure, type Shader, type ShadingContext } from "./shading";
 
 const COATING_TINT: Rgb = [0.85, 1.15, 1.25];
@@ -46,14 +45,14 @@ export function createLensShader({ lighting }: ShadingContext): Shader {
 
 /** Internal reflection makes a ground edge alternately darker and brighter than the face. */
 export function createFrostedShader(opacity: number, context: ShadingContext): Shader {
-  const { lighting, environment, background } = context;
+  const { lighting, background } = context;
   return (sample, output) => {
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     // Light from above leaves through the side that faces down.
     const glow =
       EDGE_GLOW * smoothstep(EDGE_GLOW_EDGES.none, EDGE_GLOW_EDGES.full, sample.glint + normal.y);
-    const mirrored = EDGE_REFLECTANCE * sampleEnvironment(environment, normal.x, normal.y);
+    const mirrored = EDGE_REFLECTANCE * sample.mirroredRadiance;
     const added = (glow + mirrored) * normal.z * normal.z * getSideExposure(sample, lighting);
     for (let channel = 0; channel < 3; channel++) {
       const behind = decodeSrgb(background.channels[channel].data[index]);

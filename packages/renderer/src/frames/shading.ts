@@ -1,13 +1,11 @@
 /** The inputs of a frame shader, and the light terms that the shaders share. */
 import type { Vector3 } from "three";
 import type { Image } from "../image/image";
-import type { Plane } from "../image/plane";
 import { clamp } from "../math/scalar";
 import type { Lighting } from "../scene/lighting";
 
 export interface ShadingContext {
   readonly lighting: Lighting;
-  readonly environment: Plane;
   /** What lies behind the frame, at the resolution of the layer. */
   readonly background: Image;
   readonly pixelsPerMm: number;
@@ -22,6 +20,8 @@ export interface SurfaceSample {
   row: number;
   patchWeight: number;
   glint: number;
+  /** Of the room in the mirror direction, relative to the white level. */
+  mirroredRadiance: number;
 }
 
 /** Writes linear red, green and blue, and straight alpha, to `output`. */
