@@ -107,7 +107,7 @@ function findHole(context: ScalpContext): Plane {
 }
 
 function computeAlpha(context: ScalpContext): Plane {
-  const { bust, headMask, bodyMask, earMask } = context.subject;
+  const { bust, headMask, bodyMask, earMask, hairMask } = context.subject;
   const hole = findHole(context);
   const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
   const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
@@ -115,7 +115,8 @@ function computeAlpha(context: ScalpContext): Plane {
     if (headMask.data[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, bust.y[index]);
     // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
-    const neighbor = Math.max(bodyMask.data[index], earMask.data[index]);
+    const neighbor =
+      Math.max(bodyMask.data[index], earMask.data[index]) * (1 - hairMask.data[index]);
     return (
       Math.max(
         smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]),

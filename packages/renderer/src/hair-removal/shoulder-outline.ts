@@ -3,6 +3,7 @@ import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Rgb } from "../image/color";
 import { clamp, createRange, smoothstep } from "../math/scalar";
+import type { Head } from "../scene/head";
 import { createSideSampler, maximizeScore, SIDES, snapOutline, type Side } from "./outline-fitting";
 
 interface ShoulderShape {
@@ -74,12 +75,17 @@ function traceOutline(shape: ShoulderShape): Vector2[] {
   return [...shoulder, ...neckRowsMm.map((y) => new Vector2(neckXMm, y))];
 }
 
+export function measureJawHalfWidthMm({ points }: Head): number {
+  const [left, right] = JAW_CORNER_INDICES.map((index) => points[index].x);
+  return (right - left) / 2;
+}
+
 function getExpectedShape({ bust: { head } }: HairAnalysis, side: Side): ShoulderShape {
   const [rightX, rightY] = head.headToImage.elements;
   const rise = side * COUNTER_ROLL_FRACTION * clamp(rightY / rightX, -0.5, 0.5);
-  const [leftJaw, rightJaw] = JAW_CORNER_INDICES.map((index) => head.points[index]);
+
   return {
-    neckXMm: (NECK_WIDTH_PER_JAW_WIDTH * (rightJaw.x - leftJaw.x)) / 2,
+    neckXMm: NECK_WIDTH_PER_JAW_WIDTH * measureJawHalfWidthMm(head),
     shoulderYMm: AVERAGE_SHOULDER_Y_MM + rise * REFERENCE_X_MM,
     slope: AVERAGE_SLOPE - rise,
   };

@@ -146,7 +146,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
     const enclosed = smoothstep(
       ENCLOSING_DENSITY[0],
       ENCLOSING_DENSITY[1],
-      Math.max(density[index], wideDensity[index] * skinMask.data[index]),
+      Math.max(density[index], wideDensity[index] * bareRegion.data[index]),
     );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
