@@ -1,6 +1,6 @@
 /** Replaces an existing beard with shaved skin, inside a smoothed outline of the jaw. */
 import { Vector3 } from "three";
-import { findMaskBounds } from "../hair-removal/subject";
+import { findMaskBounds } from "../image/crop";
 import { blurPlane } from "../image/blur";
 import { compositeImage } from "../image/compositor";
 import type { Image } from "../image/image";

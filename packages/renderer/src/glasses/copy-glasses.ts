@@ -1,4 +1,4 @@
-import type { Fill } from "../hair-removal/fill";
+import type { Fill } from "../inpainting/fill";
 import { blurPlane } from "../image/blur";
 import { readImage } from "../image/photo";
 import { generatePlane } from "../image/plane";

@@ -1,5 +1,5 @@
-import { drawEyebrow } from "../hair-removal/eyebrows";
-import { compositeFill } from "../hair-removal/fill";
+import { drawEyebrow } from "../inpainting/eyebrow";
+import { compositeFill } from "../inpainting/fill";
 import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { getPixel } from "../image/image";

@@ -5,8 +5,8 @@ import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { createRange, lerp, smoothstep } from "../math/scalar";
-import { fillPolygon } from "../raster/polygon";
+import { lerp, smoothstep } from "../math/scalar";
+import { drawPolygon, fillPolygon } from "../raster/polygon";
 import { FAR_DEPTH } from "../raster/triangles";
 import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
 import { fitEar, type Ear } from "./ear-outline";
@@ -92,13 +92,10 @@ export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
     return bust.y[index] > minYMm || hasLongHair[sideIndex] ? 1 : 0;
   });
   const hairDistanceMm = computeDistanceMm(removedHair, bust.head.pixelsPerMm);
-  const [leftEar, rightEar] = ears.map(
-    ({ outline, side }) => fillPolygon(bust, projectOutline(bust, outline, side)).data,
-  );
-  const earMask = blurPlane(
-    generatePlane(bust, (index) => leftEar[index] + rightEar[index]),
-    MASK_SIGMA_PX,
-  );
+  const earPolygons = createPlane(bust);
+  for (const { outline, side } of ears)
+    drawPolygon(earPolygons, projectOutline(bust, outline, side));
+  const earMask = blurPlane(earPolygons, MASK_SIGMA_PX);
   const parts = { ears, hasLongHair, shoulders, headMask, earMask, hairDistanceMm };
   return { ...parts, bodyMask: createBodyMask(analysis, parts) };
 }

@@ -9,6 +9,7 @@ import { computeDistanceMm } from "../image/distance";
 import { mapChannels } from "../image/image";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
+import type { Fill } from "../inpainting/fill";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { createRandom, sampleNormal } from "../math/random";
@@ -17,7 +18,6 @@ import { computeQuantile } from "../math/statistics";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
-import type { Fill } from "./fill";
 import { measureAreaMm2, type Subject } from "./subject";
 
 export interface Background extends Fill {
@@ -66,6 +66,8 @@ const LOBE_FADE_MM = 8;
 
 const GRAIN_SAMPLE_STRIDE = 7;
 const GRAIN_QUANTILE = 0.3;
+/** Dithers a smooth gradient, which would show bands in 8 bits. */
+const MIN_GRAIN_SIGMA = 0.005;
 const grainRandom = createRandom(4);
 const UNIT_GRAIN = generatePlane({ width: 96, height: 96 }, () => sampleNormal(grainRandom));
 
@@ -176,7 +178,10 @@ function createGrain(bust: Bust, wall: Wall): Plane {
   for (let index = 0; index < texture.length; index += GRAIN_SAMPLE_STRIDE) {
     if (wall.ring.data[index] > 0) energies.push(texture[index]);
   }
-  const sigma = getRelativeNoiseSigma(computeQuantile(energies, GRAIN_QUANTILE));
+  const sigma = Math.max(
+    MIN_GRAIN_SIGMA,
+    getRelativeNoiseSigma(computeQuantile(energies, GRAIN_QUANTILE)),
+  );
   return generatePlane(UNIT_GRAIN, (index) => sigma * UNIT_GRAIN.data[index]);
 }
 

@@ -7,6 +7,7 @@ import { compositeImage } from "../image/compositor";
 import { readImage } from "../image/photo";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
+import type { Fill } from "../inpainting/fill";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
 import { sampleNoise2D } from "../math/noise";
 import { lerp, smoothstep } from "../math/scalar";
@@ -14,7 +15,6 @@ import { computeCoronalCoordinates, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
 import type { Ear } from "./ear-outline";
-import type { Fill } from "./fill";
 import { projectOutline } from "./outline-fitting";
 import type { Subject } from "./subject";
 

@@ -3,9 +3,9 @@ import type { Bust } from "../hair/bust";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
+import { interpolateRow, mapColumns, type Matte } from "../inpainting/fill";
 import { lerp, smoothstep } from "../math/scalar";
 import { MASK_SIGMA_PX } from "./anatomy";
-import { interpolateRow, mapColumns, type Matte } from "./fill";
 
 interface MatteSource {
   readonly photo: Photo;
@@ -20,7 +20,7 @@ const PROBE_OFFSET_PX = 3;
 /** The matte is trusted away from hair, and where person and background differ in colour. */
 const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
 /** Below the ears, wisps surround the hair by this much more. */
-const NAPE_Y_MM = -32;
+const NAPE_Y_MM = -22;
 const NAPE_MARGIN_MM = 10;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 /** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */

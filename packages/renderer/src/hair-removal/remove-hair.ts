@@ -4,6 +4,8 @@ import type { HairAnalysis } from "../hair/analyze-hair";
 import { OUTLINE_Z_MM } from "../hair/bust";
 import { generatePlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
+import { drawEyebrow } from "../inpainting/eyebrow";
+import { compositeFill, getFillRegion } from "../inpainting/fill";
 import { createSkinTexture } from "../inpainting/skin-texture";
 import { RenderError } from "../render-error";
 import type { Scene } from "../scene/scene";
@@ -16,8 +18,7 @@ import {
 import { fitAnatomy } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
-import { detectHiddenBrowPoints, drawEyebrow } from "./eyebrows";
-import { compositeFill, getFillRegion } from "./fill";
+import { detectHiddenBrowPoints } from "./eyebrows";
 import { computeMatte } from "./matte";
 import { assertRemovable } from "./removability";
 import { reconstructScalp } from "./scalp";
@@ -35,7 +36,7 @@ export interface HaircutCoverage {
 }
 
 /** The person without hair, whom new hair passes in front of or behind. */
-export interface Occluder {
+export interface BaldSilhouette {
   readonly viewport: Viewport;
   /** Opacity on `viewport`. It includes the ears unless the haircut covers them. */
   readonly silhouette: Plane;
@@ -49,7 +50,7 @@ const HAIRCUT_BOTTOM_Y_MM = { aboveEars: -70, overEars: -140, overShoulders: -29
 /** The region in which hair that covers the ears is opaque. */
 const HANGING_HAIR_MM = { halfWidth: 85, topY: 70, bobY: -70 };
 
-function getOccluderRegion(
+function getSilhouetteRegion(
   scene: Scene,
   coverage: HaircutCoverage,
   backgroundRegion: Region,
@@ -97,7 +98,7 @@ export function removeHair(
   scene: Scene,
   analysis: HairAnalysis,
   coverage: HaircutCoverage,
-): Occluder {
+): BaldSilhouette {
   if (analysis.isCovered)
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   const { photo } = scene;
@@ -121,7 +122,7 @@ export function removeHair(
   );
 
   const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
-  const region = getOccluderRegion(scene, coverage, getFillRegion(photo, background));
+  const region = getSilhouetteRegion(scene, coverage, getFillRegion(photo, background));
   const matte = computeMatte({ photo, bust, silhouette, hairDistanceMm }, region);
   const skinTexture = createSkinTexture(scene);
 

@@ -6,6 +6,7 @@ import { computeTrimmedMean, getLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { mapChannels } from "../image/image";
 import { generatePlane, samplePlane, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
@@ -14,7 +15,6 @@ import { CHEEK_INDICES } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { createEyeMask } from "./eyebrows";
-import type { Fill } from "./fill";
 import { findStrayStrands } from "./stray-strands";
 import { cropSubject, type Subject } from "./subject";
 
@@ -41,6 +41,8 @@ const MARGIN_CURVE_MM: Curve = [
 const FOREHEAD_MIN_Y_MM = 38;
 const MIN_PERSON_PROBABILITY = 0.9;
 const MAX_CHEEK_STRAND_INSET_MM = 14;
+/** This close to its outline, the face mesh may enclose background. */
+const LANDMARK_ERROR_MM = 2;
 const MAX_SHADOW_DISTANCE_MM = 16;
 /** Brightness relative to lit skin. */
 const MAX_SHADOW_BRIGHTNESS = 0.8;
@@ -79,7 +81,9 @@ function isHole(context: ScalpContext, index: number): boolean {
   if (hairDistanceMm === 0) return true;
   if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
   const isStrand = context.strands.data[index] > 0;
-  const isGap = hairDistanceMm < MAX_SHADOW_DISTANCE_MM && subject.skinMask.data[index] < 0.5;
+  const isGap =
+    hairDistanceMm < MAX_SHADOW_DISTANCE_MM &&
+    (subject.skinMask.data[index] < 0.5 || insetMm[index] < LANDMARK_ERROR_MM);
   if (isForehead) {
     return (
       isStrand ||

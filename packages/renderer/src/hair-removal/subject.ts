@@ -1,9 +1,9 @@
 /** All that is known about the person, and smaller copies of it for work on one surface. */
-import { Box3, Matrix4, Vector3 } from "three";
+import { Matrix4 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
+import { cropPlane, findMaskBounds } from "../image/crop";
 import { mapChannels } from "../image/image";
-import { createPlane, type Plane } from "../image/plane";
-import type { Region } from "../image/resample";
+import type { Plane } from "../image/plane";
 import { computeMean } from "../math/statistics";
 import { transformHead } from "../scene/head";
 import { getEnclosingRegion, type Viewport } from "../scene/viewport";
@@ -11,34 +11,8 @@ import type { Anatomy } from "./anatomy";
 
 export type Subject = HairAnalysis & Anatomy;
 
-const MIN_MASK_VALUE = 0.004;
-
-/** Returns the box, in the mask's pixels, in which `mask` is not zero. It may be empty. */
-export function findMaskBounds({ width, height, data }: Plane): Box3 {
-  const box = new Box3();
-  const point = new Vector3();
-  for (let row = 0; row < height; row++) {
-    let first = 0;
-    let last = width - 1;
-    while (first <= last && data[row * width + first] < MIN_MASK_VALUE) first++;
-    while (last > first && data[row * width + last] < MIN_MASK_VALUE) last--;
-    if (first > last) continue;
-    box.expandByPoint(point.set(first, row, 0)).expandByPoint(point.set(last + 1, row + 1, 0));
-  }
-  return box;
-}
-
 export function measureAreaMm2({ head }: Viewport, { data }: Plane): number {
   return (computeMean(data) * data.length) / head.pixelsPerMm ** 2;
-}
-
-function cropPlane(plane: Plane, window: Region): Plane {
-  const cropped = createPlane(window);
-  for (let row = 0; row < window.height; row++) {
-    const start = (window.top + row) * plane.width + window.left;
-    cropped.data.set(plane.data.subarray(start, start + window.width), row * window.width);
-  }
-  return cropped;
 }
 
 /** Returns the part of `subject` that `mask` covers. Its region may end within a photo pixel. */

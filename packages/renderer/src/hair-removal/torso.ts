@@ -4,12 +4,12 @@ import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { mapChannels, type Image } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
-import type { Fill } from "./fill";
 import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
 import { cropSubject, measureAreaMm2, type Subject } from "./subject";
@@ -36,7 +36,9 @@ const MARGIN_CURVE_MM: Curve = [
 ];
 /** What lies among this much hair is a highlight of it. */
 const ENCLOSING_DENSITY = [0.12, 0.25] as const;
+/** Loose hair scatters wisps and shadows this widely over bare skin. */
 const ENCLOSURE_SIGMA_MM = 24;
+const LOOSE_WISP_GAIN = 1.8;
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 const GAP_DISTANCE_MM = 10;
 /** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
@@ -54,7 +56,7 @@ const NECKLINE_HALF_RANGE = 0.08;
 /** Rebuilt skin darkens toward the outline of the neck and under the jaw. */
 const SHADING_SIGMA_MM = 8;
 const RIM_DARKENING = 0.3;
-const JAW_DARKENING = 0.36;
+const JAW_DARKENING = 0.44;
 const JAW_SHADOW_DROP_MM = 10;
 
 function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Plane {
@@ -143,15 +145,16 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   const alpha = generatePlane(bust, (index) => {
     if (body[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
+    const wispGain = subject.hasLooseHair[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
     const enclosed = smoothstep(
       ENCLOSING_DENSITY[0],
       ENCLOSING_DENSITY[1],
-      Math.max(density[index], wideDensity[index] * bareRegion.data[index]),
+      Math.max(density[index], wideDensity[index] * bareRegion.data[index] * wispGain),
     );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
       smoothstep(0.01, 0.2, body[index]) *
-      smoothstep(0.7, 0.4, head[index])
+      smoothstep(0.9, 0.55, head[index])
     );
   });
 

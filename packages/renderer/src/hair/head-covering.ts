@@ -6,9 +6,8 @@ import { CHIN_INDEX } from "../scene/face-mesh";
 import { projectToImage } from "../scene/head";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { OUTLINE_Z_MM } from "./bust";
-import { getRelativeSaturation, getWhite } from "./relative-color";
 import type { HairSample } from "./hair-samples";
+import { getRelativeSaturation, getWhite } from "./relative-color";
 import { measureStrandPattern, type StrandPattern } from "./strand-pattern";
 
 /** What the segmentation found on top of the head, which may be hair, a bare scalp or fabric. */

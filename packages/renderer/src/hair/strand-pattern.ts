@@ -1,6 +1,6 @@
 /** Orientation statistics of the hair from the structure tensor of small patches. */
-import { BYTES_PER_PIXEL } from "../image/photo";
-import { getPixelIndex, type Point } from "../image/plane";
+import { readPhotoGreen } from "../image/photo";
+import type { Point } from "../image/plane";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { getPatchPositions, type Patch } from "../scene/patches";
@@ -37,22 +37,21 @@ function measurePatch(
   offsets: readonly Point[],
 ): StrandPattern {
   const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
-  const readGreen = (x: number, y: number) =>
-    photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
+
   let anisotropy = 0;
   let shear = 0;
   let energy = Number.EPSILON;
   const contrasts = offsets.map((offset) => {
     const x = center.x + offset.x;
     const y = center.y + offset.y;
-    const gradientX = readGreen(x + step, y) - readGreen(x - step, y);
-    const gradientY = readGreen(x, y + step) - readGreen(x, y - step);
+    const gradientX = readPhotoGreen(photo, x + step, y) - readPhotoGreen(photo, x - step, y);
+    const gradientY = readPhotoGreen(photo, x, y + step) - readPhotoGreen(photo, x, y - step);
     // Dividing by the magnitude keeps one strong edge, such as the hairline, from dominating.
     const magnitude = Math.sqrt(gradientX ** 2 + gradientY ** 2) + Number.EPSILON;
     anisotropy += (gradientX ** 2 - gradientY ** 2) / magnitude;
     shear += (2 * gradientX * gradientY) / magnitude;
     energy += magnitude;
-    return magnitude / (readGreen(x, y) + SHADOW_OFFSET);
+    return magnitude / (readPhotoGreen(photo, x, y) + SHADOW_OFFSET);
   });
   return {
     coherence: Math.hypot(anisotropy, shear) / energy,

@@ -1,12 +1,12 @@
 /** A reconstructed surface at mask resolution, and its magnification into the photo row by row. */
 import { compositeLayer, type Layer } from "../image/compositor";
+import { findMaskBounds } from "../image/crop";
 import { createImage, type Image } from "../image/image";
 import type { Photo } from "../image/photo";
 import { createPlane, type Plane } from "../image/plane";
 import type { Grid, Region } from "../image/resample";
 import { clamp, lerp } from "../math/scalar";
 import { getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
-import { findMaskBounds } from "./subject";
 
 export interface Fill {
   readonly grid: Grid;
