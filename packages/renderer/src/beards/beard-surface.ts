@@ -32,7 +32,7 @@ export interface BeardChart {
   readonly jawDistance: Plane;
 }
 
-export const NECK_STRIP_WIDTH_MM = 50;
+const NECK_STRIP_WIDTH_MM = 50;
 /** By canonical height, how far the strip flares: little at the ears, and down the neck at the chin. */
 const NECK_STRIP_FLARE_MM: Curve = [
   [-80, 38],

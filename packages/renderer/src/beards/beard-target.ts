@@ -24,6 +24,10 @@ export interface BeardTarget {
 const ILLUMINATION_SIGMA_MM = 6;
 const MIN_ILLUMINATION = 0.25;
 const MAX_ILLUMINATION = 1.4;
+/** Mask values from no effect to full effect. Low ones dilate a coarse mask; high ones erode it. */
+const HAIR_MASK_RANGE = [0.15, 0.5] as const;
+const COVERING_MASK_RANGE = [0, 0.1] as const;
+const PERSON_MASK_RANGE = [0.9, 1] as const;
 
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
 function estimateIllumination(scene: Scene, face: LowerFace): Plane {
@@ -42,8 +46,8 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
     const overlap = face.outlineDistanceMm.data[index] < 0 ? face.hairVicinity.data[index] : 0;
     const cover = Math.max(
       overlap,
-      smoothstep(0.15, 0.5, hairMask[index]),
-      smoothstep(0, 0.1, coveringMask[index]),
+      smoothstep(HAIR_MASK_RANGE[0], HAIR_MASK_RANGE[1], hairMask[index]),
+      smoothstep(COVERING_MASK_RANGE[0], COVERING_MASK_RANGE[1], coveringMask[index]),
     );
     return 1 - cover * (1 - skinMask.data[index]);
   });
@@ -52,7 +56,10 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
     growthMask: skinMask,
     writeMask,
     personMask: generatePlane(skinMask, (index) =>
-      Math.max(skinMask.data[index], smoothstep(0.9, 1, face.personMask.data[index])),
+      Math.max(
+        skinMask.data[index],
+        smoothstep(PERSON_MASK_RANGE[0], PERSON_MASK_RANGE[1], face.personMask.data[index]),
+      ),
     ),
     illumination: estimateIllumination(scene, face),
   };

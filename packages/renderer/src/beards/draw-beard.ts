@@ -23,7 +23,7 @@ import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
 
 const RANDOM_SEED = 11;
-const MAX_PIXELS_PER_MM = 4.5;
+const MAX_PIXELS_PER_MM = 3.6;
 /** Fewer and wider strands keep their contrast in a small photo, at equal coverage. */
 const STRAND_WIDTH_MM_BY_PIXELS_PER_MM: Curve = [
   [1.2, 0.27],
@@ -47,6 +47,9 @@ const DROP_PER_LENGTH = 1.2;
 const SHADOW_CELL_MM = 1.6;
 const CAST_SHADOW_STRENGTH = { pigmented: 0.4, grey: 0.25 };
 const CONTACT_SHADOW_PER_MM = 0.008;
+const DARK_PIGMENT_SKIN_RATIO_RANGE = [1, 0.3] as const;
+const LIGHT_FOLLICLE_WEIGHT = 0.4;
+const TYPICAL_POINT_COUNT = 10;
 
 function createStrandViewport(
   { head, photo }: Scene,
@@ -74,8 +77,15 @@ function getFollicleAbsorption(
   { pigmentColor, greyFraction }: BeardAppearance,
   skinColor: Rgb,
 ): Rgb {
-  const darkness = smoothstep(1, 0.3, getLuminance(pigmentColor) / getLuminance(skinColor));
-  return scaleRgb(FOLLICLE_ABSORPTION, lerp(0.4, 1, darkness * (1 - greyFraction)));
+  const darkness = smoothstep(
+    DARK_PIGMENT_SKIN_RATIO_RANGE[0],
+    DARK_PIGMENT_SKIN_RATIO_RANGE[1],
+    getLuminance(pigmentColor) / getLuminance(skinColor),
+  );
+  return scaleRgb(
+    FOLLICLE_ABSORPTION,
+    lerp(LIGHT_FOLLICLE_WEIGHT, 1, darkness * (1 - greyFraction)),
+  );
 }
 
 export function drawBeard(
@@ -102,7 +112,7 @@ export function drawBeard(
   const strandsPerCm2 = (style.strandsPerCm2 * NOMINAL_STRAND_WIDTH_MM) / strandWidthMm;
   const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
   const viewport = createStrandViewport(scene, follicles, style);
-  const strands = new StrandBuffer(viewport.head);
+  const strands = new StrandBuffer(viewport.head, follicles.length * TYPICAL_POINT_COUNT);
   groomBeard(
     strands,
     follicles,

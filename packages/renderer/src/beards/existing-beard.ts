@@ -33,6 +33,12 @@ const REDNESS_RATIO_RANGE = [0.85, 0.6] as const;
 const MAX_COLOR_EVIDENCE_DISTANCE_MM = 18;
 const TEXTURE_SIGMA_MM = 1.5;
 const MARGIN_SIGMA_MM = 3;
+const BARE_SKIN_MASK_RANGE = [0.4, 0.1] as const;
+/** Thresholds of blurred masks, which dilate them by about `MARGIN_SIGMA_MM`. */
+const NEAR_SKIN_RANGE = [0, 0.3] as const;
+const NEAR_HAIR_RANGE = [0.03, 0.45] as const;
+const MIN_SKIN_PROBABILITY = 0.9;
+const NEGLIGIBLE_MASK_VALUE = 0.02;
 
 function estimateBareSkin({ image }: LowerFace, shading: Plane, known: Plane): Image {
   const albedo = mapChannels(image, ({ data }) =>
@@ -52,13 +58,13 @@ function selectSkinSamples(
     const v = chart.v.data[index];
     const distanceMm = outlineDistanceMm.data[index];
     if (
-      skinMask.data[index] < 0.9 ||
-      mouth[index] > 0.02 ||
+      skinMask.data[index] < MIN_SKIN_PROBABILITY ||
+      mouth[index] > NEGLIGIBLE_MASK_VALUE ||
       v > MAX_CHEEK_V_MM ||
       (u < NOSE.maxU && v > NOSE.minV)
     )
       return 0;
-    const bareness = smoothstep(0.4, 0.1, hair.data[index]);
+    const bareness = smoothstep(BARE_SKIN_MASK_RANGE[0], BARE_SKIN_MASK_RANGE[1], hair.data[index]);
     if (distanceMm < -RIM_WIDTH_MM) return bareness;
     return distanceMm > MIN_THROAT_DISTANCE_MM && u < MAX_THROAT_U_MM
       ? THROAT_SAMPLE_WEIGHT * bareness
@@ -81,7 +87,7 @@ function findHairPixels(
   const texture = blurPlane(face.texture, TEXTURE_SIGMA_MM * pixelsPerMm).data;
   const nearSkin = blurPlane(face.skinMask, MARGIN_SIGMA_MM * pixelsPerMm).data;
   const evidence = generatePlane(zones, (index) => {
-    if (zones.data[index] < 0.01) return 0;
+    if (zones.data[index] < NEGLIGIBLE_MASK_VALUE) return 0;
     const rednessRatio =
       getRedness(face.image, index) / Math.max(1e-3, getRedness(expectedSkin, index));
     const roughness = smoothstep(
@@ -94,10 +100,17 @@ function findHairPixels(
     const discoloration = isNearJaw
       ? smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio)
       : 0;
-    return smoothstep(0, 0.3, nearSkin[index]) * Math.max(roughness, discoloration);
+    return (
+      smoothstep(NEAR_SKIN_RANGE[0], NEAR_SKIN_RANGE[1], nearSkin[index]) *
+      Math.max(roughness, discoloration)
+    );
   });
   const spread = blurPlane(evidence, MARGIN_SIGMA_MM * pixelsPerMm).data;
-  return generatePlane(zones, (index) => zones.data[index] * smoothstep(0.03, 0.45, spread[index]));
+  return generatePlane(
+    zones,
+    (index) =>
+      zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]),
+  );
 }
 
 export function findExistingBeard(face: LowerFace): ExistingBeard | undefined {

@@ -1,12 +1,12 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { measureTexture } from "../hair/color-model";
 import { createFaceMask } from "../hair/face-regions";
-import { blurPlane } from "../image/blur";
+import { blurPlane, blurWeighted } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
@@ -39,6 +39,7 @@ const SHADOW_OFFSET = 0.05;
 const NEUTRAL_LIGHT_SKIN_CHROMA = { min: 0.17, max: 0.3 };
 const HAIR_VICINITY_SIGMA_MM = 6;
 const SHARP_BLUR_SIGMA_PX = 0.6;
+const HAIR_VICINITY_RANGE = [0.05, 0.25] as const;
 
 function computeOutlineDistance({ viewport }: BeardChart): Plane {
   const face = createFaceMask(viewport);
@@ -65,7 +66,9 @@ function computeRedness(image: Image, skinColor: Rgb): Plane {
 function computeHairVicinity({ hairMask, bust }: HairAnalysis, { viewport }: BeardChart): Plane {
   const { data } = blurPlane(hairMask, HAIR_VICINITY_SIGMA_MM * bust.head.pixelsPerMm);
   return resamplePlane(
-    generatePlane(bust, (index) => smoothstep(0.05, 0.25, data[index])),
+    generatePlane(bust, (index) =>
+      smoothstep(HAIR_VICINITY_RANGE[0], HAIR_VICINITY_RANGE[1], data[index]),
+    ),
     bust,
     viewport,
   );
@@ -89,7 +92,7 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
   return { ...face, skinMask: segmentSkin(face, hair, scene.skinColor) };
 }
 
-/** Normalized convolution: blurs `plane` without taking values from the mouth or the surroundings. */
+/** Blurs `plane` without taking values from the mouth or the surroundings. */
 export function blurWithinSkin(
   { chart, skinMask, mouthMask }: LowerFace,
   plane: Plane,
@@ -100,7 +103,5 @@ export function blurWithinSkin(
     plane,
     (index) => skinMask.data[index] * (1 - mouthMask.data[index]) + 1e-3,
   );
-  const sums = blurPlane(multiplyPlanes(plane, weights), sigmaPx).data;
-  const weightSums = blurPlane(weights, sigmaPx).data;
-  return generatePlane(plane, (index) => sums[index] / weightSums[index]);
+  return blurWeighted(plane, weights, sigmaPx);
 }

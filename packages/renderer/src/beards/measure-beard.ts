@@ -31,6 +31,10 @@ const MIN_SHAVED_SKIN_REDNESS = 0.22;
 /** Share of the beard's pixels that show only hair, from stubble to an opaque beard. */
 const HAIR_SHARE_RANGE = [0.1, 0.35] as const;
 const MIN_COLOR_SAMPLE_SHARE = 0.1;
+const MAX_MOUTH_MASK_VALUE = 0.01;
+/** Pixels are mixed with skin, so the extremes are nearest to the colour of the strands. */
+const PIGMENT_QUANTILES = [0, 0.35] as const;
+const GREY_QUANTILES = [0.5, 0.95] as const;
 
 const THROAT = { maxUMm: 22, minDistanceMm: 18, maxDistanceMm: 34 };
 const MIN_HAIR_TEXTURE = 0.35;
@@ -40,6 +44,7 @@ const COLOR_TOLERANCE_BY_LUMINANCE: Curve = [
   [0.7, 0.2],
 ];
 const MIN_HIDDEN_THROAT_SHARE = 0.4;
+const MIN_HANGING_BEARD_OPACITY = 0.6;
 
 /** Returns the share of the throat that has the texture of hair and the colour `hairColor`. */
 function measureHiddenThroat(
@@ -73,7 +78,8 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
     const isCentral =
       Math.abs(face.chart.u.data[index]) < MAX_SAMPLE_U_MM &&
       face.outlineDistanceMm.data[index] < MAX_OUTLINE_DISTANCE_MM;
-    if (!isCentral || mask.data[index] < 0.5 || face.mouthMask.data[index] > 0.01) continue;
+    if (!isCentral || mask.data[index] < 0.5 || face.mouthMask.data[index] > MAX_MOUTH_MASK_VALUE)
+      continue;
     sampleCount++;
     const color = getPixel(face.image, index);
     const skin = getPixel(bareSkin, index);
@@ -88,17 +94,24 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
   const hairCount = darkColors.length + greyColors.length;
   const minColorCount = MIN_COLOR_SAMPLE_SHARE * sampleCount;
   const pigmentColor =
-    darkColors.length > minColorCount ? computeTrimmedMean(darkColors, 0, 0.35) : undefined;
+    darkColors.length > minColorCount
+      ? computeTrimmedMean(darkColors, ...PIGMENT_QUANTILES)
+      : undefined;
   const greyColor =
-    greyColors.length > minColorCount ? computeTrimmedMean(greyColors, 0.5, 0.95) : undefined;
+    greyColors.length > minColorCount
+      ? computeTrimmedMean(greyColors, ...GREY_QUANTILES)
+      : undefined;
+  const opacity = smoothstep(...HAIR_SHARE_RANGE, hairCount / sampleCount);
   const isLighterThanSkin = greyColors.length > Math.max(minColorCount, darkColors.length);
   const mainColor = isLighterThanSkin ? greyColor : pigmentColor;
   return {
-    opacity: smoothstep(...HAIR_SHARE_RANGE, hairCount / sampleCount),
+    opacity,
     isLighterThanSkin,
     greyFraction: greyColors.length / (hairCount || 1),
     hidesNeck:
-      mainColor !== undefined && measureHiddenThroat(face, mainColor) > MIN_HIDDEN_THROAT_SHARE,
+      opacity > MIN_HANGING_BEARD_OPACITY &&
+      mainColor !== undefined &&
+      measureHiddenThroat(face, mainColor) > MIN_HIDDEN_THROAT_SHARE,
     pigmentColor,
     greyColor,
   };

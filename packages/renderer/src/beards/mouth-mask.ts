@@ -13,6 +13,7 @@ const LOWER_LIP_OUTER_INDICES = [375, 321, 405, 314, 17, 84, 181, 91, 146];
 /** Share of the upper lip's height that a moustache may overlap. */
 const MOUSTACHE_OVERLAP = 0.45;
 const EDGE_SIGMA_MM = 0.5;
+const OUTSIDE_MOUTH_RANGE = [0.6, 0.1] as const;
 
 /** Returns 1 on the lips and teeth, except on the top `upperLipInset` (0 to 1) of the upper lip. */
 export function renderMouthMask(viewport: Viewport, upperLipInset: number): Plane {
@@ -34,6 +35,6 @@ export function excludeMouth(mask: Plane, viewport: Viewport): Plane {
   const mouth = renderMouthMask(viewport, MOUSTACHE_OVERLAP).data;
   const result = clonePlane(mask);
   for (let index = 0; index < mouth.length; index++)
-    result.data[index] *= smoothstep(0.6, 0.1, mouth[index]);
+    result.data[index] *= smoothstep(OUTSIDE_MOUTH_RANGE[0], OUTSIDE_MOUTH_RANGE[1], mouth[index]);
   return result;
 }

@@ -45,6 +45,8 @@ const BACKGROUND_LOG_ODDS = -4;
 const MIN_LIKELIHOOD = 4e-6;
 const SMOOTHING_SIGMA_MM = 3;
 const SMOOTHING_SIGMA_COLOR = 0.25;
+const BACKGROUND_PERSON_RANGE = [0.7, 0.1] as const;
+const SKIN_POSTERIOR_RANGE = [0.3, 0.7] as const;
 
 /** The hair analysis misses deep shadows under the chin and can take a white collar for skin. */
 function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: Rgb): Float32Array {
@@ -102,7 +104,12 @@ export function segmentSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor
     const logOdds =
       evaluateCurve(SKIN_LOG_ODDS_BY_OUTLINE_DISTANCE, distanceMm) +
       COARSE_SKIN_LOG_ODDS * coarseSkin[index] +
-      BACKGROUND_LOG_ODDS * smoothstep(0.7, 0.1, face.personMask.data[index]);
+      BACKGROUND_LOG_ODDS *
+        smoothstep(
+          BACKGROUND_PERSON_RANGE[0],
+          BACKGROUND_PERSON_RANGE[1],
+          face.personMask.data[index],
+        );
     // Next to scalp hair, a colour that neither model knows is more likely a loose strand than skin.
     const minLikelihood = MIN_LIKELIHOOD * (1 - face.hairVicinity.data[index]);
     const skin = (skinModel[bins[index]] + minLikelihood) * Math.exp(logOdds);
@@ -114,5 +121,7 @@ export function segmentSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor
     SMOOTHING_SIGMA_COLOR,
   );
   const { data } = blur(posterior);
-  return generatePlane(viewport, (index) => smoothstep(0.3, 0.7, data[index]));
+  return generatePlane(viewport, (index) =>
+    smoothstep(SKIN_POSTERIOR_RANGE[0], SKIN_POSTERIOR_RANGE[1], data[index]),
+  );
 }

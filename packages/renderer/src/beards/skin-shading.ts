@@ -1,4 +1,5 @@
 /** The typical shading of a shaved lower face, which gives filled skin its relief. */
+import { LEFT_MOUTH_CORNER_INDEX, RIGHT_MOUTH_CORNER_INDEX } from "@facewise/face";
 import { createPlane, type Plane } from "../image/plane";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
@@ -68,7 +69,7 @@ const NASOLABIAL_GAIN_BY_MOUTH_WIDTH_MM: Curve = [
 ];
 const NASOLABIAL_HALF_WIDTH_MM = 1.8;
 const MAX_RELIEF_U_MM = 50;
-const MOUTH_CORNER_INDICES = [61, 291] as const;
+const MOUTH_CORNER_INDICES = [LEFT_MOUTH_CORNER_INDEX, RIGHT_MOUTH_CORNER_INDEX];
 
 function computeRelief(u: number, v: number, nasolabialGain: number): number {
   const foldDistance = (u - evaluateCurve(NASOLABIAL_U_BY_V, v)) / NASOLABIAL_HALF_WIDTH_MM;

@@ -5,6 +5,7 @@ import { renderBeardChart } from "../beards/beard-surface";
 import { drawBeard } from "../beards/draw-beard";
 import type { HairColor } from "../hair/hair-color";
 import { drawHaircut } from "../haircuts/draw-haircut";
+import { clonePhoto } from "../image/photo";
 import { createPlane } from "../image/plane";
 import type { Mannequin } from "./mannequin";
 
@@ -17,7 +18,7 @@ const HAIR_COLOR: HairColor = {
 
 /** Returns `mannequin` with its own copy of the picture. */
 export function cloneMannequin({ scene, masks }: Mannequin): Mannequin {
-  return { masks, scene: { ...scene, photo: { ...scene.photo, data: scene.photo.data.slice() } } };
+  return { masks, scene: { ...scene, photo: clonePhoto(scene.photo) } };
 }
 
 export function drawMannequinHaircut({ scene, masks }: Mannequin, lookId: HaircutLookId): void {

@@ -1,9 +1,8 @@
 /** The strand pipeline of beards and haircuts: shade, rasterize, colour, shadow and composite. */
 import type { Vector3Like } from "three";
-import { blurPlane } from "../image/blur";
+import { blurLayer } from "../image/blur";
 import { getLuminance } from "../image/color";
 import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
-import { mapChannels } from "../image/image";
 import type { Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
 import { projectToImage } from "../scene/head";
@@ -67,11 +66,7 @@ function applyWriteMask(planes: readonly Plane[], { data: weights }: Plane): voi
 function matchPhotoBlur(layer: Layer, scene: Scene, viewport: Viewport): Layer {
   const photoSigmaPx = (scene.blurSigmaPx * viewport.width) / viewport.region.width;
   const sigmaPx = Math.sqrt(Math.max(0, photoSigmaPx ** 2 - RASTER_SIGMA_PX ** 2));
-  if (sigmaPx < MIN_BLUR_SIGMA_PX) return layer;
-  return {
-    color: mapChannels(layer.color, (channel) => blurPlane(channel, sigmaPx)),
-    alpha: blurPlane(layer.alpha, sigmaPx),
-  };
+  return sigmaPx < MIN_BLUR_SIGMA_PX ? layer : blurLayer(layer, sigmaPx);
 }
 
 /** Draws `strands` and their shadows into `scene.photo`. Planes in `options` have the size of `viewport`. */

@@ -13,10 +13,10 @@ export const VERTEX_LAYOUT = {
   stride: 9,
 } as const;
 
-const INITIAL_VERTEX_CAPACITY = 1 << 16;
+const DEFAULT_VERTEX_CAPACITY = 1 << 16;
 
 export class StrandBuffer {
-  vertices = new Float32Array(INITIAL_VERTEX_CAPACITY * VERTEX_LAYOUT.stride);
+  vertices: Float32Array;
   vertexCount = 0;
   private readonly headToImage: Float64Array;
   private readonly pixelsPerMm: number;
@@ -26,7 +26,8 @@ export class StrandBuffer {
   private highlightShift = 0;
 
   /** `head` belongs to the viewport in which the strands are drawn. */
-  constructor(head: Head) {
+  constructor(head: Head, initialVertexCapacity = DEFAULT_VERTEX_CAPACITY) {
+    this.vertices = new Float32Array(Math.max(1, initialVertexCapacity) * VERTEX_LAYOUT.stride);
     this.headToImage = Float64Array.from(head.headToImage.elements);
     this.pixelsPerMm = head.pixelsPerMm;
   }
