@@ -13,8 +13,11 @@ import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 import { paintUnderlay } from "./underlay";
 
 const MIN_COILY_CURLINESS = 0.8;
-/** Multiplier of the gloss per unit of overhead light, on top of 1. */
-const OVERHEAD_GLOSS_GAIN = 0.5;
+/** Multiplier of the gloss, by the intensity of the overhead light. */
+const GLOSS_CURVE: Curve = [
+  [0.4, 1.5],
+  [2, 2],
+];
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const SHADOW_CELL_MM = 2.2;
 const CAST_SHADOW_STRENGTH = 0.55;
@@ -62,7 +65,7 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
     greyColor: hairColor.grey,
     litColor: hairColor.highlight,
     extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],
-    gloss: style.gloss * (1 + OVERHEAD_GLOSS_GAIN * overheadIntensity),
+    gloss: style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity),
     volumeCenterMm: VOLUME_CENTER_MM,
     shadowCellMm: SHADOW_CELL_MM,
     castShadowStrength: CAST_SHADOW_STRENGTH,

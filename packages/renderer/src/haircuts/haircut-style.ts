@@ -151,5 +151,7 @@ export interface HaircutStyle {
   /** Whether the hair is thick enough at the front to grow out of the photographed hairline. */
   readonly keepsOwnHairline?: boolean;
   /** Replacements for a person with coily hair. Without them, the haircut shows it straightened. */
-  readonly coilyVariant?: Partial<Pick<HaircutStyle, "sections" | "gloss">>;
+  readonly coilyVariant?: Partial<
+    Pick<HaircutStyle, "sections" | "gloss" | "scalpOpacity" | "hairlineSoftness">
+  >;
 }

@@ -12,13 +12,11 @@ import { sampleCoverage } from "../strands/coverage-samples";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
-import { getBorderOffsetMm, getFollicleDensity, getPartingClosure } from "./scalp/roots";
+import { getFollicleDensity, getPartingCover } from "./scalp/roots";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
 
 const SCALP_PIXELS_PER_MM = 1;
 const SCALP_EDGE_SIGMA_PX = 0.6;
-const PARTING_HALF_WIDTH_MM = 10;
-const PARTING_OPACITY = 0.05;
 
 const BACKING_CELL_MM = 3;
 /** A cell is inside the hair once strands cover this share of it. */
@@ -34,19 +32,15 @@ function computeScalpAlpha(
   style: HaircutStyle,
   hairline: Hairline,
 ): Plane {
-  const { scalpOpacity, fade, partingXMm = Infinity } = style;
+  const { scalpOpacity, fade, partingXMm } = style;
   const coarse = createViewport(scene, SCALP_BOUNDS_MM, SCALP_PIXELS_PER_MM);
   const cameraDirection = getCameraDirection(scene.head);
   const alpha = generateScalpPlane(coarse, (root, point) => {
     const density = getFollicleDensity(hairline, root);
     if (density === 0) return 0;
-    const partingDistanceMm = Math.abs(point.x + getBorderOffsetMm(root) - partingXMm);
-    const cover = clamp(
-      Math.sqrt(partingDistanceMm / PARTING_HALF_WIDTH_MM) + getPartingClosure(root),
-    );
     const thickness = density * evaluateCurve(fade, point.y);
     const opacity =
-      scalpOpacity * density * thickness * thickness * lerp(PARTING_OPACITY, 1, cover);
+      scalpOpacity * density * thickness * thickness * getPartingCover(root, partingXMm);
     // A ray at a grazing angle passes through more hair.
     const slant = 1 - clamp(root.dot(cameraDirection));
     return lerp(opacity, opacity * (2 - opacity), slant * slant);

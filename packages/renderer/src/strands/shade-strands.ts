@@ -30,7 +30,7 @@ const SECONDARY_SHIFT = 0.12;
 const SECONDARY_SHARPNESS = 18;
 const SECONDARY_REFLECTANCE = 1.3;
 /** Share of a vertex's tone that also applies to a grey strand. */
-const GREY_TONE_WEIGHT = 0.35;
+const GREY_TONE_WEIGHT = 0.6;
 
 function accumulateLight(
   shading: Float32Array,

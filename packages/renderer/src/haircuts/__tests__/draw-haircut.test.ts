@@ -65,6 +65,15 @@ describe("drawHaircut", () => {
     expect(measureLuminance(coily, 0, 90)).toBeGreaterThan(1.2 * measureLuminance(straight, 0, 90));
   });
 
+  it("lowers the quiff for skullExcessMm 12", () => {
+    const [regularRow, loweredRow] = [0, 12].map((skullExcessMm) => {
+      const { photo } = drawOnMannequin("haircut-side-part-quiff", { skullExcessMm });
+      return findChangedPixels(MANNEQUIN.scene.photo, photo, 100)[0].y;
+    });
+
+    expect((loweredRow - regularRow) / MANNEQUIN.scene.head.pixelsPerMm).toBeGreaterThan(3);
+  });
+
   it("draws the same pixels on every call", () => {
     const first = drawOnMannequin("haircut-side-part-quiff");
     const second = drawOnMannequin("haircut-side-part-quiff");

@@ -22,7 +22,7 @@ export interface Emitter {
 
 /** Grey hair gathers at the temples and in the lighter locks. */
 const TEMPLE_GREY_GAIN = 1.2;
-const LOCK_GREY_GAIN = 1.5;
+const LOCK_GREY_GAIN = 3.5;
 /** A strand stands for several hairs, so it is neither wholly grey nor wholly pigmented. */
 const GREY_CONTRAST = 0.6;
 

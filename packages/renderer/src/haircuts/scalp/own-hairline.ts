@@ -10,6 +10,7 @@ import type { Scene } from "../../scene/scene";
 import { createViewport, type Viewport } from "../../scene/viewport";
 import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
+import { getPartingCover } from "./roots";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
 
 interface HairlineStrip {
@@ -55,6 +56,7 @@ export function copyHairlineStrip(
     coarse,
     (root, point, index) =>
       evaluateCurve(STRIP_OPACITY, getHairlineDistanceMm(hairline, root)) *
+      getPartingCover(root, style.partingXMm) *
       smoothstep(MAX_OVERHANG_COVERAGE, 0, overhang[index]) *
       smoothstep(GRAZING_COSINES.min, GRAZING_COSINES.max, root.dot(cameraDirection)) *
       smoothstep(THICKNESS_RANGE.min, THICKNESS_RANGE.max, evaluateCurve(style.fade, point.y)),

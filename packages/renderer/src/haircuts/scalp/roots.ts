@@ -2,7 +2,7 @@
 import { Vector3, type Vector3Like } from "three";
 import { sampleNoise2D } from "../../math/noise";
 import type { Random } from "../../math/random";
-import { lerp, smoothstep } from "../../math/scalar";
+import { clamp, lerp, smoothstep } from "../../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
 import type { HalfSpace } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
@@ -21,6 +21,7 @@ const BORDER_WAVE_MM = 1.3;
 const BORDER_WAVE_FREQUENCY = 4;
 /** Toward the crown, the two sides of a parting interleave over this width. */
 const CROWN_OVERLAP_MM = 22;
+const PARTING_HALF_WIDTH_MM = 10;
 /** The z of the roots between which a parting closes. */
 const OPEN_PARTING_Z = 0.45;
 const CLOSED_PARTING_Z = -0.2;
@@ -42,13 +43,22 @@ export function getFollicleDensity(hairline: Hairline, root: Vector3Like): numbe
 }
 
 /** Returns the sideways displacement that keeps partings and section borders from being straight. */
-export function getBorderOffsetMm({ y, z }: Vector3Like): number {
+function getBorderOffsetMm({ y, z }: Vector3Like): number {
   return BORDER_WAVE_MM * sampleNoise2D(y * BORDER_WAVE_FREQUENCY, z * BORDER_WAVE_FREQUENCY);
 }
 
 /** Returns 0 at the forehead, where a parting is open, and 1 at the crown, where hair closes it. */
-export function getPartingClosure(root: Vector3Like): number {
+function getPartingClosure(root: Vector3Like): number {
   return smoothstep(OPEN_PARTING_Z, CLOSED_PARTING_Z, root.z);
+}
+
+/** Returns the share of the scalp at `root` that hair hides, which is 0 on an open parting. */
+export function getPartingCover(root: Vector3Like, partingXMm: number | undefined): number {
+  if (partingXMm === undefined) return 1;
+  const xMm = getSkullPoint(root, 0, offset).x + getBorderOffsetMm(root);
+  return clamp(
+    Math.sqrt(Math.abs(xMm - partingXMm) / PARTING_HALF_WIDTH_MM) + getPartingClosure(root),
+  );
 }
 
 export function isWithinBounds(

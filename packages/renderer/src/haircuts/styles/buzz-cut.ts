@@ -74,7 +74,7 @@ export const BUZZ_CUT: HaircutStyle = {
   scalpOpacity: 0.38,
   hairlineSoftness: 0.8,
   pigmentBrightness: 0.8,
-  coilyVariant: { gloss: 0.3 },
+  coilyVariant: { gloss: 0.6, scalpOpacity: 0.58, hairlineSoftness: 0.5 },
   gloss: 1.3,
   contactShadowStrength: 0.04,
 };

@@ -1,7 +1,9 @@
 import type { DrapedShape, HaircutStyle, Section } from "../haircut-style";
 import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 
-const PARTING_X_MM = -14;
+const PARTING_X_MM = -17;
+/** The main locks begin this far from the parting, and leave its edges to the fine roots. */
+const PARTING_GAP_MM = 3;
 
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
@@ -114,20 +116,20 @@ const RIGHT_SHAPE: DrapedShape = {
 const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
 
 const RIGHT_SIDE: Section = {
-  bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM }],
+  bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM + PARTING_GAP_MM }],
   segmentCount: 28,
   vellusLengthMm: 12,
   flyaways: { count: 700, lengthMm: 24 },
   levels: [
     { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
     { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 1.8, toneSigma: 0.16 },
-    { guideCount: 740, attraction: 0.6, variation: 0.22, frizzMm: 0.7, toneSigma: 0.08 },
+    { guideCount: 740, attraction: 0.78, variation: 0.22, frizzMm: 0.7, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 4,
     widthMm: 0.22,
     rootSpreadMm: 1.9,
-    tipSpreadMm: 1.3,
+    tipSpreadMm: 0.9,
     frizzMm: 0.8,
     thinning: 0.3,
   },
@@ -141,7 +143,7 @@ const RIGHT_SIDE: Section = {
 
 const LEFT_SIDE: Section = {
   ...RIGHT_SIDE,
-  bounds: [{ normal: [-1, 0, 0], offsetMm: -PARTING_X_MM }],
+  bounds: [{ normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + PARTING_GAP_MM }],
   shape: LEFT_SHAPE,
 };
 
@@ -227,7 +229,7 @@ export const LONG_LAYERS: HaircutStyle = {
     LEFT_ROOTS,
     RIGHT_ROOTS,
   ],
-  seed: 3,
+  seed: 1,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [
     [0, 1],

@@ -1,13 +1,14 @@
 import type { HaircutStyle, Section } from "../haircut-style";
 
-const PARTING_X_MM = -47;
+const PARTING_X_MM = -46;
+const PARTING_GAP_MM = 1.2;
 /** Height above the skull's centre at which the long top begins. */
 const RIDGE_HEIGHT_MM = 47;
 
 const TOP: Section = {
   bounds: [
     { normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM },
-    { normal: [1, 0, 0], offsetMm: PARTING_X_MM },
+    { normal: [1, 0, 0], offsetMm: PARTING_X_MM + PARTING_GAP_MM },
   ],
   segmentCount: 11,
   vellusLengthMm: 10,
@@ -114,7 +115,7 @@ const TOP: Section = {
 const PARTED_SIDE: Section = {
   bounds: [
     { normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM },
-    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM },
+    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + PARTING_GAP_MM },
   ],
   segmentCount: 6,
   vellusLengthMm: 7,
@@ -231,7 +232,7 @@ const SIDES: Section = {
 /** A front of 7 to 10 cm, swept up and away from a side parting, over tapered sides. */
 export const SIDE_PART_QUIFF: HaircutStyle = {
   sections: [TOP, PARTED_SIDE, SIDES],
-  seed: 4,
+  seed: 6,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
     [5, 0.5],

@@ -206,6 +206,6 @@ export const TEXTURED_CROP: HaircutStyle = {
   scalpOpacity: 0.8,
   hairlineSoftness: 0.75,
   coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.45 },
-  gloss: 1.1,
+  gloss: 0.8,
   contactShadowStrength: 0.2,
 };
