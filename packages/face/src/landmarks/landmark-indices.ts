@@ -6,7 +6,6 @@ export const LANDMARK_COUNT = 468;
 export const FOREHEAD_TOP_INDEX = 10;
 export const NOSE_BRIDGE_INDEX = 168;
 export const NOSE_TIP_INDEX = 1;
-export const NOSE_BASE_INDEX = 2;
 export const CHIN_INDEX = 152;
 
 export const LEFT_BROW_TOP_INDEX = 105;
