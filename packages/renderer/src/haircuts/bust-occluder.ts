@@ -6,7 +6,8 @@ import { smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
 import { projectToImage } from "../scene/head";
 import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
-import type { Viewport } from "../scene/viewport";
+import type { Scene } from "../scene/scene";
+import { createRegionViewport, type Viewport } from "../scene/viewport";
 import type { Occluder } from "../strands/rasterize-strands";
 
 /** A person without hair, on the grid `viewport`. */
@@ -28,16 +29,31 @@ const SIDEBURN_DEPTH_MM = 10;
 /** The chest comes forward by this much per millimetre below the neck. */
 const CHEST_SLOPE = 0.3;
 /** Hanging hair fades in over the edge of the jaw and the neck, which lies in its shade. */
-const SHADED_EDGE_SIGMA_MM = 1.7;
-const SHADED_EDGE_THRESHOLD = 0.4;
+const SHADED_EDGE_SIGMA_MM = 3.5;
+const SHADED_EDGE_PIXELS_PER_MM = 1;
+const SHADED_EDGE_RANGE = { min: 0.45, max: 0.8 };
 
-function createSilhouette({ viewport, silhouette, ears }: BustMasks, coversEars: boolean): Plane {
+/** Returns the person's silhouette on the grid `target`. */
+function createSilhouette(
+  scene: Scene,
+  target: Viewport,
+  masks: BustMasks,
+  coversEars: boolean,
+): Plane {
+  const { viewport, silhouette, ears } = masks;
   if (!coversEars) {
-    if (!ears) return silhouette;
-    return generatePlane(ears, (index) => Math.min(1, silhouette.data[index] + ears.data[index]));
+    const withEars = ears
+      ? generatePlane(ears, (index) => Math.min(1, silhouette.data[index] + ears.data[index]))
+      : silhouette;
+    return resamplePlane(withEars, viewport, target);
   }
-  const { data } = blurPlane(silhouette, SHADED_EDGE_SIGMA_MM * viewport.head.pixelsPerMm);
-  return generatePlane(silhouette, (index) => smoothstep(SHADED_EDGE_THRESHOLD, 1, data[index]));
+  const coarse = createRegionViewport(scene.head, target.region, SHADED_EDGE_PIXELS_PER_MM);
+  const sigmaPx = SHADED_EDGE_SIGMA_MM * coarse.head.pixelsPerMm;
+  const { data } = blurPlane(resamplePlane(silhouette, viewport, coarse), sigmaPx);
+  const eroded = generatePlane(coarse, (index) =>
+    smoothstep(SHADED_EDGE_RANGE.min, SHADED_EDGE_RANGE.max, data[index]),
+  );
+  return resamplePlane(eroded, coarse, target);
 }
 
 /** Returns weights that fall to 0 at both ends, except at an end that is the photo's edge. */
@@ -81,7 +97,8 @@ function fadeMargins(
   }
 }
 
-function renderBustDepth(viewport: Viewport, alpha: Plane, faceSetbackMm: number): Plane {
+function renderBustDepth(viewport: Viewport, alpha: Plane, coversEars: boolean): Plane {
+  const faceSetbackMm = coversEars ? 0 : SIDEBURN_DEPTH_MM;
   const { width, height, head } = viewport;
   const faceDepths = renderFaceDepth(viewport).data;
   const skullDepths = renderSkullDepth(viewport).data;
@@ -97,7 +114,7 @@ function renderBustDepth(viewport: Viewport, alpha: Plane, faceSetbackMm: number
       const index = row * width + column;
       if (alpha.data[index] === 0) continue;
       const earDepth = column < betweenEarlobes.x ? leftEar.z : rightEar.z;
-      const flatDepth = row < betweenEarlobes.y ? earDepth : bodyDepth;
+      const flatDepth = !coversEars && row < betweenEarlobes.y ? earDepth : bodyDepth;
       const headDepth = Math.max(
         faceDepths[index] - faceSetbackMm * head.pixelsPerMm,
         skullDepths[index],
@@ -109,12 +126,12 @@ function renderBustDepth(viewport: Viewport, alpha: Plane, faceSetbackMm: number
 }
 
 export function createBustOccluder(
-  photo: Size,
+  scene: Scene,
   viewport: Viewport,
   masks: BustMasks,
   coversEars: boolean,
 ): Occluder {
-  const alpha = resamplePlane(createSilhouette(masks, coversEars), masks.viewport, viewport);
-  fadeMargins(alpha, viewport, photo);
-  return { depth: renderBustDepth(viewport, alpha, coversEars ? 0 : SIDEBURN_DEPTH_MM), alpha };
+  const alpha = createSilhouette(scene, viewport, masks, coversEars);
+  fadeMargins(alpha, viewport, scene.photo);
+  return { depth: renderBustDepth(viewport, alpha, coversEars), alpha };
 }

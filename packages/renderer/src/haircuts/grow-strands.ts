@@ -27,7 +27,7 @@ export interface GrownHair {
   readonly occluder: Occluder;
 }
 
-const MAX_PIXELS_PER_MM = 3;
+const MAX_PIXELS_PER_MM = 2.6;
 /** Strands taper and overlap, so a bundle hides this share of their summed width. */
 const BUNDLE_WIDTH_FRACTION = 0.7;
 const BROW_TOP_INDICES = [105, 334];
@@ -74,7 +74,7 @@ export function growStrands(
     growGuides(section, context, style.seed * SEEDS_PER_STYLE + index * SEEDS_PER_SECTION),
   );
   const viewport = createHairViewport(scene, levelsBySection.flat(2));
-  const occluder = createBustOccluder(scene.photo, viewport, masks, style.coverage.coversEars);
+  const occluder = createBustOccluder(scene, viewport, masks, style.coverage.coversEars);
   const ribbons = style.sections.map(({ bundle, levels }, index) => ({
     guides: levelsBySection[index][levels.length - 1],
     widthMm: BUNDLE_WIDTH_FRACTION * bundle.strandCount * bundle.widthMm,

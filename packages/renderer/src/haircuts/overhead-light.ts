@@ -7,6 +7,7 @@ import { getPixel } from "../image/image";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Lighting } from "../scene/lighting";
+import type { HairLight } from "../strands/shade-strands";
 
 /** Relative to the key light. */
 export const AVERAGE_OVERHEAD_INTENSITY = 1;
@@ -42,7 +43,7 @@ export function estimateOverheadIntensity({ bust, hairMask }: HairAnalysis): num
   return evaluateCurve(INTENSITY_CURVE, computeQuantile(top, SHEEN_QUANTILE) / sideSheen);
 }
 
-export function createOverheadLight({ lights }: Lighting, overheadIntensity: number) {
+export function createOverheadLight({ lights }: Lighting, overheadIntensity: number): HairLight {
   const direction = new Vector3(lights[0].direction.x / 2, -1, -0.05).normalize();
   return { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN };
 }

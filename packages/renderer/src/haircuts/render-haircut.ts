@@ -20,8 +20,9 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   const strip = keepsHairline && copyHairlineStrip(scene, analysis, hairline, style);
   const glasses = copyGlasses(scene);
   const masks = removeHair(scene, analysis, style.coverage);
-  if (strip) compositeImage(scene.photo, strip.viewport, strip.image, strip.alpha);
-  if (glasses) compositeImage(scene.photo, glasses.grid, glasses.image, glasses.alpha);
+  for (const copy of [strip, glasses]) {
+    if (copy) compositeImage(scene.photo, copy.grid, copy.image, copy.alpha);
+  }
   drawHaircut(scene, lookId, {
     masks,
     hairline,

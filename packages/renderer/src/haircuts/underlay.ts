@@ -4,18 +4,18 @@ import type { Rgb } from "../image/color";
 import { compositeLayer } from "../image/compositor";
 import { createImage } from "../image/image";
 import { createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
-import { resamplePlane, resizePlane } from "../image/resample";
+import { resizePlane } from "../image/resample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
-import { createViewport, type Viewport } from "../scene/viewport";
+import { createRegionViewport, type Viewport } from "../scene/viewport";
 import { sampleCoverage } from "../strands/coverage-samples";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
 import { getFollicleDensity, getPartingCover } from "./scalp/roots";
-import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
+import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
-const SCALP_PIXELS_PER_MM = 1;
+const MAX_PIXELS_PER_MM = 1;
 const SCALP_EDGE_SIGMA_PX = 0.6;
 
 const BACKING_CELL_MM = 3;
@@ -26,16 +26,10 @@ const EROSION_SIGMA_MM = 5;
 const FILL_RANGE = { min: 0.85, max: 0.99 };
 const HAIR_RANGE = { min: 0.1, max: 0.3 };
 
-function computeScalpAlpha(
-  scene: Scene,
-  viewport: Viewport,
-  style: HaircutStyle,
-  hairline: Hairline,
-): Plane {
+function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Hairline): Plane {
   const { scalpOpacity, fade, partingXMm } = style;
-  const coarse = createViewport(scene, SCALP_BOUNDS_MM, SCALP_PIXELS_PER_MM);
-  const cameraDirection = getCameraDirection(scene.head);
-  const alpha = generateScalpPlane(coarse, (root, point) => {
+  const cameraDirection = getCameraDirection(viewport.head);
+  const alpha = generateScalpPlane(viewport, (root, point) => {
     const density = getFollicleDensity(hairline, root);
     if (density === 0) return 0;
     const thickness = density * evaluateCurve(fade, point.y);
@@ -45,7 +39,7 @@ function computeScalpAlpha(
     const slant = 1 - clamp(root.dot(cameraDirection));
     return lerp(opacity, opacity * (2 - opacity), slant * slant);
   });
-  return resamplePlane(blurPlane(alpha, SCALP_EDGE_SIGMA_PX), coarse, viewport);
+  return blurPlane(alpha, SCALP_EDGE_SIGMA_PX);
 }
 
 function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane {
@@ -75,13 +69,12 @@ function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane 
   const [nearbyHair, nearbyFill] = [occupancy, filled].map(
     (plane) => blurPlane(plane, EROSION_SIGMA_MM / BACKING_CELL_MM).data,
   );
-  const interior = generatePlane(
+  return generatePlane(
     occupancy,
     (index) =>
       smoothstep(FILL_RANGE.min, FILL_RANGE.max, nearbyFill[index]) *
       smoothstep(HAIR_RANGE.min, HAIR_RANGE.max, nearbyHair[index]),
   );
-  return resizePlane(interior, viewport);
 }
 
 export function paintUnderlay(
@@ -91,16 +84,19 @@ export function paintUnderlay(
   hairline: Hairline,
   color: Rgb,
 ): void {
-  const { viewport, occluder } = hair;
-  const backing = (style.hasBacking ? computeBackingAlpha(hair) : createPlane(viewport)).data;
+  const viewport = createRegionViewport(scene.head, hair.viewport.region, MAX_PIXELS_PER_MM);
+  const personAlpha = resizePlane(hair.occluder.alpha, viewport).data;
+  const backing = style.hasBacking
+    ? resizePlane(computeBackingAlpha(hair), viewport).data
+    : createPlane(viewport).data;
   const layer = {
     color: createImage(viewport),
-    alpha: computeScalpAlpha(scene, viewport, style, hairline),
+    alpha: computeScalpAlpha(viewport, style, hairline),
   };
   const [red, green, blue] = layer.color.channels.map((channel) => channel.data);
   const alpha = layer.alpha.data;
   for (let index = 0; index < alpha.length; index++) {
-    const opacity = Math.min(1, alpha[index] + backing[index] * (1 - occluder.alpha.data[index]));
+    const opacity = Math.min(1, alpha[index] + backing[index] * (1 - personAlpha[index]));
     if (opacity === 0) continue;
     alpha[index] = opacity;
     red[index] = opacity * color[0];

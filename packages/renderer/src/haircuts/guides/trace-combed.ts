@@ -1,6 +1,6 @@
 /** Short hair: a Bézier arch over the scalp, along a comb field of normalized radial basis functions. */
 import { MathUtils, Vector3 } from "three";
-import { evaluateCurve } from "../../math/scalar";
+import { clamp, evaluateCurve } from "../../math/scalar";
 import { getSkullDirection, getSkullPoint } from "../../scene/skull";
 import { fitHeightMm } from "./crown-fit";
 import type { Deviation, GrowthContext } from "./guide";
@@ -8,6 +8,8 @@ import type { CombedShape } from "../haircut-style";
 
 /** A comb point's weight falls to 1/e at about 20 degrees from it. */
 const KERNEL_CONCENTRATION = 16;
+/** The halves of a mirrored comb blend within this |x| of a root, so that they leave no gap. */
+const MIDLINE_BLEND_X = 0.15;
 const SCALP_RADIUS_MM = 90;
 /** Position of the arch's third control point, as a share of the reach. */
 const TIP_CONTROL_TRAVEL = 0.6;
@@ -40,8 +42,8 @@ function evaluateBezier(second: number, third: number, last: number, fraction: n
 }
 
 function interpolateComb(shape: CombedShape, centers: readonly Vector3[], root: Vector3): Comb {
-  const mirror = shape.isMirrored && root.x < 0 ? -1 : 1;
-  position.set(root.x * mirror, root.y, root.z);
+  const mirror = shape.isMirrored ? clamp(root.x / MIDLINE_BLEND_X, -1, 1) : 1;
+  position.set(shape.isMirrored ? Math.abs(root.x) : root.x, root.y, root.z);
   const weights = centers.map((center) => Math.exp(KERNEL_CONCENTRATION * center.dot(position)));
   const totalWeight = weights.reduce((sum, weight) => sum + weight);
   const comb = new Comb();

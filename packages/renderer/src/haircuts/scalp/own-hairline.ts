@@ -1,24 +1,19 @@
 /** Carries the photographed hairline, with its fine hairs and shading, over to the new haircut. */
 import type { HairAnalysis } from "../../hair/analyze-hair";
+import type { Fill } from "../../inpainting/fill";
 import { blurPlane } from "../../image/blur";
-import type { Image } from "../../image/image";
 import { readImage } from "../../image/photo";
-import type { Plane } from "../../image/plane";
 import { resamplePlane } from "../../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import type { Scene } from "../../scene/scene";
-import { createViewport, type Viewport } from "../../scene/viewport";
+import { createViewport, type BoundsMm } from "../../scene/viewport";
 import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 import { getPartingCover } from "./roots";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
 
-interface HairlineStrip {
-  readonly viewport: Viewport;
-  readonly image: Image;
-  readonly alpha: Plane;
-}
-
+const STRIP_BOUNDS_MM: BoundsMm = { x: [-84, 84], y: [-10, 130], z: [-30, 55] };
+const MAX_PIXELS_PER_MM = 3;
 const MASK_PIXELS_PER_MM = 0.5;
 /** By the distance from the hairline in millimetres. */
 const STRIP_OPACITY: Curve = [
@@ -42,7 +37,7 @@ export function copyHairlineStrip(
   { bust, hairMask }: HairAnalysis,
   hairline: Hairline,
   style: HaircutStyle,
-): HairlineStrip {
+): Fill {
   const coarse = createViewport(scene, SCALP_BOUNDS_MM, MASK_PIXELS_PER_MM);
   const hair = resamplePlane(hairMask, bust, coarse).data;
   const overhang = blurPlane(
@@ -61,9 +56,9 @@ export function copyHairlineStrip(
       smoothstep(GRAZING_COSINES.min, GRAZING_COSINES.max, root.dot(cameraDirection)) *
       smoothstep(THICKNESS_RANGE.min, THICKNESS_RANGE.max, evaluateCurve(style.fade, point.y)),
   );
-  const viewport = createViewport(scene, SCALP_BOUNDS_MM);
+  const viewport = createViewport(scene, STRIP_BOUNDS_MM, MAX_PIXELS_PER_MM);
   return {
-    viewport,
+    grid: viewport,
     image: readImage(scene.photo, viewport),
     alpha: resamplePlane(alpha, coarse, viewport),
   };

@@ -4,12 +4,12 @@ const SCALP: Section = {
   bounds: [],
   segmentCount: 4,
   vellusLengthMm: 5,
-  coils: { countPerGuide: 7, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.5, widthMm: 0.16 },
+  coils: { countPerGuide: 7, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.8, widthMm: 0.16 },
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
     { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.1 },
     { guideCount: 600, attraction: 0.2, variation: 0.8, frizzMm: 2.2, toneSigma: 0.14 },
-    { guideCount: 3400, attraction: 0.65, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
+    { guideCount: 3400, attraction: 0.5, variation: 0.2, frizzMm: 1, toneSigma: 0.08 },
   ],
   bundle: {
     strandCount: 1,
