@@ -59,7 +59,7 @@ const PLAIN_MARGIN_MM = { shortHair: 30, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
-const FLYAWAY_REACH_MM = [115, 85] as const;
+const FLYAWAY_REACH_MM = [140, 110] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
 const PLAIN_KNOWN_WEIGHT = 0.2;
 const LOBE_FADE_MM = 8;

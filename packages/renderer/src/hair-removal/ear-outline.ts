@@ -70,7 +70,7 @@ const POSITION_PRIOR = 0.15;
 const MAX_BARE_HAIR_FRACTION = 0.45;
 /** An ear that is bare over less than this fraction of its height is rebuilt as a whole. */
 const MIN_BARE_FRACTION = 0.35;
-const MAX_SNAP_MM = 4;
+const MAX_SNAP_MM = 5;
 const SNAP_SMOOTHING_MM = 5;
 
 /** Maps fractions of the ear's width and height to millimetres. */

@@ -1,27 +1,28 @@
 /** The silhouette at photo resolution: its magnified contour, refined by a difference matte. */
-import type { Bust } from "../hair/bust";
+import { getSideIndex } from "../hair/bust";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
 import { interpolateRow, mapColumns, type Matte } from "../inpainting/fill";
 import { lerp, smoothstep } from "../math/scalar";
 import { MASK_SIGMA_PX } from "./anatomy";
+import type { Subject } from "./subject";
 
-interface MatteSource {
+interface MatteSource extends Subject {
   readonly photo: Photo;
-  readonly bust: Bust;
   readonly silhouette: Plane;
-  readonly hairDistanceMm: Plane;
 }
 
 const EDGE_HALF_WIDTH_PX = 1.3;
 /** The colours of person and background are read this many mask pixels to each side. */
 const PROBE_OFFSET_PX = 3;
+/** If the outer probe finds more of the person than this, the edge is not an outline. */
+const MAX_BACKGROUND_VALUE = 0.5;
 /** The matte is trusted away from hair, and where person and background differ in colour. */
 const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
-/** Below the ears, wisps surround the hair by this much more. */
+/** Below the ears, wisps surround long hair by this much more. */
 const NAPE_Y_MM = -22;
-const NAPE_MARGIN_MM = 10;
+const NAPE_MARGIN_MM = 26;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 /** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */
 const MIN_EDGE_VALUE = 0.06;
@@ -33,7 +34,11 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const maskX = ((x - bust.region.left) * bust.width) / bust.region.width;
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
   const index = getPixelIndex(silhouette, maskX, maskY);
-  const distanceMm = hairDistanceMm.data[index] - (bust.y[index] < NAPE_Y_MM ? NAPE_MARGIN_MM : 0);
+  const distanceMm =
+    hairDistanceMm.data[index] -
+    (bust.y[index] < NAPE_Y_MM && source.hasLongHair[getSideIndex(bust, index)]
+      ? NAPE_MARGIN_MM
+      : 0);
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;
   const slopeX =
     data[getPixelIndex(silhouette, maskX + 1, maskY)] -
@@ -44,6 +49,8 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const step = PROBE_OFFSET_PX / (Math.sqrt(slopeX * slopeX + slopeY * slopeY) + Number.EPSILON);
   const inside = getPixelIndex(silhouette, maskX + slopeX * step, maskY + slopeY * step);
   const outside = getPixelIndex(silhouette, maskX - slopeX * step, maskY - slopeY * step);
+  if (silhouette.data[outside] + source.skinMask.data[outside] > MAX_BACKGROUND_VALUE)
+    return Math.max(contourAlpha, Math.round(source.skinMask.data[index]));
   const photoOffset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL;
   let projection = 0;
   let squaredContrast = Number.EPSILON;

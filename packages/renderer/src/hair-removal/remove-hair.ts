@@ -103,7 +103,7 @@ export function removeHair(
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   const { photo } = scene;
   const subject: Subject = { ...analysis, ...fitAnatomy(analysis, scene.skinColor) };
-  const { bust, hairDistanceMm } = subject;
+  const { bust } = subject;
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(
     scene,
@@ -123,7 +123,7 @@ export function removeHair(
 
   const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
   const region = getSilhouetteRegion(scene, coverage, getFillRegion(photo, background));
-  const matte = computeMatte({ photo, bust, silhouette, hairDistanceMm }, region);
+  const matte = computeMatte({ ...subject, photo, silhouette }, region);
   const skinTexture = createSkinTexture(scene);
 
   if (torso) compositeFill(photo, torso, skinTexture);

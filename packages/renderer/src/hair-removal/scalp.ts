@@ -42,7 +42,8 @@ const FOREHEAD_MIN_Y_MM = 38;
 const MIN_PERSON_PROBABILITY = 0.9;
 const MAX_CHEEK_STRAND_INSET_MM = 14;
 /** This close to its outline, the face mesh may enclose background. */
-const LANDMARK_ERROR_MM = 2;
+const LANDMARK_ERROR_MM = 3;
+const MAX_GAP_DISTANCE_MM = 28;
 const MAX_SHADOW_DISTANCE_MM = 16;
 /** Brightness relative to lit skin. */
 const MAX_SHADOW_BRIGHTNESS = 0.8;
@@ -82,7 +83,7 @@ function isHole(context: ScalpContext, index: number): boolean {
   if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
   const isStrand = context.strands.data[index] > 0;
   const isGap =
-    hairDistanceMm < MAX_SHADOW_DISTANCE_MM &&
+    hairDistanceMm < MAX_GAP_DISTANCE_MM &&
     (subject.skinMask.data[index] < 0.5 || insetMm[index] < LANDMARK_ERROR_MM);
   if (isForehead) {
     return (
@@ -119,15 +120,17 @@ function computeAlpha(context: ScalpContext): Plane {
     if (headMask.data[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, bust.y[index]);
     // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
-    const neighbor =
-      Math.max(bodyMask.data[index], earMask.data[index]) * (1 - hairMask.data[index]);
+    const neighbor = Math.max(
+      bodyMask.data[index],
+      earMask.data[index] * (1 - hairMask.data[index]),
+    );
     return (
       Math.max(
         smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]),
         smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]),
       ) *
       smoothstep(EYE_MARGIN_MM[0], EYE_MARGIN_MM[1], context.eyeDistanceMm[index]) *
-      smoothstep(0, 0.2, headMask.data[index] - neighbor / 4)
+      smoothstep(0, 0.2, headMask.data[index] - neighbor / 2.5)
     );
   });
 }

@@ -2,14 +2,15 @@
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
-import { mapChannels, type Image } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import type { Image } from "../image/image";
+import { generatePlane, type Plane } from "../image/plane";
 import type { Fill } from "../inpainting/fill";
 import { fillPatches } from "../inpainting/patch-fill";
-import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
+import { fillPlane } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
+import { fillNeck } from "./neck";
 import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
 import { cropSubject, measureAreaMm2, type Subject } from "./subject";
@@ -38,7 +39,7 @@ const MARGIN_CURVE_MM: Curve = [
 const ENCLOSING_DENSITY = [0.12, 0.25] as const;
 /** Loose hair scatters wisps and shadows this widely over bare skin. */
 const ENCLOSURE_SIGMA_MM = 24;
-const LOOSE_WISP_GAIN = 1.8;
+const LOOSE_WISP_GAIN = 2.1;
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 const GAP_DISTANCE_MM = 10;
 /** Skin this near to hair and this dark relative to lit skin lies in the hair's shadow. */
@@ -52,12 +53,6 @@ const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
 const NECKLINE_PRIOR_WEIGHT = 0.06;
 const NECKLINE_SIGMA_MM = 2.5;
 const NECKLINE_HALF_RANGE = 0.08;
-
-/** Rebuilt skin darkens toward the outline of the neck and under the jaw. */
-const SHADING_SIGMA_MM = 8;
-const RIM_DARKENING = 0.3;
-const JAW_DARKENING = 0.44;
-const JAW_SHADOW_DROP_MM = 10;
 
 function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Plane {
   const strands = findStrayStrands(subject);
@@ -87,36 +82,31 @@ function extendNeckline(subject: Subject, bareRegion: Plane, visible: Float32Arr
   const labels = generatePlane(bust, (index) =>
     visible[index] > 0 ? skinMask.data[index] : bareRegion.data[index],
   );
-  const weights = generatePlane(bust, (index) =>
-    Math.max(visible[index], NECKLINE_PRIOR_WEIGHT * subject.bodyMask.data[index]),
-  );
+  const weights = generatePlane(bust, (index) => Math.max(visible[index], NECKLINE_PRIOR_WEIGHT));
   return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
 }
 
-/** Interpolates the skin's albedo, and shades it as a cylinder in the shadow of the jaw. */
-function fillNeck(
-  { skinColor }: Scene,
-  { bust, bodyMask, headMask }: Subject,
-  known: Plane,
-): Image {
+function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
+  const { bust, bodyMask, headMask } = subject;
   const { pixelsPerMm } = bust.head;
-  const shadowOffset = Math.round(JAW_SHADOW_DROP_MM * pixelsPerMm) * bust.width;
-  const light = generatePlane(
-    bust,
-    (index) =>
-      1 -
-      Math.max(
-        RIM_DARKENING * (1 - bodyMask.data[index]),
-        JAW_DARKENING * headMask.data[Math.max(index % bust.width, index - shadowOffset)],
-      ),
-  );
-  const shading = blurPlane(light, SHADING_SIGMA_MM * pixelsPerMm);
-  const albedo = mapChannels(bust.image, ({ data }, channelIndex) =>
-    generatePlane(bust, (index) =>
-      Math.min(data[index] / shading.data[index], Math.max(data[index], skinColor[channelIndex])),
-    ),
-  );
-  return mapChannels(fillSmooth(albedo, known), (channel) => multiplyPlanes(channel, shading));
+  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
+  const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
+  const wideDensity = blurPlane(hole, ENCLOSURE_SIGMA_MM * pixelsPerMm).data;
+  return generatePlane(bust, (index) => {
+    if (bodyMask.data[index] < 0.01) return 0;
+    const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
+    const wispGain = subject.hasLooseHair[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
+    const enclosed = smoothstep(
+      ENCLOSING_DENSITY[0],
+      ENCLOSING_DENSITY[1],
+      Math.max(density[index], wideDensity[index] * bareRegion.data[index] * wispGain),
+    );
+    return (
+      Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
+      smoothstep(0.01, 0.2, bodyMask.data[index]) *
+      smoothstep(0.9, 0.55, headMask.data[index])
+    );
+  });
 }
 
 function measureContrast(image: Image, mask: Plane): number {
@@ -134,29 +124,11 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   );
   const subject = cropSubject(person, nearHair, SOURCE_MARGIN_MM);
   const { bust, skinMask, clothingMask } = subject;
-  const { pixelsPerMm } = bust.head;
   const body = subject.bodyMask.data;
   const head = subject.headMask.data;
   const bareRegion = estimateBareRegion(subject);
   const hole = findHole(scene, subject, bareRegion);
-  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
-  const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
-  const wideDensity = blurPlane(hole, ENCLOSURE_SIGMA_MM * pixelsPerMm).data;
-  const alpha = generatePlane(bust, (index) => {
-    if (body[index] < 0.01) return 0;
-    const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
-    const wispGain = subject.hasLooseHair[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
-    const enclosed = smoothstep(
-      ENCLOSING_DENSITY[0],
-      ENCLOSING_DENSITY[1],
-      Math.max(density[index], wideDensity[index] * bareRegion.data[index] * wispGain),
-    );
-    return (
-      Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
-      smoothstep(0.01, 0.2, body[index]) *
-      smoothstep(0.9, 0.55, head[index])
-    );
-  });
+  const alpha = computeAlpha(subject, hole, bareRegion);
 
   const visible = generatePlane(bust, (index) =>
     body[index] > 0.97 && head[index] < 0.1 && alpha.data[index] < 0.6 ? 1 : 0,
@@ -178,7 +150,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   );
 
   const clothing = fillPatches(bust.image, knownClothing, hiddenClothing);
-  const image = fillNeck(scene, subject, knownSkin);
+  const image = fillNeck(subject, knownSkin);
   image.channels.forEach(({ data }, channelIndex) => {
     const cloth = clothing.channels[channelIndex].data;
     for (let index = 0; index < data.length; index++)

@@ -66,6 +66,7 @@ const BACKGROUND_PRIOR = 3;
 
 const SMOOTHING_SIGMA_MM = 5;
 const SMOOTHING_SIGMA_COLOR = 0.2;
+const CERTAIN_PROBABILITY = 0.95;
 
 /** Returns 1 inside `ellipse` and 0 outside, with a soft edge. */
 function sampleEllipse(ellipse: Ellipse, x: number, y: number): number {
@@ -190,18 +191,29 @@ export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
     SMOOTHING_SIGMA_COLOR,
   );
   const hairMask = smoothMask(posteriors.hairMask);
+  const skinMask = smoothMask(posteriors.skinMask);
   const clothingMask = smoothMask(posteriors.clothingMask);
-  // A region of hair reaches above the shoulder; any other is a part of the clothes.
-  const attached = blurPlane(selectConnected(hairMask, isAboveShoulder), 1.5).data;
+  // A region that stays below the shoulder is clothing, and a doubtful one at ear level is
+  // the shade of an ear or an eye.
+  const attached = blurPlane(
+    selectConnected(
+      hairMask,
+      (index) =>
+        isAboveShoulder(index) &&
+        (Math.abs(bust.y[index] - EAR_MM.y) > EAR_MM.radiusY ||
+          hairMask.data[index] > CERTAIN_PROBABILITY),
+    ),
+    1.5,
+  ).data;
   for (let index = 0; index < attached.length; index++) {
     const detached = hairMask.data[index] * smoothstep(0.15, 0, attached[index]);
     hairMask.data[index] -= detached;
-    if (detached > 0 && !isAboveShoulder(index)) clothingMask.data[index] += detached;
+    if (detached > 0) (isAboveShoulder(index) ? skinMask : clothingMask).data[index] += detached;
   }
   return {
     hairMask,
     clothingMask,
-    skinMask: smoothMask(posteriors.skinMask),
+    skinMask,
     hasBeard: models.hasBeard,
     hasLooseHair: models.hasLooseHair,
   };
