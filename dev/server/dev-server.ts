@@ -20,6 +20,8 @@ interface DevServerOptions {
   readonly host?: string;
   /** Selects PostgreSQL and the real queue instead of the in-memory store. */
   readonly databaseUrl?: string;
+  /** The module that the render thread runs. Defaults to the real renderer. */
+  readonly renderThreadUrl?: URL;
 }
 
 interface DevServer {
@@ -29,13 +31,13 @@ interface DevServer {
 
 /** Starts the real API and renderer in this process, with the test receipt and the switches. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { port, host = "127.0.0.1", databaseUrl } = options;
+  const { port, host = "127.0.0.1", databaseUrl, renderThreadUrl } = options;
   let switches: ServerSwitches = { mode: "normal" };
   const getSwitches = () => switches;
 
   const logger = createLogger("warn");
   const store = databaseUrl ? await openPostgresStore(databaseUrl, logger) : createMemoryStore();
-  const pool = await startRenderPool(RENDER_THREAD_COUNT, logger);
+  const pool = await startRenderPool(RENDER_THREAD_COUNT, logger, renderThreadUrl);
   const services = {
     ...DEV_APP_OPTIONS,
     logger,

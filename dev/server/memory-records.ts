@@ -13,6 +13,10 @@ function deleteEntries<Value>(map: Map<string, Value>, predicate: (value: Value)
   return keys;
 }
 
+function getUsageKey(installId: string, day: string): string {
+  return `${installId}/${day}`;
+}
+
 export function createMemoryRecords(): Omit<PreviewRecords, "enqueueJob" | "publishJobEnd"> {
   const jobs = new Map<string, PreviewJob>();
   const usages = new Map<string, DailyUsage>();
@@ -44,19 +48,21 @@ export function createMemoryRecords(): Omit<PreviewRecords, "enqueueJob" | "publ
       [...jobs.values()].filter(
         (job) => isOverdue(job, now) && (!installId || job.installId === installId),
       ),
-    insertJob: async (job) => void jobs.set(job.id, job),
+    async insertAdmission({ job, photo, usageExpiresAt }) {
+      const { installId, usageDay: day } = job;
+      const count = (usages.get(getUsageKey(installId, day))?.count ?? 0) + 1;
+      usages.set(getUsageKey(installId, day), { installId, day, count, expiresAt: usageExpiresAt });
+      jobs.set(job.id, job);
+      images.set(photo.key, photo);
+    },
     updateJob: async (job) => void jobs.set(job.id, job),
     deleteJob: async (jobId) => void deleteJobs((job) => job.id === jobId),
     deleteInstallJobs: async (installId) => deleteJobs((job) => job.installId === installId),
     deleteExpiredJobs: async (now) => void deleteJobs((job) => isExpired(job, now)),
 
-    getUsageCount: async (installId, day) => usages.get(`${installId}/${day}`)?.count ?? 0,
-    async incrementUsage(installId, day, expiresAt) {
-      const key = `${installId}/${day}`;
-      usages.set(key, { installId, day, count: (usages.get(key)?.count ?? 0) + 1, expiresAt });
-    },
+    getUsageCount: async (installId, day) => usages.get(getUsageKey(installId, day))?.count ?? 0,
     async decrementUsage(installId, day) {
-      const key = `${installId}/${day}`;
+      const key = getUsageKey(installId, day);
       const usage = usages.get(key);
       if (usage) usages.set(key, { ...usage, count: usage.count - 1 });
     },

@@ -30,7 +30,7 @@ export function wrapVerifier(
     getSwitches().mode === "subscription_required" ? undefined : verifyReceipt(receipt);
 }
 
-/** In the `daily_limit_reached` mode, reports full usage and leaves the stored count unchanged. */
+/** In the `daily_limit_reached` mode, admission reads full usage. The stored count is unchanged. */
 export function wrapStore(store: PreviewStore, getSwitches: GetSwitches): PreviewStore {
   const wrapRecords = (records: PreviewRecords): PreviewRecords =>
     getSwitches().mode === "daily_limit_reached"
@@ -39,7 +39,6 @@ export function wrapStore(store: PreviewStore, getSwitches: GetSwitches): Previe
 
   return {
     ...store,
-    runQuery: (operation) => store.runQuery((records) => operation(wrapRecords(records))),
     runTransaction: (installId, operation) =>
       store.runTransaction(installId, (records) => operation(wrapRecords(records))),
   };

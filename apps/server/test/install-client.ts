@@ -18,9 +18,10 @@ export function createInstallClient(
   baseUrl: string,
   defaultRequest: Pick<CreatePreviewRequest, "photoBase64" | "receipt">,
   installId: string = randomUUID(),
+  fetchResponse = fetch,
 ) {
   const sendRequest = (path: string, init?: RequestInit & { headers?: Record<string, string> }) =>
-    fetch(baseUrl + path, {
+    fetchResponse(baseUrl + path, {
       ...init,
       headers: { authorization: `Bearer ${installId}`, ...init?.headers },
     });

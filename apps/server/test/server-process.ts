@@ -6,6 +6,7 @@ export interface ServerProcess {
   /** The address of an API process; empty for a worker. */
   readonly url: string;
   isRunning(): boolean;
+  sendSignal(signal: NodeJS.Signals): void;
   /** Sends `signal` and resolves to the exit code, which is null after SIGKILL. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
@@ -37,7 +38,7 @@ export function startServerProcess(
     createInterface(child.stdout).on("line", (line) => {
       if (!line.includes('"msg":"ready"')) return;
       const { url = "" } = JSON.parse(line) as { url?: string };
-      resolve({ url, isRunning, stop });
+      resolve({ url, isRunning, sendSignal: (signal) => child.kill(signal), stop });
     });
   });
 }

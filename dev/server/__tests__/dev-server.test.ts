@@ -1,12 +1,13 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { FAKE_RENDER_THREAD_URL } from "../../../apps/server/test/fake-render-thread";
 import { createInstallClient } from "../../../apps/server/test/install-client";
-import { createPortraitJpeg } from "../../../apps/server/test/photos";
+import { createBlankImage } from "../../../apps/server/test/photos";
 import { startDevServer } from "../dev-server";
 import { wrapRenderer } from "../switched-services";
 import { SWITCHES_PATH } from "../switches";
 import { TEST_RECEIPT } from "../test-receipt";
 
-const photoBase64 = (await createPortraitJpeg(512)).toString("base64");
+const photoBase64 = (await createBlankImage().jpeg().toBuffer()).toString("base64");
 let server;
 let client;
 
@@ -19,7 +20,7 @@ function putSwitches(switches) {
 }
 
 beforeAll(async () => {
-  server = await startDevServer({ port: 0 });
+  server = await startDevServer({ port: 0, renderThreadUrl: FAKE_RENDER_THREAD_URL });
 });
 
 beforeEach(async () => {
@@ -29,7 +30,7 @@ beforeEach(async () => {
 
 afterAll(() => server.close());
 
-it("renders a look for the test receipt", async () => {
+it("finishes a job for the test receipt", async () => {
   const { id } = await client.createJob();
 
   expect((await client.waitForJobEnd(id)).status).toBe("done");

@@ -1,11 +1,15 @@
 /** The only module that queries `job_image`. A PostgreSQL crash or failover empties that table. */
-import { sql, type Expression } from "kysely";
-import type { PreviewRecords } from "../previews/preview-store";
-import type { Database } from "./schema";
+import { sql, type Expression, type QueryCreator } from "kysely";
+import type { JobImage, PreviewRecords } from "../previews/preview-store";
+import type { Database, Tables } from "./schema";
 
 /** Returns the SQL condition that an image with `key` exists. */
 export function buildImageExists(key: string | Expression<string>) {
   return sql<boolean>`EXISTS (SELECT FROM job_image WHERE key = ${key})`;
+}
+
+export function buildImageInsert(creator: QueryCreator<Tables>, image: JobImage) {
+  return creator.insertInto("jobImage").values(image);
 }
 
 export function createImageQueries(database: Database) {
@@ -27,7 +31,7 @@ export function createImageQueries(database: Database) {
     },
 
     async insertImage(image) {
-      await database.insertInto("jobImage").values(image).execute();
+      await buildImageInsert(database, image).execute();
     },
 
     async deleteJobImage(jobId) {

@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import type { JobSnapshot, PreviewRecords } from "../previews/preview-store";
-import { buildImageExists } from "./image-queries";
+import { buildImageExists, buildImageInsert } from "./image-queries";
 import { MAINTENANCE_BATCH_SIZE, type Database } from "./schema";
+import { buildUsageIncrement } from "./usage-queries";
 
 export function createJobQueries(database: Database) {
   const selectJobs = () => database.selectFrom("previewJob").selectAll();
@@ -37,8 +38,15 @@ export function createJobQueries(database: Database) {
         .execute();
     },
 
-    async insertJob(job) {
-      await database.insertInto("previewJob").values(job).execute();
+    // One statement, because round trips are the largest CPU cost of a submission.
+    async insertAdmission({ job, photo, usageExpiresAt }) {
+      const usage = { installId: job.installId, day: job.usageDay, expiresAt: usageExpiresAt };
+      await database
+        .with("usage", (creator) => buildUsageIncrement(creator, usage))
+        .with("photo", (creator) => buildImageInsert(creator, photo))
+        .insertInto("previewJob")
+        .values(job)
+        .execute();
     },
 
     async updateJob({ id, ...columns }) {

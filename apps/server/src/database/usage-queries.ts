@@ -1,5 +1,20 @@
-import type { PreviewRecords } from "../previews/preview-store";
-import { MAINTENANCE_BATCH_SIZE, type Database } from "./schema";
+import type { QueryCreator } from "kysely";
+import type { DailyUsage, PreviewRecords } from "../previews/preview-store";
+import { MAINTENANCE_BATCH_SIZE, type Database, type Tables } from "./schema";
+
+export function buildUsageIncrement(
+  creator: QueryCreator<Tables>,
+  { installId, day, expiresAt }: Omit<DailyUsage, "count">,
+) {
+  return creator
+    .insertInto("dailyUsage")
+    .values({ installId, day, count: 1, expiresAt })
+    .onConflict((conflict) =>
+      conflict
+        .columns(["installId", "day"])
+        .doUpdateSet((builder) => ({ count: builder("dailyUsage.count", "+", 1), expiresAt })),
+    );
+}
 
 export function createUsageQueries(database: Database) {
   return {
@@ -11,18 +26,6 @@ export function createUsageQueries(database: Database) {
         .where("day", "=", day)
         .executeTakeFirst();
       return row?.count ?? 0;
-    },
-
-    async incrementUsage(installId, day, expiresAt) {
-      await database
-        .insertInto("dailyUsage")
-        .values({ installId, day, count: 1, expiresAt })
-        .onConflict((conflict) =>
-          conflict
-            .columns(["installId", "day"])
-            .doUpdateSet((builder) => ({ count: builder("dailyUsage.count", "+", 1), expiresAt })),
-        )
-        .execute();
     },
 
     async decrementUsage(installId, day) {

@@ -4,7 +4,6 @@ import { fastify, type FastifyError, type FastifyInstance } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { Logger } from "pino";
 import * as z from "zod";
-import { startMaintenance } from "../previews/maintenance";
 import type { PreviewStore } from "../previews/preview-store";
 import type { AppOptions } from "./app-options";
 import { HttpError, sendError } from "./errors";
@@ -12,7 +11,7 @@ import { registerJobRoutes } from "./job-routes";
 import { describeErrors, registerOpenApi } from "./openapi";
 import { registerSubmissionRoute } from "./submission-route";
 
-/** The limit for receiving one request. The app gives up after the same time. */
+/** The limit for receiving one request. It equals the app's timeout. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
 function addResponseHooks(app: FastifyInstance, logger: Logger): void {
@@ -50,22 +49,25 @@ function registerHealthRoute(app: FastifyInstance, store: PreviewStore): void {
   });
 }
 
-/**
- * Creates the API and starts its maintenance, so that deadlines and expiry hold without a worker.
- * The caller calls `listen` and `close`, and closes `options.store`.
- */
+/** Creates the API. The caller calls `listen` and `close`, and closes `options.store`. */
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const { logger } = options;
   const app = fastify({
     // Fastify's own log lines contain addresses and URLs, and a URL can contain an install ID.
     logger: false,
     bodyLimit: MAX_REQUEST_BODY_BYTES,
+    // The schemas copy only known keys, and scanning a photo for these two doubles the parse time.
+    onProtoPoisoning: "ignore",
+    onConstructorPoisoning: "ignore",
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: options.trustedProxies,
     // Fastify's own 503 is not an ErrorResponse, and the store stays open until the app has closed.
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendError(reply, error, logger),
   });
+  // Many clients send Content-Type with every request, and Fastify would parse the empty body.
+  app.addHttpMethod("DELETE", { hasBody: false, overrideExisting: true });
+  app.removeContentTypeParser("text/plain");
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(reply, error, logger));
@@ -84,7 +86,5 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   registerSubmissionRoute(app, options);
   registerJobRoutes(app, options);
   registerHealthRoute(app, options.store);
-
-  app.addHook("onClose", startMaintenance(options, logger));
   return app;
 }

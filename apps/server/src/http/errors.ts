@@ -48,6 +48,9 @@ function toHttpError(error: FastifyError): HttpError {
   if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
     return new HttpError("payload_too_large", `The body exceeds ${MAX_REQUEST_BODY_BYTES} bytes`);
   }
+  if (error.code === "FST_ERR_CTP_INVALID_MEDIA_TYPE") {
+    return new HttpError("invalid_request", "Content-Type must be application/json");
+  }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError("invalid_request", error.message);
   }
@@ -61,6 +64,7 @@ export function sendError(reply: FastifyReply, error: FastifyError, logger: Logg
   if (status >= 500) {
     logger.error({ err: error, route: reply.request.routeOptions.url }, "request failed");
   }
+  if (code === "invalid_install_id") void reply.header("www-authenticate", "Bearer");
   const body: ErrorResponse = { code, message, quota };
   // The router's own errors, such as a malformed URL, skip the hook that sets this header.
   void reply.status(status).header("cache-control", "no-store").send(body);

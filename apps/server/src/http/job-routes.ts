@@ -48,7 +48,7 @@ const deleteJobSchema = {
 
 const deleteInstallSchema = {
   summary: "Delete all jobs, images and usage of an install",
-  params,
+  params: z.object({ id: z.string().toLowerCase().describe("Must equal the bearer token") }),
   response: {
     204: z.undefined().describe("The server holds no data of the install"),
     ...describeErrors(...COMMON_ERROR_CODES, "forbidden"),

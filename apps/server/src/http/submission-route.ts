@@ -50,7 +50,7 @@ export function registerSubmissionRoute(app: FastifyInstance, options: AppOption
       photo: await parsePhoto(photoBase64),
       installId: getInstallId(request),
       idempotencyKey: request.headers["idempotency-key"],
-      isClientConnected: () => request.socket.writable,
+      isClientConnected: () => !request.socket.destroyed && !request.socket.writableEnded,
       tryCountJob: () => limiter.tryCountJob(subscription.key),
     });
     switch (admission.outcome) {

@@ -55,6 +55,24 @@ async function findRepeatedJob(
   return job.status === "failed" ? undefined : job;
 }
 
+/**
+ * Returns the usage count of `day`. At the limit, it first refunds the overdue jobs that maintenance
+ * has not reached yet, so that they cause no refusal.
+ */
+async function reconcileUsageCount(
+  records: PreviewRecords,
+  installId: string,
+  day: string,
+  now: Date,
+): Promise<number> {
+  const usageCount = await records.getUsageCount(installId, day);
+  if (usageCount < DAILY_PREVIEW_LIMIT) return usageCount;
+  for (const overdueJob of await records.listOverdueJobs(now, installId)) {
+    await failJob(records, overdueJob, "timeout");
+  }
+  return records.getUsageCount(installId, day);
+}
+
 async function createJob(
   records: PreviewRecords,
   request: JobRequest,
@@ -76,10 +94,11 @@ async function createJob(
     deadlineAt: new Date(now.getTime() + JOB_DEADLINE_SECONDS * 1000),
     expiresAt: new Date(now.getTime() + RESULT_RETENTION_HOURS * HOUR_MS),
   };
-  const usageExpiresAt = new Date(now.getTime() + USAGE_RETENTION_HOURS * HOUR_MS);
-  await records.incrementUsage(job.installId, usageDay, usageExpiresAt);
-  await records.insertJob(job);
-  await records.insertImage({ key: getPhotoKey(job.id), jobId: job.id, bytes: request.photo });
+  await records.insertAdmission({
+    job,
+    photo: { key: getPhotoKey(job.id), jobId: job.id, bytes: request.photo },
+    usageExpiresAt: new Date(now.getTime() + USAGE_RETENTION_HOURS * HOUR_MS),
+  });
   await records.enqueueJob(job.id);
   return job;
 }
@@ -92,13 +111,10 @@ export function admitJob(context: PreviewContext, request: JobRequest): Promise<
     if (!request.isClientConnected()) return { outcome: "aborted" };
 
     const now = context.getNow();
-    for (const overdueJob of await records.listOverdueJobs(now, request.installId)) {
-      await failJob(records, overdueJob, "timeout");
-    }
     const repeatedJob = await findRepeatedJob(records, request, now);
 
     const day = getLocalDay(now, clampUtcOffset(request.utcOffsetMinutes));
-    const usageCount = await records.getUsageCount(request.installId, day.date);
+    const usageCount = await reconcileUsageCount(records, request.installId, day.date, now);
     const quota = createQuota(day, usageCount);
     if (repeatedJob) return { outcome: "admitted", job: repeatedJob, quota };
     if (usageCount >= DAILY_PREVIEW_LIMIT) return { outcome: "daily_limit_reached", quota };

@@ -44,6 +44,13 @@ export interface JobImage {
   readonly bytes: Uint8Array;
 }
 
+/** The records that one admission writes. */
+export interface AdmissionRecords {
+  readonly job: PreviewJob;
+  readonly photo: JobImage;
+  readonly usageExpiresAt: Date;
+}
+
 /** The storage operations on jobs, usage and images. They apply no rules. */
 export interface PreviewRecords {
   findJob(jobId: string): Promise<PreviewJob | undefined>;
@@ -51,7 +58,8 @@ export interface PreviewRecords {
   findJobByIdempotencyKey(installId: string, key: string): Promise<PreviewJob | undefined>;
   /** Lists unfinished jobs with `deadlineAt <= now`, of one install or of all. */
   listOverdueJobs(now: Date, installId?: string): Promise<PreviewJob[]>;
-  insertJob(job: PreviewJob): Promise<void>;
+  /** Inserts the job and its photo, and increments the usage count of `job.usageDay`. */
+  insertAdmission(admission: AdmissionRecords): Promise<void>;
   updateJob(job: PreviewJob): Promise<void>;
   /** Deletes the job and its image. */
   deleteJob(jobId: string): Promise<void>;
@@ -60,7 +68,6 @@ export interface PreviewRecords {
   deleteExpiredJobs(now: Date): Promise<void>;
 
   getUsageCount(installId: string, day: string): Promise<number>;
-  incrementUsage(installId: string, day: string, expiresAt: Date): Promise<void>;
   decrementUsage(installId: string, day: string): Promise<void>;
   deleteInstallUsage(installId: string): Promise<void>;
   deleteExpiredUsage(now: Date): Promise<void>;
@@ -77,6 +84,7 @@ export interface PreviewRecords {
 
 type RecordsOperation<Result> = (records: PreviewRecords) => Promise<Result>;
 
+/** The database and the job queue. Unrelated to the app stores in `subscriptions/`. */
 export interface PreviewStore {
   /** Runs `operation` without a lock: for reads, and for deleting expired records. */
   runQuery<Result>(operation: RecordsOperation<Result>): Promise<Result>;

@@ -18,17 +18,16 @@ async function readJob(
   context: PreviewContext,
   reference: JobReference,
 ): Promise<JobWithQuota | undefined> {
-  const snapshot = await context.store.runQuery((records) => records.findJobSnapshot(reference.id));
+  const job = await context.store.runQuery((records) => records.findJobSnapshot(reference.id));
   const now = context.getNow();
-  if (!snapshot || !isVisible(snapshot, reference, now)) return undefined;
+  if (!job || !isVisible(job, reference, now)) return undefined;
 
-  const { hasResult, usageCountByDay, ...job } = snapshot;
-  if (detectFailure(job, hasResult, now)) {
+  if (detectFailure(job, job.hasResult, now)) {
     await lockAndReconcileJob(context, reference);
     return readJob(context, reference);
   }
   const day = getLocalDay(now, job.utcOffsetMinutes);
-  return { job, quota: createQuota(day, usageCountByDay[day.date] ?? 0) };
+  return { job, quota: createQuota(day, job.usageCountByDay[day.date] ?? 0) };
 }
 
 /**

@@ -4,7 +4,9 @@ import { Piscina } from "piscina";
 import sharp from "sharp";
 import type { RenderOutcome, RenderPreview } from "./render-preview";
 
-export interface RenderPool {
+const RENDER_THREAD_URL = new URL("./render-thread.ts", import.meta.url);
+
+interface RenderPool {
   /** Aborting a running render terminates its thread, and the pool starts a replacement. */
   readonly renderPreview: RenderPreview;
   close(): Promise<void>;
@@ -17,12 +19,16 @@ async function createWarmUpRequest(): Promise<RenderRequest> {
 }
 
 /**
- * Starts `threadCount` render threads and resolves when they are warm. A render on the main thread
- * would block the queue's heartbeats.
+ * Starts `threadCount` threads that run the module at `threadUrl`, and resolves when they are warm.
+ * A render on the main thread would block the queue's heartbeats.
  */
-export async function startRenderPool(threadCount: number, logger: Logger): Promise<RenderPool> {
+export async function startRenderPool(
+  threadCount: number,
+  logger: Logger,
+  threadUrl = RENDER_THREAD_URL,
+): Promise<RenderPool> {
   const pool = new Piscina<RenderRequest, RenderOutcome>({
-    filename: new URL("./render-thread.ts", import.meta.url).href,
+    filename: threadUrl.href,
     execArgv: ["--import", new URL("./register-tsx.js", import.meta.url).href],
     minThreads: threadCount,
     maxThreads: threadCount,

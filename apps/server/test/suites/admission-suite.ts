@@ -1,10 +1,27 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
-import { renderFailure, runConcurrently, startTestServer } from "../test-server";
+import { getPhotoKey } from "../../src/previews/job-state";
+import { PHOTO, renderFailure, runConcurrently } from "../test-server";
 
-export function describeAdmission(backend) {
+export function describeAdmission(server, secondServer) {
+  /** Submits one job and stores 49 copies of it. Returns the ID of the submitted job. */
+  async function exhaustQuota(submission?) {
+    const job = await server.findStoredJob((await server.client.createJob(submission)).id);
+    await server.options.store.runTransaction(job.installId, async (records) => {
+      for (const id of Array.from({ length: 49 }, () => randomUUID())) {
+        await records.insertAdmission({
+          job: { ...job, id, idempotencyKey: id },
+          photo: { key: getPhotoKey(id), jobId: id, bytes: PHOTO },
+          usageExpiresAt: job.expiresAt,
+        });
+      }
+    });
+    return job.id;
+  }
+
   describe("quota", () => {
     it("admits a job and reports the remaining quota", async () => {
-      const { client } = await startTestServer(backend.store);
+      const { client } = server;
 
       const response = await client.submitJob();
 
@@ -17,8 +34,6 @@ export function describeAdmission(backend) {
     });
 
     it("admits exactly 50 of 200 concurrent requests over two API instances", async () => {
-      const server = await startTestServer(backend.store);
-      const secondServer = await startTestServer(backend.secondStore);
       const clients = [server.client, secondServer.createClient(server.client.installId)];
 
       const responses = await runConcurrently(200, (index) => clients[index % 2].submitJob());
@@ -29,7 +44,6 @@ export function describeAdmission(backend) {
     });
 
     it("counts each install separately", async () => {
-      const server = await startTestServer(backend.store);
       await server.client.createJob();
 
       const job = await server.createClient().createJob();
@@ -42,9 +56,9 @@ export function describeAdmission(backend) {
       [345, "2030-06-15T18:15:00.000Z"],
       [840, "2030-06-16T10:00:00.000Z"],
     ])("lifts the limit for offset %i at %s", async (utcOffsetMinutes, resetsAt) => {
-      const { client, setTime } = await startTestServer(backend.store);
+      const { client, setTime } = server;
       setTime(Date.parse(resetsAt) - 1);
-      await runConcurrently(50, () => client.createJob({ utcOffsetMinutes }));
+      await exhaustQuota({ utcOffsetMinutes });
 
       const refusal = await client.submitJob({ utcOffsetMinutes });
       setTime(resetsAt);
@@ -58,7 +72,6 @@ export function describeAdmission(backend) {
     });
 
     it("resets the count at local midnight for every hour from -14 to +14", async () => {
-      const server = await startTestServer(backend.store);
       for (let offsetHours = -14; offsetHours <= 14; offsetHours++) {
         const client = server.createClient();
         const midnightTime = Date.UTC(2030, 5, 16, -offsetHours);
@@ -76,7 +89,7 @@ export function describeAdmission(backend) {
       [-1_000_000, "2030-06-15T14:00:00.000Z"],
       [1_000_000, "2030-06-16T10:00:00.000Z"],
     ])("clamps offset %i to 14 hours", async (utcOffsetMinutes, expectedResetsAt) => {
-      const { client } = await startTestServer(backend.store);
+      const { client } = server;
 
       const job = await client.createJob({ utcOffsetMinutes });
 
@@ -84,8 +97,8 @@ export function describeAdmission(backend) {
     });
 
     it("refunds overdue jobs before it checks the limit", async () => {
-      const { client, advanceSeconds } = await startTestServer(backend.store);
-      await runConcurrently(50, () => client.createJob());
+      const { client, advanceSeconds } = server;
+      await exhaustQuota();
       advanceSeconds(50);
 
       const job = await client.createJob();
@@ -98,8 +111,6 @@ export function describeAdmission(backend) {
     const submission = { idempotencyKey: "preview'1; --" };
 
     it("makes one job of 40 concurrent duplicates over two API instances", async () => {
-      const server = await startTestServer(backend.store);
-      const secondServer = await startTestServer(backend.secondStore);
       const clients = [server.client, secondServer.createClient(server.client.installId)];
 
       const jobs = await runConcurrently(40, (index) => clients[index % 2].createJob(submission));
@@ -109,7 +120,7 @@ export function describeAdmission(backend) {
     });
 
     it("returns a finished job at no cost", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob(submission);
       await processJob(id);
 
@@ -119,9 +130,8 @@ export function describeAdmission(backend) {
     });
 
     it("returns the job when the limit is reached", async () => {
-      const { client } = await startTestServer(backend.store);
-      await runConcurrently(49, () => client.createJob());
-      const { id } = await client.createJob(submission);
+      const { client } = server;
+      const id = await exhaustQuota(submission);
 
       expect(await client.createJob(submission)).toMatchObject({
         id,
@@ -130,7 +140,6 @@ export function describeAdmission(backend) {
     });
 
     it("scopes a key to its install", async () => {
-      const server = await startTestServer(backend.store);
       const job = await server.client.createJob(submission);
 
       const otherJob = await server.createClient().createJob(submission);
@@ -153,11 +162,10 @@ export function describeAdmission(backend) {
         "lost its result",
         async (server, jobId) => {
           await server.processJob(jobId);
-          await backend.store.runQuery((records) => records.deleteJobImage(jobId));
+          await server.options.store.runQuery((records) => records.deleteJobImage(jobId));
         },
       ],
     ])("makes one new job of concurrent retries after the job %s", async (_name, endJob) => {
-      const server = await startTestServer(backend.store);
       const firstJob = await server.client.createJob(submission);
       await endJob(server, firstJob.id);
 

@@ -9,17 +9,16 @@ import {
   verifyReceipt,
 } from "../test-server";
 
-export function describePrivacy(backend) {
-  async function startServerWithResult() {
-    const server = await startTestServer(backend.store);
+export function describePrivacy(server, secondServer) {
+  async function createFinishedJob() {
     const { id } = await server.client.createJob();
     await server.processJob(id);
-    return { server, id };
+    return id;
   }
 
   describe("another install", () => {
     it.each(["", "/result"])("cannot read /previews/{id}%s", async (suffix) => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       const response = await server.createClient().sendRequest(`/previews/${id}${suffix}`);
 
@@ -27,7 +26,7 @@ export function describePrivacy(backend) {
     });
 
     it("cannot delete a job", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       await server.createClient().deleteJob(id);
 
@@ -35,7 +34,7 @@ export function describePrivacy(backend) {
     });
 
     it("cannot delete the install", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       const response = await server.createClient().deleteInstall(server.client.installId);
 
@@ -44,7 +43,7 @@ export function describePrivacy(backend) {
     });
 
     it("deletes only its own data", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       await server.createClient().deleteInstall();
 
@@ -69,7 +68,6 @@ export function describePrivacy(backend) {
         },
       ],
     ])("deletes the photo when its job %s", async (_name, endJob) => {
-      const server = await startTestServer(backend.store);
       const { id } = await server.client.createJob();
       expect(await server.hasPhoto(id)).toBe(true);
 
@@ -79,7 +77,7 @@ export function describePrivacy(backend) {
     });
 
     it("deletes the result with its job", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       const response = await server.client.deleteJob(id);
 
@@ -88,7 +86,7 @@ export function describePrivacy(backend) {
     });
 
     it("deletes the jobs, images and usage of an install", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       const response = await server.client.deleteInstall();
 
@@ -102,7 +100,6 @@ export function describePrivacy(backend) {
       ["job", (client, id) => client.deleteJob(id)],
       ["install", (client) => client.deleteInstall()],
     ])("stores no result if the %s is deleted during the render", async (_name, deleteData) => {
-      const server = await startTestServer(backend.store);
       const { id } = await server.client.createJob();
 
       await server.processJob(id, () => deleteData(server.client, id).then(renderResult));
@@ -112,20 +109,16 @@ export function describePrivacy(backend) {
     });
 
     it("leaves no image when deletes race renders", async () => {
-      const server = await startTestServer(backend.store);
-      const worker = await startTestServer(backend.secondStore);
-
       await runConcurrently(30, async () => {
         const { id } = await server.client.createJob();
-        await Promise.all([server.client.deleteJob(id), worker.processJob(id)]);
+        await Promise.all([server.client.deleteJob(id), secondServer.processJob(id)]);
 
         expect([await server.hasPhoto(id), await server.hasResult(id)]).toEqual([false, false]);
       });
     });
 
     it("counts exactly the remaining jobs when deleting the install races admissions", async () => {
-      const { client, findStoredJob, getUsageCount } = await startTestServer(backend.store);
-      const secondServer = await startTestServer(backend.secondStore);
+      const { client, findStoredJob, getUsageCount } = server;
       const admissions = Array.from({ length: 20 }, () => client.createJob());
 
       await Promise.race(admissions);
@@ -138,29 +131,29 @@ export function describePrivacy(backend) {
 
     it("does not admit an aborted upload after its install is deleted", async () => {
       const verification = pauseOperation(verifyReceipt);
-      const runTransaction = vi.fn(backend.store.runTransaction);
-      const server = await startTestServer(
-        { ...backend.store, runTransaction },
+      const runTransaction = vi.fn(server.options.store.runTransaction);
+      const listeningServer = await startTestServer(
+        { ...server.options.store, runTransaction },
         { verifyReceipt: verification.run },
       );
       const controller = new AbortController();
-      const upload = server.client.submitJob({ signal: controller.signal });
-      const [socket] = await once(server.app.server, "connection");
+      const upload = listeningServer.client.submitJob({ signal: controller.signal });
+      const [socket] = await once(listeningServer.app.server, "connection");
       await verification.started;
 
       controller.abort();
       await Promise.allSettled([upload, once(socket, "close")]);
-      await server.client.deleteInstall();
+      await listeningServer.client.deleteInstall();
       verification.resume();
 
       await expect.poll(() => runTransaction).toHaveResolvedWith({ outcome: "aborted" });
-      expect(await server.getUsageCount()).toBe(0);
+      expect(await listeningServer.getUsageCount()).toBe(0);
     });
   });
 
   describe("expiry", () => {
     it("keeps a result for 24 h", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       server.advanceSeconds(24 * 3600 - 1);
       await server.runMaintenance();
@@ -169,7 +162,7 @@ export function describePrivacy(backend) {
     });
 
     it("serves no result after 24 h, even before maintenance runs", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       server.advanceSeconds(24 * 3600);
 
@@ -177,7 +170,7 @@ export function describePrivacy(backend) {
     });
 
     it("deletes the job and its result after 24 h", async () => {
-      const { server, id } = await startServerWithResult();
+      const id = await createFinishedJob();
 
       server.advanceSeconds(24 * 3600);
       await server.runMaintenance();
@@ -190,7 +183,7 @@ export function describePrivacy(backend) {
       [47, 1],
       [48, 0],
     ])("after %i h holds a usage count of %i", async (hours, expectedCount) => {
-      const { server } = await startServerWithResult();
+      await createFinishedJob();
 
       server.advanceSeconds(hours * 3600);
       await server.runMaintenance();

@@ -6,17 +6,15 @@ import {
   renderResult,
   runConcurrently,
   START_DAY,
-  startTestServer,
 } from "../test-server";
 
-export function describeRefunds(backend) {
-  const deleteImage = (jobId) => backend.store.runQuery((records) => records.deleteJobImage(jobId));
+export function describeRefunds(server, secondServer) {
+  const deleteImage = (jobId) =>
+    server.options.store.runQuery((records) => records.deleteJobImage(jobId));
 
   /** The finished job keeps the count above zero, where a second refund would show. */
-  async function startServerWithFinishedJob() {
-    const server = await startTestServer(backend.store);
+  async function createFinishedJob() {
     await server.processJob((await server.client.createJob()).id);
-    return server;
   }
 
   describe("refunds", () => {
@@ -48,7 +46,7 @@ export function describeRefunds(backend) {
         (server, id) => server.processJob(id).then(() => deleteImage(id)),
       ],
     ])("fails the job uncounted when %s", async (_name, errorCode, causeFailure) => {
-      const server = await startServerWithFinishedJob();
+      await createFinishedJob();
       const { id } = await server.client.createJob();
 
       await causeFailure(server, id);
@@ -62,7 +60,7 @@ export function describeRefunds(backend) {
     });
 
     it("refunds an overdue job that nobody requests", async () => {
-      const server = await startServerWithFinishedJob();
+      await createFinishedJob();
       await server.client.createJob();
       server.advanceSeconds(50);
 
@@ -72,7 +70,8 @@ export function describeRefunds(backend) {
     });
 
     it("refunds a cancelled job", async () => {
-      const { client, getUsageCount } = await startServerWithFinishedJob();
+      const { client, getUsageCount } = server;
+      await createFinishedJob();
 
       await client.deleteJob((await client.createJob()).id);
 
@@ -80,7 +79,7 @@ export function describeRefunds(backend) {
     });
 
     it("does not refund a finished job that is deleted", async () => {
-      const { client, processJob, getUsageCount } = await startTestServer(backend.store);
+      const { client, processJob, getUsageCount } = server;
       const { id } = await client.createJob();
       await processJob(id);
 
@@ -90,7 +89,6 @@ export function describeRefunds(backend) {
     });
 
     it("refunds the charged day after midnight", async () => {
-      const server = await startTestServer(backend.store);
       server.setTime(`${START_DAY}T23:59:59Z`);
       const { id } = await server.client.createJob();
       server.advanceSeconds(2);
@@ -103,8 +101,7 @@ export function describeRefunds(backend) {
     });
 
     it("refunds once when failure, deadline and cancellation race", async () => {
-      const server = await startServerWithFinishedJob();
-      const secondServer = await startTestServer(backend.secondStore);
+      await createFinishedJob();
       const lateClient = secondServer.createClient(server.client.installId);
       const jobs = await runConcurrently(20, () => server.client.createJob());
       const renders = jobs.map(() => pauseOperation(renderFailure));
@@ -126,7 +123,6 @@ export function describeRefunds(backend) {
     });
 
     it("charges a job exactly if it finished, for any order of events", async () => {
-      const server = await startTestServer(backend.store);
       const events = {
         finish: (id) => server.processJob(id),
         fail: (id) => server.processJob(id, renderFailure),

@@ -1,17 +1,10 @@
-import { describe, expect, it, vi } from "vitest";
-import {
-  pauseOperation,
-  PHOTO,
-  renderFailure,
-  renderResult,
-  RESULT,
-  startTestServer,
-} from "../test-server";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { pauseOperation, PHOTO, renderFailure, renderResult, RESULT } from "../test-server";
 
-export function describeRendering(backend) {
+export function describeRendering(server) {
   describe("rendering", () => {
     it("passes the photo, the look and the finish to the renderer", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob({ lookId: "frame-aviator", finishId: "silver" });
       const renderPreview = vi.fn(renderResult);
 
@@ -24,7 +17,7 @@ export function describeRendering(backend) {
     });
 
     it("reports running during the render", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob();
       const render = pauseOperation(renderResult);
       const processing = processJob(id, render.run);
@@ -38,7 +31,7 @@ export function describeRendering(backend) {
     });
 
     it("serves the result at resultUrl", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob();
       await processJob(id, async () => ({ image: new Uint8Array(RESULT) }));
 
@@ -53,14 +46,14 @@ export function describeRendering(backend) {
     });
 
     it("has no result for an unfinished job", async () => {
-      const { client } = await startTestServer(backend.store);
+      const { client } = server;
       const { id } = await client.createJob();
 
       expect((await client.getResult(id)).status).toBe(404);
     });
 
     it("does not render a finished job again", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob();
       const renderPreview = vi.fn(renderResult);
 
@@ -71,7 +64,7 @@ export function describeRendering(backend) {
     });
 
     it("keeps the result of a redelivery when the first attempt fails later", async () => {
-      const { client, processJob } = await startTestServer(backend.store);
+      const { client, processJob } = server;
       const { id } = await client.createJob();
 
       await processJob(id, async () => {
@@ -86,7 +79,7 @@ export function describeRendering(backend) {
     });
 
     it("keeps a finished job after its deadline", async () => {
-      const { client, processJob, advanceSeconds } = await startTestServer(backend.store);
+      const { client, processJob, advanceSeconds } = server;
       const { id } = await client.createJob();
       await processJob(id);
 
@@ -95,8 +88,21 @@ export function describeRendering(backend) {
       expect((await client.getJob(id)).status).toBe("done");
     });
 
+    it("aborts a render at the deadline and fails its job with timeout", async () => {
+      const { client, processJob, advanceSeconds } = server;
+      const { id } = await client.createJob();
+      advanceSeconds(20);
+      const createSignal = vi.spyOn(AbortSignal, "timeout").mockReturnValue(AbortSignal.abort());
+      onTestFinished(() => createSignal.mockRestore());
+
+      await processJob(id, async (_request, signal) => signal.throwIfAborted());
+
+      expect(createSignal).toHaveBeenCalledWith(30_000);
+      expect((await client.getJob(id)).errorCode).toBe("timeout");
+    });
+
     it("starts no render within 5 s of the deadline", async () => {
-      const { client, processJob, advanceSeconds } = await startTestServer(backend.store);
+      const { client, processJob, advanceSeconds } = server;
       const { id } = await client.createJob();
       const renderPreview = vi.fn(renderResult);
       advanceSeconds(46);

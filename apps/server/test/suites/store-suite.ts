@@ -1,5 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
-import { renderResult, runConcurrently, startTestServer, useBackend } from "../test-server";
+import {
+  renderResult,
+  runConcurrently,
+  startTestServer,
+  useBackend,
+  useTestServer,
+} from "../test-server";
 import { describeAdmission } from "./admission-suite";
 import { describePrivacy } from "./privacy-suite";
 import { describeRefunds } from "./refund-suite";
@@ -13,12 +19,14 @@ import { describeWaiting } from "./waiting-suite";
 export function describePreviewStore(openBackend) {
   describe("rules", () => {
     const backend = useBackend(openBackend);
+    const server = useTestServer(() => backend.store);
+    const secondServer = useTestServer(() => backend.secondStore);
 
-    describeAdmission(backend);
-    describeRendering(backend);
-    describeRefunds(backend);
-    describeWaiting(backend);
-    describePrivacy(backend);
+    describeAdmission(server, secondServer);
+    describeRendering(server);
+    describeRefunds(server, secondServer);
+    describeWaiting(server, secondServer);
+    describePrivacy(server, secondServer);
   });
 
   describe("queue", () => {

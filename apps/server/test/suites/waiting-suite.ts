@@ -1,11 +1,11 @@
 import { describe, expect, it, vi } from "vitest";
 import { waitForJob } from "../../src/previews/read-job";
-import { renderFailure, startTestServer } from "../test-server";
+import { renderFailure } from "../test-server";
 
 /** Longer than the test timeout, so that only an event can end the wait. */
 const WAIT_TIMEOUT_MS = 3_600_000;
 
-export function describeWaiting(backend) {
+export function describeWaiting(server, secondServer) {
   describe("waiting", () => {
     it.each([
       ["finishes", (server, id) => server.processJob(id), "done"],
@@ -13,10 +13,9 @@ export function describeWaiting(backend) {
       ["deletes", (server, id) => server.client.deleteJob(id), undefined],
       ["deletes the install of", (server) => server.client.deleteInstall(), undefined],
     ])("ends when another process %s the job", async (_name, endJob, expectedStatus) => {
-      const server = await startTestServer(backend.store);
       const { id } = await server.client.createJob();
-      const runQuery = vi.fn(backend.secondStore.runQuery);
-      const context = { ...server.options, store: { ...backend.secondStore, runQuery } };
+      const runQuery = vi.fn(secondServer.options.store.runQuery);
+      const context = { ...server.options, store: { ...secondServer.options.store, runQuery } };
       const waiting = waitForJob(context, await server.findStoredJob(id), WAIT_TIMEOUT_MS);
       await expect.poll(() => runQuery).toHaveResolved();
 
@@ -26,7 +25,6 @@ export function describeWaiting(backend) {
     });
 
     it("does not wait for a job that has ended", async () => {
-      const server = await startTestServer(backend.store);
       const { id } = await server.client.createJob();
       await server.processJob(id);
 
@@ -40,13 +38,13 @@ export function describeWaiting(backend) {
     });
 
     it("answers with the current status after the preferred time, and unsubscribes", async () => {
-      const { client } = await startTestServer(backend.store);
+      const { client } = server;
       const { id } = await client.createJob();
 
       const job = await client.getJob(id, 1);
 
       expect(job.status).toBe("queued");
-      expect(backend.store.jobEndEvents.eventNames()).toEqual([]);
+      expect(server.options.store.jobEndEvents.eventNames()).toEqual([]);
     });
   });
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished } from "vitest";
 import { openPostgresBackend } from "../../../test/postgres-backend";
 import { ADMIN_DATABASE_URL, executeSql } from "../../../test/temporary-database";
 import {
@@ -8,6 +8,8 @@ import {
   startTestServer,
   useBackend,
 } from "../../../test/test-server";
+import { createLogger } from "../../logger";
+import { openPostgresStore } from "../postgres-store";
 
 const backend = useBackend(openPostgresBackend);
 
@@ -27,6 +29,20 @@ describe("stored data", () => {
     const rows = await backend.executeSql("SELECT data FROM pgboss.job");
 
     expect(rows).toContainEqual({ data: { jobId: id } });
+  });
+
+  it("keeps the message of a job handler's error out of the queue", async () => {
+    const { client } = await startTestServer(backend.store);
+    const workerStore = await openPostgresStore(backend.database.url, createLogger("silent"));
+    onTestFinished(() => workerStore.close());
+    await client.createJob();
+    const readQueue = async () =>
+      JSON.stringify(await backend.executeSql("SELECT * FROM pgboss.job"));
+
+    await workerStore.consumeJobs(1, () => Promise.reject(new Error(client.installId)));
+
+    await expect.poll(readQueue).toContain("Job attempt failed");
+    expect(await readQueue()).not.toContain(client.installId);
   });
 
   it("stores no receipt", async () => {

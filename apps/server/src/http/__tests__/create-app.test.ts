@@ -6,11 +6,41 @@ import { RECEIPT, startTestServer, useBackend } from "../../../test/test-server"
 const backend = useBackend(openPostgresBackend);
 
 describe("requests", () => {
-  it("accepts a progressive 1024 px JPEG", async () => {
+  it.each([
+    ["a progressive JPEG", (image) => image.jpeg({ progressive: true })],
+    ["a greyscale JPEG", (image) => image.toColourspace("b-w").jpeg()],
+    ["a CMYK JPEG", (image) => image.toColourspace("cmyk").jpeg()],
+    ["a JPEG with an EXIF orientation", (image) => image.withMetadata({ orientation: 6 }).jpeg()],
+  ])("accepts %s at 1024 px", async (_name, encodeImage) => {
     const { client } = await startTestServer(backend.store);
-    const photo = await createBlankImage(1024, 8).jpeg({ progressive: true }).toBuffer();
+    const photo = await encodeImage(createBlankImage(1024, 8)).toBuffer();
 
     expect((await client.submitJob({ photoBase64: photo.toString("base64") })).status).toBe(202);
+  });
+
+  it.each([
+    ["previews", "application/json"],
+    ["installs", "application/json"],
+    ["installs", "application/x-www-form-urlencoded"],
+  ])("accepts DELETE /%s/{id} with Content-Type %s and no body", async (resource, contentType) => {
+    const { client, findStoredJob } = await startTestServer(backend.store);
+    const job = await client.createJob();
+    const id = resource === "previews" ? job.id : client.installId;
+    const init = { method: "DELETE", headers: { "content-type": contentType } };
+
+    const response = await client.sendRequest(`/${resource}/${id}`, init);
+
+    expect(response.status).toBe(204);
+    expect(await findStoredJob(job.id)).toBeUndefined();
+  });
+
+  it("ignores a __proto__ key in the body", async () => {
+    const { client } = await startTestServer(backend.store);
+
+    const response = await client.submitJob({ ["__proto__"]: { finishId: "unknown" } });
+
+    expect(response.status).toBe(202);
+    expect({}).not.toHaveProperty("finishId");
   });
 
   it("treats upper and lower case IDs as equal", async () => {
@@ -106,10 +136,11 @@ describe("logs", () => {
   });
 
   it("logs a database error's SQLSTATE without the row's values", async () => {
-    const insertTwice = (records, job) => records.insertJob(job).then(() => records.insertJob(job));
+    const insertTwice = (records) => (admission) =>
+      records.insertAdmission(admission).then(() => records.insertAdmission(admission));
     const runTransaction = (installId, operation) =>
       backend.store.runTransaction(installId, (records) =>
-        operation({ ...records, insertJob: (job) => insertTwice(records, job) }),
+        operation({ ...records, insertAdmission: insertTwice(records) }),
       );
     const { client, logLines } = await startTestServer({ ...backend.store, runTransaction });
 

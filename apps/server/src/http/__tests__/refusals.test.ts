@@ -32,7 +32,8 @@ describe("invalid submissions", async () => {
   it.each([
     ["malformed JSON", "application/json", '{"lookId":', "not valid JSON"],
     ["an empty body", "application/json", "", "cannot be empty"],
-    ["a body that is not JSON", "image/jpeg", PHOTO, "Unsupported Media Type"],
+    ["a JPEG body", "image/jpeg", PHOTO, "Content-Type must be application/json"],
+    ["JSON sent as text", "text/plain", "{}", "Content-Type must be application/json"],
   ])("refuses %s", async (_name, contentType, body, messagePart) => {
     const server = await startTestServer(backend.store);
     const headers = { "content-type": contentType, "idempotency-key": "preview-1" };
@@ -94,8 +95,15 @@ describe("credentials", () => {
       const response = await server.client.sendRequest("/previews", init);
 
       await expectRefusal(server, response, 401, "invalid_install_id");
+      expect(response.headers.get("www-authenticate")).toBe("Bearer");
     },
   );
+
+  it("answers 403 to the deletion of an install ID that is not a UUID", async () => {
+    const server = await startTestServer(backend.store);
+
+    await expectRefusal(server, await server.client.deleteInstall("install-1"), 403, "forbidden");
+  });
 
   it.each([
     ["no receipt", undefined],
