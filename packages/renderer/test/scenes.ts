@@ -1,5 +1,6 @@
 import { ASTRONAUT_PHOTO_PATH, GRACE_HOPPER_PHOTO_PATH } from "@facewise/face/test/photos";
 import sharp, { type Sharp } from "sharp";
+import { clonePhoto } from "../src/image/photo";
 import { loadSceneModels, readScene, type SceneModels } from "../src/scene/read-scene";
 import type { Scene } from "../src/scene/scene";
 
@@ -24,7 +25,7 @@ export async function createScene(photo: Sharp = openBareFacePhoto()): Promise<S
 
 /** Returns `scene` with its own copy of the photo, so that drawing leaves the original unchanged. */
 export function cloneScene(scene: Scene): Scene {
-  return { ...scene, photo: { ...scene.photo, data: scene.photo.data.slice() } };
+  return { ...scene, photo: clonePhoto(scene.photo) };
 }
 
 /** Opens the current pixels of `scene`, for example to estimate a new scene from an edited photo. */

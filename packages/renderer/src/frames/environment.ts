@@ -22,6 +22,8 @@ const MIN_LIGHT_COSINE = 0.8;
 const FLOOR_RADIANCE = 0.22;
 const CEILING_RADIANCE = 0.7;
 const WALL_GAIN_RANGE = [0.15, 1.8] as const;
+const DIRECTION_Y = { floor: 0.4, ceiling: -0.8 };
+const WALL_NOISE = { dark: -0.4, bright: 0.5 };
 const WALL_NOISE_FREQUENCY = 1.5;
 
 /** The direction that each texel mirrors toward the camera. */
@@ -34,8 +36,17 @@ const DIRECTIONS = Array.from({ length: MAP_SIZE.width * MAP_SIZE.height }, (_, 
 
 const ROOM_RADIANCES = DIRECTIONS.map((direction) => {
   const { x, y, z } = direction.clone().multiplyScalar(WALL_NOISE_FREQUENCY);
-  const wallGain = lerp(...WALL_GAIN_RANGE, smoothstep(-0.4, 0.5, sampleNoise3D(x, y, z)));
-  return lerp(FLOOR_RADIANCE, CEILING_RADIANCE, smoothstep(0.4, -0.8, direction.y)) * wallGain;
+  const wallGain = lerp(
+    ...WALL_GAIN_RANGE,
+    smoothstep(WALL_NOISE.dark, WALL_NOISE.bright, sampleNoise3D(x, y, z)),
+  );
+  return (
+    lerp(
+      FLOOR_RADIANCE,
+      CEILING_RADIANCE,
+      smoothstep(DIRECTION_Y.floor, DIRECTION_Y.ceiling, direction.y),
+    ) * wallGain
+  );
 });
 
 function getLightRadiance(direction: Vector3, center: Vector3, light: AreaLight): number {

@@ -20,7 +20,7 @@ interface ShadowLight {
   readonly share: number;
 }
 
-const KEY_LIGHT = { spread: 0.06, share: 0.52 };
+const KEY_LIGHT = { spread: 0.09, share: 0.52 };
 const AMBIENT_LIGHT: ShadowLight = { slopeX: 0, slopeY: -0.3, spread: 0.5, share: 0.42 };
 
 /** Each silhouette is blurred twice as much as the one before. */
@@ -63,20 +63,25 @@ export function renderFrameShadow(
     return light.share * lerp(sharper, softer, clamp(level - lowerLevel));
   }
 
+  function sampleBothLights(column: number, row: number, gapMm: number): number {
+    return (
+      sampleOcclusion(keyLight, column, row, gapMm) +
+      sampleOcclusion(AMBIENT_LIGHT, column, row, gapMm)
+    );
+  }
+
   const imageToFrame = camera.frameToImage.clone().invert();
   const skin = new Vector3();
   return generatePlane(coverage, (index, column, row) => {
     if (headDepth.data[index] === FAR_DEPTH) return 0;
     skin.set(column + 0.5, row + 0.5, headDepth.data[index]).applyMatrix4(imageToFrame);
     const frontGapMm = clamp(getFrontDepth(skin.x, skin.y) - skin.z, MIN_GAP_MM, MAX_GAP_MM);
-    const gapMm = lerp(
-      frontGapMm,
-      TEMPLE_GAP_MM,
-      smoothstep(SIDE_Z_MM.front, SIDE_Z_MM.side, skin.z),
+    const sideWeight = smoothstep(SIDE_Z_MM.front, SIDE_Z_MM.side, skin.z);
+    const occlusion = lerp(
+      sideWeight < 1 ? sampleBothLights(column, row, frontGapMm) : 0,
+      sideWeight > 0 ? sampleBothLights(column, row, TEMPLE_GAP_MM) : 0,
+      sideWeight,
     );
-    const occlusion =
-      sampleOcclusion(keyLight, column, row, gapMm) +
-      sampleOcclusion(AMBIENT_LIGHT, column, row, gapMm);
     return (
       (1 - (1 - occlusion) ** SRGB_EXPONENT) * smoothstep(FADE_Z_MM.none, FADE_Z_MM.full, skin.z)
     );

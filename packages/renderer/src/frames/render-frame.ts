@@ -1,10 +1,10 @@
 import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
 import { Vector3 } from "three";
 import { findUpperFaceCover } from "../hair/upper-face-cover";
-import { blurPlane } from "../image/blur";
+import { blurLayer } from "../image/blur";
 import { scaleRgb, type Rgb } from "../image/color";
 import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
-import { createImage, mapChannels, type Image } from "../image/image";
+import { createImage, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { createPlane, type Plane } from "../image/plane";
 import { resamplePlane, type Grid } from "../image/resample";
@@ -95,13 +95,6 @@ function renderParts(
     background,
     getVisibility,
   });
-}
-
-function blurLayer({ color, alpha }: Layer, sigmaPx: number): Layer {
-  return {
-    color: mapChannels(color, (channel) => blurPlane(channel, sigmaPx)),
-    alpha: blurPlane(alpha, sigmaPx),
-  };
 }
 
 /** Draws the frame on a bare face. Throws `RangeError` if it is not offered in `finishId`. */

@@ -1,4 +1,4 @@
-/** Glasses are present if a bar crosses the nose and a rim crosses both cheeks. */
+/** Glasses are present if a bar crosses the nose and, unless they are rimless, rims cross the cheeks. */
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
@@ -17,7 +17,9 @@ export interface Glasses {
 
 /** A fringe imitates the bar and creases imitate the rims, but a bare face rarely has both. */
 const MIN_RIM_EVIDENCE = 0.17;
-const MIN_TOTAL_EVIDENCE = 0.56;
+const MIN_TOTAL_EVIDENCE = 0.53;
+/** Rimless glasses show little but their bridge. */
+const CERTAIN_BRIDGE_EVIDENCE = 0.42;
 const RIM_EVIDENCE_QUANTILE = 0.3;
 
 const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 66], z: [-30, 60] };
@@ -43,8 +45,11 @@ export function detectGlasses(scene: Scene): Glasses | undefined {
   const features = createFeatureMasks(view);
   const lenses = traceLensOutlines(view, features.brows);
   const rimEvidence = measureRimEvidence(lenses);
-  if (rimEvidence < MIN_RIM_EVIDENCE || bars[0].evidence + rimEvidence < MIN_TOTAL_EVIDENCE)
-    return undefined;
+  const [bridge] = bars;
+  const hasRims =
+    rimEvidence >= MIN_RIM_EVIDENCE && bridge.evidence + rimEvidence >= MIN_TOTAL_EVIDENCE;
+  const hasCertainBridge = bridge.evidence >= CERTAIN_BRIDGE_EVIDENCE && !hasFringe(scene);
+  if (!hasRims && !hasCertainBridge) return undefined;
 
   return { view, features, lenses, bars };
 }

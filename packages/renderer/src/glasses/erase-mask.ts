@@ -1,6 +1,7 @@
 import { drawEyebrow } from "../inpainting/eyebrow";
 import { compositeFill } from "../inpainting/fill";
 import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { compositeImage } from "../image/compositor";
 import { computeDistanceMm } from "../image/distance";
 import { getPixel } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
@@ -13,6 +14,8 @@ import { featherDistance } from "./feature-masks";
 
 /** Covers the frame's blur, its sharpening halo and its contact shadow. */
 const HOLE_MARGIN_MM = { full: 1.2, none: 2.6 };
+/** An eyebrow that loses less than this share looks better as it is than redrawn. */
+const MIN_REDRAWN_BROW_SHARE = 0.3;
 const BROW_QUANTILES = [0.01, 0.12] as const;
 /** Brightness, relative to the skin, of an eyebrow that the frame hides entirely. */
 const HIDDEN_BROW_BRIGHTNESS = 0.5;
@@ -50,9 +53,13 @@ export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane): void {
   );
   const { image, skinWeight } = fillBehindFrame(glasses, hole);
 
-  compositeFill(scene.photo, { grid: viewport, image, alpha: hole }, createSkinTexture(scene));
-
+  const skinTexture = createSkinTexture(scene);
+  compositeImage(scene.photo, viewport, image, hole, scene.grainSigma);
   const erasedSkin = { grid: viewport, image, alpha: multiplyPlanes(hole, skinWeight) };
+  compositeFill(scene.photo, erasedSkin, skinTexture);
+
+  const browHoles = hole.data.filter((_, index) => glasses.features.brows.data[index] === 1);
+  if (computeMean(browHoles) < MIN_REDRAWN_BROW_SHARE) return;
   const browColor = estimateBrowColor(glasses, mask);
   for (const side of [0, 1]) drawEyebrow(scene, side, erasedSkin, browColor);
 }

@@ -10,7 +10,10 @@ import type { Glasses } from "./detect-glasses";
 
 const GLARE_CHANNEL_INDICES = [1, 2];
 /** Skin, even in a highlight, has less green and blue than red. */
-const CHANNEL_PER_RED = { skin: 0.78, glare: 1 };
+const MIN_GLARE_RATIO = 0.78;
+/** Excess of a channel, per unit of red, over its natural range on the skin. */
+const SKIN_RATIO_TOLERANCE = 0.1;
+const FULL_GLARE_EXCESS = 0.2;
 /** Relative to lit skin. Lashes are neutral too, but darker. */
 const LUMINANCE = { lashes: 0.25, glare: 0.45 };
 const MIN_FACE_INSET_MM = 8;
@@ -26,13 +29,14 @@ export function removeLensGlare(photo: Photo, { view, features }: Glasses, lensM
   for (const channelIndex of GLARE_CHANNEL_INDICES) {
     const { data } = image.channels[channelIndex];
     const skinRatio = skinColor[channelIndex] / (skinColor[0] + MIN_DIVISOR);
+    const glareRatio = Math.max(MIN_GLARE_RATIO, skinRatio + SKIN_RATIO_TOLERANCE);
     const excess = generatePlane(image, (index) => {
       if (lensMask.data[index] === 0 || features.faceInsetMm.data[index] < MIN_FACE_INSET_MM)
         return 0;
       const ratio = (data[index] + MIN_DIVISOR) / (red[index] + MIN_DIVISOR);
       return (
         clamp(1 - skinRatio / ratio) *
-        smoothstep(CHANNEL_PER_RED.skin, CHANNEL_PER_RED.glare, ratio) *
+        smoothstep(0, FULL_GLARE_EXCESS, ratio - glareRatio) *
         smoothstep(LUMINANCE.lashes, LUMINANCE.glare, view.luminance.data[index] / skinLuminance) *
         clamp(features.eyeDistanceMm.data[index]) *
         (1 - features.brows.data[index])

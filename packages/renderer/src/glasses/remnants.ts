@@ -1,8 +1,8 @@
 /** Finds pieces of a frame that the traced bands miss: strong outliers of the skin beside them. */
-import { blurPlane } from "../image/blur";
+import { blurWeighted } from "../image/blur";
 import { getLuminance } from "../image/color";
 import { selectConnected } from "../image/flood-fill";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Glasses } from "./detect-glasses";
 
@@ -16,7 +16,6 @@ const SEED_DISTANCE_MM = 1.5;
 const NEIGHBOURHOOD_SIGMA_MM = 5;
 /** Deviation from the neighbourhood's luminance, relative to the luminance of lit skin. */
 const MIN_DEVIATION = 0.27;
-const MIN_WEIGHT = 1e-3;
 
 /** `frameDistanceMm` is the distance to the traced frame. */
 export function findRemnants({ view, features }: Glasses, frameDistanceMm: Plane): Plane {
@@ -32,13 +31,11 @@ export function findRemnants({ view, features }: Glasses, frameDistanceMm: Plane
     ),
   );
   const sigmaPx = NEIGHBOURHOOD_SIGMA_MM * view.viewport.head.pixelsPerMm;
-  const sums = blurPlane(multiplyPlanes(view.luminance, plainSkin), sigmaPx).data;
-  const weights = blurPlane(plainSkin, sigmaPx).data;
+  const means = blurWeighted(view.luminance, plainSkin, sigmaPx).data;
   const minDeviation = MIN_DEVIATION * getLuminance(view.skinColor);
   const outliers = generatePlane(plainSkin, (index) => {
     if (plainSkin.data[index] === 0 || distances[index] > MAX_FRAME_DISTANCE_MM) return 0;
-    const mean = sums[index] / Math.max(weights[index], MIN_WEIGHT);
-    return Number(Math.abs(view.luminance.data[index] - mean) > minDeviation);
+    return Number(Math.abs(view.luminance.data[index] - means[index]) > minDeviation);
   });
   return selectConnected(outliers, (index) => distances[index] < SEED_DISTANCE_MM);
 }

@@ -1,6 +1,7 @@
 /** Tinted and mirrored lenses change the colour of the skin below both eyes. */
+import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, type Rgb } from "../image/color";
-import { getPatchPositions, readColors, type Patch } from "../scene/patches";
+import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { findBars } from "./bridge";
 
@@ -12,9 +13,8 @@ const PATCH: Patch = { halfWidthMm: 8, halfHeightMm: 3, stepMm: 1.5 };
 const MIN_CLEAR_TRANSMITTANCE = 0.6;
 const BLACK_OFFSET = 0.02;
 
-function readSkin({ photo, head }: Scene, landmarkIndex: number): Rgb {
-  const positions = getPatchPositions(head, head.imagePoints[landmarkIndex], PATCH);
-  return computeTrimmedMean(readColors(photo, positions), 0.6, 0.9);
+function readSkin(scene: Scene, landmarkIndex: number): Rgb {
+  return computeTrimmedMean(readLandmarkColors(scene, [landmarkIndex], PATCH), 0.6, 0.9);
 }
 
 function measureTransmittance(scene: Scene, side: number): number {

@@ -1,8 +1,11 @@
 /** Gaussian blur, approximated by an extended box filter (Gwosdek et al. 2011). */
-import { clonePlane, type Plane } from "./plane";
+import type { Layer } from "./compositor";
+import { mapChannels } from "./image";
+import { clonePlane, generatePlane, multiplyPlanes, type Plane } from "./plane";
 
 /** Up to this variance, one pass of three taps is already bell-shaped. */
 const MAX_SINGLE_PASS_VARIANCE = 0.55;
+const MIN_WEIGHT_SUM = 1e-4;
 
 /** `2 * radius + 1` taps of `innerWeight`, and one tap of `outerWeight` at each end. */
 interface BoxKernel {
@@ -82,4 +85,18 @@ export function blurPlane(plane: Plane, sigmaPx: number): Plane {
     filterColumns(intermediate, output.data, plane.width, kernel);
   }
   return output;
+}
+
+export function blurLayer({ color, alpha }: Layer, sigmaPx: number): Layer {
+  return {
+    color: mapChannels(color, (channel) => blurPlane(channel, sigmaPx)),
+    alpha: blurPlane(alpha, sigmaPx),
+  };
+}
+
+/** Normalized convolution: each pixel contributes to the blur in proportion to its weight. */
+export function blurWeighted(plane: Plane, weights: Plane, sigmaPx: number): Plane {
+  const sums = blurPlane(multiplyPlanes(plane, weights), sigmaPx).data;
+  const weightSums = blurPlane(weights, sigmaPx).data;
+  return generatePlane(plane, (index) => sums[index] / Math.max(weightSums[index], MIN_WEIGHT_SUM));
 }

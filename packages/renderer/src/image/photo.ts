@@ -16,6 +16,15 @@ export function readPhotoColor(photo: Photo, x: number, y: number): Rgb {
   return [photo.data[offset] / 255, photo.data[offset + 1] / 255, photo.data[offset + 2] / 255];
 }
 
+/** Like `readPhotoColor`, for the channel that has the least noise. */
+export function readPhotoGreen(photo: Photo, x: number, y: number): number {
+  return photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
+}
+
+export function clonePhoto({ width, height, data }: Photo): Photo {
+  return { width, height, data: data.slice() };
+}
+
 /** Writes to `sums` the area-weighted sum of the photo rows that `row` of `grid` covers. */
 function sumRows(
   { width, data }: Photo,

@@ -7,7 +7,7 @@ export interface Region extends Size {
   readonly top: number;
 }
 
-/** A raster of `width` by `height` samples that covers `region`, given in whole photo pixels. */
+/** A raster of `width` by `height` samples that covers `region`, given in photo pixels. */
 export interface Grid extends Size {
   readonly region: Region;
 }

@@ -25,7 +25,7 @@ export {
 
 /** Each pair is `[left, right]`. */
 export const TEMPLE_INDICES = [127, 356] as const;
-export const UPPER_TEMPLE_INDICES = [162, 389] as const;
+const UPPER_TEMPLE_INDICES = [162, 389] as const;
 export const OUTER_EYE_CORNER_INDICES = [LEFT_EYE_OUTER_INDEX, RIGHT_EYE_OUTER_INDEX] as const;
 export const INNER_EYE_CORNER_INDICES = [LEFT_EYE_INNER_INDEX, RIGHT_EYE_INNER_INDEX] as const;
 export const UPPER_EYELID_INDICES = [159, 386] as const;

@@ -1,6 +1,5 @@
 /** Sharpness and noise of the photo, which a rendered layer must share. */
-import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
-import { getPixelIndex } from "../image/plane";
+import { readPhotoGreen, type Photo } from "../image/photo";
 import { clamp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { CHEEK_INDICES } from "./face-mesh";
@@ -23,18 +22,14 @@ const GRAIN_PER_RESIDUAL = 0.7;
 const MIN_GRAIN_SIGMA = 0.002;
 const MAX_GRAIN_SIGMA = 0.024;
 
-function readGreen(photo: Photo, x: number, y: number): number {
-  return photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
-}
-
 /** Returns the standard deviation in pixels of the photo's blur, from the edges of the eyes. */
 export function estimateBlurSigma(photo: Photo, head: Head): number {
   const positions = getEyePositions(head, EYE_PATCH);
   const [peakSlope, amplitude] = [1, EDGE_RADIUS_PX].map((radius) => {
     const squaredDifferences = positions.map(
       ({ x, y }) =>
-        (readGreen(photo, x + radius, y) - readGreen(photo, x + 1 - radius, y)) ** 2 +
-        (readGreen(photo, x, y + radius) - readGreen(photo, x, y + 1 - radius)) ** 2,
+        (readPhotoGreen(photo, x + radius, y) - readPhotoGreen(photo, x + 1 - radius, y)) ** 2 +
+        (readPhotoGreen(photo, x, y + radius) - readPhotoGreen(photo, x, y + 1 - radius)) ** 2,
     );
     return Math.sqrt(computeQuantile(squaredDifferences, EDGE_QUANTILE));
   });
@@ -52,9 +47,9 @@ export function estimateGrainSigma(photo: Photo, head: Head): number {
   const residuals = CHEEK_INDICES.flatMap((index) =>
     getPatchPositions(head, head.imagePoints[index], CHEEK_PATCH),
   ).map(({ x, y }) => {
-    const horizontalSum = readGreen(photo, x - 2, y) + readGreen(photo, x + 2, y);
-    const verticalSum = readGreen(photo, x, y - 2) + readGreen(photo, x, y + 2);
-    return Math.abs(readGreen(photo, x, y) - (horizontalSum + verticalSum) / 4);
+    const horizontalSum = readPhotoGreen(photo, x - 2, y) + readPhotoGreen(photo, x + 2, y);
+    const verticalSum = readPhotoGreen(photo, x, y - 2) + readPhotoGreen(photo, x, y + 2);
+    return Math.abs(readPhotoGreen(photo, x, y) - (horizontalSum + verticalSum) / 4);
   });
   return clamp(
     GRAIN_PER_RESIDUAL * computeQuantile(residuals, 0.5),
