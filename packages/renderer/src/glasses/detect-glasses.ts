@@ -1,4 +1,5 @@
 /** Glasses are present if a bar crosses the nose and, unless they are rimless, rims cross the cheeks. */
+import { hasFringe } from "../frames/fringe";
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";

@@ -7,6 +7,7 @@ import { getPixel } from "../image/image";
 import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { createSkinTexture } from "../inpainting/skin-texture";
 import { smoothstep } from "../math/scalar";
+import { computeMean } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
