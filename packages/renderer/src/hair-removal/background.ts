@@ -25,7 +25,7 @@ export interface Background extends Fill {
   readonly grain: Plane;
   /** The area in which clutter had to be invented and stays visible. */
   readonly synthesizedAreaMm2: number;
-  /** The area of real background near the person, from which the fill is taken. */
+  /** The area of real background from which the fill is taken. */
   readonly sourceAreaMm2: number;
 }
 
@@ -196,7 +196,10 @@ export function reconstructBackground(
   const alpha = computeAlpha(subject, wall);
   const known = findKnownPixels(wall, alpha);
   const grain = createGrain(bust, wall);
-  const sourceAreaMm2 = measureAreaMm2(wall, wall.ring);
+  const sourceAreaMm2 = measureAreaMm2(
+    wall,
+    generatePlane(wall, (index) => Math.ceil(known.data[index])),
+  );
   const clutter = generatePlane(wall, (index) =>
     wall.plainness.data[index] < 0.5 ? alpha.data[index] : 0,
   );

@@ -1,7 +1,7 @@
 /** The silhouette at photo resolution: its magnified contour, refined by a difference matte. */
 import { getSideIndex } from "../hair/bust";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
-import { createPlane, getPixelIndex, type Plane } from "../image/plane";
+import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
 import { interpolateRow, mapColumns, type Matte } from "../inpainting/fill";
 import { lerp, smoothstep } from "../math/scalar";
@@ -50,7 +50,7 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const inside = getPixelIndex(silhouette, maskX + slopeX * step, maskY + slopeY * step);
   const outside = getPixelIndex(silhouette, maskX - slopeX * step, maskY - slopeY * step);
   if (silhouette.data[outside] + source.skinMask.data[outside] > MAX_BACKGROUND_VALUE)
-    return Math.max(contourAlpha, Math.round(source.skinMask.data[index]));
+    return Math.max(contourAlpha, smoothstep(0.4, 0.6, samplePlane(source.skinMask, maskX, maskY)));
   const photoOffset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL;
   let projection = 0;
   let squaredContrast = Number.EPSILON;

@@ -135,6 +135,15 @@ it("keeps a shirt that has the colour of a bob", async () => {
   expect(measureColorError(scene, 95, -160, BROWN)).toBeLessThan(0.04);
 });
 
+it("removes a ponytail that hangs below a bare ear", async () => {
+  const paintPonytail: Painter = (x, y) =>
+    x > 56 && x < 78 && y > -125 && y < -50 && paintStrands(BROWN, x, y);
+
+  const scene = await createBaldScene(createPortrait([paintPonytail, createShortHair()]));
+
+  expect(measureColorError(scene, 71, -82, WALL)).toBeLessThan(0.02);
+});
+
 describe("refusal", () => {
   const paintStripes = (x: number, y: number): Rgb =>
     Math.sin((x + y) / 4) > 0 ? [0.9, 0.9, 0.95] : [0.1, 0.2, 0.6];
