@@ -30,11 +30,6 @@ const STRAND_WIDTH_MM_BY_PIXELS_PER_MM: Curve = [
   [2.2, 0.2],
   [3.5, 0.125],
 ];
-/** Dark hair has little contrast with dark skin, and needs more coverage to show equally. */
-const WIDTH_GAIN_BY_SKIN_LUMINANCE: Curve = [
-  [0.22, 1.9],
-  [0.48, 1],
-];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
 const THROAT_MM = { y: -120, z: -30 };
@@ -113,14 +108,7 @@ export function drawBeard(
   const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
   const viewport = createStrandViewport(scene, follicles, style);
   const strands = new StrandBuffer(viewport.head, follicles.length * TYPICAL_POINT_COUNT);
-  groomBeard(
-    strands,
-    follicles,
-    style,
-    appearance,
-    strandWidthMm * evaluateCurve(WIDTH_GAIN_BY_SKIN_LUMINANCE, getLuminance(scene.skinColor)),
-    random,
-  );
+  groomBeard(strands, follicles, style, appearance, strandWidthMm, random);
   drawStrands(scene, viewport, strands, {
     pigmentColor: appearance.pigmentColor,
     greyColor: appearance.greyColor,

@@ -57,8 +57,8 @@ const EXTENT_FEATHER_MM = 1.5;
 const REACH_BY_V_MM: Curve = [
   [-75, 55],
   [-45, 30],
-  [-25, 20],
-  [-10, 10],
+  [-28, 20],
+  [-15, 8],
 ];
 
 /** Each range runs from bare skin to certain hair. */

@@ -53,7 +53,7 @@ export function groomBeard(
     const patchNoise = sampleNoise2D(-u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
     const tone = Math.exp(STRAND_TONE_SIGMA * sampleNormal(random) + PATCH_TONE_SIGMA * patchNoise);
     const gloss = MAX_GLOSS * random() * random() * random();
-    const widthMm = strandWidthMm * lerp(EDGE_WIDTH_SCALE, 1, density);
+    const widthMm = strandWidthMm * appearance.widthGain * lerp(EDGE_WIDTH_SCALE, 1, density);
     const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction);
     strands.beginStrand(isGrey ? 1 : 0, 0);
     for (let index = 0; index < pointCount; index++) {

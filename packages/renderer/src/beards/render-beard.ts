@@ -24,7 +24,7 @@ export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<vo
     scene,
     createBeardTarget(scene, bareFace, hair),
     style,
-    chooseBeardAppearance(hair, scene.skinColor, existingBeard),
+    chooseBeardAppearance(hair, scene, existingBeard),
   );
   if (glasses) compositeImage(scene.photo, glasses.grid, glasses.image, glasses.alpha);
 }

@@ -53,8 +53,8 @@ const NEW_OUTLINE_REACH_BY_V_MM: Curve = [
   [-85, 28],
   [-62, 13],
   [-40, 19],
-  [-22, 19],
-  [-5, -6],
+  [-26, 17],
+  [-10, -6],
 ];
 /** A moustache can hide this share of the upper lip, which is then less red than skin. */
 const MAX_LIP_OVERHANG = 0.8;

@@ -35,5 +35,6 @@ export async function drawMannequinBeard({ scene }: Mannequin, lookId: BeardLook
     greyColor: HAIR_COLOR.grey,
     greyFraction: HAIR_COLOR.greyFraction,
     coilWeight: 0,
+    widthGain: 1,
   });
 }

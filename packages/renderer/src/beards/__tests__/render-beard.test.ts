@@ -20,6 +20,8 @@ import {
 const MOUTH_INDICES = [80, 81, 82, 13, 312, 311, 310, 319, 403, 316, 15, 86, 179, 89];
 
 const scene = await createScene();
+const results: Record<string, Scene> = {};
+for (const lookId of BEARD_LOOK_IDS) results[lookId] = await renderOnCopy(scene, lookId);
 
 function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly number[]) {
   return findChangedPixels(before.photo, after.photo, 4).filter(({ x, y }) =>
@@ -34,8 +36,8 @@ function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly 
   ).length;
 }
 
-describe.each(BEARD_LOOK_IDS)("renderBeard with %s", async (lookId) => {
-  const changedPixels = findChangedPixels(scene.photo, (await renderOnCopy(scene, lookId)).photo);
+describe.each(BEARD_LOOK_IDS)("renderBeard with %s", (lookId) => {
+  const changedPixels = findChangedPixels(scene.photo, results[lookId].photo);
   const { imagePoints, pixelsPerMm } = scene.head;
 
   it("changes pixels only around the lower face", () => {
@@ -68,8 +70,8 @@ describe("renderBeard", () => {
     ["beard-goatee", [false, true, false]],
     ["beard-circle-beard", [true, true, false]],
     ["beard-short-boxed", [true, true, true]],
-  ] as const)("%s covers [upper lip, chin, jaw] as %j", async (lookId, expected) => {
-    const result = await renderOnCopy(scene, lookId);
+  ] as const)("%s covers [upper lip, chin, jaw] as %j", (lookId, expected) => {
+    const result = results[lookId];
 
     const coverage = [UPPER_LIP_SKIN_INDEX, CHIN_FRONT_INDEX, JAW_SIDE_INDEX].map(
       (index) => measureLuminance(result, index) < 0.88 * measureLuminance(scene, index),
@@ -79,7 +81,7 @@ describe("renderBeard", () => {
   });
 
   it("is deterministic", async () => {
-    const first = await renderOnCopy(scene, "beard-goatee");
+    const first = results["beard-goatee"];
     const second = await renderOnCopy(scene, "beard-goatee");
 
     expect(findChangedPixels(first.photo, second.photo)).toHaveLength(0);
@@ -88,7 +90,7 @@ describe("renderBeard", () => {
   it("draws a darker beard in a darker photo", async () => {
     const darkScene = await createScene(openBareFacePhoto().linear(0.5, 0));
 
-    const normal = await renderOnCopy(scene, "beard-full-beard");
+    const normal = results["beard-full-beard"];
     const dark = await renderOnCopy(darkScene, "beard-full-beard");
 
     expect(measureLuminance(dark, CHIN_INDEX)).toBeLessThan(
@@ -112,7 +114,9 @@ describe("renderBeard", () => {
   });
 
   it("keeps light stubble visible on dark skin", async () => {
-    const darkScene = await createScene(openBareFacePhoto().linear(0.35, 0));
+    // The eyes keep their brightness, which sets the exposure.
+    const darkening = `<path d="M-200 -200 H200 V14 H-200 Z M-200 38 H200 V200 H-200 Z" opacity="0.6"/>`;
+    const darkScene = await overlayShapes(scene, darkening);
 
     const result = await renderOnCopy(darkScene, "beard-light-stubble");
 

@@ -31,6 +31,7 @@ function createBeardedScene(style: BeardStyle, greyFraction = 0) {
     greyColor: [0.85, 0.85, 0.85],
     greyFraction,
     coilWeight: 0,
+    widthGain: 1,
   });
   return createScene(openScenePhoto(scene));
 }

@@ -1,12 +1,17 @@
 import { Vector3 } from "three";
 import { describe, expect, it } from "vitest";
 import { createRandom } from "../../math/random";
+import { createLights } from "../../scene/lighting";
 import { chooseBeardAppearance } from "../beard-appearance";
 import { BEARD_STYLES } from "../beard-styles";
 import { MAX_POINT_COUNT, traceBeardStrand } from "../trace-beard-strand";
 
 const COLOR = [0.2, 0.15, 0.1] as const;
 const BEARD_COLOR = { pigment: COLOR, grey: COLOR, highlight: COLOR, greyFraction: 0 };
+const SCENE = {
+  skinColor: COLOR,
+  lighting: { lights: createLights(new Vector3(0, 0, 1)), whiteLevel: COLOR, blackLevel: COLOR },
+};
 const CHIN_FOLLICLE = {
   root: new Vector3(0, -80, 50),
   u: 0,
@@ -18,7 +23,7 @@ const CHIN_FOLLICLE = {
 
 /** Returns the length of a chin strand divided by the distance from its root to its tip. */
 function measureTortuosity(curliness: number) {
-  const { coilWeight } = chooseBeardAppearance({ beardColor: BEARD_COLOR, curliness }, COLOR);
+  const { coilWeight } = chooseBeardAppearance({ beardColor: BEARD_COLOR, curliness }, SCENE);
   const values = new Float32Array(MAX_POINT_COUNT * 3);
   const length = traceBeardStrand(
     CHIN_FOLLICLE,
