@@ -32,6 +32,8 @@ export async function startRenderPool(
     execArgv: ["--import", new URL("./register-tsx.js", import.meta.url).href],
     minThreads: threadCount,
     maxThreads: threadCount,
+    // A smaller young generation makes V8 free the typed arrays of a render sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
   pool.on("error", (error) => logger.error({ err: error }, "render thread failed"));
 
