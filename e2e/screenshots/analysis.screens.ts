@@ -5,7 +5,16 @@ import {
   createTruncatedFile,
   createTwoFaceFile,
 } from "../support/photos";
+import { listRecordKeys, readRecord, writeRecord } from "../support/stored-data";
 import { captureScreen, captureSection, getPhoto } from "./capture-screen";
+
+/** An oval face just below the oblong threshold of `lengthWidthRatio`. */
+const NEAR_THRESHOLD_RESULT = {
+  shape: "oval",
+  lengthWidthRatio: 1.49,
+  jawCheekRatio: 0.85,
+  foreheadCheekRatio: 0.9,
+};
 
 test("first launch", async ({ app }) => {
   await captureScreen(app, "welcome-1-privacy", "measured on your phone");
@@ -63,7 +72,7 @@ test("capture", async ({ app }) => {
   await captureScreen(app, "analysing", "Measuring your face");
 });
 
-test("result", async ({ app }) => {
+test("result", async ({ app, page }) => {
   await app.passWelcome();
   await app.setSwitches({ camera: "sample photo" });
   await app.pressControl("Take photo");
@@ -95,4 +104,14 @@ test("result", async ({ app }) => {
   await captureScreen(app, "all-looks-beards", "Goatee");
   await app.pressControl("Haircuts", "radio");
   await captureScreen(app, "all-looks-haircuts", "Buzz cut");
+
+  const analysisKeys = (await listRecordKeys(page)).filter((key) => key.startsWith("analysis:"));
+  for (const key of analysisKeys) {
+    await writeRecord(page, key, { ...(await readRecord(page, key)), ...NEAR_THRESHOLD_RESULT });
+  }
+  await app.launchApp();
+  await captureScreen(app, "home-no-previews", "Picked for you");
+  await app.pressControl(/^Your face shape/);
+  await captureScreen(app, "result-runner-up", "Close to oblong");
+  await captureSection(app, "result-runner-up-looks", "Also worth a try");
 });

@@ -20,7 +20,7 @@ test("compare", async ({ app, page }) => {
   await captureScreen(app, "compare-hold", "Before");
   await page.mouse.up();
   await app.pressControl("Show at the shop");
-  await captureScreen(app, "shop", "Finish:");
+  await captureScreen(app, "shop", "Round frames");
   await app.pressControl("Hide notes");
   await captureScreen(app, "shop-notes-hidden");
   await app.pressControl("Close");
@@ -32,6 +32,15 @@ test("compare", async ({ app, page }) => {
   await app.setSwitches({ storage: "full" });
   await app.pressControl("Save");
   await captureScreen(app, "compare-save-failed", "could not be saved");
+  await app.setSwitches({ storage: "available" });
+  await app.getText("could not be saved").waitFor({ state: "hidden" });
+
+  await app.returnToTabs();
+  await captureScreen(app, "home-one-preview", "Try another look");
+  await app.pressControl(/^Your face shape/);
+  await captureSection(app, "result-previews", "Your previews");
+  await app.pressControl("Delete analysis");
+  await captureScreen(app, "result-delete-favourites", "including 1 favourite");
 
   const previewKey = (await listRecordKeys(page)).find((key) => key.startsWith("preview:"));
   await deleteFile(page, `${previewKey?.split(":").at(-1)}.jpg`);

@@ -48,7 +48,12 @@ test("settings", async ({ app }) => {
   await app.pressControl("Delete all my data");
   await captureScreen(app, "settings-delete", "Delete all your data?");
   await app.pressControl("Cancel");
-  await app.setSwitches({ subscription: "restorable" });
+  await app.pressControl("Restore purchases");
+  await captureScreen(app, "settings-nothing-to-restore", "no subscription to restore");
+  await app.setSwitches({ store: "unavailable" });
+  await app.pressControl("Restore purchases");
+  await captureScreen(app, "settings-restore-failed", "could not be reached");
+  await app.setSwitches({ store: "available", subscription: "restorable" });
   await app.pressControl("Restore purchases");
   await captureScreen(app, "settings-restored", "Pro is restored");
   await app.getText("Pro is restored").waitFor({ state: "hidden" });

@@ -22,6 +22,7 @@ const DISABLED_COLORS: ButtonColors = {
 
 interface ButtonProps {
   readonly label: string;
+  readonly accessibilityLabel?: string;
   readonly onPress?: () => void;
   readonly variant?: keyof typeof VARIANT_COLORS;
   readonly icon?: LucideIcon;
@@ -32,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   variant = "primary",
   icon: Icon,
@@ -42,7 +44,7 @@ export function Button({
   const { background, border, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useIsLargeText } from "../hooks/use-is-large-text";
 import { spacing } from "../theme/tokens";
@@ -6,10 +6,17 @@ import { spacing } from "../theme/tokens";
 const ITEM_WIDTHS = { tile: 104, card: 164 } as const;
 const LARGE_TEXT_WIDTH_SCALE = 1.6;
 
+type ItemSize = keyof typeof ITEM_WIDTHS;
+
+export function useItemWidth(itemSize: ItemSize): number {
+  return ITEM_WIDTHS[itemSize] * (useIsLargeText() ? LARGE_TEXT_WIDTH_SCALE : 1);
+}
+
 interface HorizontalListProps<Item> {
   readonly items: readonly Item[];
-  readonly itemSize: keyof typeof ITEM_WIDTHS;
+  readonly itemSize: ItemSize;
   readonly renderItem: (item: Item) => ReactElement;
+  readonly footer?: ReactNode;
 }
 
 /** A short row that scrolls sideways, through the page margins. */
@@ -17,8 +24,9 @@ export function HorizontalList<Item extends { readonly id: string }>({
   items,
   itemSize,
   renderItem,
+  footer,
 }: HorizontalListProps<Item>) {
-  const width = ITEM_WIDTHS[itemSize] * (useIsLargeText() ? LARGE_TEXT_WIDTH_SCALE : 1);
+  const width = useItemWidth(itemSize);
   return (
     <ScrollView
       horizontal
@@ -31,11 +39,12 @@ export function HorizontalList<Item extends { readonly id: string }>({
           {renderItem(item)}
         </View>
       ))}
+      {footer}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0, marginHorizontal: -spacing.page },
-  content: { gap: spacing.md, paddingHorizontal: spacing.page },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.page },
 });

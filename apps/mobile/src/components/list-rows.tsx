@@ -57,13 +57,14 @@ export function SwitchRow({ label, value, onValueChange }: SwitchRowProps) {
         {label}
       </Text>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onValueChange}
         hitSlop={spacing.sm}
         thumbColor={colors.card}
         trackColor={{ true: colors.primary, false: colors.switchOff }}
         ios_backgroundColor={colors.switchOff}
+        style={styles.switch}
       />
     </View>
   );
@@ -79,4 +80,6 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: "wrap", alignContent: "center", justifyContent: "space-between" },
   label: { flex: 1 },
+  // On iOS, Switch aligns itself to the top of the row.
+  switch: { alignSelf: "center" },
 });

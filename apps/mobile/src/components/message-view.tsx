@@ -9,7 +9,9 @@ import { Text } from "./text";
 const ICON_TILE_SIZE = 80;
 
 interface MessageViewProps {
-  readonly icon: LucideIcon;
+  readonly icon?: LucideIcon;
+  /** An illustration in place of `icon`. */
+  readonly picture?: ReactNode;
   readonly title: string;
   readonly message: string;
   readonly isDark?: boolean;
@@ -18,11 +20,11 @@ interface MessageViewProps {
 }
 
 /** An empty or error state that fills the available space. */
-export function MessageView({ icon, title, message, isDark, children }: MessageViewProps) {
+export function MessageView({ icon, picture, title, message, isDark, children }: MessageViewProps) {
   useAnnouncement(title, message);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <IconTile icon={icon} size={ICON_TILE_SIZE} isDark={isDark} />
+      {icon ? <IconTile icon={icon} size={ICON_TILE_SIZE} isDark={isDark} /> : picture}
       <Text
         role="heading"
         variant="heading"

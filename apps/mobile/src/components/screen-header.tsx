@@ -7,8 +7,6 @@ import { FIXED_LAYOUT_FONT_SCALE, sizes, spacing } from "../theme/tokens";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
-const HEADER_HEIGHT = 56;
-
 interface ScreenHeaderProps {
   readonly title?: string;
   readonly isDark?: boolean;
@@ -48,7 +46,7 @@ export function ScreenHeader({ title, isDark, isModal, action }: ScreenHeaderPro
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: HEADER_HEIGHT,
+    minHeight: sizes.header,
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: spacing.sm,

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { useAnnouncement } from "../hooks/use-announcement";
-import { colors, durationsMs, radii, spacing } from "../theme/tokens";
+import { colors, durationsMs, radii, sizes, spacing } from "../theme/tokens";
 import { Text } from "./text";
 
 const BASE_DURATION_MS = 2_000;
@@ -21,7 +21,7 @@ function hideToast(): void {
   useToastStore.setState({ message: undefined });
 }
 
-/** Displays the latest `showToast` message above every screen. */
+/** Displays the latest `showToast` message on top of every screen, below its header. */
 export function ToastHost() {
   const { toastId, message } = useToastStore();
   useEffect(() => hideToast, []);
@@ -40,24 +40,30 @@ function Toast({ message }: { readonly message: string }) {
   return (
     <Animated.View
       entering={FadeInUp.duration(durationsMs.short)}
-      style={[styles.toast, { top: top + spacing.sm }]}
+      style={[styles.container, { top: top + sizes.header + spacing.xs }]}
     >
-      <Text color="textOnDark" align="center">
-        {message}
-      </Text>
+      <View style={styles.toast}>
+        <Text variant="detailStrong" color="textOnDark" align="center">
+          {message}
+        </Text>
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: "absolute",
     left: spacing.page,
     right: spacing.page,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  toast: {
+    maxWidth: "100%",
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.button,
+    borderRadius: radii.photo,
     backgroundColor: colors.text,
-    pointerEvents: "none",
   },
 });

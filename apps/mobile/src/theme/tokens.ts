@@ -37,18 +37,6 @@ export const colors = {
 } as const;
 export type ColorName = keyof typeof colors;
 
-export const finishSwatches = {
-  black: { baseColor: "#17171A", patternColor: "#74747C", pattern: "gloss" },
-  tortoiseshell: { baseColor: "#35190B", patternColor: "#A05A1C", pattern: "mottled" },
-  honey: { baseColor: "#C98732", patternColor: "#6B3811", pattern: "mottled" },
-  clear: { baseColor: "#EAF1F3", patternColor: "#FFFFFF", pattern: "gloss" },
-  navy: { baseColor: "#1B2B50", patternColor: "#7183AD", pattern: "gloss" },
-  burgundy: { baseColor: "#681A28", patternColor: "#BC7480", pattern: "gloss" },
-  gold: { baseColor: "#D2AB5C", patternColor: "#FFF1C9", pattern: "gloss" },
-  silver: { baseColor: "#BFC5CB", patternColor: "#FFFFFF", pattern: "gloss" },
-  gunmetal: { baseColor: "#4D535B", patternColor: "#A9B0B9", pattern: "gloss" },
-} as const;
-
 // A font's file name is its PostScript name. Android ignores the font when `fontWeight` is also set.
 const fonts = {
   heading: "Lexend-SemiBold",
@@ -87,6 +75,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32
 export const radii = { button: 14, card: 16, photo: 24, pill: 999 } as const;
 
 export const sizes = {
+  header: 56,
   button: 52,
   touchTarget: 44,
   smallIcon: 16,

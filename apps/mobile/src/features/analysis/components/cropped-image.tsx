@@ -1,6 +1,9 @@
-import { Image, StyleSheet, type ImageSourcePropType } from "react-native";
+import { Image, StyleSheet, View, type ImageSourcePropType } from "react-native";
 import { formatPercent } from "../../../components/format-percent";
-import type { FaceGeometry, Rectangle } from "../domain/face-crop";
+import { colors } from "../../../theme/tokens";
+import { exceedsImage, type FaceGeometry, type Rectangle } from "../domain/face-crop";
+
+const BACKDROP_BLUR_RADIUS = 20;
 
 interface CroppedImageProps {
   readonly source: ImageSourcePropType;
@@ -9,7 +12,10 @@ interface CroppedImageProps {
   readonly onError?: () => void;
 }
 
-/** Positions an image so that `crop` fills the parent, which must hide its overflow. */
+/**
+ * Positions an image so that `crop` fills the parent, which must hide its overflow. A dim, blurred
+ * copy fills the part of `crop` that lies outside the image.
+ */
 export function CroppedImage({ source, geometry, crop, onError }: CroppedImageProps) {
   const frame = {
     left: formatPercent(-crop.x / crop.width),
@@ -18,17 +24,37 @@ export function CroppedImage({ source, geometry, crop, onError }: CroppedImagePr
     height: formatPercent(geometry.imageHeight / crop.height),
   };
   return (
-    <Image
-      source={source}
-      resizeMethod="resize"
-      fadeDuration={0}
-      accessibilityIgnoresInvertColors
-      onError={onError}
-      style={[styles.image, frame]}
-    />
+    <>
+      {exceedsImage(crop, geometry) && (
+        <View aria-hidden style={styles.backdrop}>
+          <Image
+            source={source}
+            resizeMode="stretch"
+            resizeMethod="resize"
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            fadeDuration={0}
+            accessibilityIgnoresInvertColors
+            style={styles.backdropImage}
+          />
+          <View style={styles.scrim} />
+        </View>
+      )}
+      <Image
+        source={source}
+        resizeMethod="resize"
+        fadeDuration={0}
+        accessibilityIgnoresInvertColors
+        onError={onError}
+        style={[styles.image, frame]}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // The blur fades at its edges, which therefore lie outside the parent.
+  backdrop: { ...StyleSheet.absoluteFill, margin: -BACKDROP_BLUR_RADIUS },
+  backdropImage: { width: "100%", height: "100%" },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.photoScrim },
   image: { position: "absolute" },
 });

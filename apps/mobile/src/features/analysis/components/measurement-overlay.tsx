@@ -23,6 +23,8 @@ import { OverlayLabel } from "./overlay-label";
 /** Width of the drawing's coordinate space: one unit is about one point on a phone. */
 const VIEW_WIDTH = 350;
 const ANGLE_ARM_LENGTH = 30;
+/** A dark edge on each side of a line keeps it visible on pale skin. */
+const CASING_WIDTH = 0.5;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -58,33 +60,26 @@ export function MeasurementOverlay({
   const lines = [faceLength, foreheadWidth, cheekWidth, jawWidth].map((line) =>
     line.map(projectPoint),
   );
+  const strokes = [
+    { path: createOutlinePath(overlay.outline.map(projectPoint)), color: colors.accent, width: 2 },
+    ...lines.map((line) => ({ path: createLinePath(line), color: colors.card, width: 1.5 })),
+  ];
+  if (jawAngleLabel !== undefined) {
+    const path = createAngleMarkPath(jawAngle.map(projectPoint), ANGLE_ARM_LENGTH);
+    strokes.push({ path, color: colors.card, width: 3 });
+  }
+  const casings = strokes.map(({ path, width }) => ({
+    path,
+    color: colors.photoScrim,
+    width: width + 2 * CASING_WIDTH,
+  }));
 
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_WIDTH} ${viewHeight}`}>
-        <DrawnPath
-          path={createOutlinePath(overlay.outline.map(projectPoint))}
-          color={colors.accent}
-          width={2}
-          progress={progress}
-        />
-        {lines.map((line, index) => (
-          <DrawnPath
-            key={index}
-            path={createLinePath(line)}
-            color={colors.card}
-            width={1.5}
-            progress={progress}
-          />
+        {[...casings, ...strokes].map((stroke, index) => (
+          <DrawnPath key={index} {...stroke} progress={progress} />
         ))}
-        {jawAngleLabel !== undefined && (
-          <DrawnPath
-            path={createAngleMarkPath(jawAngle.map(projectPoint), ANGLE_ARM_LENGTH)}
-            color={colors.card}
-            width={3}
-            progress={progress}
-          />
-        )}
         {lines.flat().map(({ x, y }, index) => (
           <Circle
             key={index}

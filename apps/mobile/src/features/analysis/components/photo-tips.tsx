@@ -20,7 +20,7 @@ export function PhotoTips({ tips }: { readonly tips: readonly PhotoTip[] }) {
     <Notice
       tone="warning"
       title="Another photo may measure differently"
-      message={tips.map((tip) => TIP_TEXT[tip]).join(" ")}
+      message={tips.map((tip) => TIP_TEXT[tip]).join("\n")}
       actions={[
         {
           label: "Retake photo",

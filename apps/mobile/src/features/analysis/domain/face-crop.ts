@@ -22,21 +22,27 @@ export interface ViewPoint {
   readonly y: number;
 }
 
-/** The largest share of the view's height and width that the face fills. */
+interface FramingRule {
+  /** The largest share of the view's height and width that the face fills, if the image allows. */
+  readonly heightFraction: number;
+  readonly widthFraction: number;
+  /** The share of the remaining height that lies above the face. */
+  readonly topFraction: number;
+  /** Smallest crop, in face sizes, for an image whose proportions differ from the view's. */
+  readonly minCropRatio: number;
+}
+
 const FRAMINGS = {
-  face: { heightFraction: 0.68, widthFraction: 0.72, staysInsideImage: true },
+  face: { heightFraction: 0.66, widthFraction: 0.72, topFraction: 0.58, minCropRatio: 1.08 },
   /** Leaves room for the overlay's labels. */
-  measurement: { heightFraction: 0.68, widthFraction: 0.5, staysInsideImage: true },
+  measurement: { heightFraction: 0.66, widthFraction: 0.5, topFraction: 0.62, minCropRatio: 1.08 },
   /** Leaves room for a haircut and a beard. */
-  head: { heightFraction: 0.54, widthFraction: 0.54, staysInsideImage: true },
+  head: { heightFraction: 0.52, widthFraction: 0.52, topFraction: 0.58, minCropRatio: 1.35 },
   /** Gives the faces of different photos the same size and position. */
-  aligned: { heightFraction: 0.52, widthFraction: Infinity, staysInsideImage: false },
-} as const;
+  aligned: { heightFraction: 0.5, widthFraction: Infinity, topFraction: 0.54, minCropRatio: 1 },
+} satisfies Record<string, FramingRule>;
 
 export type Framing = keyof typeof FRAMINGS;
-
-/** Smallest crop, in face sizes, for an image whose proportions differ greatly from the view's. */
-const MIN_CROP_FACE_RATIO = 1.08;
 
 export function computeFaceBounds(
   outline: readonly NormalizedPoint[],
@@ -64,19 +70,22 @@ export function computeFaceCrop(
   aspectRatio: number,
   framing: Framing,
 ): Rectangle {
-  const { heightFraction, widthFraction, staysInsideImage } = FRAMINGS[framing];
+  const { heightFraction, widthFraction, topFraction, minCropRatio } = FRAMINGS[framing];
+  const staysInsideImage = framing !== "aligned";
   const preferredHeight = Math.max(
     faceBounds.height / heightFraction,
     faceBounds.width / widthFraction / aspectRatio,
   );
   const maxHeight = staysInsideImage ? Math.min(imageHeight, imageWidth / aspectRatio) : Infinity;
-  const minHeight =
-    MIN_CROP_FACE_RATIO * Math.max(faceBounds.height, faceBounds.width / aspectRatio);
+  const minHeight = Math.max(
+    Math.min(minCropRatio * faceBounds.height, imageHeight),
+    Math.min(minCropRatio * faceBounds.width, imageWidth) / aspectRatio,
+  );
 
   const height = Math.max(Math.min(preferredHeight, maxHeight), minHeight);
   const width = height * aspectRatio;
   const x = faceBounds.x + (faceBounds.width - width) / 2;
-  const y = faceBounds.y + (faceBounds.height - height) / 2;
+  const y = faceBounds.y + (faceBounds.height - height) * topFraction;
   if (!staysInsideImage) return { x, y, width, height };
   return {
     x: clampSpanStart(x, width, imageWidth),
@@ -84,6 +93,13 @@ export function computeFaceCrop(
     width,
     height,
   };
+}
+
+/** Returns whether `crop` extends past an edge of the image by more than a rounding error. */
+export function exceedsImage(crop: Rectangle, { imageWidth, imageHeight }: ImageSize): boolean {
+  const rightMargin = imageWidth - crop.x - crop.width;
+  const bottomMargin = imageHeight - crop.y - crop.height;
+  return Math.round(Math.min(crop.x, crop.y, rightMargin, bottomMargin)) < 0;
 }
 
 /** Returns the position of `point` in a view of `viewWidth` that shows `crop`. */

@@ -7,6 +7,7 @@ import { useServices } from "../../../app/services-context";
 import type { CameraFacing, CameraHandle } from "../../../app/services/camera";
 import { ScreenFooter } from "../../../components/screen";
 import { ToolbarButton } from "../../../components/toolbar-button";
+import { useAnnouncement } from "../../../hooks/use-announcement";
 import { useIsForeground } from "../../../hooks/use-is-foreground";
 import { spacing } from "../../../theme/tokens";
 import { CAPTURE_PROBLEM_TEXT, type CaptureProblem } from "../domain/capture-problem";
@@ -14,6 +15,11 @@ import { preloadModels, useAcquirePhoto, usePickPhoto } from "../hooks/use-acqui
 import { OvalGuide } from "./oval-guide";
 import { ShutterButton } from "./shutter-button";
 import { Viewfinder, ViewfinderCaption } from "./viewfinder";
+
+const GUIDE_TEXT = {
+  title: "Fit your face in the oval",
+  message: "Arm’s length, eye level, glasses off.",
+};
 
 interface LiveCameraProps {
   readonly facing: CameraFacing;
@@ -33,7 +39,9 @@ export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCamer
     haptics.playEffect("impact");
     return cameraRef.current?.capturePhoto();
   });
+  const caption = problem ? CAPTURE_PROBLEM_TEXT[problem] : GUIDE_TEXT;
 
+  useAnnouncement(caption.title, caption.message);
   useEffect(() => preloadModels(faceLandmarker), [faceLandmarker]);
 
   return (
@@ -49,14 +57,7 @@ export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCamer
         <OvalGuide />
       </Viewfinder>
       <ScreenFooter>
-        {problem ? (
-          <ViewfinderCaption isWarning {...CAPTURE_PROBLEM_TEXT[problem]} />
-        ) : (
-          <ViewfinderCaption
-            title="Fit your face in the oval"
-            message="Arm’s length, eye level, glasses off."
-          />
-        )}
+        <ViewfinderCaption isWarning={problem !== undefined} {...caption} />
         <View style={styles.toolbar}>
           <ToolbarButton icon={ImageIcon} label="Choose photo" onPress={picker.acquirePhoto} />
           <ShutterButton

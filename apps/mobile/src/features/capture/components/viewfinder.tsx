@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoLabel } from "../../../components/photo-label";
 import { Text } from "../../../components/text";
-import { useAnnouncement } from "../../../hooks/use-announcement";
 import { colors, FIXED_LAYOUT_FONT_SCALE, radii, spacing } from "../../../theme/tokens";
 
 export function Viewfinder({ children }: { readonly children: ReactNode }) {
@@ -22,7 +21,6 @@ interface ViewfinderCaptionProps {
 }
 
 export function ViewfinderCaption({ title, message, isWarning }: ViewfinderCaptionProps) {
-  useAnnouncement(title, message);
   return (
     <View>
       <Text

@@ -23,11 +23,12 @@ export const CAPTURE_PROBLEM_TEXT = {
   },
   library_failed: {
     title: "That photo could not be loaded.",
-    message: "If it is stored in the cloud, connect to the internet or choose another.",
+    message:
+      "If it is stored in the cloud, connect to the internet. Otherwise free up some space, or choose another.",
   },
   capture_failed: {
     title: "The photo was not taken.",
-    message: "Press the shutter again.",
+    message: "Press the shutter again. If it keeps failing, free up some space on your phone.",
   },
 } as const;
 

@@ -1,13 +1,11 @@
 import Camera from "lucide-react-native/icons/camera";
-import ScanFace from "lucide-react-native/icons/scan-face";
 import { Button } from "../../../components/button";
-import { MessageView } from "../../../components/message-view";
 import { Screen, ScreenFooter } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import type { ScreenProps } from "../../../navigation/routes";
 import { CameraCapture } from "../components/camera-capture";
 import { ChoosePhotoButton } from "../components/choose-photo-button";
-import { CAPTURE_PROBLEM_TEXT } from "../domain/capture-problem";
+import { ProblemMessage } from "../components/problem-message";
 
 export function CaptureScreen({ navigation, route }: ScreenProps<"Capture">) {
   const { source, problem } = route.params;
@@ -17,7 +15,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<"Capture">) {
     return (
       <Screen isDark>
         <ScreenHeader isDark isModal title="Add a photo" />
-        <MessageView isDark icon={ScanFace} {...CAPTURE_PROBLEM_TEXT[problem]} />
+        <ProblemMessage problem={problem} />
         <ScreenFooter>
           <ChoosePhotoButton variant="primaryOnDark" />
           <Button

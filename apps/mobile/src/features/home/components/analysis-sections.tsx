@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { HorizontalList } from "../../../components/horizontal-list";
+import { ListCard } from "../../../components/card";
 import { Section } from "../../../components/section";
-import { AnalysisTile } from "../../analysis/components/analysis-tile";
 import type { Analysis } from "../../analysis/domain/analysis";
 import { LookList } from "../../looks/components/look-list";
 import { getSuggestedLooks } from "../../looks/domain/catalog";
 import { useSuggestedCategories } from "../../looks/hooks/use-suggested-categories";
 import { PreviewsSection } from "../../previews/components/previews-section";
+import { AnalysisRow } from "./analysis-row";
 
 const LOOKS_PER_CATEGORY = 2;
 const MAX_EARLIER_ANALYSIS_COUNT = 4;
@@ -42,11 +42,11 @@ export function AnalysisSections({ latestAnalysis, earlierAnalyses }: AnalysisSe
             onPress: () => navigation.navigate("Analyses"),
           }}
         >
-          <HorizontalList
-            items={earlierAnalyses.slice(0, MAX_EARLIER_ANALYSIS_COUNT)}
-            itemSize="tile"
-            renderItem={(analysis) => <AnalysisTile analysis={analysis} />}
-          />
+          <ListCard>
+            {earlierAnalyses.slice(0, MAX_EARLIER_ANALYSIS_COUNT).map((analysis) => (
+              <AnalysisRow key={analysis.id} analysis={analysis} />
+            ))}
+          </ListCard>
         </Section>
       )}
     </>

@@ -1,31 +1,24 @@
-import type { FinishId } from "@facewise/contract";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Path } from "react-native-svg";
+import { getFinishIds, type FinishId, type LookId } from "@facewise/contract";
+import { Image, StyleSheet, View } from "react-native";
 import { useServices } from "../../../app/services-context";
 import { Text } from "../../../components/text";
 import { Touchable } from "../../../components/touchable";
-import { colors, finishSwatches, radii, sizes, spacing } from "../../../theme/tokens";
+import { colors, radii, spacing } from "../../../theme/tokens";
+import { getLookPicture } from "../data/look-pictures";
 import { FINISH_LABELS } from "../domain/labels";
 
-const SWATCH_SIZE = 32;
-const PATTERN_PATHS = {
-  gloss: "M6 14 A11 11 0 0 1 17 5 A17 17 0 0 0 6 14 Z",
-  mottled: [
-    "M3 14 q3 -8 12 -11 q-1 4 -5 6 t-7 5 Z",
-    "M8 18 q4 -6 9 -8 t7 -5 q1 4 -5 8 t-11 5 Z",
-    "M8 26 q2 -5 8 -7 q0 5 -8 7 Z",
-    "M19 18 q4 -5 10 -7 q0 6 -10 7 Z",
-    "M15 29 q5 -6 13 -8 q-3 7 -13 8 Z",
-  ].join(" "),
-};
+const OPTION_HEIGHT = 60;
+/** Wider than an option, which shows one lens and the bridge. */
+const PICTURE_WIDTH = 132;
 
 interface FinishPickerProps {
-  readonly finishIds: readonly FinishId[];
+  readonly lookId: LookId;
   readonly selectedFinishId: FinishId;
   readonly onSelect: (finishId: FinishId) => void;
 }
 
-export function FinishPicker({ finishIds, selectedFinishId, onSelect }: FinishPickerProps) {
+/** A close-up of the frame in each of its finishes. */
+export function FinishPicker({ lookId, selectedFinishId, onSelect }: FinishPickerProps) {
   const { haptics } = useServices();
 
   function selectFinish(finishId: FinishId) {
@@ -35,50 +28,48 @@ export function FinishPicker({ finishIds, selectedFinishId, onSelect }: FinishPi
 
   return (
     <View style={styles.picker}>
-      <View role="radiogroup" aria-label="Finish" style={styles.swatches}>
-        {finishIds.map((finishId) => {
-          const { baseColor, patternColor, pattern } = finishSwatches[finishId];
-          const isSelected = finishId === selectedFinishId;
-          return (
-            <Touchable
-              key={finishId}
-              role="radio"
-              aria-label={FINISH_LABELS[finishId]}
-              aria-checked={isSelected}
-              onPress={() => selectFinish(finishId)}
-              style={[styles.swatch, isSelected && styles.selectedSwatch]}
-            >
-              <Svg width={SWATCH_SIZE} height={SWATCH_SIZE} viewBox="0 0 32 32">
-                <Circle
-                  cx={16}
-                  cy={16}
-                  r={15.5}
-                  fill={baseColor}
-                  stroke={colors.text}
-                  strokeOpacity={0.3}
-                />
-                <Path d={PATTERN_PATHS[pattern]} fill={patternColor} fillOpacity={0.75} />
-              </Svg>
-            </Touchable>
-          );
-        })}
-      </View>
-      <Text aria-hidden variant="detailStrong" color="textSecondary">
-        {FINISH_LABELS[selectedFinishId]}
+      <Text aria-hidden variant="detail" color="textMuted">
+        Finish · <Text variant="detailStrong">{FINISH_LABELS[selectedFinishId]}</Text>
       </Text>
+      <View role="radiogroup" aria-label="Finish" style={styles.options}>
+        {getFinishIds(lookId).map((finishId) => (
+          <Touchable
+            key={finishId}
+            role="radio"
+            aria-label={FINISH_LABELS[finishId]}
+            aria-checked={finishId === selectedFinishId}
+            onPress={() => selectFinish(finishId)}
+            style={styles.option}
+          >
+            <Image
+              source={getLookPicture(lookId, finishId)}
+              fadeDuration={0}
+              style={styles.picture}
+            />
+            {finishId === selectedFinishId && <View style={styles.selectionBorder} />}
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
-  swatches: { flexDirection: "row", gap: spacing.xs },
-  swatch: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: "center",
+  picker: { gap: spacing.sm },
+  options: { flexDirection: "row", gap: spacing.sm },
+  option: {
+    flex: 1,
+    height: OPTION_HEIGHT,
     justifyContent: "center",
-    borderRadius: radii.pill,
+    overflow: "hidden",
+    borderRadius: radii.button,
+    backgroundColor: colors.inset,
   },
-  selectedSwatch: { borderWidth: 2, borderColor: colors.primary },
+  picture: { width: PICTURE_WIDTH, height: PICTURE_WIDTH / 2, marginLeft: spacing.xs },
+  selectionBorder: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderColor: colors.primary,
+  },
 });

@@ -1,3 +1,4 @@
+import { isFrameLookId } from "@facewise/contract";
 import { StyleSheet, View } from "react-native";
 import { ScanIndicator } from "../../../components/scan-indicator";
 import { useIsShortScreen } from "../../../hooks/use-is-short-screen";
@@ -5,9 +6,11 @@ import { colors, radii, spacing } from "../../../theme/tokens";
 import { FacePhoto } from "../../analysis/components/face-photo";
 import type { Analysis } from "../../analysis/domain/analysis";
 import type { Preview, TryOnSelection } from "../../previews/domain/preview";
-import { LOOK_PICTURE_ASPECT_RATIO, LookPicture } from "./look-picture";
+import { LookPicture } from "./look-picture";
 
-const SHORT_SCREEN_ASPECT_RATIO = 1.4;
+/** A frame leaves height for its finishes; a beard or haircut needs it for the whole head. */
+const ASPECT_RATIOS = { face: 1.2, head: 1 };
+const SHORT_SCREEN_ASPECT_RATIOS = { face: 1.7, head: 1.25 };
 
 interface LookHeroProps {
   readonly analysis: Analysis;
@@ -17,7 +20,8 @@ interface LookHeroProps {
 
 /** The catalogue picture, or the user's photo once the look is being rendered onto it. */
 export function LookHero({ analysis, selection, preview }: LookHeroProps) {
-  const aspectRatio = useIsShortScreen() ? SHORT_SCREEN_ASPECT_RATIO : LOOK_PICTURE_ASPECT_RATIO;
+  const framing = isFrameLookId(selection.lookId) ? "face" : "head";
+  const aspectRatio = (useIsShortScreen() ? SHORT_SCREEN_ASPECT_RATIOS : ASPECT_RATIOS)[framing];
   const picture = (
     <LookPicture
       lookId={selection.lookId}
@@ -31,7 +35,7 @@ export function LookHero({ analysis, selection, preview }: LookHeroProps) {
       analysis={analysis}
       imagePath={preview.imagePath}
       aspectRatio={aspectRatio}
-      framing="face"
+      framing={framing}
       style={styles.hero}
     >
       {preview.status === "pending" && <ScanIndicator label="Making your preview" />}

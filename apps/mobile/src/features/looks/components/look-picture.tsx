@@ -4,7 +4,7 @@ import { colors } from "../../../theme/tokens";
 import { getLookPicture } from "../data/look-pictures";
 
 /** Width / height of the beard and haircut pictures. */
-export const LOOK_PICTURE_ASPECT_RATIO = 7 / 6;
+const LOOK_PICTURE_ASPECT_RATIO = 7 / 6;
 
 interface LookPictureProps {
   readonly lookId: LookId;

@@ -27,8 +27,8 @@ const SHOP_NOTE_TITLES = {
 export function LookDetailScreen({ navigation, route }: ScreenProps<"LookDetail">) {
   const { analysisId, lookId } = route.params;
   const look = getLook(lookId);
-  const finishIds = getFinishIds(lookId);
-  const selection = { analysisId, lookId, finishId: route.params.finishId ?? finishIds.at(0) };
+  const defaultFinishId = getFinishIds(lookId).at(0);
+  const selection = { analysisId, lookId, finishId: route.params.finishId ?? defaultFinishId };
   const analysis = useAnalysis(analysisId);
   const preview = findPreview(usePreviews(), selection);
 
@@ -42,7 +42,7 @@ export function LookDetailScreen({ navigation, route }: ScreenProps<"LookDetail"
             <LookSummary look={look} analysis={analysis} />
             {selection.finishId && (
               <FinishPicker
-                finishIds={finishIds}
+                lookId={lookId}
                 selectedFinishId={selection.finishId}
                 onSelect={(finishId) => navigation.setParams({ finishId })}
               />

@@ -4,6 +4,7 @@ import { Section } from "../../../components/section";
 import type { Analysis } from "../../analysis/domain/analysis";
 import { useAnalysisPreviews } from "../hooks/use-previews";
 import { PreviewTile } from "./preview-tile";
+import { TryAnotherTile } from "./try-another-tile";
 
 const MAX_TILE_COUNT = 6;
 
@@ -26,6 +27,7 @@ export function PreviewsSection({ analysis }: { readonly analysis: Analysis }) {
         renderItem={(preview) => (
           <PreviewTile marksFavourite preview={preview} analysis={analysis} />
         )}
+        footer={<TryAnotherTile analysisId={analysis.id} />}
       />
     </Section>
   );

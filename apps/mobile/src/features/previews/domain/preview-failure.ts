@@ -24,7 +24,7 @@ export const DAILY_LIMIT_TEXT = `Daily limit reached (${DAILY_PREVIEW_LIMIT}). R
 
 const DEFAULT_TEXT: FailureText = {
   title: "This preview failed",
-  message: "The problem is on our side. It did not count toward today’s limit.",
+  message: "The problem is on our side. Trying again will not use an extra preview.",
 };
 
 const FAILURE_TEXT: Partial<Record<string, FailureText>> = {

@@ -1,6 +1,5 @@
 import { getLookCategory, type LookCategory } from "@facewise/contract";
 import { useNavigation } from "@react-navigation/native";
-import Heart from "lucide-react-native/icons/heart";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "../../../components/button";
@@ -12,6 +11,7 @@ import { spacing } from "../../../theme/tokens";
 import { useAnalyses } from "../../analysis/hooks/use-analyses";
 import { CategoryFilter } from "../../looks/components/category-filter";
 import { CATEGORY_LABELS } from "../../looks/domain/labels";
+import { FavouritesPicture } from "../components/favourites-picture";
 import { PreviewTile } from "../components/preview-tile";
 import { SideBySideBar } from "../components/side-by-side-bar";
 import { useFavourites } from "../hooks/use-favourites";
@@ -74,7 +74,7 @@ function EmptyGallery({ category }: { readonly category: LookCategory | undefine
         };
   return (
     <MessageView
-      icon={Heart}
+      picture={<FavouritesPicture />}
       title={`No ${subject} yet`}
       message="Tap the heart on a preview to keep it here."
     >

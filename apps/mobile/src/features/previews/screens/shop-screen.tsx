@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useServices } from "../../../app/services-context";
 import { IconButton } from "../../../components/icon-button";
-import { ScreenFooter } from "../../../components/screen";
+import { Screen, ScreenFooter } from "../../../components/screen";
 import { Text } from "../../../components/text";
 import { useLayoutSize } from "../../../hooks/use-layout-size";
 import type { ScreenProps } from "../../../navigation/routes";
@@ -15,7 +15,7 @@ import { ShopNoteList } from "../components/shop-note-list";
 import { useReadyPreview } from "../hooks/use-previews";
 
 /** A narrower picture would cut off the sides of a haircut. */
-const MIN_ASPECT_RATIO = 0.58;
+const MIN_ASPECT_RATIO = 0.62;
 
 /** The preview at full size, with the screen kept awake, to hand to an optician or barber. */
 export function ShopScreen({ navigation, route }: ScreenProps<"Shop">) {
@@ -34,7 +34,7 @@ export function ShopScreen({ navigation, route }: ScreenProps<"Shop">) {
   if (!readyPreview) return null;
   const { preview, analysis, imagePath } = readyPreview;
   return (
-    <View style={styles.screen}>
+    <Screen isDark>
       <Pressable
         role="button"
         aria-label={showsNotes ? "Hide notes" : "Show notes"}
@@ -69,12 +69,11 @@ export function ShopScreen({ navigation, route }: ScreenProps<"Shop">) {
           onPress={() => navigation.goBack()}
         />
       </View>
-    </View>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.darkPage },
   stage: { flex: 1, overflow: "hidden", justifyContent: "center" },
   photo: { backgroundColor: colors.darkPage },
   closeButton: { position: "absolute", left: spacing.md },

@@ -1,52 +1,81 @@
-import { useNavigation } from "@react-navigation/native";
 import Maximize from "lucide-react-native/icons/maximize";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { IconButton } from "../../../components/icon-button";
+import { Button } from "../../../components/button";
 import { PhotoLabel } from "../../../components/photo-label";
-import { Screen, useScrollContentStyle } from "../../../components/screen";
+import { Screen, ScreenFooter, scrollContentStyle } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { Text } from "../../../components/text";
+import { useIsLargeText } from "../../../hooks/use-is-large-text";
 import type { ScreenProps } from "../../../navigation/routes";
-import { colors, radii, spacing } from "../../../theme/tokens";
+import { colors, spacing } from "../../../theme/tokens";
 import { FacePhoto } from "../../analysis/components/face-photo";
+import type { Framing } from "../../analysis/domain/face-crop";
 import { getLook, getLookTitle } from "../../looks/domain/catalog";
 import { ShopNoteList } from "../components/shop-note-list";
 import { getPreviewTitle } from "../domain/preview-title";
-import { useReadyPreview } from "../hooks/use-previews";
+import { useReadyPreview, type ReadyPreview } from "../hooks/use-previews";
 
-const PHOTO_ASPECT_RATIO = 0.6;
-const LETTERS = ["A", "B"];
+const PHOTO_ASPECT_RATIO = 0.64;
 
-export function SideBySideScreen({ route }: ScreenProps<"SideBySide">) {
+export function SideBySideScreen({ navigation, route }: ScreenProps<"SideBySide">) {
+  const isLargeText = useIsLargeText();
   const { previewIds } = route.params;
-  const contentStyle = useScrollContentStyle();
+  const first = useReadyPreview(previewIds[0]);
+  const second = useReadyPreview(previewIds[1]);
+  if (!first || !second) return <Screen isDark />;
+
+  // Previews of one photo are aligned already, so their crop can stay inside it.
+  const framing = first.analysis.id === second.analysis.id ? "head" : "aligned";
+  const options = [
+    { ...first, letter: "A" },
+    { ...second, letter: "B" },
+  ];
   return (
     <Screen isDark>
       <ScreenHeader isDark title="Side by side" />
-      <ScrollView contentContainerStyle={contentStyle}>
+      <ScrollView contentContainerStyle={scrollContentStyle}>
         <View style={styles.photos}>
-          {previewIds.map((previewId, index) => (
-            <AlignedPhoto key={previewId} previewId={previewId} letter={LETTERS[index]} />
+          {options.map((option) => (
+            <OptionPhoto key={option.letter} {...option} framing={framing} />
           ))}
         </View>
-        {previewIds.map((previewId, index) => (
-          <LookNotes key={previewId} previewId={previewId} letter={LETTERS[index]} />
-        ))}
+        <View style={[styles.notes, !isLargeText && styles.row]}>
+          {options.map((option) => (
+            <View key={option.letter} style={!isLargeText && styles.column}>
+              <LookNotes {...option} />
+            </View>
+          ))}
+        </View>
       </ScrollView>
+      <ScreenFooter>
+        <View style={[styles.row, styles.buttons]}>
+          {options.map(({ preview, letter }) => (
+            <Button
+              key={letter}
+              variant="primaryOnDark"
+              label={`Show ${letter}`}
+              accessibilityLabel={`Show ${letter} at the shop`}
+              icon={isLargeText ? undefined : Maximize}
+              onPress={() => navigation.navigate("Shop", { previewId: preview.id })}
+              style={styles.column}
+            />
+          ))}
+        </View>
+      </ScreenFooter>
     </Screen>
   );
 }
 
-interface OptionProps {
-  readonly previewId: string;
+interface OptionProps extends ReadyPreview {
   /** Links a photo to its notes. */
   readonly letter: string;
 }
 
-function AlignedPhoto({ previewId, letter }: OptionProps) {
-  const readyPreview = useReadyPreview(previewId);
-  if (!readyPreview) return null;
-  const { preview, analysis, imagePath } = readyPreview;
+interface OptionPhotoProps extends OptionProps {
+  readonly framing: Framing;
+}
+
+function OptionPhoto({ preview, analysis, imagePath, letter, framing }: OptionPhotoProps) {
   return (
     <View
       accessible
@@ -67,51 +96,33 @@ function AlignedPhoto({ previewId, letter }: OptionProps) {
   );
 }
 
-function LookNotes({ previewId, letter }: OptionProps) {
-  const navigation = useNavigation();
-  const readyPreview = useReadyPreview(previewId);
-  if (!readyPreview) return null;
-  const { preview, analysis } = readyPreview;
+function LookNotes({ preview, analysis, letter }: OptionProps) {
   const look = getLook(preview.lookId);
   return (
-    <View style={styles.card}>
-      <View style={styles.cardHeader}>
-        <View style={styles.column}>
-          <Text role="heading" variant="subheading" color="textOnDark">
-            {letter} · {getLookTitle(look)}
-          </Text>
-          <Text variant="detail" color="textOnDarkMuted">
-            {look.effectText[analysis.shape]}
-          </Text>
-        </View>
-        <IconButton
-          icon={Maximize}
-          label={`Show ${letter} at the shop`}
-          variant="onPhoto"
-          color="textOnDark"
-          onPress={() => navigation.navigate("Shop", { previewId })}
-        />
-      </View>
+    <>
+      <Text role="heading" variant="control" color="textOnDark">
+        {letter} · {getLookTitle(look)}
+      </Text>
+      <Text variant="detail" color="textOnDarkMuted" style={styles.effect}>
+        {look.effectText[analysis.shape]}
+      </Text>
       <ShopNoteList preview={preview} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
   photos: {
     flexDirection: "row",
     gap: 2,
     marginHorizontal: -spacing.page,
     marginBottom: spacing.xs,
   },
-  column: { flex: 1 },
   photo: { backgroundColor: colors.darkCard },
-  letter: { position: "absolute", top: spacing.sm, left: spacing.sm },
-  card: {
-    gap: spacing.sm,
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.darkCard,
-  },
-  cardHeader: { flexDirection: "row", gap: spacing.sm },
+  letter: { position: "absolute", bottom: spacing.sm, left: spacing.sm },
+  notes: { gap: spacing.xl },
+  effect: { marginTop: spacing.xs, marginBottom: spacing.md },
+  buttons: { gap: spacing.md },
 });

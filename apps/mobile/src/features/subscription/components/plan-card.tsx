@@ -14,7 +14,7 @@ export function PlanCard({ plan }: { readonly plan: WeeklyPlan | undefined }) {
           {plan.displayPrice} <Text color="textSecondary">per week</Text>
         </Text>
       ) : (
-        <ActivityIndicator aria-label="Loading the price" color={colors.primary} />
+        <ActivityIndicator accessibilityLabel="Loading the price" color={colors.primary} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { Screen, ScreenFooter, scrollContentStyle } from "../../../components/screen";
 import { ScreenHeader } from "../../../components/screen-header";
 import { TextButton } from "../../../components/text-button";
@@ -42,7 +42,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
           />
         }
       />
-      <ScrollView contentContainerStyle={scrollContentStyle}>
+      <ScrollView contentContainerStyle={styles.content}>
         {!isShortScreen && <PaywallHero selection={selection} />}
         <ProBenefits />
       </ScrollView>
@@ -52,3 +52,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<"Paywall">) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { ...scrollContentStyle, flexGrow: 1 },
+});

@@ -60,23 +60,19 @@ export function WelcomePager({ finishLabel, isFinishing, onFinish }: WelcomePage
         onScroll={(event) => setPanelIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
       >
         {PANELS.map(({ picture, title, message }, index) => (
-          <ScrollView
-            key={picture}
-            aria-hidden={index !== panelIndex}
-            alwaysBounceVertical={false}
-            style={{ width }}
-            contentContainerStyle={styles.panel}
-          >
-            {picture === "privacy" ? (
-              <PrivacyPicture style={styles.picture} />
-            ) : (
-              <MannequinPicture variant={picture} style={styles.picture} />
-            )}
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            <Text color="textSecondary">{message}</Text>
-          </ScrollView>
+          <View key={picture} aria-hidden={index !== panelIndex} style={[styles.page, { width }]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panel}>
+              {picture === "privacy" ? (
+                <PrivacyPicture style={styles.picture} />
+              ) : (
+                <MannequinPicture variant={picture} style={styles.picture} />
+              )}
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <Text color="textSecondary">{message}</Text>
+            </ScrollView>
+          </View>
         ))}
       </ScrollView>
       <ScreenFooter>
@@ -101,6 +97,7 @@ export function WelcomePager({ finishLabel, isFinishing, onFinish }: WelcomePage
 }
 
 const styles = StyleSheet.create({
+  page: { flexGrow: 1, flexShrink: 1 },
   panel: {
     flexGrow: 1,
     gap: spacing.sm,
