@@ -13,7 +13,7 @@ import {
 } from "./outline-fitting";
 
 /** The ear stands on the line `x = rootXMm + rootSlope * y`, which follows the edge of the face. */
-export interface EarShape {
+interface EarShape {
   readonly rootXMm: number;
   readonly rootSlope: number;
   readonly bottomYMm: number;

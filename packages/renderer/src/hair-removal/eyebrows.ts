@@ -3,7 +3,6 @@ import type { Bust } from "../hair/bust";
 import { fillLandmarkPolygon, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
 import type { Rgb } from "../image/color";
 import { generatePlane, samplePlane, type Plane } from "../image/plane";
-import { computeMean } from "../math/statistics";
 import { projectToImage } from "../scene/head";
 import type { Subject } from "./subject";
 
@@ -20,6 +19,7 @@ const UPPER_EYELID_INDICES = [
 /** A point of an eyebrow is hidden if hair covers the forehead just above it. */
 const PROBE_OFFSETS_MM = [3, 6];
 const MIN_HIDDEN_COVERAGE = 0.5;
+const TAIL_LANDMARK_COUNT = 2;
 /** The tips of a fringe escape the mask, but darken the skin near it. Temples are dark anyway. */
 const MAX_WISP_BRIGHTNESS = 0.75;
 const MAX_WISP_DISTANCE_MM = 10;
@@ -48,9 +48,10 @@ export function detectHiddenBrowPoints(subject: Subject, skinColor: Rgb): boolea
         ...PROBE_OFFSETS_MM.map((offsetMm) => sampleCoverage(subject, skinColor, index, offsetMm)),
       ),
     );
+    // A patchwork of real and drawn hairs would show, so only the tail may be hidden on its own.
+    const bodyCoverage = Math.max(...coverages.slice(0, -TAIL_LANDMARK_COUNT));
     return coverages.map(
-      (coverage) =>
-        !subject.isBald && Math.max(coverage, computeMean(coverages)) > MIN_HIDDEN_COVERAGE,
+      (coverage) => !subject.isBald && Math.max(coverage, bodyCoverage) > MIN_HIDDEN_COVERAGE,
     );
   });
 }

@@ -36,7 +36,7 @@ export interface HaircutCoverage {
 }
 
 /** The person without hair, whom new hair passes in front of or behind. */
-export interface BaldSilhouette {
+interface BaldSilhouette {
   readonly viewport: Viewport;
   /** Opacity on `viewport`. It includes the ears unless the haircut covers them. */
   readonly silhouette: Plane;

@@ -68,7 +68,7 @@ function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Pl
     const isGap =
       distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
     const isShadow =
-      subject.hasLooseHair[getSideIndex(bust, index)] &&
+      subject.mayCoverChest[getSideIndex(bust, index)] &&
       distanceMm < SHADOW_DISTANCE_MM &&
       (skinMask.data[index] > 0.5 || (isThroat && bareRegion.data[index] > 0)) &&
       green[index] < MAX_SHADOW_BRIGHTNESS * skinColor[1];
@@ -95,7 +95,7 @@ function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
   return generatePlane(bust, (index) => {
     if (bodyMask.data[index] < 0.01) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
-    const wispGain = subject.hasLooseHair[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
+    const wispGain = subject.mayCoverChest[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
     const enclosed = smoothstep(
       ENCLOSING_DENSITY[0],
       ENCLOSING_DENSITY[1],

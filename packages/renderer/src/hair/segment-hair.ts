@@ -20,6 +20,8 @@ export interface Segmentation {
   readonly hasBeard: boolean;
   /** `[left, right]`: whether loose hair hangs beside the ear lobe. */
   readonly hasLooseHair: readonly boolean[];
+  /** `[left, right]`: whether that hair also fills the gap between the jaw and the shoulder. */
+  readonly mayCoverChest: readonly boolean[];
 }
 
 interface Ellipse {
@@ -216,5 +218,6 @@ export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
     skinMask,
     hasBeard: models.hasBeard,
     hasLooseHair: models.hasLooseHair,
+    mayCoverChest: models.mayCoverChest,
   };
 }

@@ -105,12 +105,14 @@ describe("short hair", () => {
   it("leaves the eyes, the lower face and the body untouched", async () => {
     const original = createPortrait([createShortHair()]);
     const { photo, head } = await createBaldScene(original);
-    const eyeCorner = projectToImage(head, 50, 35, 0);
-    const nape = projectToImage(head, 0, -50, 0);
+    const origin = projectToImage(head, 0, 0, 0);
 
-    const changedPixels = findChangedPixels(original.photo, photo, 2).filter(
-      ({ x, y }) => y > nape.y || (y > eyeCorner.y && Math.abs(x - nape.x) < eyeCorner.x - nape.x),
-    );
+    const changedPixels = findChangedPixels(original.photo, photo, 2)
+      .map(({ x, y }) => ({
+        x: (x - origin.x) / head.pixelsPerMm,
+        y: (origin.y - y) / head.pixelsPerMm,
+      }))
+      .filter(({ x, y }) => isOnShirt(x, y) || (y < 35 && Math.abs(x) < 54));
 
     expect(changedPixels).toEqual([]);
   });
