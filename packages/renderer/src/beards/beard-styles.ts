@@ -12,7 +12,7 @@ import {
   type ZoneOutline,
 } from "./beard-zones";
 
-export interface BeardZone {
+interface BeardZone {
   readonly outline: ZoneOutline;
   /** Share of the style's `strandsPerCm2` that grows here. */
   readonly density: number;
