@@ -6,6 +6,7 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from "@dr.pogodin/react-native-fs";
+import { FileWriteError } from "../app/services/storage";
 
 export const PHOTO_DIRECTORY_PATH = `${DocumentDirectoryPath}/photos`;
 
@@ -18,6 +19,11 @@ export function getPhotoPath(fileName: string): string {
 
 export function getTemporaryPath(fileName: string): string {
   return `${TEMPORARY_DIRECTORY_PATH}/${fileName}`;
+}
+
+/** Returns the path of the copy of `fileName` that Android's share sheet reads. */
+export function getSharedCopyPath(fileName: string): string {
+  return getTemporaryPath(`facewise-${fileName}`);
 }
 
 export function toFileUri(path: string): string {
@@ -48,8 +54,12 @@ export async function deletePath(path: string): Promise<void> {
 /** Renames the complete file at `temporaryPath`, so `fileName` never holds partial content. */
 export async function moveToPhotoDirectory(temporaryPath: string, fileName: string): Promise<void> {
   const photoPath = getPhotoPath(fileName);
-  await createPhotoDirectory();
-  // iOS does not move onto an existing file.
-  await deletePath(photoPath);
-  await moveFile(temporaryPath, photoPath);
+  try {
+    await createPhotoDirectory();
+    // iOS does not move onto an existing file.
+    await deletePath(photoPath);
+    await moveFile(temporaryPath, photoPath);
+  } catch (error) {
+    throw new FileWriteError(`Failed to move ${temporaryPath} to ${photoPath}`, { cause: error });
+  }
 }

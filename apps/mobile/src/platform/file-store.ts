@@ -5,6 +5,7 @@ import {
   createPhotoDirectory,
   deletePath,
   getPhotoPath,
+  getSharedCopyPath,
   getTemporaryPath,
   moveToPhotoDirectory,
   PHOTO_DIRECTORY_PATH,
@@ -43,6 +44,10 @@ export function createFileStore(): FileStore {
     }
   }
 
+  async function deleteFile(fileName: string): Promise<void> {
+    await Promise.all([getPhotoPath(fileName), getSharedCopyPath(fileName)].map(deletePath));
+  }
+
   async function deleteTemporaryFiles(): Promise<void> {
     const fileNames = await readdir(TEMPORARY_DIRECTORY_PATH);
     const paths = fileNames
@@ -57,7 +62,7 @@ export function createFileStore(): FileStore {
     listFileNames,
     readBase64: (fileName) => readFile(getPhotoPath(fileName), "base64"),
     downloadFile,
-    deleteFile: (fileName) => deletePath(getPhotoPath(fileName)),
+    deleteFile,
     deleteTemporaryFiles,
   };
 }

@@ -1,6 +1,12 @@
 import { Mutex } from "async-mutex";
 import type { ZodType } from "zod";
-import type { KeyValueStore } from "../app/services/storage";
+import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from "../app/services/storage";
+
+function splitIntoBatches(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_BATCH_KEY_COUNT) }, (_, batchIndex) =>
+    keys.slice(batchIndex * MAX_BATCH_KEY_COUNT, (batchIndex + 1) * MAX_BATCH_KEY_COUNT),
+  );
+}
 
 function parseRecord<Value>(json: string | null, schema: ZodType<Value>): Value | undefined {
   if (json === null) return undefined;
@@ -33,8 +39,10 @@ export class RecordStore {
   }
 
   async readRecords<Value>(keyPrefix: string, schema: ZodType<Value>): Promise<Value[]> {
-    const jsonByKey = await this.store.getMany(await this.listKeys(keyPrefix));
-    return Object.values(jsonByKey)
+    const keyBatches = splitIntoBatches(await this.listKeys(keyPrefix));
+    const batches = await Promise.all(keyBatches.map((keys) => this.store.getMany(keys)));
+    return batches
+      .flatMap((jsonByKey) => Object.values(jsonByKey))
       .map((json) => parseRecord(json, schema))
       .filter((record) => record !== undefined);
   }
@@ -59,7 +67,9 @@ export class RecordStore {
   }
 
   deleteRecords(keys: string[]): Promise<void> {
-    return this.writeMutex.runExclusive(() => this.store.removeMany(keys));
+    return this.writeMutex.runExclusive(async () => {
+      for (const batch of splitIntoBatches(keys)) await this.store.removeMany(batch);
+    });
   }
 
   deleteAllRecords(): Promise<void> {

@@ -1,4 +1,8 @@
-import type { KeyValueStore } from "../../src/app/services/storage";
+import { MAX_BATCH_KEY_COUNT, type KeyValueStore } from "../../src/app/services/storage";
+
+function assertBatchSize(keys: string[]) {
+  if (keys.length > MAX_BATCH_KEY_COUNT) throw new Error(`Too many SQL variables: ${keys.length}`);
+}
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly entries = new Map<string, string>();
@@ -9,9 +13,10 @@ export class FakeKeyValueStore implements KeyValueStore {
 
   getItem = jest.fn(async (key: string) => this.readValue(key));
 
-  getMany = jest.fn(async (keys: string[]) =>
-    Object.fromEntries(keys.map((key) => [key, this.readValue(key)])),
-  );
+  getMany = jest.fn(async (keys: string[]) => {
+    assertBatchSize(keys);
+    return Object.fromEntries(keys.map((key) => [key, this.readValue(key)]));
+  });
 
   setItem = jest.fn(async (key: string, value: string) => {
     if (this.failingKeyPrefix !== undefined && key.startsWith(this.failingKeyPrefix)) {
@@ -20,7 +25,10 @@ export class FakeKeyValueStore implements KeyValueStore {
     this.entries.set(key, value);
   });
 
-  removeMany = jest.fn(async (keys: string[]) => keys.forEach((key) => this.entries.delete(key)));
+  removeMany = jest.fn(async (keys: string[]) => {
+    assertBatchSize(keys);
+    keys.forEach((key) => this.entries.delete(key));
+  });
 
   getAllKeys = jest.fn(async () => [...this.entries.keys()]);
 

@@ -32,7 +32,7 @@ export interface PreviewClient {
   ): Promise<PreviewJobResponse>;
   /** Resolves when the job ends, or after 2 s with its current status. */
   waitForJob(jobId: string, context: RequestContext): Promise<PreviewJobResponse>;
-  /** Stores the image at `resultUrl` as `fileName` in the `FileStore`. */
+  /** Stores the image at `resultUrl` as `fileName`. Also rejects with `FileWriteError`. */
   downloadResult(resultUrl: string, fileName: string, context: RequestContext): Promise<void>;
   deleteJob(jobId: string, context: RequestContext): Promise<void>;
   deleteInstall(context: RequestContext): Promise<void>;

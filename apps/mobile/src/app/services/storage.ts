@@ -1,3 +1,9 @@
+/**
+ * The most keys that `getMany` and `removeMany` accept. AsyncStorage binds each key as one SQL
+ * variable, and this is SQLite's limit up to Android 11.
+ */
+export const MAX_BATCH_KEY_COUNT = 999;
+
 /** The subset of AsyncStorage that the app uses. */
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -15,6 +21,11 @@ export interface DownloadRequest {
   readonly signal: AbortSignal;
 }
 
+/** A file could not be written, typically because the disk is full. */
+export class FileWriteError extends Error {
+  override readonly name = "FileWriteError";
+}
+
 /** One private directory of photos, excluded from backups. Its location can change between launches. */
 export interface FileStore {
   /** Returns a URI for `Image`. It is valid until the app exits, so records store `fileName`. */
@@ -23,10 +34,11 @@ export interface FileStore {
   readBase64(fileName: string): Promise<string>;
   /**
    * Creates `fileName` only from a complete response with status 200. Returns the HTTP status.
-   * Rejects on a network or write failure, an incomplete body or an abort.
+   * Rejects with `FileWriteError` on a write failure, and with another error on a network failure,
+   * an incomplete body or an abort.
    */
   downloadFile(request: DownloadRequest): Promise<number>;
-  /** Also resolves when `fileName` does not exist. */
+  /** Also deletes the copy made for sharing. Resolves when `fileName` does not exist. */
   deleteFile(fileName: string): Promise<void>;
   /** Deletes the copies that the camera, picker, importer and share sheet leave in caches. */
   deleteTemporaryFiles(): Promise<void>;

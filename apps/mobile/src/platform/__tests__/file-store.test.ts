@@ -1,4 +1,5 @@
 import { downloadFile, mkdir, stopDownload, unlink } from "@dr.pogodin/react-native-fs";
+import { FileWriteError } from "../../app/services/storage";
 import { createFileStore } from "../file-store";
 
 /** File content by path. Like iOS, the mock does not move onto an existing file. */
@@ -68,6 +69,14 @@ describe("deleteFile", () => {
     await expect(createFileStore().deleteFile("preview.jpg")).resolves.toBeUndefined();
   });
 
+  it("also deletes the copy made for sharing", async () => {
+    mockFiles.set(PREVIEW_PATH, "jpeg").set("/temporary/facewise-preview.jpg", "jpeg");
+
+    await createFileStore().deleteFile("preview.jpg");
+
+    expect(mockFiles.size).toBe(0);
+  });
+
   it("rejects when the file remains", async () => {
     mockFiles.set(PREVIEW_PATH, "jpeg");
     unlink.mockRejectedValueOnce(new Error("I/O error"));
@@ -122,6 +131,46 @@ describe("downloadFile", () => {
 
     await expect(download).rejects.toThrow("Connection reset");
     expect(mockFiles.size).toBe(0);
+  });
+
+  it.each([
+    ["RNFS", "write failed: ENOSPC (No space left on device)", "FileWriteError"],
+    ["ENOENT", "no such file or directory", "FileWriteError"],
+    ["NSPOSIXErrorDomain:28", "No space left on device", "FileWriteError"],
+    ["NSURLErrorDomain:-3003", "Cannot write file", "FileWriteError"],
+    ["RNFS", "Connection reset", "Error"],
+    ["NSURLErrorDomain:-1005", "The network connection was lost.", "Error"],
+  ])("maps the native error %s (%s) to %s", async (code, message, expectedName) => {
+    const { download, nativeDownload } = startDownload(createFileStore());
+
+    nativeDownload.reject(Object.assign(new Error(message), { code }));
+
+    await expect(download).rejects.toMatchObject({ name: expectedName });
+  });
+
+  it("rejects with FileWriteError when iOS reports a download of 0 bytes", async () => {
+    const { download, nativeDownload } = startDownload(createFileStore());
+
+    nativeDownload.resolve({ ...COMPLETE_RESULT, bytesWritten: 0 });
+
+    await expect(download).rejects.toThrow(FileWriteError);
+  });
+
+  it("rejects with FileWriteError when the photo directory cannot be created", async () => {
+    mkdir.mockRejectedValueOnce(new Error("Directory could not be created"));
+    const { download, nativeDownload } = startDownload(createFileStore());
+
+    nativeDownload.resolve(COMPLETE_RESULT);
+
+    await expect(download).rejects.toThrow(FileWriteError);
+  });
+
+  it("rejects when iOS suspends an interrupted download", async () => {
+    const { download } = startDownload(createFileStore());
+
+    downloadFile.mock.lastCall[0].resumable();
+
+    await expect(download).rejects.toThrow("interrupted");
   });
 
   it("stops a stalled download when the signal aborts", async () => {

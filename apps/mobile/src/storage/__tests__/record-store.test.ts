@@ -32,6 +32,27 @@ it("reads only the records under keyPrefix", async () => {
   expect(await recordStore.readRecords("a:", counterSchema)).toEqual([{ count: 1 }]);
 });
 
+describe.each([0, 999, 1_000, 2_000])("with %i records", (recordCount) => {
+  const counters = Array.from({ length: recordCount }, (_, count) => ({ count }));
+  const jsonByKey = Object.fromEntries(
+    counters.map((counter) => [`a:${counter.count}`, JSON.stringify(counter)]),
+  );
+
+  it("reads all of them", async () => {
+    const { recordStore } = createStores(jsonByKey);
+
+    expect(await recordStore.readRecords("a:", counterSchema)).toEqual(counters);
+  });
+
+  it("deletes all of them", async () => {
+    const { recordStore } = createStores(jsonByKey);
+
+    await recordStore.deleteRecords(Object.keys(jsonByKey));
+
+    expect(await recordStore.listKeys()).toEqual([]);
+  });
+});
+
 describe("a corrupt record", () => {
   const corruptJsonArbitrary = fc.oneof(fc.string(), fc.json());
 

@@ -12,7 +12,7 @@ const installSchema = z.object({
   /** Cached from the store at `proCheckedAt`. */
   isPro: z.boolean(),
   proCheckedAt: z.iso.datetime().optional(),
-  /** Set from the start of a purchase until it is cancelled or grants Pro. */
+  /** Set from the start of a purchase until it is cancelled or its transaction is finished. */
   purchaseStartedAt: z.iso.datetime().optional(),
   /** From the server's latest response. */
   quota: z.object({ remainingCount: z.int(), resetsAt: z.iso.datetime() }).optional(),

@@ -4,7 +4,7 @@ import {
   type PreviewClient,
   type RequestContext,
 } from "../../../app/services/preview-client";
-import type { FileStore } from "../../../app/services/storage";
+import { FileWriteError, type FileStore } from "../../../app/services/storage";
 
 // A newer server may name causes that this release does not know.
 const jobSchema = previewJobResponseSchema.extend({
@@ -80,7 +80,10 @@ export function createPreviewClient({ serverUrl, fileStore }: PreviewClientOptio
       const headers = createAuthorizationHeader(context);
       const status = await fileStore
         .downloadFile({ url: serverUrl + resultUrl, headers, fileName, signal: context.signal })
-        .catch(throwUnreachable);
+        .catch((error: unknown) => {
+          if (error instanceof FileWriteError) throw error;
+          return throwUnreachable(error);
+        });
       if (status === 200) return;
       const code = status === 404 ? "not_found" : "service_unavailable";
       throw new PreviewRequestError(code, `HTTP status ${status} for the result`);

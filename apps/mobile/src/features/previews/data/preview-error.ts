@@ -12,7 +12,7 @@ export class PreviewError extends Error {
   }
 }
 
-/** Requests, billing and files fail with a code, so any other error comes from the record store. */
+/** Requests, billing and file reads fail with a code, so any other error is a failed write. */
 export function getPreviewErrorCode(error: Error): PreviewErrorCode {
   const hasCode = error instanceof PreviewError || error instanceof PreviewRequestError;
   return hasCode ? error.code : "storage_full";

@@ -43,12 +43,17 @@ export async function restorePurchases(services: AppServices): Promise<Subscript
   return status;
 }
 
-/** A purchase that rejects stays marked as unfinished, because the store may have charged for it. */
+/**
+ * Unless it is cancelled, the purchase stays marked as unfinished until `refreshStatus` reports Pro:
+ * the store may have charged for one that rejects, and refunds one whose transaction is not finished.
+ */
 export async function purchaseSubscription(services: AppServices): Promise<PurchaseOutcome> {
   const previousInstall = services.queryClient.getQueryData(getInstallQuery(services).queryKey);
   await updateInstall(services, () => ({ purchaseStartedAt: new Date().toISOString() }));
   const outcome = await services.billing.purchase();
-  if (outcome === "purchased") await cacheStatus(services, true);
+  if (outcome === "purchased") {
+    await updateInstall(services, () => ({ isPro: true, proCheckedAt: new Date().toISOString() }));
+  }
   if (outcome === "cancelled") {
     // An earlier purchase may still be pending.
     await updateInstall(services, () => ({
