@@ -13,7 +13,8 @@ jest.mock("react-native-reanimated", () => ({
 }));
 setUpTests();
 
-// React's development build captures a stack for each element, and Jest raises the limit to 100.
-Error.stackTraceLimit = 10;
+// React keeps this clock when the tests install fake timers. Its development build captures a stack
+// for 10,000 elements per second of it, so stopping it saves most of those captures.
+performance.now = () => 0;
 
 beforeEach(resetSystem);

@@ -5,6 +5,8 @@ import type { TestInstance } from "test-renderer";
 
 const MIN_CONTRAST_RATIO = 4.5;
 const CONTROL_ROLE_PATTERN = /^(button|checkbox|link|radio|slider|switch|tab)$/;
+/** React Native passes `aria-*` props of these components to native code, which ignores them. */
+const ARIA_UNSUPPORTED_TYPES = ["ActivityIndicator", "RCTScrollView", "RCTSwitch"];
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 /** A translucent background lies over a photo, which can be as dark or as light as these. */
 const PHOTO_GRAY_LEVELS = [0, 1];
@@ -32,6 +34,10 @@ function listAncestors({ parent }: TestInstance): TestInstance[] {
   return parent ? [parent, ...listAncestors(parent)] : [];
 }
 
+function hasAccessibleAncestor(element: TestInstance) {
+  return listAncestors(element).some(({ props }) => props.accessible);
+}
+
 function findInheritedStyle(element: TestInstance, property: "color" | "backgroundColor") {
   return [element, ...listAncestors(element)]
     .map(({ props }) => StyleSheet.flatten(props.style)?.[property])
@@ -49,8 +55,8 @@ function isControl({ type, props }: TestInstance) {
 
 function auditControl(control: TestInstance, namedControls: TestInstance[]) {
   if (!namedControls.includes(control)) return "has no role or no name";
-  const isNested = listAncestors(control).some(({ props }) => props.accessible);
-  return isNested ? "is inside an accessible element, which hides it from VoiceOver" : undefined;
+  if (!hasAccessibleAncestor(control)) return undefined;
+  return "is inside an accessible element, which hides it from VoiceOver";
 }
 
 function auditText(text: TestInstance) {
@@ -66,16 +72,29 @@ function auditText(text: TestInstance) {
   return isScalable ? undefined : "ignores the system text size";
 }
 
+function auditAriaSupport(element: TestInstance) {
+  const ariaProp = Object.keys(element.props).find((name) => name.startsWith("aria-"));
+  // A screen reader does not visit the descendants of an accessible element.
+  if (!ariaProp || hasAccessibleAncestor(element)) return undefined;
+  return `has ${ariaProp}, which has no effect on a phone`;
+}
+
 /** Returns one line per element of the focused screen that breaks a rule. */
 export function listAccessibilityViolations() {
   const namedControls = screen.queryAllByRole(CONTROL_ROLE_PATTERN, { name: /\S/ });
+  const isAriaUnsupported = ({ type }: TestInstance) => ARIA_UNSUPPORTED_TYPES.includes(type);
   return screen.container
-    .queryAll((element) => element.type === "Text" || isControl(element))
+    .queryAll(
+      (element) => element.type === "Text" || isControl(element) || isAriaUnsupported(element),
+    )
     .filter((element) => !isHiddenFromAccessibility(element))
-    .flatMap((element) => {
-      const violation = isControl(element)
-        ? auditControl(element, namedControls)
-        : auditText(element);
-      return violation ? [`${element.type} "${readText(element)}" ${violation}`] : [];
-    });
+    .flatMap((element) =>
+      [
+        isControl(element) && auditControl(element, namedControls),
+        element.type === "Text" && auditText(element),
+        isAriaUnsupported(element) && auditAriaSupport(element),
+      ]
+        .filter(Boolean)
+        .map((violation) => `${element.type} "${readText(element)}" ${violation}`),
+    );
 }

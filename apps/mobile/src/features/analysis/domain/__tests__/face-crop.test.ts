@@ -1,5 +1,11 @@
 import fc from "fast-check";
-import { computeFaceBounds, computeFaceCrop, projectToView, type Rectangle } from "../face-crop";
+import {
+  computeFaceBounds,
+  computeFaceCrop,
+  exceedsImage,
+  projectToView,
+  type Rectangle,
+} from "../face-crop";
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
 
@@ -98,6 +104,14 @@ describe("computeFaceCrop", () => {
     );
   });
 
+  it("leaves more room above the face than below it", () => {
+    const faceBounds = { x: 350, y: 150, width: 80, height: 100 };
+
+    const crop = computeFaceCrop({ ...IMAGE_SIZE, faceBounds }, 1, "head");
+
+    expect(crop.y + crop.height / 2).toBeLessThan(faceBounds.y + faceBounds.height / 2);
+  });
+
   it("centres an image that is narrower than the crop", () => {
     const faceBounds = { x: 0, y: 100, width: 300, height: 400 };
 
@@ -118,6 +132,19 @@ describe("computeFaceCrop", () => {
         expect(first).toEqual(second.map((fraction) => expect.closeTo(fraction, 6)));
       }),
     );
+  });
+});
+
+describe("exceedsImage", () => {
+  it.each([
+    [0, 0, false],
+    [-0.4, 0.4, false],
+    [-1, 0, true],
+    [1, 0, true],
+    [0, -1, true],
+    [0, 1, true],
+  ])("for an image-sized crop at (%d, %d) is %s", (x, y, expectedResult) => {
+    expect(exceedsImage({ x, y, width: 800, height: 400 }, IMAGE_SIZE)).toBe(expectedResult);
   });
 });
 

@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import {
   createFreeDevice,
   createPreviewImage,
+  dispatchSystemEvent,
   launchApp,
   listFileImages,
   listLabels,
@@ -16,7 +18,7 @@ import {
   seedAnalysis,
   seedPreview,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 let device: FakeDevice;
 
@@ -68,6 +70,19 @@ describe("the Gallery", () => {
     await pressButton("Back");
 
     expect(listLabels(/^Preview:/)).toEqual(["Preview: Goatee, Today"]);
+  });
+
+  it("ends a selection on Android's Back, and stays open", async () => {
+    const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+    const platform = jest.replaceProperty(Platform, "OS", "android");
+    await pressButton("Side by side");
+    platform.restore();
+    const handleBack = jest.fn(addBackListener.mock.lastCall?.[1]);
+
+    await dispatchSystemEvent(handleBack);
+
+    expect(handleBack).toHaveReturnedWith(true);
+    expect(queryButton("Side by side")).toBeOnTheScreen();
   });
 });
 

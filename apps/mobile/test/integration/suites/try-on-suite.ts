@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { SANDBOX_RECEIPT } from "../fakes/fake-billing";
+import { SANDBOX_RECEIPT } from "../../fakes/fake-billing";
 import {
   advanceTime,
   createPhoto,
@@ -32,7 +32,7 @@ import {
   startTryOn,
   waitForRender,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 let device: FakeDevice;
 

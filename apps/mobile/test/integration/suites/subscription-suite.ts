@@ -24,7 +24,7 @@ import {
   startTryOn,
   waitForRender,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 const STORE_ERROR = new Error("Billing service disconnected");
 
@@ -157,6 +157,27 @@ describe("a purchase that is unfinished at a restart", () => {
     await completePurchaseWhileClosed();
 
     expect(readRecords(device, "install")).toMatchObject([{ isPro: true }]);
+  });
+
+  it("is finished at launch when the store failed to finish it after the payment", async () => {
+    device.billing.getStatus.mockRejectedValueOnce(STORE_ERROR);
+    await pressButton("Get Facewise Pro");
+    await pressButton("Subscribe");
+    device.billing.getStatus.mockClear();
+
+    await restartApp(device);
+
+    expect(device.billing.getStatus).toHaveBeenCalledTimes(1);
+  });
+
+  it("is not looked up at launch once it is finished", async () => {
+    await pressButton("Get Facewise Pro");
+    await pressButton("Subscribe");
+    device.billing.getStatus.mockClear();
+
+    await restartApp(device);
+
+    expect(device.billing.getStatus).not.toHaveBeenCalled();
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { version as getUuidVersion } from "uuid";
-import versionOneRecords from "../fixtures/records-v1.json";
+import versionOneRecords from "../../fixtures/records-v1.json";
 import {
   choosePhoto,
   createDevice,
@@ -30,7 +30,7 @@ import {
   seedPreview,
   startTryOn,
   waitForRender,
-} from "../helpers";
+} from "../../helpers";
 
 const READ_ERROR = new Error("Database is locked");
 
@@ -69,7 +69,7 @@ describe("the first launch", () => {
 
 describe("a later launch", () => {
   it("hides the splash screen once the records are read", async () => {
-    const device = createInstalledDevice();
+    const device = createProDevice();
     const finishRead = deferNextCall(device.keyValueStore.getMany);
     await launchApp(device);
     expect(device.systemUi.hideSplashScreen).not.toHaveBeenCalled();

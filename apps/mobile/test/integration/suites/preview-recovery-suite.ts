@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { FileWriteError } from "../../../src/app/services/storage";
 import {
   advanceTime,
   createPhoto,
@@ -19,7 +20,7 @@ import {
   startTryOn,
   waitForRender,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 let device: FakeDevice;
 
@@ -251,6 +252,15 @@ describe("a failed preview", () => {
     await startTryOn("Buzz cut");
 
     expect(screen.getByText("Your photo is no longer on this phone")).toBeOnTheScreen();
+  });
+
+  it("reports storage that fills up during the download", async () => {
+    device.fileStore.downloadFile.mockRejectedValue(new FileWriteError("No space left on device"));
+
+    await startTryOn("Buzz cut");
+    await waitForRender(device);
+
+    expect(screen.getByText("This preview could not be saved")).toBeOnTheScreen();
   });
 
   it("reports storage that fills up during the render", async () => {

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { UNREADABLE_PHOTO } from "../fakes/fake-photos";
+import { UNREADABLE_PHOTO } from "../../fakes/fake-photos";
 import {
   choosePhoto,
   createInstalledDevice,
@@ -16,7 +16,7 @@ import {
   readRecords,
   setAppState,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 let device: FakeDevice;
 

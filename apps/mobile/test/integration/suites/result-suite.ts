@@ -1,6 +1,6 @@
 import { SCORES_BY_SHAPE, type FaceDetectionOptions } from "@facewise/face/test";
 import { screen } from "@testing-library/react-native";
-import { SHAPE_INFO } from "../../src/features/analysis/domain/shape-info";
+import { SHAPE_INFO } from "../../../src/features/analysis/domain/shape-info";
 import {
   choosePhoto,
   createFreeDevice,
@@ -27,7 +27,7 @@ import {
   seedPreview,
   startTryOn,
   waitForRender,
-} from "../helpers";
+} from "../../helpers";
 
 async function openResult(face?: FaceDetectionOptions) {
   const device = createInstalledDevice();

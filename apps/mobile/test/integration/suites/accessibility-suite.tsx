@@ -1,5 +1,5 @@
 import { render, screen } from "@testing-library/react-native";
-import { Pressable, ScrollView, Text, View } from "react-native";
+import { Pressable, ScrollView, Switch, Text, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import {
   choosePhoto,
@@ -24,8 +24,8 @@ import {
   waitForRender,
   WINDOW_WIDTH,
   type FakeDevice,
-} from "../helpers";
-import { listAccessibilityViolations } from "../helpers/accessibility-audit";
+} from "../../helpers";
+import { listAccessibilityViolations } from "../../helpers/accessibility-audit";
 
 let device: FakeDevice;
 
@@ -39,6 +39,7 @@ describe("roles, names, AA contrast and scalable text", () => {
       <View style={{ backgroundColor: "white" }}>
         <Pressable role="button" />
         <Pressable aria-label="No role" />
+        <Switch aria-label="Ignored" />
         <Text style={{ color: "#767676" }}>Ratio 4.54</Text>
         <Text style={{ color: "#777777" }}>Ratio 4.48</Text>
         <Text style={{ color: "black" }} allowFontScaling={false}>
@@ -50,6 +51,7 @@ describe("roles, names, AA contrast and scalable text", () => {
     expect(listAccessibilityViolations()).toEqual([
       'View "" has no role or no name',
       'View "" has no role or no name',
+      'RCTSwitch "" has aria-label, which has no effect on a phone',
       'Text "Ratio 4.48" has low contrast: #777777 on white',
       'Text "Fixed" ignores the system text size',
     ]);
@@ -120,7 +122,7 @@ describe("announcements", () => {
     await launchApp(device);
 
     await choosePhoto(device, createPhoto({ faceCount: 2 }));
-    expect(listAnnouncements().at(-1)).toContain("Measuring your face");
+    expect(listAnnouncements()).toEqual([expect.stringContaining("Measuring your face")]);
 
     await finishDetection();
     expect(listAnnouncements().at(-1)).toContain("One face only.");

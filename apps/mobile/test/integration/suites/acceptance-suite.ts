@@ -1,6 +1,6 @@
 import { SCORES_BY_SHAPE } from "@facewise/face/test";
 import { screen, within } from "@testing-library/react-native";
-import { getLookTitle, getSuggestedLooks } from "../../src/features/looks/domain/catalog";
+import { getLookTitle, getSuggestedLooks } from "../../../src/features/looks/domain/catalog";
 import {
   choosePhoto,
   createDevice,
@@ -33,7 +33,7 @@ import {
   startTryOn,
   waitForRender,
   WINDOW_WIDTH,
-} from "../helpers";
+} from "../../helpers";
 
 describe("check 1: fresh install, airplane mode", () => {
   async function analyzePhotoOffline() {

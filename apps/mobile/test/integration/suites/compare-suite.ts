@@ -23,7 +23,7 @@ import {
   startGesture,
   WINDOW_WIDTH,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 const SCREEN_TRANSITION_MS = 300;
 const PREVIEW_IMAGE = createPreviewImage("frame-round", "black");
@@ -205,7 +205,7 @@ describe("the shop view", () => {
   });
 
   it("shows the shop notes with the finish until a tap hides them", async () => {
-    const finishNote = screen.getByText("Finish: Black");
+    const finishNote = screen.getByLabelText("Finish: Black");
 
     await pressButton("Hide notes");
 

@@ -22,7 +22,7 @@ import {
   swipeToWelcomePanel,
   waitForRender,
   type FakeDevice,
-} from "../helpers";
+} from "../../helpers";
 
 let device: FakeDevice;
 
