@@ -1,5 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useIsLargeText } from "../hooks/use-is-large-text";
 import { colors, radii, sizes, spacing, type ColorName } from "../theme/tokens";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -41,6 +42,7 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps) {
+  const isLargeText = useIsLargeText();
   const { background, border, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -55,7 +57,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {Icon && !isBusy && <Icon size={sizes.icon} color={colors[content]} />}
+      {Icon && !isBusy && !isLargeText && <Icon size={sizes.icon} color={colors[content]} />}
       <Text variant="control" color={content} align="center" style={styles.label}>
         {label}
       </Text>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useAnnouncement } from "../hooks/use-announcement";
+import { useIsLargeText } from "../hooks/use-is-large-text";
 import { spacing } from "../theme/tokens";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
@@ -19,12 +20,14 @@ interface MessageViewProps {
   readonly children?: ReactNode;
 }
 
-/** An empty or error state that fills the available space. */
+/** An empty or error state that fills the available space. Large text displaces its picture. */
 export function MessageView({ icon, picture, title, message, isDark, children }: MessageViewProps) {
+  const isLargeText = useIsLargeText();
   useAnnouncement(title, message);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {icon ? <IconTile icon={icon} size={ICON_TILE_SIZE} isDark={isDark} /> : picture}
+      {!isLargeText && icon && <IconTile icon={icon} size={ICON_TILE_SIZE} isDark={isDark} />}
+      {!isLargeText && picture}
       <Text
         role="heading"
         variant="heading"

@@ -9,14 +9,19 @@ interface CroppedImageProps {
   readonly source: ImageSourcePropType;
   readonly geometry: FaceGeometry;
   readonly crop: Rectangle;
+  /** Whether a dim, blurred copy fills the part of `crop` that lies outside the image. */
+  readonly hasBackdrop?: boolean;
   readonly onError?: () => void;
 }
 
-/**
- * Positions an image so that `crop` fills the parent, which must hide its overflow. A dim, blurred
- * copy fills the part of `crop` that lies outside the image.
- */
-export function CroppedImage({ source, geometry, crop, onError }: CroppedImageProps) {
+/** Positions an image so that `crop` fills the parent, which must hide its overflow. */
+export function CroppedImage({
+  source,
+  geometry,
+  crop,
+  hasBackdrop = true,
+  onError,
+}: CroppedImageProps) {
   const frame = {
     left: formatPercent(-crop.x / crop.width),
     top: formatPercent(-crop.y / crop.height),
@@ -25,7 +30,7 @@ export function CroppedImage({ source, geometry, crop, onError }: CroppedImagePr
   };
   return (
     <>
-      {exceedsImage(crop, geometry) && (
+      {hasBackdrop && exceedsImage(crop, geometry) && (
         <View aria-hidden style={styles.backdrop}>
           <Image
             source={source}

@@ -28,14 +28,19 @@ export function MannequinPicture({ variant, style }: MannequinPictureProps) {
   const rightHalfCrop = { ...crop, x: crop.x + crop.width / 2, width: crop.width / 2 };
   return (
     <View aria-hidden onLayout={onLayout} style={[styles.frame, style]}>
-      <CroppedImage source={plainMannequin} geometry={GEOMETRY} crop={crop} />
+      <CroppedImage source={plainMannequin} geometry={GEOMETRY} crop={crop} hasBackdrop={false} />
       {variant === "measured" && (
         <MeasurementOverlay overlay={OVERLAY} geometry={GEOMETRY} crop={crop} />
       )}
       {variant === "comparison" && (
         <View style={styles.rightHalf}>
           <View style={[styles.frame, StyleSheet.absoluteFill]}>
-            <CroppedImage source={styledMannequin} geometry={GEOMETRY} crop={rightHalfCrop} />
+            <CroppedImage
+              source={styledMannequin}
+              geometry={GEOMETRY}
+              crop={rightHalfCrop}
+              hasBackdrop={false}
+            />
           </View>
           <DividerHandle />
         </View>

@@ -78,5 +78,11 @@ export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCamer
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: "row", alignItems: "center", marginTop: spacing.sm },
+  // Large labels need part of the page margin.
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginTop: spacing.sm,
+    marginHorizontal: -spacing.md,
+  },
 });

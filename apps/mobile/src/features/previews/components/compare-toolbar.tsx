@@ -6,6 +6,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
 import { ConfirmationSheet, useConfirmationSheet } from "../../../components/confirmation-sheet";
 import { ToolbarButton } from "../../../components/toolbar-button";
+import { spacing } from "../../../theme/tokens";
 import {
   useDeletePreview,
   useSaveImage,
@@ -64,5 +65,6 @@ export function CompareToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: "row" },
+  // Large labels need part of the page margin.
+  toolbar: { flexDirection: "row", marginHorizontal: -spacing.md },
 });

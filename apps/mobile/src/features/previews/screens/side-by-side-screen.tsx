@@ -55,9 +55,9 @@ export function SideBySideScreen({ navigation, route }: ScreenProps<"SideBySide"
               variant="primaryOnDark"
               label={`Show ${letter}`}
               accessibilityLabel={`Show ${letter} at the shop`}
-              icon={isLargeText ? undefined : Maximize}
+              icon={Maximize}
               onPress={() => navigation.navigate("Shop", { previewId: preview.id })}
-              style={styles.column}
+              style={styles.button}
             />
           ))}
         </View>
@@ -125,4 +125,5 @@ const styles = StyleSheet.create({
   notes: { gap: spacing.xl },
   effect: { marginTop: spacing.xs, marginBottom: spacing.md },
   buttons: { gap: spacing.md },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
 });
