@@ -3,7 +3,8 @@ import { UnreadablePhotoError } from "../app/services/photos";
 import type { DownscaleOptions } from "./photo-downscaler";
 
 /** The resizer gives decoding and write failures the same error code. */
-const DECODING_ERROR_PATTERN = /Unable to load source image|Error decoding image file/;
+const DECODING_ERROR_PATTERN =
+  /Unable to load source image|Error decoding image file|not enough memory/;
 const ROTATION_DEG = 0;
 /** `null` selects the cache directory. */
 const OUTPUT_DIRECTORY = null;

@@ -1,4 +1,5 @@
 import type { AppServices } from "../app/services-context";
+import type { FileStore } from "../app/services/storage";
 import { getFileRecordId, getRecordId, LANDMARKS_KEY_PREFIX } from "./record-keys";
 
 /**
@@ -27,4 +28,9 @@ export async function deleteOrphans({
     fileStore.deleteTemporaryFiles(),
     ...orphanFileNames.map((fileName) => fileStore.deleteFile(fileName)),
   ]);
+}
+
+/** Ignores a failure, because `deleteOrphans` repeats the deletion at the next launch. */
+export function startTemporaryFileDeletion(fileStore: FileStore): void {
+  fileStore.deleteTemporaryFiles().catch(() => undefined);
 }

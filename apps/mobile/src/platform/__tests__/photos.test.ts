@@ -102,9 +102,11 @@ describe("downscalePhoto on Android", () => {
     });
   });
 
-  it("reports a decoding failure as UnreadablePhotoError", async () => {
-    const decodingError = new Error("Unable to load source image from path");
-    ImageResizer.createResizedImage.mockRejectedValue(decodingError);
+  it.each([
+    "Unable to load source image from path",
+    "Unable to resize image. Most likely due to not enough memory.",
+  ])("reports %j as UnreadablePhotoError", async (message) => {
+    ImageResizer.createResizedImage.mockRejectedValue(new Error(message));
 
     await expect(downscaleOnAndroid(PHOTO_URI, OPTIONS)).rejects.toThrow(UnreadablePhotoError);
   });

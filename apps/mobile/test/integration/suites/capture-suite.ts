@@ -107,6 +107,17 @@ describe("the photo library", () => {
     expect(queryHeading("That photo could not be loaded.")).toBeOnTheScreen();
   });
 
+  it("deletes the copy that a library failure leaves", async () => {
+    device.photoPicker.pickPhoto.mockImplementationOnce(async () => {
+      device.fileStore.createTemporaryFile(createPhoto());
+      throw new Error("No space left on device");
+    });
+
+    await pressButton("Choose photo");
+
+    expect(device.fileStore.temporaryFiles.size).toBe(0);
+  });
+
   it("opens once on a double tap", async () => {
     deferNextCall(device.photoPicker.pickPhoto);
 

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useServices } from "../../../app/services-context";
 import type { ScreenProps } from "../../../navigation/routes";
-import { FILE_MUTATION_SCOPE } from "../../../storage/delete-orphans";
+import { FILE_MUTATION_SCOPE, startTemporaryFileDeletion } from "../../../storage/delete-orphans";
 import { analyzePhoto } from "../data/analyze-photo";
 
 /**
@@ -37,8 +37,7 @@ export function usePhotoAnalysis({ navigation, route }: ScreenProps<"Analysing">
     () =>
       navigation.addListener("beforeRemove", () => {
         abortController.abort();
-        // The cleanup at the next launch repeats a deletion that fails.
-        services.fileStore.deleteTemporaryFiles().catch(() => undefined);
+        startTemporaryFileDeletion(services.fileStore);
       }),
     [abortController, navigation, services],
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../../../app/services-context";
 import type { FaceLandmarker } from "../../../app/services/face-landmarker";
+import { startTemporaryFileDeletion } from "../../../storage/delete-orphans";
 import type { PhotoSource } from "../domain/capture-problem";
 
 const MUTATION_KEY = ["acquire-photo"];
@@ -22,12 +23,13 @@ export function useAcquirePhoto(
   const { mutate, isPending } = useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: getPhotoUri,
-    onSuccess: async (sourceUri) => {
+    onSuccess: (sourceUri) => {
       if (sourceUri === undefined) return;
       if (navigation.isFocused()) navigation.navigate("Analysing", { source, sourceUri });
-      else await fileStore.deleteTemporaryFiles();
+      else startTemporaryFileDeletion(fileStore);
     },
     onError: () => {
+      startTemporaryFileDeletion(fileStore);
       if (navigation.isFocused())
         navigation.navigate("Capture", { source, problem: FAILURE_PROBLEMS[source] });
     },
