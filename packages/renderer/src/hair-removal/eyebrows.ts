@@ -40,13 +40,25 @@ function sampleCoverage(
   return isWisp ? 1 : samplePlane(hairMask, x, y);
 }
 
+function showsSkin({ bust, skinMask }: Subject, skinColor: Rgb, landmarkIndex: number): boolean {
+  const { x, y } = bust.head.imagePoints[landmarkIndex];
+  return (
+    samplePlane(skinMask, x, y) > 0.8 &&
+    samplePlane(bust.image.channels[1], x, y) > MAX_WISP_BRIGHTNESS * skinColor[1]
+  );
+}
+
 /** Returns, for the left and the right eyebrow, whether hair hangs over each of its landmarks. */
 export function detectHiddenBrowPoints(subject: Subject, skinColor: Rgb): boolean[][] {
   return UPPER_BROW_INDICES.map((indices) => {
     const coverages = indices.map((index) =>
-      Math.min(
-        ...PROBE_OFFSETS_MM.map((offsetMm) => sampleCoverage(subject, skinColor, index, offsetMm)),
-      ),
+      showsSkin(subject, skinColor, index)
+        ? 0
+        : Math.min(
+            ...PROBE_OFFSETS_MM.map((offsetMm) =>
+              sampleCoverage(subject, skinColor, index, offsetMm),
+            ),
+          ),
     );
     // A patchwork of real and drawn hairs would show, so only the tail may be hidden on its own.
     const bodyCoverage = Math.max(...coverages.slice(0, -TAIL_LANDMARK_COUNT));

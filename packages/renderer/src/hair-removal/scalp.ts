@@ -48,6 +48,7 @@ const MAX_SHADOW_DISTANCE_MM = 16;
 /** Brightness relative to lit skin. */
 const MAX_SHADOW_BRIGHTNESS = 0.8;
 const MIN_SOURCE_BRIGHTNESS = 0.5;
+const MIN_LIT_BRIGHTNESS = 0.9;
 const EYE_MARGIN_MM = [0.5, 4.5] as const;
 /** Skin below a fringe lies in its shade, so the fill brightens to lit skin over this distance. */
 const RELIGHT_DISTANCE_MM = 20;
@@ -191,8 +192,12 @@ export function reconstructScalp(
   const alpha = computeAlpha({ subject, strands, insetMm, eyeDistanceMm, brightness });
 
   const known = generatePlane(bust, (index) => {
-    if (head[index] < 0.95 || alpha.data[index] > 0.7 || eyeDistanceMm[index] < EYE_MARGIN_MM[1])
-      return 0;
+    if (head[index] < 0.95 || alpha.data[index] > 0.7) return 0;
+    if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) {
+      return bust.faceY[index] > FOREHEAD_MIN_Y_MM && brightness[index] > MIN_LIT_BRIGHTNESS
+        ? 1
+        : 0;
+    }
     return (isBald || skinMask.data[index] > 0.6) && brightness[index] > MIN_SOURCE_BRIGHTNESS
       ? 1
       : 0;
@@ -217,9 +222,10 @@ export function reconstructScalp(
     const mottle = isFilled
       ? sampleNoise2D(bust.x[index] / MOTTLE_PERIOD_MM.x, bust.y[index] / MOTTLE_PERIOD_MM.y)
       : 0;
-    const gain =
-      shading[index] *
-      (1 - SOCKET_DARKENING * smoothstep(SOCKET_WIDTH_MM, 0, eyeDistanceMm[index]));
+    const socket =
+      smoothstep(SOCKET_WIDTH_MM, 0, eyeDistanceMm[index]) *
+      smoothstep(BROW_LINE_Y_MM, FOREHEAD_MIN_Y_MM, bust.faceY[index]);
+    const gain = shading[index] * (1 - SOCKET_DARKENING * socket);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const { data } = image.channels[channelIndex];
       const lit = Math.max(data[index], skinColor[channelIndex] + highlight);

@@ -10,7 +10,7 @@ import type { Scene } from "../scene/scene";
 
 /** Landmarks on the cheeks and the forehead. The smoothest hold no hair, wrinkle or frame. */
 const SOURCE_INDICES = [50, 280, 101, 330, 36, 266, 187, 411, 151, 108, 337];
-const SOURCE_COUNT = 5;
+const SOURCE_COUNT = 3;
 const PATCH_SIZE_MM = 12;
 const HIGH_PASS_SIGMA_MM = 1.6;
 const PATCHES_PER_SIDE = 8;

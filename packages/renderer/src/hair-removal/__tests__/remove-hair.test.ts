@@ -96,6 +96,13 @@ describe("a fringe", () => {
     expect(measureLuminanceRange(scene, 0, 76, 2)).toBeGreaterThan(0.012);
   });
 
+  it("leaves no step in brightness above an eyebrow that it did not reach", async () => {
+    const paintShortFringe: Painter = (x, y) => y > 62 + 4 * Math.sin(x) && paintFringe(x, y);
+    const bald = await createBaldScene(createPortrait([paintShortFringe, createShortHair()]));
+
+    expect(measureLuminanceRange(bald, 25, 56, 3)).toBeLessThan(0.06);
+  });
+
   it("leaves eyebrows", () => {
     expect(getLuminance(readColor(scene, 33, 49))).toBeLessThan(0.8 * getLuminance(SKIN));
   });
