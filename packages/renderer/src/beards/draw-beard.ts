@@ -24,11 +24,11 @@ import { excludeMouth } from "./mouth-mask";
 
 const RANDOM_SEED = 11;
 const MAX_PIXELS_PER_MM = 3.6;
-/** Fewer and wider strands keep their contrast in a small photo, at equal coverage. */
-const STRAND_WIDTH_MM_BY_PIXELS_PER_MM: Curve = [
-  [1.2, 0.27],
-  [2.2, 0.2],
-  [3.5, 0.125],
+/** Fewer and wider strands keep their contrast in a small or soft photo, at equal coverage. */
+const STRAND_WIDTH_BY_BLUR_SIGMA_MM: Curve = [
+  [0.13, 0.125],
+  [0.23, 0.2],
+  [0.45, 0.27],
 ];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
@@ -103,7 +103,8 @@ export function drawBeard(
 
   const random = createRandom(RANDOM_SEED);
 
-  const strandWidthMm = evaluateCurve(STRAND_WIDTH_MM_BY_PIXELS_PER_MM, scene.head.pixelsPerMm);
+  const blurSigmaMm = scene.blurSigmaPx / scene.head.pixelsPerMm;
+  const strandWidthMm = evaluateCurve(STRAND_WIDTH_BY_BLUR_SIGMA_MM, blurSigmaMm);
   const strandsPerCm2 = (style.strandsPerCm2 * NOMINAL_STRAND_WIDTH_MM) / strandWidthMm;
   const follicles = scatterFollicles({ ...target, growthMask }, densityMap, strandsPerCm2, random);
   const viewport = createStrandViewport(scene, follicles, style);

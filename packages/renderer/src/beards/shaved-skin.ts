@@ -31,6 +31,7 @@ const SHAVED_SKIN_TINT: Rgb = [0.985, 1, 1.01];
 /** Returns each pixel's difference from the local mean, and the factor near 1 that replaces it. */
 function separateDetail(scene: Scene, viewport: Viewport): { deviation: Plane; detail: Plane } {
   const { width, height } = viewport;
+  const photoScale = viewport.region.width / width;
   const pores = createSkinTexture(scene);
   const luminance = computeLuminancePlane(readImage(scene.photo, viewport));
   const mean = blurPlane(luminance, DETAIL_SIGMA_MM * viewport.head.pixelsPerMm).data;
@@ -42,7 +43,11 @@ function separateDetail(scene: Scene, viewport: Viewport): { deviation: Plane; d
       const difference = luminance.data[index] - mean[index];
       const trace = difference / (mean[index] + Math.abs(difference) / MAX_TRACE_CONTRAST + 1e-3);
       deviation.data[index] = Math.abs(difference);
-      detail.data[index] = 1 + PORE_GAIN * (sampleSkinTexture(pores, column, row) - 1) + trace;
+      detail.data[index] =
+        1 +
+        PORE_GAIN *
+          (sampleSkinTexture(pores, (column * photoScale) | 0, (row * photoScale) | 0) - 1) +
+        trace;
     }
   }
   return { deviation, detail };
