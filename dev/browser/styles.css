@@ -65,3 +65,8 @@ body,
   padding: 4px;
   font: inherit;
 }
+
+/* As on a phone, new content at the top of a scroll view moves the rest down. */
+* {
+  overflow-anchor: none;
+}

@@ -1,3 +1,4 @@
+import { FileWriteError } from "../../../apps/mobile/src/app/services/storage";
 import { switchStore } from "../persistent-switches";
 
 export function assertStorageReadable(): void {
@@ -6,5 +7,6 @@ export function assertStorageReadable(): void {
 }
 
 export function assertStorageWritable(): void {
-  if (switchStore.getState().storage === "full") throw new Error('The storage switch is "full"');
+  if (switchStore.getState().storage === "full")
+    throw new FileWriteError('The storage switch is "full"');
 }
