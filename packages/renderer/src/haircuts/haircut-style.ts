@@ -5,7 +5,7 @@ import type { Curve } from "../math/scalar";
 type Direction = readonly [x: number, y: number, z: number];
 
 /** The path of the hair at one point of the scalp. Hair between the points is interpolated. */
-export interface CombPoint {
+interface CombPoint {
   /** 0 is the front and 90 the image's right. */
   readonly azimuthDeg: number;
   /** 0 is just above the ears and 90 the top of the head. The forehead ends near 40. */

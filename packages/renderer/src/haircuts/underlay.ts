@@ -17,6 +17,8 @@ import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
 const MAX_PIXELS_PER_MM = 1;
 const SCALP_EDGE_SIGMA_PX = 0.6;
+/** The underlay fades out between these heights, where the skull passes behind the cheeks. */
+const LOWER_EDGE_Y_MM = { min: 10, max: 32 };
 
 const BACKING_CELL_MM = 3;
 /** A cell is inside the hair once strands cover this share of it. */
@@ -32,7 +34,8 @@ function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Ha
   const alpha = generateScalpPlane(viewport, (root, point) => {
     const density = getFollicleDensity(hairline, root);
     if (density === 0) return 0;
-    const thickness = density * evaluateCurve(fade, point.y);
+    const edgeFade = smoothstep(LOWER_EDGE_Y_MM.min, LOWER_EDGE_Y_MM.max, point.y);
+    const thickness = density * edgeFade * evaluateCurve(fade, point.y);
     const opacity =
       scalpOpacity * density * thickness * thickness * getPartingCover(root, partingXMm);
     // A ray at a grazing angle passes through more hair.

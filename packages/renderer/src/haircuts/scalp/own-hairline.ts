@@ -17,8 +17,8 @@ const MAX_PIXELS_PER_MM = 3;
 const MASK_PIXELS_PER_MM = 0.5;
 /** By the distance from the hairline in millimetres. */
 const STRIP_OPACITY: Curve = [
-  [-24, 0],
-  [-14, 1],
+  [-13, 0],
+  [-6, 1],
   [3, 1],
   [14, 0],
 ];
