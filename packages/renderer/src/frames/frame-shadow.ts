@@ -20,7 +20,7 @@ interface ShadowLight {
   readonly share: number;
 }
 
-const KEY_LIGHT = { spread: 0.09, share: 0.52 };
+const KEY_LIGHT = { spread: 0.16, share: 0.5 };
 const AMBIENT_LIGHT: ShadowLight = { slopeX: 0, slopeY: -0.3, spread: 0.5, share: 0.42 };
 
 /** Each silhouette is blurred twice as much as the one before. */
