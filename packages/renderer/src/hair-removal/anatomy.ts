@@ -30,13 +30,17 @@ export interface Anatomy {
 
 /** Smooths the steps of a binary mask, so that its contour can be magnified. */
 export const MASK_SIGMA_PX = 1.2;
+/** A smoothed mask is empty below this value. */
+export const MIN_MASK_VALUE = 0.01;
+/** A smoothed mask is opaque above this value. */
+export const OPAQUE_MASK_VALUE = 0.99;
 /** Below this height the skull lies behind the face and the neck. */
 const MIN_SKULL_Y_MM = 10;
 const LOBE_OVERLAP_MM = 2;
 /** Hair below this height joins a beard as its sideburn, and stays. */
 const SIDEBURN_Y_MM = 8;
-const MIN_SIDEBURN_HEAD_VALUE = 0.01;
 const MIN_HAIR_PROBABILITY = 0.35;
+const PERSON_PROBABILITY = { outside: 0.3, inside: 0.7 };
 
 /** The fitted outline replaces the observed one within this distance of hair, and at the jaw. */
 const FITTED_JAW_Y_MM = [-90, -65] as const;
@@ -63,13 +67,14 @@ function createBodyMask(
     shoulders.length > 0 ? fillPolygon(bust, [...left, ...right.reverse()]) : createPlane(bust);
   const mask = generatePlane(bust, (index) => {
     if (bust.y[index] > ears[getSideIndex(bust, index)].bottomYMm + LOBE_OVERLAP_MM) return 0;
-    const observed = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
-    if (!hasLongHair[getSideIndex(bust, index)]) return smoothstep(0.3, 0.7, observed);
+    const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
+    const observed = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
+    if (!hasLongHair[getSideIndex(bust, index)]) return observed;
     const fittedWeight = Math.max(
       smoothstep(OUTLINE_BLEND_MM[0], OUTLINE_BLEND_MM[1], hairDistanceMm.data[index]),
       smoothstep(FITTED_JAW_Y_MM[0], FITTED_JAW_Y_MM[1], bust.y[index]),
     );
-    return lerp(smoothstep(0.3, 0.7, observed), fitted.data[index], fittedWeight);
+    return lerp(observed, fitted.data[index], fittedWeight);
   });
   return blurPlane(mask, MASK_SIGMA_PX);
 }
@@ -86,7 +91,7 @@ export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);
     const minYMm =
-      analysis.hasBeard && headMask.data[index] > MIN_SIDEBURN_HEAD_VALUE
+      analysis.hasBeard && headMask.data[index] > MIN_MASK_VALUE
         ? SIDEBURN_Y_MM
         : ears[sideIndex].bottomYMm;
     return bust.y[index] > minYMm || hasLongHair[sideIndex] ? 1 : 0;

@@ -23,14 +23,14 @@ import { measureAreaMm2, type Subject } from "./subject";
 export interface Background extends Fill {
   /** A tile of the wall's noise, as relative deviations. */
   readonly grain: Plane;
-  /** The area in which clutter had to be invented and stays visible. */
+  /** The area in which clutter is synthesized and stays visible. */
   readonly synthesizedAreaMm2: number;
   /** The area of real background from which the fill is taken. */
   readonly sourceAreaMm2: number;
 }
 
 /** Masks of the surroundings of the person, on a grid coarser than the bust's. */
-interface Wall extends Viewport {
+interface Backdrop extends Viewport {
   readonly personDistanceMm: Plane;
   /** The strength of edges, patterns and flyaways, in multiples of the least visible contrast. */
   readonly detail: Plane;
@@ -39,7 +39,7 @@ interface Wall extends Viewport {
   readonly plainness: Plane;
 }
 
-const WALL_PIXELS_PER_MM = 0.3;
+const BACKDROP_PIXELS_PER_MM = 0.3;
 const DETAIL_RADIUS_PX = 2;
 /** A pixel is detail if it differs from its surroundings by an absolute plus a relative amount. */
 const MIN_DETAIL_CONTRAST = 0.006;
@@ -62,6 +62,9 @@ const FLYAWAY_MARGIN_MM = 4;
 const FLYAWAY_REACH_MM = [140, 110] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
 const PLAIN_KNOWN_WEIGHT = 0.2;
+/** Detail near the hair is a flyaway, so it is no source of the fill. */
+const NEAR_DETAIL_SIGMA_PX = 0.7;
+const MAX_SOURCE_DETAIL = 0.02;
 const LOBE_FADE_MM = 8;
 
 const GRAIN_SAMPLE_STRIDE = 7;
@@ -114,8 +117,8 @@ function estimatePlainness(viewport: Viewport, detail: Plane, ring: Plane): Plan
   return resizePlane(plainness, viewport);
 }
 
-function analyzeWall(scene: Scene, { bust, hairMask, headMask }: Subject): Wall {
-  const viewport = createRegionViewport(scene.head, bust.region, WALL_PIXELS_PER_MM);
+function analyzeBackdrop(scene: Scene, { bust, hairMask, headMask }: Subject): Backdrop {
+  const viewport = createRegionViewport(scene.head, bust.region, BACKDROP_PIXELS_PER_MM);
   const person = generatePlane(bust, (index) =>
     Math.min(1, bust.personMask.data[index] + hairMask.data[index] + headMask.data[index]),
   );
@@ -137,14 +140,14 @@ function analyzeWall(scene: Scene, { bust, hairMask, headMask }: Subject): Wall 
   };
 }
 
-function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, wall: Wall): Plane {
-  const { x, y } = computeCoronalCoordinates(wall.head, wall, OUTLINE_Z_MM);
+function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: Backdrop): Plane {
+  const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
   const isAnyLong = hasLongHair.includes(true);
   const plainMarginMm = isAnyLong ? PLAIN_MARGIN_MM.longHair : PLAIN_MARGIN_MM.shortHair;
-  const hairDistances = resizePlane(hairDistanceMm, wall).data;
-  return generatePlane(wall, (index) => {
-    const plainness = wall.plainness.data[index];
-    const distanceMm = wall.personDistanceMm.data[index];
+  const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
+  return generatePlane(backdrop, (index) => {
+    const plainness = backdrop.plainness.data[index];
+    const distanceMm = backdrop.personDistanceMm.data[index];
     const marginMm = lerp(CLUTTERED_MARGIN_MM, plainMarginMm, plainness);
     if (distanceMm > marginMm) return 0;
     const sideIndex = x.data[index] > 0 ? 1 : 0;
@@ -163,20 +166,20 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, wall: Wall
   });
 }
 
-function findKnownPixels(wall: Wall, alpha: Plane): Plane {
-  const nearDetail = blurPlane(wall.detail, 0.7).data;
-  return generatePlane(wall, (index) => {
-    if (wall.personDistanceMm.data[index] < OPAQUE_FRACTION * CLUTTERED_MARGIN_MM) return 0;
-    if (wall.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
-    return nearDetail[index] > 0.02 ? 0 : PLAIN_KNOWN_WEIGHT;
+function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
+  const nearDetail = blurPlane(backdrop.detail, NEAR_DETAIL_SIGMA_PX).data;
+  return generatePlane(backdrop, (index) => {
+    if (backdrop.personDistanceMm.data[index] < OPAQUE_FRACTION * CLUTTERED_MARGIN_MM) return 0;
+    if (backdrop.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
+    return nearDetail[index] > MAX_SOURCE_DETAIL ? 0 : PLAIN_KNOWN_WEIGHT;
   });
 }
 
-function createGrain(bust: Bust, wall: Wall): Plane {
-  const texture = resizePlane(bust.texture, wall).data;
+function createGrain(bust: Bust, backdrop: Backdrop): Plane {
+  const texture = resizePlane(bust.texture, backdrop).data;
   const energies: number[] = [];
   for (let index = 0; index < texture.length; index += GRAIN_SAMPLE_STRIDE) {
-    if (wall.ring.data[index] > 0) energies.push(texture[index]);
+    if (backdrop.ring.data[index] > 0) energies.push(texture[index]);
   }
   const sigma = Math.max(
     MIN_GRAIN_SIGMA,
@@ -192,27 +195,27 @@ export function reconstructBackground(
   isHidden: (index: number) => boolean,
 ): Background {
   const { bust } = subject;
-  const wall = analyzeWall(scene, subject);
-  const alpha = computeAlpha(subject, wall);
-  const known = findKnownPixels(wall, alpha);
-  const grain = createGrain(bust, wall);
+  const backdrop = analyzeBackdrop(scene, subject);
+  const alpha = computeAlpha(subject, backdrop);
+  const known = findKnownPixels(backdrop, alpha);
+  const grain = createGrain(bust, backdrop);
   const sourceAreaMm2 = measureAreaMm2(
-    wall,
-    generatePlane(wall, (index) => Math.ceil(known.data[index])),
+    backdrop,
+    generatePlane(backdrop, (index) => Math.ceil(known.data[index])),
   );
-  const clutter = generatePlane(wall, (index) =>
-    wall.plainness.data[index] < 0.5 ? alpha.data[index] : 0,
+  const clutter = generatePlane(backdrop, (index) =>
+    backdrop.plainness.data[index] < 0.5 ? alpha.data[index] : 0,
   );
   if (!clutter.data.includes(1)) {
     const image = fillSmooth(
-      mapChannels(bust.image, (channel) => resizePlane(channel, wall)),
+      mapChannels(bust.image, (channel) => resizePlane(channel, backdrop)),
       known,
     );
-    return { grid: wall, image, alpha, grain, sourceAreaMm2, synthesizedAreaMm2: 0 };
+    return { grid: backdrop, image, alpha, grain, sourceAreaMm2, synthesizedAreaMm2: 0 };
   }
 
   const hole = resizePlane(
-    generatePlane(wall, (index) => (known.data[index] === 0 ? 1 : 0)),
+    generatePlane(backdrop, (index) => (known.data[index] === 0 ? 1 : 0)),
     bust,
   ).data;
   const fineKnown = generatePlane(bust, (index) => (hole[index] < 0.5 ? 1 : 0));

@@ -52,11 +52,15 @@ const UNIT_OUTLINE = new SplineCurve(
 const ROOT_OVERLAP_MM = 10;
 
 const ROOT_Y_MM = [-22, 26] as const;
-const ROWS_MM = createRange(-48, 56, 2);
+const ROOT_COLUMNS_MM = createRange(50, 110, 0.5);
+const ROW_STEP_MM = 2;
+const ROWS_MM = createRange(-48, 56, ROW_STEP_MM);
+const MIN_WIDTH_MM = 2;
+const MAX_EXPECTED_WIDTH_MM = 20;
 const MAX_WIDTH_MM = 30;
 const AVERAGE_EAR = { bottomYMm: -27, topYMm: 30, tipXMm: 91.5 };
 const CANDIDATES = {
-  widthMm: createRange(2, MAX_WIDTH_MM, 1),
+  widthMm: createRange(MIN_WIDTH_MM, MAX_WIDTH_MM, 1),
   topYMm: createRange(12, 54, 2),
   bottomYMm: createRange(-46, -6, 2),
 };
@@ -67,7 +71,12 @@ const WIDTH_PRIOR = 1.1;
 const HEIGHT_PRIOR = 0.25;
 const POSITION_PRIOR = 0.15;
 
+/** Hair is sampled at these fractions of the ear's height, from the top, and of its width. */
+const PROBE_ROWS = createRange(0.05, 0.95, 0.05).reverse();
+const PROBE_COLUMNS = [0.4, 0.6, 0.8];
 const MAX_BARE_HAIR_FRACTION = 0.45;
+/** An ear is bare unless its top rows exceed `MAX_BARE_HAIR_FRACTION` by this sum. */
+const MIN_HAIR_EXCESS = 0.6;
 /** An ear that is bare over less than this fraction of its height is rebuilt as a whole. */
 const MIN_BARE_FRACTION = 0.35;
 const MAX_SNAP_MM = 5;
@@ -80,9 +89,8 @@ function getEarPoint(shape: EarShape, across: number, up: number): Vector2 {
 }
 
 function fitRootLine(sampleHead: SideSampler): Pick<EarShape, "rootXMm" | "rootSlope"> {
-  const columnsMm = createRange(50, 110, 0.5);
   const [lowerX, upperX] = ROOT_Y_MM.map(
-    (y) => columnsMm.find((x) => sampleHead(x, y) < 0.5) ?? AVERAGE_EAR.tipXMm,
+    (y) => ROOT_COLUMNS_MM.find((x) => sampleHead(x, y) < 0.5) ?? AVERAGE_EAR.tipXMm,
   );
   const rootSlope = (upperX - lowerX) / (ROOT_Y_MM[1] - ROOT_Y_MM[0]);
   return { rootXMm: lowerX - rootSlope * ROOT_Y_MM[0], rootSlope };
@@ -106,7 +114,7 @@ function fitShape(
   });
   const { bottomYMm, topYMm, tipXMm } = AVERAGE_EAR;
   // A turned head moves the edge of the face, but not the tip of the ear.
-  const widthMm = clamp(tipXMm - root.rootXMm, 2, 20);
+  const widthMm = clamp(tipXMm - root.rootXMm, MIN_WIDTH_MM, MAX_EXPECTED_WIDTH_MM);
   const fitted = maximizeScore({ widthMm, topYMm, bottomYMm }, CANDIDATES, (shape) => {
     const heightMm = shape.topYMm - shape.bottomYMm;
     let score = -WIDTH_PRIOR * (shape.widthMm - widthMm) ** 2;
@@ -115,7 +123,9 @@ function fitShape(
     ROWS_MM.forEach((y, row) => {
       const up = (y - shape.bottomYMm) / heightMm;
       if (up >= 0 && up <= 1)
-        score += 2 * cumulativeScores[row][Math.round(shape.widthMm * evaluateCurve(PROFILE, up))];
+        score +=
+          ROW_STEP_MM *
+          cumulativeScores[row][Math.round(shape.widthMm * evaluateCurve(PROFILE, up))];
     });
     return score;
   });
@@ -126,9 +136,9 @@ function fitShape(
 function findHiddenHeight(shape: EarShape, sampleHair: SideSampler): number {
   let bareFraction = 1;
   let excess = 0;
-  let maxExcess = 0.6;
-  for (const up of createRange(0.05, 0.95, 0.05).reverse()) {
-    const points = [0.4, 0.6, 0.8].map((across) =>
+  let maxExcess = MIN_HAIR_EXCESS;
+  for (const up of PROBE_ROWS) {
+    const points = PROBE_COLUMNS.map((across) =>
       getEarPoint(shape, across * evaluateCurve(PROFILE, up), up),
     );
     excess += computeMean(points.map(({ x, y }) => sampleHair(x, y))) - MAX_BARE_HAIR_FRACTION;

@@ -14,109 +14,12 @@ import { lerp, smoothstep } from "../math/scalar";
 import { computeCoronalCoordinates, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
+import { EAR_FOLDS } from "./ear-folds";
 import type { Ear } from "./ear-outline";
 import { projectOutline } from "./outline-fitting";
 import type { Subject } from "./subject";
 
-/** A soft stroke. `path` is in fractions of the ear's width and height. */
-interface Fold {
-  readonly path: readonly (readonly [across: number, up: number])[];
-  readonly radiusMm: number;
-  readonly brightness: number;
-}
-
-/** Later folds are drawn over earlier ones. */
-const FOLDS: Record<string, Fold> = {
-  outerEdge: {
-    path: [
-      [0.3, -0.02],
-      [0.68, 0.1],
-      [0.78, 0.27],
-      [0.98, 0.45],
-      [1.08, 0.75],
-    ],
-    radiusMm: 2,
-    brightness: 0.72,
-  },
-  lobe: {
-    path: [
-      [0.25, 0.09],
-      [0.38, 0.17],
-    ],
-    radiusMm: 3.5,
-    brightness: 1.06,
-  },
-  triangularFossa: {
-    path: [
-      [0.15, 0.7],
-      [0.35, 0.82],
-      [0.55, 0.87],
-    ],
-    radiusMm: 3.2,
-    brightness: 0.66,
-  },
-  concha: {
-    path: [
-      [0.12, 0.3],
-      [0.22, 0.42],
-      [0.22, 0.56],
-    ],
-    radiusMm: 3.4,
-    brightness: 0.5,
-  },
-  scapha: {
-    path: [
-      [0.62, 0.36],
-      [0.74, 0.55],
-      [0.76, 0.78],
-      [0.62, 0.9],
-      [0.4, 0.88],
-    ],
-    radiusMm: 1.4,
-    brightness: 0.58,
-  },
-  antihelix: {
-    path: [
-      [0.3, 0.29],
-      [0.5, 0.4],
-      [0.56, 0.56],
-      [0.5, 0.73],
-    ],
-    radiusMm: 1.8,
-    brightness: 1.1,
-  },
-  inferiorCrus: {
-    path: [
-      [0.5, 0.58],
-      [0.36, 0.65],
-      [0.2, 0.67],
-    ],
-    radiusMm: 1.1,
-    brightness: 0.95,
-  },
-  helix: {
-    path: [
-      [0.78, 0.42],
-      [0.9, 0.66],
-      [0.88, 0.86],
-      [0.62, 0.96],
-      [0.28, 0.92],
-      [0.04, 0.76],
-      [0.04, 0.56],
-    ],
-    radiusMm: 1.3,
-    brightness: 1.04,
-  },
-  tragus: {
-    path: [
-      [0.02, 0.36],
-      [0.07, 0.42],
-      [0.02, 0.48],
-    ],
-    radiusMm: 1.4,
-    brightness: 0.92,
-  },
-};
+const SAMPLES_PER_PATH_POINT = 12;
 const BASE_BRIGHTNESS = 0.9;
 const REFERENCE_SIZE_MM = new Vector2(15, 57);
 /** The shading map extends beyond the ear by this fraction of its size. */
@@ -137,13 +40,16 @@ const BLEND_HEIGHT_MM = 10;
 const REMNANT_DENSITY = [0.1, 0.25] as const;
 const REMNANT_BRIGHTNESS = [0.92, 0.6] as const;
 const DENSITY_SIGMA_MM = 3.5;
+/** The drawn ear fades out at these values of the ear mask and of the head mask. */
+const EAR_EDGE = { transparent: 0.05, opaque: 0.25 };
+const HEAD_EDGE = { transparent: 0.9, opaque: 0.35 };
 
 function renderShadingMap(): Plane {
-  const folds = Object.values(FOLDS).map((fold) => ({
+  const folds = Object.values(EAR_FOLDS).map((fold) => ({
     ...fold,
     points: new SplineCurve(
       fold.path.map(([x, y]) => new Vector2(x, y).multiply(REFERENCE_SIZE_MM)),
-    ).getSpacedPoints(12 * fold.path.length),
+    ).getSpacedPoints(SAMPLES_PER_PATH_POINT * fold.path.length),
   }));
   return generatePlane(MAP_SIZE, (_, column, row) => {
     const position = new Vector2((column + 0.5) / MAP_SIZE.width, (row + 0.5) / MAP_SIZE.height)
@@ -171,7 +77,7 @@ function sampleShading(ear: Ear, xMm: number, yMm: number): number {
   return shade + MOTTLE_AMPLITUDE * sampleNoise2D(xMm / MOTTLE_PERIOD_MM, yMm / MOTTLE_PERIOD_MM);
 }
 
-/** Draws slightly beyond the ear's outline, which the background then trims.  */
+/** Draws slightly beyond the ear's outline, which the background then trims. */
 export function drawHiddenEar(
   scene: Scene,
   subject: Subject,
@@ -202,7 +108,9 @@ export function drawHiddenEar(
   const image = readImage(scene.photo, viewport);
   const alpha = createPlane(viewport);
   for (let index = 0; index < shape.length; index++) {
-    const coverage = smoothstep(0.05, 0.25, shape[index]) * smoothstep(0.9, 0.35, head[index]);
+    const coverage =
+      smoothstep(EAR_EDGE.transparent, EAR_EDGE.opaque, shape[index]) *
+      smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, head[index]);
     if (coverage === 0) continue;
     const texture = sampleSkinTexture(
       skinTexture,

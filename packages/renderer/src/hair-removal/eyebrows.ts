@@ -11,7 +11,7 @@ const LOWER_SOCKET_INDICES = [
   [226, 31, 229, 231, 233, 244],
   [446, 261, 449, 451, 453, 464],
 ];
-const UPPER_EYELID_INDICES = [
+const UPPER_LID_CONTOUR_INDICES = [
   [157, 158, 159, 160, 161],
   [384, 385, 386, 387, 388],
 ];
@@ -19,8 +19,9 @@ const UPPER_EYELID_INDICES = [
 /** A point of an eyebrow is hidden if hair covers the forehead just above it. */
 const PROBE_OFFSETS_MM = [3, 6];
 const MIN_HIDDEN_COVERAGE = 0.5;
+const MIN_SKIN_PROBABILITY = 0.8;
 const TAIL_LANDMARK_COUNT = 2;
-/** The tips of a fringe escape the mask, but darken the skin near it. Temples are dark anyway. */
+/** The mask misses the tips of a fringe, which darken the skin near it. Temples are dark anyway. */
 const MAX_WISP_BRIGHTNESS = 0.75;
 const MAX_WISP_DISTANCE_MM = 10;
 const MAX_WISP_X_MM = 46;
@@ -40,10 +41,14 @@ function sampleCoverage(
   return isWisp ? 1 : samplePlane(hairMask, x, y);
 }
 
-function showsSkin({ bust, skinMask }: Subject, skinColor: Rgb, landmarkIndex: number): boolean {
+function isSkinVisible(
+  { bust, skinMask }: Subject,
+  skinColor: Rgb,
+  landmarkIndex: number,
+): boolean {
   const { x, y } = bust.head.imagePoints[landmarkIndex];
   return (
-    samplePlane(skinMask, x, y) > 0.8 &&
+    samplePlane(skinMask, x, y) > MIN_SKIN_PROBABILITY &&
     samplePlane(bust.image.channels[1], x, y) > MAX_WISP_BRIGHTNESS * skinColor[1]
   );
 }
@@ -52,7 +57,7 @@ function showsSkin({ bust, skinMask }: Subject, skinColor: Rgb, landmarkIndex: n
 export function detectHiddenBrowPoints(subject: Subject, skinColor: Rgb): boolean[][] {
   return UPPER_BROW_INDICES.map((indices) => {
     const coverages = indices.map((index) =>
-      showsSkin(subject, skinColor, index)
+      isSkinVisible(subject, skinColor, index)
         ? 0
         : Math.min(
             ...PROBE_OFFSETS_MM.map((offsetMm) =>
@@ -72,7 +77,8 @@ export function detectHiddenBrowPoints(subject: Subject, skinColor: Rgb): boolea
 export function createEyeMask(bust: Bust, hiddenBrowPoints: readonly boolean[][]): Plane {
   const [left, right] = hiddenBrowPoints.map((points, sideIndex) => {
     const top = points.map(
-      (isHidden, index) => (isHidden ? UPPER_EYELID_INDICES : UPPER_BROW_INDICES)[sideIndex][index],
+      (isHidden, index) =>
+        (isHidden ? UPPER_LID_CONTOUR_INDICES : UPPER_BROW_INDICES)[sideIndex][index],
     );
     const innerEnd = points[0] ? [] : [LOWER_BROW_INDICES[sideIndex][0]];
     return fillLandmarkPolygon(bust, [...innerEnd, ...top, ...LOWER_SOCKET_INDICES[sideIndex]])

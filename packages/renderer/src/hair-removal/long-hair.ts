@@ -19,6 +19,8 @@ const MIN_LOCK_CONTRAST = 0.22;
 const MIN_FRONTAL_EAR_WIDTH_MM = 11;
 const MIN_LOCK_LENGTH_MM = 6;
 const LOBE_HEIGHT_MM = 8;
+const MIN_PERSON_PROBABILITY = 0.3;
+const MIN_JAW_HEAD_VALUE = 0.1;
 /** The neck, on which the jaw casts a sharp shadow, is at most this much wider than the jaw. */
 const MAX_NECK_EXCESS_MM = 5;
 
@@ -36,11 +38,11 @@ function measureLockWidthMm(
   for (const x of HANGING_COLUMNS_MM) {
     const hair = sampleRow(hairMask, x);
     const clothing = sampleRow(clothingMask, x);
-    if (hair + clothing + sampleRow(skinMask, x) < 0.3) break;
+    if (hair + clothing + sampleRow(skinMask, x) < MIN_PERSON_PROBABILITY) break;
     if (widthMm === 0) edgeXMm = x;
     widthMm = Math.max(0, widthMm + (Math.round(hair) - clothing) * HANGING_STEP_MM);
   }
-  const touchesJaw = sampleRow(headMask, edgeXMm - 2 * LOCK_EDGE_MM) > 0.1;
+  const touchesJaw = sampleRow(headMask, edgeXMm - 2 * LOCK_EDGE_MM) > MIN_JAW_HEAD_VALUE;
   if (touchesJaw && edgeXMm + widthMm < measureJawHalfWidthMm(bust.head) + MAX_NECK_EXCESS_MM)
     return 0;
   const inner = sampleRow(bust.image.channels[1], edgeXMm - LOCK_EDGE_MM);

@@ -26,6 +26,9 @@ const NAPE_MARGIN_MM = 26;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 /** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */
 const MIN_EDGE_VALUE = 0.06;
+const SKIN_PROBABILITY = { transparent: 0.4, opaque: 0.6 };
+/** Position of a pixel's colour on the line from the background (0) to the person (1). */
+const COLOR_POSITION = { transparent: 0.15, opaque: 0.85 };
 
 /** Projects the photo's colour at (x, y) on the line from the background to the person. */
 function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: number): number {
@@ -49,8 +52,13 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const step = PROBE_OFFSET_PX / (Math.sqrt(slopeX * slopeX + slopeY * slopeY) + Number.EPSILON);
   const inside = getPixelIndex(silhouette, maskX + slopeX * step, maskY + slopeY * step);
   const outside = getPixelIndex(silhouette, maskX - slopeX * step, maskY - slopeY * step);
-  if (silhouette.data[outside] + source.skinMask.data[outside] > MAX_BACKGROUND_VALUE)
-    return Math.max(contourAlpha, smoothstep(0.4, 0.6, samplePlane(source.skinMask, maskX, maskY)));
+  if (silhouette.data[outside] + source.skinMask.data[outside] > MAX_BACKGROUND_VALUE) {
+    const skin = samplePlane(source.skinMask, maskX, maskY);
+    return Math.max(
+      contourAlpha,
+      smoothstep(SKIN_PROBABILITY.transparent, SKIN_PROBABILITY.opaque, skin),
+    );
+  }
   const photoOffset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL;
   let projection = 0;
   let squaredContrast = Number.EPSILON;
@@ -60,10 +68,12 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
     projection += (photo.data[photoOffset + channelIndex] / 255 - channel[outside]) * contrast;
     squaredContrast += contrast * contrast;
   }
-  const trust =
+  const confidence =
     smoothstep(TRUSTED_HAIR_DISTANCE_MM[0], TRUSTED_HAIR_DISTANCE_MM[1], distanceMm) *
     smoothstep(TRUSTED_SQUARED_CONTRAST[0], TRUSTED_SQUARED_CONTRAST[1], squaredContrast);
-  return lerp(contourAlpha, smoothstep(0.15, 0.85, projection / squaredContrast), trust);
+  const position = projection / squaredContrast;
+  const colorAlpha = smoothstep(COLOR_POSITION.transparent, COLOR_POSITION.opaque, position);
+  return lerp(contourAlpha, colorAlpha, confidence);
 }
 
 /** Returns the opacity in `region` of the person without hair. `source.photo` must be unedited. */

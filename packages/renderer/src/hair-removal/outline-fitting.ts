@@ -15,7 +15,7 @@ export type SideSampler = (xMm: number, yMm: number) => number;
 
 const ASCENT_ROUND_COUNT = 3;
 const EDGE_HALF_WIDTH_MM = 2;
-/** Edge strength with which a point that finds no edge holds on to its position. */
+/** The least edge strength that moves a point, and the weight of a point that stays. */
 const TEMPLATE_WEIGHT = 0.15;
 
 export function createSideSampler(viewport: Viewport, plane: Plane, side: Side): SideSampler {
@@ -64,12 +64,13 @@ export function snapOutline(
     const previous = outline[Math.max(0, index - 1)];
     const next = outline[Math.min(outline.length - 1, index + 1)];
     const normal = new Vector2(next.y - previous.y, previous.x - next.x).normalize();
-    const sampleNormal = (mm: number) =>
-      sampleInterior(point.x + normal.x * mm, point.y + normal.y * mm);
+    const sampleAlongNormal = (offsetMm: number) =>
+      sampleInterior(point.x + normal.x * offsetMm, point.y + normal.y * offsetMm);
     const edge = { point, normal, shiftMm: 0, strength: TEMPLATE_WEIGHT };
     for (const shiftMm of shiftsMm) {
       const contrast =
-        sampleNormal(shiftMm - EDGE_HALF_WIDTH_MM) - sampleNormal(shiftMm + EDGE_HALF_WIDTH_MM);
+        sampleAlongNormal(shiftMm - EDGE_HALF_WIDTH_MM) -
+        sampleAlongNormal(shiftMm + EDGE_HALF_WIDTH_MM);
       const strength = contrast * (1 - (shiftMm / maxShiftMm) ** 2 / 2);
       if (strength > edge.strength) Object.assign(edge, { shiftMm, strength });
     }

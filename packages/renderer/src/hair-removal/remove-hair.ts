@@ -15,7 +15,7 @@ import {
   getEnclosingRegion,
   type Viewport,
 } from "../scene/viewport";
-import { fitAnatomy } from "./anatomy";
+import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
 import { detectHiddenBrowPoints } from "./eyebrows";
@@ -109,7 +109,8 @@ export function removeHair(
     scene,
     subject,
     (index) =>
-      silhouette.data[index] > 0.99 || isBehindHaircut(coverage, bust.x[index], bust.y[index]),
+      silhouette.data[index] > OPAQUE_MASK_VALUE ||
+      isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
   const torso = reconstructTorso(scene, subject);
 

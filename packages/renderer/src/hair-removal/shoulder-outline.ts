@@ -1,6 +1,7 @@
 /** Fits the outline of the neck and one shoulder. Where hair hides them, priors decide. */
 import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
+import { SHOULDER_SLOPE } from "../hair/shoulder-line";
 import type { Rgb } from "../image/color";
 import { clamp, createRange, smoothstep } from "../math/scalar";
 import type { Head } from "../scene/head";
@@ -22,11 +23,11 @@ export interface Shoulder extends ShoulderShape {
 
 const REFERENCE_X_MM = 100;
 const AVERAGE_SHOULDER_Y_MM = -128;
-const AVERAGE_SLOPE = 0.38;
 const JAW_CORNER_INDICES = [172, 397];
 const NECK_WIDTH_PER_JAW_WIDTH = 0.88;
 /** The shoulders stay nearly level when the head rolls. */
 const COUNTER_ROLL_FRACTION = 0.75;
+const MAX_ROLL_SLOPE = 0.5;
 /** The trapezius rounds off the corner between neck and shoulder. */
 const FILLET_HEIGHT_MM = 26;
 const FILLET_WIDTH_MM = 7;
@@ -82,12 +83,13 @@ export function measureJawHalfWidthMm({ points }: Head): number {
 
 function getExpectedShape({ bust: { head } }: HairAnalysis, side: Side): ShoulderShape {
   const [rightX, rightY] = head.headToImage.elements;
-  const rise = side * COUNTER_ROLL_FRACTION * clamp(rightY / rightX, -0.5, 0.5);
+  const rise =
+    side * COUNTER_ROLL_FRACTION * clamp(rightY / rightX, -MAX_ROLL_SLOPE, MAX_ROLL_SLOPE);
 
   return {
     neckXMm: NECK_WIDTH_PER_JAW_WIDTH * measureJawHalfWidthMm(head),
     shoulderYMm: AVERAGE_SHOULDER_Y_MM + rise * REFERENCE_X_MM,
-    slope: AVERAGE_SLOPE - rise,
+    slope: SHOULDER_SLOPE - rise,
   };
 }
 

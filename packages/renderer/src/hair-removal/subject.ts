@@ -1,4 +1,4 @@
-/** All that is known about the person, and smaller copies of it for work on one surface. */
+/** The hair analysis together with the fitted anatomy, and its crop to one surface. */
 import { Matrix4 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { cropPlane, findMaskBounds } from "../image/crop";

@@ -1,4 +1,4 @@
-/** The neck and the clothes under long hair, filled apart so that the neckline stays an edge. */
+/** The neck and the clothes under long hair, filled separately so that the neckline stays an edge. */
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
@@ -10,6 +10,7 @@ import { fillPlane } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
+import { MIN_MASK_VALUE, OPAQUE_MASK_VALUE } from "./anatomy";
 import { fillNeck } from "./neck";
 import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
@@ -46,7 +47,14 @@ const GAP_DISTANCE_MM = 10;
 const SHADOW_DISTANCE_MM = 45;
 const MAX_SHADOW_BRIGHTNESS = 0.42;
 const MIN_CLASS_PROBABILITY = 0.8;
-/** The chin lends its colour to a neck of which nothing is visible. */
+const MIN_HOLE_BODY_VALUE = 0.3;
+/** The fill fades out at these values of the body mask and of the head mask. */
+const BODY_EDGE = { transparent: MIN_MASK_VALUE, opaque: 0.2 };
+const HEAD_EDGE = { transparent: 0.9, opaque: 0.55 };
+/** A pixel is a source of the fill if it lies inside the body and still shows through the fill. */
+const SOURCE = { minBodyValue: 0.97, maxHeadValue: 0.1, maxAlpha: 0.6 };
+const CONTRAST_SAMPLE_STRIDE = 3;
+/** The chin is a weak source, which decides the colour only if none of the neck is visible. */
 const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
 
 /** The fitted neckline yields to the visible one only close to it. */
@@ -59,7 +67,8 @@ function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Pl
   const { bust, skinMask, clothingMask } = subject;
   const green = bust.image.channels[1].data;
   return generatePlane(bust, (index) => {
-    if (subject.bodyMask.data[index] < 0.3 || subject.headMask.data[index] > 0.5) return 0;
+    if (subject.bodyMask.data[index] < MIN_HOLE_BODY_VALUE || subject.headMask.data[index] > 0.5)
+      return 0;
     if (!subject.hasLongHair[getSideIndex(bust, index)]) return 0;
     const isThroat =
       Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth && bust.y[index] > THROAT_MM.minY;
@@ -93,7 +102,7 @@ function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
   const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
   const wideDensity = blurPlane(hole, ENCLOSURE_SIGMA_MM * pixelsPerMm).data;
   return generatePlane(bust, (index) => {
-    if (bodyMask.data[index] < 0.01) return 0;
+    if (bodyMask.data[index] < MIN_MASK_VALUE) return 0;
     const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
     const wispGain = subject.mayCoverChest[getSideIndex(bust, index)] ? LOOSE_WISP_GAIN : 0;
     const enclosed = smoothstep(
@@ -103,15 +112,15 @@ function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
     );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
-      smoothstep(0.01, 0.2, bodyMask.data[index]) *
-      smoothstep(0.9, 0.55, headMask.data[index])
+      smoothstep(BODY_EDGE.transparent, BODY_EDGE.opaque, bodyMask.data[index]) *
+      smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, headMask.data[index])
     );
   });
 }
 
 function measureContrast(image: Image, mask: Plane): number {
   const values = image.channels[1].data.filter(
-    (_, index) => index % 3 === 0 && mask.data[index] > 0,
+    (_, index) => index % CONTRAST_SAMPLE_STRIDE === 0 && mask.data[index] > 0,
   );
   return computeQuantile(values, 0.9) - computeQuantile(values, 0.1);
 }
@@ -131,10 +140,15 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   const alpha = computeAlpha(subject, hole, bareRegion);
 
   const visible = generatePlane(bust, (index) =>
-    body[index] > 0.97 && head[index] < 0.1 && alpha.data[index] < 0.6 ? 1 : 0,
+    Number(
+      body[index] > SOURCE.minBodyValue &&
+        head[index] < SOURCE.maxHeadValue &&
+        alpha.data[index] < SOURCE.maxAlpha,
+    ),
   ).data;
   const knownSkin = generatePlane(bust, (index) => {
-    if (head[index] > 0.99 && bust.y[index] < CHIN_SOURCE.maxYMm) return CHIN_SOURCE.weight;
+    if (head[index] > OPAQUE_MASK_VALUE && bust.y[index] < CHIN_SOURCE.maxYMm)
+      return CHIN_SOURCE.weight;
     return skinMask.data[index] > MIN_CLASS_PROBABILITY ? visible[index] : 0;
   });
   const knownClothing = generatePlane(bust, (index) =>

@@ -23,6 +23,8 @@ const BARE_SCALP = {
 /** Hair that begins lower than this is a fringe. */
 const MIN_HAIRLINE_Y_MM = 84;
 const RECEDED_HAIRLINE_Y_MM = 110;
+/** The rank, among the heights across the forehead, that is taken as the hairline's middle. */
+const HAIRLINE_QUANTILE = 0.6;
 
 /** The person's own hair. Every mask lies on the grid of `bust`. */
 export interface HairAnalysis extends Segmentation {
@@ -51,7 +53,7 @@ function detectBaldness(scene: Scene, crownYMm: number, { samples, pattern }: Cr
   );
 }
 
-/** Call it before the photo is edited. */
+/** Segments and measures the person's hair. `scene.photo` must be unedited. */
 export async function analyzeHair(
   scene: Scene,
   resolution: Resolution = "fine",
@@ -66,7 +68,7 @@ export async function analyzeHair(
     edgeYsMm: traceHairline(bust, hairMask),
   };
   const crownYMm = measureCrownY(bust);
-  const hairlineYMm = computeQuantile(crown.edgeYsMm, 0.6);
+  const hairlineYMm = computeQuantile(crown.edgeYsMm, HAIRLINE_QUANTILE);
   const isThin =
     crownYMm < BARE_SCALP.maxCrownYMm &&
     hairlineYMm > RECEDED_HAIRLINE_Y_MM &&

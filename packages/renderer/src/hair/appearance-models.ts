@@ -44,6 +44,8 @@ const CHEEK_MM = { minY: -25, maxY: 14, noseHalfWidth: 20, maxX: 62 };
 const CHIN_MM = { maxY: -68, halfWidth: 30 };
 /** Hair is expected outside this ellipse around the forehead. */
 const FOREHEAD_MM = { centerY: 45, radius: 72 };
+/** The crown's depth, as a fraction of the way from the ears to the forehead. */
+const CROWN_DEPTH_FRACTION = 0.6;
 const NECK_MM = { minY: -130, halfWidth: 40 };
 const BESIDE_EAR_MM = { minY: -42, maxY: -8, minFaceDistance: 4, maxFaceDistance: 22 };
 const BESIDE_JAW_MM = { minY: -75, maxFaceDistance: 26 };
@@ -53,7 +55,7 @@ const NECK_GAP_ROWS_MM = createRange(-110, -50, 5);
 const SEED_SPACING_MM = 3;
 const SHADE_GAINS = [0.75, 0.55, 0.4];
 
-/** A seed counts for a class if that class has this many times more of its colour than a rival. */
+/** A seed counts for a class if that class has this many times more of its colour than another. */
 const DOMINANCE = 2;
 const MIN_LOOSE_HAIR_AREA_MM2 = 240;
 const MIN_LOCK_AREA_MM2 = 30;
@@ -79,7 +81,7 @@ function classifyOuterPixel(
   const x = Math.abs(bust.x[index]);
   const y = bust.y[index];
   if (y > FOREHEAD_MM.centerY) {
-    const height = lerp(y, bust.faceY[index], 0.6) - FOREHEAD_MM.centerY;
+    const height = lerp(y, bust.faceY[index], CROWN_DEPTH_FRACTION) - FOREHEAD_MM.centerY;
     return x * x + height * height > FOREHEAD_MM.radius ** 2 ? "crown" : undefined;
   }
   if (x < NECK_MM.halfWidth && y > NECK_MM.minY) return "neck";
@@ -142,7 +144,7 @@ function buildShadedModel(bust: Bust, indices: readonly number[], skinColor: Rgb
 }
 
 /** Returns whether the silhouette shows that the hair on one side ends above the shoulder. */
-function narrowsAtNeck(bust: Bust, side: number): boolean {
+function hasNeckGap(bust: Bust, side: number): boolean {
   return NECK_GAP_ROWS_MM.some(
     (y) => sampleOutlinePlane(bust, bust.personMask, side * NECK_GAP_X_MM, y) < 0.5,
   );
@@ -155,8 +157,12 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
   const faceDistanceMm = computeDistanceMm(createFaceMask(bust), pixelsPerMm).data;
   const step = Math.max(1, Math.round(SEED_SPACING_MM * pixelsPerMm));
   const seeds = collectSeeds(bust, softPerson, faceDistanceMm, step);
-  const selectSeeds = (indices: number[], model: ColorModel, rival: ColorModel, minRatio: number) =>
-    indices.filter((index) => model[bins[index]] > minRatio * rival[bins[index]]);
+  const selectSeeds = (
+    indices: number[],
+    model: ColorModel,
+    otherModel: ColorModel,
+    minRatio: number,
+  ) => indices.filter((index) => model[bins[index]] > minRatio * otherModel[bins[index]]);
 
   const cheek = buildColorModel(bins, seeds.cheek);
   const crownSeeds = selectSeeds(seeds.crown, buildColorModel(bins, seeds.crown), cheek, DOMINANCE);
@@ -205,7 +211,7 @@ export function learnAppearance(bust: Bust, skinColor: Rgb): AppearanceModels {
   const hair = buildColorModel(bins, [...crownSeeds, ...looseHairSeeds]);
   const mayCoverChest = looseAreasMm2.map(
     (areaMm2, sideIndex) =>
-      areaMm2 > MIN_LOOSE_HAIR_AREA_MM2 && !narrowsAtNeck(bust, 2 * sideIndex - 1),
+      areaMm2 > MIN_LOOSE_HAIR_AREA_MM2 && !hasNeckGap(bust, 2 * sideIndex - 1),
   );
   const clothingSeeds = seeds.chest.filter((index) => {
     const bin = bins[index];

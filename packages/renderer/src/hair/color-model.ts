@@ -33,7 +33,7 @@ const TEXTURE_STEP_MM = 0.7;
 const TEXTURE_SIGMA_MM = 1.5;
 const MAX_TEXTURE_ENERGY = 0.07;
 
-/** Returns the local mean of the photo's relative Laplacian at strand scale, in [0, 1]. */
+/** Returns the local mean of the green channel's relative Laplacian at strand scale, in [0, 1]. */
 export function measureTexture({ photo, head }: Scene, viewport: Viewport): Plane {
   const { width, height, region } = viewport;
   const { data } = photo;
@@ -53,10 +53,10 @@ export function measureTexture({ photo, head }: Scene, viewport: Viewport): Plan
         step,
         photo.width - 1 - step,
       );
-      const green = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL + 1;
-      const rowSum = data[green - columnStride] + data[green + columnStride];
-      const mean = (rowSum + data[green - rowStride] + data[green + rowStride]) / 4;
-      const contrast = Math.abs(data[green] - mean) / (mean + 255 * SHADOW_OFFSET);
+      const offset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL + 1;
+      const rowSum = data[offset - columnStride] + data[offset + columnStride];
+      const mean = (rowSum + data[offset - rowStride] + data[offset + rowStride]) / 4;
+      const contrast = Math.abs(data[offset] - mean) / (mean + 255 * SHADOW_OFFSET);
       energy.data[row * width + column] = clamp(contrast / MAX_TEXTURE_ENERGY);
     }
   }

@@ -85,7 +85,12 @@ const SPARSE_DESATURATION = 0.4;
 const GREY_DESATURATION = 0.7;
 /** A beard turns grey before the scalp does. */
 const SCALP_GREY_PER_BEARD_GREY = 0.7;
-const BEARD_BROW_WEIGHT = 0.45;
+/** Over the pigment's blue per green, which only a dye takes above 1: the eyebrows' weight. */
+const BEARD_BROW_WEIGHT_CURVE: Curve = [
+  [1, 0.45],
+  [1.2, 1],
+];
+const BLACK_OFFSET = 0.005;
 const MAX_BEARD_LUMINANCE_PER_SKIN = 0.6;
 const HIGHLIGHT_GAIN = 1.5;
 
@@ -206,13 +211,7 @@ export function measureHairColor(
 /** A beard lies between the scalp hair and the eyebrows, and does not share a violet or blue dye. */
 export function deriveBeardColor(scene: Scene, hairColor: HairColor): HairColor {
   const [, green, blue] = hairColor.pigment;
-  const browWeight = evaluateCurve(
-    [
-      [1, BEARD_BROW_WEIGHT],
-      [1.2, 1],
-    ],
-    blue / (green + 0.005),
-  );
+  const browWeight = evaluateCurve(BEARD_BROW_WEIGHT_CURVE, blue / (green + BLACK_OFFSET));
   const pigment = limitLuminance(
     lerpRgb(hairColor.pigment, readBrowPigment(scene), browWeight),
     0,

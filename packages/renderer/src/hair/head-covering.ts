@@ -92,7 +92,7 @@ function isThroatHidden(scene: Scene): boolean {
   return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
 }
 
-function reachesBelowEyes({ samples }: Crown): boolean {
+function hasSamplesBelowEyes({ samples }: Crown): boolean {
   return (
     samples.filter(({ yMm }) => yMm < EYE_LEVEL_Y_MM).length >
     MIN_LOW_SAMPLE_FRACTION * samples.length
@@ -105,5 +105,5 @@ export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
   const isFabric =
     crown.pattern.contrast < MIN_STRAND_CONTRAST ||
     hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA);
-  return isFabric && reachesBelowEyes(crown) && isThroatHidden(scene);
+  return isFabric && hasSamplesBelowEyes(crown) && isThroatHidden(scene);
 }

@@ -4,13 +4,22 @@ import { clamp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 
 const WHITE_WARMTH_GAIN = 0.6;
+/** How the red-blue difference of white divides between raising red and lowering blue. */
+const WARMTH_SHARES = { red: 0.4, blue: 0.6 };
+/** Added to the divisor of the saturation, which bounds its noise in shadows. */
+const SHADOW_OFFSET = 0.03;
+const MIN_SKIN_SATURATION = 0.1;
 
 /** Returns the scene's white without the pink cast that it takes from the skin and the sclera. */
 export function getWhite({ lighting }: Scene): Rgb {
   const white = createRgb((channelIndex) => encodeSrgb(lighting.whiteLevel[channelIndex]));
   const luminance = getLuminance(white);
   const warmth = WHITE_WARMTH_GAIN * (white[0] - white[2]);
-  return [luminance + 0.4 * warmth, luminance, luminance - 0.6 * warmth];
+  return [
+    luminance + WARMTH_SHARES.red * warmth,
+    luminance,
+    luminance - WARMTH_SHARES.blue * warmth,
+  ];
 }
 
 export function getRelativeLuminance(scene: Scene, color: Rgb): number {
@@ -18,12 +27,12 @@ export function getRelativeLuminance(scene: Scene, color: Rgb): number {
 }
 
 export function getSaturation([red, , blue]: Rgb): number {
-  return (red - blue) / (red + 0.03);
+  return (red - blue) / (red + SHADOW_OFFSET);
 }
 
 /** Returns the red-blue saturation of `color` as a fraction of the skin's; negative for blue. */
 export function getRelativeSaturation({ skinColor }: Scene, color: Rgb): number {
-  return getSaturation(color) / Math.max(0.1, getSaturation(skinColor));
+  return getSaturation(color) / Math.max(MIN_SKIN_SATURATION, getSaturation(skinColor));
 }
 
 export function desaturateColor(scene: Scene, color: Rgb, fraction: number): Rgb {

@@ -3,13 +3,12 @@ import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { createEdgeAwareBlur } from "../image/edge-aware-blur";
 import { selectConnected } from "../image/flood-fill";
-import { createPlane, getPixelIndex, type Plane } from "../image/plane";
-import { createRange, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import { projectToImage } from "../scene/head";
+import { createPlane, type Plane } from "../image/plane";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { learnAppearance, type AppearanceModels } from "./appearance-models";
-import { getSideIndex, OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
+import { getSideIndex, type Bust } from "./bust";
 import { createLowerFaceMask } from "./face-regions";
+import { getHeightAboveShoulder, measureShoulderY } from "./shoulder-line";
 
 /** Probabilities on the bust's grid. What they leave of 1 is the background. */
 export interface Segmentation {
@@ -48,11 +47,6 @@ const BEARD_DEPTH_CURVE_MM: Curve = [
 /** Where the body becomes likely, above the shoulder. Loose hair is likelier than a collar. */
 const COLLAR_HEIGHT_MM = [60, 10] as const;
 const TORSO_HEIGHT_MM = [18, -22] as const;
-const SHOULDER_COLUMNS_MM = createRange(110, 170, 15);
-const SHOULDER_ROWS_MM = createRange(-190, -30, 4);
-const SHOULDER_PROBE_DEPTHS_MM = createRange(8, 28, 5);
-const SHOULDER_SLOPE = 0.38;
-const AVERAGE_SHOULDER_Y_MM = -136;
 
 /** Likelihood of a colour that a model has not seen. */
 const UNSEEN = { skin: 4e-6, hair: 8e-6, clothing: 1e-5, background: 4e-6 };
@@ -65,56 +59,39 @@ const HAIR_SUPPRESSION = { ear: 0.6, neck: 0.9, chest: 0.9 };
 const CLOTHING_PRIOR = 2;
 const COLLAR_PRIOR_UNDER_HAIR = 0.01;
 const BACKGROUND_PRIOR = 3;
+/** Values of the person mask at which each class's prior is zero and at which it is full. */
+const HAIR_RAMP = { zero: 0, full: 0.5 };
+const CLOTHING_RAMP = { zero: 0.2, full: 0.7 };
+const BACKGROUND_RAMP = { zero: 1, full: 0.4 };
+const MIN_PERSON_PROBABILITY = 0.01;
+const FACE_MARGIN_MM = 3;
+/** The soft edge of an ellipse, in squared fractions of its radii. */
+const ELLIPSE_EDGE = { outer: 1.45, inner: 0.7 };
 
 const SMOOTHING_SIGMA_MM = 5;
 const SMOOTHING_SIGMA_COLOR = 0.2;
 const CERTAIN_PROBABILITY = 0.95;
+/** The selection of connected hair is blurred, so that it includes the hair's soft edge. */
+const ATTACHMENT_SIGMA_PX = 1.5;
+const FULL_ATTACHMENT = 0.15;
 
 /** Returns 1 inside `ellipse` and 0 outside, with a soft edge. */
 function sampleEllipse(ellipse: Ellipse, x: number, y: number): number {
   const offsetX = (x - ellipse.x) / ellipse.radiusX;
   const offsetY = (y - ellipse.y) / ellipse.radiusY;
-  return smoothstep(1.45, 0.7, offsetX * offsetX + offsetY * offsetY);
-}
-
-/** Returns the height of the silhouette's shoulder, or the average if hair hides it altogether. */
-function measureShoulderY(
-  bust: Bust,
-  { bins, hair, clothing }: AppearanceModels,
-  side: number,
-): number {
-  const heights = SHOULDER_COLUMNS_MM.flatMap((x) => {
-    const y = SHOULDER_ROWS_MM.find(
-      (rowY) => sampleOutlinePlane(bust, bust.personMask, side * x, rowY) < 0.5,
-    );
-    if (y === undefined || y === SHOULDER_ROWS_MM[0]) return [];
-    const hairProbes = SHOULDER_PROBE_DEPTHS_MM.filter((depthMm) => {
-      const probe = projectToImage(bust.head, side * x, y - depthMm, OUTLINE_Z_MM);
-      const bin = bins[getPixelIndex(bust, probe.x, probe.y)];
-      return hair[bin] > clothing[bin];
-    });
-    return hairProbes.length > 1 ? [] : [y + SHOULDER_SLOPE * (x - SHOULDER_COLUMNS_MM[0])];
-  });
-  return computeQuantile(heights, 0.5, AVERAGE_SHOULDER_Y_MM);
-}
-
-function getHeightAboveShoulder(bust: Bust, shoulderYs: readonly number[], index: number): number {
-  const rise = SHOULDER_SLOPE * (SHOULDER_COLUMNS_MM[0] - Math.abs(bust.x[index]));
-  return bust.y[index] - shoulderYs[getSideIndex(bust, index)] - rise;
+  return smoothstep(ELLIPSE_EDGE.outer, ELLIPSE_EDGE.inner, offsetX * offsetX + offsetY * offsetY);
 }
 
 function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: readonly number[]) {
   const { bins, softPerson, faceDistanceMm } = models;
 
   const lowerFace = createLowerFaceMask(bust).data;
-  const [hairMask, skinMask, clothingMask] = [
-    createPlane(bust),
-    createPlane(bust),
-    createPlane(bust),
-  ];
+  const hairMask = createPlane(bust);
+  const skinMask = createPlane(bust);
+  const clothingMask = createPlane(bust);
   for (let index = 0; index < bins.length; index++) {
     const person = softPerson[index];
-    if (person < 0.01 && lowerFace[index] === 0) continue;
+    if (person < MIN_PERSON_PROBABILITY && lowerFace[index] === 0) continue;
     const isLoose = models.hasLooseHair[getSideIndex(bust, index)];
 
     if (
@@ -131,7 +108,8 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
     const ear = sampleEllipse(EAR_MM, x, y);
     const neck = sampleEllipse(isLoose ? THROAT_MM : NECK_MM, x, y);
     const face =
-      sampleEllipse(FOREHEAD_MM, x, bust.faceY[index]) + smoothstep(3, 0, faceDistanceMm[index]);
+      sampleEllipse(FOREHEAD_MM, x, bust.faceY[index]) +
+      smoothstep(FACE_MARGIN_MM, 0, faceDistanceMm[index]);
     const height = getHeightAboveShoulder(bust, shoulderYs, index);
     const collar =
       smoothstep(COLLAR_HEIGHT_MM[0], COLLAR_HEIGHT_MM[1], height) *
@@ -149,7 +127,7 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
       ? 0
       : HAIR_SUPPRESSION.chest;
     const hairPrior =
-      smoothstep(0, 0.5, person) *
+      smoothstep(HAIR_RAMP.zero, HAIR_RAMP.full, person) *
       (1 - chestSuppression * torso) *
       (1 - HAIR_SUPPRESSION.neck * neck) *
       (1 - HAIR_SUPPRESSION.ear * ear);
@@ -167,9 +145,11 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
       (models.clothing[bin] + UNSEEN.clothing * torso) *
       CLOTHING_PRIOR *
       body *
-      smoothstep(0.2, 0.7, person);
+      smoothstep(CLOTHING_RAMP.zero, CLOTHING_RAMP.full, person);
     const background =
-      (models.background[bin] + UNSEEN.background) * BACKGROUND_PRIOR * smoothstep(1, 0.4, person);
+      (models.background[bin] + UNSEEN.background) *
+      BACKGROUND_PRIOR *
+      smoothstep(BACKGROUND_RAMP.zero, BACKGROUND_RAMP.full, person);
     const total = skin + hair + clothing + background;
     const beard =
       models.hasBeard && faceDistanceMm[index] < evaluateCurve(BEARD_DEPTH_CURVE_MM, y) ? hair : 0;
@@ -205,10 +185,10 @@ export function segmentHair(bust: Bust, skinColor: Rgb): Segmentation {
         (Math.abs(bust.y[index] - EAR_MM.y) > EAR_MM.radiusY ||
           hairMask.data[index] > CERTAIN_PROBABILITY),
     ),
-    1.5,
+    ATTACHMENT_SIGMA_PX,
   ).data;
   for (let index = 0; index < attached.length; index++) {
-    const detached = hairMask.data[index] * smoothstep(0.15, 0, attached[index]);
+    const detached = hairMask.data[index] * smoothstep(FULL_ATTACHMENT, 0, attached[index]);
     hairMask.data[index] -= detached;
     if (detached > 0) (isAboveShoulder(index) ? skinMask : clothingMask).data[index] += detached;
   }

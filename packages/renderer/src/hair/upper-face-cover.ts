@@ -28,6 +28,9 @@ const MAX_COVER_SKIN_LIKELIHOOD = 3e-4;
 /** A colour is skin unless the crown has this many times more of it than the cheeks. */
 const SKIN_PRIOR = 2;
 const MIN_SKIN_LIKELIHOOD = 2e-5;
+const SMOOTHING_SIGMA_PX = 2;
+const SMOOTHING_SIGMA_COLOR = 0.2;
+const COVER_PROBABILITY = { transparent: 0.4, opaque: 0.8 };
 
 /** Eyes and eyelashes have the colour of hair, so the cover ends above them. */
 const EYE_TOP_Y_MM = [33, 40] as const;
@@ -85,12 +88,15 @@ export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
     const crown = crownModel[bins[index]];
     return crown / (crown + SKIN_PRIOR * skinModel[bins[index]] + MIN_SKIN_LIKELIHOOD);
   });
-  const cover = createEdgeAwareBlur(image, 2, 0.2)(posterior);
+  const cover = createEdgeAwareBlur(image, SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_COLOR)(posterior);
   keepHangingPixels(cover, y, foreheadMinYMm);
   const opacity = generatePlane(viewport, (index) => {
     const besideEyes = smoothstep(EYE_OUTER_X_MM[0], EYE_OUTER_X_MM[1], Math.abs(x[index]));
     const aboveEyes = smoothstep(EYE_TOP_Y_MM[0], EYE_TOP_Y_MM[1], y[index]);
-    return smoothstep(0.4, 0.8, cover.data[index]) * lerp(aboveEyes, 1, besideEyes);
+    return (
+      smoothstep(COVER_PROBABILITY.transparent, COVER_PROBABILITY.opaque, cover.data[index]) *
+      lerp(aboveEyes, 1, besideEyes)
+    );
   });
   return resamplePlane(opacity, viewport, grid);
 }

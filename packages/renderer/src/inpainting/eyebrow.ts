@@ -34,6 +34,8 @@ const FLOW_CURVE: Curve = [
 const HAIRS_PER_MM = 1.1;
 const HAIR_LENGTH_MM = 5;
 const STRAND_CONTRAST = 0.22;
+/** Values of the blurred outline. Streaks modulate it, which makes the edge irregular. */
+const EDGE = { empty: 0.01, transparent: 0.05, opaque: 0.9, streakGain: 2 };
 
 /** Draws one eyebrow as streaks of noise, as far as `skin` has erased it. */
 export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: Rgb): void {
@@ -48,13 +50,14 @@ export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: 
   const shape = blurPlane(polygon, EDGE_SIGMA_MM * viewport.head.pixelsPerMm).data;
   const erased = resamplePlane(skin.alpha, skin.grid, viewport).data;
   const alpha = generatePlane(viewport, (index) => {
-    if (shape[index] < 0.01) return 0;
+    if (shape[index] < EDGE.empty) return 0;
     const outward = Math.abs(x.data[index]);
     const across = y.data[index] - evaluateCurve(FLOW_CURVE, outward);
     const streak =
       STRAND_CONTRAST * sampleNoise2D(x.data[index] / HAIR_LENGTH_MM, across * HAIRS_PER_MM);
     const density = clamp(evaluateCurve(DENSITY_CURVE, outward) + streak);
-    return erased[index] * density * smoothstep(0.05, 0.9, shape[index] * (1 + 2 * streak));
+    const coverage = shape[index] * (1 + EDGE.streakGain * streak);
+    return erased[index] * density * smoothstep(EDGE.transparent, EDGE.opaque, coverage);
   });
   compositeImage(
     photo,

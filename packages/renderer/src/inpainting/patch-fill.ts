@@ -16,6 +16,9 @@ const SEARCH_RADII_PX = [16, 5, 1.5];
 const DISPLACEMENT_COST = 2e-6;
 /** Weight in the patch distance of a pixel that is itself synthesized. */
 const SYNTHESIZED_WEIGHT = 0.25;
+/** The patch distance skips every second pixel. */
+const TAP_STRIDE = 2;
+const MIN_COARSE_KNOWN_FRACTION = 0.7;
 const UNMATCHED = -1;
 
 interface Level {
@@ -77,7 +80,7 @@ function computeCost(level: Level, target: number, source: number, maxCost: numb
   const shiftX = (source % image.width) - (target % image.width);
   const shiftY = (source - target - shiftX) / image.width;
   let cost = level.displacementCost * (shiftX * shiftX + shiftY * shiftY);
-  for (let tap = 0; tap < patchOffsets.length && cost < maxCost; tap += 2) {
+  for (let tap = 0; tap < patchOffsets.length && cost < maxCost; tap += TAP_STRIDE) {
     const first = target + patchOffsets[tap];
     const second = source + patchOffsets[tap];
     const difference =
@@ -155,7 +158,7 @@ function synthesizeLevel(image: Image, known: Plane, target: Plane, depth: numbe
     const knownFraction = resizePlane(known, size).data;
     const coarser = synthesizeLevel(
       mapChannels(image, (channel) => resizePlane(channel, size)),
-      generatePlane(size, (index) => (knownFraction[index] > 0.7 ? 1 : 0)),
+      generatePlane(size, (index) => (knownFraction[index] > MIN_COARSE_KNOWN_FRACTION ? 1 : 0)),
       resizePlane(target, size),
       depth + 1,
     );
@@ -176,7 +179,7 @@ function synthesizeLevel(image: Image, known: Plane, target: Plane, depth: numbe
 
 /**
  * Fills the pixels where `target` is 1 with patches of those where `known` is 1, and the
- * remainder smoothly.  The cost is proportional to the area of `target`.
+ * remainder smoothly. The cost is proportional to the area of `target`.
  */
 export function fillPatches(image: Image, known: Plane, target: Plane): Image {
   return synthesizeLevel(fillSmooth(image, known), known, target, 0).image;

@@ -16,6 +16,7 @@ const HIGH_PASS_SIGMA_MM = 1.6;
 const PATCHES_PER_SIDE = 8;
 /** Larger deviations are moles or hairs, whose repetition would be visible. */
 const MAX_DEVIATION = 0.06;
+const BLACK_OFFSET = 0.01;
 
 function readDetail({ photo, head }: Scene, center: Point, size: number): Plane {
   const sigmaPx = HIGH_PASS_SIGMA_MM * head.pixelsPerMm;
@@ -29,7 +30,7 @@ function readDetail({ photo, head }: Scene, center: Point, size: number): Plane 
   const detail = generatePlane({ width: size, height: size }, (_, column, row) => {
     const index = (row + padding) * width + column + padding;
     return clamp(
-      (luminance.data[index] - mean[index]) / (mean[index] + 0.01),
+      (luminance.data[index] - mean[index]) / (mean[index] + BLACK_OFFSET),
       -MAX_DEVIATION,
       MAX_DEVIATION,
     );

@@ -23,6 +23,7 @@ const EYE = {
   edgeWidth: 0.9,
   creaseDepth: 0.8,
   creaseSigma: 0.9,
+  minCreaseWeight: 0.1,
 };
 const getUpperLidY = createSpline([
   [17, 24.6],
@@ -47,6 +48,8 @@ const getCreaseY = createSpline([
 ]);
 
 const NOSE_WING = { x: 12.4, y: -10.6, radiusX: 6.6, radiusY: 7.6, height: 3.6 };
+/** Fractions of the wing's radii. */
+const NOSE_WING_EDGE = { outer: 1.05, inner: 0.5 };
 
 const LIPS = {
   halfWidth: 25.5,
@@ -54,6 +57,10 @@ const LIPS = {
   lowerHeight: 2.2,
   seamDepth: 1.6,
   seamSigma: 0.7,
+  seamFadeFullness: 0.3,
+  upperMargin: 2,
+  profileExponent: 1.35,
+  upperSkewExponent: 1.6,
 };
 const getUpperLipY = createSpline([
   [-5.5, -33.2],
@@ -87,7 +94,7 @@ function getEyeRelief(x: number, y: number): number {
   const crease = creaseWeight * evaluateGaussian(y - getCreaseY(x), EYE.creaseSigma);
   return (
     -EYE.recess * smoothstep(0, EYE.edgeWidth, insideMm) -
-    EYE.creaseDepth * smoothstep(0.1, 1, crease)
+    EYE.creaseDepth * smoothstep(EYE.minCreaseWeight, 1, crease)
   );
 }
 
@@ -98,22 +105,24 @@ function getNoseWingRelief(x: number, y: number): number {
   );
   // The wing merges into the tip on its inner side and ends in a crease on its outer side.
   const outerWeight = smoothstep(-NOSE_WING.radiusX, NOSE_WING.radiusX, x - NOSE_WING.x);
-  return NOSE_WING.height * outerWeight * smoothstep(1.05, 0.5, radius);
+  return (
+    NOSE_WING.height * outerWeight * smoothstep(NOSE_WING_EDGE.outer, NOSE_WING_EDGE.inner, radius)
+  );
 }
 
 /** `fraction` runs from 0 at the seam of the lips to 1 at their border. */
 function getLipProfile(fraction: number): number {
-  return Math.sin(Math.PI * clamp(fraction)) ** 1.35;
+  return Math.sin(Math.PI * clamp(fraction)) ** LIPS.profileExponent;
 }
 
 function getLipRelief(x: number, y: number): number {
   const fullness = Math.max(0, 1 - (x / LIPS.halfWidth) ** 2);
   const seamY = getSeamY(x);
-  const upper =
-    LIPS.upperHeight * getLipProfile(clamp((y - seamY) / (getUpperLipY(x) + 2 - seamY)) ** 1.6);
+  const upperFraction = clamp((y - seamY) / (getUpperLipY(x) + LIPS.upperMargin - seamY));
+  const upper = LIPS.upperHeight * getLipProfile(upperFraction ** LIPS.upperSkewExponent);
   const lower = LIPS.lowerHeight * getLipProfile((y - seamY) / (getLowerLipY(x) - seamY));
   const seam = LIPS.seamDepth * evaluateGaussian(y - seamY, LIPS.seamSigma);
-  return fullness * (upper + lower) - smoothstep(0, 0.3, fullness) * seam;
+  return fullness * (upper + lower) - smoothstep(0, LIPS.seamFadeFullness, fullness) * seam;
 }
 
 /** Returns the height to add to the smoothed face mesh at (x, y). */

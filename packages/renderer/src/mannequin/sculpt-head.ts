@@ -26,6 +26,8 @@ const MESH_RADIUS = 0.88;
 const SMOOTHING_SIGMA_MM = { cheeks: 6, center: 3, nose: 1.6 };
 const CENTER_ELLIPSE_MM = { y: 0, radiusX: 62, radiusY: 85 };
 const NOSE_ELLIPSE_MM = { y: -4, radiusX: 28, radiusY: 32 };
+/** An ellipse has full weight within this fraction of its radii. */
+const ELLIPSE_CORE_RADIUS = 0.55;
 
 const CROWN_OUTLINE_MM = createRange(0, Math.PI / 2, Math.PI / 10).map((polarRad) =>
   getSkullPoint(getSkullDirection(Math.PI / 2, Math.PI / 2 - polarRad)),
@@ -49,7 +51,11 @@ const getOutlineRadius = createSpline([
 ]);
 
 function getEllipseWeight(ellipse: typeof NOSE_ELLIPSE_MM, x: number, y: number): number {
-  return smoothstep(1, 0.55, Math.hypot(x / ellipse.radiusX, (y - ellipse.y) / ellipse.radiusY));
+  return smoothstep(
+    1,
+    ELLIPSE_CORE_RADIUS,
+    Math.hypot(x / ellipse.radiusX, (y - ellipse.y) / ellipse.radiusY),
+  );
 }
 
 /** Returns the head-space z of each pixel at head-space (`x`, `y`), or `FAR_DEPTH` beside the head. */

@@ -17,6 +17,10 @@ const HALF_DIRECTION = new Vector3(0, 0, 1).add(KEY_DIRECTION).normalize();
 
 const INTENSITY = { key: 0.64, fill: 0.12, bounce: 0.08, rim: 0.3, ambient: 0.23, sheen: 0.09 };
 const KEY_WRAP = 0.2;
+const KEY_EXPONENT = 1.4;
+/** Cosines at which the fill light and the bounce light from below begin. */
+const MIN_FILL_COSINE = -0.4;
+const MIN_BOUNCE_COSINE = 0.3;
 const SHEEN_EXPONENT = 22;
 const SHADOW_STRENGTH = 0.48;
 /** Light that enters the clay leaves it about this far away. */
@@ -109,10 +113,10 @@ export function shadeClay(depth: Plane, pixelsPerMm: number, background: Rgb): I
   const normal = new Vector3();
   const light = generatePlane(depth, (index) => {
     computeNormal(depth, index, pixelsPerMm, normal);
-    const key = INTENSITY.key * clamp(lerp(normal.dot(KEY_DIRECTION), 1, KEY_WRAP)) ** 1.4;
+    const key = INTENSITY.key * clamp(lerp(normal.dot(KEY_DIRECTION), 1, KEY_WRAP)) ** KEY_EXPONENT;
     const sheen = INTENSITY.sheen * clamp(normal.dot(HALF_DIRECTION)) ** SHEEN_EXPONENT;
-    const fill = INTENSITY.fill * smoothstep(-0.4, 1, normal.dot(FILL_DIRECTION));
-    const bounce = INTENSITY.bounce * smoothstep(0.3, 1, normal.y);
+    const fill = INTENSITY.fill * smoothstep(MIN_FILL_COSINE, 1, normal.dot(FILL_DIRECTION));
+    const bounce = INTENSITY.bounce * smoothstep(MIN_BOUNCE_COSINE, 1, normal.y);
     const rim = INTENSITY.rim * clamp(normal.dot(RIM_DIRECTION)) ** 2;
     return (
       (key + sheen) * (1 - SHADOW_STRENGTH * shadow[index]) +
