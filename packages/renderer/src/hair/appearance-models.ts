@@ -1,4 +1,4 @@
-/** Learns what hair, skin, clothes and background look like from where each is nearly certain. */
+/** Builds the colour models of hair, skin, clothes and background from seed pixels of each class. */
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";

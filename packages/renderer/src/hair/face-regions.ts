@@ -1,4 +1,4 @@
-/** Masks of the parts of the face that scalp hair is told apart from. */
+/** Outlines and masks of the face and the eyebrows, from their landmarks. */
 import type { Plane } from "../image/plane";
 import { fillPolygon } from "../raster/polygon";
 import { FACE_CONTOUR_INDICES, JAW_CONTOUR_INDICES } from "../scene/face-mesh";
@@ -13,6 +13,11 @@ export const LOWER_BROW_INDICES = [
   [55, 65, 52, 53, 46],
   [285, 295, 282, 283, 276],
 ] as const;
+/** `[left, right]`: the closed outline of each eyebrow. */
+export const BROW_CONTOURS = UPPER_BROW_INDICES.map((upperIndices, sideIndex) => [
+  ...upperIndices,
+  ...LOWER_BROW_INDICES[sideIndex].toReversed(),
+]);
 
 const LEFT_CHEEKBONE_INDICES = [227, 143];
 const RIGHT_CHEEKBONE_INDICES = [372, 447];

@@ -1,4 +1,4 @@
-/** Tells a hat or a headscarf from hair by its edge, its colour and whether it wraps the throat. */
+/** Detects a hat or a headscarf by its edge, its colour and whether it hides the throat. */
 import { getLuminance, type Rgb } from "../image/color";
 import { createRange } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";

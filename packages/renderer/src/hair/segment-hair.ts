@@ -48,8 +48,8 @@ const BEARD_DEPTH_CURVE_MM: Curve = [
 const COLLAR_HEIGHT_MM = [60, 10] as const;
 const TORSO_HEIGHT_MM = [18, -22] as const;
 
-/** Likelihood of a colour that a model has not seen. */
-const UNSEEN = { skin: 4e-6, hair: 8e-6, clothing: 1e-5, background: 4e-6 };
+/** Likelihood of a colour that is absent from a model's samples. */
+const MIN_LIKELIHOOD = { skin: 4e-6, hair: 8e-6, clothing: 1e-5, background: 4e-6 };
 const SKIN_PRIORS = { anywhere: 0.01, ear: 1.5, earUnderHair: 0.4, neck: 1, throat: 6 };
 /** Without loose hair, a dark edge of the cheek or the neck is usually shade. */
 const SHADED_SKIN_PRIOR = 2;
@@ -139,15 +139,16 @@ function computePosteriors(bust: Bust, models: AppearanceModels, shoulderYs: rea
         smoothstep(SHADE_DISTANCE_MM, 0, faceDistanceMm[index]) *
         smoothstep(EAR_MM.y, EAR_MM.y - EAR_MM.radiusY, y);
 
-    const skin = (models.skin[bin] + UNSEEN.skin) * skinPrior + models.shadedSkin[bin] * shade;
-    const hair = (models.hair[bin] + UNSEEN.hair * (1 - torso)) * hairPrior;
+    const skin =
+      (models.skin[bin] + MIN_LIKELIHOOD.skin) * skinPrior + models.shadedSkin[bin] * shade;
+    const hair = (models.hair[bin] + MIN_LIKELIHOOD.hair * (1 - torso)) * hairPrior;
     const clothing =
-      (models.clothing[bin] + UNSEEN.clothing * torso) *
+      (models.clothing[bin] + MIN_LIKELIHOOD.clothing * torso) *
       CLOTHING_PRIOR *
       body *
       smoothstep(CLOTHING_RAMP.zero, CLOTHING_RAMP.full, person);
     const background =
-      (models.background[bin] + UNSEEN.background) *
+      (models.background[bin] + MIN_LIKELIHOOD.background) *
       BACKGROUND_PRIOR *
       smoothstep(BACKGROUND_RAMP.zero, BACKGROUND_RAMP.full, person);
     const total = skin + hair + clothing + background;

@@ -1,5 +1,5 @@
 /** Distance transform by two chamfer passes. Thresholding its result dilates or erodes a mask. */
-import { createPlane, type Plane } from "./plane";
+import { createPlane, generatePlane, type Plane } from "./plane";
 
 /** The distance in a plane that has no selected pixel. */
 const MAX_DISTANCE_PX = 1e4;
@@ -41,4 +41,10 @@ export function computeDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
   propagateDistance(distance, -1);
   for (let index = 0; index < data.length; index++) data[index] /= pixelsPerMm;
   return distance;
+}
+
+/** Returns the distance in millimetres to the nearest pixel at which `mask` is below 0.5. */
+export function computeInsetMm(mask: Plane, pixelsPerMm: number): Plane {
+  const outside = generatePlane(mask, (index) => 1 - mask.data[index]);
+  return computeDistanceMm(outside, pixelsPerMm);
 }

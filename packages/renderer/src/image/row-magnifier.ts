@@ -5,7 +5,8 @@ import type { Plane, Size } from "./plane";
 /** Returns the values of one row. The array is valid until the next call. */
 export type RowReader = (row: number) => Float32Array;
 
-function interpolateRows({ width, data }: Plane, y: number, output: Float32Array): void {
+/** Writes to `output` the values of `plane` at the fractional row index `y`. */
+export function blendAdjacentRows({ width, data }: Plane, y: number, output: Float32Array): void {
   const upperOffset = (y | 0) * width;
   const lowerOffset = (Math.ceil(y) | 0) * width;
   const fraction = y - (y | 0);
@@ -39,7 +40,7 @@ export function createRowMagnifier(plane: Plane, { width, height }: Size): RowRe
   const output = new Float32Array(width);
   return (row) => {
     const y = clamp(((row + 0.5) * plane.height) / height - 0.5, 0, plane.height - 1);
-    interpolateRows(plane, y, coarseRow);
+    blendAdjacentRows(plane, y, coarseRow);
     interpolateColumns(coarseRow, positions, output);
     return output;
   };

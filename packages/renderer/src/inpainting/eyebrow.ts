@@ -1,5 +1,5 @@
 import { Box3 } from "three";
-import { LOWER_BROW_INDICES, UPPER_BROW_INDICES, fillLandmarkPolygon } from "../hair/face-regions";
+import { BROW_CONTOURS, fillLandmarkPolygon } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
@@ -40,7 +40,7 @@ const EDGE = { empty: 0.01, transparent: 0.05, opaque: 0.9, streakGain: 2 };
 /** Draws one eyebrow as streaks of noise, as far as `skin` has erased it. */
 export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: Rgb): void {
   const { head, photo } = scene;
-  const indices = [...UPPER_BROW_INDICES[sideIndex], ...LOWER_BROW_INDICES[sideIndex].toReversed()];
+  const indices = BROW_CONTOURS[sideIndex];
   const bounds = new Box3()
     .setFromPoints(indices.map((index) => head.imagePoints[index]))
     .expandByScalar(MARGIN_MM * head.pixelsPerMm);

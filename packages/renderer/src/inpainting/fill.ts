@@ -5,6 +5,7 @@ import { createImage, type Image } from "../image/image";
 import type { Photo } from "../image/photo";
 import { createPlane, type Plane } from "../image/plane";
 import type { Grid, Region } from "../image/resample";
+import { blendAdjacentRows } from "../image/row-magnifier";
 import { clamp, lerp } from "../math/scalar";
 import { getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
 
@@ -36,17 +37,14 @@ export function mapColumns(grid: Grid, region: Region): Float32Array {
 
 /** Writes the values of `plane` along `photoRow` to `output`, and repeats the last one. */
 export function interpolateRow(
-  { width, height, data }: Plane,
+  plane: Plane,
   { region }: Grid,
   photoRow: number,
   output: Float32Array,
 ): void {
+  const { width, height } = plane;
   const y = clamp(((photoRow + 0.5 - region.top) * height) / region.height - 0.5, 0, height - 1);
-  const upper = Math.floor(y) * width;
-  const lower = Math.ceil(y) * width;
-  const fraction = y - Math.floor(y);
-  for (let column = 0; column < width; column++)
-    output[column] = lerp(data[upper + column], data[lower + column], fraction);
+  blendAdjacentRows(plane, y, output);
   output[width] = output[width - 1];
 }
 

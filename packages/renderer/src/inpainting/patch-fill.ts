@@ -1,5 +1,5 @@
 /** Exemplar-based inpainting: coarse-to-fine PatchMatch (Barnes et al. 2009) with patch voting. */
-import { computeDistanceMm } from "../image/distance";
+import { computeDistanceMm, computeInsetMm } from "../image/distance";
 import { mapChannels, type Image } from "../image/image";
 import { clonePlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
@@ -37,21 +37,19 @@ interface Level {
 
 function createLevel(image: Image, known: Plane, target: Plane, depth: number): Level {
   const { width, height } = image;
-  const holeDistance = computeDistanceMm(
-    generatePlane(known, (index) => 1 - known.data[index]),
-    1,
-  ).data;
-  const targetDistance = computeDistanceMm(target, 1).data;
+  // At 1 pixel per millimetre, distances are in pixels.
+  const holeDistancePx = computeInsetMm(known, 1).data;
+  const targetDistancePx = computeDistanceMm(target, 1).data;
   const isSource = new Uint8Array(width * height);
   const sourceIndices: number[] = [];
   const targetIndices: number[] = [];
   for (let row = PATCH_RADIUS_PX; row < height - PATCH_RADIUS_PX; row++) {
     for (let column = PATCH_RADIUS_PX; column < width - PATCH_RADIUS_PX; column++) {
       const index = row * width + column;
-      if (holeDistance[index] > PATCH_RADIUS_PX) {
+      if (holeDistancePx[index] > PATCH_RADIUS_PX) {
         isSource[index] = 1;
         sourceIndices.push(index);
-      } else if (targetDistance[index] <= PATCH_RADIUS_PX) targetIndices.push(index);
+      } else if (targetDistancePx[index] <= PATCH_RADIUS_PX) targetIndices.push(index);
     }
   }
   const side = 2 * PATCH_RADIUS_PX + 1;

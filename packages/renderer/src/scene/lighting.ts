@@ -34,10 +34,14 @@ const SCLERA_PATCH: Patch = { halfWidthMm: 12, halfHeightMm: 2, stepMm: 0.8 };
 const EYE_PATCH: Patch = { halfWidthMm: 12, halfHeightMm: 6, stepMm: 1.2 };
 const HEAD_PATCH: Patch = { halfWidthMm: 90, halfHeightMm: 108, stepMm: 8 };
 
+/** Tikhonov regularization of the least-squares fit. */
+const RIDGE_WEIGHT = 1e-3;
 const KEY_SLOPE_GAIN = 2;
 const MAX_KEY_SLOPE_X = 1.2;
 const MIN_KEY_SLOPE_UP = 0.58;
 const MAX_KEY_SLOPE_UP = 1;
+/** Toward the right fill light; the left one is its mirror image. */
+const FILL_DIRECTION = { x: 0.75, y: -0.2, z: 0.65 };
 const FILL_INTENSITY = 0.55;
 /** Log ratio of a fill light's intensity per unit of the key light's horizontal slope. */
 const FILL_BIAS_GAIN = 0.7;
@@ -48,6 +52,10 @@ const SKIN_TINT_EXPONENT = 0.3;
 const SCLERA_TINT_EXPONENT = 0.25;
 const WHITE_PER_SCLERA = 2.3;
 const WHITE_PER_SKIN = 1.65;
+/** Luminance ranks that hold lit skin, the sclera without its glint, and the darkest pixels. */
+const SKIN_QUANTILES = [0.5, 0.7] as const;
+const SCLERA_QUANTILES = [0.8, 0.96] as const;
+const BLACK_QUANTILES = [0, 0.01] as const;
 const MAX_EXPOSURE = 1.1;
 const MIN_LINEAR_LEVEL = 1e-4;
 
@@ -78,7 +86,7 @@ function computeVertexNormals(points: readonly Vector3[]): Vector3[] {
 
 function estimateKeyDirection(head: Head, skinSamples: readonly Rgb[]): Vector3 {
   const normals = computeVertexNormals(head.imagePoints);
-  const gramMatrix = new Matrix4().multiplyScalar(1e-3);
+  const gramMatrix = new Matrix4().multiplyScalar(RIDGE_WEIGHT);
   const moments = new Vector4(0, 0, 0, 0);
   BARE_SKIN_INDICES.forEach((landmarkIndex, sampleIndex) => {
     const { x, y, z } = normals[landmarkIndex];
@@ -98,7 +106,7 @@ function estimateKeyDirection(head: Head, skinSamples: readonly Rgb[]): Vector3 
 
 function createFillLight(side: -1 | 1, keyDirection: Vector3): Light {
   return {
-    direction: new Vector3(0.75 * side, -0.2, 0.65).normalize(),
+    direction: new Vector3(FILL_DIRECTION.x * side, FILL_DIRECTION.y, FILL_DIRECTION.z).normalize(),
     intensity: FILL_INTENSITY * Math.exp((side * FILL_BIAS_GAIN * keyDirection.x) / keyDirection.z),
   };
 }
@@ -110,9 +118,9 @@ export function createLights(keyDirection: Vector3): Lighting["lights"] {
 }
 
 export function estimateLighting(photo: Photo, head: Head, skinSamples: readonly Rgb[]): Lighting {
-  const skin = decodeColor(computeTrimmedMean(skinSamples, 0.5, 0.7));
+  const skin = decodeColor(computeTrimmedMean(skinSamples, ...SKIN_QUANTILES));
   const scleraColors = readColors(photo, getEyePositions(head, SCLERA_PATCH));
-  const sclera = decodeColor(computeTrimmedMean(scleraColors, 0.8, 0.96));
+  const sclera = decodeColor(computeTrimmedMean(scleraColors, ...SCLERA_QUANTILES));
   // The sclera bounds the exposure from below, which reduces its dependence on skin tone.
   const exposure = Math.max(
     WHITE_PER_SCLERA * getLuminance(sclera),
@@ -128,6 +136,6 @@ export function estimateLighting(photo: Photo, head: Head, skinSamples: readonly
   return {
     lights: createLights(estimateKeyDirection(head, skinSamples)),
     whiteLevel: scaleRgb(tint, Math.min(MAX_EXPOSURE, exposure) / getLuminance(tint)),
-    blackLevel: decodeColor(computeTrimmedMean(headColors, 0, 0.01)),
+    blackLevel: decodeColor(computeTrimmedMean(headColors, ...BLACK_QUANTILES)),
   };
 }

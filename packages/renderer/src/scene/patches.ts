@@ -25,8 +25,8 @@ export function getPatchPositions(head: Head, center: Point, patch: Patch): Poin
 
 /** Returns the positions of `patch` on both eyes. */
 export function getEyePositions(head: Head, patch: Patch): Point[] {
-  const [left, right] = UPPER_EYELID_INDICES.map((upperIndex, side) => {
-    const center = getMidpoint(head.imagePoints, [upperIndex, LOWER_EYELID_INDICES[side]]);
+  const [left, right] = UPPER_EYELID_INDICES.map((upperIndex, sideIndex) => {
+    const center = getMidpoint(head.imagePoints, [upperIndex, LOWER_EYELID_INDICES[sideIndex]]);
     return getPatchPositions(head, center, patch);
   });
   return left.concat(right);

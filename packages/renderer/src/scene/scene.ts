@@ -9,7 +9,7 @@ import { estimateLighting, readSkinSamples, type Lighting } from "./lighting";
 import { segmentPerson, type PersonMask } from "./person-mask";
 import { estimateBlurSigma, estimateGrainSigma } from "./sensor";
 
-/** What every look needs to know about one photo. A look is drawn into `photo` in place. */
+/** The estimates that all looks share for one photo. A look is drawn into `photo` in place. */
 export interface Scene {
   readonly photo: Photo;
   /** The head in the photo's pixels. */

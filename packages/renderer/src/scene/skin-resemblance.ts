@@ -1,8 +1,8 @@
-/** Tells skin from hair, cloth and backdrop by its luminance and hue. */
+/** Classifies skin against hair, cloth and backdrop by its luminance and hue. */
 import { computeLuminance, getLuminance, type Rgb } from "../image/color";
 import { smoothstep } from "../math/scalar";
 
-/** Returns 1 for an sRGB colour that may be the person's skin, lit or shaded, and 0 otherwise. */
+/** Returns how well an sRGB colour matches the person's skin, lit or shaded, from 0 to 1. */
 export type SkinTest = (red: number, green: number, blue: number) => number;
 
 /** Both are relative to lit skin. Redness is red minus green, over luminance. */

@@ -4,6 +4,7 @@ import { smoothstep } from "../math/scalar";
 
 /** The helix reaches its full radius this many radii from the root. */
 const RAMP_LENGTH_RADII = 2.5;
+const MIN_RAMP_LENGTH_MM = 1e-6;
 /** No strand starts exactly along this direction, so its projection is a valid first normal. */
 const INITIAL_NORMAL = new Vector3(0.8, 0.36, 0.48);
 
@@ -36,7 +37,8 @@ export function applyCoil(
     previous.copy(current);
     distanceMm += stepMm;
 
-    const amplitude = radiusMm * smoothstep(0, RAMP_LENGTH_RADII * radiusMm + 1e-6, distanceMm);
+    const amplitude =
+      radiusMm * smoothstep(0, RAMP_LENGTH_RADII * radiusMm + MIN_RAMP_LENGTH_MM, distanceMm);
     const angle = phaseRad + (2 * Math.PI * distanceMm) / periodMm;
     const normalOffset = amplitude * Math.cos(angle);
     const binormalOffset = amplitude * Math.sin(angle);

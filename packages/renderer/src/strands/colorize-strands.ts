@@ -31,6 +31,8 @@ const GLINT_STRENGTH = 0.3;
 const DIFFUSE_GLINT_STRENGTH = 0.07;
 const LIT_INTENSITY_RANGE = [0.6, 2.2] as const;
 const MIN_ALPHA = 0.002;
+const MIN_DIFFUSE = 1e-9;
+const MIN_COMPONENT = 1e-3;
 const AMBIENT_INTENSITY = 0.03;
 /** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
 const SHADOW_SATURATION = 0.4;
@@ -55,7 +57,7 @@ function encodeRadiance(radiance: number): number {
 /** Returns sRGB triples by diffuse intensity, which equal `color` at intensity 1. */
 function createColorRamp(color: Rgb, litColor: Rgb, blackLevel: Rgb): Float32Array {
   const ramp = new Float32Array(RAMP_STEP_COUNT * 3);
-  const maxAlbedo = Math.max(...color, 1e-3) ** 2;
+  const maxAlbedo = Math.max(...color, MIN_COMPONENT) ** 2;
   color.forEach((component, channelIndex) => {
     const albedo = component ** 2;
     const floor = Math.min(getLuminance(blackLevel), albedo / 2);
@@ -127,7 +129,7 @@ export function colorizeStrands(
     const coverage = pixels[offset + alpha];
     if (coverage < MIN_ALPHA) continue;
     const diffuse = pixels[offset + pigment] + pixels[offset + grey];
-    const greyShare = pixels[offset + grey] / (diffuse + 1e-9);
+    const greyShare = pixels[offset + grey] / (diffuse + MIN_DIFFUSE);
     // Cuticle scales and twists break reflections into glints. The mean of `speckle` is 0.
     const speckle = 4 * random() * random() - 1;
     const intensity = (diffuse / coverage) * diffuseGain * (1 + DIFFUSE_GLINT_STRENGTH * speckle);

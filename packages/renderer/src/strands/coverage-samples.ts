@@ -2,9 +2,12 @@ import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
 const SAMPLE_SPACING_CELLS = 5;
 
+/** Offsets within a sample. Offsets 0 to 2 hold its image-space position. */
+export const SAMPLE_LAYOUT = { area: 3, stride: 4 } as const;
+
 /** Points at regular distances along the strands, each with the area in pixels that it stands for. */
 export interface CoverageSamples {
-  /** x, y, z and area per sample. */
+  /** `SAMPLE_LAYOUT` values per sample. */
   readonly values: Float32Array;
   readonly cellSizePx: number;
 }
@@ -33,7 +36,7 @@ export function sampleCoverage(strands: StrandBuffer, cellSizePx: number): Cover
 
   // Strands shorter than the regular spacing still get one sample for every second vertex.
   const spacing = Math.min(SAMPLE_SPACING_CELLS * cellSizePx, (2 * totalLength) / lengths.length);
-  const values = new Float32Array((Math.ceil(totalLength / spacing) + 1) * 4);
+  const values = new Float32Array((Math.ceil(totalLength / spacing) + 1) * SAMPLE_LAYOUT.stride);
   let offset = 0;
   let distance = 0;
   for (let index = 1; index < lengths.length; index++) {

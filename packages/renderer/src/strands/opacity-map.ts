@@ -1,10 +1,10 @@
 /**
- * Deep opacity map (Yuksel and Keyser 2008): the cumulative strand coverage that one light meets,
+ * Deep opacity map (Yuksel and Keyser 2008): the cumulative strand coverage along one light's rays,
  * in quadratically spaced layers behind the first strand of each cell.
  */
 import { Matrix4, Vector3 } from "three";
 import type { Region } from "../image/resample";
-import type { CoverageSamples } from "./coverage-samples";
+import { SAMPLE_LAYOUT, type CoverageSamples } from "./coverage-samples";
 
 /** The region holds the cells of light space that contain hair. */
 export interface OpacityMap extends Region {
@@ -15,7 +15,10 @@ export interface OpacityMap extends Region {
 }
 
 const LAYER_COUNT = 12;
-const LAYERS_PER_ROOT_CELL = 2;
+/** The layer index is this times the square root of the distance in cells from the first strand. */
+const LAYERS_PER_SQRT_CELL = 2;
+/** Interpolation reads the next layer too, so a position stays below the last one. */
+const MAX_LAYER_POSITION = LAYER_COUNT - 1.001;
 const EMPTY_DEPTH = -1e4;
 
 function createImageToLight(direction: Vector3, cellSizePx: number): Float64Array {
@@ -39,16 +42,17 @@ function transformAxis(
 
 /** Returns one light-space coordinate of each sample, and the whole cells that they span. */
 function projectSamples(values: Float32Array, matrix: Float64Array, axis: number) {
-  const coordinates = new Float32Array(values.length / 4);
+  const { stride } = SAMPLE_LAYOUT;
+  const coordinates = new Float32Array(values.length / stride);
   let min = Infinity;
   let max = -Infinity;
   for (let index = 0; index < coordinates.length; index++) {
     coordinates[index] = transformAxis(
       matrix,
       axis,
-      values[index * 4],
-      values[index * 4 + 1],
-      values[index * 4 + 2],
+      values[index * stride],
+      values[index * stride + 1],
+      values[index * stride + 2],
     );
     if (coordinates[index] < min) min = coordinates[index];
     if (coordinates[index] > max) max = coordinates[index];
@@ -93,12 +97,14 @@ export function createOpacityMap(
   }
 
   const opacities = new Float32Array(frontDepths.length * LAYER_COUNT);
+  const { stride, area } = SAMPLE_LAYOUT;
   const inverseCellArea = 1 / cellSizePx ** 2;
   for (let index = 0; index < depths.length; index++) {
     const distance = frontDepths[cellIndices[index]] - depths[index];
     // A sample counts from the layer after its nearest one, so that it does not shadow itself.
-    const layer = Math.min(LAYER_COUNT - 1, (LAYERS_PER_ROOT_CELL * Math.sqrt(distance) + 1.5) | 0);
-    opacities[cellIndices[index] * LAYER_COUNT + layer] += values[index * 4 + 3] * inverseCellArea;
+    const layer = Math.min(LAYER_COUNT - 1, (LAYERS_PER_SQRT_CELL * Math.sqrt(distance) + 1.5) | 0);
+    opacities[cellIndices[index] * LAYER_COUNT + layer] +=
+      values[index * stride + area] * inverseCellArea;
   }
   accumulateLayers(opacities);
   return { left, top, width, height, imageToLight, frontDepths, opacities };
@@ -113,7 +119,7 @@ export function sampleOpacity(map: OpacityMap, x: number, y: number, z: number):
   const cellIndex = (row | 0) * width + (column | 0);
   const distance = map.frontDepths[cellIndex] - transformAxis(imageToLight, 2, x, y, z);
   if (distance <= 0) return 0;
-  const position = Math.min(LAYER_COUNT - 1.001, LAYERS_PER_ROOT_CELL * Math.sqrt(distance));
+  const position = Math.min(MAX_LAYER_POSITION, LAYERS_PER_SQRT_CELL * Math.sqrt(distance));
   const layer = position | 0;
   const offset = cellIndex * LAYER_COUNT + layer;
   const opacity = opacities[offset];

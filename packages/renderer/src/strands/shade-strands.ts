@@ -31,6 +31,7 @@ const SECONDARY_SHARPNESS = 18;
 const SECONDARY_REFLECTANCE = 1.3;
 /** Share of a vertex's tone that also applies to a grey strand. */
 const GREY_TONE_WEIGHT = 0.6;
+const MIN_SQUARED_LENGTH = 1e-9;
 
 function accumulateLight(
   shading: Float32Array,
@@ -57,7 +58,10 @@ function accumulateLight(
     const tangentY = vertices[next + 1] - vertices[previous + 1];
     const tangentZ = vertices[next + 2] - vertices[previous + 2];
     const inverseLength =
-      1 / Math.sqrt(tangentX * tangentX + tangentY * tangentY + tangentZ * tangentZ + 1e-9);
+      1 /
+      Math.sqrt(
+        tangentX * tangentX + tangentY * tangentY + tangentZ * tangentZ + MIN_SQUARED_LENGTH,
+      );
     const lightCosine = (tangentX * lightX + tangentY * lightY + tangentZ * lightZ) * inverseLength;
     const halfCosine =
       (tangentX * halfX + tangentY * halfY + tangentZ * halfZ) * inverseLength +
@@ -67,14 +71,17 @@ function accumulateLight(
     const normalY = (y - centerY) * (y > centerY ? LOWER_NORMAL_SCALE : 1);
     const normalZ = z - centerZ;
     const inverseRadius =
-      1 / Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + 1e-9);
-    const facing = (normalX * lightX + normalY * lightY + normalZ * lightZ) * inverseRadius;
-    const mirroring =
+      1 / Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + MIN_SQUARED_LENGTH);
+    const normalLightCosine =
+      (normalX * lightX + normalY * lightY + normalZ * lightZ) * inverseRadius;
+    const normalHalfCosine =
       Math.max(0, normalX * halfX + normalY * halfY + normalZ * halfZ) * inverseRadius;
     // The rational falloff has a longer tail than exp(-opacity), which approximates multiple scattering.
     const transmittance = 1 / (1 + extinction * sampleOpacity(opacityMap, x, y, z));
     const irradiance =
-      intensity * transmittance * Math.max(MIN_IRRADIANCE, LIGHT_WRAP + (1 - LIGHT_WRAP) * facing);
+      intensity *
+      transmittance *
+      Math.max(MIN_IRRADIANCE, LIGHT_WRAP + (1 - LIGHT_WRAP) * normalLightCosine);
 
     const primaryCosine = halfCosine + PRIMARY_SHIFT;
     const secondaryCosine = halfCosine + SECONDARY_SHIFT;
@@ -87,9 +94,9 @@ function accumulateLight(
       specularGain *
       irradiance *
       transmittance *
-      mirroring *
-      mirroring *
-      mirroring *
+      normalHalfCosine *
+      normalHalfCosine *
+      normalHalfCosine *
       primary *
       primary;
   }
