@@ -9,6 +9,7 @@ import {
   NATURAL_CHEEKS,
   ROUNDED_CHIN,
   SOUL_PATCH,
+  UPPER_CHIN,
   type ZoneOutline,
 } from "./beard-zones";
 
@@ -29,7 +30,7 @@ export interface BeardStyle {
 }
 
 const MOUSTACHE_ZONE: BeardZone = { outline: MOUSTACHE, density: 1, featherMm: 1.8 };
-const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.7, featherMm: 1.8 };
+const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.8, featherMm: 1.8 };
 const MOUTH_ZONES: readonly BeardZone[] = [
   MOUSTACHE_ZONE,
   SOUL_PATCH_ZONE,
@@ -40,6 +41,9 @@ const NATURAL_ZONES: readonly BeardZone[] = [
   ...MOUTH_ZONES,
   { outline: NATURAL_CHEEKS, density: 1, featherMm: 5.5 },
 ];
+
+/** Everywhere that a beard grows, whether a style keeps it or shaves it. */
+export const NATURAL_GROWTH = { zones: NATURAL_ZONES, necklineMm: 30 };
 
 export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   "beard-light-stubble": {
@@ -61,10 +65,14 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 0,
   },
   "beard-goatee": {
-    zones: [SOUL_PATCH_ZONE, { outline: CHIN, density: 1, featherMm: 4.5 }],
-    strandsPerCm2: 70,
-    lengthMm: { moustache: 6, cheeks: 7, chin: 9 },
-    necklineMm: 14,
+    zones: [
+      SOUL_PATCH_ZONE,
+      { outline: UPPER_CHIN, density: 0.5, featherMm: 3.5 },
+      { outline: CHIN, density: 0.9, featherMm: 2.5 },
+    ],
+    strandsPerCm2: 72,
+    lengthMm: { moustache: 6, cheeks: 6, chin: 7.5 },
+    necklineMm: 18,
   },
   "beard-circle-beard": {
     zones: [...MOUTH_ZONES, { outline: ROUNDED_CHIN, density: 1, featherMm: 2.5 }],
@@ -73,10 +81,14 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 16,
   },
   "beard-chin-strap": {
-    zones: [{ outline: JAW_BAND, density: 1, featherMm: 2.5 }],
-    strandsPerCm2: 78,
-    lengthMm: { moustache: 5, cheeks: 5.5, chin: 5.5 },
-    necklineMm: 14,
+    zones: [
+      { outline: JAW_BAND, density: 0.8, featherMm: 1.6 },
+      // Short, sparse hair grades the trimmed line into the skin.
+      { outline: JAW_BAND, density: 0.7, featherMm: 4.5 },
+    ],
+    strandsPerCm2: 82,
+    lengthMm: { moustache: 3.8, cheeks: 3.8, chin: 4.6 },
+    necklineMm: 17,
   },
   "beard-short-boxed": {
     zones: [...MOUTH_ZONES, { outline: BOXED_CHEEKS, density: 1, featherMm: 3 }],

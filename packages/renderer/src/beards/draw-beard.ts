@@ -2,7 +2,7 @@
 import { Box3 } from "three";
 import { getLuminance, scaleRgb, type Rgb } from "../image/color";
 import { compositeShadow } from "../image/compositor";
-import { multiplyPlanes } from "../image/plane";
+import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { createRandom } from "../math/random";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
@@ -14,10 +14,10 @@ import { drawStrands } from "../strands/draw-strands";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
 import type { BeardAppearance } from "./beard-appearance";
-import type { BeardStyle } from "./beard-styles";
-import { renderBeardDepth } from "./beard-surface";
+import { NATURAL_GROWTH, type BeardStyle } from "./beard-styles";
+import { renderBeardDepth, type BeardChart } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
-import { createDensityMap, renderDensity } from "./density-map";
+import { createDensityMap, renderDensity, type DensityMap } from "./density-map";
 import { scatterFollicles, type Follicle } from "./follicles";
 import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
@@ -45,6 +45,9 @@ const CONTACT_SHADOW_PER_MM = 0.008;
 const DARK_PIGMENT_SKIN_RATIO_RANGE = [1, 0.3] as const;
 const LIGHT_FOLLICLE_WEIGHT = 0.4;
 const TYPICAL_POINT_COUNT = 10;
+/** Share of the follicle shadow that remains where the style is shaved. */
+const SHAVED_FOLLICLE_WEIGHT = 0.45;
+const NATURAL_DENSITY_MAP = createDensityMap(NATURAL_GROWTH);
 
 function createStrandViewport(
   { head, photo }: Scene,
@@ -83,6 +86,14 @@ function getFollicleAbsorption(
   );
 }
 
+function renderFollicleShadow(densityMap: DensityMap, chart: BeardChart): Plane {
+  const kept = renderDensity(densityMap, chart);
+  const natural = renderDensity(NATURAL_DENSITY_MAP, chart);
+  return generatePlane(kept, (index) =>
+    Math.max(kept.data[index], SHAVED_FOLLICLE_WEIGHT * natural.data[index]),
+  );
+}
+
 export function drawBeard(
   scene: Scene,
   target: BeardTarget,
@@ -93,7 +104,7 @@ export function drawBeard(
   const densityMap = createDensityMap(style);
   const writeMask = excludeMouth(target.writeMask, chart.viewport);
   const growthMask = multiplyPlanes(target.growthMask, writeMask);
-  const follicleShadow = multiplyPlanes(renderDensity(densityMap, chart), growthMask);
+  const follicleShadow = multiplyPlanes(renderFollicleShadow(densityMap, chart), growthMask);
   compositeShadow(
     scene.photo,
     chart.viewport,

@@ -105,8 +105,18 @@ interface FacialHairZones {
 export function findFacialHairZones(face: LowerFace): FacialHairZones | undefined {
   const luminance = computeLuminancePlane(face.image);
   const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
-  const [upperLip, chin, jaw] = [UPPER_LIP_WINDOW, CHIN_WINDOW, JAW_WINDOW].map((window) => {
-    const statistics = measureWindow(face, luminance, window);
+  const [lipStatistics, chinStatistics, jawStatistics] = [
+    UPPER_LIP_WINDOW,
+    CHIN_WINDOW,
+    JAW_WINDOW,
+  ].map((window) => measureWindow(face, luminance, window));
+  // A beard that darkens the jaw darkens the chin too, so any further darkness is shadow.
+  const jawLuminance = Math.max(jawStatistics.luminance, chinStatistics.luminance);
+  const [upperLip, chin, jaw] = [
+    lipStatistics,
+    chinStatistics,
+    { ...jawStatistics, luminance: jawLuminance },
+  ].map((statistics) => {
     const textureExcess =
       (statistics.texture - reference.texture) / (reference.texture + TEXTURE_NOISE_FLOOR);
     const darkness = smoothstep(

@@ -34,6 +34,13 @@ const LIP_OVERHANG_MM = 4;
 /** The lower face is a cylinder around this vertical axis, rounded below this point. */
 const JAW_CENTER_MM = { y: -50, z: -25 };
 const CHIN_ROUNDNESS = 1.6;
+/** The cheeks narrow below the ears: inward slope by head-space height. */
+const CHEEK_SLOPE_BY_Y_MM: Curve = [
+  [-75, 0],
+  [-48, 0.36],
+  [-25, 0.28],
+  [10, 0.05],
+];
 /** Hair converges on the chin: sideways slope per millimetre from the midline. */
 const CONVERGENCE_PER_MM = 0.005;
 /** The moustache parts at the philtrum. */
@@ -75,7 +82,8 @@ export function getSkinNormal({ root }: Follicle, target: Vector3): Vector3 {
   return target
     .set(
       root.x,
-      Math.min(0, root.y - JAW_CENTER_MM.y) * CHIN_ROUNDNESS,
+      Math.min(0, root.y - JAW_CENTER_MM.y) * CHIN_ROUNDNESS -
+        Math.abs(root.x) * evaluateCurve(CHEEK_SLOPE_BY_Y_MM, root.y),
       Math.max(0, root.z - JAW_CENTER_MM.z),
     )
     .normalize();

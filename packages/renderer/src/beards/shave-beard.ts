@@ -35,9 +35,10 @@ const MIN_VISIBLE_ALPHA = 0.04;
 const RETENTION_BY_LENGTH_MM: Curve = [
   [1.5, 0.2],
   [4.5, 0.4],
-  [9, 0.8],
+  [8, 0.5],
+  [12, 0.8],
 ];
-const RETENTION_DENSITY_RANGE = [0.5, 1] as const;
+const RETENTION_DENSITY_RANGE = [0.65, 1] as const;
 /** A style of this length on the chin can be drawn over a beard that hides the neck. */
 const MIN_COVERING_LENGTH_MM = 25;
 
@@ -46,7 +47,7 @@ const OUTLINE_SIGMA_MM = 3;
 type LevelRange = readonly [zeroLevel: number, oneLevel: number];
 const NEW_OUTLINE_LEVELS: LevelRange = [0.55, 0.68];
 /** A thick beard is replaced together with the hair that sticks out; stubble keeps its outline. */
-const THICK_BEARD_LEVELS: LevelRange = [0.008, 0.035];
+const THICK_BEARD_LEVELS: LevelRange = [0.04, 0.11];
 const STUBBLE_LEVELS: LevelRange = [0.66, 0.95];
 const MIN_THICK_BEARD_OPACITY = 0.3;
 const NEW_OUTLINE_REACH_BY_V_MM: Curve = [

@@ -1,6 +1,6 @@
 /**
  * Shaved skin by frequency separation. Colour comes from the estimated bare skin, shading from the
- * skin between the hairs where it shows, and detail from the pores and a faint trace of the beard.
+ * skin between the hairs where it shows, and detail from pores, cut hairs and a trace of the beard.
  */
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
@@ -9,6 +9,8 @@ import { readImage } from "../image/photo";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { createSkinTexture, sampleSkinTexture } from "../inpainting/skin-texture";
+import { sampleNoise2D } from "../math/noise";
+import { createRandom } from "../math/random";
 import { clamp, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
@@ -18,6 +20,12 @@ import { blurWithinSkin, type LowerFace } from "./lower-face";
 const DETAIL_SIGMA_MM = 1;
 const PORE_GAIN = 1.2;
 const MAX_TRACE_CONTRAST = 0.05;
+const RANDOM_SEED = 5;
+/** Cut hairs show as dots. `opaqueAreaMm2` is the area of skin that one of them hides. */
+const CUT_HAIR = { countPerMm2: 0.5, opaqueAreaMm2: 0.028 };
+/** Blood and pigment vary over a few millimetres, and absorb more green and blue than red. */
+const MOTTLE_FREQUENCY_PER_MM = 0.22;
+const MOTTLE_AMPLITUDE: Rgb = [0.014, 0.024, 0.026];
 const SHADING_SIGMA_MM = 2;
 /** The skin between dark hairs is this many mean deviations brighter than the local mean. */
 const ENVELOPE_DEVIATION_COUNT = 2.2;
@@ -37,6 +45,10 @@ function separateDetail(scene: Scene, viewport: Viewport): { deviation: Plane; d
   const mean = blurPlane(luminance, DETAIL_SIGMA_MM * viewport.head.pixelsPerMm).data;
   const deviation = createPlane(viewport);
   const detail = createPlane(viewport);
+  const random = createRandom(RANDOM_SEED);
+  const pixelAreaMm2 = viewport.head.pixelsPerMm ** -2;
+  const dotProbability = Math.min(1, CUT_HAIR.countPerMm2 * pixelAreaMm2);
+  const dotContrast = CUT_HAIR.opaqueAreaMm2 / pixelAreaMm2;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
@@ -47,7 +59,8 @@ function separateDetail(scene: Scene, viewport: Viewport): { deviation: Plane; d
         1 +
         PORE_GAIN *
           (sampleSkinTexture(pores, (column * photoScale) | 0, (row * photoScale) | 0) - 1) +
-        trace;
+        trace +
+        dotContrast * (dotProbability - Number(random() < dotProbability));
     }
   }
   return { deviation, detail };
@@ -94,10 +107,17 @@ export function synthesizeShavedSkin(
     beard,
     resamplePlane(deviation, viewport, face.chart.viewport),
   );
+  const frequencyPerPx = MOTTLE_FREQUENCY_PER_MM / face.chart.viewport.head.pixelsPerMm;
+  const mottle = generatePlane(shading, (index, column, row) =>
+    beard.mask.data[index] > 0 ? sampleNoise2D(column * frequencyPerPx, row * frequencyPerPx) : 0,
+  ).data;
   return mapChannels(beard.bareSkin, ({ data }, channelIndex) => {
     const smooth = generatePlane(
       shading,
-      (index) => data[index] * shading.data[index] * SHAVED_SKIN_TINT[channelIndex],
+      (index) =>
+        data[index] *
+        shading.data[index] *
+        (SHAVED_SKIN_TINT[channelIndex] + MOTTLE_AMPLITUDE[channelIndex] * mottle[index]),
     );
     return multiplyPlanes(resamplePlane(smooth, face.chart.viewport, viewport), detail);
   });
