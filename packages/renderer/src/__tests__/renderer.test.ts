@@ -43,6 +43,19 @@ it("returns an upright JPEG without metadata", async () => {
   expect({ format, width, height, exif, icc }).toEqual({ format: "jpeg", width: 280, height: 320 });
 });
 
+it("draws a coloured frame in grey on a greyscale photo", async () => {
+  const greyscale = await sharp(photo).greyscale().toBuffer();
+
+  const result = await renderer.renderLook({
+    photo: greyscale,
+    promptKey: "frame-round",
+    finishId: "honey",
+  });
+
+  const expected = await decodePhoto(await sharp(result).greyscale().png().toBuffer());
+  expect(findChangedPixels(expected, await decodePhoto(result), 3)).toEqual([]);
+});
+
 describe.each([
   ["top left", { left: 112, top: 62, width: 200, height: 250 }],
   ["bottom right", { left: 0, top: 0, width: 208, height: 186 }],

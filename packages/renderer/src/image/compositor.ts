@@ -1,6 +1,6 @@
 /** Every write to the photo. Inputs on a grid coarser than the photo are magnified bilinearly. */
 import { createRandom, sampleNormal } from "../math/random";
-import type { Rgb } from "./color";
+import { computeLuminance, scaleRgb, type Rgb } from "./color";
 import { mapChannels, type Image } from "./image";
 import { BYTES_PER_PIXEL, type Photo } from "./photo";
 import { multiplyPlanes, type Plane } from "./plane";
@@ -62,6 +62,25 @@ export function compositeImage(
   compositeLayer(photo, grid, { color, alpha }, grainSigma);
 }
 
+/** Like `compositeImage`, for one sRGB `color` and without grain. */
+export function compositeColor(photo: Photo, grid: Grid, color: Rgb, alpha: Plane): void {
+  const { left, top, width, height } = grid.region;
+  const readAlphaRow = createRowMagnifier(alpha, grid.region);
+  const [red, green, blue] = scaleRgb(color, 255);
+  const { data } = photo;
+  for (let row = 0; row < height; row++) {
+    const opacities = readAlphaRow(row);
+    for (let column = 0; column < width; column++) {
+      const opacity = opacities[column];
+      if (opacity < MIN_WEIGHT) continue;
+      const offset = ((top + row) * photo.width + left + column) * BYTES_PER_PIXEL;
+      data[offset] += (red - data[offset]) * opacity;
+      data[offset + 1] += (green - data[offset + 1]) * opacity;
+      data[offset + 2] += (blue - data[offset + 2]) * opacity;
+    }
+  }
+}
+
 /** Multiplies each sRGB component of `photo` by `1 - shadow * absorption`. */
 export function compositeShadow(
   photo: Photo,
@@ -83,5 +102,15 @@ export function compositeShadow(
       data[offset + 1] *= 1 - weight * green;
       data[offset + 2] *= 1 - weight * blue;
     }
+  }
+}
+
+/** Replaces each colour of `photo` with its luminance. */
+export function desaturatePhoto({ data }: Photo): void {
+  for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
+    const luminance = computeLuminance(data[offset], data[offset + 1], data[offset + 2]);
+    data[offset] = luminance;
+    data[offset + 1] = luminance;
+    data[offset + 2] = luminance;
   }
 }

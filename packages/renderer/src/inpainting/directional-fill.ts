@@ -24,7 +24,7 @@ const COLOR_TOLERANCE = 0.004;
 /** The total weight of the lines that gives a confidence of 0.5. */
 const HALF_CONFIDENCE_WEIGHT = 0.002;
 
-/** Returns the steps to the first known pixel, or `Infinity` if there is none within reach. */
+/** Returns the steps to the first known pixel, or `maxStepCount` if there is none within reach. */
 function countStepsToKnown(
   { width, height, data }: Plane,
   index: number,
@@ -32,15 +32,15 @@ function countStepsToKnown(
   stepY: number,
   maxStepCount: number,
 ): number {
-  const startColumn = index % width;
-  const startRow = (index / width) | 0;
+  const startX = (index % width) + 0.5;
+  const startY = ((index / width) | 0) + 0.5;
   for (let step = 1; step <= maxStepCount; step++) {
-    const column = startColumn + Math.round(step * stepX);
-    const row = startRow + Math.round(step * stepY);
-    if (column < 0 || row < 0 || column >= width || row >= height) break;
-    if (data[row * width + column] > 0.5) return step;
+    const x = startX + step * stepX;
+    const y = startY + step * stepY;
+    if (x < 0 || y < 0 || x >= width || y >= height) break;
+    if (data[(y | 0) * width + (x | 0)] > 0.5) return step;
   }
-  return Infinity;
+  return maxStepCount;
 }
 
 /** Fills the pixels where `target` is positive along lines of at most `maxLengthPx`. */
@@ -53,29 +53,36 @@ export function fillAlongEdges(
 ): DirectionalFill {
   const image = createImage(source);
   const confidence = createPlane(source);
+  const [red, green, blue] = source.channels.map(({ data }) => data);
+  const maxStepCount = Math.ceil(maxLengthPx) | 0;
   for (let index = 0; index < target.data.length; index++) {
     if (target.data[index] === 0) continue;
     let totalWeight = 0;
+    let redSum = 0;
+    let greenSum = 0;
+    let blueSum = 0;
     for (const { x, y, weight } of directions) {
-      const ahead = countStepsToKnown(known, index, x, y, maxLengthPx);
-      const behind = countStepsToKnown(known, index, -x, -y, maxLengthPx - ahead);
-      if (ahead + behind >= maxLengthPx) continue;
-      const endIndex = index + Math.round(ahead * y) * source.width + Math.round(ahead * x);
-      const startIndex = index + Math.round(-behind * y) * source.width + Math.round(-behind * x);
-      let squaredDistance = 0;
-      for (const { data } of source.channels)
-        squaredDistance += (data[endIndex] - data[startIndex]) ** 2;
-      const quality =
-        (1 - (ahead + behind) / maxLengthPx) / (1 + squaredDistance / COLOR_TOLERANCE);
+      const ahead = countStepsToKnown(known, index, x, y, maxStepCount);
+      const behind = countStepsToKnown(known, index, -x, -y, maxStepCount - ahead);
+      const length = ahead + behind;
+      if (length >= maxStepCount) continue;
+      const end = index + Math.round(ahead * y) * source.width + Math.round(ahead * x);
+      const start = index + Math.round(-behind * y) * source.width + Math.round(-behind * x);
+      const squaredDistance =
+        (red[end] - red[start]) ** 2 +
+        (green[end] - green[start]) ** 2 +
+        (blue[end] - blue[start]) ** 2;
+      const quality = (1 - length / maxLengthPx) / (1 + squaredDistance / COLOR_TOLERANCE);
       const lineWeight = weight * quality * quality;
       totalWeight += lineWeight;
-      for (let channel = 0; channel < 3; channel++) {
-        const { data } = source.channels[channel];
-        const value = lerp(data[startIndex], data[endIndex], behind / (ahead + behind));
-        const mean = image.channels[channel].data;
-        mean[index] = lerp(mean[index], value, lineWeight / totalWeight);
-      }
+      redSum += lineWeight * lerp(red[start], red[end], behind / length);
+      greenSum += lineWeight * lerp(green[start], green[end], behind / length);
+      blueSum += lineWeight * lerp(blue[start], blue[end], behind / length);
     }
+    if (totalWeight === 0) continue;
+    image.channels[0].data[index] = redSum / totalWeight;
+    image.channels[1].data[index] = greenSum / totalWeight;
+    image.channels[2].data[index] = blueSum / totalWeight;
     confidence.data[index] = totalWeight / (totalWeight + HALF_CONFIDENCE_WEIGHT);
   }
   return { image, confidence };

@@ -2,9 +2,8 @@ import { Box3 } from "three";
 import { BROW_CONTOURS, fillLandmarkPolygon } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
-import { compositeImage } from "../image/compositor";
-import { createImage } from "../image/image";
-import { generatePlane } from "../image/plane";
+import { compositeColor } from "../image/compositor";
+import { createPlane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
@@ -35,7 +34,7 @@ const HAIRS_PER_MM = 1.1;
 const HAIR_LENGTH_MM = 5;
 const STRAND_CONTRAST = 0.22;
 /** Values of the blurred outline. Streaks modulate it, which makes the edge irregular. */
-const EDGE = { empty: 0.01, transparent: 0.05, opaque: 0.9, streakGain: 2 };
+const EDGE = { empty: 0.04, transparent: 0.05, opaque: 0.9, streakGain: 2 };
 
 /** Draws one eyebrow as streaks of noise, as far as `skin` has erased it. */
 export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: Rgb): void {
@@ -49,21 +48,17 @@ export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: 
   const polygon = fillLandmarkPolygon(viewport, indices);
   const shape = blurPlane(polygon, EDGE_SIGMA_MM * viewport.head.pixelsPerMm).data;
   const erased = resamplePlane(skin.alpha, skin.grid, viewport).data;
-  const alpha = generatePlane(viewport, (index) => {
-    if (shape[index] < EDGE.empty) return 0;
+  const alpha = createPlane(viewport);
+  for (let index = 0; index < shape.length; index++) {
+    if (shape[index] < EDGE.empty || erased[index] === 0) continue;
     const outward = Math.abs(x.data[index]);
     const across = y.data[index] - evaluateCurve(FLOW_CURVE, outward);
     const streak =
       STRAND_CONTRAST * sampleNoise2D(x.data[index] / HAIR_LENGTH_MM, across * HAIRS_PER_MM);
     const density = clamp(evaluateCurve(DENSITY_CURVE, outward) + streak);
     const coverage = shape[index] * (1 + EDGE.streakGain * streak);
-    return erased[index] * density * smoothstep(EDGE.transparent, EDGE.opaque, coverage);
-  });
-  compositeImage(
-    photo,
-    viewport,
-    createImage(viewport, color),
-    blurPlane(alpha, scene.blurSigmaPx),
-    scene.grainSigma,
-  );
+    alpha.data[index] =
+      erased[index] * density * smoothstep(EDGE.transparent, EDGE.opaque, coverage);
+  }
+  compositeColor(photo, viewport, color, blurPlane(alpha, scene.blurSigmaPx));
 }

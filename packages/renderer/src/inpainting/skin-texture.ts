@@ -1,8 +1,8 @@
 /** Texture synthesis for filled skin: a tile quilted from the high frequencies of the cheeks. */
 import { blurPlane } from "../image/blur";
-import { getLuminance } from "../image/color";
-import { readPhotoColor } from "../image/photo";
-import { createPlane, generatePlane, type Plane, type Point } from "../image/plane";
+import { computeLuminance } from "../image/color";
+import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
+import { createPlane, getPixelIndex, type Plane, type Point } from "../image/plane";
 import { createRandom } from "../math/random";
 import { clamp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
@@ -18,25 +18,39 @@ const PATCHES_PER_SIDE = 8;
 const MAX_DEVIATION = 0.06;
 const BLACK_OFFSET = 0.01;
 
+function readLuminancePatch(photo: Photo, center: Point, size: number): Plane {
+  const patch = createPlane({ width: size, height: size });
+  const { data } = photo;
+  const left = Math.floor(center.x - size / 2);
+  const top = Math.floor(center.y - size / 2);
+  for (let row = 0; row < size; row++) {
+    for (let column = 0; column < size; column++) {
+      const offset = getPixelIndex(photo, left + column, top + row) * BYTES_PER_PIXEL;
+      patch.data[row * size + column] =
+        computeLuminance(data[offset], data[offset + 1], data[offset + 2]) / 255;
+    }
+  }
+  return patch;
+}
+
 function readDetail({ photo, head }: Scene, center: Point, size: number): Plane {
   const sigmaPx = HIGH_PASS_SIGMA_MM * head.pixelsPerMm;
   // Without padding, a gradient would leave a bright and a dark border on the patch.
   const padding = Math.ceil(2 * sigmaPx);
   const width = size + 2 * padding;
-  const luminance = generatePlane({ width, height: width }, (_, column, row) =>
-    getLuminance(readPhotoColor(photo, center.x + column - width / 2, center.y + row - width / 2)),
-  );
+  const luminance = readLuminancePatch(photo, center, width);
   const mean = blurPlane(luminance, sigmaPx).data;
-  const detail = generatePlane({ width: size, height: size }, (_, column, row) => {
-    const index = (row + padding) * width + column + padding;
-    return clamp(
-      (luminance.data[index] - mean[index]) / (mean[index] + BLACK_OFFSET),
-      -MAX_DEVIATION,
-      MAX_DEVIATION,
-    );
-  });
+  const detail = createPlane({ width: size, height: size });
+  for (let row = 0; row < size; row++) {
+    for (let column = 0; column < size; column++) {
+      const index = (row + padding) * width + column + padding;
+      const deviation = (luminance.data[index] - mean[index]) / (mean[index] + BLACK_OFFSET);
+      detail.data[row * size + column] = clamp(deviation, -MAX_DEVIATION, MAX_DEVIATION);
+    }
+  }
   const bias = computeMean(detail.data);
-  return generatePlane(detail, (index) => detail.data[index] - bias);
+  for (let index = 0; index < detail.data.length; index++) detail.data[index] -= bias;
+  return detail;
 }
 
 /** Returns a seamless tile of relative luminance deviations. Call it before the face is edited. */

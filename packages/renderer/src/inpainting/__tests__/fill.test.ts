@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import type { Image } from "../../image/image";
 import { createPlane, generatePlane, samplePlane } from "../../image/plane";
+import { fillAlongEdges } from "../directional-fill";
 import { fillPatches } from "../patch-fill";
 import { fillPlane } from "../smooth-fill";
 
@@ -9,6 +10,8 @@ const hole = generatePlane(SIZE, (_, column, row) =>
   Number(Math.abs(column - 32) < 7 && Math.abs(row - 32) < 12),
 );
 const known = generatePlane(SIZE, (index) => 1 - hole.data[index]);
+const stripes = generatePlane(SIZE, (index, _, row) => known.data[index] * ((row >> 3) % 2));
+const stripedImage: Image = { ...SIZE, channels: [stripes, stripes, stripes] };
 
 describe("fillPlane", () => {
   const ramp = generatePlane(SIZE, (index, column) => (known.data[index] * column) / 64);
@@ -32,11 +35,21 @@ describe("fillPlane", () => {
 
 describe("fillPatches", () => {
   it("continues stripes across a hole", () => {
-    const stripes = generatePlane(SIZE, (index, _, row) => known.data[index] * ((row >> 3) % 2));
-    const image: Image = { ...SIZE, channels: [stripes, stripes, stripes] };
-
-    const [filled] = fillPatches(image, known, hole).channels;
+    const [filled] = fillPatches(stripedImage, known, hole).channels;
 
     expect(samplePlane(filled, 32, 28) - samplePlane(filled, 32, 36)).toBeGreaterThan(0.8);
+  });
+});
+
+describe("fillAlongEdges", () => {
+  it("prefers the direction whose ends have the same colour", () => {
+    const directions = [
+      { x: 1, y: 0, weight: 1 },
+      { x: 0, y: 1, weight: 1 },
+    ];
+
+    const [filled] = fillAlongEdges(stripedImage, known, hole, directions, 40).image.channels;
+
+    expect(samplePlane(filled, 32, 28) - samplePlane(filled, 32, 36)).toBeGreaterThan(0.95);
   });
 });
