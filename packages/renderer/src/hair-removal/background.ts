@@ -18,6 +18,7 @@ import { computeQuantile } from "../math/statistics";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
+import { detectEarring } from "./earrings";
 import { measureAreaMm2, type Subject } from "./subject";
 
 export interface Background extends Fill {
@@ -55,13 +56,13 @@ const MIN_RING_WEIGHT = 0.005;
 
 /** Widths of the replaced margin around the person. */
 const CLUTTERED_MARGIN_MM = 8;
-const PLAIN_MARGIN_MM = { shortHair: 30, longHair: 55 };
+const PLAIN_MARGIN_MM = { shortHair: 40, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
 const FLYAWAY_REACH_MM = [140, 110] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
-const PLAIN_KNOWN_WEIGHT = 0.2;
+const PLAIN_KNOWN_WEIGHT = 0.08;
 /** Detail near the hair is a flyaway, so it is no source of the fill. */
 const NEAR_DETAIL_SIGMA_PX = 0.7;
 const MAX_SOURCE_DETAIL = 0.02;
@@ -145,18 +146,24 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
   const isAnyLong = hasLongHair.includes(true);
   const plainMarginMm = isAnyLong ? PLAIN_MARGIN_MM.longHair : PLAIN_MARGIN_MM.shortHair;
   const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
+  const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
+  const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
   return generatePlane(backdrop, (index) => {
     const plainness = backdrop.plainness.data[index];
     const distanceMm = backdrop.personDistanceMm.data[index];
     const marginMm = lerp(CLUTTERED_MARGIN_MM, plainMarginMm, plainness);
     if (distanceMm > marginMm) return 0;
     const sideIndex = x.data[index] > 0 ? 1 : 0;
-    const aboveLobe = smoothstep(-LOBE_FADE_MM, 0, y.data[index] - ears[sideIndex].bottomYMm);
+    const aboveLobe = smoothstep(
+      -LOBE_FADE_MM,
+      0,
+      y.data[index] - ears[sideIndex].bottomYMm - lobeOffsetMm,
+    );
     const nearLongHair = hasLongHair[sideIndex]
       ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - CLUTTERED_MARGIN_MM)
       : 0;
     const flyaways =
-      plainness *
+      (hasEarrings ? 0 : plainness) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
       smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
     return (

@@ -16,13 +16,15 @@ interface Neckline {
 const CENTER_HEIGHT_MM = 30;
 const AVERAGE_GAP_MM = 12;
 const AVERAGE_DEPTH_MM = 85;
-const STEP_MM = 5;
+const STEP_MM = 7;
 const COLUMNS_MM = createRange(2, 170, STEP_MM);
 const BOTTOM_Y_MM = -230;
 /** A depth of 0 is a turtleneck. */
 const CANDIDATES = { halfWidthMm: createRange(36, 200, 6), depthMm: createRange(0, 260, 13) };
 /** Scores are in square millimetres that agree; priors are per squared millimetre of deviation. */
 const PRIOR_WEIGHTS: Neckline = { halfWidthMm: 0.3, depthMm: 0.015 };
+/** Samples on hair and on the background score less than this. */
+const MIN_SAMPLE_SCORE = 1;
 
 function isInside(
   { halfWidthMm, depthMm }: Neckline,
@@ -44,7 +46,7 @@ function fitNeckline({ bust, skinMask, clothingMask }: Subject, shoulder: Should
       x,
       y,
       score: (sampleSkin(x, y) - sampleClothing(x, y)) * STEP_MM ** 2,
-    })),
+    })).filter(({ score }) => Math.abs(score) > MIN_SAMPLE_SCORE),
   );
   const expected = { halfWidthMm: shoulder.neckXMm + AVERAGE_GAP_MM, depthMm: AVERAGE_DEPTH_MM };
   return maximizeScore(expected, CANDIDATES, (neckline) => {

@@ -39,6 +39,7 @@ export function maximizeScore<Name extends string>(
   let best = initial;
   let bestScore = computeScore(best);
   for (let round = 0; round < ASCENT_ROUND_COUNT; round++) {
+    const previous = best;
     for (const name in candidates) {
       for (const value of candidates[name]) {
         const parameters = { ...best, [name]: value };
@@ -48,6 +49,7 @@ export function maximizeScore<Name extends string>(
         bestScore = score;
       }
     }
+    if (best === previous) break;
   }
   return best;
 }

@@ -1,20 +1,25 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
+import { MathUtils } from "three";
 import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, getLuminance } from "../image/color";
 import { RenderError } from "../render-error";
+import { projectToImage } from "../scene/head";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
 import type { Torso } from "./torso";
 
-const MAX_CLUTTER_AREA_MM2 = 15_000;
-/** With less of them in view, what the background and the clothes look like is unknown. */
+/** Beyond this yaw, the templates of the ears and the neck no longer fit. */
+const MAX_YAW_DEG = 20;
+/** A photo that is cropped below this point shows too little of a haircut. */
+const HAIRLINE_MM = { y: 95, z: 40 };
+
+/** An invented neck in front of invented clutter looks cut out, so its limit is lower. */
+const MAX_CLUTTER_AREA_MM2 = { aroundHead: 15_000, besideRebuiltNeck: 4000 };
+/** With less of it in view, what the background looks like is unknown. */
 const MIN_BACKGROUND_AREA_MM2 = 500;
-const MIN_CLOTHING_AREA_MM2 = 400;
-const MAX_PLAIN_TORSO_AREA_MM2 = 26_000;
-/** Patch synthesis cannot invent a collar, a strap or a bold pattern over a larger area. */
-const MAX_PATTERNED_TORSO_AREA_MM2 = 3000;
-const MAX_PLAIN_CLOTHING_CONTRAST = 0.45;
+/** Over a larger area the neckline is a guess, and hair on the chest is mistaken for clothes. */
+const MAX_TORSO_AREA_MM2 = 2500;
 
 /** `[left, right]`: landmarks on the skin just below the eye. */
 const UNDER_EYE_INDICES = [
@@ -42,6 +47,14 @@ function countHiddenEyes(scene: Scene, hiddenBrowPoints: readonly boolean[][]): 
   }).length;
 }
 
+/** Throws `RenderError` with `hair_not_removable` if the head is turned away or cropped. */
+export function assertHeadInView({ head }: Scene): void {
+  const yawRad = Math.asin(head.headToImage.elements[2] / head.pixelsPerMm);
+  assertAtMost("yawDeg", Math.abs(yawRad) * MathUtils.RAD2DEG, MAX_YAW_DEG);
+  const hairline = projectToImage(head, 0, HAIRLINE_MM.y, HAIRLINE_MM.z);
+  assertAtMost("croppedForeheadMm", Math.ceil(-hairline.y / head.pixelsPerMm), 0);
+}
+
 /** Throws `RenderError` with `hair_not_removable` if a limit is exceeded. */
 export function assertRemovable(
   scene: Scene,
@@ -50,20 +63,16 @@ export function assertRemovable(
   visibleTorso: Torso | undefined,
 ): void {
   assertAtMost("hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
-  assertAtMost("clutterAreaMm2", background.synthesizedAreaMm2, MAX_CLUTTER_AREA_MM2);
+  assertAtMost(
+    "clutterAreaMm2",
+    background.synthesizedAreaMm2,
+    visibleTorso ? MAX_CLUTTER_AREA_MM2.besideRebuiltNeck : MAX_CLUTTER_AREA_MM2.aroundHead,
+  );
   if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
     throw new RenderError(
       "hair_not_removable",
       `backgroundAreaMm2=${Math.round(background.sourceAreaMm2)}; expected at least ${MIN_BACKGROUND_AREA_MM2}`,
     );
   }
-  if (!visibleTorso) return;
-  const isPlain =
-    visibleTorso.clothingAreaMm2 >= MIN_CLOTHING_AREA_MM2 &&
-    visibleTorso.clothingContrast <= MAX_PLAIN_CLOTHING_CONTRAST;
-  assertAtMost(
-    "torsoAreaMm2",
-    visibleTorso.areaMm2,
-    isPlain ? MAX_PLAIN_TORSO_AREA_MM2 : MAX_PATTERNED_TORSO_AREA_MM2,
-  );
+  assertAtMost("torsoAreaMm2", visibleTorso?.areaMm2 ?? 0, MAX_TORSO_AREA_MM2);
 }

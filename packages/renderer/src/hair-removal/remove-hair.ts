@@ -20,7 +20,7 @@ import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
 import { detectHiddenBrowPoints } from "./eyebrows";
 import { computeMatte } from "./matte";
-import { assertRemovable } from "./removability";
+import { assertHeadInView, assertRemovable } from "./removability";
 import { reconstructScalp } from "./scalp";
 import type { Subject } from "./subject";
 import { reconstructTorso } from "./torso";
@@ -47,8 +47,8 @@ const HAIRCUT_HALF_WIDTH_MM = 135;
 const HAIRCUT_TOP_Y_MM = 165;
 const HAIRCUT_BOTTOM_Y_MM = { aboveEars: -70, overEars: -140, overShoulders: -290 };
 
-/** The region in which hair that covers the ears is opaque. */
-const HANGING_HAIR_MM = { halfWidth: 85, topY: 70, bobY: -70 };
+/** The region in which hair that covers the ears is opaque: a column with a round top. */
+const HANGING_HAIR_MM = { halfWidth: 95, crownCenterY: 45, bobY: -70 };
 
 function getSilhouetteRegion(
   scene: Scene,
@@ -76,8 +76,9 @@ function isBehindHaircut(
   xMm: number,
   yMm: number,
 ): boolean {
-  if (!coversEars || Math.abs(xMm) > HANGING_HAIR_MM.halfWidth || yMm > HANGING_HAIR_MM.topY)
-    return false;
+  if (!coversEars) return false;
+  const crownOffsetMm = Math.max(0, yMm - HANGING_HAIR_MM.crownCenterY);
+  if (Math.hypot(xMm, crownOffsetMm) > HANGING_HAIR_MM.halfWidth) return false;
   return coversShoulders || yMm > HANGING_HAIR_MM.bobY;
 }
 
@@ -101,6 +102,7 @@ export function removeHair(
 ): BaldSilhouette {
   if (analysis.isCovered)
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
+  assertHeadInView(scene);
   const { photo } = scene;
   const subject: Subject = { ...analysis, ...fitAnatomy(analysis, scene.skinColor) };
   const { bust } = subject;

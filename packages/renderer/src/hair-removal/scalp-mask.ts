@@ -19,7 +19,8 @@ const MAX_CHEEK_STRAND_INSET_MM = 14;
 /** This close to its outline, the face mesh may enclose background. */
 const LANDMARK_ERROR_MM = 3;
 const MAX_GAP_DISTANCE_MM = 28;
-const MAX_SHADOW_DISTANCE_MM = 16;
+/** Hair that grows away from a visible hairline casts a shorter shadow than hair that hangs. */
+const SHADOW_DISTANCE_MM = { hairline: 7, overhang: 16 };
 /** Brightness relative to lit skin. */
 const MAX_SHADOW_BRIGHTNESS = 0.8;
 export const EYE_MARGIN_MM = [0.5, 4.5] as const;
@@ -58,9 +59,14 @@ function isHole(context: ScalpContext, index: number): boolean {
     hairDistanceMm < MAX_GAP_DISTANCE_MM &&
     (subject.skinMask.data[index] < 0.5 || insetMm[index] < LANDMARK_ERROR_MM);
   if (isForehead) {
+    const isOverhanging =
+      subject.hairlineYMm === undefined || subject.hasLongHair[getSideIndex(bust, index)];
+    const shadowDistanceMm = isOverhanging
+      ? SHADOW_DISTANCE_MM.overhang
+      : SHADOW_DISTANCE_MM.hairline;
     return (
       isStrand ||
-      (hairDistanceMm < MAX_SHADOW_DISTANCE_MM && context.brightness[index] < MAX_SHADOW_BRIGHTNESS)
+      (hairDistanceMm < shadowDistanceMm && context.brightness[index] < MAX_SHADOW_BRIGHTNESS)
     );
   }
   return (

@@ -2,13 +2,11 @@
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
-import type { Image } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
 import type { Fill } from "../inpainting/fill";
 import { fillPatches } from "../inpainting/patch-fill";
 import { fillPlane } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import { MIN_MASK_VALUE, OPAQUE_MASK_VALUE } from "./anatomy";
 import { fillNeck } from "./neck";
@@ -19,10 +17,6 @@ import { cropSubject, measureAreaMm2, type Subject } from "./subject";
 export interface Torso extends Fill {
   /** The area of the body that hair hid. */
   readonly areaMm2: number;
-  /** The area of visible clothes near the hair. */
-  readonly clothingAreaMm2: number;
-  /** Range of the brightness of the nearby clothes, relative to that of the face. */
-  readonly clothingContrast: number;
 }
 
 /** Skin and clothes are copied from within this distance of the hair. */
@@ -30,6 +24,10 @@ const SOURCE_MARGIN_MM = 50;
 
 /** Under a bearded chin, hair in this region is the beard. */
 const THROAT_MM = { halfWidth: 32, minY: -135 };
+/** The photographed throat, with its folds and the jaw's shadow, fades in over these ranges. */
+const KEPT_THROAT_X_MM = [52, 32] as const;
+const KEPT_THROAT_Y_MM = [-175, -140] as const;
+const KEPT_HAIR_DISTANCE_MM = [3, 16] as const;
 const DENSITY_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
 const MARGIN_CURVE_MM: Curve = [
@@ -53,14 +51,13 @@ const BODY_EDGE = { transparent: MIN_MASK_VALUE, opaque: 0.2 };
 const HEAD_EDGE = { transparent: 0.9, opaque: 0.55 };
 /** A pixel is a source of the fill if it lies inside the body and still shows through the fill. */
 const SOURCE = { minBodyValue: 0.97, maxHeadValue: 0.1, maxAlpha: 0.6 };
-const CONTRAST_SAMPLE_STRIDE = 3;
 /** The chin is a weak source, which decides the colour only if none of the neck is visible. */
 const CHIN_SOURCE = { maxYMm: -60, weight: 0.002 };
 
 /** The fitted neckline yields to the visible one only close to it. */
 const NECKLINE_PRIOR_WEIGHT = 0.06;
-const NECKLINE_SIGMA_MM = 2.5;
-const NECKLINE_HALF_RANGE = 0.08;
+const NECKLINE_SIGMA_MM = 5;
+const NECKLINE_HALF_RANGE = 0.05;
 
 function findHole({ skinColor }: Scene, subject: Subject, bareRegion: Plane): Plane {
   const strands = findStrayStrands(subject);
@@ -95,6 +92,15 @@ function extendNeckline(subject: Subject, bareRegion: Plane, visible: Float32Arr
   return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
 }
 
+/** Returns 1 on the middle of the neck where no hair is near, and 0 elsewhere. */
+function sampleVisibleThroat({ bust, hairDistanceMm }: Subject, index: number): number {
+  return (
+    smoothstep(KEPT_THROAT_X_MM[0], KEPT_THROAT_X_MM[1], Math.abs(bust.x[index])) *
+    smoothstep(KEPT_THROAT_Y_MM[0], KEPT_THROAT_Y_MM[1], bust.y[index]) *
+    smoothstep(KEPT_HAIR_DISTANCE_MM[0], KEPT_HAIR_DISTANCE_MM[1], hairDistanceMm.data[index])
+  );
+}
+
 function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
   const { bust, bodyMask, headMask } = subject;
   const { pixelsPerMm } = bust.head;
@@ -112,17 +118,11 @@ function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
     );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
+      (1 - sampleVisibleThroat(subject, index)) *
       smoothstep(BODY_EDGE.transparent, BODY_EDGE.opaque, bodyMask.data[index]) *
       smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, headMask.data[index])
     );
   });
-}
-
-function measureContrast(image: Image, mask: Plane): number {
-  const values = image.channels[1].data.filter(
-    (_, index) => index % CONTRAST_SAMPLE_STRIDE === 0 && mask.data[index] > 0,
-  );
-  return computeQuantile(values, 0.9) - computeQuantile(values, 0.1);
 }
 
 /** Returns undefined if no hair hangs below the ears. */
@@ -170,12 +170,5 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
     for (let index = 0; index < data.length; index++)
       data[index] = lerp(data[index], cloth[index], clothingWeight[index]);
   });
-  return {
-    grid: bust,
-    image,
-    alpha,
-    clothingContrast: measureContrast(bust.image, knownClothing) / scene.skinColor[1],
-    areaMm2: measureAreaMm2(bust, hole),
-    clothingAreaMm2: measureAreaMm2(bust, knownClothing),
-  };
+  return { grid: bust, image, alpha, areaMm2: measureAreaMm2(bust, hole) };
 }
