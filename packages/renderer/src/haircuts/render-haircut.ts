@@ -9,6 +9,7 @@ import { drawHaircut } from "./draw-haircut";
 import { fitHairline } from "./scalp/hairline";
 import { estimateOverheadIntensity } from "./overhead-light";
 import { copyHairlineStrip } from "./scalp/own-hairline";
+import { removeScalpTint } from "./scalp-tint";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
 /** Replaces the person's hair in `scene.photo`. Throws `RenderError` if it cannot be removed. */
@@ -26,7 +27,7 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   drawHaircut(scene, lookId, {
     masks,
     hairline,
-    hairColor: analysis.hairColor,
+    hairColor: removeScalpTint(analysis.hairColor, scene.skinColor),
     curliness: analysis.curliness,
     skullExcessMm: measureSkullExcessMm(analysis.bust),
     overheadIntensity: estimateOverheadIntensity(analysis),

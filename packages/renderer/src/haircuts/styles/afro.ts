@@ -4,7 +4,7 @@ const SCALP: Section = {
   bounds: [],
   segmentCount: 4,
   vellusLengthMm: 5,
-  coils: { countPerGuide: 7, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.8, widthMm: 0.16 },
+  coils: { countPerGuide: 5, radiusMm: 1.25, periodMm: 2.2, spreadMm: 1.8, widthMm: 0.21 },
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
     { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.1 },

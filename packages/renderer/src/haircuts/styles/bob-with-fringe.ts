@@ -108,8 +108,8 @@ const RIGHT_SIDE: Section = {
     { guideCount: 720, attraction: 0.65, variation: 0.28, frizzMm: 1, toneSigma: 0.1 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.22,
+    strandCount: 3,
+    widthMm: 0.29,
     rootSpreadMm: 1.8,
     tipSpreadMm: 1,
     frizzMm: 0.8,
@@ -148,8 +148,8 @@ const FRINGE: Section = {
     { guideCount: 850, attraction: 0.7, variation: 0.35, frizzMm: 0.4, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.24,
+    strandCount: 3,
+    widthMm: 0.32,
     rootSpreadMm: 1.2,
     tipSpreadMm: 0.6,
     frizzMm: 0.3,

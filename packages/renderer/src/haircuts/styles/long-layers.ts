@@ -126,8 +126,8 @@ const RIGHT_SIDE: Section = {
     { guideCount: 740, attraction: 0.78, variation: 0.22, frizzMm: 0.7, toneSigma: 0.08 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.22,
+    strandCount: 3,
+    widthMm: 0.29,
     rootSpreadMm: 1.9,
     tipSpreadMm: 0.9,
     frizzMm: 0.8,

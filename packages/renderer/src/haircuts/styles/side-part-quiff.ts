@@ -16,11 +16,11 @@ const TOP: Section = {
   levels: [
     { guideCount: 45, attraction: 0, variation: 0.7, frizzMm: 2, toneSigma: 0.1 },
     { guideCount: 260, attraction: 0.35, variation: 0.6, frizzMm: 1.8, toneSigma: 0.15 },
-    { guideCount: 2000, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.12 },
+    { guideCount: 1700, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.16,
+    strandCount: 3,
+    widthMm: 0.24,
     rootSpreadMm: 1.3,
     tipSpreadMm: 0.7,
     frizzMm: 0.9,
@@ -125,8 +125,8 @@ const PARTED_SIDE: Section = {
     { guideCount: 650, attraction: 0.4, variation: 0.4, frizzMm: 0.5, toneSigma: 0.14 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.15,
+    strandCount: 3,
+    widthMm: 0.2,
     rootSpreadMm: 1,
     tipSpreadMm: 0.8,
     frizzMm: 0.5,
@@ -174,11 +174,11 @@ const SIDES: Section = {
   flyaways: { count: 150, lengthMm: 5 },
   levels: [
     { guideCount: 200, attraction: 0, variation: 0.7, frizzMm: 0.3, toneSigma: 0.14 },
-    { guideCount: 2200, attraction: 0.3, variation: 0.6, frizzMm: 0.3, toneSigma: 0.22 },
+    { guideCount: 1800, attraction: 0.3, variation: 0.6, frizzMm: 0.3, toneSigma: 0.22 },
   ],
   bundle: {
     strandCount: 3,
-    widthMm: 0.17,
+    widthMm: 0.21,
     rootSpreadMm: 1.4,
     tipSpreadMm: 1,
     frizzMm: 0.8,

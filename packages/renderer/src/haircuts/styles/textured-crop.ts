@@ -12,11 +12,11 @@ const TOP: Section = {
   levels: [
     { guideCount: 45, attraction: 0, variation: 0.65, frizzMm: 2, toneSigma: 0.1 },
     { guideCount: 260, attraction: 0.35, variation: 0.6, frizzMm: 2, toneSigma: 0.13 },
-    { guideCount: 2200, attraction: 0.66, variation: 0.36, frizzMm: 0.9, toneSigma: 0.12 },
+    { guideCount: 1900, attraction: 0.66, variation: 0.36, frizzMm: 0.9, toneSigma: 0.12 },
   ],
   bundle: {
-    strandCount: 4,
-    widthMm: 0.16,
+    strandCount: 3,
+    widthMm: 0.24,
     rootSpreadMm: 1.2,
     tipSpreadMm: 0.7,
     frizzMm: 0.6,
