@@ -9,7 +9,11 @@ export function findChangedPixels(before: Photo, after: Photo, tolerance = 0): P
   const points: Point[] = [];
   const isChanged = (offset: number) =>
     Math.abs(before.data[offset] - after.data[offset]) > tolerance;
-  for (let index = 0; index < before.width * before.height; index++) {
+  const [beforePixels, afterPixels] = [before, after].map(
+    ({ width, height, data }) => new Int32Array(data.buffer, data.byteOffset, width * height),
+  );
+  for (let index = 0; index < beforePixels.length; index++) {
+    if (beforePixels[index] === afterPixels[index]) continue;
     const offset = index * BYTES_PER_PIXEL;
     if (isChanged(offset) || isChanged(offset + 1) || isChanged(offset + 2)) {
       points.push({ x: (index % before.width) + 0.5, y: Math.floor(index / before.width) + 0.5 });

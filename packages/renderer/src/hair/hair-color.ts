@@ -9,6 +9,7 @@ import type { Scene } from "../scene/scene";
 import { readLandmarkColors, type HairSample } from "./hair-samples";
 import {
   desaturateColor,
+  getDehazedLuminance,
   getRelativeLuminance,
   getRelativeSaturation,
   getSaturation,
@@ -96,7 +97,7 @@ const HIGHLIGHT_GAIN = 1.5;
 
 function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
   const neutrality = evaluateCurve(NEUTRALITY_CURVE, getRelativeSaturation(scene, color));
-  return neutrality * evaluateCurve(curve, getRelativeLuminance(scene, color));
+  return neutrality * evaluateCurve(curve, getDehazedLuminance(scene, color));
 }
 
 function readBrowPigment(scene: Scene): Rgb {

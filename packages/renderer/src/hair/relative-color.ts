@@ -9,6 +9,10 @@ const WARMTH_SHARES = { red: 0.4, blue: 0.6 };
 /** Added to the divisor of the saturation, which bounds its noise in shadows. */
 const SHADOW_OFFSET = 0.03;
 const MIN_SKIN_SATURATION = 0.1;
+/** The sRGB black level of a photo with full contrast. Any excess is haze, as from a backlight. */
+const MAX_CLEAR_BLACK_LEVEL = 0.08;
+/** A higher black level means that the head has no dark part, as with white hair and closed eyes. */
+const MAX_HAZE = 0.12;
 
 /** Returns the scene's white without the pink cast that it takes from the skin and the sclera. */
 export function getWhite({ lighting }: Scene): Rgb {
@@ -24,6 +28,13 @@ export function getWhite({ lighting }: Scene): Rgb {
 
 export function getRelativeLuminance(scene: Scene, color: Rgb): number {
   return getLuminance(color) / getLuminance(getWhite(scene));
+}
+
+/** Like `getRelativeLuminance`, less the haze that makes black hair look grey. */
+export function getDehazedLuminance(scene: Scene, color: Rgb): number {
+  const blackLevel = encodeSrgb(getLuminance(scene.lighting.blackLevel));
+  const haze = clamp(blackLevel - MAX_CLEAR_BLACK_LEVEL, 0, MAX_HAZE);
+  return (getLuminance(color) - haze) / (getLuminance(getWhite(scene)) - haze);
 }
 
 export function getSaturation([red, , blue]: Rgb): number {

@@ -17,6 +17,7 @@ import {
 } from "./portraits";
 
 const WHITE: Rgb = [0.78, 0.77, 0.75];
+const HAZY_BLACK: Rgb = [0.3, 0.3, 0.3];
 const BLOND: Rgb = [0.7, 0.58, 0.38];
 
 const analyzePortrait = (...layers: Painter[]) => analyzeHair(createPortrait(layers));
@@ -62,6 +63,12 @@ describe("colour", () => {
 
     expect(hairColor.greyFraction).toBeGreaterThan(0.9);
     expect(getLuminance(hairColor.grey)).toBeGreaterThan(0.7);
+  });
+
+  it("finds no grey in hair that is as dark as the black of a hazy photo", async () => {
+    const { hairColor } = await analyzePortrait(createShortHair(HAZY_BLACK));
+
+    expect(hairColor.greyFraction).toBe(0);
   });
 
   it("gives a bald head the dark colour of its eyebrows", async () => {

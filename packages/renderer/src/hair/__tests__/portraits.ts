@@ -30,6 +30,10 @@ export function paintCoils(color: Rgb, x: number, y: number) {
   return scaleRgb(color, 1 + 0.4 * sampleNoise2D(x / 3, y / 3));
 }
 
+function paintPores(x: number, y: number) {
+  return scaleRgb(SKIN, 1 + 0.02 * sampleNoise2D(x / 2, y / 2));
+}
+
 export function createShortHair(color = BROWN, paint = paintStrands): Painter {
   return (x, y) =>
     y > 36 &&
@@ -67,19 +71,27 @@ const paintBaldPerson: Painter = (x, y) => {
   return (isOnHead || isOnNeck || isInEllipse(outward - 80, y - 2, 12, 28)) && SKIN;
 };
 
+/** The head-space position of each pixel, with the colour of the bald person there. */
+const BALD_PIXELS = Array.from({ length: SIZE.width * SIZE.height }, (_, index) => {
+  const x = ((index % SIZE.width) + 0.5 - SIZE.width / 2) / PIXELS_PER_MM;
+  const y = TOP_Y_MM - (Math.floor(index / SIZE.width) + 0.5) / PIXELS_PER_MM;
+  const color = paintBaldPerson(x, y);
+  return { x, y, baldColor: color === SKIN ? paintPores(x, y) : color };
+});
+
 /** Paints `layers`, topmost first, over a bald person in front of `paintWall`. */
 export function createPortrait(layers: Painter[], paintWall: Painter = () => WALL): Scene {
   const photo = { ...SIZE, data: new Uint8ClampedArray(SIZE.width * SIZE.height * 4).fill(255) };
   const personMask = createPlane(SIZE);
-  const painters = [...layers, paintBaldPerson];
-  for (let index = 0; index < personMask.data.length; index++) {
-    const x = ((index % SIZE.width) + 0.5 - SIZE.width / 2) / PIXELS_PER_MM;
-    const y = TOP_Y_MM - (Math.floor(index / SIZE.width) + 0.5) / PIXELS_PER_MM;
-    const person = painters.reduce<Rgb | false>((color, paint) => color || paint(x, y), false);
-    const pores = person === SKIN ? 1 + 0.02 * sampleNoise2D(x / 2, y / 2) : 1;
-    photo.data.set(scaleRgb(person || paintWall(x, y) || WALL, 255 * pores), index * 4);
+  BALD_PIXELS.forEach(({ x, y, baldColor }, index) => {
+    let person: Rgb | false = false;
+    for (const paint of layers) person ||= paint(x, y);
+    person ||= baldColor;
+    const color = person || paintWall(x, y) || WALL;
+    for (let channel = 0; channel < 3; channel++)
+      photo.data[index * 4 + channel] = 255 * color[channel];
     personMask.data[index] = person ? 1 : 0;
-  }
+  });
   const landmarks = CANONICAL_POINTS.map(({ x, y, z }) => ({
     x: SIZE.width / 2 + x * PIXELS_PER_MM,
     y: (TOP_Y_MM - y) * PIXELS_PER_MM,
