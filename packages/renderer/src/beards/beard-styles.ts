@@ -67,7 +67,7 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   "beard-goatee": {
     zones: [
       SOUL_PATCH_ZONE,
-      { outline: UPPER_CHIN, density: 0.5, featherMm: 3.5 },
+      { outline: UPPER_CHIN, density: 0.5, featherMm: 3 },
       { outline: CHIN, density: 0.9, featherMm: 2.5 },
     ],
     strandsPerCm2: 72,
@@ -88,7 +88,7 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     ],
     strandsPerCm2: 82,
     lengthMm: { moustache: 3.8, cheeks: 3.8, chin: 4.6 },
-    necklineMm: 17,
+    necklineMm: 14,
   },
   "beard-short-boxed": {
     zones: [...MOUTH_ZONES, { outline: BOXED_CHEEKS, density: 1, featherMm: 3 }],

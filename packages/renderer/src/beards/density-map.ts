@@ -12,16 +12,15 @@ export interface DensityMap {
   readonly necklineMm: number;
 }
 
+type GrowthPattern = Pick<BeardStyle, "zones" | "necklineMm">;
+
 const MIN_U_MM = -8;
 const MIN_V_MM = -100;
 const SIZE = { width: 112, height: 145 };
 /** Growth under the jaw starts to thin out at this fraction of `necklineMm`. */
 const NECKLINE_FADE_START = 0.25;
 
-export function createDensityMap({
-  zones,
-  necklineMm,
-}: Pick<BeardStyle, "zones" | "necklineMm">): DensityMap {
+export function createDensityMap({ zones, necklineMm }: GrowthPattern): DensityMap {
   const plane = createPlane(SIZE);
   for (const { outline, density, featherMm } of zones) {
     const polygon = outline.map(([u, v]) => ({ x: u - MIN_U_MM, y: v - MIN_V_MM }));
@@ -31,6 +30,15 @@ export function createDensityMap({
     }
   }
   return { plane, necklineMm };
+}
+
+const densityMapCache = new WeakMap<GrowthPattern, DensityMap>();
+
+/** Memoizes `createDensityMap` by the identity of `pattern`. */
+export function getDensityMap(pattern: GrowthPattern): DensityMap {
+  const map = densityMapCache.get(pattern) ?? createDensityMap(pattern);
+  densityMapCache.set(pattern, map);
+  return map;
 }
 
 /** Returns the density, 0 to 1, at a point of the chart. */

@@ -17,7 +17,7 @@ import type { BeardAppearance } from "./beard-appearance";
 import { NATURAL_GROWTH, type BeardStyle } from "./beard-styles";
 import { renderBeardDepth, type BeardChart } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
-import { createDensityMap, renderDensity, type DensityMap } from "./density-map";
+import { getDensityMap, renderDensity, type DensityMap } from "./density-map";
 import { scatterFollicles, type Follicle } from "./follicles";
 import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
@@ -47,7 +47,6 @@ const LIGHT_FOLLICLE_WEIGHT = 0.4;
 const TYPICAL_POINT_COUNT = 10;
 /** Share of the follicle shadow that remains where the style is shaved. */
 const SHAVED_FOLLICLE_WEIGHT = 0.45;
-const NATURAL_DENSITY_MAP = createDensityMap(NATURAL_GROWTH);
 
 function createStrandViewport(
   { head, photo }: Scene,
@@ -88,7 +87,7 @@ function getFollicleAbsorption(
 
 function renderFollicleShadow(densityMap: DensityMap, chart: BeardChart): Plane {
   const kept = renderDensity(densityMap, chart);
-  const natural = renderDensity(NATURAL_DENSITY_MAP, chart);
+  const natural = renderDensity(getDensityMap(NATURAL_GROWTH), chart);
   return generatePlane(kept, (index) =>
     Math.max(kept.data[index], SHAVED_FOLLICLE_WEIGHT * natural.data[index]),
   );
@@ -101,7 +100,7 @@ export function drawBeard(
   appearance: BeardAppearance,
 ): void {
   const { chart } = target;
-  const densityMap = createDensityMap(style);
+  const densityMap = getDensityMap(style);
   const writeMask = excludeMouth(target.writeMask, chart.viewport);
   const growthMask = multiplyPlanes(target.growthMask, writeMask);
   const follicleShadow = multiplyPlanes(renderFollicleShadow(densityMap, chart), growthMask);

@@ -30,6 +30,8 @@ const THROAT_SAMPLE_WEIGHT = 0.03;
 /** Each range runs from bare skin to certain hair. */
 const TEXTURE_EXCESS_RANGE = [0.04, 0.17] as const;
 const REDNESS_RATIO_RANGE = [0.85, 0.6] as const;
+/** Each range runs to a certain earlobe: redder than the cheek, beside the face, above the mouth. */
+const EARLOBE_RANGES = { rednessRatio: [1, 1.4], distanceMm: [0, 3], v: [-48, -38] } as const;
 const MAX_COLOR_EVIDENCE_DISTANCE_MM = 18;
 const TEXTURE_SIGMA_MM = 1.5;
 const MARGIN_SIGMA_MM = 3;
@@ -76,6 +78,21 @@ function getRedness({ channels: [red, green, blue] }: Image, index: number): num
   return red.data[index] - computeLuminance(red.data[index], green.data[index], blue.data[index]);
 }
 
+function getRednessRatio({ image }: LowerFace, expectedSkin: Image, index: number): number {
+  return getRedness(image, index) / Math.max(1e-3, getRedness(expectedSkin, index));
+}
+
+/** The outline of an earlobe is as rough as hair, and lies within the margin around a beard. */
+function getEarlobeWeight(face: LowerFace, expectedSkin: Image, index: number): number {
+  const { rednessRatio, distanceMm, v } = EARLOBE_RANGES;
+  if (face.chart.v.data[index] <= v[0]) return 0;
+  return (
+    smoothstep(rednessRatio[0], rednessRatio[1], getRednessRatio(face, expectedSkin, index)) *
+    smoothstep(distanceMm[0], distanceMm[1], face.outlineDistanceMm.data[index]) *
+    smoothstep(v[0], v[1], face.chart.v.data[index])
+  );
+}
+
 /** Hair of any colour is rough, and both dark and grey hair hide the redness of the skin. */
 function findHairPixels(
   face: LowerFace,
@@ -88,8 +105,7 @@ function findHairPixels(
   const nearSkin = blurPlane(face.skinMask, MARGIN_SIGMA_MM * pixelsPerMm).data;
   const evidence = generatePlane(zones, (index) => {
     if (zones.data[index] < NEGLIGIBLE_MASK_VALUE) return 0;
-    const rednessRatio =
-      getRedness(face.image, index) / Math.max(1e-3, getRedness(expectedSkin, index));
+    const rednessRatio = getRednessRatio(face, expectedSkin, index);
     const roughness = smoothstep(
       TEXTURE_EXCESS_RANGE[0],
       TEXTURE_EXCESS_RANGE[1],
@@ -109,7 +125,9 @@ function findHairPixels(
   return generatePlane(
     zones,
     (index) =>
-      zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]),
+      zones.data[index] *
+      smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]) *
+      (1 - getEarlobeWeight(face, expectedSkin, index)),
   );
 }
 

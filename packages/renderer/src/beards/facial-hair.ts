@@ -7,6 +7,13 @@ import type { ZoneOutline } from "./beard-zones";
 import { createDensityMap, sampleDensity } from "./density-map";
 import type { LowerFace } from "./lower-face";
 
+interface FacePlanes extends Pick<
+  LowerFace,
+  "image" | "texture" | "redness" | "outlineDistanceMm"
+> {
+  readonly chart: Pick<LowerFace["chart"], "u" | "v" | "jawDistance">;
+}
+
 /** A box on both halves of the chart. */
 interface SampleWindow {
   readonly uMm: readonly [min: number, max: number];
@@ -71,7 +78,7 @@ const MIN_CONFIDENCE = 0.25;
 const COLOR_EVIDENCE_GAIN = 2;
 
 function measureWindow(
-  { chart, texture, redness }: LowerFace,
+  { chart, texture, redness }: FacePlanes,
   luminance: Plane,
   { uMm, vMm }: SampleWindow,
 ): WindowStatistics {
@@ -102,7 +109,7 @@ interface FacialHairZones {
 }
 
 /** Returns undefined for a shaved face. */
-export function findFacialHairZones(face: LowerFace): FacialHairZones | undefined {
+export function findFacialHairZones(face: FacePlanes): FacialHairZones | undefined {
   const luminance = computeLuminancePlane(face.image);
   const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
   const [lipStatistics, chinStatistics, jawStatistics] = [

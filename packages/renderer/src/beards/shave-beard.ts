@@ -23,7 +23,7 @@ import {
   type Viewport,
 } from "../scene/viewport";
 import type { BeardStyle } from "./beard-styles";
-import { createDensityMap, renderDensity } from "./density-map";
+import { getDensityMap, renderDensity } from "./density-map";
 import type { ExistingBeard } from "./existing-beard";
 import type { LowerFace } from "./lower-face";
 import { renderMouthMask } from "./mouth-mask";
@@ -114,7 +114,7 @@ function computeThickBeardExtent(
 
 function computeShavedShare(face: LowerFace, beard: ExistingBeard, style: BeardStyle): Plane {
   const retained = thresholdLevels(
-    renderDensity(createDensityMap(style), face.chart),
+    renderDensity(getDensityMap(style), face.chart),
     RETENTION_DENSITY_RANGE,
   ).data;
   const retention = evaluateCurve(RETENTION_BY_LENGTH_MM, style.lengthMm.chin);

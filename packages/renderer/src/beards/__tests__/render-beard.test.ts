@@ -80,6 +80,15 @@ describe("renderBeard", () => {
     expect(coverage).toEqual(expected);
   });
 
+  it("gives the jaw beside a goatee the faint shadow of shaved follicles", () => {
+    const luminanceRatio =
+      measureLuminance(results["beard-goatee"], JAW_SIDE_INDEX) /
+      measureLuminance(scene, JAW_SIDE_INDEX);
+
+    expect(luminanceRatio).toBeGreaterThan(0.93);
+    expect(luminanceRatio).toBeLessThan(0.99);
+  });
+
   it("is deterministic", async () => {
     const first = results["beard-goatee"];
     const second = await renderOnCopy(scene, "beard-goatee");

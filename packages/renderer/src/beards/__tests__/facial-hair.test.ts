@@ -1,0 +1,37 @@
+import { describe, expect, it } from "vitest";
+import { createPlane, generatePlane } from "../../image/plane";
+import { findFacialHairZones } from "../facial-hair";
+
+/** One pixel each for the cheekbone, upper lip, chin and jaw. */
+const SIZE = { width: 4, height: 1 };
+const JAW_PIXEL_INDEX = 3;
+
+function createRow(values: readonly number[]) {
+  return generatePlane(SIZE, (index) => values[index]);
+}
+
+/** The chin is rough with hair. The jaw is dark, and only slightly rougher than the cheekbone. */
+function measureJawConfidence(chinLuminance: number) {
+  const luminance = createRow([0.6, 0.6, chinLuminance, 0.2]);
+  return findFacialHairZones({
+    chart: {
+      u: createRow([40, 10, 10, 60]),
+      v: createRow([-5, -28, -80, -50]),
+      jawDistance: createPlane(SIZE),
+    },
+    image: { ...SIZE, channels: [luminance, luminance, luminance] },
+    texture: createRow([0.15, 0.15, 0.5, 0.21]),
+    redness: createPlane(SIZE, 1),
+    outlineDistanceMm: createPlane(SIZE, -10),
+  })?.zones.data[JAW_PIXEL_INDEX];
+}
+
+describe("findFacialHairZones", () => {
+  it("classifies a dark jaw beside a dark chin as hair", () => {
+    expect(measureJawConfidence(0.2)).toBeCloseTo(1);
+  });
+
+  it("classifies a dark jaw beside a bright chin as shadow", () => {
+    expect(measureJawConfidence(0.6)).toBeCloseTo(0);
+  });
+});
