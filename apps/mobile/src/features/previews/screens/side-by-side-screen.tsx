@@ -87,7 +87,7 @@ function OptionPhoto({ preview, analysis, imagePath, letter, framing }: OptionPh
         analysis={analysis}
         imagePath={imagePath}
         aspectRatio={PHOTO_ASPECT_RATIO}
-        framing="aligned"
+        framing={framing}
         style={styles.photo}
       >
         <PhotoLabel label={letter} style={styles.letter} />
