@@ -1,5 +1,5 @@
 /** Evidence for a part of a frame across a ray: two sharp edges of opposite sign. */
-import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { createPlane, type Plane } from "../image/plane";
 import { STEP_MM } from "./front-view";
 
 const MAX_DARK_WIDTH_MM = 10;
@@ -17,10 +17,14 @@ const LUMINANCE_OFFSET = 0.1;
 /** Central difference of log luminance along each row. */
 function computeLogGradient(luminance: Plane): Plane {
   const { width, data } = luminance;
-  return generatePlane(luminance, (index, column) => {
-    if (column === 0 || column === width - 1) return 0;
-    return Math.log((data[index + 1] + LUMINANCE_OFFSET) / (data[index - 1] + LUMINANCE_OFFSET));
-  });
+  const gradient = createPlane(luminance);
+  for (let rowOffset = 0; rowOffset < data.length; rowOffset += width) {
+    for (let index = rowOffset + 1; index < rowOffset + width - 1; index++) {
+      const ratio = (data[index + 1] + LUMINANCE_OFFSET) / (data[index - 1] + LUMINANCE_OFFSET);
+      gradient.data[index] = Math.log(ratio);
+    }
+  }
+  return gradient;
 }
 
 function saturateContrast(contrast: number): number {

@@ -5,7 +5,7 @@ import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
 import { computeBandEvidence } from "./band-evidence";
-import { createFrontView, createVerticalRays, sampleStrip, STEP_MM } from "./front-view";
+import { createTracingView, createVerticalRays, sampleStrip, STEP_MM } from "./front-view";
 import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
 
 export interface Bar {
@@ -14,8 +14,12 @@ export interface Bar {
   readonly evidence: number;
 }
 
-const BOUNDS_MM: BoundsMm = { x: [-16, 16], y: [14, 62], z: [45, 75] };
-const STRIP = { rays: createVerticalRays(createRange(-7, 7, 1)), minOffsetMm: -6, maxOffsetMm: 24 };
+const BOUNDS_MM: BoundsMm = { x: [-16, 16], y: [2, 62], z: [45, 75] };
+const STRIP = {
+  rays: createVerticalRays(createRange(-7, 7, 1)),
+  minOffsetMm: -18,
+  maxOffsetMm: 24,
+};
 /** Averaging adjacent rays into this many groups suppresses pores and noise. */
 const RAY_GROUP_COUNT = 5;
 const PATH: PathConstraints = {
@@ -33,7 +37,7 @@ const MIN_SECOND_BAR_EVIDENCE = 0.36;
 
 /** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */
 export function findBars(scene: Scene): Bar[] {
-  const view = createFrontView(scene, BOUNDS_MM);
+  const view = createTracingView(scene, BOUNDS_MM);
   const luminance = sampleStrip(view, view.fineLuminance, STRIP);
   const { width } = luminance;
   const evidence = computeBandEvidence(resizePlane(luminance, { width, height: RAY_GROUP_COUNT }));

@@ -5,8 +5,13 @@ import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
 import { findBars, type Bar } from "./bridge";
 import { createFeatureMasks, type FeatureMasks } from "./feature-masks";
-import { createFrontView, type FrontView } from "./front-view";
-import { selectLowerArc, traceLensOutlines, type LensOutline } from "./lens-outlines";
+import { createFrontView, createTracingView, type FrontView } from "./front-view";
+import {
+  selectLowerArc,
+  traceLensOutlines,
+  traceLowerArcs,
+  type LensOutline,
+} from "./lens-outlines";
 
 export interface Glasses {
   readonly view: FrontView;
@@ -24,6 +29,7 @@ const CERTAIN_BRIDGE_EVIDENCE = 0.42;
 const RIM_EVIDENCE_QUANTILE = 0.3;
 
 const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 66], z: [-30, 60] };
+const CHEEK_BOUNDS_MM: BoundsMm = { x: [-80, 80], y: [-24, 28], z: [45, 60] };
 
 function measureRimEvidence(lenses: readonly LensOutline[]): number {
   return computeQuantile(
@@ -32,10 +38,10 @@ function measureRimEvidence(lenses: readonly LensOutline[]): number {
   );
 }
 
-/** Returns the evidence for rims in the current pixels of `scene`, after `glasses` were erased. */
-export function measureRemainingRims(scene: Scene, glasses: Glasses): number {
-  const view = createFrontView(scene, FRAME_BOUNDS_MM);
-  return measureRimEvidence(traceLensOutlines(view, glasses.features.brows));
+/** Returns the evidence for rims on the cheeks in the current pixels of `scene`. */
+export function measureRemainingRims(scene: Scene): number {
+  const evidence = traceLowerArcs(createTracingView(scene, CHEEK_BOUNDS_MM));
+  return computeQuantile(evidence, RIM_EVIDENCE_QUANTILE);
 }
 
 export function detectGlasses(scene: Scene): Glasses | undefined {

@@ -1,21 +1,17 @@
 /** Masks of the facial features that are as dark and sharp as a frame. */
-import {
-  createFaceMask,
-  fillLandmarkPolygon,
-  LOWER_BROW_INDICES,
-  UPPER_BROW_INDICES,
-} from "../hair/face-regions";
+import { createFaceMask, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
 import { getLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
+import { drawPolygon } from "../raster/polygon";
 import { createSkinTest } from "../scene/skin-resemblance";
 import type { Viewport } from "../scene/viewport";
 import type { FrontView } from "./front-view";
 
 export interface FeatureMasks {
-  /** The openings between the lids, with the lashes. */
+  /** What erasing must keep: the openings between the lids, with the lashes above and below. */
   readonly eyes: Plane;
   readonly eyeDistanceMm: Plane;
   readonly brows: Plane;
@@ -30,6 +26,11 @@ const EYE_CONTOURS = [
   [33, 246, 161, 160, 159, 158, 157, 173, 133, 155, 154, 153, 145, 144, 163, 7],
   [263, 466, 388, 387, 386, 385, 384, 398, 362, 382, 381, 380, 374, 373, 390, 249],
 ];
+/** A rim or a nose pad touches a corner of the eye when the head turns, so corners may be erased. */
+const EYE_CORNER_INDICES = new Set([163, 7, 33, 246, 161, 133, 390, 249, 263, 466, 388, 362]);
+const LASH_CONTOURS = EYE_CONTOURS.map((contour) =>
+  contour.filter((index) => !EYE_CORNER_INDICES.has(index)),
+);
 const BROW_CONTOURS = UPPER_BROW_INDICES.map((upper, side) => [
   ...upper,
   ...LOWER_BROW_INDICES[side].toReversed(),
@@ -39,8 +40,11 @@ const BROW_MARGIN_MM = { full: 1, none: 3.5 };
 const TEXTURE_SAMPLE_STRIDE = 11;
 
 function computeContourDistance(viewport: Viewport, contours: readonly number[][]): Plane {
-  const [left, right] = contours.map((indices) => fillLandmarkPolygon(viewport, indices).data);
-  const union = generatePlane(viewport, (index) => left[index] + right[index]);
+  const union = createPlane(viewport);
+  for (const indices of contours) {
+    const polygon = indices.map((index) => viewport.head.imagePoints[index]);
+    drawPolygon(union, polygon);
+  }
   return computeDistanceMm(union, viewport.head.pixelsPerMm);
 }
 
@@ -49,13 +53,22 @@ export function featherDistance(
   distanceMm: Plane,
   { full, none }: { full: number; none: number },
 ): Plane {
-  return generatePlane(distanceMm, (index) => smoothstep(none, full, distanceMm.data[index]));
+  const { data } = distanceMm;
+  const mask = createPlane(distanceMm);
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] < none) mask.data[index] = smoothstep(none, full, data[index]);
+  }
+  return mask;
 }
 
 function measureSkinResemblance({ image, skinColor }: FrontView): Plane {
   const [red, green, blue] = image.channels.map((channel) => channel.data);
   const testSkin = createSkinTest(skinColor);
-  return generatePlane(image, (index) => testSkin(red[index], green[index], blue[index]));
+  const resemblance = createPlane(image);
+  for (let index = 0; index < red.length; index++) {
+    resemblance.data[index] = testSkin(red[index], green[index], blue[index]);
+  }
+  return resemblance;
 }
 
 function measureTextureContrast(
@@ -70,17 +83,21 @@ function measureTextureContrast(
   return (computeQuantile(differences, 0.5) * viewport.head.pixelsPerMm) / getLuminance(skinColor);
 }
 
+function invertMask(mask: Plane): Plane {
+  const inverse = createPlane(mask);
+  for (let index = 0; index < mask.data.length; index++) inverse.data[index] = 1 - mask.data[index];
+  return inverse;
+}
+
 export function createFeatureMasks(view: FrontView): FeatureMasks {
   const { viewport } = view;
-  const eyeDistanceMm = computeContourDistance(viewport, EYE_CONTOURS);
-  const face = createFaceMask(viewport).data;
-  const outside = generatePlane(viewport, (index) => 1 - face[index]);
+  const face = createFaceMask(viewport);
   return {
-    eyes: featherDistance(eyeDistanceMm, LASH_MARGIN_MM),
-    eyeDistanceMm,
-    textureContrast: measureTextureContrast(view, face),
+    eyes: featherDistance(computeContourDistance(viewport, LASH_CONTOURS), LASH_MARGIN_MM),
+    eyeDistanceMm: computeContourDistance(viewport, EYE_CONTOURS),
+    textureContrast: measureTextureContrast(view, face.data),
     skinResemblance: measureSkinResemblance(view),
     brows: featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM),
-    faceInsetMm: computeDistanceMm(outside, viewport.head.pixelsPerMm),
+    faceInsetMm: computeDistanceMm(invertMask(face), viewport.head.pixelsPerMm),
   };
 }

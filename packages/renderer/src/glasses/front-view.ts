@@ -1,20 +1,26 @@
 /** The photo as seen in frame space, where a person's own glasses lie near the plane z = 0. */
 import { Vector3, type Matrix4 } from "three";
 import { fitFrameCamera } from "../frames/frame-fit";
-import type { Rgb } from "../image/color";
+import { computeLuminance, type Rgb } from "../image/color";
 import { computeLuminancePlane, type Image } from "../image/image";
-import { readImage } from "../image/photo";
+import { BYTES_PER_PIXEL, readImage, type Photo } from "../image/photo";
 import { createPlane, samplePlane, type Plane, type Point } from "../image/plane";
+import { resizePlane, type Region } from "../image/resample";
 import type { Scene } from "../scene/scene";
 import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
 
-export interface FrontView {
+/** What tracing needs of a region of the photo. */
+export interface TracingView {
   readonly viewport: Viewport;
   readonly frameToImage: Matrix4;
+  /** The region of `viewport` at a higher resolution, which resolves wire. */
+  readonly fineLuminance: Plane;
+}
+
+/** Adds the colours, at the resolution of `viewport`. */
+export interface FrontView extends TracingView {
   readonly image: Image;
   readonly luminance: Plane;
-  /** The same region at a resolution that resolves wire. */
-  readonly fineLuminance: Plane;
   readonly skinColor: Rgb;
 }
 
@@ -24,30 +30,46 @@ export interface Ray {
   readonly direction: Point;
 }
 
+/** Rays that are sampled over the same range of offsets. */
 export interface Strip {
   readonly rays: readonly Ray[];
   readonly minOffsetMm: number;
   readonly maxOffsetMm: number;
 }
 
+/** Distance between the samples of a ray. */
 export const STEP_MM = 0.5;
 
-const PIXELS_PER_MM = 1.1;
+const PIXELS_PER_MM = 0.9;
 const FINE_PIXELS_PER_MM = 1.7;
 
-export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
+function readLuminance({ width: photoWidth, data }: Photo, region: Region): Plane {
+  const { left, top, width, height } = region;
+  const luminance = createPlane(region);
+  const output = luminance.data;
+  for (let row = 0; row < height; row++) {
+    let offset = ((top + row) * photoWidth + left) * BYTES_PER_PIXEL;
+    for (let index = row * width; index < (row + 1) * width; index++) {
+      output[index] = computeLuminance(data[offset], data[offset + 1], data[offset + 2]) / 255;
+      offset += BYTES_PER_PIXEL;
+    }
+  }
+  return luminance;
+}
+
+export function createTracingView(scene: Scene, bounds: BoundsMm): TracingView {
   const viewport = createViewport(scene, bounds, PIXELS_PER_MM);
-  const fineImage = readImage(scene.photo, createViewport(scene, bounds, FINE_PIXELS_PER_MM));
-  const image = readImage(scene.photo, viewport);
-  const { frameToImage } = fitFrameCamera(viewport.head);
-  return {
-    viewport,
-    frameToImage,
-    image,
-    luminance: computeLuminancePlane(image),
-    fineLuminance: computeLuminancePlane(fineImage),
-    skinColor: scene.skinColor,
-  };
+  const fineLuminance = resizePlane(
+    readLuminance(scene.photo, viewport.region),
+    createViewport(scene, bounds, FINE_PIXELS_PER_MM),
+  );
+  return { viewport, frameToImage: fitFrameCamera(viewport.head).frameToImage, fineLuminance };
+}
+
+export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
+  const view = createTracingView(scene, bounds);
+  const image = readImage(scene.photo, view.viewport);
+  return { ...view, image, luminance: computeLuminancePlane(image), skinColor: scene.skinColor };
 }
 
 /** Returns upward rays from the line y = 0, so that an offset equals a frame-space y. */
@@ -59,22 +81,25 @@ export function getRayPoint({ origin, direction }: Ray, offsetMm: number): Point
   return { x: origin.x + direction.x * offsetMm, y: origin.y + direction.y * offsetMm };
 }
 
-export function projectFrontPoint(view: FrontView, { x, y }: Point): Vector3 {
+export function projectFrontPoint(view: TracingView, { x, y }: Point): Vector3 {
   return new Vector3(x, y, 0).applyMatrix4(view.frameToImage);
 }
 
-/** Returns the point of the plane z = 0 that appears at the same pixel as the landmark. */
-export function locateLandmark(view: FrontView, landmarkIndex: number): Point {
+/** Returns the point of the plane z = 0 that appears at the same pixel as an image-space point. */
+export function unprojectToFront(view: TracingView, { x, y, z }: Vector3): Point {
   const imageToFrame = view.frameToImage.clone().invert();
-  const { x, y, z } = view.viewport.head.imagePoints[landmarkIndex];
   const far = new Vector3(x, y, z).applyMatrix4(imageToFrame);
   const near = new Vector3(x, y, z + 1).applyMatrix4(imageToFrame);
   return far.lerp(near, far.z / (far.z - near.z));
 }
 
+export function locateLandmark(view: TracingView, landmarkIndex: number): Point {
+  return unprojectToFront(view, view.viewport.head.imagePoints[landmarkIndex]);
+}
+
 /** Samples `plane`, which covers the view: one row per ray, one column per `STEP_MM`. */
 export function sampleStrip(
-  view: FrontView,
+  view: TracingView,
   plane: Plane,
   { rays, minOffsetMm, maxOffsetMm }: Strip,
 ): Plane {

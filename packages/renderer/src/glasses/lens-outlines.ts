@@ -16,8 +16,8 @@ import {
   locateLandmark,
   sampleStrip,
   STEP_MM,
-  type FrontView,
   type Ray,
+  type TracingView,
 } from "./front-view";
 import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
 
@@ -43,12 +43,13 @@ const PATH: PathConstraints = {
 
 /** No lens reaches nearer to the midline, or farther from it. */
 const LENS_X_RANGE_MM = [3, 70] as const;
-const EYE_MARGIN_MM = { x: 4, y: 1.5 };
+const EYE_MARGIN_MM = { x: 1, y: 1.5 };
 const EYE_PENALTY = 0.3;
 const BROW_DISCOUNT = 0.2;
 const MIRROR_OFFSETS_X_MM = createRange(-5, 5, 0.5);
 const MIRROR_OFFSETS_Y_MM = createRange(-1.5, 1.5, 0.5);
 const ASYMMETRY_COST_PER_SQUARE_MM = 0.02;
+const MAX_ASYMMETRY_MM = 5;
 
 const ANGLES = Array.from({ length: RAY_COUNT }, (_, index) => (2 * Math.PI * index) / RAY_COUNT);
 
@@ -61,12 +62,21 @@ function createRays(sign: number): Ray[] {
 
 const RAYS_BY_SIDE = [createRays(-1), createRays(1)];
 
+/** For each offset of the frame from the face's midline, the shift of each ray in columns. */
+const MIRROR_SHIFT_CANDIDATES = MIRROR_OFFSETS_X_MM.flatMap((x) =>
+  MIRROR_OFFSETS_Y_MM.map((y) =>
+    ANGLES.map((angle) => ((x / ASPECT_RATIO) * Math.cos(angle) + y * Math.sin(angle)) / STEP_MM),
+  ),
+);
+/** The two rims shift in opposite directions, so their lag is twice the shift. */
+const MAX_LAG = Math.ceil(2 * Math.max(...MIRROR_SHIFT_CANDIDATES.flat()));
+
 function getPolarPoint(side: number, column: number, row: number): Point {
   return getRayPoint(RAYS_BY_SIDE[side][row], MIN_RADIUS_MM + column * STEP_MM);
 }
 
 /** Band evidence, with a penalty on the eye, whose lashes look like a rim. */
-function computeRimEvidence(view: FrontView, brows: Plane, side: number): Plane {
+function computeRimEvidence(view: TracingView, brows: Plane, side: number): Plane {
   const strip = {
     rays: RAYS_BY_SIDE[side],
     minOffsetMm: MIN_RADIUS_MM,
@@ -96,33 +106,35 @@ function computeRimEvidence(view: FrontView, brows: Plane, side: number): Plane 
   });
 }
 
-function correlateRows(left: Plane, right: Plane, shifts: readonly number[]): number {
+/** Correlates `row` of `left` with the same row of `right`, read `lag` columns farther out. */
+function correlateRow(left: Plane, right: Plane, row: number, lag: number): number {
   const { width } = left;
+  const endIndex = row * width + Math.min(width, width - lag);
   let sum = 0;
-  for (let row = 0; row < RAY_COUNT; row++) {
-    const shift = Math.round(2 * shifts[row]);
-    for (let column = Math.max(0, -shift); column < Math.min(width, width - shift); column++) {
-      const leftValue = left.data[row * width + column];
-      const product = leftValue * right.data[row * width + column + shift];
-      if (leftValue > 0 && product > 0) sum += product * product;
-    }
+  for (let index = row * width + Math.max(0, -lag); index < endIndex; index++) {
+    const product = left.data[index] * right.data[index + lag];
+    if (left.data[index] > 0 && product > 0) sum += product * product;
   }
   return sum;
 }
 
 /** Returns, per ray, the columns by which the right rim lies outside the mean of the two rims. */
 function findMirrorShifts(left: Plane, right: Plane): number[] {
-  const candidates = MIRROR_OFFSETS_X_MM.flatMap((x) =>
-    MIRROR_OFFSETS_Y_MM.map((y) =>
-      ANGLES.map((angle) => ((x / ASPECT_RATIO) * Math.cos(angle) + y * Math.sin(angle)) / STEP_MM),
+  const { width, data } = generatePlane(
+    { width: 2 * MAX_LAG + 1, height: RAY_COUNT },
+    (_, column, row) => correlateRow(left, right, row, column - MAX_LAG),
+  );
+  const correlations = MIRROR_SHIFT_CANDIDATES.map((shifts) =>
+    shifts.reduce(
+      (sum, shift, row) => sum + data[row * width + MAX_LAG + Math.round(2 * shift)],
+      0,
     ),
   );
-  const correlations = candidates.map((shifts) => correlateRows(left, right, shifts));
-  return candidates[correlations.indexOf(Math.max(...correlations))];
+  return MIRROR_SHIFT_CANDIDATES[correlations.indexOf(Math.max(...correlations))];
 }
 
 /** Returns the left and the right outline. A bare face gives outlines with low evidence. */
-export function traceLensOutlines(view: FrontView, brows: Plane): LensOutline[] {
+export function traceLensOutlines(view: TracingView, brows: Plane): LensOutline[] {
   const [left, right] = [0, 1].map((side) => computeRimEvidence(view, brows, side));
   const shifts = findMirrorShifts(left, right);
   const jointEvidence = generatePlane(left, (_, column, row) => {
@@ -135,6 +147,7 @@ export function traceLensOutlines(view: FrontView, brows: Plane): LensOutline[] 
     const scores = generatePlane(evidence, (index, column, row) => {
       const expectedColumn = jointColumns[row] + (side === 0 ? -shifts[row] : shifts[row]);
       const deviationMm = (column - expectedColumn) * STEP_MM;
+      if (Math.abs(deviationMm) > MAX_ASYMMETRY_MM) return -Infinity;
       return evidence.data[index] - ASYMMETRY_COST_PER_SQUARE_MM * deviationMm * deviationMm;
     });
     const columns = findSmoothPath(scores, PATH);
@@ -145,10 +158,28 @@ export function traceLensOutlines(view: FrontView, brows: Plane): LensOutline[] 
   });
 }
 
-/** The part of an outline that lies on the cheek, as fractions of the full turn. */
+/** The parts of an outline above the eye and on the cheek, as fractions of the full turn. */
+const UPPER_ARC = { start: 0.17, end: 0.36 };
 const LOWER_ARC = { start: 0.55, end: 0.92 };
 
 /** Selects from `values`, which are evenly spaced around an outline, those on the cheek. */
 export function selectLowerArc<Value>(values: readonly Value[]): Value[] {
   return values.slice(LOWER_ARC.start * values.length, LOWER_ARC.end * values.length);
+}
+/** Like `selectLowerArc`, for the values above the eye. */
+export function selectUpperArc<Value>(values: readonly Value[]): Value[] {
+  return values.slice(UPPER_ARC.start * values.length, UPPER_ARC.end * values.length);
+}
+
+/** Traces only the cheek arc of each rim, and returns the evidence along both. */
+export function traceLowerArcs(view: TracingView): number[] {
+  return RAYS_BY_SIDE.flatMap((rays) => {
+    const strip = {
+      rays: selectLowerArc(rays),
+      minOffsetMm: MIN_RADIUS_MM,
+      maxOffsetMm: MAX_RADIUS_MM,
+    };
+    const evidence = computeBandEvidence(sampleStrip(view, view.fineLuminance, strip));
+    return readPathValues(evidence, findSmoothPath(evidence, { ...PATH, isClosed: false }));
+  });
 }

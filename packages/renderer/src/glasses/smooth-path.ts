@@ -17,7 +17,10 @@ export interface PathConstraints {
 /** A closed path runs this share of a lap beyond each end, which makes the two ends agree. */
 const OVERLAP_FRACTION = 0.25;
 
-/** Returns the column in each row of the path with the highest score less its costs. */
+/**
+ * Returns the column in each row of the path with the highest score less its costs. A score of
+ * `-Infinity` excludes its pixel from the search.
+ */
 export function findSmoothPath(
   { width, height, data }: Plane,
   constraints: PathConstraints,
@@ -35,26 +38,24 @@ export function findSmoothPath(
     const rowOffset = ((step - overlap + height) % height) * width;
     nextTotals.fill(-Infinity);
     for (let column = 0; column < width; column++) {
-      for (
-        let slope = Math.max(-maxSlope, column - width + 1);
-        slope <= Math.min(maxSlope, column);
-        slope++
-      ) {
+      const score = data[rowOffset + column];
+      if (score === -Infinity) continue;
+      const firstSlope = Math.max(-maxSlope, column - width + 1);
+      const lastSlope = Math.min(maxSlope, column);
+      for (let slope = firstSlope; slope <= lastSlope; slope++) {
         const straightState = (column - slope) * slopeCount + maxSlope + slope;
         let bestTotal = -Infinity;
         let bestBend = 0;
-        for (
-          let bend = Math.max(-maxBend, -maxSlope - slope);
-          bend <= Math.min(maxBend, maxSlope - slope);
-          bend++
-        ) {
+        const firstBend = Math.max(-maxBend, -maxSlope - slope);
+        const lastBend = Math.min(maxBend, maxSlope - slope);
+        for (let bend = firstBend; bend <= lastBend; bend++) {
           const total = totals[straightState + bend] - bendCost * bend * bend;
           if (total <= bestTotal) continue;
           bestTotal = total;
           bestBend = bend;
         }
         const state = column * slopeCount + maxSlope + slope;
-        nextTotals[state] = bestTotal + data[rowOffset + column] - slopeCost * slope * slope;
+        nextTotals[state] = bestTotal + score - slopeCost * slope * slope;
         predecessors[step * stateCount + state] = straightState + bestBend;
       }
     }

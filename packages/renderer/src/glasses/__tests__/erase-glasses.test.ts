@@ -1,6 +1,7 @@
+import { Matrix4 } from "three";
 import { expect, it } from "vitest";
 import { paintRectangle } from "../../../test/painting";
-import { findChangedPixels } from "../../../test/pixels";
+import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
 import {
   cloneScene,
   createScene,
@@ -10,9 +11,21 @@ import {
 } from "../../../test/scenes";
 import { renderFrame } from "../../frames/render-frame";
 import { compositeImage } from "../../image/compositor";
+import { BYTES_PER_PIXEL, readPhotoColor } from "../../image/photo";
+import { createPlane, getPixelIndex } from "../../image/plane";
+import { createRange } from "../../math/scalar";
+import {
+  LOWER_EYELID_INDICES,
+  OUTER_EYE_CORNER_INDICES,
+  UPPER_EYELID_INDICES,
+} from "../../scene/face-mesh";
+import { getMidpoint, transformHead } from "../../scene/head";
 import { copyGlasses } from "../copy-glasses";
+import { assertEyesUncovered } from "../covered-eyes";
 import { detectGlasses } from "../detect-glasses";
 import { eraseGlasses } from "../erase-glasses";
+import { eraseMask } from "../erase-mask";
+import { createLensMask } from "../frame-mask";
 
 const bareFace = await createScene(openBareFacePhoto(640));
 
@@ -20,6 +33,35 @@ function createWearer(lookId) {
   const wearer = cloneScene(bareFace);
   renderFrame(wearer, lookId);
   return createScene(openScenePhoto(wearer));
+}
+
+/** Draws black glasses on `scene`, displaced to the image's right and downward. */
+function drawDisplacedFrame(scene, lookId, { rightMm = 0, downMm = 0 }) {
+  const { head } = scene;
+  const translation = new Matrix4().makeTranslation(
+    rightMm * head.pixelsPerMm,
+    downMm * head.pixelsPerMm,
+    0,
+  );
+  renderFrame({ ...scene, head: transformHead(head, translation) }, lookId, "black");
+}
+
+/** Adds green light to a square of `scene.photo` around the image position `center`. */
+function addGreenGlare({ photo, head }, center, halfSizeMm) {
+  const halfSizePx = Math.round(halfSizeMm * head.pixelsPerMm);
+  const offsets = createRange(-halfSizePx, halfSizePx, 1);
+  for (const y of offsets) {
+    for (const x of offsets) {
+      photo.data[getPixelIndex(photo, center.x + x, center.y + y) * BYTES_PER_PIXEL + 1] += 80;
+    }
+  }
+}
+
+function matchRefusal(cause) {
+  return expect.objectContaining({
+    code: "glasses_detected",
+    message: expect.stringContaining(cause),
+  });
 }
 
 it("leaves a bare face unchanged", () => {
@@ -53,12 +95,72 @@ it.each(["frame-wayfarer", "frame-round", "frame-oval"])(
   },
 );
 
-it("refuses sunglasses with glasses_detected", async () => {
+it("refuses sunglasses", async () => {
   const scene = await createWearer("frame-wayfarer");
   paintRectangle(scene, { x: [-66, -14], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
   paintRectangle(scene, { x: [14, 66], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
 
-  expect(() => eraseGlasses(scene)).toThrow(expect.objectContaining({ code: "glasses_detected" }));
+  expect(() => eraseGlasses(scene)).toThrow(matchRefusal("tinted"));
+});
+
+it.each([10, 18])("refuses a frame that has slipped %i mm onto the eyes", (downMm) => {
+  const scene = cloneScene(bareFace);
+  drawDisplacedFrame(scene, "frame-wayfarer", { downMm });
+
+  expect(() => eraseGlasses(scene)).toThrow(matchRefusal("slipped"));
+});
+
+it("refuses a frame mask that covers the eyes", () => {
+  const scene = cloneScene(bareFace);
+  renderFrame(scene, "frame-wayfarer");
+  const glasses = detectGlasses(scene);
+
+  expect(() => assertEyesUncovered(glasses, createLensMask(glasses))).toThrow(
+    matchRefusal("eyeCoverage"),
+  );
+});
+
+it("refuses a photo in which a second pair of rims remains after erasing", () => {
+  const scene = cloneScene(bareFace);
+  drawDisplacedFrame(scene, "frame-rectangle", { downMm: -3 });
+  drawDisplacedFrame(scene, "frame-oversized", { downMm: 2 });
+
+  expect(() => eraseGlasses(scene)).toThrow(matchRefusal("rimEvidence"));
+});
+
+it.each([
+  ["erases a rim on the outer corner of an eye", OUTER_EYE_CORNER_INDICES[1], false],
+  ["keeps the lashes even under the mask", UPPER_EYELID_INDICES[1], true],
+])("%s", (_, landmarkIndex, isKept) => {
+  const scene = cloneScene(bareFace);
+  renderFrame(scene, "frame-wayfarer");
+  const glasses = detectGlasses(scene);
+  const { viewport } = glasses.view;
+  const mask = createPlane(viewport);
+  const maskPoint = viewport.head.imagePoints[landmarkIndex];
+  mask.data[getPixelIndex(mask, maskPoint.x, maskPoint.y)] = 1;
+  const { x, y } = scene.head.imagePoints[landmarkIndex];
+  scene.photo.data.set([0, 0, 255], getPixelIndex(scene.photo, x, y) * BYTES_PER_PIXEL);
+
+  eraseMask(scene, glasses, mask);
+
+  const [red, , blue] = readPhotoColor(scene.photo, x, y);
+  expect(blue > red).toBe(isKept);
+});
+
+it("removes green glare from an eye", () => {
+  const scene = cloneScene(bareFace);
+  const eye = getMidpoint(scene.head.imagePoints, [
+    UPPER_EYELID_INDICES[0],
+    LOWER_EYELID_INDICES[0],
+  ]);
+  renderFrame(scene, "frame-wayfarer");
+  addGreenGlare(scene, eye, 9);
+
+  eraseGlasses(scene);
+
+  const [red, green] = measureMeanColor(scene, eye, 2);
+  expect(green / red).toBeLessThan(1.15);
 });
 
 it("copies glasses so that they survive an edit of the face", async () => {
