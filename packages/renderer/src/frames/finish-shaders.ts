@@ -21,6 +21,9 @@ const MIRRORED_FACE_GAIN = 0.3;
 const ACETATE_REFLECTANCE = 0.04;
 const ACETATE_GRAZING_REFLECTANCE = 0.6;
 const ACETATE_GLINT_EXPONENT = 1.5;
+/** An end piece is flat, so a light that it mirrored in full would grey all of it. */
+const END_PIECE_MAX_RADIANCE = 2;
+const END_PIECE_X_MM = { start: 55, full: 65 };
 const BEVEL_TRANSMITTANCE = 0.5;
 const BACKLIGHT_GAIN = 1.6;
 
@@ -60,7 +63,13 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     const index = sample.row * background.width + sample.column;
     const exposure = getSideExposure(sample, lighting);
     const irradiance = getIrradiance(sample, lighting);
-    const room = sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
+    const radiance = sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
+    const endPieceWeight = smoothstep(
+      END_PIECE_X_MM.start,
+      END_PIECE_X_MM.full,
+      Math.abs(sample.position.x),
+    );
+    const room = lerp(radiance, Math.min(radiance, END_PIECE_MAX_RADIANCE), endPieceWeight);
     const faceWeight = getFaceWeight(sample);
     // A ray that enters at the bevel travels farther through the pigment.
     const pathGain = lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z));

@@ -23,8 +23,8 @@ export interface FrameLayerOptions extends Pick<FramePass, "parts" | "camera" | 
   readonly background: Image;
 }
 
-/** Highlights on wire alias at a lower rate. */
-const SAMPLES_PER_MM = 8;
+/** Highlights alias at lower rates, and those on wire are the narrowest. */
+const SAMPLES_PER_MM = { wire: 8, acetate: 5 };
 const MIN_SUPERSAMPLING = 2;
 const MAX_SUPERSAMPLING = 6;
 
@@ -56,7 +56,8 @@ const FLARE_PER_BLACK_LEVEL = 0.7;
 export function renderFrameLayer(options: FrameLayerOptions): Layer {
   const { parts, camera, getVisibility, background, lighting } = options;
   const hasEdges = parts.some((part) => part.surface !== "lens");
-  const supersampling = Math.round(SAMPLES_PER_MM / camera.pixelsPerMm);
+  const samplesPerMm = options.style.wire ? SAMPLES_PER_MM.wire : SAMPLES_PER_MM.acetate;
+  const supersampling = Math.round(samplesPerMm / camera.pixelsPerMm);
   return renderPass(background, {
     parts,
     camera,

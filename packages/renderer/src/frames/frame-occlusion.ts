@@ -3,7 +3,7 @@ import type { Vector3 } from "three";
 import type { Image } from "../image/image";
 import { getPixelIndex, type Plane, type Size } from "../image/plane";
 import { sampleNoise2D } from "../math/noise";
-import { clamp, lerp, smoothstep } from "../math/scalar";
+import { lerp, smoothstep } from "../math/scalar";
 import { createMesh, rasterizeMesh } from "../raster/triangles";
 import { FACE_CONTOUR_INDICES, FACE_TRIANGLES } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
@@ -18,10 +18,13 @@ const REAR_OF_HEAD_Z_MM = -150;
 const HIDDEN_DEPTH_MM = { visible: -4, hidden: -7 };
 /** A temple disappears over this range of z, relative to the ear. */
 const EAR_FADE_MM = { visible: 0, hidden: -8 };
-/** Hair farther out lies behind the end piece, unless it continues a fringe that reaches this x. */
-const FRINGE_MAX_X_MM = 46;
+/** Hair hangs from above, so it continues across a hole in the cover up to this height. */
+const MAX_COVER_HOLE_MM = 5;
+/** Under a fringe, the upper outer corner is always hidden, so that no piece of it is detached. */
+const CORNER_X_MM = { visible: 22, hidden: 32 };
+const CORNER_Y_MM = { visible: 5, hidden: 10 };
 /** Hair that is lower than this hangs behind the lens. */
-const FRINGE_Y_MM = { behind: 0, inFront: 14 };
+const FRINGE_Y_MM = { behind: -4, inFront: 8 };
 /** A half-covered rim would look transparent, so the edge of the cover is broken into strands. */
 const STRANDS_PER_MM = 0.55;
 const STRAND_LENGTH_MM = 25;
@@ -55,11 +58,16 @@ function getFringeOpacity(
   { column, row, position }: SurfaceSample,
   pixelsPerMm: number,
 ): number {
-  const overhangMm = position.x - clamp(position.x, -FRINGE_MAX_X_MM, FRINGE_MAX_X_MM);
-  const innerCover = cover.data[getPixelIndex(cover, column - overhangMm * pixelsPerMm, row)];
-  const density =
-    Math.min(innerCover, cover.data[row * cover.width + column]) *
-    smoothstep(FRINGE_Y_MM.behind, FRINGE_Y_MM.inFront, position.y);
+  const getCover = (x: number, y: number) => cover.data[getPixelIndex(cover, x, y)];
+  const cornerWeight =
+    smoothstep(CORNER_X_MM.visible, CORNER_X_MM.hidden, Math.abs(position.x)) *
+    smoothstep(CORNER_Y_MM.visible, CORNER_Y_MM.hidden, position.y);
+  const opacity = Math.max(
+    getCover(column, row),
+    getCover(column, row + MAX_COVER_HOLE_MM * pixelsPerMm),
+    cornerWeight,
+  );
+  const density = opacity * smoothstep(FRINGE_Y_MM.behind, FRINGE_Y_MM.inFront, position.y);
   const strand = sampleNoise2D(position.x * STRANDS_PER_MM, position.y / STRAND_LENGTH_MM);
   return smoothstep(
     -STRAND_SOFTNESS,
@@ -68,35 +76,42 @@ function getFringeOpacity(
   );
 }
 
-/** The planes and the image have the size of the frame's layer. */
-interface Occluders {
+/** The planes have the size of the frame's layer. */
+export interface Occluders {
   /** Opacity of a fringe or a head covering. */
   readonly cover: Plane;
+  /** Left, then right: whether `cover` hides the front of the frame as well as the temple. */
+  readonly isRimUnderFringe: readonly boolean[];
+  /** Opacity of the hair beside the eyes that hides every part. */
+  readonly sideLocks: Plane | undefined;
   readonly headDepth: Plane;
-  readonly background: Image;
   readonly ears: readonly Ear[];
-  readonly pixelsPerMm: number;
 }
 
 export function createVisibilityTest(
   scene: Scene,
   occluders: Occluders,
+  background: Image,
+  pixelsPerMm: number,
 ): FramePass["getVisibility"] {
-  const { cover, headDepth, background, ears, pixelsPerMm } = occluders;
+  const { cover, isRimUnderFringe, sideLocks, headDepth, ears } = occluders;
   const [red, green, blue] = background.channels.map((channel) => channel.data);
   const testSkin = createSkinTest(scene.skinColor);
   return (sample, depthPx) => {
     const { column, row, position } = sample;
     const index = row * headDepth.width + column;
     const clearanceMm = (depthPx - headDepth.data[index]) / pixelsPerMm;
-    const visibility = smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm);
+    const side = position.x < 0 ? 0 : 1;
+    const lockOpacity = sideLocks ? sideLocks.data[index] : 0;
+    const visibility =
+      smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm) * (1 - lockOpacity);
     if (position.z > TEMPLE_Z_MM.start) {
-      if (cover.data[index] === 0) return visibility;
+      if (!isRimUnderFringe[side]) return visibility;
       return visibility * (1 - getFringeOpacity(cover, sample, pixelsPerMm));
     }
 
     // A temple lies on short hair, but passes under whatever covers the ear.
-    const { restPoint, isVisible } = ears[position.x < 0 ? 0 : 1];
+    const { restPoint, isVisible } = ears[side];
     const bareness = isVisible ? 1 : testSkin(red[index], green[index], blue[index]);
     return (
       visibility *

@@ -1,13 +1,15 @@
 /**
  * One multisampled, deferred-shading pass. Coverage and reflections, which alias, are evaluated at
- * every sample; the remainder of a shader runs once per pixel and row of samples.
+ * every sample; the remainder of a shader runs once per pixel and part, or on metal, whose
+ * highlights are narrower than a pixel, once per row of samples.
  */
 import { Vector3 } from "three";
 import { encodeSrgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
 import { createImage } from "../image/image";
-import { createPlane, type Plane, type Size } from "../image/plane";
-import { rasterizeMesh } from "../raster/triangles";
+import { createPlane, type Plane, type Point, type Size } from "../image/plane";
+import { createRange } from "../math/scalar";
+import { rasterizeMesh, type Fragments } from "../raster/triangles";
 import type { FrameCamera } from "./frame-camera";
 import type { FramePart, Surface } from "./frame-parts";
 import { addMirroredRadiance, createPassMesh, interpolateSample } from "./pass-mesh";
@@ -55,17 +57,46 @@ function resolveRow(
   }
 }
 
+/** Writes to `counts` how many samples of each pixel of `row` a triangle covers. */
+function countCoveredSamples(
+  { depth, triangleOffsets }: Fragments,
+  supersampling: number,
+  row: number,
+  counts: Uint8Array,
+): void {
+  const { width } = depth;
+  counts.fill(0);
+  for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
+    const offsets = triangleOffsets.subarray(y * width, (y + 1) * width);
+    for (let x = 0; x < offsets.length; x++) {
+      if (offsets[x] >= 0) counts[(x / supersampling) | 0]++;
+    }
+  }
+}
+
+/** Returns the offsets of a pixel's samples, from the most central to the outermost. */
+function createSampleOffsets(supersampling: number): Point[] {
+  const positions = createRange(0, supersampling - 1, 1);
+  const center = (supersampling - 1) / 2;
+  const getDistance = ({ x, y }: Point) => Math.hypot(x - center, y - center);
+  return positions
+    .flatMap((y) => positions.map((x) => ({ x, y })))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
 export function renderPass(size: Size, pass: FramePass): Layer {
   const { supersampling, environment, getVisibility } = pass;
   const { width, height } = size;
   const layer = { color: createImage(size), alpha: createPlane(size) };
   const sampleWidth = width * supersampling;
   const mesh = createPassMesh(pass.parts, pass.camera, supersampling);
-  const { depth, triangleOffsets } = rasterizeMesh(
-    { width: sampleWidth, height: height * supersampling },
-    mesh,
-  );
+  const fragments = rasterizeMesh({ width: sampleWidth, height: height * supersampling }, mesh);
+  const { depth, triangleOffsets } = fragments;
+  const sampleOffsets = createSampleOffsets(supersampling);
+  const offsetsX = Int32Array.from(sampleOffsets, ({ x }) => x);
+  const offsetsY = Int32Array.from(sampleOffsets, ({ y }) => y);
   const shaders = pass.parts.map((part) => pass.shaders[part.surface]);
+  const isMetal = pass.parts.map((part) => part.surface === "metal");
   const sample = {
     position: new Vector3(),
     normal: new Vector3(),
@@ -76,54 +107,60 @@ export function renderPass(size: Size, pass: FramePass): Layer {
     mirroredRadiance: 0,
   };
   const color = new Float64Array(4);
+  /** Premultiplied RGBA of each pixel of the current row, summed over its samples. */
   const sums = new Float64Array(4 * width);
 
-  /** Accumulates the samples from `startX` that share its pixel and part; returns the next x. */
-  function accumulateRun(startX: number, y: number): number {
-    const column = (startX / supersampling) | 0;
-    const partIndex = mesh.partIndices[mesh.indices[triangleOffsets[y * sampleWidth + startX]]];
-    let endX = startX;
-    sample.mirroredRadiance = 0;
-    for (; endX < (column + 1) * supersampling; endX++) {
-      const offset = triangleOffsets[y * sampleWidth + endX];
-      if (offset < 0 || mesh.partIndices[mesh.indices[offset]] !== partIndex) break;
-      addMirroredRadiance(mesh, offset, endX, y, environment, sample);
-    }
-    sample.mirroredRadiance /= endX - startX;
-    sample.column = column;
-    shadeRun((startX + endX) >> 1, y, endX - startX, shaders[partIndex]);
-    return endX;
-  }
-
-  function shadeRun(x: number, y: number, sampleCount: number, shader: Shader): void {
-    const { column } = sample;
-    const triangleOffset = triangleOffsets[y * sampleWidth + x];
-    interpolateSample(mesh, triangleOffset, x, y, sample);
-    const visibility = getVisibility(sample, depth.data[y * sampleWidth + x] / supersampling);
-    if (visibility === 0) return;
+  function accumulateSample(shader: Shader, weight: number): void {
     shader(sample, color);
-    const alpha = color[3] * visibility * sampleCount;
-    for (let channel = 0; channel < 3; channel++)
-      sums[column * 4 + channel] += alpha * color[channel];
-    sums[column * 4 + 3] += alpha;
+    const alpha = color[3] * weight;
+    const offset = sample.column * 4;
+    for (let channel = 0; channel < 3; channel++) sums[offset + channel] += alpha * color[channel];
+    sums[offset + 3] += alpha;
   }
 
-  for (let row = 0; row < height; row++) {
+  /**
+   * Shades one part in the pixel, at its most central sample. Removes the samples that share
+   * the result from `triangleOffsets` and returns their count.
+   */
+  function shadeNextPart(column: number, row: number): number {
+    let sampleCount = 0;
+    let partIndex = 0;
+    let depthPx = 0;
+    let shadedY = 0;
+    sample.column = column;
     sample.row = row;
+    sample.mirroredRadiance = 0;
+    for (let index = 0; index < offsetsX.length; index++) {
+      const x = column * supersampling + offsetsX[index];
+      const y = row * supersampling + offsetsY[index];
+      const triangleOffset = triangleOffsets[y * sampleWidth + x];
+      if (triangleOffset < 0) continue;
+      const samplePartIndex = mesh.partIndices[mesh.indices[triangleOffset]];
+      if (sampleCount === 0) {
+        partIndex = samplePartIndex;
+        shadedY = y;
+        depthPx = depth.data[y * sampleWidth + x] / supersampling;
+        interpolateSample(mesh, triangleOffset, x, y, sample);
+      }
+      if (samplePartIndex !== partIndex || (isMetal[partIndex] && y !== shadedY)) continue;
+      addMirroredRadiance(mesh, triangleOffset, x, y, environment, sample);
+      triangleOffsets[y * sampleWidth + x] = -1;
+      sampleCount++;
+    }
+    sample.mirroredRadiance /= sampleCount;
+    const visibility = getVisibility(sample, depthPx);
+    if (visibility > 0) accumulateSample(shaders[partIndex], visibility * sampleCount);
+    return sampleCount;
+  }
+
+  const unshadedCounts = new Uint8Array(width);
+  for (let row = 0; row < height; row++) {
     sums.fill(0);
-    for (let y = row * supersampling; y < (row + 1) * supersampling; y++) {
-      const offsets = triangleOffsets.subarray(y * sampleWidth, (y + 1) * sampleWidth);
-      let x = findCoveredSample(offsets, 0);
-      while (x < sampleWidth) x = findCoveredSample(offsets, accumulateRun(x, y));
+    countCoveredSamples(fragments, supersampling, row, unshadedCounts);
+    for (let column = 0; column < width; column++) {
+      while (unshadedCounts[column] > 0) unshadedCounts[column] -= shadeNextPart(column, row);
     }
     resolveRow(layer, row, sums, pass);
   }
   return layer;
-}
-
-/** Returns the first covered index from `startIndex`, or the length of `triangleOffsets`. */
-function findCoveredSample(triangleOffsets: Int32Array, startIndex: number): number {
-  let index = startIndex;
-  while (index < triangleOffsets.length && triangleOffsets[index] < 0) index++;
-  return index;
 }

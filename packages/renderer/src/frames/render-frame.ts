@@ -2,12 +2,13 @@ import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/con
 import { Vector3 } from "three";
 import { findUpperFaceCover } from "../hair/upper-face-cover";
 import { blurLayer } from "../image/blur";
-import { scaleRgb, type Rgb } from "../image/color";
-import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
+import { createRgb, scaleRgb, type Rgb } from "../image/color";
+import { compositeColor, compositeLayer, compositeShadow, type Layer } from "../image/compositor";
 import { createImage, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { createPlane, type Plane } from "../image/plane";
 import { resamplePlane, type Grid } from "../image/resample";
+import { computeMean } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
 import { locateEars, type Ear } from "./ears";
@@ -16,30 +17,28 @@ import { FINISH_MATERIALS } from "./finishes";
 import { transformCamera, type FrameCamera } from "./frame-camera";
 import { fitFrameCamera } from "./frame-fit";
 import { renderFrameLayer } from "./frame-layer";
-import { createVisibilityTest, renderHeadDepth } from "./frame-occlusion";
+import { createVisibilityTest, renderHeadDepth, type Occluders } from "./frame-occlusion";
 import { buildFrame, computeImageBounds, type FramePart } from "./frame-parts";
 import { renderFrameShadow } from "./frame-shadow";
 import { FRAME_STYLES, type FrameStyle } from "./frame-styles";
-import { hasFringe } from "./fringe";
+import { findRimsUnderFringe, hasFringe } from "./fringe";
+import { drawSideLocks, findSideLocks } from "./side-locks";
 
-/** A frame placed on one face. */
-interface Fitting {
+interface Appearance {
   readonly style: FrameStyle;
   readonly finishId: FinishId;
   readonly environment: Plane;
-  readonly ears: readonly Ear[];
 }
 
 /** A grid to draw on, with the camera and the occluders in its pixels. */
 interface Target {
   readonly grid: Grid;
   readonly camera: FrameCamera;
-  readonly headDepth: Plane;
-  readonly cover: Plane;
+  readonly occluders: Occluders;
 }
 
 /** Lenses and shadows have no fine detail. */
-const SOFT_PIXELS_PER_MM = 0.7;
+const SOFT_PIXELS_PER_MM = 0.55;
 const BLUR_MARGIN_PX = 4;
 /** Room for the shadow before and after the frame, along the image's axes. */
 const SHADOW_MARGIN_MM = { before: new Vector3(3, 5, 0), after: new Vector3(3, 16, 0) };
@@ -52,6 +51,7 @@ function createTargets(
   parts: readonly FramePart[],
   photoCamera: FrameCamera,
   facePoints: readonly Vector3[],
+  ears: readonly Ear[],
 ): Target[] {
   const { photo, head } = scene;
   const bounds = computeImageBounds(parts, photoCamera).expandByScalar(BLUR_MARGIN_PX);
@@ -64,37 +64,44 @@ function createTargets(
     SOFT_PIXELS_PER_MM,
   );
   const fringe = hasFringe(scene) ? findUpperFaceCover(scene, softGrid) : undefined;
+  const softCamera = transformCamera(photoCamera, getPhotoToGrid(softGrid));
+  const isRimUnderFringe = fringe ? findRimsUnderFringe(parts, softCamera, fringe) : [false, false];
+  const locks = findSideLocks(scene, photoCamera, facePoints);
   return [sharpGrid, softGrid].map((grid) => {
     const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
-    const cover = fringe ? resamplePlane(fringe, softGrid, grid) : createPlane(grid);
-    return { grid, camera, cover, headDepth: renderHeadDepth(grid, facePoints, camera) };
+    const occluders = {
+      cover: fringe ? resamplePlane(fringe, softGrid, grid) : createPlane(grid),
+      isRimUnderFringe,
+      sideLocks: locks.length > 0 ? drawSideLocks(grid, locks, camera.pixelsPerMm) : undefined,
+      headDepth: renderHeadDepth(grid, facePoints, camera),
+      ears,
+    };
+    return { grid, camera, occluders };
   });
 }
 
 function renderParts(
   scene: Scene,
-  fitting: Fitting,
+  appearance: Appearance,
   parts: readonly FramePart[],
-  target: Target,
+  { camera, occluders }: Target,
   background: Image,
 ): Layer {
-  const { camera, headDepth, cover } = target;
-  const occluders = {
-    headDepth,
-    cover,
-    background,
-    ears: fitting.ears,
-    pixelsPerMm: camera.pixelsPerMm,
-  };
-  const getVisibility = createVisibilityTest(scene, occluders);
+  const getVisibility = createVisibilityTest(scene, occluders, background, camera.pixelsPerMm);
   return renderFrameLayer({
-    ...fitting,
+    ...appearance,
     parts,
     camera,
     lighting: scene.lighting,
     background,
     getVisibility,
   });
+}
+
+/** A lens varies only in opacity, and one colour is faster to composite than an image. */
+function computeMeanColor({ color, alpha }: Layer): Rgb {
+  const meanAlpha = Math.max(computeMean(alpha.data), Number.EPSILON);
+  return createRgb((channelIndex) => computeMean(color.channels[channelIndex].data) / meanAlpha);
 }
 
 /** Draws the frame on a bare face. Throws `RangeError` if it is not offered in `finishId`. */
@@ -117,20 +124,20 @@ export function renderFrame(
     ears.map((ear) => ear.restPoint),
   );
 
-  const fitting = { style, finishId, ears, environment: bakeEnvironment(lighting) };
-  const [sharp, soft] = createTargets(scene, frame.body, photoCamera, facePoints);
-  const body = renderParts(scene, fitting, frame.body, sharp, readImage(photo, sharp.grid));
-  const lenses = renderParts(scene, fitting, frame.lenses, soft, createImage(soft.grid));
+  const appearance = { style, finishId, environment: bakeEnvironment(lighting) };
+  const [sharp, soft] = createTargets(scene, frame.body, photoCamera, facePoints, ears);
+  const body = renderParts(scene, appearance, frame.body, sharp, readImage(photo, sharp.grid));
+  const lenses = renderParts(scene, appearance, frame.lenses, soft, createImage(soft.grid));
   const coverage = resamplePlane(body.alpha, sharp.grid, soft.grid);
   const shadow = renderFrameShadow(
     coverage,
-    soft.headDepth,
+    soft.occluders.headDepth,
     soft.camera,
     lighting.lights[0].direction,
   );
 
   const shadowOpacity = FINISH_MATERIALS[finishId].kind === "crystal" ? CRYSTAL_SHADOW_OPACITY : 1;
   compositeShadow(photo, soft.grid, shadow, scaleRgb(SHADOW_ABSORPTION, shadowOpacity));
-  compositeLayer(photo, soft.grid, lenses);
+  compositeColor(photo, soft.grid, computeMeanColor(lenses), lenses.alpha);
   compositeLayer(photo, sharp.grid, blurLayer(body, scene.blurSigmaPx), scene.grainSigma);
 }

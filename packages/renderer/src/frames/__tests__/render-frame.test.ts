@@ -96,6 +96,21 @@ describe("placement", () => {
 
     expect(detail / measureEyeDetail(scene)).toBeGreaterThan(0.8);
   });
+});
+
+describe("hair", () => {
+  const HAIR_COLOR = [0.45, 0.45, 0.55] as const;
+
+  /** Returns the rim's visible area with `hairBounds` painted, relative to its area without. */
+  function measureVisibleRimShare(...hairBounds) {
+    const withHair = cloneScene(scene);
+    for (const bounds of hairBounds) paintRectangle(withHair, bounds, HAIR_COLOR);
+    const colors = readColors(
+      drawFrame(withHair, "frame-wayfarer", "black").photo,
+      findRimPixels(scene, "frame-wayfarer"),
+    );
+    return computeMean(colors.map(([, , blue]) => Number(blue < 0.5)));
+  }
 
   it("passes under a fringe", () => {
     const withFringe = cloneScene(scene);
@@ -109,6 +124,21 @@ describe("placement", () => {
 
     expect(bareChange).toBeGreaterThan(0.25);
     expect(Math.abs(fringeChange)).toBeLessThan(0.05);
+  });
+
+  it("has no gap where a fringe reaches only a short stretch of the rim", () => {
+    const fringe = { x: [-75, 75], y: [58, 125], z: 50 };
+    const longTips = { x: [40, 52], y: [36, 60], z: 50 };
+
+    expect(measureVisibleRimShare(fringe, longTips)).toBeGreaterThan(0.99);
+  });
+
+  it("passes under a lock that hangs beside the eye", () => {
+    expect(measureVisibleRimShare({ x: [52, 90], y: [-20, 90], z: 35 })).toBeLessThan(0.92);
+  });
+
+  it("lies over hair beside the face", () => {
+    expect(measureVisibleRimShare({ x: [72, 100], y: [-20, 90], z: -20 })).toBeGreaterThan(0.99);
   });
 });
 
