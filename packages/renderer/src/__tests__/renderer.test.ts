@@ -13,8 +13,9 @@ const photo = await openBareFacePhoto(320).jpeg().toBuffer();
 
 it("renders a different picture for each of the 24 looks", async () => {
   const pictures = [];
-  for (const promptKey of LOOK_IDS)
+  for (const promptKey of LOOK_IDS) {
     pictures.push(await decodePhoto(await renderer.renderLook({ photo, promptKey })));
+  }
 
   const changedCounts = pictures.flatMap((picture, index) =>
     pictures.slice(index + 1).map((other) => findChangedPixels(picture, other, 12).length),

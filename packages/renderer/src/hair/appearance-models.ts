@@ -67,8 +67,9 @@ function classifyFacePixel({ faceX, faceY }: Bust, index: number): SeedRegion | 
   const x = Math.abs(faceX[index]);
   const y = faceY[index];
   if (x > CHEEK_MM.maxX) return "face";
-  if (y > CHEEK_MM.minY && y < CHEEK_MM.maxY && (x > CHEEK_MM.noseHalfWidth || y > 0))
+  if (y > CHEEK_MM.minY && y < CHEEK_MM.maxY && (x > CHEEK_MM.noseHalfWidth || y > 0)) {
     return "cheek";
+  }
   return y < CHIN_MM.maxY && x < CHIN_MM.halfWidth ? "chin" : "face";
 }
 
@@ -119,13 +120,14 @@ function collectSeeds(
     for (let index = row * bust.width; index < (row + 1) * bust.width; index += step) {
       let region: SeedRegion | undefined;
       if (faceDistanceMm[index] === 0) region = classifyFacePixel(bust, index);
-      else if (softPerson[index] > MIN_PERSON_PROBABILITY)
+      else if (softPerson[index] > MIN_PERSON_PROBABILITY) {
         region = classifyOuterPixel(bust, index, faceDistanceMm[index], isAtBottom);
-      else if (
+      } else if (
         softPerson[index] < MAX_BACKGROUND_PROBABILITY &&
         Math.abs(bust.x[index]) < BACKGROUND_MAX_X_MM
-      )
+      ) {
         region = "background";
+      }
       if (region) seeds[region].push(index);
     }
   }

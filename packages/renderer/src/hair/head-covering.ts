@@ -51,8 +51,9 @@ function detectBrim(scene: Scene, { samples, edgeYsMm }: Crown): boolean {
   const roughnessMm = computeMean(
     edgeYsMm.slice(2).map((y, index) => Math.abs(y - 2 * edgeYsMm[index + 1] + edgeYsMm[index])),
   );
-  if (yMm > BRIM.maxYMm || spreadMm > BRIM.maxSpreadMm || roughnessMm > BRIM.maxRoughnessMm)
+  if (yMm > BRIM.maxYMm || spreadMm > BRIM.maxSpreadMm || roughnessMm > BRIM.maxRoughnessMm) {
     return false;
+  }
   if (yMm > MID_FOREHEAD_Y_MM[0] && yMm < MID_FOREHEAD_Y_MM[1]) return true;
   const band = samples.filter(
     (sample) => Math.abs(sample.xMm) < BAND_MM.halfWidth && sample.yMm < yMm + BAND_MM.height,

@@ -3,7 +3,7 @@ import { clamp } from "../math/scalar";
 import type { Plane, Size } from "./plane";
 
 /** Returns the values of one row. The array is valid until the next call. */
-export type RowReader = (row: number) => Float32Array;
+type RowReader = (row: number) => Float32Array;
 
 /** Writes to `output` the values of `plane` at the fractional row index `y`. */
 export function blendAdjacentRows({ width, data }: Plane, y: number, output: Float32Array): void {

@@ -6,7 +6,7 @@ import { createImage, type Image } from "../image/image";
 import { createPlane, type Plane } from "../image/plane";
 import { lerp } from "../math/scalar";
 
-export interface DirectionalFill {
+interface DirectionalFill {
   readonly image: Image;
   /** 1 where a short line joins equal colours, 0 where no line is usable. */
   readonly confidence: Plane;

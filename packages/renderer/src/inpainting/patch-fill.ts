@@ -163,8 +163,9 @@ function synthesizeLevel(image: Image, known: Plane, target: Plane, depth: numbe
     inheritMatches(level, coarser);
     level.image.channels.forEach(({ data }, channelIndex) => {
       const estimate = resizePlane(coarser.image.channels[channelIndex], image).data;
-      for (const index of level.targetIndices)
+      for (const index of level.targetIndices) {
         if (known.data[index] === 0) data[index] = estimate[index];
+      }
     });
   }
   const random = createRandom(depth);

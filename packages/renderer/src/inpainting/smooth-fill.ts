@@ -78,8 +78,9 @@ function interpolateLevel(
   }
   const filled = doublePlane(interpolateLevel(halvePlane(weighted), coarserWeights), weighted);
   for (let index = 0; index < weights.length; index++) {
-    if (weights[index] >= SATURATION_WEIGHT)
+    if (weights[index] >= SATURATION_WEIGHT) {
       filled.data[index] = weighted.data[index] / weights[index];
+    }
   }
   relaxPlane(filled, weighted.data, weights);
   return filled;

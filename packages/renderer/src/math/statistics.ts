@@ -4,9 +4,9 @@ export function computeQuantile(values: ArrayLike<number>, quantile: number, fal
   return new Float32Array(values).sort()[Math.floor(quantile * (values.length - 1))];
 }
 
-/** Returns the arithmetic mean, or `fallback` if `values` is empty. */
-export function computeMean(values: ArrayLike<number>, fallback = 0): number {
+/** Returns the arithmetic mean, or 0 if `values` is empty. */
+export function computeMean(values: ArrayLike<number>): number {
   let sum = 0;
   for (let index = 0; index < values.length; index++) sum += values[index];
-  return values.length === 0 ? fallback : sum / values.length;
+  return values.length === 0 ? 0 : sum / values.length;
 }

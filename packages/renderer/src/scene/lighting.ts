@@ -91,8 +91,9 @@ function estimateKeyDirection(head: Head, skinSamples: readonly Rgb[]): Vector3 
   BARE_SKIN_INDICES.forEach((landmarkIndex, sampleIndex) => {
     const { x, y, z } = normals[landmarkIndex];
     const basis = [x, y, z, 1];
-    for (let cell = 0; cell < 16; cell++)
+    for (let cell = 0; cell < 16; cell++) {
       gramMatrix.elements[cell] += basis[cell % 4] * basis[cell >> 2];
+    }
     const luminance = getLuminance(decodeColor(skinSamples[sampleIndex]));
     moments.addScaledVector(new Vector4(x, y, z, 1), luminance);
   });

@@ -3,7 +3,7 @@ import { computeLuminance, getLuminance, type Rgb } from "../image/color";
 import { smoothstep } from "../math/scalar";
 
 /** Returns how well an sRGB colour matches the person's skin, lit or shaded, from 0 to 1. */
-export type SkinTest = (red: number, green: number, blue: number) => number;
+type SkinTest = (red: number, green: number, blue: number) => number;
 
 /** Both are relative to lit skin. Redness is red minus green, over luminance. */
 const LUMINANCE = { other: 0.3, skin: 0.44 };

@@ -42,8 +42,9 @@ function computeExtinction(
 ): number {
   const { stride, greyAmount } = VERTEX_LAYOUT;
   let greySum = 0;
-  for (let index = 0; index < vertexCount; index++)
+  for (let index = 0; index < vertexCount; index++) {
     greySum += vertices[index * stride + greyAmount];
+  }
   const luminance = lerp(
     getLuminance(material.pigmentColor),
     getLuminance(material.greyColor),

@@ -37,8 +37,9 @@ function sortSegments({ vertices, vertexCount }: StrandBuffer): Int32Array {
       (DEPTH_BUCKET_COUNT / 2 - depth * DEPTH_BUCKETS_PER_PX) & (DEPTH_BUCKET_COUNT - 1);
     bucketStarts[buckets[index] + 1]++;
   }
-  for (let bucket = 0; bucket < DEPTH_BUCKET_COUNT; bucket++)
+  for (let bucket = 0; bucket < DEPTH_BUCKET_COUNT; bucket++) {
     bucketStarts[bucket + 1] += bucketStarts[bucket];
+  }
   const order = new Int32Array(bucketStarts[DEPTH_BUCKET_COUNT]);
   for (let index = 1; index < vertexCount; index++) {
     if (buckets[index] >= 0) order[bucketStarts[buckets[index]]++] = index;
@@ -150,7 +151,8 @@ export function rasterizeStrands(
     depthBiasPx,
   };
   const order = sortSegments(strands);
-  for (let rank = 0; rank < order.length; rank++)
+  for (let rank = 0; rank < order.length; rank++) {
     drawSegment(target, strands.vertices, shading, order[rank]);
+  }
   return pixels;
 }

@@ -88,8 +88,9 @@ export function createPortrait(layers: Painter[], paintWall: Painter = () => WAL
     for (const paint of layers) person ||= paint(x, y);
     person ||= baldColor;
     const color = person || paintWall(x, y) || WALL;
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       photo.data[index * 4 + channel] = 255 * color[channel];
+    }
     personMask.data[index] = person ? 1 : 0;
   });
   const landmarks = CANONICAL_POINTS.map(({ x, y, z }) => ({
