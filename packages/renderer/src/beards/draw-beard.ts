@@ -2,7 +2,7 @@
 import { Box3 } from "three";
 import { getLuminance, scaleRgb, type Rgb } from "../image/color";
 import { compositeShadow } from "../image/compositor";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { createPlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { createRandom } from "../math/random";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
@@ -17,7 +17,7 @@ import type { BeardAppearance } from "./beard-appearance";
 import { NATURAL_GROWTH, type BeardStyle } from "./beard-styles";
 import { renderBeardDepth, type BeardChart } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
-import { getDensityMap, renderDensity, type DensityMap } from "./density-map";
+import { getDensityMap, sampleDensity, type DensityMap } from "./density-map";
 import { scatterFollicles, type Follicle } from "./follicles";
 import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
@@ -85,12 +85,19 @@ function getFollicleAbsorption(
   );
 }
 
-function renderFollicleShadow(densityMap: DensityMap, chart: BeardChart): Plane {
-  const kept = renderDensity(densityMap, chart);
-  const natural = renderDensity(getDensityMap(NATURAL_GROWTH), chart);
-  return generatePlane(kept, (index) =>
-    Math.max(kept.data[index], SHAVED_FOLLICLE_WEIGHT * natural.data[index]),
-  );
+function renderFollicleShadow(densityMap: DensityMap, chart: BeardChart, growthMask: Plane): Plane {
+  const naturalMap = getDensityMap(NATURAL_GROWTH);
+  const shadow = createPlane(growthMask);
+  for (let index = 0; index < shadow.data.length; index++) {
+    if (growthMask.data[index] === 0) continue;
+    const u = chart.u.data[index];
+    const v = chart.v.data[index];
+    const jawDistanceMm = chart.jawDistance.data[index];
+    const keptDensity = sampleDensity(densityMap, u, v, jawDistanceMm);
+    const shavedDensity = SHAVED_FOLLICLE_WEIGHT * sampleDensity(naturalMap, u, v, jawDistanceMm);
+    shadow.data[index] = growthMask.data[index] * Math.max(keptDensity, shavedDensity);
+  }
+  return shadow;
 }
 
 export function drawBeard(
@@ -103,7 +110,7 @@ export function drawBeard(
   const densityMap = getDensityMap(style);
   const writeMask = excludeMouth(target.writeMask, chart.viewport);
   const growthMask = multiplyPlanes(target.growthMask, writeMask);
-  const follicleShadow = multiplyPlanes(renderFollicleShadow(densityMap, chart), growthMask);
+  const follicleShadow = renderFollicleShadow(densityMap, chart, growthMask);
   compositeShadow(
     scene.photo,
     chart.viewport,

@@ -122,13 +122,13 @@ function findHairPixels(
     );
   });
   const spread = blurPlane(evidence, MARGIN_SIGMA_MM * pixelsPerMm).data;
-  return generatePlane(
-    zones,
-    (index) =>
-      zones.data[index] *
-      smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]) *
-      (1 - getEarlobeWeight(face, expectedSkin, index)),
-  );
+  return generatePlane(zones, (index) => {
+    const weight =
+      zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]);
+    return weight < NEGLIGIBLE_MASK_VALUE
+      ? 0
+      : weight * (1 - getEarlobeWeight(face, expectedSkin, index));
+  });
 }
 
 export function findExistingBeard(face: LowerFace): ExistingBeard | undefined {
