@@ -8,8 +8,13 @@ import type { Subject } from "./subject";
 
 /** `[left, right]`: under the eye from its outer corner inward, and along the upper eyelid outward. */
 const LOWER_SOCKET_INDICES = [
-  [226, 31, 229, 231, 233, 244],
-  [446, 261, 449, 451, 453, 464],
+  [229, 231, 233, 244],
+  [449, 451, 453, 464],
+];
+/** The outer corner of the socket, and of the eye itself, which is all that stays beside a lock. */
+const OUTER_CORNER_INDICES = [
+  { socket: [226, 31], eye: [33, 110] },
+  { socket: [446, 261], eye: [263, 339] },
 ];
 const UPPER_LID_CONTOUR_INDICES = [
   [157, 158, 159, 160, 161],
@@ -81,8 +86,13 @@ export function createEyeMask(bust: Bust, hiddenBrowPoints: readonly boolean[][]
         (isHidden ? UPPER_LID_CONTOUR_INDICES : UPPER_BROW_INDICES)[sideIndex][index],
     );
     const innerEnd = points[0] ? [] : [LOWER_BROW_INDICES[sideIndex][0]];
-    return fillLandmarkPolygon(bust, [...innerEnd, ...top, ...LOWER_SOCKET_INDICES[sideIndex]])
-      .data;
+    const corner = OUTER_CORNER_INDICES[sideIndex][points.includes(true) ? "eye" : "socket"];
+    return fillLandmarkPolygon(bust, [
+      ...innerEnd,
+      ...top,
+      ...corner,
+      ...LOWER_SOCKET_INDICES[sideIndex],
+    ]).data;
   });
   return generatePlane(bust, (index) => left[index] + right[index]);
 }

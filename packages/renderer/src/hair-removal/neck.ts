@@ -9,8 +9,8 @@ import { smoothstep } from "../math/scalar";
 import type { Subject } from "./subject";
 
 const OCCLUSION_SIGMA_MM = 8;
-const RIM_DARKENING = 0.42;
-const JAW_DARKENING = 0.52;
+const RIM_DARKENING = 0.36;
+const JAW_DARKENING = 0.44;
 const JAW_SHADOW_DROP_MM = 13;
 /** Light that bounces between jaw and neck makes their shadows red. */
 const SHADOW_ABSORPTION: Rgb = [0.88, 1.04, 1.1];

@@ -15,11 +15,12 @@ const MAX_YAW_DEG = 20;
 const HAIRLINE_MM = { y: 95, z: 40 };
 
 /** An invented neck in front of invented clutter looks cut out, so its limit is lower. */
-const MAX_CLUTTER_AREA_MM2 = { aroundHead: 15_000, besideRebuiltNeck: 4000 };
+const MAX_CLUTTER_AREA_MM2 = { aroundHead: 15_000, besideRebuiltNeck: 6500 };
+const MIN_REBUILT_NECK_AREA_MM2 = 200;
 /** With less of it in view, what the background looks like is unknown. */
 const MIN_BACKGROUND_AREA_MM2 = 500;
 /** Over a larger area the neckline is a guess, and hair on the chest is mistaken for clothes. */
-const MAX_TORSO_AREA_MM2 = 2500;
+const MAX_TORSO_AREA_MM2 = 2300;
 
 /** `[left, right]`: landmarks on the skin just below the eye. */
 const UNDER_EYE_INDICES = [
@@ -62,11 +63,14 @@ export function assertRemovable(
   background: Background,
   visibleTorso: Torso | undefined,
 ): void {
+  const torsoAreaMm2 = visibleTorso?.areaMm2 ?? 0;
   assertAtMost("hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
   assertAtMost(
     "clutterAreaMm2",
     background.synthesizedAreaMm2,
-    visibleTorso ? MAX_CLUTTER_AREA_MM2.besideRebuiltNeck : MAX_CLUTTER_AREA_MM2.aroundHead,
+    torsoAreaMm2 > MIN_REBUILT_NECK_AREA_MM2
+      ? MAX_CLUTTER_AREA_MM2.besideRebuiltNeck
+      : MAX_CLUTTER_AREA_MM2.aroundHead,
   );
   if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
     throw new RenderError(
@@ -74,5 +78,5 @@ export function assertRemovable(
       `backgroundAreaMm2=${Math.round(background.sourceAreaMm2)}; expected at least ${MIN_BACKGROUND_AREA_MM2}`,
     );
   }
-  assertAtMost("torsoAreaMm2", visibleTorso?.areaMm2 ?? 0, MAX_TORSO_AREA_MM2);
+  assertAtMost("torsoAreaMm2", torsoAreaMm2, MAX_TORSO_AREA_MM2);
 }

@@ -13,12 +13,14 @@ import {
   createRegionViewport,
   createViewport,
   getEnclosingRegion,
+  type BoundsMm,
   type Viewport,
 } from "../scene/viewport";
 import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { drawHiddenEar } from "./ear-shading";
 import { detectHiddenBrowPoints } from "./eyebrows";
+import { sampleBetweenLocksWeight, sampleThroatWeight } from "./kept-neck";
 import { computeMatte } from "./matte";
 import { assertHeadInView, assertRemovable } from "./removability";
 import { reconstructScalp } from "./scalp";
@@ -42,28 +44,18 @@ interface BaldSilhouette {
   readonly silhouette: Plane;
 }
 
-/** How far a new haircut and its shadow reach. */
-const HAIRCUT_HALF_WIDTH_MM = 135;
-const HAIRCUT_TOP_Y_MM = 165;
-const HAIRCUT_BOTTOM_Y_MM = { aboveEars: -70, overEars: -140, overShoulders: -290 };
+/** How far a haircut that leaves the ears bare reaches, with its shadow. */
+const SHORT_HAIRCUT_BOUNDS_MM: BoundsMm = {
+  x: [-135, 135],
+  y: [-70, 165],
+  z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
+};
 
 /** The region in which hair that covers the ears is opaque: a column with a round top. */
 const HANGING_HAIR_MM = { halfWidth: 95, crownCenterY: 45, bobY: -70 };
 
-function getSilhouetteRegion(
-  scene: Scene,
-  coverage: HaircutCoverage,
-  backgroundRegion: Region,
-): Region {
-  let bottomYMm = coverage.coversEars
-    ? HAIRCUT_BOTTOM_Y_MM.overEars
-    : HAIRCUT_BOTTOM_Y_MM.aboveEars;
-  if (coverage.coversShoulders) bottomYMm = HAIRCUT_BOTTOM_Y_MM.overShoulders;
-  const { region } = createViewport(scene, {
-    x: [-HAIRCUT_HALF_WIDTH_MM, HAIRCUT_HALF_WIDTH_MM],
-    y: [bottomYMm, HAIRCUT_TOP_Y_MM],
-    z: [OUTLINE_Z_MM, OUTLINE_Z_MM],
-  });
+function extendToShortHaircut(scene: Scene, backgroundRegion: Region): Region {
+  const { region } = createViewport(scene, SHORT_HAIRCUT_BOUNDS_MM);
   const corners = [region, backgroundRegion].flatMap(({ left, top, width, height }) => [
     new Vector3(left, top),
     new Vector3(left + width, top + height),
@@ -114,7 +106,11 @@ export function removeHair(
       silhouette.data[index] > OPAQUE_MASK_VALUE ||
       isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
-  const torso = reconstructTorso(scene, subject);
+  const torso = reconstructTorso(
+    scene,
+    subject,
+    coverage.coversShoulders ? sampleBetweenLocksWeight : sampleThroatWeight,
+  );
 
   const hiddenBrowPoints = detectHiddenBrowPoints(subject, scene.skinColor);
   assertRemovable(
@@ -125,7 +121,10 @@ export function removeHair(
   );
 
   const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
-  const region = getSilhouetteRegion(scene, coverage, getFillRegion(photo, background));
+  const backgroundRegion = getFillRegion(photo, background);
+  const region = coverage.coversEars
+    ? backgroundRegion
+    : extendToShortHaircut(scene, backgroundRegion);
   const matte = computeMatte({ ...subject, photo, silhouette }, region);
   const skinTexture = createSkinTexture(scene);
 
@@ -138,5 +137,7 @@ export function removeHair(
     for (const ear of subject.ears) drawHiddenEar(scene, subject, ear, scalp, skinTexture);
   }
   compositeFill(photo, background, background.grain, matte);
+  // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.
+  if (coverage.coversEars) return { viewport: bust, silhouette };
   return { viewport: createRegionViewport(scene.head, region), silhouette: matte.alpha };
 }

@@ -23,6 +23,7 @@ const MAX_GAP_DISTANCE_MM = 28;
 const SHADOW_DISTANCE_MM = { hairline: 7, overhang: 16 };
 /** Brightness relative to lit skin. */
 const MAX_SHADOW_BRIGHTNESS = 0.8;
+const TEMPLE_LOCK = { maxBrightness: 0.5, maxHairDistanceMm: 20, minXMm: 46, minYMm: 12 };
 export const EYE_MARGIN_MM = [0.5, 4.5] as const;
 const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
 const MIN_FRINGE_COVERAGE = 0.5;
@@ -36,11 +37,27 @@ const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 interface ScalpContext {
   readonly subject: Subject;
   readonly strands: Plane;
+  readonly hiddenBrowPoints: readonly boolean[][];
   /** Distance to the head's outline, from inside. */
   readonly insetMm: Float32Array;
   readonly eyeDistanceMm: Float32Array;
   /** The photo relative to lit skin, without the rim's shading. */
   readonly brightness: Float32Array;
+}
+
+/** The segmentation takes a lock for skin where it hangs from the eyebrow's tail past the eye. */
+function isTempleLock(
+  { subject, hiddenBrowPoints, brightness }: ScalpContext,
+  index: number,
+): boolean {
+  const { bust, hairDistanceMm } = subject;
+  return (
+    brightness[index] < TEMPLE_LOCK.maxBrightness &&
+    hairDistanceMm.data[index] < TEMPLE_LOCK.maxHairDistanceMm &&
+    Math.abs(bust.faceX[index]) > TEMPLE_LOCK.minXMm &&
+    bust.faceY[index] > TEMPLE_LOCK.minYMm &&
+    hiddenBrowPoints[getSideIndex(bust, index)].includes(true)
+  );
 }
 
 function isHole(context: ScalpContext, index: number): boolean {
@@ -53,6 +70,7 @@ function isHole(context: ScalpContext, index: number): boolean {
   if (isBald) return false;
   const hairDistanceMm = subject.hairDistanceMm.data[index];
   if (hairDistanceMm === 0) return true;
+  if (isTempleLock(context, index)) return true;
   if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
   const isStrand = context.strands.data[index] > 0;
   const isGap =

@@ -93,7 +93,14 @@ export function reconstructScalp(
   );
   const brightness = albedo.channels[1].data.map((green) => green / skinColor[1]);
   const strands = findStrayStrands(subject);
-  const alpha = computeScalpMask({ subject, strands, insetMm, eyeDistanceMm, brightness });
+  const alpha = computeScalpMask({
+    subject,
+    strands,
+    hiddenBrowPoints,
+    insetMm,
+    eyeDistanceMm,
+    brightness,
+  });
 
   const known = generatePlane(bust, (index) => {
     if (head[index] < SOURCE.minHeadValue || alpha.data[index] > SOURCE.maxAlpha) return 0;

@@ -24,7 +24,7 @@ export interface Shoulder extends ShoulderShape {
 const REFERENCE_X_MM = 100;
 const AVERAGE_SHOULDER_Y_MM = -140;
 const JAW_CORNER_INDICES = [172, 397];
-const NECK_WIDTH_PER_JAW_WIDTH = 0.8;
+const NECK_WIDTH_PER_JAW_WIDTH = 0.85;
 /** The shoulders stay nearly level when the head rolls. */
 const COUNTER_ROLL_FRACTION = 0.75;
 const MAX_ROLL_SLOPE = 0.5;

@@ -9,6 +9,7 @@ import { fillPlane } from "../inpainting/smooth-fill";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { MIN_MASK_VALUE, OPAQUE_MASK_VALUE } from "./anatomy";
+import type { KeptWeightSampler } from "./kept-neck";
 import { fillNeck } from "./neck";
 import { estimateBareRegion } from "./neckline";
 import { findStrayStrands } from "./stray-strands";
@@ -24,10 +25,6 @@ const SOURCE_MARGIN_MM = 50;
 
 /** Under a bearded chin, hair in this region is the beard. */
 const THROAT_MM = { halfWidth: 32, minY: -135 };
-/** The photographed throat, with its folds and the jaw's shadow, fades in over these ranges. */
-const KEPT_THROAT_X_MM = [52, 32] as const;
-const KEPT_THROAT_Y_MM = [-175, -140] as const;
-const KEPT_HAIR_DISTANCE_MM = [3, 16] as const;
 const DENSITY_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
 const MARGIN_CURVE_MM: Curve = [
@@ -92,16 +89,12 @@ function extendNeckline(subject: Subject, bareRegion: Plane, visible: Float32Arr
   return blurPlane(fillPlane(labels, weights), NECKLINE_SIGMA_MM * bust.head.pixelsPerMm);
 }
 
-/** Returns 1 on the middle of the neck where no hair is near, and 0 elsewhere. */
-function sampleVisibleThroat({ bust, hairDistanceMm }: Subject, index: number): number {
-  return (
-    smoothstep(KEPT_THROAT_X_MM[0], KEPT_THROAT_X_MM[1], Math.abs(bust.x[index])) *
-    smoothstep(KEPT_THROAT_Y_MM[0], KEPT_THROAT_Y_MM[1], bust.y[index]) *
-    smoothstep(KEPT_HAIR_DISTANCE_MM[0], KEPT_HAIR_DISTANCE_MM[1], hairDistanceMm.data[index])
-  );
-}
-
-function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
+function computeAlpha(
+  subject: Subject,
+  hole: Plane,
+  bareRegion: Plane,
+  sampleKeptWeight: KeptWeightSampler,
+): Plane {
   const { bust, bodyMask, headMask } = subject;
   const { pixelsPerMm } = bust.head;
   const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
@@ -118,26 +111,33 @@ function computeAlpha(subject: Subject, hole: Plane, bareRegion: Plane): Plane {
     );
     return (
       Math.max(enclosed, smoothstep(marginMm, marginMm / 2, holeDistanceMm[index])) *
-      (1 - sampleVisibleThroat(subject, index)) *
+      (1 - sampleKeptWeight(subject, index)) *
       smoothstep(BODY_EDGE.transparent, BODY_EDGE.opaque, bodyMask.data[index]) *
       smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, headMask.data[index])
     );
   });
 }
 
-/** Returns undefined if no hair hangs below the ears. */
-export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
+/** Returns undefined if no hair has to be removed from the body. */
+export function reconstructTorso(
+  scene: Scene,
+  person: Subject,
+  sampleKeptWeight: KeptWeightSampler,
+): Torso | undefined {
   if (!person.hasLongHair.includes(true)) return undefined;
   const nearHair = generatePlane(person.bust, (index) =>
-    person.hairDistanceMm.data[index] < GAP_DISTANCE_MM ? person.bodyMask.data[index] : 0,
+    person.hairDistanceMm.data[index] < GAP_DISTANCE_MM
+      ? person.bodyMask.data[index] * (1 - sampleKeptWeight(person, index))
+      : 0,
   );
+  if (nearHair.data.every((value) => value < MIN_HOLE_BODY_VALUE)) return undefined;
   const subject = cropSubject(person, nearHair, SOURCE_MARGIN_MM);
   const { bust, skinMask, clothingMask } = subject;
   const body = subject.bodyMask.data;
   const head = subject.headMask.data;
   const bareRegion = estimateBareRegion(subject);
   const hole = findHole(scene, subject, bareRegion);
-  const alpha = computeAlpha(subject, hole, bareRegion);
+  const alpha = computeAlpha(subject, hole, bareRegion, sampleKeptWeight);
 
   const visible = generatePlane(bust, (index) =>
     Number(

@@ -28,6 +28,8 @@ export interface GrownHair {
 }
 
 const MAX_PIXELS_PER_MM = 2.6;
+/** Holds a typical haircut, so that the buffer is not copied as it grows. */
+const VERTEX_CAPACITY = 120_000;
 /** Strands taper and overlap, so a bundle hides this share of their summed width. */
 const BUNDLE_WIDTH_FRACTION = 0.7;
 const BROW_TOP_INDICES = [105, 334];
@@ -81,7 +83,7 @@ export function growStrands(
   }));
   const emitter = {
     visibility: new VisibilityGrid(viewport, occluder, ribbons),
-    strands: new StrandBuffer(viewport.head),
+    strands: new StrandBuffer(viewport.head, VERTEX_CAPACITY),
     hairline,
     cameraDirection: context.cameraDirection,
     fade: style.fade,
