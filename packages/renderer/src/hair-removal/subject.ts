@@ -15,7 +15,7 @@ export function measureAreaMm2({ head }: Viewport, { data }: Plane): number {
   return (computeMean(data) * data.length) / head.pixelsPerMm ** 2;
 }
 
-/** Returns the part of `subject` that `mask` covers. Its region may end within a photo pixel. */
+/** Returns the part of `subject` that `mask` covers. Its region is rounded to photo pixels. */
 export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Subject {
   const { bust } = subject;
   const window = getEnclosingRegion(
@@ -33,10 +33,10 @@ export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Su
       width: window.width,
       height: window.height,
       region: {
-        left: bust.region.left + window.left * scaleX,
-        top: bust.region.top + window.top * scaleY,
-        width: window.width * scaleX,
-        height: window.height * scaleY,
+        left: bust.region.left + Math.round(window.left * scaleX),
+        top: bust.region.top + Math.round(window.top * scaleY),
+        width: Math.round(window.width * scaleX),
+        height: Math.round(window.height * scaleY),
       },
       head: transformHead(bust.head, new Matrix4().makeTranslation(-window.left, -window.top, 0)),
       image: mapChannels(bust.image, crop),
