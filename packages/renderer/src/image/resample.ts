@@ -2,6 +2,7 @@
 import { clamp } from "../math/scalar";
 import { createPlane, type Plane, type Size } from "./plane";
 
+/** In whole pixels. */
 export interface Region extends Size {
   readonly left: number;
   readonly top: number;
@@ -86,34 +87,45 @@ function resampleColumns(source: Plane, height: number, start: number, step: num
   return target;
 }
 
-/** Resamples `window`, in the fractional pixel coordinates of `plane`, to `size`. */
-function resampleWindow(plane: Plane, window: Region, { width, height }: Size): Plane {
-  const stepX = window.width / width;
-  const stepY = window.height / height;
-  const firstRow = clamp(window.top - 1, 0, plane.height - 1) | 0;
-  const endRow = clamp(window.top + window.height + 2, firstRow + 1, plane.height) | 0;
+/**
+ * The target's pixels in the source's fractional coordinates. It is no `Region`, because one
+ * fractional `Region` makes V8 store every width as a double, which slows all pixel indexing.
+ */
+interface Mapping {
+  readonly startX: number;
+  readonly startY: number;
+  readonly stepX: number;
+  readonly stepY: number;
+}
+
+function applyMapping(plane: Plane, mapping: Mapping, { width, height }: Size): Plane {
+  const { startX, stepX, stepY } = mapping;
+  const firstRow = clamp(mapping.startY - 1, 0, plane.height - 1) | 0;
+  const endRow = clamp(mapping.startY + height * stepY + 2, firstRow + 1, plane.height) | 0;
   const data = plane.data.subarray(firstRow * plane.width, endRow * plane.width);
   const rows = { width: plane.width, height: endRow - firstRow, data };
-  const top = window.top - firstRow;
+  const startY = mapping.startY - firstRow;
   // The row pass is the slower one, so it runs on whichever plane has fewer rows.
   return height < rows.height
-    ? resampleRows(resampleColumns(rows, height, top, stepY), width, window.left, stepX)
-    : resampleColumns(resampleRows(rows, width, window.left, stepX), height, top, stepY);
+    ? resampleRows(resampleColumns(rows, height, startY, stepY), width, startX, stepX)
+    : resampleColumns(resampleRows(rows, width, startX, stepX), height, startY, stepY);
 }
 
 export function resizePlane(plane: Plane, size: Size): Plane {
-  return resampleWindow(plane, { left: 0, top: 0, width: plane.width, height: plane.height }, size);
+  const stepX = plane.width / size.width;
+  const stepY = plane.height / size.height;
+  return applyMapping(plane, { startX: 0, startY: 0, stepX, stepY }, size);
 }
 
 /** Transfers `plane` from the `source` grid to the `target` grid, with a clamped border. */
 export function resamplePlane(plane: Plane, source: Grid, target: Grid): Plane {
   const scaleX = source.width / source.region.width;
   const scaleY = source.height / source.region.height;
-  const window = {
-    left: (target.region.left - source.region.left) * scaleX,
-    top: (target.region.top - source.region.top) * scaleY,
-    width: target.region.width * scaleX,
-    height: target.region.height * scaleY,
+  const mapping = {
+    startX: (target.region.left - source.region.left) * scaleX,
+    startY: (target.region.top - source.region.top) * scaleY,
+    stepX: (target.region.width * scaleX) / target.width,
+    stepY: (target.region.height * scaleY) / target.height,
   };
-  return resampleWindow(plane, window, target);
+  return applyMapping(plane, mapping, target);
 }
