@@ -74,11 +74,16 @@ export function createSkinTexture(scene: Scene): Plane {
       const { data } = sources[Math.floor(random() * SOURCE_COUNT)];
       const isFlippedX = random() < 0.5;
       const isFlippedY = random() < 0.5;
+      // Fine wrinkles would otherwise join into stripes across the tile.
+      const isTransposed = (top + left) % size !== 0;
+      const rowStride = isTransposed ? 1 : size;
+      const columnStride = isTransposed ? size : 1;
       for (let row = 0; row < size; row++) {
-        const sourceOffset = (isFlippedY ? size - 1 - row : row) * size;
+        const sourceOffset = (isFlippedY ? size - 1 - row : row) * rowStride;
         const tileOffset = ((top + row) % tileSize) * tileSize;
         for (let column = 0; column < size; column++) {
-          const value = data[sourceOffset + (isFlippedX ? size - 1 - column : column)];
+          const sourceColumn = isFlippedX ? size - 1 - column : column;
+          const value = data[sourceOffset + sourceColumn * columnStride];
           tile.data[tileOffset + ((left + column) % tileSize)] +=
             value * window[row] * window[column];
         }
