@@ -68,10 +68,10 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     zones: [
       SOUL_PATCH_ZONE,
       { outline: UPPER_CHIN, density: 0.5, featherMm: 3 },
-      { outline: CHIN, density: 0.9, featherMm: 2.5 },
+      { outline: CHIN, density: 1, featherMm: 2.5 },
     ],
     strandsPerCm2: 72,
-    lengthMm: { moustache: 6, cheeks: 6, chin: 7.5 },
+    lengthMm: { moustache: 6, cheeks: 6, chin: 8 },
     necklineMm: 18,
   },
   "beard-circle-beard": {
@@ -82,12 +82,12 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   },
   "beard-chin-strap": {
     zones: [
-      { outline: JAW_BAND, density: 0.8, featherMm: 1.6 },
+      { outline: JAW_BAND, density: 0.9, featherMm: 1.6 },
       // Short, sparse hair grades the trimmed line into the skin.
       { outline: JAW_BAND, density: 0.7, featherMm: 4.5 },
     ],
-    strandsPerCm2: 82,
-    lengthMm: { moustache: 3.8, cheeks: 3.8, chin: 4.6 },
+    strandsPerCm2: 88,
+    lengthMm: { moustache: 4.4, cheeks: 4.4, chin: 4.8 },
     necklineMm: 14,
   },
   "beard-short-boxed": {

@@ -14,7 +14,7 @@ import { CANONICAL_POINTS, FACE_TRIANGLES, JAW_CONTOUR_INDICES } from "../scene/
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 
-interface BeardSurface {
+export interface BeardSurface {
   /** Head-space positions. The first 468 are the landmarks. */
   readonly points: readonly Vector3[];
   /** Per point: `u` as x, `v` as y, and the distance beyond the jaw line as z. */

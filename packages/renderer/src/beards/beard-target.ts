@@ -6,6 +6,7 @@ import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardChart } from "./beard-surface";
+import { fitJawWidth } from "./fit-jaw-width";
 import { blurWithinSkin, type LowerFace } from "./lower-face";
 
 /** Where and how a beard can be drawn. Every plane lies on the viewport of `chart`. */
@@ -52,7 +53,7 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
     return 1 - cover * (1 - skinMask.data[index]);
   });
   return {
-    chart,
+    chart: { ...chart, surface: fitJawWidth(chart, skinMask) },
     growthMask: skinMask,
     writeMask,
     personMask: generatePlane(skinMask, (index) =>

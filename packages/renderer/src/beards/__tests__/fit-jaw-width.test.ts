@@ -1,0 +1,32 @@
+import { describe, expect, it } from "vitest";
+import { createScene } from "../../../test/scenes";
+import { createPlane } from "../../image/plane";
+import { fillPolygon } from "../../raster/polygon";
+import { JAW_CONTOUR_INDICES } from "../../scene/face-mesh";
+import { projectToImage } from "../../scene/head";
+import { renderBeardChart } from "../beard-surface";
+import { fitJawWidth } from "../fit-jaw-width";
+
+const JAW_ANGLE_INDICES = [58, 288];
+
+const chart = renderBeardChart(await createScene());
+const { surface, viewport } = chart;
+
+describe("fitJawWidth", () => {
+  it("keeps a surface that lies on skin", () => {
+    expect(fitJawWidth(chart, createPlane(viewport, 1)).points).toEqual(surface.points);
+  });
+
+  it.each(JAW_ANGLE_INDICES)("moves landmark %i onto a jaw that is 4 mm narrower", (index) => {
+    const outline = JAW_CONTOUR_INDICES.map((jawIndex) => {
+      const { x, y, z } = surface.points[jawIndex];
+      return projectToImage(viewport.head, x - 4 * Math.sign(x), y, z);
+    });
+
+    const { points } = fitJawWidth(chart, fillPolygon(viewport, outline));
+
+    const insetMm = Math.abs(surface.points[index].x) - Math.abs(points[index].x);
+    expect(insetMm).toBeGreaterThan(3.5);
+    expect(insetMm).toBeLessThan(6);
+  });
+});
