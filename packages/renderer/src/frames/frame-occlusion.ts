@@ -58,13 +58,12 @@ function getFringeOpacity(
   { column, row, position }: SurfaceSample,
   pixelsPerMm: number,
 ): number {
-  const getCover = (x: number, y: number) => cover.data[getPixelIndex(cover, x, y)];
   const cornerWeight =
     smoothstep(CORNER_X_MM.visible, CORNER_X_MM.hidden, Math.abs(position.x)) *
     smoothstep(CORNER_Y_MM.visible, CORNER_Y_MM.hidden, position.y);
   const opacity = Math.max(
-    getCover(column, row),
-    getCover(column, row + MAX_COVER_HOLE_MM * pixelsPerMm),
+    cover.data[getPixelIndex(cover, column, row)],
+    cover.data[getPixelIndex(cover, column, row + MAX_COVER_HOLE_MM * pixelsPerMm)],
     cornerWeight,
   );
   const density = opacity * smoothstep(FRINGE_Y_MM.behind, FRINGE_Y_MM.inFront, position.y);

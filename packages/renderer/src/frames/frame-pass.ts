@@ -36,25 +36,20 @@ function compressHighlight(value: number): number {
 }
 
 /** Tone mapping follows averaging, so that a highlight narrower than a pixel keeps its energy. */
-function resolveRow(
+function resolvePixel(
   { color, alpha }: Layer,
-  row: number,
+  index: number,
   sums: Float64Array,
   pass: FramePass,
 ): void {
-  const { width } = alpha;
-  for (let column = 0; column < width; column++) {
-    const alphaSum = sums[column * 4 + 3];
-    if (alphaSum === 0) continue;
-    const index = row * width + column;
-    const coverage = alphaSum / (pass.supersampling * pass.supersampling);
-    for (let channel = 0; channel < 3; channel++) {
-      const { data } = color.channels[channel];
-      const radiance = sums[column * 4 + channel] / alphaSum + pass.flare[channel];
-      data[index] = encodeSrgb(compressHighlight(radiance)) * coverage;
-    }
-    alpha.data[index] = coverage;
+  const alphaSum = sums[3];
+  if (alphaSum === 0) return;
+  const coverage = alphaSum / (pass.supersampling * pass.supersampling);
+  for (let channel = 0; channel < 3; channel++) {
+    const radiance = sums[channel] / alphaSum + pass.flare[channel];
+    color.channels[channel].data[index] = encodeSrgb(compressHighlight(radiance)) * coverage;
   }
+  alpha.data[index] = coverage;
 }
 
 /** Writes to `counts` how many samples of each pixel of `row` a triangle covers. */
@@ -107,15 +102,14 @@ export function renderPass(size: Size, pass: FramePass): Layer {
     mirroredRadiance: 0,
   };
   const color = new Float64Array(4);
-  /** Premultiplied RGBA of each pixel of the current row, summed over its samples. */
-  const sums = new Float64Array(4 * width);
+  /** Premultiplied RGBA of the current pixel, summed over its samples. */
+  const sums = new Float64Array(4);
 
   function accumulateSample(shader: Shader, weight: number): void {
     shader(sample, color);
     const alpha = color[3] * weight;
-    const offset = sample.column * 4;
-    for (let channel = 0; channel < 3; channel++) sums[offset + channel] += alpha * color[channel];
-    sums[offset + 3] += alpha;
+    for (let channel = 0; channel < 3; channel++) sums[channel] += alpha * color[channel];
+    sums[3] += alpha;
   }
 
   /**
@@ -155,12 +149,13 @@ export function renderPass(size: Size, pass: FramePass): Layer {
 
   const unshadedCounts = new Uint8Array(width);
   for (let row = 0; row < height; row++) {
-    sums.fill(0);
     countCoveredSamples(fragments, supersampling, row, unshadedCounts);
     for (let column = 0; column < width; column++) {
+      if (unshadedCounts[column] === 0) continue;
+      for (let channel = 0; channel < 4; channel++) sums[channel] = 0;
       while (unshadedCounts[column] > 0) unshadedCounts[column] -= shadeNextPart(column, row);
+      resolvePixel(layer, row * width + column, sums, pass);
     }
-    resolveRow(layer, row, sums, pass);
   }
   return layer;
 }

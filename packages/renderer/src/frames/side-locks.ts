@@ -38,7 +38,7 @@ const MIN_EDGE_EVIDENCE = 0.6;
 /** Hair that covers less of the face than this lies behind the frame. */
 const MIN_OVERLAP_COLUMN_COUNT = 10;
 /** Hair that ends farther from the eye lies beside the face, and the frame in front of it. */
-const MAX_EYE_DISTANCE_MM = 9;
+const MAX_EDGE_COLUMN = 15;
 /** Beyond the widest frame. */
 const OUTER_COLUMN = 80;
 const EDGE_SIGMA_MM = 0.7;
@@ -54,12 +54,8 @@ function createProbeProjection(camera: FrameCamera, eyeCorner: Vector3): ProbePr
 }
 
 /** Returns 1 where skin ends just before a sample, and 0 where it does not change. */
-function computeEdgeEvidence({ photo, skinColor }: Scene, project: ProbeProjection): Plane {
-  const testSkin = createSkinTest(skinColor);
-  const { width, data } = generatePlane(PROBE_SIZE, (_, column, row) => {
-    const { x, y } = project(column, row);
-    return testSkin(...readPhotoColor(photo, x, y));
-  });
+function computeEdgeEvidence(readSkin: (column: number, row: number) => number): Plane {
+  const { width, data } = generatePlane(PROBE_SIZE, (_, column, row) => readSkin(column, row));
   return generatePlane(PROBE_SIZE, (index, column) => {
     if (column < COMPARED_COLUMN_COUNT || column > width - COMPARED_COLUMN_COUNT) return 0;
     const innerShare = computeMean(data.subarray(index - COMPARED_COLUMN_COUNT, index));
@@ -75,12 +71,20 @@ function measureShareOnFace(scene: Scene, points: readonly Vector3[]): number {
 }
 
 function traceSideLock(scene: Scene, project: ProbeProjection): Vector3[] | undefined {
-  const evidence = computeEdgeEvidence(scene, project);
+  const testSkin = createSkinTest(scene.skinColor);
+  const readSkin = (column: number, row: number) => {
+    const { x, y } = project(column, row);
+    return testSkin(...readPhotoColor(scene.photo, x, y));
+  };
+  const hairColumn = MAX_EDGE_COLUMN + COMPARED_COLUMN_COUNT;
+  if (EYE_LEVEL_ROWS.every((row) => readSkin(hairColumn, row) > 0.5)) return undefined;
+
+  const evidence = computeEdgeEvidence(readSkin);
   const columns = findSmoothPath(evidence, PATH);
   if (computeQuantile(readPathValues(evidence, columns), 0.5) < MIN_EDGE_EVIDENCE) return undefined;
 
   const edgeColumn = computeMean(EYE_LEVEL_ROWS.map((row) => columns[row]));
-  if (PROBE_ORIGIN_MM.x + edgeColumn * PROBE_STEP_MM.x > MAX_EYE_DISTANCE_MM) return undefined;
+  if (edgeColumn > MAX_EDGE_COLUMN) return undefined;
 
   const hairPoints = EYE_LEVEL_ROWS.map((row) =>
     project(columns[row] + MIN_OVERLAP_COLUMN_COUNT, row),

@@ -1,7 +1,7 @@
 import { RenderError } from "../render-error";
 import type { Scene } from "../scene/scene";
 import { assertEyesUncovered } from "./covered-eyes";
-import { detectGlasses, measureRemainingRims, type Glasses } from "./detect-glasses";
+import { detectGlasses, measureRemainingRims } from "./detect-glasses";
 import { eraseMask } from "./erase-mask";
 import { createFrameMask, createLensMask, findRefractedBackdrop, uniteMasks } from "./frame-mask";
 import { removeLensGlare } from "./lens-glare";

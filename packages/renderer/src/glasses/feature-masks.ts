@@ -1,7 +1,7 @@
 /** Masks of the facial features that are as dark and sharp as a frame. */
-import { createFaceMask, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
+import { BROW_CONTOURS, createFaceMask } from "../hair/face-regions";
 import { getLuminance } from "../image/color";
-import { computeDistanceMm } from "../image/distance";
+import { computeDistanceMm, computeInsetMm } from "../image/distance";
 import { createPlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
@@ -31,10 +31,6 @@ const EYE_CORNER_INDICES = new Set([163, 7, 33, 246, 161, 133, 390, 249, 263, 46
 const LASH_CONTOURS = EYE_CONTOURS.map((contour) =>
   contour.filter((index) => !EYE_CORNER_INDICES.has(index)),
 );
-const BROW_CONTOURS = UPPER_BROW_INDICES.map((upper, side) => [
-  ...upper,
-  ...LOWER_BROW_INDICES[side].toReversed(),
-]);
 const LASH_MARGIN_MM = { full: 1, none: 2.2 };
 const BROW_MARGIN_MM = { full: 1, none: 3.5 };
 const TEXTURE_SAMPLE_STRIDE = 11;
@@ -83,12 +79,6 @@ function measureTextureContrast(
   return (computeQuantile(differences, 0.5) * viewport.head.pixelsPerMm) / getLuminance(skinColor);
 }
 
-function invertMask(mask: Plane): Plane {
-  const inverse = createPlane(mask);
-  for (let index = 0; index < mask.data.length; index++) inverse.data[index] = 1 - mask.data[index];
-  return inverse;
-}
-
 export function createFeatureMasks(view: FrontView): FeatureMasks {
   const { viewport } = view;
   const face = createFaceMask(viewport);
@@ -98,6 +88,6 @@ export function createFeatureMasks(view: FrontView): FeatureMasks {
     textureContrast: measureTextureContrast(view, face.data),
     skinResemblance: measureSkinResemblance(view),
     brows: featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM),
-    faceInsetMm: computeDistanceMm(invertMask(face), viewport.head.pixelsPerMm),
+    faceInsetMm: computeInsetMm(face, viewport.head.pixelsPerMm),
   };
 }

@@ -35,14 +35,10 @@ function createWearer(lookId) {
   return createScene(openScenePhoto(wearer));
 }
 
-/** Draws black glasses on `scene`, displaced to the image's right and downward. */
-function drawDisplacedFrame(scene, lookId, { rightMm = 0, downMm = 0 }) {
+/** Draws black glasses on `scene`, displaced by `downMm`. */
+function drawDisplacedFrame(scene, lookId, { downMm }) {
   const { head } = scene;
-  const translation = new Matrix4().makeTranslation(
-    rightMm * head.pixelsPerMm,
-    downMm * head.pixelsPerMm,
-    0,
-  );
+  const translation = new Matrix4().makeTranslation(0, downMm * head.pixelsPerMm, 0);
   renderFrame({ ...scene, head: transformHead(head, translation) }, lookId, "black");
 }
 
