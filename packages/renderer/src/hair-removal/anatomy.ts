@@ -102,5 +102,5 @@ export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
     drawPolygon(earPolygons, projectOutline(bust, outline, side));
   const earMask = blurPlane(earPolygons, MASK_SIGMA_PX);
   const parts = { ears, hasLongHair, shoulders, headMask, earMask, hairDistanceMm };
-  return { ...parts, bodyMask: createBodyMask(analysis, parts) };
+  return { bodyMask: createBodyMask(analysis, parts), ...parts };
 }

@@ -134,11 +134,11 @@ function analyzeBackdrop(scene: Scene, { bust, hairMask, headMask }: Subject): B
   );
   const detail = resizePlane(findDetail(bust), viewport);
   return {
-    ...viewport,
     personDistanceMm,
     detail,
     ring,
     plainness: estimatePlainness(viewport, detail, ring),
+    ...viewport,
   };
 }
 

@@ -129,7 +129,7 @@ function fitShape(
     });
     return score;
   });
-  return { ...root, ...fitted };
+  return Object.assign(root, fitted);
 }
 
 /** Returns the height that best separates hair above from skin below. */
@@ -169,5 +169,5 @@ export function fitEar(
   const roots = [rim[rim.length - 1], rim[0]].map(
     ({ x, y }) => new Vector2(x - ROOT_OVERLAP_MM, y),
   );
-  return { ...shape, side, hiddenAboveYMm, outline: [...rim, ...roots] };
+  return { side, hiddenAboveYMm, outline: [...rim, ...roots], ...shape };
 }

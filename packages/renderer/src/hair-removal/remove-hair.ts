@@ -24,7 +24,7 @@ import { sampleBetweenLocksWeight, sampleThroatWeight } from "./kept-neck";
 import { computeMatte } from "./matte";
 import { assertHeadInView, assertRemovable } from "./removability";
 import { reconstructScalp } from "./scalp";
-import type { Subject } from "./subject";
+import { createSubject, type Subject } from "./subject";
 import { reconstructTorso } from "./torso";
 
 /** What the new haircut hides, and therefore need not be reconstructed. */
@@ -96,7 +96,7 @@ export function removeHair(
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   assertHeadInView(scene);
   const { photo } = scene;
-  const subject: Subject = { ...analysis, ...fitAnatomy(analysis, scene.skinColor) };
+  const subject = createSubject(analysis, fitAnatomy(analysis, scene.skinColor));
   const { bust } = subject;
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(
@@ -125,7 +125,7 @@ export function removeHair(
   const region = coverage.coversEars
     ? backgroundRegion
     : extendToShortHaircut(scene, backgroundRegion);
-  const matte = computeMatte({ ...subject, photo, silhouette }, region);
+  const matte = computeMatte({ photo, silhouette, ...subject }, region);
   const skinTexture = createSkinTexture(scene);
 
   if (torso) compositeFill(photo, torso, skinTexture);

@@ -126,5 +126,5 @@ export function fitShoulder(analysis: HairAnalysis, skinColor: Rgb, side: Side):
     return score;
   });
   const outline = snapOutline(traceOutline(shape), sampleBody, MAX_SNAP_MM, SNAP_SMOOTHING_MM);
-  return { ...shape, side, outline: [FAR_CORNER_MM, ...outline] };
+  return { side, outline: [FAR_CORNER_MM, ...outline], ...shape };
 }

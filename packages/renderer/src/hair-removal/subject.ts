@@ -11,6 +11,14 @@ import type { Anatomy } from "./anatomy";
 
 export type Subject = HairAnalysis & Anatomy;
 
+/**
+ * Pixel loops read the result. A literal that adds properties after a leading spread has a new
+ * hidden class each time, which would deoptimize those loops on every render.
+ */
+export function createSubject(analysis: HairAnalysis, anatomy: Anatomy): Subject {
+  return Object.assign({}, analysis, anatomy);
+}
+
 export function measureAreaMm2({ head }: Viewport, { data }: Plane): number {
   return (computeMean(data) * data.length) / head.pixelsPerMm ** 2;
 }

@@ -81,7 +81,7 @@ export function growStrands(
     guides: levelsBySection[index][levels.length - 1],
     widthMm: BUNDLE_WIDTH_FRACTION * bundle.strandCount * bundle.widthMm,
   }));
-  const emitter = {
+  const sharedEmitter = {
     visibility: new VisibilityGrid(viewport, occluder, ribbons),
     strands: new StrandBuffer(viewport.head, VERTEX_CAPACITY),
     hairline,
@@ -89,14 +89,14 @@ export function growStrands(
     fade: style.fade,
     greyFraction: hairColor.greyFraction,
     toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(hairColor.pigment)),
-    random: createRandom(style.seed),
   };
   style.sections.forEach((section, index) => {
+    const emitter = { random: createRandom(style.seed + index), ...sharedEmitter };
     const { guides } = ribbons[index];
     emitBundles(emitter, section, guides);
     emitFlyaways(emitter, section, guides);
     if (section.coils) emitCoils(emitter, section.coils, guides);
     if (section.vellusLengthMm > 0) emitVellus(emitter, section, levelsBySection[index][0]);
   });
-  return { strands: emitter.strands, viewport, occluder };
+  return { strands: sharedEmitter.strands, viewport, occluder };
 }

@@ -1,8 +1,7 @@
 /** A flat layer of hair colour on the scalp and inside the outline, in place of the inner strands. */
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
-import { compositeLayer } from "../image/compositor";
-import { createImage } from "../image/image";
+import { compositeColor } from "../image/compositor";
 import { createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
@@ -80,6 +79,15 @@ function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane 
   );
 }
 
+function addBacking(alpha: Plane, hair: GrownHair): void {
+  const { data } = alpha;
+  const backing = resizePlane(computeBackingAlpha(hair), alpha).data;
+  const person = resizePlane(hair.occluder.alpha, alpha).data;
+  for (let index = 0; index < data.length; index++) {
+    data[index] = Math.min(1, data[index] + backing[index] * (1 - person[index]));
+  }
+}
+
 export function paintUnderlay(
   scene: Scene,
   hair: GrownHair,
@@ -88,23 +96,7 @@ export function paintUnderlay(
   color: Rgb,
 ): void {
   const viewport = createRegionViewport(scene.head, hair.viewport.region, MAX_PIXELS_PER_MM);
-  const personAlpha = resizePlane(hair.occluder.alpha, viewport).data;
-  const backing = style.hasBacking
-    ? resizePlane(computeBackingAlpha(hair), viewport).data
-    : createPlane(viewport).data;
-  const layer = {
-    color: createImage(viewport),
-    alpha: computeScalpAlpha(viewport, style, hairline),
-  };
-  const [red, green, blue] = layer.color.channels.map((channel) => channel.data);
-  const alpha = layer.alpha.data;
-  for (let index = 0; index < alpha.length; index++) {
-    const opacity = Math.min(1, alpha[index] + backing[index] * (1 - personAlpha[index]));
-    if (opacity === 0) continue;
-    alpha[index] = opacity;
-    red[index] = opacity * color[0];
-    green[index] = opacity * color[1];
-    blue[index] = opacity * color[2];
-  }
-  compositeLayer(scene.photo, viewport, layer, scene.grainSigma);
+  const alpha = computeScalpAlpha(viewport, style, hairline);
+  if (style.hasBacking) addBacking(alpha, hair);
+  compositeColor(scene.photo, viewport, color, alpha);
 }

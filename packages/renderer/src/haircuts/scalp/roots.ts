@@ -70,9 +70,11 @@ export function isWithinBounds(
   offset.x +=
     getBorderOffsetMm(root) + (random() - 0.5) * CROWN_OVERLAP_MM * getPartingClosure(root);
   const jitterMm = (random() - 0.5) * BORDER_JITTER_MM;
-  return bounds.every(
-    (bound) => normal.fromArray(bound.normal).normalize().dot(offset) > bound.offsetMm + jitterMm,
-  );
+  for (const bound of bounds) {
+    const distanceMm = normal.fromArray(bound.normal).normalize().dot(offset);
+    if (distanceMm <= bound.offsetMm + jitterMm) return false;
+  }
+  return true;
 }
 
 /**
