@@ -40,8 +40,8 @@ export async function readBust(scene: Scene, resolution: Resolution): Promise<Bu
   const viewport = createViewport(scene, boundsMm, pixelsPerMm);
   const outline = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
   const forehead = computeCoronalCoordinates(viewport.head, viewport, FOREHEAD_Z_MM);
+  // A leading spread would give each bust its own hidden class, which deoptimizes all pixel loops.
   return {
-    ...viewport,
     image: readImage(scene.photo, viewport),
     texture: measureTexture(scene, viewport),
     personMask: await scene.readPersonMask(viewport),
@@ -49,6 +49,7 @@ export async function readBust(scene: Scene, resolution: Resolution): Promise<Bu
     y: outline.y.data,
     faceX: forehead.x.data,
     faceY: forehead.y.data,
+    ...viewport,
   };
 }
 

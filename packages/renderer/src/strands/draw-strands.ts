@@ -82,8 +82,8 @@ export function drawStrands(
   const center = projectToImage(head, volumeCenterMm.x, volumeCenterMm.y, volumeCenterMm.z);
   const samples = sampleCoverage(strands, options.shadowCellMm * head.pixelsPerMm);
   const lights = [...extraLights, ...scene.lighting.lights].map((light) => ({
-    ...light,
     opacityMap: createOpacityMap(samples, light.direction),
+    ...light,
   }));
   const shading = shadeStrands(strands, lights, center, computeExtinction(strands, options));
   const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
