@@ -87,7 +87,8 @@ const FAILURE_TEXT: Partial<Record<string, FailureText>> = {
   },
   hair_not_removable: {
     title: "This cut would not look right here",
-    message: "Use a photo with your hair tied back, against a plain wall.",
+    message:
+      "Use a straight-on photo of your whole head, with your hair tied back, against a plain wall.",
   },
   beard_not_removable: {
     title: "Your beard hides this style",
