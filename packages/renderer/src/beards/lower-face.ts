@@ -3,7 +3,7 @@ import { measureTexture } from "../hair/color-model";
 import { createFaceMask } from "../hair/face-regions";
 import { blurPlane, blurWeighted } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
-import { computeDistanceMm } from "../image/distance";
+import { computeDistanceMm, computeInsetMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, type Plane } from "../image/plane";
@@ -44,10 +44,7 @@ const HAIR_VICINITY_RANGE = [0.05, 0.25] as const;
 function computeOutlineDistance({ viewport }: BeardChart): Plane {
   const face = createFaceMask(viewport);
   const outside = computeDistanceMm(face, viewport.head.pixelsPerMm).data;
-  const inside = computeDistanceMm(
-    generatePlane(face, (index) => 1 - face.data[index]),
-    viewport.head.pixelsPerMm,
-  ).data;
+  const inside = computeInsetMm(face, viewport.head.pixelsPerMm).data;
   return generatePlane(face, (index) => outside[index] - inside[index]);
 }
 
