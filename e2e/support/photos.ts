@@ -4,7 +4,7 @@ import sharp, { type Sharp } from "sharp";
 /** Head and shoulders, 3:4, as in a selfie. */
 const PORTRAIT_REGION = { left: 105, top: 0, width: 240, height: 320 };
 
-export function loadPortrait(): Sharp {
+function loadPortrait(): Sharp {
   return sharp(ASTRONAUT_PHOTO_PATH).extract(PORTRAIT_REGION).resize({ height: 1024 });
 }
 

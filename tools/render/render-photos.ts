@@ -33,7 +33,7 @@ async function renderFile(
 }
 
 /** Returns each photo's file name without its extension, numbered where it would repeat. */
-export function createOutputNames(photoPaths: readonly string[]): string[] {
+function createOutputNames(photoPaths: readonly string[]): string[] {
   const outputNames = new Set<string>();
   for (const photoPath of photoPaths) {
     const { name } = parse(photoPath);

@@ -45,7 +45,7 @@ export interface JobImage {
 }
 
 /** The records that one admission writes. */
-export interface AdmissionRecords {
+interface AdmissionRecords {
   readonly job: PreviewJob;
   readonly photo: JobImage;
   readonly usageExpiresAt: Date;
