@@ -79,7 +79,7 @@ function getFringeOpacity(
 export interface Occluders {
   /** Opacity of a fringe or a head covering. */
   readonly cover: Plane;
-  /** Left, then right: whether `cover` hides the front of the frame as well as the temple. */
+  /** Left, then right: whether the top rim, and with it the whole temple, passes under `cover`. */
   readonly isRimUnderFringe: readonly boolean[];
   /** Opacity of the hair beside the eyes that hides every part. */
   readonly sideLocks: Plane | undefined;
@@ -108,6 +108,7 @@ export function createVisibilityTest(
       if (!isRimUnderFringe[side]) return visibility;
       return visibility * (1 - getFringeOpacity(cover, sample, pixelsPerMm));
     }
+    if (isRimUnderFringe[side]) return 0;
 
     // A temple lies on short hair, but passes under whatever covers the ear.
     const { restPoint, isVisible } = ears[side];
