@@ -60,8 +60,7 @@ const PLAIN_MARGIN_MM = { shortHair: 30, longHair: 55 };
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.65;
 const FLYAWAY_MARGIN_MM = 4;
-const FLYAWAY_REACH_MM = { shortHair: 95, longHair: 140 };
-const FLYAWAY_FADE_MM = 30;
+const FLYAWAY_REACH_MM = [140, 110] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
 const PLAIN_KNOWN_WEIGHT = 0.08;
 /** Detail near the hair is a flyaway, so it is no source of the fill. */
@@ -146,7 +145,6 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
   const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
   const isAnyLong = hasLongHair.includes(true);
   const plainMarginMm = isAnyLong ? PLAIN_MARGIN_MM.longHair : PLAIN_MARGIN_MM.shortHair;
-  const reachMm = isAnyLong ? FLYAWAY_REACH_MM.longHair : FLYAWAY_REACH_MM.shortHair;
   const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
   const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
   const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
@@ -167,7 +165,7 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
     const flyaways =
       (hasEarrings ? 0 : plainness) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
-      smoothstep(reachMm, reachMm - FLYAWAY_FADE_MM, hairDistances[index]);
+      smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
     return (
       Math.max(aboveLobe, nearLongHair, flyaways) *
       smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm)
