@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { getAnalysesQuery } from "../features/analysis/data/analysis-records";
 import { getInstallQuery } from "../features/install/data/install-record";
-import { useOptionalInstall } from "../features/install/hooks/use-install";
+import { useHasInstall } from "../features/install/hooks/use-install";
 import { PreviewPollers } from "../features/previews/components/preview-pollers";
 import { getPreviewsQuery } from "../features/previews/data/preview-records";
 import { getPreferencesQuery } from "../features/settings/data/preferences-record";
@@ -51,8 +51,8 @@ export function AppContent() {
 
 /** Waits for an install: pending previews can exist without one, when its record is unreadable. */
 function InstallTasks() {
-  const install = useOptionalInstall();
-  if (!install) return null;
+  const hasInstall = useHasInstall();
+  if (!hasInstall) return null;
   return (
     <>
       <PreviewPollers />

@@ -10,7 +10,7 @@ import { AnalysingScreen } from "../features/analysis/screens/analysing-screen";
 import { HowItWorksScreen } from "../features/analysis/screens/how-it-works-screen";
 import { ResultScreen } from "../features/analysis/screens/result-screen";
 import { CaptureScreen } from "../features/capture/screens/capture-screen";
-import { useOptionalInstall } from "../features/install/hooks/use-install";
+import { useHasInstall } from "../features/install/hooks/use-install";
 import { AllLooksScreen } from "../features/looks/screens/all-looks-screen";
 import { LookDetailScreen } from "../features/looks/screens/look-detail-screen";
 import { CompareScreen } from "../features/previews/screens/compare-screen";
@@ -47,7 +47,7 @@ const SHOP_OPTIONS: NativeStackNavigationOptions = { statusBarHidden: true, anim
 
 export function RootNavigator() {
   const { systemUi } = useServices();
-  const install = useOptionalInstall();
+  const hasInstall = useHasInstall();
   const isMotionReduced = useReducedMotion();
 
   const screenOptions: NativeStackNavigationOptions = {
@@ -64,7 +64,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={THEME} onReady={() => void systemUi.hideSplashScreen()}>
       <Stack.Navigator screenOptions={screenOptions}>
-        {install ? (
+        {hasInstall ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen
