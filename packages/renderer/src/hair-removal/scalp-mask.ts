@@ -19,10 +19,16 @@ const MAX_CHEEK_STRAND_INSET_MM = 14;
 /** This close to its outline, the face mesh may enclose background. */
 const LANDMARK_ERROR_MM = 3;
 const MAX_GAP_DISTANCE_MM = 28;
-/** Hair that grows away from a visible hairline casts a shorter shadow than hair that hangs. */
-const SHADOW_DISTANCE_MM = { hairline: 7, overhang: 16 };
-/** Brightness relative to lit skin. */
-const MAX_SHADOW_BRIGHTNESS = 0.8;
+/**
+ * Hair that grows away from a visible hairline casts a shorter, harder shadow than hair that hangs.
+ * Brightness is relative to lit skin.
+ */
+const SHADOWS = {
+  hairline: { distanceMm: 7, maxBrightness: 0.8, marginGain: 1 },
+  overhang: { distanceMm: 22, maxBrightness: 0.9, marginGain: 2 },
+};
+/** Hair that begins lower than this hangs over its roots. */
+const MIN_BARE_HAIRLINE_Y_MM = 100;
 const TEMPLE_LOCK = { maxBrightness: 0.5, maxHairDistanceMm: 20, minXMm: 46, minYMm: 12 };
 export const EYE_MARGIN_MM = [0.5, 4.5] as const;
 const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
@@ -43,6 +49,12 @@ interface ScalpContext {
   readonly eyeDistanceMm: Float32Array;
   /** The photo relative to lit skin, without the rim's shading. */
   readonly brightness: Float32Array;
+}
+
+function getShadow({ bust, hairlineYMm = 0, hasLooseHair }: Subject, index: number) {
+  const isOverhanging =
+    hairlineYMm < MIN_BARE_HAIRLINE_Y_MM || hasLooseHair[getSideIndex(bust, index)];
+  return isOverhanging ? SHADOWS.overhang : SHADOWS.hairline;
 }
 
 /** The segmentation takes a lock for skin where it hangs from the eyebrow's tail past the eye. */
@@ -77,14 +89,10 @@ function isHole(context: ScalpContext, index: number): boolean {
     hairDistanceMm < MAX_GAP_DISTANCE_MM &&
     (subject.skinMask.data[index] < 0.5 || insetMm[index] < LANDMARK_ERROR_MM);
   if (isForehead) {
-    const isOverhanging =
-      subject.hairlineYMm === undefined || subject.hasLongHair[getSideIndex(bust, index)];
-    const shadowDistanceMm = isOverhanging
-      ? SHADOW_DISTANCE_MM.overhang
-      : SHADOW_DISTANCE_MM.hairline;
+    const shadow = getShadow(subject, index);
     return (
       isStrand ||
-      (hairDistanceMm < shadowDistanceMm && context.brightness[index] < MAX_SHADOW_BRIGHTNESS)
+      (hairDistanceMm < shadow.distanceMm && context.brightness[index] < shadow.maxBrightness)
     );
   }
   return (
@@ -131,7 +139,11 @@ export function computeScalpMask(context: ScalpContext): Plane {
     );
     return (
       Math.max(
-        smoothstep(marginMm, marginMm / 3, holeDistanceMm[index]),
+        smoothstep(
+          marginMm * getShadow(context.subject, index).marginGain,
+          marginMm / 3,
+          holeDistanceMm[index],
+        ),
         smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]),
       ) *
       smoothstep(EYE_MARGIN_MM[0], EYE_MARGIN_MM[1], context.eyeDistanceMm[index]) *

@@ -132,6 +132,16 @@ describe("a fringe", () => {
     expect(measureLuminanceRange(bald, 25, 56, 3)).toBeLessThan(0.06);
   });
 
+  it("leaves no soft shadow below its tips", async () => {
+    const paintShortFringe: Painter = (x, y) => y > 90 && paintFringe(x, y);
+    const paintShadow: Painter = (x, y) => isInEllipse(x, y - 80, 25, 10) && scaleRgb(SKIN, 0.86);
+    const bald = await createBaldScene(
+      createPortrait([paintShortFringe, paintShadow, createShortHair()]),
+    );
+
+    expect(getLuminance(readColor(bald, 0, 74))).toBeGreaterThan(0.94 * getLuminance(SKIN));
+  });
+
   it("leaves eyebrows", () => {
     expect(getLuminance(readColor(scene, 33, 49))).toBeLessThan(0.8 * getLuminance(SKIN));
   });
