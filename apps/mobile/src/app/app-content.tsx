@@ -4,7 +4,7 @@ import { getAnalysesQuery } from "../features/analysis/data/analysis-records";
 import { getInstallQuery } from "../features/install/data/install-record";
 import { useHasInstall } from "../features/install/hooks/use-install";
 import { PreviewPollers } from "../features/previews/components/preview-pollers";
-import { getPreviewsQuery } from "../features/previews/data/preview-records";
+import { getLaunchPreviewsQuery } from "../features/previews/data/preview-records";
 import { getPreferencesQuery } from "../features/settings/data/preferences-record";
 import { PurchaseObserver } from "../features/subscription/components/purchase-observer";
 import { RootNavigator } from "../navigation/root-navigator";
@@ -17,12 +17,12 @@ async function loadRecords(services: AppServices): Promise<true> {
     queryClient.ensureQueryData(getInstallQuery(services)),
     queryClient.ensureQueryData(getPreferencesQuery(services)),
     queryClient.ensureQueryData(getAnalysesQuery(services)),
-    queryClient.ensureQueryData(getPreviewsQuery(services)),
+    queryClient.ensureQueryData(getLaunchPreviewsQuery(services)),
   ]);
   return true;
 }
 
-/** Reads the records behind the splash screen, so that no screen has to wait for them. */
+/** Reads the records that Home needs behind the splash screen. */
 export function AppContent() {
   const services = useServices();
   const { isSuccess } = useQuery({

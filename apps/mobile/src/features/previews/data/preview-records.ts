@@ -2,8 +2,13 @@ import { queryOptions } from "@tanstack/react-query";
 import { v4 as createUuid } from "uuid";
 import { RECORD_QUERY_OPTIONS } from "../../../app/query-client";
 import type { AppServices } from "../../../app/services-context";
-import { getPreviewKey, PREVIEW_KEY_PREFIX } from "../../../storage/record-keys";
+import {
+  getPreviewKey,
+  getPreviewKeyPrefix,
+  PREVIEW_KEY_PREFIX,
+} from "../../../storage/record-keys";
 import { sortNewestFirst } from "../../../storage/record-order";
+import { getAnalysesQuery } from "../../analysis/data/analysis-records";
 import { findPreview, previewSchema, type Preview, type TryOnSelection } from "../domain/preview";
 import type { PreviewErrorCode } from "../domain/preview-failure";
 
@@ -20,11 +25,27 @@ export function getPreviewsQuery({ recordStore }: AppServices) {
   });
 }
 
-function updateCachedPreview(
+/** The previews of the analysis that is the latest at launch. Home shows them while the rest load. */
+export function getLaunchPreviewsQuery(services: AppServices) {
+  return queryOptions({
+    queryKey: ["launch-previews"],
+    queryFn: async () => {
+      const analyses = await services.queryClient.ensureQueryData(getAnalysesQuery(services));
+      if (analyses.length === 0) return [];
+      const keyPrefix = getPreviewKeyPrefix(analyses[0].id);
+      return sortNewestFirst(await services.recordStore.readRecords(keyPrefix, previewSchema));
+    },
+    ...RECORD_QUERY_OPTIONS,
+  });
+}
+
+async function updateCachedPreview(
   services: AppServices,
   previewId: string,
   changes: Partial<Preview>,
-): void {
+): Promise<void> {
+  // A read that is still in progress would overwrite the change.
+  await services.queryClient.ensureQueryData(getPreviewsQuery(services));
   services.queryClient.setQueryData(getPreviewsQuery(services).queryKey, (previews) =>
     previews?.map((preview) => (preview.id === previewId ? { ...preview, ...changes } : preview)),
   );
@@ -45,7 +66,7 @@ export async function updatePreview(
     }),
   );
   if (!updatedPreview) return false;
-  updateCachedPreview(services, preview.id, changes);
+  await updateCachedPreview(services, preview.id, changes);
   return true;
 }
 
@@ -61,7 +82,7 @@ export async function failPreview(
   const updatedPreview = await services.recordStore
     .updateRecord(getPreviewKey(preview), previewSchema, applyFailure)
     .catch(() => undefined);
-  updateCachedPreview(services, preview.id, updatedPreview ?? applyFailure(preview));
+  await updateCachedPreview(services, preview.id, updatedPreview ?? applyFailure(preview));
 }
 
 /**

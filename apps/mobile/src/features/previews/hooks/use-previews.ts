@@ -1,8 +1,8 @@
-import { useSuspenseQuery } from "@tanstack/react-query";
+import { useQuery, useSuspenseQuery } from "@tanstack/react-query";
 import { useServices } from "../../../app/services-context";
 import type { Analysis } from "../../analysis/domain/analysis";
 import { useAnalysis } from "../../analysis/hooks/use-analyses";
-import { getPreviewsQuery } from "../data/preview-records";
+import { getLaunchPreviewsQuery, getPreviewsQuery } from "../data/preview-records";
 import type { Preview } from "../domain/preview";
 
 export interface ReadyPreview {
@@ -11,9 +11,11 @@ export interface ReadyPreview {
   readonly imagePath: string;
 }
 
-/** Returns every preview, newest first. */
+/** Returns every preview, newest first. Just after launch, it returns only those on Home. */
 export function usePreviews(): Preview[] {
-  return useSuspenseQuery(getPreviewsQuery(useServices())).data;
+  const services = useServices();
+  const launchPreviews = useSuspenseQuery(getLaunchPreviewsQuery(services)).data;
+  return useQuery({ ...getPreviewsQuery(services), throwOnError: true }).data ?? launchPreviews;
 }
 
 export function useAnalysisPreviews(analysisId: string): Preview[] {
