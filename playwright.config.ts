@@ -6,8 +6,8 @@ export default defineConfig({
   testDir: "e2e",
   testMatch: "*.test.ts",
   globalSetup: fileURLToPath(new URL("e2e/support/global-setup.ts", import.meta.url)),
-  // The dev server's switches are global.
-  workers: 1,
+  // Files run in parallel. The dev server's switches are global, so only one file may use the server.
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",

@@ -13,6 +13,7 @@ async function countServerRows(tableName: string) {
 }
 
 test.beforeEach(async ({ app }) => {
+  await app.setServerSwitches({ mode: "normal" });
   await executeSql(
     String(process.env.E2E_DATABASE_URL),
     "DELETE FROM job_image; DELETE FROM preview_job; DELETE FROM daily_usage",

@@ -14,6 +14,7 @@ function createProject(sizeName: PhoneSizeName, fontScale = 1) {
 export default defineConfig({
   ...baseConfig,
   testDir: ".",
+  workers: 1,
   testMatch: "*.screens.ts",
   timeout: 600_000,
   projects: [

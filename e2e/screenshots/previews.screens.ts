@@ -3,6 +3,7 @@ import { deleteFile, listRecordKeys } from "../support/stored-data";
 import { captureScreen, captureSection, getPhoto } from "./capture-screen";
 
 test.beforeEach(async ({ app }) => {
+  await app.setServerSwitches({ mode: "normal" });
   await app.passWelcome();
   await app.analyzePhoto(await getPhoto());
   await app.setSwitches({ subscription: "active" });

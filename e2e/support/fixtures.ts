@@ -22,7 +22,6 @@ export const test = base.extend<{ app: AppDriver; deviceQuery: string }>({
     await page.routeWebSocket(/.*/, () => undefined);
 
     const app = new AppDriver(page, deviceQuery);
-    await app.setServerSwitches({ mode: "normal" });
     await app.launchApp();
     await runTest(app);
     expect(consoleProblems).toEqual([]);
