@@ -8,6 +8,10 @@ export const PHOTO_ERROR_CODES = [
   "multiple_faces",
   "glasses_detected",
   "head_covered",
+  "head_turned",
+  "head_cropped",
+  "face_covered",
+  "background_cluttered",
   "hair_not_removable",
   "beard_not_removable",
 ] as const;

@@ -85,10 +85,25 @@ const FAILURE_TEXT: Partial<Record<string, FailureText>> = {
     title: "Your hair is covered",
     message: "A haircut needs a photo with uncovered hair. Frames and beards work with this one.",
   },
+  head_turned: {
+    title: "Your head is turned",
+    message: "Use a photo in which you face the camera straight on.",
+  },
+  head_cropped: {
+    title: "The top of your head is cut off",
+    message: "A haircut needs a photo with some space above your head.",
+  },
+  face_covered: {
+    title: "Part of your face is hidden",
+    message: "Use a photo with your hair and hands away from your eyes and cheeks.",
+  },
+  background_cluttered: {
+    title: "The background is too busy",
+    message: "This cut would show what is behind your hair. Use a photo against a plain wall.",
+  },
   hair_not_removable: {
-    title: "This cut would not look right here",
-    message:
-      "Use a straight-on photo of your whole head, with your hair tied back, against a plain wall.",
+    title: "Your hair hides your neck and shoulders",
+    message: "Use a photo with your hair tied back, or try a longer cut.",
   },
   beard_not_removable: {
     title: "Your beard hides this style",
