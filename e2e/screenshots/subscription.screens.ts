@@ -52,7 +52,7 @@ test("settings", async ({ app }) => {
   await captureScreen(app, "settings-nothing-to-restore", "no subscription to restore");
   await app.setSwitches({ store: "unavailable" });
   await app.pressControl("Restore purchases");
-  await captureScreen(app, "settings-restore-failed", "could not be reached");
+  await captureScreen(app, "settings-restore-failed", "Nothing was restored");
   await app.setSwitches({ store: "available", subscription: "restorable" });
   await app.pressControl("Restore purchases");
   await captureScreen(app, "settings-restored", "Pro is restored");

@@ -49,7 +49,7 @@ describe("Settings", () => {
 
     await pressButton("Restore purchases");
 
-    expect(screen.getByText(/^The store could not be reached/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Nothing was restored/)).toBeOnTheScreen();
     expect(screen.getByText("Active")).toBeOnTheScreen();
   });
 

@@ -11,6 +11,8 @@ export function useRestorePurchases() {
       showToast(
         isPro ? "Facewise Pro is restored." : "This store account has no subscription to restore.",
       ),
-    meta: { errorToast: "The store could not be reached. Try again in a moment." },
+    meta: {
+      errorToast: "Nothing was restored. Check that you are online and signed in to the store.",
+    },
   });
 }
