@@ -3,6 +3,7 @@ import {
   PHOTO_ERROR_CODES,
   type HttpErrorCode,
   type JobErrorCode,
+  type PhotoErrorCode,
 } from "@facewise/contract";
 
 export type PreviewErrorCode =
@@ -109,7 +110,7 @@ const FAILURE_TEXT: Partial<Record<string, FailureText>> = {
     title: "Your beard hides this style",
     message: "Try a fuller style, or use a photo with a shorter beard.",
   },
-} satisfies Partial<Record<PreviewErrorCode, FailureText>>;
+} satisfies Record<PhotoErrorCode, FailureText> & Partial<Record<PreviewErrorCode, FailureText>>;
 
 const NEW_PHOTO_ERROR_CODES: readonly string[] = [...PHOTO_ERROR_CODES, "photo_missing"];
 
