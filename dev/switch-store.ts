@@ -5,7 +5,7 @@ export const SWITCH_VALUES = {
   subscription: ["none", "active", "restorable"],
   purchase: ["succeeds", "cancelled", "pending", "fails"],
   store: ["available", "slow", "unavailable"],
-  camera: ["webcam", "sample photo", "asking", "denied", "unavailable"],
+  camera: ["webcam", "sample photo", "asking", "denied", "busy", "unavailable"],
   library: ["available", "fails"],
   models: ["available", "slow", "fail"],
   storage: ["available", "full", "unreadable"],

@@ -37,6 +37,7 @@ test("capture", async ({ app }) => {
   for (const [camera, name, expectedText] of [
     ["asking", "capture-permission", "Allow the camera"],
     ["denied", "capture-denied", "Camera access is off"],
+    ["busy", "capture-busy", "The camera is busy"],
     ["unavailable", "capture-no-camera", "not available"],
     ["sample photo", "capture-live", "Fit your face"],
   ] as const) {

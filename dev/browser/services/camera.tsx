@@ -70,9 +70,15 @@ function WebcamView({ ref, facing, isActive, onReady, onUnavailable }: CameraVie
   return <video ref={videoRef} autoPlay muted playsInline onPlaying={onReady} style={style} />;
 }
 
+function BusyCameraView({ onInterrupted }: CameraViewProps) {
+  useEffect(() => onInterrupted(), [onInterrupted]);
+  return null;
+}
+
 function CameraView(props: CameraViewProps) {
-  const showsSample = switchStore.getState().camera === "sample photo";
-  return showsSample ? <SamplePhotoView {...props} /> : <WebcamView {...props} />;
+  const { camera } = switchStore.getState();
+  if (camera === "busy") return <BusyCameraView {...props} />;
+  return camera === "sample photo" ? <SamplePhotoView {...props} /> : <WebcamView {...props} />;
 }
 
 function hasPermission(): boolean {

@@ -10,7 +10,14 @@ import type { Camera, CameraViewProps } from "../app/services/camera";
 import { toFileUri } from "./file-paths";
 
 /** A front photo is mirrored like the live picture. The importer applies its EXIF orientation. */
-function CameraView({ ref, facing, isActive, onReady, onUnavailable }: CameraViewProps) {
+function CameraView({
+  ref,
+  facing,
+  isActive,
+  onReady,
+  onInterrupted,
+  onUnavailable,
+}: CameraViewProps) {
   const photoOutput = usePhotoOutput({
     containerFormat: "jpeg",
     targetResolution: CommonResolutions.FHD_4_3,
@@ -39,6 +46,10 @@ function CameraView({ ref, facing, isActive, onReady, onUnavailable }: CameraVie
       implementationMode="compatible"
       resizeMode="cover"
       onPreviewStarted={onReady}
+      onInterruptionStarted={(reason) => {
+        if (reason !== "video-device-not-available-in-background") onInterrupted();
+      }}
+      onInterruptionEnded={onReady}
       onError={onUnavailable}
     />
   );

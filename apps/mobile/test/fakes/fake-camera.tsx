@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from "react";
+import { useEffect, useEffectEvent, useImperativeHandle } from "react";
 import { View } from "react-native";
 import type { Camera, CameraViewProps } from "../../src/app/services/camera";
 import type { FakeFileStore } from "./fake-file-store";
@@ -13,14 +13,18 @@ export function createFakeCamera(fileStore: FakeFileStore) {
     requestPermission: jest.fn(async (): Promise<boolean> => camera.isPermissionGranted),
     capturePhoto: jest.fn(async () => fileStore.createTemporaryFile(createPhoto())),
     View: FakeCameraView,
+    /** The callbacks of the mounted view, through which a test reports the system's events. */
+    viewCallbacks: undefined as Pick<CameraViewProps, "onReady" | "onInterrupted"> | undefined,
   };
 
-  function FakeCameraView({ ref, facing, isActive, onReady, onUnavailable }: CameraViewProps) {
+  function FakeCameraView({ ref, facing, isActive, ...callbacks }: CameraViewProps) {
     useImperativeHandle(ref, () => ({ capturePhoto: camera.capturePhoto }));
-    useEffect(() => {
-      if (camera.availableFacings.includes(facing)) onReady();
-      else onUnavailable();
-    }, [facing, onReady, onUnavailable]);
+    const openCamera = useEffectEvent(() => {
+      camera.viewCallbacks = callbacks;
+      if (camera.availableFacings.includes(facing)) callbacks.onReady();
+      else callbacks.onUnavailable();
+    });
+    useEffect(() => openCamera(), [facing]);
     return isActive ? <View testID={`${facing}-camera`} /> : null;
   }
 

@@ -12,8 +12,10 @@ export interface CameraViewProps {
   readonly facing: CameraFacing;
   /** False releases the camera. */
   readonly isActive: boolean;
-  /** Called when the live picture starts. */
+  /** Called when the live picture starts or resumes. */
   readonly onReady: () => void;
+  /** Called when the system suspends the live picture, for example for another app. */
+  readonly onInterrupted: () => void;
   /** Called when no camera has this `facing`, or when it fails. */
   readonly onUnavailable: () => void;
 }

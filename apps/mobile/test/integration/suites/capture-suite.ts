@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { UNREADABLE_PHOTO } from "../../fakes/fake-photos";
 import {
   choosePhoto,
@@ -163,6 +163,24 @@ describe("the camera", () => {
     await pressButton("Try the other camera");
 
     expect(screen.getByTestId("back-camera")).toBeOnTheScreen();
+  });
+
+  it("says that the camera is busy while another app uses it", async () => {
+    await pressButton("Take photo");
+
+    await act(() => device.camera.viewCallbacks?.onInterrupted());
+
+    expect(screen.getByText("The camera is busy")).toBeOnTheScreen();
+    expect(queryButton("Shutter")).toBeDisabled();
+  });
+
+  it("resumes when the other app releases the camera", async () => {
+    await pressButton("Take photo");
+    await act(() => device.camera.viewCallbacks?.onInterrupted());
+
+    await act(() => device.camera.viewCallbacks?.onReady());
+
+    expect(queryButton("Shutter")).toBeEnabled();
   });
 
   it("is released in the background", async () => {

@@ -21,6 +21,13 @@ const GUIDE_TEXT = {
   message: "Arm’s length, eye level, glasses off.",
 };
 
+const INTERRUPTION_TEXT = {
+  title: "The camera is busy",
+  message: "Close any app that is using it, or choose a photo.",
+};
+
+type CameraPhase = "starting" | "ready" | "interrupted";
+
 interface LiveCameraProps {
   readonly facing: CameraFacing;
   readonly problem: CaptureProblem | undefined;
@@ -31,7 +38,7 @@ interface LiveCameraProps {
 export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCameraProps) {
   const { camera, faceLandmarker, haptics } = useServices();
   const cameraRef = useRef<CameraHandle>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [phase, setPhase] = useState<CameraPhase>("starting");
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const picker = usePickPhoto();
@@ -39,7 +46,9 @@ export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCamer
     haptics.playEffect("impact");
     return cameraRef.current?.capturePhoto();
   });
-  const caption = problem ? CAPTURE_PROBLEM_TEXT[problem] : GUIDE_TEXT;
+  const problemText = problem && CAPTURE_PROBLEM_TEXT[problem];
+  const warningText = phase === "interrupted" ? INTERRUPTION_TEXT : problemText;
+  const caption = warningText ?? GUIDE_TEXT;
 
   useAnnouncement(caption.title, caption.message);
   useEffect(() => preloadModels(faceLandmarker), [faceLandmarker]);
@@ -51,17 +60,18 @@ export function LiveCamera({ facing, problem, onFlip, onUnavailable }: LiveCamer
           ref={cameraRef}
           facing={facing}
           isActive={isFocused && isForeground}
-          onReady={() => setIsReady(true)}
+          onReady={() => setPhase("ready")}
+          onInterrupted={() => setPhase("interrupted")}
           onUnavailable={onUnavailable}
         />
         <OvalGuide />
       </Viewfinder>
       <ScreenFooter>
-        <ViewfinderCaption isWarning={problem !== undefined} {...caption} />
+        <ViewfinderCaption isWarning={warningText !== undefined} {...caption} />
         <View style={styles.toolbar}>
           <ToolbarButton icon={ImageIcon} label="Choose photo" onPress={picker.acquirePhoto} />
           <ShutterButton
-            isReady={isReady}
+            isReady={phase === "ready"}
             isCapturing={shutter.isPending}
             onPress={shutter.acquirePhoto}
           />
