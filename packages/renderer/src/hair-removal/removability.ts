@@ -1,4 +1,5 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
+import type { PhotoErrorCode } from "@facewise/contract";
 import { MathUtils } from "three";
 import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, getLuminance } from "../image/color";
@@ -31,12 +32,9 @@ const UNDER_EYE_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 2, stepMm: 1 };
 /** Relative to lit skin. */
 const MIN_UNDER_EYE_BRIGHTNESS = 0.4;
 
-function assertAtMost(name: string, value: number, max: number): void {
+function assertAtMost(code: PhotoErrorCode, name: string, value: number, max: number): void {
   if (value <= max) return;
-  throw new RenderError(
-    "hair_not_removable",
-    `${name}=${Math.round(value)}; expected at most ${max}`,
-  );
+  throw new RenderError(code, `${name}=${Math.round(value)}; expected at most ${max}`);
 }
 
 /** Counts the eyes over which hair runs from the eyebrow down to the cheek. */
@@ -48,15 +46,15 @@ function countHiddenEyes(scene: Scene, hiddenBrowPoints: readonly boolean[][]): 
   }).length;
 }
 
-/** Throws `RenderError` with `hair_not_removable` if the head is turned away or cropped. */
+/** Throws `RenderError` with `head_turned` or `head_cropped`. */
 export function assertHeadInView({ head }: Scene): void {
   const yawRad = Math.asin(head.headToImage.elements[2] / head.pixelsPerMm);
-  assertAtMost("yawDeg", Math.abs(yawRad) * MathUtils.RAD2DEG, MAX_YAW_DEG);
+  assertAtMost("head_turned", "yawDeg", Math.abs(yawRad) * MathUtils.RAD2DEG, MAX_YAW_DEG);
   const hairline = projectToImage(head, 0, HAIRLINE_MM.y, HAIRLINE_MM.z);
-  assertAtMost("croppedForeheadMm", Math.ceil(-hairline.y / head.pixelsPerMm), 0);
+  assertAtMost("head_cropped", "croppedForeheadMm", Math.ceil(-hairline.y / head.pixelsPerMm), 0);
 }
 
-/** Throws `RenderError` with `hair_not_removable` if a limit is exceeded. */
+/** Throws `RenderError` with the code of the first limit that is exceeded. */
 export function assertRemovable(
   scene: Scene,
   hiddenBrowPoints: readonly boolean[][],
@@ -64,8 +62,9 @@ export function assertRemovable(
   visibleTorso: Torso | undefined,
 ): void {
   const torsoAreaMm2 = visibleTorso?.areaMm2 ?? 0;
-  assertAtMost("hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
+  assertAtMost("face_covered", "hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
   assertAtMost(
+    "background_cluttered",
     "clutterAreaMm2",
     background.synthesizedAreaMm2,
     torsoAreaMm2 > MIN_REBUILT_NECK_AREA_MM2
@@ -74,9 +73,9 @@ export function assertRemovable(
   );
   if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
     throw new RenderError(
-      "hair_not_removable",
+      "head_cropped",
       `backgroundAreaMm2=${Math.round(background.sourceAreaMm2)}; expected at least ${MIN_BACKGROUND_AREA_MM2}`,
     );
   }
-  assertAtMost("torsoAreaMm2", torsoAreaMm2, MAX_TORSO_AREA_MM2);
+  assertAtMost("hair_not_removable", "torsoAreaMm2", torsoAreaMm2, MAX_TORSO_AREA_MM2);
 }

@@ -210,24 +210,24 @@ describe("refusal", () => {
     });
   });
 
-  it("reports hair_not_removable for hair over an eye", async () => {
+  it("reports face_covered for hair over an eye", async () => {
     const paintLock: Painter = (x, y) =>
       x > 10 && x < 70 && y > 0 && y < 60 && paintStrands(BROWN, x, y);
     const scene = createPortrait([paintLock, paintFringe, createShortHair()]);
 
-    await expect(createBaldScene(scene)).rejects.toMatchObject({ code: "hair_not_removable" });
+    await expect(createBaldScene(scene)).rejects.toMatchObject({ code: "face_covered" });
   });
 
-  it("reports hair_not_removable for voluminous hair in front of clutter", async () => {
+  it("reports background_cluttered for voluminous hair in front of clutter", async () => {
     const paintAfro: Painter = (x, y) =>
       isInEllipse(x, y - 60, 140, 125) && !isInEllipse(x, y, 74, 105) && paintCoils(BROWN, x, y);
 
     await expect(createBaldScene(createPortrait([paintAfro], paintStripes))).rejects.toMatchObject({
-      code: "hair_not_removable",
+      code: "background_cluttered",
     });
   });
 
-  it("reports hair_not_removable for a rebuilt neck in front of clutter", async () => {
+  it("reports background_cluttered for a rebuilt neck in front of clutter", async () => {
     const paintClutter: Painter = (x, y) => x > 0 && y < 60 && paintStripes(x, y);
     const scene = createPortrait([paintShoulderLengthHair], paintClutter);
 
@@ -235,13 +235,13 @@ describe("refusal", () => {
   });
 
   it.each([
-    ["yawDeg", new Matrix4().makeRotationY(Math.PI / 6)],
-    ["croppedForeheadMm", new Matrix4().makeTranslation(0, -140, 0)],
-  ])("reports hair_not_removable if %s exceeds its limit", (name, transform) => {
+    ["head_turned", new Matrix4().makeRotationY(Math.PI / 6)],
+    ["head_cropped", new Matrix4().makeTranslation(0, -140, 0)],
+  ])("reports %s for a head out of view", (code, transform) => {
     const scene = createPortrait([]);
     const head = transformHead(scene.head, transform);
 
-    expect(() => assertHeadInView({ ...scene, head })).toThrow(name);
+    expect(() => assertHeadInView({ ...scene, head })).toThrow(expect.objectContaining({ code }));
   });
 
   it("refuses hair on the chest only if the haircut bares the shoulders", async () => {
