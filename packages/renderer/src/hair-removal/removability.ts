@@ -1,11 +1,8 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
 import type { PhotoErrorCode } from "@facewise/contract";
 import { MathUtils } from "three";
-import { readLandmarkColors } from "../hair/hair-samples";
-import { computeTrimmedMean, getLuminance } from "../image/color";
 import { RenderError } from "../render-error";
 import { projectToImage } from "../scene/head";
-import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
 import type { Torso } from "./torso";
@@ -23,27 +20,9 @@ const MIN_BACKGROUND_AREA_MM2 = 500;
 /** Over a larger area the neckline is a guess, and hair on the chest is mistaken for clothes. */
 const MAX_TORSO_AREA_MM2 = 2300;
 
-/** `[left, right]`: landmarks on the skin just below the eye. */
-const UNDER_EYE_INDICES = [
-  [230, 229],
-  [450, 449],
-];
-const UNDER_EYE_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 2, stepMm: 1 };
-/** Relative to lit skin. */
-const MIN_UNDER_EYE_BRIGHTNESS = 0.4;
-
 function assertAtMost(code: PhotoErrorCode, name: string, value: number, max: number): void {
   if (value <= max) return;
   throw new RenderError(code, `${name}=${Math.round(value)}; expected at most ${max}`);
-}
-
-/** Counts the eyes over which hair runs from the eyebrow down to the cheek. */
-function countHiddenEyes(scene: Scene, hiddenBrowPoints: readonly boolean[][]): number {
-  return UNDER_EYE_INDICES.filter((indices, sideIndex) => {
-    const color = computeTrimmedMean(readLandmarkColors(scene, indices, UNDER_EYE_PATCH), 0.5, 0.9);
-    const isDark = getLuminance(color) < MIN_UNDER_EYE_BRIGHTNESS * getLuminance(scene.skinColor);
-    return isDark && !hiddenBrowPoints[sideIndex].includes(false);
-  }).length;
 }
 
 /** Throws `RenderError` with `head_turned` or `head_cropped`. */
@@ -56,13 +35,12 @@ export function assertHeadInView({ head }: Scene): void {
 
 /** Throws `RenderError` with the code of the first limit that is exceeded. */
 export function assertRemovable(
-  scene: Scene,
-  hiddenBrowPoints: readonly boolean[][],
+  hiddenEyeCount: number,
   background: Background,
   visibleTorso: Torso | undefined,
 ): void {
   const torsoAreaMm2 = visibleTorso?.areaMm2 ?? 0;
-  assertAtMost("face_covered", "hiddenEyeCount", countHiddenEyes(scene, hiddenBrowPoints), 0);
+  assertAtMost("face_covered", "hiddenEyeCount", hiddenEyeCount, 0);
   assertAtMost(
     "background_cluttered",
     "clutterAreaMm2",

@@ -4,7 +4,6 @@ import type { HairAnalysis } from "../hair/analyze-hair";
 import { OUTLINE_Z_MM } from "../hair/bust";
 import { generatePlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
-import { drawEyebrow } from "../inpainting/eyebrow";
 import { compositeFill, getFillRegion } from "../inpainting/fill";
 import { createSkinTexture } from "../inpainting/skin-texture";
 import { RenderError } from "../render-error";
@@ -18,12 +17,10 @@ import {
 } from "../scene/viewport";
 import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
-import { drawHiddenEar } from "./ear-shading";
-import { detectHiddenBrowPoints } from "./eyebrows";
 import { sampleBetweenLocksWeight, sampleThroatWeight } from "./kept-neck";
 import { computeMatte } from "./matte";
+import { reconstructHead } from "./reconstruct-head";
 import { assertHeadInView, assertRemovable } from "./removability";
-import { reconstructScalp } from "./scalp";
 import { createSubject, type Subject } from "./subject";
 import { reconstructTorso } from "./torso";
 
@@ -112,15 +109,9 @@ export function removeHair(
     coverage.coversShoulders ? sampleBetweenLocksWeight : sampleThroatWeight,
   );
 
-  const hiddenBrowPoints = detectHiddenBrowPoints(subject, scene.skinColor);
-  assertRemovable(
-    scene,
-    hiddenBrowPoints,
-    background,
-    coverage.coversShoulders ? undefined : torso,
-  );
+  const head = reconstructHead(scene, subject, coverage);
+  assertRemovable(head.hiddenEyeCount, background, coverage.coversShoulders ? undefined : torso);
 
-  const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
   const backgroundRegion = getFillRegion(photo, background);
   const region = coverage.coversEars
     ? backgroundRegion
@@ -129,13 +120,7 @@ export function removeHair(
   const skinTexture = createSkinTexture(scene);
 
   if (torso) compositeFill(photo, torso, skinTexture);
-  compositeFill(photo, scalp, skinTexture);
-  hiddenBrowPoints.forEach((points, sideIndex) => {
-    if (points.includes(true)) drawEyebrow(scene, sideIndex, scalp, analysis.beardColor.pigment);
-  });
-  if (!coverage.coversEars) {
-    for (const ear of subject.ears) drawHiddenEar(scene, subject, ear, scalp, skinTexture);
-  }
+  head.drawHead(skinTexture, matte);
   compositeFill(photo, background, background.grain, matte);
   // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.
   if (coverage.coversEars) return { viewport: bust, silhouette };
