@@ -4,13 +4,15 @@ import { computeQuantile } from "../math/statistics";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { readBust, type Bust, type Resolution } from "./bust";
+import { measureCurliness } from "./curliness";
 import { deriveBeardColor, inferHairColor, measureHairColor, type HairColor } from "./hair-color";
 import { findHairSamples } from "./hair-samples";
 import { measureCrownY, traceHairline } from "./hairline";
 import { detectHeadCovering, type Crown } from "./head-covering";
+import { findPartingX } from "./parting";
 import { getRelativeSaturation } from "./relative-color";
 import { segmentHair, type Segmentation } from "./segment-hair";
-import { estimateCurliness, measureStrandPattern } from "./strand-pattern";
+import { measureStrandPattern } from "./strand-pattern";
 
 const MIN_HAIR_SAMPLE_COUNT = 25;
 /** A bare or shaved scalp adds no height, has no strand direction, and is nearly skin-coloured. */
@@ -36,7 +38,9 @@ export interface HairAnalysis extends Segmentation {
   readonly isBald: boolean;
   /** Head-space y of the hairline's middle; undefined if it is bald or hidden by a fringe. */
   readonly hairlineYMm: number | undefined;
-  /** 0 for straight hair, about 0.5 for curly hair and 1 for coily hair. */
+  /** Head-space x of the parting at the hairline; undefined if none shows. */
+  readonly partingXMm: number | undefined;
+  /** 0 for straight hair, about 0.3 for wavy, 0.6 for curly and 1 for coily hair. */
   readonly curliness: number;
   readonly hairColor: HairColor;
   readonly beardColor: HairColor;
@@ -89,7 +93,8 @@ export async function analyzeHair(
     isCovered,
     isBald,
     hairlineYMm: isHairVisible && hairlineYMm >= MIN_HAIRLINE_Y_MM ? hairlineYMm : undefined,
-    curliness: isCovered ? 0 : estimateCurliness(crown.pattern),
+    partingXMm: isHairVisible ? findPartingX(bust, hairMask) : undefined,
+    curliness: isCovered ? 0 : measureCurliness(bust, hairMask),
     hairColor,
     beardColor: deriveBeardColor(scene, hairColor),
   };

@@ -14,14 +14,17 @@ function findFirstRow(rowsMm: readonly number[], isMatch: (yMm: number) => boole
   return rowsMm.find(isMatch) ?? rowsMm[rowsMm.length - 1];
 }
 
-/** Returns the head-space y of the lowest hair at even steps across the forehead. */
+/** Returns the head-space y of the lowest hair above the eyebrows at `xMm`. */
+export function findHairlineY(bust: Bust, hairMask: Plane, xMm: number): number {
+  return findFirstRow(HAIRLINE_ROWS_MM, (yMm) => {
+    const { x, y } = projectToImage(bust.head, xMm, yMm, FOREHEAD_Z_MM);
+    return samplePlane(hairMask, x, y) > 0.5;
+  });
+}
+
+/** Returns `findHairlineY` at even steps across the forehead. */
 export function traceHairline(bust: Bust, hairMask: Plane): number[] {
-  return HAIRLINE_COLUMNS_MM.map((xMm) =>
-    findFirstRow(HAIRLINE_ROWS_MM, (yMm) => {
-      const { x, y } = projectToImage(bust.head, xMm, yMm, FOREHEAD_Z_MM);
-      return samplePlane(hairMask, x, y) > 0.5;
-    }),
-  );
+  return HAIRLINE_COLUMNS_MM.map((xMm) => findHairlineY(bust, hairMask, xMm));
 }
 
 /** Returns the head-space y of the top of the silhouette. */

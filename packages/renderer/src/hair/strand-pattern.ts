@@ -1,7 +1,6 @@
 /** Orientation statistics of the hair from the structure tensor of small patches. */
 import { readPhotoGreen } from "../image/photo";
 import type { Point } from "../image/plane";
-import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
@@ -10,19 +9,6 @@ const PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 5, stepMm: 1.25 };
 const PATCH_COUNT = 40;
 const GRADIENT_STEP_MM = 0.5;
 const SHADOW_OFFSET = 0.08;
-
-/** Over the coherence of the strand direction. */
-const CURLINESS_CURVE: Curve = [
-  [0.19, 1],
-  [0.25, 0.55],
-  [0.33, 0.3],
-  [0.45, 0],
-];
-/** Over the contrast: a bare scalp has no strand direction either, but it is smooth. */
-const STRAND_VISIBILITY_CURVE: Curve = [
-  [0.05, 0.1],
-  [0.13, 1],
-];
 
 export interface StrandPattern {
   /** 1 if the strands within a patch are parallel, and near 0 if they point everywhere. */
@@ -76,10 +62,4 @@ export function measureStrandPattern(scene: Scene, positions: readonly Point[]):
       0.5,
     ),
   };
-}
-
-export function estimateCurliness({ coherence, contrast }: StrandPattern): number {
-  return (
-    evaluateCurve(CURLINESS_CURVE, coherence) * evaluateCurve(STRAND_VISIBILITY_CURVE, contrast)
-  );
 }
