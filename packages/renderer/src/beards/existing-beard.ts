@@ -1,11 +1,14 @@
-/** The extent of an existing beard, and the skin under it by membrane interpolation of the albedo. */
-import { blurPlane } from "../image/blur";
+/** The extent of an existing beard, from its texture and its difference from the expected skin. */
+import { blurWeighted } from "../image/blur";
 import { computeLuminance } from "../image/color";
-import { mapChannels, type Image } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { smoothstep } from "../math/scalar";
+import { computeDistanceMm } from "../image/distance";
+import type { Image } from "../image/image";
+import { generatePlane, type Plane } from "../image/plane";
+import { lerp, smoothstep } from "../math/scalar";
+import type { Scene } from "../scene/scene";
+import { estimateBareSkin, findSkinSampleArea } from "./bare-skin";
 import { findFacialHairZones } from "./facial-hair";
+import { computeJawDistance } from "./jaw-outline";
 import type { LowerFace } from "./lower-face";
 import { measureBeard, type BeardMeasurements } from "./measure-beard";
 import { renderSkinShading } from "./skin-shading";
@@ -16,63 +19,31 @@ export interface ExistingBeard extends BeardMeasurements {
   readonly mask: Plane;
   /** Smooth estimate of the skin without the beard. */
   readonly bareSkin: Image;
+  /** Distance from the outline of the jaw under the beard; negative inside it. */
+  readonly jawDistanceMm: Plane;
+  /** Specular reflection of the bare skin, from 0 to 1. */
+  readonly sheen: Plane;
+  /** Texture energy of the bare cheekbones. */
+  readonly skinTexture: number;
 }
-
-/** The nose, and the eyes and glasses above the cheekbones, are no samples of skin. Chart units. */
-const NOSE = { maxU: 23, minV: -23 };
-const MAX_CHEEK_V_MM = 4;
-/** Light from behind often brightens this margin of the face. */
-const RIM_WIDTH_MM = 5;
-const MAX_THROAT_U_MM = 50;
-const MIN_THROAT_DISTANCE_MM = 24;
-const THROAT_SAMPLE_WEIGHT = 0.03;
 
 /** Each range runs from bare skin to certain hair. */
 const TEXTURE_EXCESS_RANGE = [0.04, 0.17] as const;
-const REDNESS_RATIO_RANGE = [0.85, 0.6] as const;
+const REDNESS_RATIO_RANGE = [0.72, 0.5] as const;
+const LUMINANCE_RATIO_RANGE = [0.6, 0.4] as const;
 /** Each range runs to a certain earlobe: redder than the cheek, beside the face, above the mouth. */
 const EARLOBE_RANGES = { rednessRatio: [1, 1.4], distanceMm: [0, 3], v: [-48, -38] } as const;
-const MAX_COLOR_EVIDENCE_DISTANCE_MM = 18;
-const TEXTURE_SIGMA_MM = 1.5;
-const MARGIN_SIGMA_MM = 3;
-const BARE_SKIN_MASK_RANGE = [0.4, 0.1] as const;
-/** Thresholds of blurred masks, which dilate them by about `MARGIN_SIGMA_MM`. */
-const NEAR_SKIN_RANGE = [0, 0.3] as const;
-const NEAR_HAIR_RANGE = [0.03, 0.45] as const;
-const MIN_SKIN_PROBABILITY = 0.9;
+const LIP_RANGES = { rednessRatio: [0.75, 1.05], distanceMm: [5, 2] } as const;
+/** Colour counts less down the neck, where shadows are grey and dark too. */
+const COLOR_EVIDENCE_RANGE_MM = [18, 10] as const;
+/** The edge of the skin is as rough as hair up to this distance from it. */
+const EDGE_TEXTURE_RANGE_MM = [2, 5] as const;
+const MARGIN_SIGMA_MM = 2;
+/** Outside the skin and on its edge, the mask continues that of the skin within this distance. */
+const EXTRAPOLATION_SIGMA_MM = 4.5;
+/** A threshold of the blurred evidence, which dilates it by about `MARGIN_SIGMA_MM`. */
+const NEAR_HAIR_RANGE = [0.05, 0.5] as const;
 const NEGLIGIBLE_MASK_VALUE = 0.02;
-
-function estimateBareSkin({ image }: LowerFace, shading: Plane, known: Plane): Image {
-  const albedo = mapChannels(image, ({ data }) =>
-    generatePlane(shading, (index) => data[index] / shading.data[index]),
-  );
-  return mapChannels(fillSmooth(albedo, known), (channel) => multiplyPlanes(channel, shading));
-}
-
-/** Returns the weight of each pixel as a sample of bare skin, given where hair may be. */
-function selectSkinSamples(
-  { chart, skinMask, mouthMask, outlineDistanceMm }: LowerFace,
-  hair: Plane,
-): Plane {
-  const mouth = blurPlane(mouthMask, MARGIN_SIGMA_MM * chart.viewport.head.pixelsPerMm).data;
-  return generatePlane(hair, (index) => {
-    const u = Math.abs(chart.u.data[index]);
-    const v = chart.v.data[index];
-    const distanceMm = outlineDistanceMm.data[index];
-    if (
-      skinMask.data[index] < MIN_SKIN_PROBABILITY ||
-      mouth[index] > NEGLIGIBLE_MASK_VALUE ||
-      v > MAX_CHEEK_V_MM ||
-      (u < NOSE.maxU && v > NOSE.minV)
-    )
-      return 0;
-    const bareness = smoothstep(BARE_SKIN_MASK_RANGE[0], BARE_SKIN_MASK_RANGE[1], hair.data[index]);
-    if (distanceMm < -RIM_WIDTH_MM) return bareness;
-    return distanceMm > MIN_THROAT_DISTANCE_MM && u < MAX_THROAT_U_MM
-      ? THROAT_SAMPLE_WEIGHT * bareness
-      : 0;
-  });
-}
 
 function getRedness({ channels: [red, green, blue] }: Image, index: number): number {
   return red.data[index] - computeLuminance(red.data[index], green.data[index], blue.data[index]);
@@ -93,7 +64,49 @@ function getEarlobeWeight(face: LowerFace, expectedSkin: Image, index: number): 
   );
 }
 
-/** Hair of any colour is rough, and both dark and grey hair hide the redness of the skin. */
+/** The landmarks can lie inside the lips, whose soft border must stay. */
+function getLipWeight(
+  face: LowerFace,
+  expectedSkin: Image,
+  mouthDistanceMm: number,
+  index: number,
+): number {
+  const { rednessRatio, distanceMm } = LIP_RANGES;
+  if (mouthDistanceMm >= distanceMm[0]) return 0;
+  return (
+    smoothstep(rednessRatio[0], rednessRatio[1], getRednessRatio(face, expectedSkin, index)) *
+    smoothstep(distanceMm[0], distanceMm[1], mouthDistanceMm)
+  );
+}
+
+/** Hair of any colour is rough, and it either hides the redness of the skin or is much darker. */
+function computeHairEvidence(
+  face: LowerFace,
+  zones: Plane,
+  skinTexture: number,
+  expectedSkin: Image,
+): Plane {
+  const green = face.image.channels[1].data;
+  const expectedGreen = expectedSkin.channels[1].data;
+  return generatePlane(zones, (index) => {
+    if (zones.data[index] < NEGLIGIBLE_MASK_VALUE) return 0;
+    const textureExcess = (face.texture.data[index] - skinTexture) / face.sharpness;
+    const rednessRatio = getRednessRatio(face, expectedSkin, index);
+    const luminanceRatio = green[index] / Math.max(1e-3, expectedGreen[index]);
+    const discoloration = Math.max(
+      smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio),
+      smoothstep(LUMINANCE_RATIO_RANGE[0], LUMINANCE_RATIO_RANGE[1], luminanceRatio),
+    );
+    const colorWeight = smoothstep(
+      COLOR_EVIDENCE_RANGE_MM[0],
+      COLOR_EVIDENCE_RANGE_MM[1],
+      face.outlineDistanceMm.data[index],
+    );
+    const roughness = smoothstep(TEXTURE_EXCESS_RANGE[0], TEXTURE_EXCESS_RANGE[1], textureExcess);
+    return Math.max(roughness, colorWeight * discoloration);
+  });
+}
+
 function findHairPixels(
   face: LowerFace,
   zones: Plane,
@@ -101,43 +114,47 @@ function findHairPixels(
   expectedSkin: Image,
 ): Plane {
   const { pixelsPerMm } = face.chart.viewport.head;
-  const texture = blurPlane(face.texture, TEXTURE_SIGMA_MM * pixelsPerMm).data;
-  const nearSkin = blurPlane(face.skinMask, MARGIN_SIGMA_MM * pixelsPerMm).data;
-  const evidence = generatePlane(zones, (index) => {
-    if (zones.data[index] < NEGLIGIBLE_MASK_VALUE) return 0;
-    const rednessRatio = getRednessRatio(face, expectedSkin, index);
-    const roughness = smoothstep(
-      TEXTURE_EXCESS_RANGE[0],
-      TEXTURE_EXCESS_RANGE[1],
-      (texture[index] - skinTexture) / face.sharpness,
-    );
-    // Beyond the jaw, a collar can have the colour of hair, but it is smooth.
-    const isNearJaw = face.outlineDistanceMm.data[index] < MAX_COLOR_EVIDENCE_DISTANCE_MM;
-    const discoloration = isNearJaw
-      ? smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio)
-      : 0;
-    return (
-      smoothstep(NEAR_SKIN_RANGE[0], NEAR_SKIN_RANGE[1], nearSkin[index]) *
-      Math.max(roughness, discoloration)
-    );
-  });
-  const spread = blurPlane(evidence, MARGIN_SIGMA_MM * pixelsPerMm).data;
+  const evidence = computeHairEvidence(face, zones, skinTexture, expectedSkin);
+  const mouthDistanceMm = computeDistanceMm(face.mouthMask, pixelsPerMm).data;
+  const reliability = generatePlane(zones, (index) =>
+    smoothstep(EDGE_TEXTURE_RANGE_MM[0], EDGE_TEXTURE_RANGE_MM[1], face.skinInsetMm.data[index]),
+  );
+  const local = blurWeighted(evidence, reliability, MARGIN_SIGMA_MM * pixelsPerMm).data;
+  const extrapolated = blurWeighted(
+    evidence,
+    reliability,
+    EXTRAPOLATION_SIGMA_MM * pixelsPerMm,
+  ).data;
   return generatePlane(zones, (index) => {
-    const weight =
-      zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread[index]);
+    const spread = lerp(extrapolated[index], local[index], reliability.data[index]);
+    const weight = zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread);
     return weight < NEGLIGIBLE_MASK_VALUE
       ? 0
-      : weight * (1 - getEarlobeWeight(face, expectedSkin, index));
+      : weight *
+          (1 - getEarlobeWeight(face, expectedSkin, index)) *
+          (1 - getLipWeight(face, expectedSkin, mouthDistanceMm[index], index));
   });
 }
 
-export function findExistingBeard(face: LowerFace): ExistingBeard | undefined {
-  const facialHair = findFacialHairZones(face);
+export function findExistingBeard(
+  { head, lighting }: Scene,
+  face: LowerFace,
+): ExistingBeard | undefined {
+  const facialHair = findFacialHairZones(face, head.pixelsPerMm);
   if (!facialHair) return undefined;
   const { zones, skinTexture } = facialHair;
-  const shading = renderSkinShading(face);
-  const expectedSkin = estimateBareSkin(face, shading, selectSkinSamples(face, zones));
+  const jawDistanceMm = computeJawDistance(face);
+  const shading = renderSkinShading(face, jawDistanceMm, lighting.lights[0].direction);
+  const sampleArea = findSkinSampleArea(face);
+  const expectedSkin = estimateBareSkin(face, shading, sampleArea, zones);
   const mask = findHairPixels(face, zones, skinTexture, expectedSkin);
-  const bareSkin = estimateBareSkin(face, shading, selectSkinSamples(face, mask));
-  return { mask, bareSkin, ...measureBeard(face, mask, bareSkin) };
+  const bareSkin = estimateBareSkin(face, shading, sampleArea, mask);
+  return {
+    mask,
+    bareSkin,
+    jawDistanceMm,
+    sheen: shading.sheen,
+    skinTexture,
+    ...measureBeard(face, mask, bareSkin),
+  };
 }

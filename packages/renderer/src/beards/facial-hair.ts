@@ -69,11 +69,21 @@ const REACH_BY_V_MM: Curve = [
 ];
 
 /** Each range runs from bare skin to certain hair. */
-const TEXTURE_EXCESS_RANGE = [0.28, 0.46] as const;
-const TEXTURE_RANGE = [0.36, 0.46] as const;
+const TEXTURE_EXCESS_RANGE = [0.95, 1.2] as const;
 const LUMINANCE_RATIO_RANGE = [0.55, 0.35] as const;
 const REDNESS_DEFICIT_RANGE = [0.45, 0.7] as const;
-const TEXTURE_NOISE_FLOOR = 0.15;
+/** In a small photo, the creases of a bare chin are as fine as hair, and stubble does not show. */
+const BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM: Curve = [
+  [1.5, 0.23],
+  [2.1, 0.125],
+  [2.4, 0.125],
+  [2.9, 0.075],
+];
+/** Hair on the chin makes hair in the other zones this much more plausible. */
+const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.7 };
+const LONE_MOUSTACHE_EVIDENCE_GAIN = 0.65;
+/** Shadow and lipstick make the upper lip redder than the cheekbones, which hair does not. */
+const LIP_REDNESS_EXCESS_RANGE = [0.2, 0.05] as const;
 const MIN_CONFIDENCE = 0.25;
 const COLOR_EVIDENCE_GAIN = 2;
 
@@ -101,6 +111,16 @@ function measureWindow(
   };
 }
 
+/** Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin. */
+function computeColorGain(statistics: WindowStatistics, reference: WindowStatistics): number {
+  const darkness = smoothstep(
+    ...LUMINANCE_RATIO_RANGE,
+    statistics.luminance / (reference.luminance + 1e-3),
+  );
+  const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
+  return 1 + COLOR_EVIDENCE_GAIN * Math.max(darkness, greyness);
+}
+
 interface FacialHairZones {
   /** Per pixel, the confidence that its zone has facial hair. */
   readonly zones: Plane;
@@ -109,7 +129,10 @@ interface FacialHairZones {
 }
 
 /** Returns undefined for a shaved face. */
-export function findFacialHairZones(face: FacePlanes): FacialHairZones | undefined {
+export function findFacialHairZones(
+  face: FacePlanes,
+  photoPixelsPerMm: number,
+): FacialHairZones | undefined {
   const luminance = computeLuminancePlane(face.image);
   const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
   const [lipStatistics, chinStatistics, jawStatistics] = [
@@ -119,32 +142,29 @@ export function findFacialHairZones(face: FacePlanes): FacialHairZones | undefin
   ].map((window) => measureWindow(face, luminance, window));
   // A beard that darkens the jaw darkens the chin too, so any further darkness is shadow.
   const jawLuminance = Math.max(jawStatistics.luminance, chinStatistics.luminance);
-  const [upperLip, chin, jaw] = [
-    lipStatistics,
-    chinStatistics,
-    { ...jawStatistics, luminance: jawLuminance },
-  ].map((statistics) => {
-    const textureExcess =
-      (statistics.texture - reference.texture) / (reference.texture + TEXTURE_NOISE_FLOOR);
-    const darkness = smoothstep(
-      ...LUMINANCE_RATIO_RANGE,
-      statistics.luminance / (reference.luminance + 1e-3),
-    );
-    const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
-    // Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin.
-    const gain = 1 + COLOR_EVIDENCE_GAIN * Math.max(darkness, greyness);
-    return {
-      confidence: smoothstep(...TEXTURE_EXCESS_RANGE, gain * textureExcess),
-      roughness: smoothstep(...TEXTURE_RANGE, gain * statistics.texture),
-    };
-  });
+  const bareExcess = evaluateCurve(BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM, photoPixelsPerMm);
+  const computeConfidence = (statistics: WindowStatistics, priorGain: number) => {
+    const excess =
+      computeColorGain(statistics, reference) * (statistics.texture - reference.texture);
+    return smoothstep(...TEXTURE_EXCESS_RANGE, (priorGain * excess) / bareExcess);
+  };
+  const chin = computeConfidence(chinStatistics, 1);
+  const jaw =
+    chin *
+    computeConfidence({ ...jawStatistics, luminance: jawLuminance }, BEARDED_EVIDENCE_GAIN.jaw);
   // The edges of the nose and lip add texture, so a moustache alone needs more evidence.
-  const moustacheConfidence = upperLip.confidence * Math.max(upperLip.roughness, chin.confidence);
-  if (Math.max(moustacheConfidence, chin.confidence) < MIN_CONFIDENCE) return undefined;
+  const loneMoustache =
+    computeConfidence(lipStatistics, LONE_MOUSTACHE_EVIDENCE_GAIN) *
+    smoothstep(...LIP_REDNESS_EXCESS_RANGE, lipStatistics.redness - reference.redness);
+  const moustache = Math.max(
+    loneMoustache,
+    chin * computeConfidence(lipStatistics, BEARDED_EVIDENCE_GAIN.upperLip),
+  );
+  if (Math.max(moustache, chin) < MIN_CONFIDENCE) return undefined;
   const zones = [
-    { outline: UPPER_LIP_EXTENT, density: moustacheConfidence },
-    { outline: CHIN_EXTENT, density: chin.confidence },
-    { outline: JAW_EXTENT, density: Math.min(chin.confidence, jaw.confidence) },
+    { outline: UPPER_LIP_EXTENT, density: moustache },
+    { outline: CHIN_EXTENT, density: chin },
+    { outline: JAW_EXTENT, density: jaw },
   ].map((zone) => ({ ...zone, featherMm: EXTENT_FEATHER_MM }));
   const map = createDensityMap({ zones, necklineMm: 0 });
   const { u, v } = face.chart;

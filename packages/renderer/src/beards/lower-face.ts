@@ -3,11 +3,12 @@ import { measureTexture } from "../hair/color-model";
 import { createFaceMask } from "../hair/face-regions";
 import { blurPlane, blurWeighted } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
-import { computeDistanceMm, computeInsetMm } from "../image/distance";
+import { computeInsetMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
+import { computeSignedDistanceMm } from "../image/signed-distance";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { renderBeardChart, type BeardChart } from "./beard-surface";
@@ -31,6 +32,8 @@ export interface LowerFace {
   readonly outlineDistanceMm: Plane;
   /** 1 on the face and neck, with any beard that they have. */
   readonly skinMask: Plane;
+  /** Distance from the edge of `skinMask`; 0 outside it. */
+  readonly skinInsetMm: Plane;
 }
 
 /** Bounds the noise of redness in shadows. */
@@ -40,13 +43,6 @@ const NEUTRAL_LIGHT_SKIN_CHROMA = { min: 0.17, max: 0.3 };
 const HAIR_VICINITY_SIGMA_MM = 6;
 const SHARP_BLUR_SIGMA_PX = 0.6;
 const HAIR_VICINITY_RANGE = [0.05, 0.25] as const;
-
-function computeOutlineDistance({ viewport }: BeardChart): Plane {
-  const face = createFaceMask(viewport);
-  const outside = computeDistanceMm(face, viewport.head.pixelsPerMm).data;
-  const inside = computeInsetMm(face, viewport.head.pixelsPerMm).data;
-  return generatePlane(face, (index) => outside[index] - inside[index]);
-}
 
 function computeRedness(image: Image, skinColor: Rgb): Plane {
   const red = image.channels[0].data;
@@ -74,6 +70,7 @@ function computeHairVicinity({ hairMask, bust }: HairAnalysis, { viewport }: Bea
 /** Call it before the photo is edited. */
 export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<LowerFace> {
   const chart = renderBeardChart(scene);
+  const { pixelsPerMm } = chart.viewport.head;
   const image = readImage(scene.photo, chart.viewport);
   const face = {
     chart,
@@ -84,9 +81,10 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
     personMask: await scene.readPersonMask(chart.viewport),
     hairVicinity: computeHairVicinity(hair, chart),
     mouthMask: renderMouthMask(chart.viewport, 0),
-    outlineDistanceMm: computeOutlineDistance(chart),
+    outlineDistanceMm: computeSignedDistanceMm(createFaceMask(chart.viewport), pixelsPerMm),
   };
-  return { ...face, skinMask: segmentSkin(face, hair, scene.skinColor) };
+  const skinMask = segmentSkin(face, hair, scene.skinColor);
+  return { ...face, skinMask, skinInsetMm: computeInsetMm(skinMask, pixelsPerMm) };
 }
 
 /** Blurs `plane` without taking values from the mouth or the surroundings. */

@@ -17,7 +17,7 @@ export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<vo
   const hair = await analyzeHair(scene, "coarse");
   const face = await readLowerFace(scene, hair);
   const glasses = copyGlasses(scene);
-  const existingBeard = findExistingBeard(face);
+  const existingBeard = findExistingBeard(scene, face);
   if (existingBeard) shaveBeard(scene, face, existingBeard, style);
   const bareFace = { ...face, image: existingBeard?.bareSkin ?? face.image };
   drawBeard(

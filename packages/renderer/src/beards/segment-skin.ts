@@ -8,7 +8,7 @@ import { resamplePlane } from "../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import type { LowerFace } from "./lower-face";
 
-type UnsegmentedFace = Omit<LowerFace, "skinMask">;
+type UnsegmentedFace = Omit<LowerFace, "skinMask" | "skinInsetMm">;
 
 /** Landmarks on the outline are accurate to about this distance. */
 const OUTLINE_ERROR_MM = 6;

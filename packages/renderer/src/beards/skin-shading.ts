@@ -1,88 +1,57 @@
-/** The typical shading of a shaved lower face, which gives filled skin its relief. */
-import { LEFT_MOUTH_CORNER_INDEX, RIGHT_MOUTH_CORNER_INDEX } from "@facewise/face";
+/**
+ * Shading of a shaved lower face: the face mesh, bump-mapped with the skin's relief, under the
+ * photo's key light, with a Blinn-Phong sheen, cavity occlusion and the jaw's shadow on the neck.
+ */
+import { Vector3 } from "three";
+import { blurPlane } from "../image/blur";
 import { createPlane, type Plane } from "../image/plane";
-import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { fillPlane } from "../inpainting/smooth-fill";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
+import { FAR_DEPTH } from "../raster/triangles";
+import { renderFaceDepth } from "../scene/head-depth";
 import type { LowerFace } from "./lower-face";
+import { renderSkinRelief } from "./skin-relief";
 
-/** Brightness relative to the middle of the face. */
-const BRIGHTNESS_BY_U: Curve = [
-  [20, 1],
-  [36, 0.97],
-  [54, 0.85],
-  [68, 0.7],
-  [90, 0.6],
-];
-const BRIGHTNESS_BY_OUTLINE_DISTANCE: Curve = [
-  [-24, 1],
-  [-13, 0.96],
-  [-6, 0.88],
-  [-1.5, 0.74],
-  [1.5, 0.47],
-  [8, 0.46],
-  [22, 0.64],
-  [40, 0.76],
-];
-/** Toward the ears, `BRIGHTNESS_BY_U` already accounts for the curve of the jaw. */
-const JAW_CURVE_WEIGHT_BY_U: Curve = [
-  [20, 1],
-  [60, 0.7],
-  [90, 0.15],
-];
-/** Frontal light, which brightens the neck, also leaves less shadow under the jaw. */
-const JAW_CONTRAST_BY_NECK_BRIGHTNESS: Curve = [
-  [0.6, 1.05],
-  [0.9, 0.72],
+export interface SkinShading {
+  /** Factor of the sRGB colour; about 1 on skin that faces the camera. */
+  readonly diffuse: Plane;
+  /** Specular reflection, from 0 to 1. */
+  readonly sheen: Plane;
+}
+
+/** Hides the facets of the mesh. */
+const SLOPE_SIGMA_MM = 3;
+const MAX_MESH_SLOPE = 2.2;
+const AMBIENT_SHARE = 0.31;
+const SHEEN_EXPONENT = 22;
+const CAVITY = { sigmaMm: 3.5, brightnessPerMm: 0.13 };
+
+/** Light from the front or below brightens the neck. It lowers the key light and its shadow. */
+const OVERHEAD_WEIGHT_BY_NECK_BRIGHTNESS: Curve = [
+  [0.6, 1],
+  [0.95, 0.5],
 ];
 const LIT_SKIN_QUANTILE = 0.85;
+const MAX_SAMPLE_U_MM = 50;
 const SAMPLE_STEP = 7;
 
-/** Gaussian highlights and shadows on both halves of the chart, in millimetres. */
-const RELIEF_FEATURES = Object.values({
-  noseShadow: { u: 0, v: -20, sigmaU: 14, sigmaV: 2.5, gain: -0.14 },
-  philtrumGroove: { u: 0, v: -27, sigmaU: 2.2, sigmaV: 4, gain: -0.07 },
-  philtrumRidge: { u: 5.5, v: -30, sigmaU: 2.5, sigmaV: 4, gain: 0.06 },
-  mouthCorner: { u: 25, v: -43, sigmaU: 3.5, sigmaV: 5, gain: -0.14 },
-  lowerLipShadow: { u: 0, v: -57, sigmaU: 13, sigmaV: 3.2, gain: -0.2 },
-  chinHighlight: { u: 0, v: -73, sigmaU: 11, sigmaV: 6.5, gain: 0.09 },
-  chinSide: { u: 30, v: -70, sigmaU: 6, sigmaV: 11, gain: -0.04 },
-});
-
-const NASOLABIAL_U_BY_V: Curve = [
-  [-68, 33],
-  [-56, 37],
-  [-44, 37.5],
-  [-32, 34.5],
-  [-22, 29],
-  [-12, 21],
+const NECK_SHADOW_BY_JAW_DISTANCE_MM: Curve = [
+  [0, 0.55],
+  [7, 0.56],
+  [22, 0.34],
+  [40, 0.22],
 ];
-const NASOLABIAL_WEIGHT_BY_V: Curve = [
-  [-68, 0],
-  [-42, 0.7],
-  [-20, 1],
-  [-8, 0],
+const NECK_BRIGHTNESS_BY_U: Curve = [
+  [20, 1],
+  [70, 0.85],
 ];
-/** A smile widens the mouth and deepens the fold. */
-const NASOLABIAL_GAIN_BY_MOUTH_WIDTH_MM: Curve = [
-  [52, -0.03],
-  [68, -0.17],
+/** The chin overhangs the neck, while the side of the jaw runs into it. */
+const JAW_EDGE_HALF_WIDTH_BY_U: Curve = [
+  [15, 3.5],
+  [50, 5],
+  [75, 8],
 ];
-const NASOLABIAL_HALF_WIDTH_MM = 1.8;
-const MAX_RELIEF_U_MM = 50;
-const MOUTH_CORNER_INDICES = [LEFT_MOUTH_CORNER_INDEX, RIGHT_MOUTH_CORNER_INDEX];
-
-function computeRelief(u: number, v: number, nasolabialGain: number): number {
-  const foldDistance = (u - evaluateCurve(NASOLABIAL_U_BY_V, v)) / NASOLABIAL_HALF_WIDTH_MM;
-  let relief =
-    1 +
-    (nasolabialGain * evaluateCurve(NASOLABIAL_WEIGHT_BY_V, v)) / (1 + foldDistance * foldDistance);
-  for (const feature of RELIEF_FEATURES) {
-    const offsetU = (u - feature.u) / feature.sigmaU;
-    const offsetV = (v - feature.v) / feature.sigmaV;
-    relief += feature.gain * Math.exp(-(offsetU * offsetU + offsetV * offsetV) / 2);
-  }
-  return relief;
-}
 
 /** Returns the brightness of the lit neck relative to the face, or 0 if no neck shows. */
 function measureNeckBrightness({ chart, image, skinMask, outlineDistanceMm }: LowerFace): number {
@@ -90,7 +59,7 @@ function measureNeckBrightness({ chart, image, skinMask, outlineDistanceMm }: Lo
   const faceValues: number[] = [];
   const red = image.channels[0].data;
   for (let index = 0; index < red.length; index += SAMPLE_STEP) {
-    if (skinMask.data[index] < 1 || Math.abs(chart.u.data[index]) > MAX_RELIEF_U_MM) continue;
+    if (skinMask.data[index] < 1 || Math.abs(chart.u.data[index]) > MAX_SAMPLE_U_MM) continue;
     (outlineDistanceMm.data[index] > 0 ? neckValues : faceValues).push(red[index]);
   }
   return (
@@ -99,28 +68,71 @@ function measureNeckBrightness({ chart, image, skinMask, outlineDistanceMm }: Lo
   );
 }
 
-export function renderSkinShading(face: LowerFace): Plane {
-  const { chart, outlineDistanceMm } = face;
-  const contrast = evaluateCurve(JAW_CONTRAST_BY_NECK_BRIGHTNESS, measureNeckBrightness(face));
-  const [leftCorner, rightCorner] = MOUTH_CORNER_INDICES.map(
-    (index) => chart.surface.points[index],
-  );
-  const nasolabialGain = evaluateCurve(
-    NASOLABIAL_GAIN_BY_MOUTH_WIDTH_MM,
-    rightCorner.x - leftCorner.x,
-  );
-  const shading = createPlane(chart.viewport);
-  for (let index = 0; index < shading.data.length; index++) {
-    const u = Math.abs(chart.u.data[index]);
-    const jawCurve = evaluateCurve(BRIGHTNESS_BY_OUTLINE_DISTANCE, outlineDistanceMm.data[index]);
-    const relief =
-      u < MAX_RELIEF_U_MM && outlineDistanceMm.data[index] < 0
-        ? computeRelief(u, chart.v.data[index], nasolabialGain)
-        : 1;
-    shading.data[index] =
-      evaluateCurve(BRIGHTNESS_BY_U, u) *
-      lerp(1, jawCurve, contrast * evaluateCurve(JAW_CURVE_WEIGHT_BY_U, u)) *
-      relief;
+/** Returns the smoothed slope of `depth` toward the pixel `stride` ahead, continued off the mesh. */
+function computeMeshSlope(depth: Plane, stride: number, pixelsPerMm: number): Float32Array {
+  const slope = createPlane(depth);
+  const known = createPlane(depth);
+  for (let index = stride; index < depth.data.length - stride; index++) {
+    const behind = depth.data[index - stride];
+    const ahead = depth.data[index + stride];
+    if (behind === FAR_DEPTH || ahead === FAR_DEPTH) continue;
+    slope.data[index] = clamp((ahead - behind) / 2, -MAX_MESH_SLOPE, MAX_MESH_SLOPE);
+    known.data[index] = 1;
   }
-  return shading;
+  return blurPlane(fillPlane(slope, known), SLOPE_SIGMA_MM * pixelsPerMm).data;
+}
+
+function shadeFace({ chart }: LowerFace, light: Vector3): SkinShading {
+  const { width, head } = chart.viewport;
+  const depth = renderFaceDepth(chart.viewport);
+  const slopesX = computeMeshSlope(depth, 1, head.pixelsPerMm);
+  const slopesY = computeMeshSlope(depth, width, head.pixelsPerMm);
+  const relief = renderSkinRelief(chart);
+  const heights = relief.data;
+  const meanHeights = blurPlane(relief, CAVITY.sigmaMm * head.pixelsPerMm).data;
+  const halfVector = new Vector3(0, 0, 1).add(light).normalize();
+  const frontalIrradiance = lerp(light.z, 1, AMBIENT_SHARE);
+  const diffuse = createPlane(depth, 1);
+  const sheen = createPlane(depth);
+  const normal = new Vector3();
+  const spanMm = 2 / head.pixelsPerMm;
+  for (let index = width; index < heights.length - width; index++) {
+    const slopeX = slopesX[index] + (heights[index + 1] - heights[index - 1]) / spanMm;
+    const slopeY = slopesY[index] + (heights[index + width] - heights[index - width]) / spanMm;
+    normal.set(-slopeX, -slopeY, 1).normalize();
+    const irradiance = lerp(Math.max(0, normal.dot(light)), 1, AMBIENT_SHARE);
+    const cavity = 1 + CAVITY.brightnessPerMm * (heights[index] - meanHeights[index]);
+    diffuse.data[index] = cavity * Math.sqrt(irradiance / frontalIrradiance);
+    sheen.data[index] = Math.exp(SHEEN_EXPONENT * (normal.dot(halfVector) - 1));
+  }
+  return { diffuse, sheen };
+}
+
+/** `keyDirection` is in image space. `jawDistanceMm` is negative on the face. */
+export function renderSkinShading(
+  face: LowerFace,
+  jawDistanceMm: Plane,
+  keyDirection: Vector3,
+): SkinShading {
+  const overheadWeight = evaluateCurve(
+    OVERHEAD_WEIGHT_BY_NECK_BRIGHTNESS,
+    measureNeckBrightness(face),
+  );
+  const light = keyDirection
+    .clone()
+    .setY(keyDirection.y * overheadWeight ** 2)
+    .normalize();
+  const { diffuse, sheen } = shadeFace(face, light);
+  for (let index = 0; index < diffuse.data.length; index++) {
+    const u = Math.abs(face.chart.u.data[index]);
+    const distanceMm = jawDistanceMm.data[index];
+    const halfWidthMm = evaluateCurve(JAW_EDGE_HALF_WIDTH_BY_U, u);
+    const neckWeight = smoothstep(-halfWidthMm, halfWidthMm, distanceMm);
+    if (neckWeight === 0) continue;
+    const shadow = overheadWeight * evaluateCurve(NECK_SHADOW_BY_JAW_DISTANCE_MM, distanceMm);
+    const neckBrightness = evaluateCurve(NECK_BRIGHTNESS_BY_U, u) * (1 - shadow);
+    diffuse.data[index] = lerp(diffuse.data[index], neckBrightness, neckWeight);
+    sheen.data[index] *= 1 - neckWeight;
+  }
+  return { diffuse, sheen };
 }

@@ -13,17 +13,20 @@ function createRow(values: readonly number[]) {
 /** The chin is rough with hair. The jaw is dark, and only slightly rougher than the cheekbone. */
 function measureJawConfidence(chinLuminance: number) {
   const luminance = createRow([0.6, 0.6, chinLuminance, 0.2]);
-  return findFacialHairZones({
-    chart: {
-      u: createRow([40, 10, 10, 60]),
-      v: createRow([-5, -28, -80, -50]),
-      jawDistance: createPlane(SIZE),
+  return findFacialHairZones(
+    {
+      chart: {
+        u: createRow([40, 10, 10, 60]),
+        v: createRow([-5, -28, -80, -50]),
+        jawDistance: createPlane(SIZE),
+      },
+      image: { ...SIZE, channels: [luminance, luminance, luminance] },
+      texture: createRow([0.15, 0.15, 0.5, 0.21]),
+      redness: createPlane(SIZE, 1),
+      outlineDistanceMm: createPlane(SIZE, -10),
     },
-    image: { ...SIZE, channels: [luminance, luminance, luminance] },
-    texture: createRow([0.15, 0.15, 0.5, 0.21]),
-    redness: createPlane(SIZE, 1),
-    outlineDistanceMm: createPlane(SIZE, -10),
-  })?.zones.data[JAW_PIXEL_INDEX];
+    2.2,
+  )?.zones.data[JAW_PIXEL_INDEX];
 }
 
 describe("findFacialHairZones", () => {
