@@ -1,98 +1,111 @@
-/** Protects the eyes, and the eyebrows unless a fringe hides them, from the skin fill. */
-import type { Bust } from "../hair/bust";
-import { fillLandmarkPolygon, LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
-import type { Rgb } from "../image/color";
-import { generatePlane, samplePlane, type Plane } from "../image/plane";
-import { projectToImage } from "../scene/head";
+/**
+ * Restores hidden eyebrows. The more visible one is completed with drawn hairs that match what
+ * shows of it, and is then mirrored over what is missing of the other.
+ */
+import {
+  computeTrimmedMean,
+  createRgb,
+  getLuminance,
+  lerpRgb,
+  scaleRgb,
+  type Rgb,
+} from "../image/color";
+import { AVERAGE_BROW, drawEyebrow, type BrowShape } from "../inpainting/eyebrow";
+import type { Fill } from "../inpainting/fill";
+import { clamp, createRange } from "../math/scalar";
+import { computeMean, computeQuantile } from "../math/statistics";
+import { readColors } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import { mirrorOrbit } from "./mirror-orbit";
 import type { Subject } from "./subject";
+import type { ObservedSection, VisibleFeatures } from "./visible-features";
 
-/** `[left, right]`: under the eye from its outer corner inward, and along the upper eyelid outward. */
-const LOWER_SOCKET_INDICES = [
-  [229, 231, 233, 244],
-  [449, 451, 453, 464],
-];
-/** The outer corner of the socket, and of the eye itself, which is all that stays beside a lock. */
-const OUTER_CORNER_INDICES = [
-  { socket: [226, 31], eye: [33, 110] },
-  { socket: [446, 261], eye: [263, 339] },
-];
-const UPPER_LID_CONTOUR_INDICES = [
-  [157, 158, 159, 160, 161],
-  [384, 385, 386, 387, 388],
-];
-
-/** A point of an eyebrow is hidden if hair covers the forehead just above it. */
-const PROBE_OFFSETS_MM = [3, 6];
-const MIN_HIDDEN_COVERAGE = 0.5;
-const MIN_SKIN_PROBABILITY = 0.8;
-const TAIL_LANDMARK_COUNT = 2;
-/** The mask misses the tips of a fringe, which darken the skin near it. Temples are dark anyway. */
-const MAX_WISP_BRIGHTNESS = 0.75;
-const MAX_WISP_DISTANCE_MM = 10;
-const MAX_WISP_X_MM = 46;
-
-function sampleCoverage(
-  { bust, hairMask, hairDistanceMm }: Subject,
-  skinColor: Rgb,
-  landmarkIndex: number,
-  offsetMm: number,
-): number {
-  const point = bust.head.points[landmarkIndex];
-  const { x, y } = projectToImage(bust.head, point.x, point.y + offsetMm, point.z);
-  const isWisp =
-    Math.abs(point.x) < MAX_WISP_X_MM &&
-    samplePlane(hairDistanceMm, x, y) < MAX_WISP_DISTANCE_MM &&
-    samplePlane(bust.image.channels[1], x, y) < MAX_WISP_BRIGHTNESS * skinColor[1];
-  return isWisp ? 1 : samplePlane(hairMask, x, y);
+interface BrowStyle extends BrowShape {
+  readonly color: Rgb;
 }
 
-function isSkinVisible(
-  { bust, skinMask }: Subject,
-  skinColor: Rgb,
-  landmarkIndex: number,
-): boolean {
-  const { x, y } = bust.head.imagePoints[landmarkIndex];
-  return (
-    samplePlane(skinMask, x, y) > MIN_SKIN_PROBABILITY &&
-    samplePlane(bust.image.channels[1], x, y) > MAX_WISP_BRIGHTNESS * skinColor[1]
+/** Under a fringe, the landmarks put the eyebrows about this much too high. */
+const HIDDEN_BROW_OFFSET_MM = -2.5;
+const BEARDED_THICKNESS_MM = 7.5;
+/** The luminance of an unseen eyebrow's hairs: relative to the hair, and its range over the skin. */
+const LUMINANCE_PER_HAIR = 0.8;
+const LUMINANCE_PER_SKIN = [0.2, 0.45] as const;
+/** Darkening skin with these exponents gives the brown of undyed hair. */
+const PIGMENT_EXPONENTS: Rgb = [0.94, 1.02, 1.1];
+const HAIR_HUE_WEIGHT = 0.25;
+
+const PROFILE_STEP_MM = 0.5;
+const PROFILE_BOTTOM_MM = -7;
+const MIN_THICKNESS_MM = 3;
+/** The opacity of a drawn eyebrow's densest part. */
+const CORE_OPACITY = 0.72;
+
+function inferBrowStyle({ skinColor }: Scene, { hairColor, hasBeard }: Subject): BrowStyle {
+  const hairLuminance = getLuminance(hairColor.pigment) + Number.EPSILON;
+  const ratio = (LUMINANCE_PER_HAIR * hairLuminance) / getLuminance(skinColor);
+  const darkening = clamp(ratio, ...LUMINANCE_PER_SKIN);
+  const brown = createRgb((index) => skinColor[index] * darkening ** PIGMENT_EXPONENTS[index]);
+  const hairHue = scaleRgb(hairColor.pigment, getLuminance(brown) / hairLuminance);
+  return {
+    offsetMm: HIDDEN_BROW_OFFSET_MM,
+    thicknessMm: hasBeard ? BEARDED_THICKNESS_MM : AVERAGE_BROW.thicknessMm,
+    color: lerpRgb(brown, hairHue, HAIR_HUE_WEIGHT),
+  };
+}
+
+/** Reads the profile across one section: the eyebrow is the part darker than its half maximum. */
+function measureSection({ photo, head }: Scene, section: ObservedSection): BrowStyle {
+  const { center, normal, topMm } = section;
+  const heightsMm = createRange(PROFILE_BOTTOM_MM, topMm, PROFILE_STEP_MM);
+  const colors = readColors(
+    photo,
+    heightsMm.map((heightMm) =>
+      center.clone().addScaledVector(normal, heightMm).applyMatrix4(head.headToImage),
+    ),
   );
+  const core = computeTrimmedMean(colors, 0, 0.15);
+  const skin = computeTrimmedMean(colors, 0.8, 1);
+  const threshold = getLuminance(lerpRgb(core, skin, 0.5));
+  const darkHeightsMm = heightsMm.filter((_, index) => getLuminance(colors[index]) < threshold);
+  return {
+    offsetMm: computeMean(darkHeightsMm),
+    thicknessMm: darkHeightsMm.length * PROFILE_STEP_MM,
+    color: createRgb((index) => clamp(skin[index] + (core[index] - skin[index]) / CORE_OPACITY)),
+  };
 }
 
-/** Returns, for the left and the right eyebrow, whether hair hangs over each of its landmarks. */
-export function detectHiddenBrowPoints(subject: Subject, skinColor: Rgb): boolean[][] {
-  return UPPER_BROW_INDICES.map((indices) => {
-    const coverages = indices.map((index) =>
-      isSkinVisible(subject, skinColor, index)
-        ? 0
-        : Math.min(
-            ...PROBE_OFFSETS_MM.map((offsetMm) =>
-              sampleCoverage(subject, skinColor, index, offsetMm),
-            ),
-          ),
-    );
-    // A patchwork of real and drawn hairs would show, so only the tail may be hidden on its own.
-    const bodyCoverage = Math.max(...coverages.slice(0, -TAIL_LANDMARK_COUNT));
-    return coverages.map(
-      (coverage) => !subject.isBald && Math.max(coverage, bodyCoverage) > MIN_HIDDEN_COVERAGE,
-    );
-  });
+function measureBrowStyle(scene: Scene, sections: readonly ObservedSection[]): BrowStyle {
+  const styles = sections
+    .filter(({ isHidden }) => !isHidden)
+    .map((section) => measureSection(scene, section));
+  // The drawn part must line up with the end of the visible part that it continues.
+  const adjacent = sections[0].isHidden ? styles.slice(0, 2) : styles.slice(-2);
+  const thicknessesMm = styles.map(({ thicknessMm }) => thicknessMm);
+  const colors = styles.map(({ color }) => color);
+  return {
+    offsetMm: computeMean(adjacent.map(({ offsetMm }) => offsetMm)),
+    thicknessMm: Math.max(MIN_THICKNESS_MM, computeQuantile(thicknessesMm, 0.5)),
+    color: computeTrimmedMean(colors, 0.2, 0.7),
+  };
 }
 
-/** Returns the eyes, together with the parts of the eyebrows that are not hidden. */
-export function createEyeMask(bust: Bust, hiddenBrowPoints: readonly boolean[][]): Plane {
-  const [left, right] = hiddenBrowPoints.map((points, sideIndex) => {
-    const top = points.map(
-      (isHidden, index) =>
-        (isHidden ? UPPER_LID_CONTOUR_INDICES : UPPER_BROW_INDICES)[sideIndex][index],
-    );
-    const innerEnd = points[0] ? [] : [LOWER_BROW_INDICES[sideIndex][0]];
-    const corner = OUTER_CORNER_INDICES[sideIndex][points.includes(true) ? "eye" : "socket"];
-    return fillLandmarkPolygon(bust, [
-      ...innerEnd,
-      ...top,
-      ...corner,
-      ...LOWER_SOCKET_INDICES[sideIndex],
-    ]).data;
-  });
-  return generatePlane(bust, (index) => left[index] + right[index]);
+/** Call it after `skin` has been composited into `scene.photo`. */
+export function restoreEyebrows(
+  scene: Scene,
+  subject: Subject,
+  { brows }: VisibleFeatures,
+  skin: Fill,
+): void {
+  const hiddenCounts = brows.map((sections) => sections.filter(({ isHidden }) => isHidden).length);
+  const sourceIndex = hiddenCounts[0] <= hiddenCounts[1] ? 0 : 1;
+  if (hiddenCounts[sourceIndex] === brows[sourceIndex].length) {
+    const style = inferBrowStyle(scene, subject);
+    for (const sideIndex of [0, 1]) drawEyebrow(scene, sideIndex, skin, style.color, style);
+    return;
+  }
+  if (hiddenCounts[sourceIndex] > 0) {
+    const style = measureBrowStyle(scene, brows[sourceIndex]);
+    drawEyebrow(scene, sourceIndex, skin, style.color, style);
+  }
+  if (hiddenCounts[1 - sourceIndex] > 0) mirrorOrbit(scene, 1 - sourceIndex, skin);
 }

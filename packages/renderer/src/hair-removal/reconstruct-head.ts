@@ -1,13 +1,17 @@
 /** Rebuilds what hair hides of the head: skin, eyebrows and ears. */
+import { applyGain } from "../image/gain";
 import type { Plane } from "../image/plane";
-import { drawEyebrow } from "../inpainting/eyebrow";
 import { compositeFill, type Matte } from "../inpainting/fill";
 import type { Scene } from "../scene/scene";
 import { drawHiddenEar } from "./ear-shading";
-import { detectHiddenBrowPoints } from "./eyebrows";
+import { restoreEyebrows } from "./eyebrows";
 import { countHiddenEyes } from "./hidden-eyes";
 import { reconstructScalp } from "./scalp";
-import type { Subject } from "./subject";
+import { fitSkinModel } from "./skin-shading";
+import { cropSubject, type Subject } from "./subject";
+import { findVisibleFeatures } from "./visible-features";
+
+const CROP_MARGIN_MM = 3;
 
 /** What the new haircut hides of the head. */
 interface HeadCoverage {
@@ -28,20 +32,24 @@ interface HeadReconstruction {
 /** `scene.photo` must be unedited, and stays so until `drawHead` is called. */
 export function reconstructHead(
   scene: Scene,
-  subject: Subject,
+  person: Subject,
   coverage: HeadCoverage,
 ): HeadReconstruction {
-  const hiddenBrowPoints = detectHiddenBrowPoints(subject, scene.skinColor);
-  const scalp = reconstructScalp(scene, subject, hiddenBrowPoints, !coverage.coversForehead);
+  const subject = cropSubject(person, person.headMask, CROP_MARGIN_MM);
+  const model = fitSkinModel(scene, subject);
+  const features = findVisibleFeatures(subject, model);
+  const scalp = reconstructScalp(scene, subject, model, features);
   return {
-    hiddenEyeCount: countHiddenEyes(scene, hiddenBrowPoints),
+    hiddenEyeCount: countHiddenEyes(
+      scene,
+      features.brows.map((s) => s.map((x) => x.isHidden)),
+    ),
     drawHead: (skinTexture) => {
+      applyGain(scene.photo, scalp.grid, scalp.gain);
       compositeFill(scene.photo, scalp, skinTexture);
-      hiddenBrowPoints.forEach((points, sideIndex) => {
-        if (points.includes(true)) drawEyebrow(scene, sideIndex, scalp, subject.beardColor.pigment);
-      });
+      restoreEyebrows(scene, subject, features, scalp);
       if (coverage.coversEars) return;
-      for (const ear of subject.ears) drawHiddenEar(scene, subject, ear, scalp, skinTexture);
+      for (const ear of subject.ears) drawHiddenEar(scene, person, ear, scalp, skinTexture);
     },
   };
 }

@@ -1,152 +1,129 @@
-/** The part of the head that new skin replaces: the hair, its stray strands and its shadow. */
-import { getSideIndex, type Bust } from "../hair/bust";
-import { blurPlane } from "../image/blur";
+/**
+ * The part of the head that new skin replaces. Region growing extends the hair mask over what the
+ * segmentation takes for skin: the tips of a fringe, single strands and deep shadow.
+ */
+import { getSideIndex } from "../hair/bust";
 import { computeDistanceMm } from "../image/distance";
-import { generatePlane, samplePlane, type Plane } from "../image/plane";
+import { selectConnected } from "../image/flood-fill";
+import { generatePlane, type Plane } from "../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { computeMean } from "../math/statistics";
 import { MIN_MASK_VALUE } from "./anatomy";
+import type { SkinModel } from "./skin-shading";
+import { findStrayStrands } from "./stray-strands";
 import type { Subject } from "./subject";
+import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 
-/** Over head-space y: how far around the hair its tips and its shadow reach. */
-const MARGIN_CURVE_MM: Curve = [
-  [20, 4],
-  [60, 10],
+/** Over head-space y: the width over which the fill fades out around the hole. */
+const FEATHER_CURVE_MM: Curve = [
+  [20, 5],
+  [60, 9],
 ];
-export const FOREHEAD_MIN_Y_MM = 38;
+/** The fill fades in over these distances from an eye or an eyebrow. */
+export const FEATURE_FEATHER_MM = [0, 3] as const;
+const MIN_FEATURE_DISTANCE_MM = 1.5;
+const FOREHEAD_MIN_Y_MM = 38;
+/** A fringe or a lock that crosses an eyebrow can reach down to this height. */
+const FRINGE_MIN_Y_MM = 18;
 const MIN_PERSON_PROBABILITY = 0.9;
-const MAX_CHEEK_STRAND_INSET_MM = 14;
+const MAX_CHEEK_INSET_MM = 20;
 /** This close to its outline, the face mesh may enclose background. */
 const LANDMARK_ERROR_MM = 3;
-const MAX_GAP_DISTANCE_MM = 28;
-/**
- * Hair that grows away from a visible hairline casts a shorter, harder shadow than hair that hangs.
- * Brightness is relative to lit skin.
- */
-const SHADOWS = {
-  hairline: { distanceMm: 7, maxBrightness: 0.8, marginGain: 1 },
-  overhang: { distanceMm: 22, maxBrightness: 0.9, marginGain: 2 },
+/** How far from the hair mask the hole grows, and below which brightness. */
+const GROWTH = {
+  hairline: { distanceMm: 7, maxBrightness: 0.8 },
+  overhang: { distanceMm: 30, maxBrightness: 0.74 },
+  cheek: { distanceMm: 24, maxBrightness: 0.62 },
 };
 /** Hair that begins lower than this hangs over its roots. */
 const MIN_BARE_HAIRLINE_Y_MM = 100;
-const TEMPLE_LOCK = { maxBrightness: 0.5, maxHairDistanceMm: 20, minXMm: 46, minYMm: 12 };
-export const EYE_MARGIN_MM = [0.5, 4.5] as const;
-const FOREHEAD_INDICES = [69, 108, 151, 337, 299];
-const MIN_FRINGE_COVERAGE = 0.5;
-export const BROW_LINE_Y_MM = 48;
-/** Skin among this much hair is a gap in a fringe, and is replaced with it. */
-const ENCLOSING_DENSITY = [0.3, 0.5] as const;
-const DENSITY_SIGMA_MM = 9;
+/** Skin between locks that are less than twice this far apart is replaced with them. */
+const GAP_RADIUS_MM = 13;
 /** The fill is opaque where the head mask, less its neighbour's over the divisor, has this value. */
 const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 
-interface ScalpContext {
-  readonly subject: Subject;
-  readonly strands: Plane;
-  readonly hiddenBrowPoints: readonly boolean[][];
-  /** Distance to the head's outline, from inside. */
-  readonly insetMm: Float32Array;
-  readonly eyeDistanceMm: Float32Array;
-  /** The photo relative to lit skin, without the rim's shading. */
-  readonly brightness: Float32Array;
+/** Whether the hair beside the pixel hangs over the face instead of growing away from it. */
+export function isOverhanging(subject: Subject, index: number): boolean {
+  const { bust, hairlineYMm = 0, hasLooseHair } = subject;
+  return hairlineYMm < MIN_BARE_HAIRLINE_Y_MM || hasLooseHair[getSideIndex(bust, index)];
 }
 
-function getShadow({ bust, hairlineYMm = 0, hasLooseHair }: Subject, index: number) {
-  const isOverhanging =
-    hairlineYMm < MIN_BARE_HAIRLINE_Y_MM || hasLooseHair[getSideIndex(bust, index)];
-  return isOverhanging ? SHADOWS.overhang : SHADOWS.hairline;
-}
-
-/** The segmentation takes a lock for skin where it hangs from the eyebrow's tail past the eye. */
-function isTempleLock(
-  { subject, hiddenBrowPoints, brightness }: ScalpContext,
-  index: number,
-): boolean {
-  const { bust, hairDistanceMm } = subject;
-  return (
-    brightness[index] < TEMPLE_LOCK.maxBrightness &&
-    hairDistanceMm.data[index] < TEMPLE_LOCK.maxHairDistanceMm &&
-    Math.abs(bust.faceX[index]) > TEMPLE_LOCK.minXMm &&
-    bust.faceY[index] > TEMPLE_LOCK.minYMm &&
-    hiddenBrowPoints[getSideIndex(bust, index)].includes(true)
-  );
-}
-
-function isHole(context: ScalpContext, index: number): boolean {
-  const { subject, insetMm, eyeDistanceMm } = context;
-  const { bust, isBald } = subject;
-  if (subject.headMask.data[index] < MIN_MASK_VALUE || eyeDistanceMm[index] < EYE_MARGIN_MM[1] / 2)
-    return false;
-  const isForehead = bust.faceY[index] > FOREHEAD_MIN_Y_MM;
-  if (isForehead && bust.personMask.data[index] < MIN_PERSON_PROBABILITY) return true;
-  if (isBald) return false;
-  const hairDistanceMm = subject.hairDistanceMm.data[index];
-  if (hairDistanceMm === 0) return true;
-  if (isTempleLock(context, index)) return true;
-  if (eyeDistanceMm[index] < EYE_MARGIN_MM[1]) return false;
-  const isStrand = context.strands.data[index] > 0;
-  const isGap =
-    hairDistanceMm < MAX_GAP_DISTANCE_MM &&
-    (subject.skinMask.data[index] < 0.5 || insetMm[index] < LANDMARK_ERROR_MM);
-  if (isForehead) {
-    const shadow = getShadow(subject, index);
-    return (
-      isStrand ||
-      (hairDistanceMm < shadow.distanceMm && context.brightness[index] < shadow.maxBrightness)
-    );
-  }
-  return (
-    (isStrand || isGap) &&
-    insetMm[index] < MAX_CHEEK_STRAND_INSET_MM &&
-    subject.hasLongHair[getSideIndex(bust, index)]
-  );
-}
-
-/** Returns how much of the middle of the forehead `alpha` replaces. */
-export function measureForeheadCoverage({ head }: Bust, alpha: Plane): number {
-  return computeMean(
-    FOREHEAD_INDICES.map((index) =>
-      samplePlane(alpha, head.imagePoints[index].x, head.imagePoints[index].y),
-    ),
-  );
-}
-
-/** Under a fringe the whole forehead is replaced, since wisps and shadows cover what shows of it. */
-function findHole(context: ScalpContext): Plane {
-  const { bust, headMask } = context.subject;
-  const hole = generatePlane(bust, (index) => (isHole(context, index) ? 1 : 0));
-  const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm);
-  if (measureForeheadCoverage(bust, density) < MIN_FRINGE_COVERAGE) return hole;
+function findSeeds(subject: Subject, features: VisibleFeatures): Plane {
+  const { bust, isBald, hairDistanceMm } = subject;
   return generatePlane(bust, (index) => {
-    const isForehead =
-      bust.faceY[index] > BROW_LINE_Y_MM && context.eyeDistanceMm[index] > EYE_MARGIN_MM[1];
-    return isForehead ? Math.ceil(headMask.data[index]) : hole.data[index];
+    const isForehead = bust.faceY[index] > FOREHEAD_MIN_Y_MM;
+    if (isForehead && bust.personMask.data[index] < MIN_PERSON_PROBABILITY) return 1;
+    if (isBald) return 0;
+    return hairDistanceMm.data[index] === 0 ? 1 : features.hiddenBrowMask.data[index];
   });
 }
 
-export function computeScalpMask(context: ScalpContext): Plane {
-  const { bust, headMask, bodyMask, earMask, hairMask } = context.subject;
-  const hole = findHole(context);
-  const holeDistanceMm = computeDistanceMm(hole, bust.head.pixelsPerMm).data;
-  const density = blurPlane(hole, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
+/** Morphological closing with a disc. */
+function closeMask(mask: Plane, radiusMm: number, pixelsPerMm: number): Plane {
+  const distanceMm = computeDistanceMm(mask, pixelsPerMm).data;
+  const outside = generatePlane(mask, (index) => Number(distanceMm[index] > radiusMm));
+  const insetMm = computeDistanceMm(outside, pixelsPerMm).data;
+  return generatePlane(mask, (index) => Number(insetMm[index] > radiusMm));
+}
+
+/** Returns 1 on the head wherever hair or its deep shadow hides the skin. */
+export function findScalpHole(
+  subject: Subject,
+  model: SkinModel,
+  features: VisibleFeatures,
+): Plane {
+  const { bust, headMask, skinMask, hairDistanceMm, hasLongHair } = subject;
+  const seeds = findSeeds(subject, features).data;
+  const strands = findStrayStrands(subject).data;
+  const minYsMm = features.brows.map((sections) =>
+    isUnderFringe(sections) ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM,
+  );
+  const isCandidate = (index: number) => {
+    const sideIndex = getSideIndex(bust, index);
+    const insetMm = model.insetMm.data[index];
+    const isUpperFace = bust.faceY[index] > minYsMm[sideIndex];
+    if (!isUpperFace && !(hasLongHair[sideIndex] && insetMm < MAX_CHEEK_INSET_MM)) return false;
+    if (strands[index] > 0) return true;
+    const upperGrowth = isOverhanging(subject, index) ? GROWTH.overhang : GROWTH.hairline;
+    const growth = isUpperFace ? upperGrowth : GROWTH.cheek;
+    if (hairDistanceMm.data[index] > growth.distanceMm) return false;
+    const isGap = skinMask.data[index] < 0.5 || insetMm < LANDMARK_ERROR_MM;
+    return isGap || model.brightness.data[index] < growth.maxBrightness;
+  };
+  const isReplaceable = (index: number) =>
+    headMask.data[index] >= MIN_MASK_VALUE &&
+    features.distanceMm.data[index] >= MIN_FEATURE_DISTANCE_MM;
+  const candidates = generatePlane(bust, (index) =>
+    Number(isReplaceable(index) && (seeds[index] === 1 || (!subject.isBald && isCandidate(index)))),
+  );
+  const hole = selectConnected(
+    candidates,
+    (index) => seeds[index] === 1 && features.distanceMm.data[index] > 2 * FEATURE_FEATHER_MM[1],
+  );
+  const gaps = closeMask(hole, GAP_RADIUS_MM, bust.head.pixelsPerMm).data;
+  for (let index = 0; index < gaps.length; index++) {
+    const isGap = gaps[index] === 1 && bust.faceY[index] > FOREHEAD_MIN_Y_MM;
+    if (isGap && isReplaceable(index)) hole.data[index] = 1;
+  }
+  return hole;
+}
+
+/** Returns the opacity of the new skin. */
+export function computeScalpAlpha(
+  { bust, headMask, bodyMask, earMask, hairMask }: Subject,
+  features: VisibleFeatures,
+  holeDistanceMm: Plane,
+): Plane {
   return generatePlane(bust, (index) => {
     if (headMask.data[index] < MIN_MASK_VALUE) return 0;
-    const marginMm = evaluateCurve(MARGIN_CURVE_MM, bust.y[index]);
+    const featherMm = evaluateCurve(FEATHER_CURVE_MM, bust.y[index]);
     // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
     const neighbor = Math.max(
       bodyMask.data[index],
       earMask.data[index] * (1 - hairMask.data[index]),
     );
     return (
-      Math.max(
-        smoothstep(
-          marginMm * getShadow(context.subject, index).marginGain,
-          marginMm / 3,
-          holeDistanceMm[index],
-        ),
-        smoothstep(ENCLOSING_DENSITY[0], ENCLOSING_DENSITY[1], density[index]),
-      ) *
-      smoothstep(EYE_MARGIN_MM[0], EYE_MARGIN_MM[1], context.eyeDistanceMm[index]) *
+      smoothstep(featherMm, featherMm / 4, holeDistanceMm.data[index]) *
+      smoothstep(FEATURE_FEATHER_MM[0], FEATURE_FEATHER_MM[1], features.distanceMm.data[index]) *
       smoothstep(
         0,
         OUTLINE.opaqueHeadValue,

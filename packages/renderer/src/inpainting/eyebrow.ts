@@ -1,64 +1,162 @@
-import { Box3 } from "three";
-import { BROW_CONTOURS, fillLandmarkPolygon } from "../hair/face-regions";
+/** Draws an eyebrow hair by hair: short arcs in a herringbone flow, accumulated as optical depth. */
+import { Box3, CatmullRomCurve3, MathUtils, Vector3 } from "three";
+import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
-import { compositeColor } from "../image/compositor";
-import { createPlane } from "../image/plane";
+import { compositeColor, compositeShadow } from "../image/compositor";
+import { createPlane, generatePlane, multiplyPlanes, type Plane, type Point } from "../image/plane";
 import { resamplePlane } from "../image/resample";
-import { sampleNoise2D } from "../math/noise";
-import { clamp, evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { computeCoronalCoordinates } from "../scene/head";
+import { createRandom, sampleNormal, type Random } from "../math/random";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import type { Head } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion } from "../scene/viewport";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Fill } from "./fill";
 
-const BROW_Z_MM = 45;
-const MARGIN_MM = 6;
-const EDGE_SIGMA_MM = 1.9;
-/** Over the distance from the midline. */
-const DENSITY_CURVE: Curve = [
-  [9, 0.1],
-  [22, 0.6],
-  [42, 0.62],
-  [62, 0.25],
-];
-/** The path of a hair over the distance from the midline: upright inside, drooping outside. */
-const FLOW_CURVE: Curve = [
-  [5, -20],
-  [18, 0],
-  [28, 6],
-  [42, 9],
-  [65, 3],
-];
-const HAIRS_PER_MM = 1.1;
-const HAIR_LENGTH_MM = 5;
-const STRAND_CONTRAST = 0.22;
-/** Values of the blurred outline. Streaks modulate it, which makes the edge irregular. */
-const EDGE = { empty: 0.04, transparent: 0.05, opaque: 0.9, streakGain: 2 };
+export interface BrowShape {
+  /** Height of the eyebrow's middle above the axis that the landmarks give. */
+  readonly offsetMm: number;
+  /** At the thickest point. */
+  readonly thicknessMm: number;
+}
 
-/** Draws one eyebrow as streaks of noise, as far as `skin` has erased it. */
-export function drawEyebrow(scene: Scene, sideIndex: number, skin: Fill, color: Rgb): void {
+/** A head-space point of an eyebrow's axis, with unit vectors toward its tail and its upper edge. */
+export interface BrowSection {
+  readonly center: Vector3;
+  readonly tangent: Vector3;
+  readonly normal: Vector3;
+}
+
+export const AVERAGE_BROW: BrowShape = { offsetMm: 0, thicknessMm: 6 };
+
+/** Per pair of landmarks: where the axis runs, from the lower (0) to the upper one (1). */
+const AXIS_FRACTIONS = [0.35, 0.48, 0.55, 0.5, 0.4];
+const SECTION_COUNT = 64;
+const HAIRS_PER_SECTION = 5;
+const MARGIN_MM = 14;
+
+/** The curves are over the position along the axis, from the head (0) to the tail (1). */
+const THICKNESS_CURVE: Curve = [
+  [0, 0.85],
+  [0.15, 1],
+  [0.55, 0.8],
+  [0.8, 0.45],
+  [1, 0.15],
+];
+const OPTICAL_DEPTH_CURVE: Curve = [
+  [0, 0.15],
+  [0.15, 0.75],
+  [0.35, 1.1],
+  [0.65, 0.95],
+  [1, 0.45],
+];
+/** The angle between a hair on the axis and the axis. */
+const FLOW_CURVE_DEG: Curve = [
+  [0, 75],
+  [0.12, 42],
+  [0.3, 14],
+  [0.6, 2],
+  [1, 0],
+];
+/** Hairs at both edges lean toward the axis by this angle. */
+const CONVERGENCE_DEG = 17;
+const FLOW_SIGMA_DEG = 8;
+/** A hair's tip has turned toward the tail by this fraction of its root's angle. */
+const HAIR_BEND = 0.45;
+const HAIR_LENGTH_MM = [3.5, 7] as const;
+const SAMPLES_PER_HAIR = 14;
+const ROOT_SIGMA_MM = 0.55;
+/** Fine hair and the shadow on the skin: a warm, blurred copy of the hairs. */
+const UNDERTONE_SIGMA_MM = 1.9;
+const UNDERTONE_ABSORPTION: Rgb = [0.36, 0.46, 0.52];
+
+/** Returns `count` evenly spaced sections, from the head of the eyebrow to its tail. */
+export function getBrowSections({ points }: Head, sideIndex: number, count: number): BrowSection[] {
+  const axis = new CatmullRomCurve3(
+    AXIS_FRACTIONS.map((fraction, index) =>
+      points[LOWER_BROW_INDICES[sideIndex][index]]
+        .clone()
+        .lerp(points[UPPER_BROW_INDICES[sideIndex][index]], fraction),
+    ),
+  );
+  const sign = sideIndex === 0 ? -1 : 1;
+  return axis.getSpacedPoints(count - 1).map((center, index) => {
+    const tangent = axis.getTangentAt(index / (count - 1));
+    const normal = new Vector3(-sign * tangent.y, sign * tangent.x, 0).normalize();
+    return { center, tangent, normal };
+  });
+}
+
+/** Distributes `amount` bilinearly over the four pixels around a point. */
+function splatPoint({ width, height, data }: Plane, { x, y }: Point, amount: number): void {
+  const column = Math.floor(x - 0.5);
+  const row = Math.floor(y - 0.5);
+  if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) return;
+  const right = x - 0.5 - column;
+  const lower = y - 0.5 - row;
+  const index = row * width + column;
+  data[index] += amount * (1 - right) * (1 - lower);
+  data[index + 1] += amount * right * (1 - lower);
+  data[index + width] += amount * (1 - right) * lower;
+  data[index + width + 1] += amount * right * lower;
+}
+
+function accumulateHairs(
+  viewport: Viewport,
+  sections: readonly BrowSection[],
+  shape: BrowShape,
+  random: Random,
+): Plane {
+  const { headToImage, pixelsPerMm } = viewport.head;
+  const depth = createPlane(viewport);
+  const spacingMm = sections[0].center.distanceTo(sections[1].center);
+  const point = new Vector3();
+  sections.forEach(({ center, tangent, normal }, sectionIndex) => {
+    const position = sectionIndex / (sections.length - 1);
+    const thicknessMm = shape.thicknessMm * evaluateCurve(THICKNESS_CURVE, position);
+    const areaPx = thicknessMm * spacingMm * pixelsPerMm ** 2;
+    const hairAmount = (areaPx * evaluateCurve(OPTICAL_DEPTH_CURVE, position)) / HAIRS_PER_SECTION;
+    for (let hairIndex = 0; hairIndex < HAIRS_PER_SECTION; hairIndex++) {
+      const across = (2 * (hairIndex + random())) / HAIRS_PER_SECTION - 1;
+      const flowDeg = evaluateCurve(FLOW_CURVE_DEG, position) - CONVERGENCE_DEG * across;
+      const rootAngle = MathUtils.degToRad(flowDeg + FLOW_SIGMA_DEG * sampleNormal(random));
+      const lengthMm = lerp(HAIR_LENGTH_MM[0], HAIR_LENGTH_MM[1], random());
+      // A few coarse hairs among many fine ones; the factor has a mean of 1.
+      const amount = (3 * random() ** 2 * hairAmount) / SAMPLES_PER_HAIR;
+      let alongMm = ROOT_SIGMA_MM * sampleNormal(random) - (Math.cos(rootAngle) * lengthMm) / 2;
+      let acrossMm = shape.offsetMm + ROOT_SIGMA_MM * sampleNormal(random);
+      acrossMm += (across * thicknessMm - Math.sin(rootAngle) * lengthMm) / 2;
+      for (let sampleIndex = 0; sampleIndex < SAMPLES_PER_HAIR; sampleIndex++) {
+        const angle = rootAngle * (1 - (HAIR_BEND * sampleIndex) / SAMPLES_PER_HAIR);
+        alongMm += (Math.cos(angle) * lengthMm) / SAMPLES_PER_HAIR;
+        acrossMm += (Math.sin(angle) * lengthMm) / SAMPLES_PER_HAIR;
+        point.copy(center).addScaledVector(tangent, alongMm).addScaledVector(normal, acrossMm);
+        splatPoint(depth, point.applyMatrix4(headToImage), amount);
+      }
+    }
+  });
+  return depth;
+}
+
+/** Draws one eyebrow with hairs of the sRGB `color`, as far as `skin` has erased it. */
+export function drawEyebrow(
+  scene: Scene,
+  sideIndex: number,
+  skin: Pick<Fill, "grid" | "alpha">,
+  color: Rgb,
+  shape = AVERAGE_BROW,
+): void {
   const { head, photo } = scene;
-  const indices = BROW_CONTOURS[sideIndex];
+  const sections = getBrowSections(head, sideIndex, SECTION_COUNT);
   const bounds = new Box3()
-    .setFromPoints(indices.map((index) => head.imagePoints[index]))
+    .setFromPoints(sections.map(({ center }) => center.clone().applyMatrix4(head.headToImage)))
     .expandByScalar(MARGIN_MM * head.pixelsPerMm);
   const viewport = createRegionViewport(head, getEnclosingRegion(bounds, photo));
-  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, BROW_Z_MM);
-  const polygon = fillLandmarkPolygon(viewport, indices);
-  const shape = blurPlane(polygon, EDGE_SIGMA_MM * viewport.head.pixelsPerMm).data;
-  const erased = resamplePlane(skin.alpha, skin.grid, viewport).data;
-  const alpha = createPlane(viewport);
-  for (let index = 0; index < shape.length; index++) {
-    if (shape[index] < EDGE.empty || erased[index] === 0) continue;
-    const outward = Math.abs(x.data[index]);
-    const across = y.data[index] - evaluateCurve(FLOW_CURVE, outward);
-    const streak =
-      STRAND_CONTRAST * sampleNoise2D(x.data[index] / HAIR_LENGTH_MM, across * HAIRS_PER_MM);
-    const density = clamp(evaluateCurve(DENSITY_CURVE, outward) + streak);
-    const coverage = shape[index] * (1 + EDGE.streakGain * streak);
-    alpha.data[index] =
-      erased[index] * density * smoothstep(EDGE.transparent, EDGE.opaque, coverage);
-  }
-  compositeColor(photo, viewport, color, blurPlane(alpha, scene.blurSigmaPx));
+  const hairs = accumulateHairs(viewport, sections, shape, createRandom(sideIndex + 1));
+  const opacity = generatePlane(viewport, (index) => 1 - Math.exp(-hairs.data[index]));
+  const erased = resamplePlane(skin.alpha, skin.grid, viewport);
+  const undertone = blurPlane(opacity, UNDERTONE_SIGMA_MM * head.pixelsPerMm);
+  const alpha = blurPlane(opacity, scene.blurSigmaPx);
+  compositeShadow(photo, viewport, multiplyPlanes(undertone, erased), UNDERTONE_ABSORPTION);
+  compositeColor(photo, viewport, color, multiplyPlanes(alpha, erased));
 }

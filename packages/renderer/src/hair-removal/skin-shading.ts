@@ -1,0 +1,165 @@
+/**
+ * A shading model of the bare head: falloff toward the outline, the hollows around the eyes and the
+ * light's lateral slope. The photo divided by it is an albedo that is nearly even on bare skin.
+ */
+import type { Bust } from "../hair/bust";
+import { readLandmarkColors } from "../hair/hair-samples";
+import { blurPlane } from "../image/blur";
+import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
+import { computeInsetMm } from "../image/distance";
+import { mapChannels, type Image } from "../image/image";
+import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
+import { drawStroke } from "../image/strokes";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import { BARE_SKIN_INDICES } from "../scene/face-mesh";
+import type { Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import type { Subject } from "./subject";
+
+/** Planes lie on the grid of the subject's bust. */
+export interface SkinModel {
+  /** The factor by which each channel of the albedo is multiplied in the photo. */
+  readonly shading: Image;
+  readonly albedo: Image;
+  /** The albedo relative to that of bare skin. */
+  readonly brightness: Plane;
+  /** Distance to the head's outline, from inside. */
+  readonly insetMm: Plane;
+}
+
+/** Brightness over the position from the middle of the face (0) to its outline (1). */
+const FOREHEAD_FALLOFF: Curve = [
+  [0, 1.04],
+  [0.25, 1.01],
+  [0.48, 0.92],
+  [0.68, 0.79],
+  [0.85, 0.72],
+  [1, 0.63],
+];
+const CHEEK_FALLOFF: Curve = [
+  [0.48, 1],
+  [0.62, 0.95],
+  [0.76, 0.85],
+  [0.9, 0.72],
+  [1, 0.6],
+];
+const FOREHEAD_BLEND_Y_MM = [5, 45] as const;
+/** Above this height the head also falls off toward the crown, at this rate relative to sideways. */
+const DOME = { minYMm: 60, rate: 0.7 };
+const FALLOFF_SIGMA_MM = 2;
+
+/** Each runs through landmarks, given as `[left, right]`. */
+const HOLLOWS = {
+  orbit: {
+    indices: [
+      [244, 189, 221, 222, 223, 224, 225, 113, 226],
+      [464, 413, 441, 442, 443, 444, 445, 342, 446],
+    ],
+    radiusMm: 10,
+    brightness: 0.85,
+  },
+  noseRoot: {
+    indices: [
+      [65, 221, 189, 245, 114],
+      [295, 441, 413, 465, 343],
+    ],
+    radiusMm: 10,
+    brightness: 0.77,
+  },
+  upperLid: {
+    indices: [
+      [243, 190, 56, 28, 27, 29, 30, 247, 130, 25],
+      [463, 414, 286, 258, 257, 259, 260, 467, 359, 255],
+    ],
+    radiusMm: 6,
+    brightness: 0.72,
+  },
+};
+
+/** Light scatters under the skin and its sheen fades, so shaded skin is more saturated. */
+const SHADE_ABSORPTION: Rgb = [0.85, 1, 1.14];
+
+/** `[left, right]` landmarks on the front and toward the side of the cheek. */
+const INNER_CHEEK_INDICES = [101, 330];
+const OUTER_CHEEK_INDICES = [123, 352];
+const CHEEK_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 6, stepMm: 2 };
+const MAX_SLOPE_PER_MM = 0.005;
+/** The loss of brightness between the two cheek landmarks at which the contrast is 1. */
+const AVERAGE_CHEEK_FALLOFF = 0.2;
+const CONTRAST_RANGE = [0.6, 1.05] as const;
+const BARE_SKIN_QUANTILE = 0.6;
+
+function readCheekLuminance(scene: Scene, landmarkIndex: number): number {
+  const colors = readLandmarkColors(scene, [landmarkIndex], CHEEK_PATCH);
+  return getLuminance(computeTrimmedMean(colors, 0.3, 0.9)) + Number.EPSILON;
+}
+
+/** `slopePerMm` is relative brightness toward the right; `contrast` scales all other shading. */
+function measureFaceLight(scene: Scene): { slopePerMm: number; contrast: number } {
+  const [left, right] = INNER_CHEEK_INDICES.map((index) => readCheekLuminance(scene, index));
+  const outer = OUTER_CHEEK_INDICES.map((index) => readCheekLuminance(scene, index));
+  const [leftX, rightX] = INNER_CHEEK_INDICES.map((index) => scene.head.points[index].x);
+  const slope = (2 * (right - left)) / (right + left) / (rightX - leftX);
+  // Hair may shade a cheek, so the side with less falloff counts.
+  const falloff = 1 - Math.max(outer[0] / left, outer[1] / right);
+  return {
+    slopePerMm: clamp(slope, -MAX_SLOPE_PER_MM, MAX_SLOPE_PER_MM),
+    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, ...CONTRAST_RANGE),
+  };
+}
+
+function computeFalloff(bust: Bust, insetMm: Plane): Plane {
+  const falloff = generatePlane(bust, (index) => {
+    const x = bust.faceX[index];
+    const y = bust.faceY[index];
+    const riseMm = DOME.rate * Math.max(0, y - DOME.minYMm);
+    const radiusMm = Math.sqrt(x * x + riseMm * riseMm) + Number.EPSILON;
+    const position = radiusMm / (radiusMm + insetMm.data[index]);
+    return lerp(
+      evaluateCurve(CHEEK_FALLOFF, position),
+      evaluateCurve(FOREHEAD_FALLOFF, position),
+      smoothstep(FOREHEAD_BLEND_Y_MM[0], FOREHEAD_BLEND_Y_MM[1], y),
+    );
+  });
+  return blurPlane(falloff, FALLOFF_SIGMA_MM * bust.head.pixelsPerMm);
+}
+
+function computeHollows(bust: Bust): Plane {
+  const { imagePoints, pixelsPerMm } = bust.head;
+  const hollows = createPlane(bust, 1);
+  for (const { indices, radiusMm, brightness } of Object.values(HOLLOWS)) {
+    for (const sideIndices of indices) {
+      const path = sideIndices.map((index) => imagePoints[index]);
+      const radius = radiusMm * pixelsPerMm;
+      drawStroke(hollows, { path, radii: [radius, radius], value: brightness });
+    }
+  }
+  return hollows;
+}
+
+export function fitSkinModel(scene: Scene, { bust, headMask }: Subject): SkinModel {
+  const insetMm = computeInsetMm(headMask, bust.head.pixelsPerMm);
+  const { slopePerMm, contrast } = measureFaceLight(scene);
+  const falloff = computeFalloff(bust, insetMm).data;
+  const hollows = computeHollows(bust).data;
+  const shading = mapChannels(bust.image, (_, channelIndex) => {
+    const absorption = contrast * SHADE_ABSORPTION[channelIndex];
+    return generatePlane(bust, (index) => {
+      const shade = 1 - falloff[index] * hollows[index];
+      return (1 - absorption * shade) * (1 + slopePerMm * bust.faceX[index]);
+    });
+  });
+  const albedo = mapChannels(bust.image, ({ data }, channelIndex) => {
+    const factors = shading.channels[channelIndex].data;
+    return generatePlane(bust, (index) => data[index] / factors[index]);
+  });
+  const green = albedo.channels[1];
+  const samples = BARE_SKIN_INDICES.map((index) => {
+    const { x, y } = bust.head.imagePoints[index];
+    return samplePlane(green, x, y);
+  });
+  const bareGreen = computeQuantile(samples, BARE_SKIN_QUANTILE) + Number.EPSILON;
+  const brightness = generatePlane(bust, (index) => green.data[index] / bareGreen);
+  return { shading, albedo, brightness, insetMm };
+}

@@ -1,0 +1,196 @@
+/**
+ * Finds what shows of the eyes and eyebrows by casting rays outward from them. Where a ray meets
+ * bare skin, the feature ends there; where it meets none, hair touches the feature.
+ */
+import { Vector3 } from "three";
+import { createPlane, samplePlane, type Plane } from "../image/plane";
+import { computePathField } from "../image/strokes";
+import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
+import { createRange } from "../math/scalar";
+import { computeMean, computeQuantile } from "../math/statistics";
+import { drawPolygon, fillPolygon } from "../raster/polygon";
+import type { Viewport } from "../scene/viewport";
+import type { SkinModel } from "./skin-shading";
+import type { Subject } from "./subject";
+
+export interface ObservedSection extends BrowSection {
+  readonly isHidden: boolean;
+  /** Distance along the normal to the skin above the eyebrow. */
+  readonly topMm: number;
+}
+
+/** Arrays are `[left, right]`. Planes lie on the grid of the subject's bust. */
+export interface VisibleFeatures {
+  readonly brows: readonly (readonly ObservedSection[])[];
+  /** The fraction of each eye's contour that hair touches. */
+  readonly eyeContacts: readonly number[];
+  /** Distance to the parts of the eyes and eyebrows that stay; exact up to `FEATURE_REACH_MM`. */
+  readonly distanceMm: Plane;
+  /** 1 on and around the hidden sections, whose scraps of eyebrow are erased with the hair. */
+  readonly hiddenBrowMask: Plane;
+}
+
+/** `[left, right]`: from the inner corner along the upper eyelid, and back along the lower one. */
+export const EYE_CONTOURS = [
+  [133, 173, 157, 158, 159, 160, 161, 246, 33, 7, 163, 144, 145, 153, 154, 155],
+  [362, 398, 384, 385, 386, 387, 388, 466, 263, 249, 390, 373, 374, 380, 381, 382],
+];
+const FEATURE_REACH_MM = 8;
+/** Lashes and make-up end within these distances of the eye's contour. */
+const EYE_RAY_MM = createRange(1, 11, 1);
+/** What stays around the eye where hair touches it. */
+const LASH_MARGIN_MM = { upper: 0.8, lower: 2.5 };
+const BROW_RAY_MM = createRange(3, 9, 1);
+const BROW_SECTION_COUNT = 10;
+const BROW_BOTTOM_MM = 4;
+const BROW_TOP_INSET_MM = 1.5;
+const HIDDEN_SECTION_MM = { halfLength: 4, halfHeight: 6 };
+/** A shorter visible part would make a patchwork of real and drawn hairs. */
+const MIN_VISIBLE_SECTION_COUNT = 6;
+/** Hair beside the temple may hide this many sections without coming near the eye. */
+const TAIL_SECTION_COUNT = 2;
+const BARE_SKIN = { minBrightness: 0.72, maxHairProbability: 0.6, minLengthMm: 2 };
+
+type RayCaster = (origin: Vector3, direction: Vector3, stepsMm: number[]) => number | undefined;
+
+/** The caster returns the first of `stepsMm` at which a head-space ray meets bare skin. */
+function createRayCaster({ bust, hairMask, isBald }: Subject, model: SkinModel): RayCaster {
+  const point = new Vector3();
+  const isBare = (origin: Vector3, direction: Vector3, stepMm: number) => {
+    point.copy(origin).addScaledVector(direction, stepMm).applyMatrix4(bust.head.headToImage);
+    return (
+      samplePlane(model.brightness, point.x, point.y) > BARE_SKIN.minBrightness &&
+      (isBald || samplePlane(hairMask, point.x, point.y) < BARE_SKIN.maxHairProbability)
+    );
+  };
+  return (origin, direction, stepsMm) =>
+    stepsMm.find(
+      (stepMm) =>
+        isBare(origin, direction, stepMm) &&
+        isBare(origin, direction, stepMm + BARE_SKIN.minLengthMm),
+    );
+}
+
+function observeBrow({ head }: Viewport, sideIndex: number, castRay: RayCaster): ObservedSection[] {
+  const sections = getBrowSections(head, sideIndex, BROW_SECTION_COUNT);
+  const topsMm = sections.map(({ center, normal }) => castRay(center, normal, BROW_RAY_MM));
+  // Only the longest run of visible sections stays.
+  let run = { start: 0, length: MIN_VISIBLE_SECTION_COUNT - 1 };
+  let length = 0;
+  topsMm.forEach((topMm, index) => {
+    length = topMm === undefined ? 0 : length + 1;
+    if (length > run.length) run = { start: index + 1 - length, length };
+  });
+  return sections.map((section, index) => ({
+    topMm: topsMm[index] ?? 0,
+    isHidden:
+      run.length < MIN_VISIBLE_SECTION_COUNT ||
+      index < run.start ||
+      index >= run.start + run.length,
+    ...section,
+  }));
+}
+
+export function isUnderFringe(sections: readonly ObservedSection[]): boolean {
+  return sections.slice(0, -TAIL_SECTION_COUNT).some(({ isHidden }) => isHidden);
+}
+
+/** Returns the head-space outline of the eye with its lashes and make-up. */
+function observeEye(
+  { head }: Viewport,
+  sideIndex: number,
+  castRay: RayCaster,
+  isNearHair: boolean,
+) {
+  const contour = EYE_CONTOURS[sideIndex].map((index) => head.points[index]);
+  const sign = sideIndex === 0 ? -1 : 1;
+  const getNeighbors = <Item>(items: readonly Item[], index: number) =>
+    [-1, 0, 1].map((offset) => items[(index + offset + items.length) % items.length]);
+  const normals = contour.map((_, index) => {
+    const [previous, , next] = getNeighbors(contour, index);
+    return new Vector3(sign * (previous.y - next.y), sign * (next.x - previous.x), 0).normalize();
+  });
+  const hitsMm = contour.map(
+    (point, index) =>
+      castRay(point, normals[index], EYE_RAY_MM) ?? (isNearHair ? undefined : EYE_RAY_MM.at(-1)),
+  );
+  const marginsMm = hitsMm.map(
+    (hitMm, index) => hitMm ?? LASH_MARGIN_MM[index < contour.length / 2 ? "upper" : "lower"],
+  );
+  return {
+    contact: computeMean(hitsMm.map((hitMm) => Number(hitMm === undefined))),
+    center: contour[0].clone().lerp(contour[contour.length / 2], 0.5),
+    outline: contour.map((point, index) =>
+      point
+        .clone()
+        .addScaledVector(normals[index], computeQuantile(getNeighbors(marginsMm, index), 0.5)),
+    ),
+  };
+}
+
+function projectPoints({ head }: Viewport, points: readonly Vector3[]): Vector3[] {
+  return points.map((point) => point.clone().applyMatrix4(head.headToImage));
+}
+
+/** Unlike a distance transform, it resolves the edges of head-space `polygons` below a pixel. */
+function computePolygonDistanceMm(viewport: Viewport, polygons: readonly Vector3[][]): Plane {
+  const { pixelsPerMm } = viewport.head;
+  const distanceMm = createPlane(viewport, FEATURE_REACH_MM);
+  for (const polygon of polygons) {
+    const path = projectPoints(viewport, [...polygon, polygon[0]]);
+    const edge = computePathField(viewport, path, FEATURE_REACH_MM * pixelsPerMm).distance.data;
+    const inside = fillPolygon(viewport, path).data;
+    for (let index = 0; index < edge.length; index++) {
+      const valueMm = inside[index] === 1 ? 0 : edge[index] / pixelsPerMm;
+      if (valueMm < distanceMm.data[index]) distanceMm.data[index] = valueMm;
+    }
+  }
+  return distanceMm;
+}
+
+function createHiddenBrowMask(viewport: Viewport, brows: readonly ObservedSection[][]): Plane {
+  const mask = createPlane(viewport);
+  for (const { center, tangent, normal, isHidden } of brows.flat()) {
+    if (!isHidden) continue;
+    const corners = [
+      [-1, -1],
+      [1, -1],
+      [1, 1],
+      [-1, 1],
+    ].map(([along, across]) =>
+      center
+        .clone()
+        .addScaledVector(tangent, along * HIDDEN_SECTION_MM.halfLength)
+        .addScaledVector(normal, across * HIDDEN_SECTION_MM.halfHeight),
+    );
+    drawPolygon(mask, projectPoints(viewport, corners));
+  }
+  return mask;
+}
+
+export function findVisibleFeatures(subject: Subject, model: SkinModel): VisibleFeatures {
+  const { bust } = subject;
+  const castRay = createRayCaster(subject, model);
+  const brows = EYE_CONTOURS.map((_, sideIndex) => observeBrow(bust, sideIndex, castRay));
+  const eyes = brows.map((sections, sideIndex) =>
+    observeEye(bust, sideIndex, castRay, isUnderFringe(sections)),
+  );
+  // The skin between an eye and the visible part of its eyebrow stays too.
+  const orbits = brows.map((sections, sideIndex) => {
+    const visible = sections.filter(({ isHidden }) => !isHidden);
+    const getEdge = ({ center, normal }: BrowSection, heightMm: number) =>
+      center.clone().addScaledVector(normal, heightMm);
+    return [
+      eyes[sideIndex].center,
+      ...visible.slice(0, 1).map((section) => getEdge(section, -BROW_BOTTOM_MM)),
+      ...visible.map((section) => getEdge(section, section.topMm - BROW_TOP_INSET_MM)),
+      ...visible.slice(-1).map((section) => getEdge(section, -BROW_BOTTOM_MM)),
+    ];
+  });
+  return {
+    brows,
+    eyeContacts: eyes.map(({ contact }) => contact),
+    distanceMm: computePolygonDistanceMm(bust, [...orbits, ...eyes.map(({ outline }) => outline)]),
+    hiddenBrowMask: createHiddenBrowMask(bust, brows),
+  };
+}
