@@ -1,75 +1,66 @@
-/** Fits an ear template to the skin beside the face. Where hair hides the ear, priors decide. */
-import { SplineCurve, Vector2 } from "three";
+/**
+ * Fits the ear template to the skin beside the face, and decides whether each ear can stay. Where
+ * hair hides an ear, the other ear and the head's yaw decide its shape.
+ */
+import { MathUtils, Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Plane } from "../image/plane";
-import { clamp, createRange, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { clamp, createRange, evaluateCurve, lerp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
+import { EAR_PROFILE, getEarPoint, UNIT_EAR_OUTLINE, type EarShape } from "./ear-template";
 import {
   createSideSampler,
   maximizeScore,
+  SIDES,
   snapOutline,
   type Side,
   type SideSampler,
 } from "./outline-fitting";
-
-/** The ear stands on the line `x = rootXMm + rootSlope * y`, which follows the edge of the face. */
-interface EarShape {
-  readonly rootXMm: number;
-  readonly rootSlope: number;
-  readonly bottomYMm: number;
-  readonly topYMm: number;
-  readonly widthMm: number;
-}
 
 export interface Ear extends EarShape {
   readonly side: Side;
   readonly outline: readonly Vector2[];
   /** Hair hides the ear above this height: `Infinity` if it is bare, `-Infinity` if wholly hidden. */
   readonly hiddenAboveYMm: number;
+  /** Whether the whole ear is replaced. Otherwise only the hair on it is retouched. */
+  readonly isRebuilt: boolean;
 }
 
-/** Protrusion as a fraction of the width, over the fraction of the height. */
-const PROFILE: Curve = [
-  [0, 0.12],
-  [0.03, 0.42],
-  [0.12, 0.62],
-  [0.26, 0.7],
-  [0.45, 0.9],
-  [0.7, 1],
-  [0.88, 0.98],
-  [0.97, 0.82],
-  [1, 0.55],
-];
-/** The helix curves back down to the head. */
-const HELIX_ROOT: Curve = [
-  [0.96, 0.22],
-  [0.86, -0.05],
-];
-const UNIT_OUTLINE = new SplineCurve(
-  [...PROFILE, ...HELIX_ROOT].map(([y, x]) => new Vector2(x, y)),
-).getPoints(40);
-/** The outline is closed this far inside the head. */
-const ROOT_OVERLAP_MM = 10;
+type EarSize = Pick<EarShape, "widthMm" | "topYMm" | "bottomYMm">;
 
-const ROOT_Y_MM = [-22, 26] as const;
+/** What the photo shows beside the face on one side. */
+interface Evidence {
+  readonly root: Pick<EarShape, "rootXMm" | "rootSlope">;
+  readonly sampleSkin: SideSampler;
+  readonly sampleHair: SideSampler;
+  /** Per row of `ROWS_MM` and whole millimetre of protrusion: the score of that span as an ear. */
+  readonly spanScores: readonly number[][];
+}
+
+/** The outline is closed this far inside the head. */
+const ROOT_OVERLAP_MM = 7;
+const ROOT_Y_MM = [-26, 22] as const;
 const ROOT_COLUMNS_MM = createRange(50, 110, 0.5);
+const AVERAGE_ROOT_X_MM = 78;
 const ROW_STEP_MM = 2;
-const ROWS_MM = createRange(-48, 56, ROW_STEP_MM);
-const MIN_WIDTH_MM = 2;
-const MAX_EXPECTED_WIDTH_MM = 20;
-const MAX_WIDTH_MM = 30;
-const AVERAGE_EAR = { bottomYMm: -27, topYMm: 30, tipXMm: 91.5 };
+const ROWS_MM = createRange(-48, 46, ROW_STEP_MM);
+const WIDTH_MM = { min: 2, average: 13, maxExpected: 21, max: 30, perYawDeg: 0.7 };
+const AVERAGE_EAR = { bottomYMm: -33, topYMm: 22 };
 const CANDIDATES = {
-  widthMm: createRange(MIN_WIDTH_MM, MAX_WIDTH_MM, 1),
-  topYMm: createRange(12, 54, 2),
-  bottomYMm: createRange(-46, -6, 2),
+  widthMm: createRange(WIDTH_MM.min, WIDTH_MM.max, 1),
+  topYMm: createRange(10, 46, 2),
+  bottomYMm: createRange(-47, -13, 2),
 };
 
 /** Scores are in square millimetres of skin; priors are per squared millimetre of deviation. */
-const HAIR_SCORE = -0.12;
-const WIDTH_PRIOR = 1.1;
-const HEIGHT_PRIOR = 0.25;
-const POSITION_PRIOR = 0.15;
+const PRIORS = { width: 1.1, height: 0.4, position: 0.15, pairedPosition: 0.5 };
+/** Hair often hides the top of an ear whose lobe shows, but seldom the reverse. */
+const HAIR_SCORE_CURVE = [
+  [-35, -0.22],
+  [0, -0.04],
+] as const;
+/** The share of one ear's excess width that the other is expected to have too. */
+const WIDTH_CORRELATION = 0.7;
 
 /** Hair is sampled at these fractions of the ear's height, from the top, and of its width. */
 const PROBE_ROWS = createRange(0.05, 0.95, 0.05).reverse();
@@ -77,71 +68,90 @@ const PROBE_COLUMNS = [0.4, 0.6, 0.8];
 const MAX_BARE_HAIR_FRACTION = 0.45;
 /** An ear is bare unless its top rows exceed `MAX_BARE_HAIR_FRACTION` by this sum. */
 const MIN_HAIR_EXCESS = 0.6;
-/** An ear that is bare over less than this fraction of its height is rebuilt as a whole. */
+/** An ear that is bare over less than this fraction of its height is wholly hidden. */
 const MIN_BARE_FRACTION = 0.35;
+/** With more hair on it, a retouched ear would be a patchwork. Loose hair also shades it. */
+const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.06 };
 const MAX_SNAP_MM = 5;
 const SNAP_SMOOTHING_MM = 5;
 
-/** Maps fractions of the ear's width and height to millimetres. */
-function getEarPoint(shape: EarShape, across: number, up: number): Vector2 {
-  const y = lerp(shape.bottomYMm, shape.topYMm, up);
-  return new Vector2(shape.rootXMm + shape.rootSlope * y + across * shape.widthMm, y);
-}
-
-function fitRootLine(sampleHead: SideSampler): Pick<EarShape, "rootXMm" | "rootSlope"> {
+function readEvidence(analysis: HairAnalysis, headMask: Plane, side: Side): Evidence {
+  const sampleHead = createSideSampler(analysis.bust, headMask, side);
+  const sampleSkin = createSideSampler(analysis.bust, analysis.skinMask, side);
+  const sampleHair = createSideSampler(analysis.bust, analysis.hairMask, side);
   const [lowerX, upperX] = ROOT_Y_MM.map(
-    (y) => ROOT_COLUMNS_MM.find((x) => sampleHead(x, y) < 0.5) ?? AVERAGE_EAR.tipXMm,
+    (y) => ROOT_COLUMNS_MM.find((x) => sampleHead(x, y) < 0.5) ?? AVERAGE_ROOT_X_MM,
   );
   const rootSlope = (upperX - lowerX) / (ROOT_Y_MM[1] - ROOT_Y_MM[0]);
-  return { rootXMm: lowerX - rootSlope * ROOT_Y_MM[0], rootSlope };
-}
-
-function fitShape(
-  sampleHead: SideSampler,
-  sampleSkin: SideSampler,
-  sampleHair: SideSampler,
-): EarShape {
-  const root = fitRootLine(sampleHead);
-  const cumulativeScores = ROWS_MM.map((y) => {
+  const rootXMm = lowerX - rootSlope * ROOT_Y_MM[0];
+  const spanScores = ROWS_MM.map((y) => {
+    const hairScore = evaluateCurve(HAIR_SCORE_CURVE, y);
     const sums = [0];
-    for (let offset = 0; offset < MAX_WIDTH_MM; offset++) {
-      const x = root.rootXMm + root.rootSlope * y + offset + 0.5;
+    for (let offset = 0; offset < WIDTH_MM.max; offset++) {
+      const x = rootXMm + rootSlope * y + offset + 0.5;
       const skin = sampleSkin(x, y);
       const hair = sampleHair(x, y);
-      sums.push(sums[offset] + skin + HAIR_SCORE * hair - (1 - skin - hair));
+      sums.push(sums[offset] + skin + hairScore * hair - (1 - skin - hair));
     }
     return sums;
   });
-  const { bottomYMm, topYMm, tipXMm } = AVERAGE_EAR;
-  // A turned head moves the edge of the face, but not the tip of the ear.
-  const widthMm = clamp(tipXMm - root.rootXMm, MIN_WIDTH_MM, MAX_EXPECTED_WIDTH_MM);
-  const fitted = maximizeScore({ widthMm, topYMm, bottomYMm }, CANDIDATES, (shape) => {
-    const heightMm = shape.topYMm - shape.bottomYMm;
-    let score = -WIDTH_PRIOR * (shape.widthMm - widthMm) ** 2;
-    score -= HEIGHT_PRIOR * (heightMm - topYMm + bottomYMm) ** 2;
-    score -= POSITION_PRIOR * (shape.bottomYMm - bottomYMm) ** 2;
-    ROWS_MM.forEach((y, row) => {
-      const up = (y - shape.bottomYMm) / heightMm;
-      if (up >= 0 && up <= 1)
-        score +=
-          ROW_STEP_MM *
-          cumulativeScores[row][Math.round(shape.widthMm * evaluateCurve(PROFILE, up))];
-    });
+  return { root: { rootXMm, rootSlope }, sampleSkin, sampleHair, spanScores };
+}
+
+function fitSize({ spanScores }: Evidence, expected: EarSize, positionPrior: number): EarSize {
+  return maximizeScore(expected, CANDIDATES, ({ widthMm, topYMm, bottomYMm }) => {
+    const topOffsetMm = topYMm - expected.topYMm;
+    const bottomOffsetMm = bottomYMm - expected.bottomYMm;
+    let score = -PRIORS.width * (widthMm - expected.widthMm) ** 2;
+    score -= PRIORS.height * (topOffsetMm - bottomOffsetMm) ** 2;
+    score -= positionPrior * (topOffsetMm ** 2 + bottomOffsetMm ** 2);
+    for (let row = 0; row < ROWS_MM.length; row++) {
+      const up = (ROWS_MM[row] - bottomYMm) / (topYMm - bottomYMm);
+      if (up < 0 || up > 1) continue;
+      score += ROW_STEP_MM * spanScores[row][Math.round(widthMm * evaluateCurve(EAR_PROFILE, up))];
+    }
     return score;
   });
-  return Object.assign(root, fitted);
+}
+
+/** Fits the more visible ear against the average ear, and the other ear against that fit. */
+function fitShapes({ bust: { head } }: HairAnalysis, evidence: readonly Evidence[]): EarShape[] {
+  const yawDeg = MathUtils.radToDeg(Math.asin(head.headToImage.elements[2] / head.pixelsPerMm));
+  const getWidthMm = (sideIndex: number, excessMm: number) => {
+    const widthMm = WIDTH_MM.average + SIDES[sideIndex] * WIDTH_MM.perYawDeg * yawDeg + excessMm;
+    return clamp(widthMm, WIDTH_MM.min, WIDTH_MM.maxExpected);
+  };
+  const skinAreas = evidence.map(({ spanScores }) =>
+    computeMean(spanScores.map((sums) => Math.max(...sums))),
+  );
+  const firstIndex = skinAreas[0] >= skinAreas[1] ? 0 : 1;
+  const average = { widthMm: getWidthMm(firstIndex, 0), ...AVERAGE_EAR };
+  const first = fitSize(evidence[firstIndex], average, PRIORS.position);
+  const excessMm = WIDTH_CORRELATION * (first.widthMm - average.widthMm);
+  const paired = { ...first, widthMm: getWidthMm(1 - firstIndex, excessMm) };
+  const second = fitSize(evidence[1 - firstIndex], paired, PRIORS.pairedPosition);
+  return evidence.map(({ root }, sideIndex) =>
+    Object.assign({}, root, sideIndex === firstIndex ? first : second),
+  );
+}
+
+/** Returns the fraction of hair in each of `PROBE_ROWS`. */
+function measureHairFractions(shape: EarShape, sampleHair: SideSampler): number[] {
+  return PROBE_ROWS.map((up) => {
+    const y = lerp(shape.bottomYMm, shape.topYMm, up);
+    const rootXMm = shape.rootXMm + shape.rootSlope * y;
+    const spanMm = shape.widthMm * evaluateCurve(EAR_PROFILE, up);
+    return computeMean(PROBE_COLUMNS.map((across) => sampleHair(rootXMm + across * spanMm, y)));
+  });
 }
 
 /** Returns the height that best separates hair above from skin below. */
-function findHiddenHeight(shape: EarShape, sampleHair: SideSampler): number {
+function findHiddenHeight(shape: EarShape, hairFractions: readonly number[]): number {
   let bareFraction = 1;
   let excess = 0;
   let maxExcess = MIN_HAIR_EXCESS;
-  for (const up of PROBE_ROWS) {
-    const points = PROBE_COLUMNS.map((across) =>
-      getEarPoint(shape, across * evaluateCurve(PROFILE, up), up),
-    );
-    excess += computeMean(points.map(({ x, y }) => sampleHair(x, y))) - MAX_BARE_HAIR_FRACTION;
+  for (const [row, up] of PROBE_ROWS.entries()) {
+    excess += hairFractions[row] - MAX_BARE_HAIR_FRACTION;
     if (excess <= maxExcess) continue;
     maxExcess = excess;
     bareFraction = up;
@@ -152,22 +162,27 @@ function findHiddenHeight(shape: EarShape, sampleHair: SideSampler): number {
     : lerp(shape.bottomYMm, shape.topYMm, bareFraction);
 }
 
-export function fitEar(
-  { bust, skinMask, hairMask }: HairAnalysis,
-  headMask: Plane,
-  side: Side,
-): Ear {
-  const sampleSkin = createSideSampler(bust, skinMask, side);
-  const sampleHair = createSideSampler(bust, hairMask, side);
-  const shape = fitShape(createSideSampler(bust, headMask, side), sampleSkin, sampleHair);
-  const hiddenAboveYMm = findHiddenHeight(shape, sampleHair);
-  const template = UNIT_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
-  const rim =
-    hiddenAboveYMm === Infinity
-      ? snapOutline(template, sampleSkin, MAX_SNAP_MM, SNAP_SMOOTHING_MM)
-      : template;
-  const roots = [rim[rim.length - 1], rim[0]].map(
-    ({ x, y }) => new Vector2(x - ROOT_OVERLAP_MM, y),
-  );
-  return { side, hiddenAboveYMm, outline: [...rim, ...roots], ...shape };
+/** Returns `[left, right]`. */
+export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
+  const evidence = SIDES.map((side) => readEvidence(analysis, headMask, side));
+  return fitShapes(analysis, evidence).map((shape, sideIndex) => {
+    const { sampleSkin, sampleHair } = evidence[sideIndex];
+    const hairFractions = measureHairFractions(shape, sampleHair);
+    const hiddenAboveYMm = findHiddenHeight(shape, hairFractions);
+    const hairKind = analysis.hasLooseHair[sideIndex] ? "looseHair" : "shortHair";
+    const isRebuilt = computeMean(hairFractions) > MAX_KEPT_HAIR_FRACTION[hairKind];
+    const template = UNIT_EAR_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
+    const rim = isRebuilt
+      ? template
+      : snapOutline(template, sampleSkin, MAX_SNAP_MM, SNAP_SMOOTHING_MM);
+    const roots = [rim[rim.length - 1], rim[0]].map(
+      ({ x, y }) => new Vector2(x - ROOT_OVERLAP_MM, y),
+    );
+    const outline = [...rim, ...roots];
+    return { side: SIDES[sideIndex], hiddenAboveYMm, isRebuilt, outline, ...shape };
+  });
+}
+
+export function fitEar(analysis: HairAnalysis, headMask: Plane, side: Side): Ear {
+  return fitEars(analysis, headMask)[SIDES.indexOf(side)];
 }

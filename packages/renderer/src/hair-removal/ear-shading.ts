@@ -1,137 +1,222 @@
-/** Draws the hidden part of an ear: the tone of the cheek, shaded by the folds of an average ear. */
-import { Box3, SplineCurve, Vector2 } from "three";
-import { OUTLINE_Z_MM } from "../hair/bust";
+/**
+ * Draws a hidden ear as the mirror image of the visible one, or else as the folds of an average ear
+ * in the tone of the cheek. On an ear that stays, the same folds replace only the hair.
+ */
+import { Box3 } from "three";
+import { OUTLINE_Z_MM, sampleOutlinePlane } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { createRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
+import { createImage, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
+import { generatePlane, getPixelIndex, multiplyPlanes, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
-import type { Fill } from "../inpainting/fill";
+import { computePathField } from "../image/strokes";
+import type { Matte } from "../inpainting/fill";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
+import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
-import { lerp, smoothstep } from "../math/scalar";
-import { computeCoronalCoordinates, projectToImage } from "../scene/head";
+import { clamp, lerp, smoothstep } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { fillPolygon } from "../raster/polygon";
+import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion, getPhotoToGrid } from "../scene/viewport";
-import { EAR_FOLDS } from "./ear-folds";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import { sampleEarFolds } from "./ear-folds";
 import type { Ear } from "./ear-outline";
+import { getEarAcross, getEarPoint } from "./ear-template";
 import { projectOutline } from "./outline-fitting";
+import type { Scalp } from "./scalp";
 import type { Subject } from "./subject";
 
-const SAMPLES_PER_PATH_POINT = 12;
-const BASE_BRIGHTNESS = 0.9;
-const REFERENCE_SIZE_MM = new Vector2(15, 57);
-/** The shading map extends beyond the ear by this fraction of its size. */
-const MAP_MARGIN = 0.15;
-const MAP_SIZE = { width: 36, height: 110 };
+/** One ear at photo resolution. */
+interface EarView {
+  readonly ear: Ear;
+  readonly viewport: Viewport;
+  /** Per pixel: fractions of the ear's width and height. */
+  readonly across: Float32Array;
+  readonly up: Float32Array;
+  /** Signed distance to the ear's outline, positive inside. */
+  readonly insetMm: Float32Array;
+  readonly headMask: Float32Array;
+  /** 1 on the ear and slightly beyond its outline, which the background then trims. */
+  readonly coverage: Plane;
+}
 
-/** Light scatters through the cartilage, so an ear is redder than the cheek, most of all in shadow. */
-const TINT: Rgb = [1, 0.96, 0.975];
-const SHADOW_EXPONENTS: Rgb = [0.85, 1.12, 1.2];
 const MARGIN_MM = 6;
-const CHEEK_INSET_MM = 16;
-const CHEEK_Y_MM = -8;
-const MOTTLE_AMPLITUDE = 0.045;
-const MOTTLE_PERIOD_MM = 8;
-/** The drawn part fades into the bare part over this distance below the hair. */
-const BLEND_HEIGHT_MM = 10;
-/** On the bare part, a pixel among this much hair and this dark for its fold is hair too. */
-const REMNANT_DENSITY = [0.1, 0.25] as const;
-const REMNANT_BRIGHTNESS = [0.92, 0.6] as const;
+const OVERSHOOT_MM = [3, 1.5] as const;
+/** Values of the head mask: the cheek hides the ear's root, and merges softly with the lobe. */
+const HEAD_EDGE = { opaque: 0.36, transparent: 0.72, lobeTransparent: 0.92, lobeUp: 0.3 };
+/** The matte is left alone where the mask of the head or the body exceeds the first value. */
+const NEIGHBOR_MASK = [0.3, 0.15] as const;
+const CHEEK_INSET_MM = 15;
+const CHEEK_ROWS_MM = [-20, -5, 10];
+const MOTTLE = { amplitude: 0.035, periodMm: 6 };
+/** A mirrored ear stays this far inside its source, whose edge is mixed with the background. */
+const MIRROR_INSET_MM = 1.5;
+const MIRROR = { minSourceWidthMm: 10, maxWidthDifferenceMm: 4 };
+/** On an ear that stays, the folds fade in over this distance below the hair. */
+const BLEND_HEIGHT_MM = [8, 2] as const;
+/** A pixel among this much hair and this dark for its fold is hair too. */
+const REMNANT_DENSITY = [0.08, 0.25] as const;
+const REMNANT_BRIGHTNESS = [0.85, 0.62] as const;
 const DENSITY_SIGMA_MM = 3.5;
-/** The drawn ear fades out at these values of the ear mask and of the head mask. */
-const EAR_EDGE = { transparent: 0.05, opaque: 0.25 };
-const HEAD_EDGE = { transparent: 0.9, opaque: 0.35 };
+const REMNANT_SIGMA_MM = 1;
+const REMNANT_GAIN = 2;
 
-function renderShadingMap(): Plane {
-  const folds = Object.values(EAR_FOLDS).map((fold) => ({
-    ...fold,
-    points: new SplineCurve(
-      fold.path.map(([x, y]) => new Vector2(x, y).multiply(REFERENCE_SIZE_MM)),
-    ).getSpacedPoints(SAMPLES_PER_PATH_POINT * fold.path.length),
-  }));
-  return generatePlane(MAP_SIZE, (_, column, row) => {
-    const position = new Vector2((column + 0.5) / MAP_SIZE.width, (row + 0.5) / MAP_SIZE.height)
-      .multiplyScalar(1 + 2 * MAP_MARGIN)
-      .subScalar(MAP_MARGIN)
-      .multiply(REFERENCE_SIZE_MM);
-    return folds.reduce((shade, { points, radiusMm, brightness }) => {
-      const squaredDistance = Math.min(...points.map((point) => point.distanceToSquared(position)));
-      return lerp(shade, brightness, Math.exp(-squaredDistance / radiusMm ** 2));
-    }, BASE_BRIGHTNESS);
+function createEarView({ head, photo }: Scene, subject: Subject, ear: Ear): EarView {
+  const bounds = new Box3()
+    .setFromPoints(projectOutline({ head }, ear.outline, ear.side))
+    .expandByScalar(MARGIN_MM * head.pixelsPerMm);
+  const viewport = createRegionViewport(head, getEnclosingRegion(bounds, photo));
+  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
+  const across = x.data.map((xMm, index) => getEarAcross(ear, ear.side * xMm, y.data[index]));
+  const up = y.data.map((yMm) => (yMm - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm));
+  const polygon = projectOutline(viewport, ear.outline, ear.side);
+  const inside = fillPolygon(viewport, polygon).data;
+  const insetMm = computePathField(
+    viewport,
+    polygon,
+    MARGIN_MM * head.pixelsPerMm,
+  ).distance.data.map((d, i) => Math.min(MARGIN_MM, d / head.pixelsPerMm) * (2 * inside[i] - 1));
+  const headMask = resamplePlane(subject.headMask, subject.bust, viewport).data;
+  const coverage = generatePlane(viewport, (index) => {
+    const lobe = smoothstep(HEAD_EDGE.lobeUp, 0, up[index]);
+    const transparent = lerp(HEAD_EDGE.transparent, HEAD_EDGE.lobeTransparent, lobe);
+    return (
+      smoothstep(OVERSHOOT_MM[0], OVERSHOOT_MM[1], -insetMm[index]) *
+      smoothstep(transparent, HEAD_EDGE.opaque, headMask[index])
+    );
+  });
+  return { ear, viewport, across, up, insetMm, headMask, coverage };
+}
+
+function readCheekTone(skin: Scalp, { side, rootXMm, rootSlope }: Ear): Rgb {
+  return createRgb((channelIndex) =>
+    computeMean(
+      CHEEK_ROWS_MM.map((yMm) => {
+        const xMm = side * (rootXMm + rootSlope * yMm - CHEEK_INSET_MM);
+        return sampleOutlinePlane(skin.grid, skin.image.channels[channelIndex], xMm, yMm);
+      }),
+    ),
+  );
+}
+
+/** Returns the ear relative to the cheek. */
+function renderFolds(scene: Scene, { viewport, across, up }: EarView, skinTexture: Plane): Image {
+  const periodPx = MOTTLE.periodMm * viewport.head.pixelsPerMm;
+  const { left, top } = viewport.region;
+  const texture = generatePlane(viewport, (_, column, row) => {
+    const mottle = sampleNoise2D((left + column) / periodPx, (top + row) / periodPx);
+    return sampleSkinTexture(skinTexture, column, row) + MOTTLE.amplitude * mottle;
+  });
+  return mapChannels(createImage(viewport), (_, channelIndex) => {
+    const folds = generatePlane(viewport, (index) =>
+      sampleEarFolds(channelIndex, across[index], up[index]),
+    );
+    return multiplyPlanes(blurPlane(folds, scene.blurSigmaPx), texture);
   });
 }
 
-const SHADING_MAP = renderShadingMap();
-
-function sampleShading(ear: Ear, xMm: number, yMm: number): number {
-  const across = (ear.side * xMm - ear.rootXMm - ear.rootSlope * yMm) / ear.widthMm;
-  const up = (yMm - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm);
-  const scale = 1 / (1 + 2 * MAP_MARGIN);
-  const shade = samplePlane(
-    SHADING_MAP,
-    (across + MAP_MARGIN) * scale * MAP_SIZE.width,
-    (up + MAP_MARGIN) * scale * MAP_SIZE.height,
+function tintImage(image: Image, tint: Rgb): Image {
+  return mapChannels(image, ({ data }, channelIndex) =>
+    generatePlane(image, (index) => data[index] * tint[channelIndex]),
   );
-  return shade + MOTTLE_AMPLITUDE * sampleNoise2D(xMm / MOTTLE_PERIOD_MM, yMm / MOTTLE_PERIOD_MM);
 }
 
-/** Draws slightly beyond the ear's outline, which the background then trims. */
-export function drawHiddenEar(
+function retouchEar(scene: Scene, subject: Subject, view: EarView, skinTexture: Plane): void {
+  const { ear, viewport, coverage } = view;
+  const { pixelsPerMm } = viewport.head;
+  const hair = resamplePlane(subject.hairMask, subject.bust, viewport);
+  const photo = readImage(scene.photo, viewport);
+  const folds = renderFolds(scene, view, skinTexture);
+  const bare = generatePlane(viewport, (index) =>
+    view.insetMm[index] > MIRROR_INSET_MM ? coverage.data[index] * (1 - hair.data[index]) : 0,
+  );
+  const sumBare = (plane: Plane) => computeMean(multiplyPlanes(plane, bare).data) + Number.EPSILON;
+  const image = tintImage(
+    folds,
+    createRgb((index) => sumBare(photo.channels[index]) / sumBare(folds.channels[index])),
+  );
+  const density = blurPlane(hair, DENSITY_SIGMA_MM * pixelsPerMm).data;
+  const remnants = generatePlane(viewport, (index) => {
+    const brightness = photo.channels[0].data[index] / image.channels[0].data[index];
+    return (
+      smoothstep(REMNANT_DENSITY[0], REMNANT_DENSITY[1], density[index]) *
+      smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness)
+    );
+  });
+  const spread = blurPlane(remnants, REMNANT_SIGMA_MM * pixelsPerMm).data;
+  const alpha = generatePlane(viewport, (index) => {
+    const depthMm = ear.hiddenAboveYMm - lerp(ear.bottomYMm, ear.topYMm, view.up[index]);
+    const hidden = smoothstep(BLEND_HEIGHT_MM[0], BLEND_HEIGHT_MM[1], depthMm);
+    return coverage.data[index] * clamp(hidden + REMNANT_GAIN * spread[index]);
+  });
+  compositeImage(scene.photo, viewport, image, alpha);
+}
+
+function isMirrorable(source: Ear, target: Ear): boolean {
+  return (
+    !source.isRebuilt &&
+    source.widthMm >= MIRROR.minSourceWidthMm &&
+    Math.abs(source.widthMm - target.widthMm) <= MIRROR.maxWidthDifferenceMm
+  );
+}
+
+function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp): Image {
+  const interior = generatePlane(source.viewport, (index) =>
+    Number(source.insetMm[index] > MIRROR_INSET_MM),
+  );
+  const extended = fillSmooth(readImage(scene.photo, source.viewport), interior);
+  const [sourceTone, targetTone] = [source, target].map(({ ear }) => readCheekTone(skin, ear));
+  return mapChannels(extended, (channel, channelIndex) => {
+    const gain = targetTone[channelIndex] / (sourceTone[channelIndex] + Number.EPSILON);
+    return generatePlane(target.viewport, (index) => {
+      const { x, y } = getEarPoint(source.ear, target.across[index], target.up[index]);
+      return gain * sampleOutlinePlane(source.viewport, channel, source.ear.side * x, y);
+    });
+  });
+}
+
+/** Replaces the matte around a rebuilt ear, where it follows a coarse mask, with the exact outline. */
+function trimMatte(scene: Scene, subject: Subject, view: EarView, { region, alpha }: Matte): void {
+  const { viewport, insetMm, headMask } = view;
+  const body = resamplePlane(subject.bodyMask, subject.bust, viewport).data;
+  const edgeMm = Math.max(1.3, 2 * scene.blurSigmaPx) / viewport.head.pixelsPerMm;
+  for (let index = 0; index < insetMm.length; index++) {
+    const weight = smoothstep(
+      NEIGHBOR_MASK[0],
+      NEIGHBOR_MASK[1],
+      Math.max(headMask[index], body[index]),
+    );
+    if (weight === 0 || insetMm[index] <= -MARGIN_MM) continue;
+    const x = viewport.region.left - region.left + (index % viewport.width);
+    const y = viewport.region.top - region.top + Math.floor(index / viewport.width);
+    const matteIndex = getPixelIndex(alpha, x, y);
+    const opacity = smoothstep(-edgeMm, edgeMm, insetMm[index]);
+    alpha.data[matteIndex] = lerp(alpha.data[matteIndex], opacity, weight);
+  }
+}
+
+/** Call it after `skin` has been composited into `scene.photo`. */
+export function restoreEars(
   scene: Scene,
   subject: Subject,
-  ear: Ear,
-  skin: Fill,
+  skin: Scalp,
   skinTexture: Plane,
+  matte: Matte,
 ): void {
-  const { bust } = subject;
-  const bounds = new Box3()
-    .setFromPoints(projectOutline(scene, ear.outline, ear.side))
-    .expandByScalar(MARGIN_MM * scene.head.pixelsPerMm);
-  const viewport = createRegionViewport(scene.head, getEnclosingRegion(bounds, scene.photo));
-  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
-  const head = resamplePlane(subject.headMask, bust, viewport).data;
-  const shape = resamplePlane(subject.earMask, bust, viewport).data;
-  const cheekXMm = ear.side * (ear.rootXMm - CHEEK_INSET_MM);
-  const cheek = projectToImage(scene.head, cheekXMm, CHEEK_Y_MM, OUTLINE_Z_MM).applyMatrix4(
-    getPhotoToGrid(skin.grid),
-  );
-  const tone = createRgb(
-    (channelIndex) =>
-      TINT[channelIndex] * samplePlane(skin.image.channels[channelIndex], cheek.x, cheek.y),
-  );
-  const hairDensity = blurPlane(
-    resamplePlane(subject.hairMask, bust, viewport),
-    DENSITY_SIGMA_MM * viewport.head.pixelsPerMm,
-  ).data;
-  const image = readImage(scene.photo, viewport);
-  const alpha = createPlane(viewport);
-  for (let index = 0; index < shape.length; index++) {
-    const coverage =
-      smoothstep(EAR_EDGE.transparent, EAR_EDGE.opaque, shape[index]) *
-      smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, head[index]);
-    if (coverage === 0) continue;
-    const texture = sampleSkinTexture(
-      skinTexture,
-      index % viewport.width,
-      Math.floor(index / viewport.width),
-    );
-    const shade = sampleShading(ear, x.data[index], y.data[index]) * texture;
-    const hidden = smoothstep(
-      -BLEND_HEIGHT_MM,
-      -BLEND_HEIGHT_MM / 3,
-      y.data[index] - ear.hiddenAboveYMm,
-    );
-    const brightness = image.channels[0].data[index] / (tone[0] * shade);
-    const remnant =
-      smoothstep(REMNANT_DENSITY[0], REMNANT_DENSITY[1], hairDensity[index]) *
-      smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness);
-    alpha.data[index] = coverage * Math.max(hidden, remnant);
-    if (alpha.data[index] === 0) continue;
-    image.channels.forEach(({ data }, channelIndex) => {
-      data[index] = tone[channelIndex] * shade ** SHADOW_EXPONENTS[channelIndex];
-    });
+  const views = subject.ears.map((ear) => createEarView(scene, subject, ear));
+  for (const view of views) {
+    if (!view.ear.isRebuilt) retouchEar(scene, subject, view, skinTexture);
   }
-  compositeImage(scene.photo, viewport, image, alpha);
+  for (const [sideIndex, view] of views.entries()) {
+    if (!view.ear.isRebuilt) continue;
+    const opposite = views[1 - sideIndex];
+    const image = isMirrorable(opposite.ear, view.ear)
+      ? mirrorEar(scene, opposite, view, skin)
+      : tintImage(renderFolds(scene, view, skinTexture), readCheekTone(skin, view.ear));
+    compositeImage(scene.photo, view.viewport, image, view.coverage);
+    trimMatte(scene, subject, view, matte);
+  }
 }

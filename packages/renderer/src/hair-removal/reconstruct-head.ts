@@ -3,7 +3,7 @@ import { applyGain } from "../image/gain";
 import type { Plane } from "../image/plane";
 import { compositeFill, type Matte } from "../inpainting/fill";
 import type { Scene } from "../scene/scene";
-import { drawHiddenEar } from "./ear-shading";
+import { restoreEars } from "./ear-shading";
 import { restoreEyebrows } from "./eyebrows";
 import { countHiddenEyes } from "./hidden-eyes";
 import { reconstructScalp } from "./scalp";
@@ -44,12 +44,11 @@ export function reconstructHead(
       scene,
       features.brows.map((s) => s.map((x) => x.isHidden)),
     ),
-    drawHead: (skinTexture) => {
+    drawHead: (skinTexture, matte) => {
       applyGain(scene.photo, scalp.grid, scalp.gain);
       compositeFill(scene.photo, scalp, skinTexture);
       restoreEyebrows(scene, subject, features, scalp);
-      if (coverage.coversEars) return;
-      for (const ear of subject.ears) drawHiddenEar(scene, person, ear, scalp, skinTexture);
+      if (!coverage.coversEars) restoreEars(scene, person, scalp, skinTexture, matte);
     },
   };
 }

@@ -11,6 +11,7 @@ import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
+import type { Viewport } from "../scene/viewport";
 import { computeScalpAlpha, findScalpHole, isOverhanging } from "./scalp-mask";
 import { addSkinDetail } from "./skin-detail";
 import type { SkinModel } from "./skin-shading";
@@ -19,6 +20,7 @@ import type { VisibleFeatures } from "./visible-features";
 
 /** `image` is bare skin without features over the whole head, also where `alpha` is 0. */
 export interface Scalp extends Fill {
+  readonly grid: Viewport;
   /** The factor per channel that removes the hair's shadow from the photo. */
   readonly gain: Image;
 }
