@@ -10,18 +10,18 @@ import { SKULL_CENTER_MM } from "../scene/skull";
 import { VERTEX_LAYOUT } from "../strands/strand-buffer";
 import type { GrownHair } from "./grow-strands";
 
-const CELL_MM = 1.5;
-const RADIUS_MM = 4;
+const CELL_MM = 2;
+const RADIUS_MM = 6;
 /** Hair that is nearer by this distance weighs e times as much. */
 const DEPTH_SCALE_MM = 7;
 /** Weighted layers of hair that halve the ambient light. */
-const HALF_EXPOSURE_LAYER_COUNT = 2;
+const HALF_EXPOSURE_LAYER_COUNT = 4.5;
 /** The top of the head recedes from the camera but is open to the sky, so height counts as depth. */
 const SKY_DEPTH_GAIN = 1;
 /** By the hair's luminance: fair and white hair scatters light into its gaps. */
 const MIN_EXPOSURE_CURVE: Curve = [
-  [0.3, 0.2],
-  [0.7, 0.55],
+  [0.3, 0.15],
+  [0.7, 0.35],
 ];
 
 export function applyAmbientOcclusion(
@@ -67,7 +67,7 @@ export function applyAmbientOcclusion(
     vertices[index * stride + exposure] *= lerp(
       minExposure,
       1,
-      1 / (1 + layerCount / HALF_EXPOSURE_LAYER_COUNT),
+      1 / (1 + (layerCount / HALF_EXPOSURE_LAYER_COUNT) ** 2),
     );
   }
 }

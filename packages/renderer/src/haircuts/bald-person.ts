@@ -4,10 +4,12 @@ import { AVERAGE_HAIRLINE, type Hairline } from "./scalp/hairline";
 import { AVERAGE_OVERHEAD_INTENSITY } from "./overhead-light";
 
 /** What a haircut adapts to, measured from the person's own hair before it is removed. */
-interface HairTraits {
+export interface HairTraits {
   readonly hairline: Hairline;
   /** 0 for straight hair and 1 for coily hair. */
   readonly curliness: number;
+  /** Head-space x of the parting at the hairline; undefined if none shows. */
+  readonly partingXMm: number | undefined;
   /** Height by which the generic skull exceeds the person's own. */
   readonly skullExcessMm: number;
   /** Of the light above the head, relative to the key light. */
@@ -23,6 +25,7 @@ export interface BaldPerson extends Partial<HairTraits> {
 export const AVERAGE_TRAITS: HairTraits = {
   hairline: AVERAGE_HAIRLINE,
   curliness: 0,
+  partingXMm: undefined,
   skullExcessMm: 0,
   overheadIntensity: AVERAGE_OVERHEAD_INTENSITY,
 };

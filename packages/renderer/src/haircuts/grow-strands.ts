@@ -9,13 +9,14 @@ import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
-import type { BaldPerson } from "./bald-person";
+import type { BaldPerson, HairTraits } from "./bald-person";
 import { createBustOccluder, SHADOW_MARGIN_MM } from "./bust-occluder";
-import { emitBundles } from "./emission/emit-bundle";
-import { emitCoils } from "./emission/emit-coils";
+import { emitCards } from "./emission/emit-cards";
 import { emitFlyaways, emitVellus } from "./emission/emit-single-hairs";
+import { createHairMass, type HairMass } from "./emission/hair-mass";
 import { growGuides } from "./guides/grow-guides";
 import type { Guide } from "./guides/guide";
+import { getBleachShare } from "./hair-material";
 import type { HaircutStyle } from "./haircut-style";
 import { getCameraDirection } from "./scalp/scalp-plane";
 import { VisibilityGrid } from "./emission/visibility-grid";
@@ -25,13 +26,14 @@ export interface GrownHair {
   readonly viewport: Viewport;
   readonly strands: StrandBuffer;
   readonly occluder: Occluder;
+  readonly mass: HairMass;
 }
 
 const MAX_PIXELS_PER_MM = 2.6;
 /** Holds a typical haircut, so that the buffer is not copied as it grows. */
-const VERTEX_CAPACITY = 120_000;
-/** Strands taper and overlap, so a bundle hides this share of their summed width. */
-const BUNDLE_WIDTH_FRACTION = 0.7;
+const VERTEX_CAPACITY = 60_000;
+/** Hairs taper and end early, so a card hides this share of its nominal coverage. */
+const CARD_COVERAGE_FRACTION = 0.7;
 const BROW_TOP_INDICES = [105, 334];
 /** Every level of every section has its own random sequence. */
 const SEEDS_PER_SECTION = 10;
@@ -39,7 +41,7 @@ const SEEDS_PER_STYLE = 100;
 /** By the pigment's luminance: fair hair has darker roots and more distinct locks than dark hair. */
 const TONE_CONTRAST_CURVE: Curve = [
   [0.25, 1],
-  [0.55, 1.9],
+  [0.55, 1.4],
 ];
 
 /** Returns how far the landmarks lie above those of the average face. */
@@ -62,11 +64,12 @@ function createHairViewport({ head, photo }: Scene, guides: readonly Guide[]): V
 export function growStrands(
   scene: Scene,
   style: HaircutStyle,
-  { masks, hairline, hairColor, skullExcessMm }: Required<BaldPerson>,
+  { masks, hairline, hairColor, skullExcessMm }: BaldPerson & HairTraits,
 ): GrownHair {
   const context = {
     hairline,
     skullExcessMm,
+    partingXMm: style.parting?.xMm ?? 0,
     gravity: new Vector3(0, 1, 0).transformDirection(scene.head.imageToHead),
     cameraDirection: getCameraDirection(scene.head),
     browOffsetMm: measureOffsetYMm(scene, BROW_TOP_INDICES),
@@ -77,26 +80,30 @@ export function growStrands(
   );
   const viewport = createHairViewport(scene, levelsBySection.flat(2));
   const occluder = createBustOccluder(scene, viewport, masks, style.coverage.coversEars);
-  const ribbons = style.sections.map(({ bundle, levels }, index) => ({
+  const ribbons = style.sections.map(({ card, levels }, index) => ({
     guides: levelsBySection[index][levels.length - 1],
-    widthMm: BUNDLE_WIDTH_FRACTION * bundle.strandCount * bundle.widthMm,
+    widthMm: CARD_COVERAGE_FRACTION * card.opacity * card.widthMm,
   }));
+  const visibility = new VisibilityGrid(viewport, occluder, ribbons);
+  const mass = createHairMass(viewport, visibility.totalLayerCounts, occluder.alpha);
   const sharedEmitter = {
-    visibility: new VisibilityGrid(viewport, occluder, ribbons),
+    visibility,
+    mass,
     strands: new StrandBuffer(viewport.head, VERTEX_CAPACITY),
     hairline,
     cameraDirection: context.cameraDirection,
+    partingXMm: context.partingXMm,
     fade: style.fade,
     greyFraction: hairColor.greyFraction,
+    bleachShare: getBleachShare(hairColor),
     toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(hairColor.pigment)),
   };
   style.sections.forEach((section, index) => {
     const emitter = { random: createRandom(style.seed + index), ...sharedEmitter };
     const { guides } = ribbons[index];
-    emitBundles(emitter, section, guides);
+    emitCards(emitter, section, guides);
     emitFlyaways(emitter, section, guides);
-    if (section.coils) emitCoils(emitter, section.coils, guides);
     if (section.vellusLengthMm > 0) emitVellus(emitter, section, levelsBySection[index][0]);
   });
-  return { strands: sharedEmitter.strands, viewport, occluder };
+  return { strands: sharedEmitter.strands, viewport, occluder, mass };
 }

@@ -1,8 +1,9 @@
 /** A haircut as data. Positions are in head space; see scene/head.ts. */
 import type { HaircutCoverage } from "../hair-removal/remove-hair";
 import type { Curve } from "../math/scalar";
+import type { CardPattern } from "../strands/card-atlas";
 
-type Direction = readonly [x: number, y: number, z: number];
+export type Direction = readonly [x: number, y: number, z: number];
 
 /** The path of the hair at one point of the scalp. Hair between the points is interpolated. */
 interface CombPoint {
@@ -61,12 +62,20 @@ export interface DrapedShape {
   readonly profiles: readonly FallProfile[];
   /** Height to which the hair rises from the parting. */
   readonly rootLiftMm: number;
+  /** Distance by which the outermost hair stands further out below the jaw. */
+  readonly flareMm: number;
   /** By y in millimetres. */
   readonly waveAmplitudeMm: Curve;
   readonly wavePeriodMm: number;
   /** Standard deviations between locks. */
   readonly tipSigmaMm: number;
   readonly turnSigmaDeg: number;
+}
+
+/** A helix around a guide. */
+export interface Curl {
+  readonly radiusMm: number;
+  readonly periodMm: number;
 }
 
 /** One scale of clumping. Each guide belongs to the nearest guide of the previous level. */
@@ -80,31 +89,17 @@ export interface ClumpLevel {
   readonly frizzMm: number;
   /** Standard deviation of the logarithm of the guide's reflectance. */
   readonly toneSigma: number;
+  readonly curl?: Curl;
 }
 
-/** The strands around each guide of the last level. */
-export interface StrandBundle {
-  readonly strandCount: number;
-  /** One strand stands for several hairs, so it is wider than a hair's 0.07 mm. */
-  readonly widthMm: number;
-  readonly rootSpreadMm: number;
-  readonly tipSpreadMm: number;
-  readonly frizzMm: number;
-  /** Largest share of the guide's length by which a strand is shorter. */
-  readonly thinning: number;
-}
-
-/** Helices scattered along each guide of the last level. */
-export interface Coils {
-  readonly countPerGuide: number;
-  readonly radiusMm: number;
-  readonly periodMm: number;
-  readonly spreadMm: number;
-  readonly widthMm: number;
+/** The ribbon of hairs along each guide of the last level. */
+interface Card extends CardPattern {
+  /** Share of the card's area that its hairs cover. */
+  readonly opacity: number;
 }
 
 /** The side of a plane to which `normal` points. The plane is `offsetMm` from the skull's centre. */
-export interface HalfSpace {
+interface HalfSpace {
   readonly normal: Direction;
   readonly offsetMm: number;
 }
@@ -113,18 +108,27 @@ export interface HalfSpace {
 export interface Section {
   /** The section is the intersection of these. */
   readonly bounds: readonly HalfSpace[];
+  /** Limits the section to one side of the parting, or of the midline; -1 is the image's left. */
+  readonly partingSide?: -1 | 1;
   readonly shape: CombedShape | DrapedShape;
   readonly segmentCount: number;
   /** From coarse to fine. */
   readonly levels: readonly ClumpLevel[];
-  readonly bundle: StrandBundle;
-  readonly coils?: Coils;
+  readonly card: Card;
   /** Reflectance by the distance from the root in millimetres, relative to the person's colour. */
   readonly tone: Curve;
   /** Length of the fine hairs along the hairline; 0 for none. */
   readonly vellusLengthMm: number;
   /** Single hairs that stand away from the locks. */
   readonly flyaways?: { readonly count: number; readonly lengthMm: number };
+}
+
+/** A line along which the scalp shows. */
+interface Parting {
+  readonly xMm: number;
+  /** Distances from the midline between which it follows the person's own parting. */
+  readonly minOffsetMm: number;
+  readonly maxOffsetMm: number;
 }
 
 export interface HaircutStyle {
@@ -138,10 +142,11 @@ export interface HaircutStyle {
   readonly hairlineSoftness?: number;
   /** Opacity of the hair-coloured underlay on the scalp. */
   readonly scalpOpacity: number;
+  /** Opacity of the highlight on the scalp, for hair that is short enough to show it. */
+  readonly scalpGloss?: number;
   /** Whether the hair beyond the head is a solid mass, through which no background shows. */
   readonly hasBacking?: boolean;
-  /** The x of a parting, along which the scalp shows. */
-  readonly partingXMm?: number;
+  readonly parting?: Parting;
   /** Multiplier of the person's colour, 1 by default; lower if only the darker roots remain. */
   readonly pigmentBrightness?: number;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */
@@ -150,7 +155,7 @@ export interface HaircutStyle {
   readonly contactShadowStrength: number;
   /** Whether the hair is thick enough at the front to grow out of the photographed hairline. */
   readonly keepsOwnHairline?: boolean;
-  /** Replacements for a person with coily hair. Without them, the haircut shows it straightened. */
+  /** Replacements for a person with coily hair. Without them, its own sections are coiled. */
   readonly coilyVariant?: Partial<
     Pick<HaircutStyle, "sections" | "gloss" | "scalpOpacity" | "hairlineSoftness">
   >;

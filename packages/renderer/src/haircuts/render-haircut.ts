@@ -29,6 +29,7 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
     hairline,
     hairColor: removeScalpTint(analysis.hairColor, scene.skinColor),
     curliness: analysis.curliness,
+    partingXMm: analysis.partingXMm,
     skullExcessMm: measureSkullExcessMm(analysis.bust),
     overheadIntensity: estimateOverheadIntensity(analysis),
   });

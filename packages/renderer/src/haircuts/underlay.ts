@@ -2,12 +2,12 @@
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { compositeColor } from "../image/compositor";
-import { createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
-import { sampleCoverage } from "../strands/coverage-samples";
+import type { HairMass } from "./emission/hair-mass";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
@@ -19,16 +19,12 @@ const SCALP_EDGE_SIGMA_PX = 0.55;
 /** The underlay fades out between these heights, where the skull passes behind the cheeks. */
 const LOWER_EDGE_Y_MM = { min: 10, max: 32 };
 
-const BACKING_CELL_MM = 3;
-/** A cell is inside the hair once strands cover this share of it. */
-const FULL_CELL_COVERAGE = 0.3;
-const EROSION_SIGMA_MM = 5;
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
-const FILL_RANGE = { min: 0.85, max: 0.99 };
+const FILL_RANGE = { min: 0.88, max: 0.99 };
 const HAIR_RANGE = { min: 0.1, max: 0.3 };
 
 function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Hairline): Plane {
-  const { scalpOpacity, fade, partingXMm } = style;
+  const { scalpOpacity, fade, parting } = style;
   const cameraDirection = getCameraDirection(viewport.head);
   const alpha = generateScalpPlane(viewport, (root, point) => {
     const density = getFollicleDensity(hairline, root);
@@ -36,7 +32,7 @@ function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Ha
     const edgeFade = smoothstep(LOWER_EDGE_Y_MM.min, LOWER_EDGE_Y_MM.max, point.y);
     const thickness = density * edgeFade * evaluateCurve(fade, point.y);
     const opacity =
-      scalpOpacity * density * thickness * thickness * getPartingCover(root, partingXMm);
+      scalpOpacity * density ** 4 * thickness * thickness * getPartingCover(root, parting?.xMm);
     // A ray at a grazing angle passes through more hair.
     const slant = 1 - clamp(root.dot(cameraDirection));
     return lerp(opacity, opacity * (2 - opacity), slant * slant);
@@ -44,44 +40,18 @@ function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Ha
   return blurPlane(alpha, SCALP_EDGE_SIGMA_PX);
 }
 
-function computeBackingAlpha({ strands, viewport, occluder }: GrownHair): Plane {
-  const cellPx = BACKING_CELL_MM * viewport.head.pixelsPerMm;
-  const occupancy = createPlane({
-    width: Math.ceil(viewport.width / cellPx) | 0,
-    height: Math.ceil(viewport.height / cellPx) | 0,
-  });
-  const scaleX = occupancy.width / viewport.width;
-  const scaleY = occupancy.height / viewport.height;
-  const { values } = sampleCoverage(strands, cellPx / 2);
-  const fullCellAreaPx = FULL_CELL_COVERAGE * cellPx * cellPx;
-  for (let offset = 0; offset < values.length; offset += 4) {
-    const index = getPixelIndex(occupancy, values[offset] * scaleX, values[offset + 1] * scaleY);
-    occupancy.data[index] = Math.min(
-      1,
-      occupancy.data[index] + values[offset + 3] / fullCellAreaPx,
-    );
-  }
-  // Hair behind the person is culled, so the person also counts as occupied.
-  const filled = generatePlane(occupancy, (index, column, row) =>
-    Math.max(
-      occupancy.data[index],
-      samplePlane(occluder.alpha, (column + 0.5) / scaleX, (row + 0.5) / scaleY),
-    ),
-  );
-  const [nearbyHair, nearbyFill] = [occupancy, filled].map(
-    (plane) => blurPlane(plane, EROSION_SIGMA_MM / BACKING_CELL_MM).data,
-  );
+function computeBackingAlpha({ hairShare, filledShare }: HairMass): Plane {
   return generatePlane(
-    occupancy,
+    hairShare,
     (index) =>
-      smoothstep(FILL_RANGE.min, FILL_RANGE.max, nearbyFill[index]) *
-      smoothstep(HAIR_RANGE.min, HAIR_RANGE.max, nearbyHair[index]),
+      smoothstep(FILL_RANGE.min, FILL_RANGE.max, filledShare.data[index]) *
+      smoothstep(HAIR_RANGE.min, HAIR_RANGE.max, hairShare.data[index]),
   );
 }
 
 function addBacking(alpha: Plane, hair: GrownHair): void {
   const { data } = alpha;
-  const backing = resizePlane(computeBackingAlpha(hair), alpha).data;
+  const backing = resizePlane(computeBackingAlpha(hair.mass), alpha).data;
   const person = resizePlane(hair.occluder.alpha, alpha).data;
   for (let index = 0; index < data.length; index++) {
     data[index] = Math.min(1, data[index] + backing[index] * (1 - person[index]));

@@ -2,7 +2,7 @@
 import { Vector3 } from "three";
 import { smoothstep } from "../math/scalar";
 
-/** The helix reaches its full radius this many radii from the root. */
+/** By default, the helix reaches its full radius this many radii from the root. */
 const RAMP_LENGTH_RADII = 2.5;
 const MIN_RAMP_LENGTH_MM = 1e-6;
 /** No strand starts exactly along this direction, so its projection is a valid first normal. */
@@ -24,6 +24,7 @@ export function applyCoil(
   radiusMm: number,
   periodMm: number,
   phaseRad: number,
+  rampLengthMm = RAMP_LENGTH_RADII * radiusMm,
 ): void {
   let distanceMm = 0;
   previous.fromArray(points);
@@ -37,8 +38,7 @@ export function applyCoil(
     previous.copy(current);
     distanceMm += stepMm;
 
-    const amplitude =
-      radiusMm * smoothstep(0, RAMP_LENGTH_RADII * radiusMm + MIN_RAMP_LENGTH_MM, distanceMm);
+    const amplitude = radiusMm * smoothstep(0, rampLengthMm + MIN_RAMP_LENGTH_MM, distanceMm);
     const angle = phaseRad + (2 * Math.PI * distanceMm) / periodMm;
     const normalOffset = amplitude * Math.cos(angle);
     const binormalOffset = amplitude * Math.sin(angle);

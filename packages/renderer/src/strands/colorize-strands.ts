@@ -7,7 +7,7 @@ import { createRandom } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Lighting } from "../scene/lighting";
-import { OPAQUE_ALPHA } from "./rasterize-strands";
+import { OPAQUE_ALPHA } from "./raster-target";
 import { SHADING_LAYOUT } from "./shade-strands";
 
 export interface HairMaterial {

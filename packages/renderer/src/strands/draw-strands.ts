@@ -22,6 +22,8 @@ interface StrandOptions extends HairMaterial, ShadowOptions {
   readonly extraLights?: readonly HairLight[];
   /** Head-space point from which the normals of the hair volume radiate. */
   readonly volumeCenterMm: Vector3Like;
+  /** See `HairVolume.slant`; 0 by default. */
+  readonly volumeSlant?: number;
   /** Multiplies the strands and their shadows: pixels at 0 stay untouched. */
   readonly writeMask?: Plane;
 }
@@ -85,7 +87,12 @@ export function drawStrands(
     opacityMap: createOpacityMap(samples, light.direction),
     ...light,
   }));
-  const shading = shadeStrands(strands, lights, center, computeExtinction(strands, options));
+  const shading = shadeStrands(
+    strands,
+    lights,
+    { center, slant: options.volumeSlant ?? 0 },
+    computeExtinction(strands, options),
+  );
   const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
   const layer = matchPhotoBlur(
     colorizeStrands(pixels, viewport, options, scene.lighting),

@@ -1,6 +1,9 @@
 /** Antialiased line drawing with analytic coverage, front to back, skipping opaque pixels. */
 import type { Plane } from "../image/plane";
+import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
+import { computeCardDirections, drawCardSegment } from "./rasterize-card";
 import { SHADING_LAYOUT } from "./shade-strands";
+import { sortSegments } from "./sort-segments";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
 /** The surface that hides strands behind it and receives their shadows, in a viewport's pixels. */
@@ -8,9 +11,6 @@ export interface Occluder {
   readonly depth: Plane;
   readonly alpha: Plane;
 }
-
-/** A pixel takes no further strands once it has this alpha. */
-export const OPAQUE_ALPHA = 0.95;
 
 const { stride: VERTEX_STRIDE, width: VERTEX_WIDTH } = VERTEX_LAYOUT;
 const {
@@ -21,42 +21,8 @@ const {
   alpha: ALPHA,
 } = SHADING_LAYOUT;
 
-const DEPTH_BUCKET_COUNT = 8192;
-const DEPTH_BUCKETS_PER_PX = 0.5;
-
-/** Counting sort. Returns the end vertex of each segment, nearest segment first. */
-function sortSegments({ vertices, vertexCount }: StrandBuffer): Int32Array {
-  const { stride, width } = VERTEX_LAYOUT;
-  const buckets = new Int16Array(vertexCount).fill(-1);
-  const bucketStarts = new Int32Array(DEPTH_BUCKET_COUNT + 1);
-  for (let index = 1; index < vertexCount; index++) {
-    const end = index * stride;
-    if (vertices[end + width] === 0) continue;
-    const depth = (vertices[end + 2] + vertices[end - stride + 2]) / 2;
-    buckets[index] =
-      (DEPTH_BUCKET_COUNT / 2 - depth * DEPTH_BUCKETS_PER_PX) & (DEPTH_BUCKET_COUNT - 1);
-    bucketStarts[buckets[index] + 1]++;
-  }
-  for (let bucket = 0; bucket < DEPTH_BUCKET_COUNT; bucket++) {
-    bucketStarts[bucket + 1] += bucketStarts[bucket];
-  }
-  const order = new Int32Array(bucketStarts[DEPTH_BUCKET_COUNT]);
-  for (let index = 1; index < vertexCount; index++) {
-    if (buckets[index] >= 0) order[bucketStarts[buckets[index]]++] = index;
-  }
-  return order;
-}
-
-/** The layer being drawn, and what every segment reads. */
-interface RasterTarget extends Occluder {
-  readonly pixels: Float32Array;
-  /** 1 where `pixels` is opaque. Unlike `pixels`, it is small enough to stay in the cache. */
-  readonly opaqueFlags: Uint8Array;
-  readonly depthBiasPx: number;
-}
-
 /** Steps along the segment's major axis and covers a span of pixels on its minor axis. */
-function drawSegment(
+function drawLineSegment(
   target: RasterTarget,
   vertices: Float32Array,
   shading: Float32Array,
@@ -150,9 +116,15 @@ export function rasterizeStrands(
     opaqueFlags: new Uint8Array(depth.data.length),
     depthBiasPx,
   };
-  const order = sortSegments(strands);
+  const order = sortSegments(strands, depth);
+  const directions = computeCardDirections(strands);
   for (let rank = 0; rank < order.length; rank++) {
-    drawSegment(target, strands.vertices, shading, order[rank]);
+    const endIndex = order[rank];
+    if (strands.vertices[endIndex * VERTEX_STRIDE + VERTEX_LAYOUT.cardWidth] === 0) {
+      drawLineSegment(target, strands.vertices, shading, endIndex);
+    } else {
+      drawCardSegment(target, strands, shading, directions, endIndex);
+    }
   }
   return pixels;
 }

@@ -13,6 +13,14 @@ export interface ShadowedLight extends HairLight {
   readonly opacityMap: OpacityMap;
 }
 
+/** The overall shape of the hair, in image space. */
+interface HairVolume {
+  /** The point from which its normals radiate. */
+  readonly center: Vector3;
+  /** That point recedes by this much per pixel below it, so that hanging hair faces the camera. */
+  readonly slant: number;
+}
+
 /** Offsets of the reflected light in relative units, within a vertex or a pixel. */
 export const SHADING_LAYOUT = { pigment: 0, grey: 1, specular: 2, alpha: 3, stride: 4 } as const;
 
@@ -37,7 +45,7 @@ function accumulateLight(
   shading: Float32Array,
   { vertices, vertexCount }: StrandBuffer,
   light: ShadowedLight,
-  center: Vector3,
+  { center, slant }: HairVolume,
   extinction: number,
 ): void {
   const { stride, width, highlightShift } = VERTEX_LAYOUT;
@@ -69,7 +77,7 @@ function accumulateLight(
 
     const normalX = x - centerX;
     const normalY = (y - centerY) * (y > centerY ? LOWER_NORMAL_SCALE : 1);
-    const normalZ = z - centerZ;
+    const normalZ = z - centerZ + (y > centerY ? slant * (y - centerY) : 0);
     const inverseRadius =
       1 / Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ + MIN_SQUARED_LENGTH);
     const normalLightCosine =
@@ -120,18 +128,15 @@ function applyVertexMaterials(
   }
 }
 
-/**
- * Returns `SHADING_LAYOUT` values per vertex. Volume normals radiate from the image-space `center`;
- * `extinction` is the attenuation per full layer of hair.
- */
+/** Returns `SHADING_LAYOUT` values per vertex. `extinction` is the attenuation per layer of hair. */
 export function shadeStrands(
   strands: StrandBuffer,
   lights: readonly ShadowedLight[],
-  center: Vector3,
+  volume: HairVolume,
   extinction: number,
 ): Float32Array {
   const shading = new Float32Array(strands.vertexCount * SHADING_LAYOUT.stride);
-  for (const light of lights) accumulateLight(shading, strands, light, center, extinction);
+  for (const light of lights) accumulateLight(shading, strands, light, volume, extinction);
   applyVertexMaterials(shading, strands);
   return shading;
 }

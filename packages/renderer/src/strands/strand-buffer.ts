@@ -1,5 +1,6 @@
 /** Hair strands as polylines in one flat array, projected to image space as they are added. */
 import type { Head } from "../scene/head";
+import { CardAtlas } from "./card-atlas";
 
 /** Offsets within a vertex. Offsets 0 to 2 hold its image-space position. */
 export const VERTEX_LAYOUT = {
@@ -10,7 +11,10 @@ export const VERTEX_LAYOUT = {
   gloss: 6,
   greyAmount: 7,
   highlightShift: 8,
-  stride: 9,
+  /** Width in pixels of the card over which that hair is spread; 0 for a plain line. */
+  cardWidth: 9,
+  atlasRow: 10,
+  stride: 11,
 } as const;
 
 const DEFAULT_VERTEX_CAPACITY = 1 << 16;
@@ -18,8 +22,9 @@ const DEFAULT_VERTEX_CAPACITY = 1 << 16;
 export class StrandBuffer {
   vertices: Float32Array;
   vertexCount = 0;
+  readonly pixelsPerMm: number;
+  readonly atlas: CardAtlas;
   private readonly headToImage: Float64Array;
-  private readonly pixelsPerMm: number;
   private rootIndex = 0;
   private previousWidthMm = 0;
   private greyAmount = 0;
@@ -30,6 +35,7 @@ export class StrandBuffer {
     this.vertices = new Float32Array(Math.max(1, initialVertexCapacity) * VERTEX_LAYOUT.stride);
     this.headToImage = Float64Array.from(head.headToImage.elements);
     this.pixelsPerMm = head.pixelsPerMm;
+    this.atlas = new CardAtlas(head.pixelsPerMm);
   }
 
   /**
@@ -71,6 +77,18 @@ export class StrandBuffer {
     vertices[offset + VERTEX_LAYOUT.highlightShift] = this.highlightShift;
     this.previousWidthMm = widthMm;
     this.vertexCount++;
+  }
+
+  /** Changes `greyAmount` for the remaining vertices of the strand. */
+  setGreyAmount(greyAmount: number): void {
+    this.greyAmount = greyAmount;
+  }
+
+  /** Makes the last vertex part of a hair card. A negative `cardWidthMm` mirrors the texture. */
+  mapVertexToCard(cardWidthMm: number, atlasRow: number): void {
+    const offset = (this.vertexCount - 1) * VERTEX_LAYOUT.stride;
+    this.vertices[offset + VERTEX_LAYOUT.cardWidth] = cardWidthMm * this.pixelsPerMm;
+    this.vertices[offset + VERTEX_LAYOUT.atlasRow] = atlasRow;
   }
 
   private doubleCapacity(): void {

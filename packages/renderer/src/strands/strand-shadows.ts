@@ -35,6 +35,10 @@ const MAX_CONTACT_COVERAGE = 0.6;
 const NECK_Y_MM = -110;
 const TORSO_Y_MM = -160;
 const TORSO_SHADOW_WEIGHT = 0.35;
+/** They also fade toward the scalp, which is open to the sky. */
+const FOREHEAD_Y_MM = 75;
+const SCALP_Y_MM = 115;
+const SCALP_SHADOW_WEIGHT = 0.35;
 /** A shadow that is longer than the viewport fades out before its border. */
 const BORDER_FADE_MM = 14;
 
@@ -86,8 +90,12 @@ export function computeStrandShadow(
     PENUMBRA_SIGMA_CELLS * options.shadowCellMm * pixelsPerMm,
   ).data;
   const contact = blurPlane(resizePlane(coverage, size), CONTACT_SIGMA_MM * pixelsPerMm).data;
-  const neckRow = projectToImage(head, 0, NECK_Y_MM, 0).y * scale;
-  const torsoRow = projectToImage(head, 0, TORSO_Y_MM, 0).y * scale;
+  const [scalpRow, foreheadRow, neckRow, torsoRow] = [
+    SCALP_Y_MM,
+    FOREHEAD_Y_MM,
+    NECK_Y_MM,
+    TORSO_Y_MM,
+  ].map((yMm) => projectToImage(head, 0, yMm, 0).y * scale);
   const shadow = generatePlane(size, (index, column, row) => {
     const borderPx = Math.min(column, row, size.width - 1 - column, size.height - 1 - row);
     const direct = 1 - (options.castShadowStrength * (umbra[index] + penumbra[index])) / 2;
@@ -96,6 +104,7 @@ export function computeStrandShadow(
     return (
       (1 - direct * ambient) *
       smoothstep(0, BORDER_FADE_MM * pixelsPerMm, borderPx) *
+      lerp(1, SCALP_SHADOW_WEIGHT, smoothstep(foreheadRow, scalpRow, row)) *
       lerp(1, TORSO_SHADOW_WEIGHT, smoothstep(neckRow, torsoRow, row))
     );
   });

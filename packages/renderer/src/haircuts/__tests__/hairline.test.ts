@@ -30,7 +30,13 @@ describe("fitHairline", () => {
     expect(Math.abs(getMiddleYMm(fitToHairAbove(yMm)) - yMm)).toBeLessThan(4);
   });
 
-  it("uses the average hairline under a fringe", () => {
-    expect(getMiddleYMm(fitToHairAbove(55))).toBeCloseTo(getMiddleYMm(AVERAGE_HAIRLINE), 0);
+  it("rounds the corners of a hairline under a fringe", () => {
+    const cornerDeg = getPolarAngleDeg(fitToHairAbove(55), 45);
+
+    expect(cornerDeg).toBeLessThan(getPolarAngleDeg(AVERAGE_HAIRLINE, 45) - 3);
+  });
+
+  it("does not lower the middle of the hairline to a fringe", () => {
+    expect(getMiddleYMm(fitToHairAbove(55))).toBeGreaterThan(100);
   });
 });

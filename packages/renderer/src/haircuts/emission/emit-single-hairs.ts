@@ -1,13 +1,14 @@
 /** Hairs outside the bundles: vellus hairs soften the hairline, and flyaways break the silhouette. */
 import { MathUtils, Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
-import { evaluateCurve, lerp } from "../../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
 import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
-import { sampleGreyAmount, setRandomNormal, type Emitter } from "./emitter";
+import { sampleGreyAmount, setRandomOffset, type Emitter } from "./emitter";
+import { sampleHairMass } from "./hair-mass";
 import { findNearestGuide, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 import { getPolarAngleDeg, setFromPolar } from "../scalp/hairline";
-import { getFollicleDensity, isWithinBounds } from "../scalp/roots";
+import { getFollicleDensity, isWithinSection } from "../scalp/roots";
 
 interface HairKind {
   readonly segmentCount: number;
@@ -19,8 +20,8 @@ interface HairKind {
   readonly gloss: number;
 }
 
-const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.16, droopRad: 0, tone: 0.6, gloss: 0.2 };
-const FLYAWAY: HairKind = { segmentCount: 10, bendRad: 0.12, droopRad: 0.14, tone: 1.15, gloss: 2 };
+const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.25, droopRad: 0, tone: 0.6, gloss: 0.2 };
+const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.17, droopRad: 0.1, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -36,10 +37,16 @@ const MAX_VELLUS_WIDTH_MM = 0.1;
 const FIRST_VELLUS_LENGTH = 0.4;
 /** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
 const VELLUS_FLATTENING = 0.6;
-const FLYAWAY_WIDTH_MM = 0.085;
+const CANDIDATES_PER_FLYAWAY = 6;
+/** By `HairMass.hairShare`: flyaways show mostly at the edges of the hair. */
+const FLYAWAY_PROBABILITY_CURVE: Curve = [
+  [0.8, 1],
+  [0.95, 0.1],
+];
+const FLYAWAY_WIDTH_MM = 0.06;
 const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 2.4 };
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.25;
+const FLYAWAY_LIFT = 0.4;
 
 const position = new Vector3();
 const step = new Vector3();
@@ -54,16 +61,14 @@ function addHairVertices(
   lengthMm: number,
   widthMm: number,
 ): void {
-  const bendRad = kind.bendRad * (section.coils ? COILED_BEND_GAIN : 1);
+  const bendRad = kind.bendRad * (section.card.coilRadiusMm ? COILED_BEND_GAIN : 1);
   const tone = kind.tone ** toneContrast;
   curvature.set(0, 0, 0);
   step.normalize();
   for (let index = 0; index <= kind.segmentCount; index++) {
     const taper = 1 - index / kind.segmentCount / 2;
     strands.addVertex(position.x, position.y, position.z, widthMm * taper, tone, 1, kind.gloss);
-    curvature
-      .multiplyScalar(CURVATURE_PERSISTENCE)
-      .addScaledVector(setRandomNormal(offset, random), bendRad);
+    curvature.multiplyScalar(CURVATURE_PERSISTENCE).add(setRandomOffset(offset, bendRad, random));
     step.y -= kind.droopRad;
     position.addScaledVector(step.add(curvature).normalize(), lengthMm / kind.segmentCount);
   }
@@ -80,7 +85,8 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
       POLAR_OFFSET_DEG +
       POLAR_SIGMA_DEG * sampleNormal(random);
     setFromPolar(root, bearingDeg * MathUtils.DEG2RAD, polarDeg * MathUtils.DEG2RAD);
-    const guide = isWithinBounds(section.bounds, root, random) && findNearestGuide(guides, root);
+    const guide =
+      isWithinSection(section, emitter.partingXMm, root, random) && findNearestGuide(guides, root);
     if (!guide) continue;
     step
       .fromArray(guide.points, Math.ceil(section.segmentCount / 4) * 3)
@@ -99,11 +105,15 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
 
 /** Each hair branches off one of `guides`, away from the head. */
 export function emitFlyaways(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
-  const { strands, random } = emitter;
+  const { strands, mass, visibility, random } = emitter;
   const { flyaways, segmentCount } = section;
-  if (!flyaways) return;
-  for (const guide of guides.slice(0, flyaways.count)) {
+  if (!flyaways || guides.length === 0) return;
+  for (let index = 0; index < flyaways.count * CANDIDATES_PER_FLYAWAY; index++) {
+    const guide = guides[index % guides.length];
     const pointIndex = Math.floor(random() * segmentCount);
+    const hairShare = sampleHairMass(mass, mass.hairShare, guide.points, pointIndex * 3);
+    if (random() > evaluateCurve(FLYAWAY_PROBABILITY_CURVE, hairShare)) continue;
+    if (!visibility.isPointVisible(guide.points, pointIndex * 3)) continue;
     position.fromArray(guide.points, pointIndex * 3);
     offset.subVectors(position, SKULL_CENTER_MM);
     offset.setY(Math.max(0, offset.y)).setLength(FLYAWAY_LIFT * random());
@@ -112,7 +122,7 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
       .sub(position)
       .normalize()
       .add(offset);
-    strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
+    strands.beginStrand(sampleGreyAmount(emitter, guide, guide.lengthMm), 0);
     addHairVertices(
       emitter,
       section,

@@ -1,20 +1,25 @@
 import type { Vector3 } from "three";
-import { sampleNormal, type Random } from "../../math/random";
-import { clamp, lerp, type Curve } from "../../math/scalar";
+import type { Random } from "../../math/random";
+import { clamp, evaluateCurve, lerp, type Curve } from "../../math/scalar";
 import type { StrandBuffer } from "../../strands/strand-buffer";
 import type { Guide } from "../guides/guide";
 import type { Hairline } from "../scalp/hairline";
+import type { HairMass } from "./hair-mass";
 import type { VisibilityGrid } from "./visibility-grid";
 
 /** What every kind of strand needs to be added to a haircut. */
 export interface Emitter {
   readonly strands: StrandBuffer;
   readonly visibility: VisibilityGrid;
+  readonly mass: HairMass;
   /** Head-space unit vector. */
   readonly cameraDirection: Vector3;
   readonly hairline: Hairline;
+  readonly partingXMm: number;
   readonly fade: Curve;
   readonly greyFraction: number;
+  /** See `getBleachShare`. */
+  readonly bleachShare: number;
   /** Exponent on every variation of the reflectance. */
   readonly toneContrast: number;
   readonly random: Random;
@@ -22,16 +27,37 @@ export interface Emitter {
 
 /** Grey hair gathers at the temples and in the lighter locks. */
 const TEMPLE_GREY_GAIN = 1.2;
-const LOCK_GREY_GAIN = 3.5;
-/** A strand stands for several hairs, so it is neither wholly grey nor wholly pigmented. */
+const LOCK_GREY_GAIN = 2.5;
+/** A line stands for several hairs, so it is neither wholly grey nor wholly pigmented. */
 const GREY_CONTRAST = 0.6;
+/** By the distance from the root in millimetres: older hair has been in the sun for longer. */
+const BLEACH_CURVE: Curve = [
+  [5, 0.05],
+  [60, 0.3],
+  [300, 0.55],
+];
+const LOCK_BLEACH_GAIN = 1.5;
 
-export function sampleGreyAmount({ greyFraction, random }: Emitter, guide: Guide): number {
-  const bias = TEMPLE_GREY_GAIN * (Math.abs(guide.root.x) - 0.5) + LOCK_GREY_GAIN * guide.logTone;
-  const probability = clamp(greyFraction + bias * greyFraction * (1 - greyFraction));
-  return lerp(probability, Number(random() < probability), GREY_CONTRAST);
+/** Returns the share of the hairs of `guide` that are grey or bleached at `distanceMm` from the root. */
+export function getGreyAmount(
+  { greyFraction, bleachShare }: Emitter,
+  { root, logTone }: Guide,
+  distanceMm: number,
+): number {
+  const bias = TEMPLE_GREY_GAIN * (Math.abs(root.x) - 0.5) + LOCK_GREY_GAIN * logTone;
+  const grey = greyFraction + bias * greyFraction * (1 - greyFraction);
+  const bleach = evaluateCurve(BLEACH_CURVE, distanceMm) * (1 + LOCK_BLEACH_GAIN * logTone);
+  return clamp(lerp(grey, bleach, bleachShare));
 }
 
-export function setRandomNormal(target: Vector3, random: Random): Vector3 {
-  return target.set(sampleNormal(random), sampleNormal(random), sampleNormal(random));
+/** Like `getGreyAmount`, for one line. */
+export function sampleGreyAmount(emitter: Emitter, guide: Guide, distanceMm = 0): number {
+  const probability = getGreyAmount(emitter, guide, distanceMm);
+  const contrast = GREY_CONTRAST * (1 - emitter.bleachShare);
+  return lerp(probability, Number(emitter.random() < probability), contrast);
+}
+
+/** Sets each component of `target` to a uniform value between `-limit` and `limit`. */
+export function setRandomOffset(target: Vector3, limit: number, random: Random): Vector3 {
+  return target.set(random() - 0.5, random() - 0.5, random() - 0.5).multiplyScalar(2 * limit);
 }

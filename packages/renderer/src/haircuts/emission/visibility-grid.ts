@@ -1,6 +1,6 @@
 /** Occlusion culling: a voxel grid of the hair between the camera and each point, built from the guides. */
 import { Vector3 } from "three";
-import { getPixelIndex } from "../../image/plane";
+import { createPlane, getPixelIndex, type Plane } from "../../image/plane";
 import { clamp } from "../../math/scalar";
 import { projectToImage } from "../../scene/head";
 import type { Viewport } from "../../scene/viewport";
@@ -21,10 +21,13 @@ const point = new Vector3();
 const previous = new Vector3();
 
 export class VisibilityGrid {
+  /** The layers of hair along the whole ray through each cell. */
+  readonly totalLayerCounts: Plane;
   private readonly cellPx: number;
   private readonly slicePx: number;
   private readonly frontDepth: number;
-  private readonly columnCount: number;
+  private readonly columnsPerPx: number;
+  private readonly rowsPerPx: number;
   private readonly layerCounts: Float32Array;
 
   /** Each guide stands for an opaque ribbon of its group's `widthMm`. */
@@ -37,10 +40,13 @@ export class VisibilityGrid {
     this.cellPx = CELL_MM * head.pixelsPerMm;
     this.slicePx = SLICE_MM * head.pixelsPerMm;
     this.frontDepth = projectToImage(head, 0, 0, FRONT_Z_MM).z;
-    this.columnCount = Math.ceil(width / this.cellPx);
-    this.layerCounts = new Float32Array(
-      this.columnCount * Math.ceil(height / this.cellPx) * SLICE_COUNT,
-    );
+    this.totalLayerCounts = createPlane({
+      width: Math.ceil(width / this.cellPx) | 0,
+      height: Math.ceil(height / this.cellPx) | 0,
+    });
+    this.columnsPerPx = this.totalLayerCounts.width / width;
+    this.rowsPerPx = this.totalLayerCounts.height / height;
+    this.layerCounts = new Float32Array(this.totalLayerCounts.data.length * SLICE_COUNT);
     for (const { guides, widthMm } of groups) {
       for (const { points } of guides) this.addRibbon(points, widthMm);
     }
@@ -63,7 +69,8 @@ export class VisibilityGrid {
   /** Returns -1 outside the viewport. */
   private getVoxelIndex(x: number, y: number, z: number): number {
     if (x < 0 || y < 0 || x >= this.viewport.width || y >= this.viewport.height) return -1;
-    const cellIndex = ((y / this.cellPx) | 0) * this.columnCount + ((x / this.cellPx) | 0);
+    const cellIndex =
+      ((y * this.rowsPerPx) | 0) * this.totalLayerCounts.width + ((x * this.columnsPerPx) | 0);
     return (
       cellIndex * SLICE_COUNT +
       (clamp((this.frontDepth - z) / this.slicePx, 0, SLICE_COUNT - 1) | 0)
@@ -101,6 +108,7 @@ export class VisibilityGrid {
         layerCounts[index] = sum;
         sum += own;
       }
+      this.totalLayerCounts.data[first / SLICE_COUNT] = sum;
     }
   }
 }

@@ -2,11 +2,23 @@
 import { Vector3 } from "three";
 import { createRandom, sampleNormal, type Random } from "../../math/random";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import { applyCoil } from "../../strands/coil";
 import { applyFrizz } from "./frizz";
-import { findNearestGuide, type Deviation, type GrowthContext, type Guide } from "./guide";
-import type { ClumpLevel, Section } from "../haircut-style";
-import { AVERAGE_HAIRLINE } from "../scalp/hairline";
-import { getFollicleDensity, isWithinBounds, sampleRoots } from "../scalp/roots";
+import {
+  findNearestGuide,
+  measureLengthMm,
+  type Deviation,
+  type GrowthContext,
+  type Guide,
+} from "./guide";
+import type { ClumpLevel, Curl, Section } from "../haircut-style";
+import { AVERAGE_HAIRLINE, getHairlineDistanceMm } from "../scalp/hairline";
+import {
+  getFollicleDensity,
+  getPartingDistanceMm,
+  isWithinSection,
+  sampleRoots,
+} from "../scalp/roots";
 import { createCombTracer } from "./trace-combed";
 import { createDrapeTracer } from "./trace-draped";
 
@@ -14,43 +26,56 @@ import { createDrapeTracer } from "./trace-draped";
 const STRAY_FRACTION = 0.1;
 const STRAY_ATTRACTION = 0.25;
 const STRAY_FRIZZ = 2.5;
-/** On the first level; each finer level bends more often. */
-const SEGMENTS_PER_BEND = 13;
+/** Random bends along a guide, by its length in millimetres; each finer level has more. */
+const BEND_COUNT_CURVE: Curve = [
+  [0, 0.2],
+  [60, 0.8],
+  [350, 1.9],
+];
+const BEND_GAIN_PER_LEVEL = 1.35;
 /** Cosines to the camera between which combed hair disappears behind the head. */
 const HIDDEN_COSINE = -0.55;
 const VISIBLE_COSINE = -0.15;
 /** Draped hair from the back of the head shows only beside the neck, so it can be sparser. */
 const HIDDEN_DRAPE_DENSITY = 0.25;
-/** By the root's |x|: draped hair from the top covers that from the sides, which can be sparser. */
+/** By the distance from the parting or the hairline: the hair from there covers the rest. */
 const DRAPE_DENSITY_CURVE: Curve = [
-  [0.3, 1],
-  [0.7, 0.5],
+  [4, 1],
+  [14, 0.3],
+  [40, 0.15],
 ];
-
-type RootContext = Pick<GrowthContext, "hairline" | "cameraDirection">;
+/** Added to that distance where the hairline is level with the ears, under the hair from above. */
+const HAIRLINE_SETBACK_MM = 20;
+/** Standard deviation of the logarithm of a curl's size between locks. */
+const CURL_SIZE_SIGMA = 0.2;
+/** A curl has its full radius this many periods from the root. */
+const CURL_RAMP_PERIODS = 0.9;
+/** Share of its length over which a guide joins a curled lock. */
+const CURL_JOIN_FRACTION = 0.35;
 
 /** Coarse levels take their roots from this, so that every person gets the same locks. */
-const AVERAGE_PERSON: RootContext = {
-  hairline: AVERAGE_HAIRLINE,
-  cameraDirection: new Vector3(0, 0, 1),
-};
+const AVERAGE_PERSON = { hairline: AVERAGE_HAIRLINE, cameraDirection: new Vector3(0, 0, 1) };
 const NO_DEVIATION: Deviation = { length: 0, height: 0, turn: 0 };
 
 function getRootWeight(
   section: Section,
-  context: RootContext,
+  { hairline, partingXMm, cameraDirection }: GrowthContext,
   root: Vector3,
   random: Random,
 ): number {
   const visibility = lerp(
     section.shape.kind === "draped" ? HIDDEN_DRAPE_DENSITY : 0,
     1,
-    smoothstep(HIDDEN_COSINE, VISIBLE_COSINE, root.dot(context.cameraDirection)),
+    smoothstep(HIDDEN_COSINE, VISIBLE_COSINE, root.dot(cameraDirection)),
   );
-  if (visibility === 0 || !isWithinBounds(section.bounds, root, random)) return 0;
-  const coveredWeight =
-    section.shape.kind === "draped" ? evaluateCurve(DRAPE_DENSITY_CURVE, Math.abs(root.x)) : 1;
-  return visibility * coveredWeight * getFollicleDensity(context.hairline, root) ** 2;
+  if (visibility === 0 || !isWithinSection(section, partingXMm, root, random)) return 0;
+  const weight = visibility * getFollicleDensity(hairline, root);
+  if (section.shape.kind === "combed") return weight;
+  const edgeDistanceMm = Math.min(
+    root.y > 0 ? Math.abs(getPartingDistanceMm(root, partingXMm)) : Infinity,
+    Math.abs(getHairlineDistanceMm(hairline, root)) + HAIRLINE_SETBACK_MM * (1 - root.y),
+  );
+  return weight * evaluateCurve(DRAPE_DENSITY_CURVE, edgeDistanceMm);
 }
 
 function varyDeviation(parent: Deviation, { variation }: ClumpLevel, random: Random): Deviation {
@@ -61,15 +86,35 @@ function varyDeviation(parent: Deviation, { variation }: ClumpLevel, random: Ran
   };
 }
 
-/** Adds the bends of `parent` to `points` and draws their tip toward it. */
-function followParent(points: Float32Array, parent: Guide, attraction: number): void {
+/** Adds the bends of `parent` to `points` and draws them toward it over `joinFraction` of their length. */
+function followParent(
+  points: Float32Array,
+  parent: Guide,
+  attraction: number,
+  joinFraction: number,
+): void {
   for (let offset = 3; offset < points.length; offset += 3) {
-    const weight = attraction * smoothstep(0, points.length - 3, offset);
+    const weight = attraction * smoothstep(0, joinFraction * (points.length - 3), offset);
     for (let index = offset; index < offset + 3; index++) {
       points[index] =
         parent.points[index] + (points[index] - parent.tracedPoints[index]) * (1 - weight);
     }
   }
+}
+
+function applyCurl(points: Float32Array, curl: Curl, random: Random): void {
+  const radiusMm = curl.radiusMm * Math.exp(CURL_SIZE_SIGMA * sampleNormal(random));
+  const periodMm = curl.periodMm * Math.exp(CURL_SIZE_SIGMA * sampleNormal(random));
+  const handedness = random() < 0.5 ? -1 : 1;
+  const phaseRad = 2 * Math.PI * random();
+  applyCoil(
+    points,
+    points.length / 3,
+    radiusMm,
+    handedness * periodMm,
+    phaseRad,
+    CURL_RAMP_PERIODS * periodMm,
+  );
 }
 
 /** Returns the guides of each of the section's levels. */
@@ -82,11 +127,11 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
   return section.levels.map((level, levelIndex) => {
     const random = createRandom(seed + levelIndex);
     const isFinestLevel = levelIndex === section.levels.length - 1;
-    const rootContext = isFinestLevel ? context : AVERAGE_PERSON;
-    const bendCount = ((levelIndex + 1) * segmentCount) / SEGMENTS_PER_BEND;
+    const rootContext = isFinestLevel ? context : { ...context, ...AVERAGE_PERSON };
+    const bendGain = BEND_GAIN_PER_LEVEL ** levelIndex;
+    const joinFraction = section.levels[levelIndex - 1]?.curl ? CURL_JOIN_FRACTION : 1;
     const roots = sampleRoots(
       level.guideCount,
-      isFinestLevel ? "even" : "random",
       (root) => getRootWeight(section, rootContext, root, random),
       random,
     );
@@ -101,10 +146,18 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
       const points = getSlot(2 * index + 1);
       tracePath(tracedPoints, root, deviation);
       points.set(tracedPoints);
-      if (parent) followParent(points, parent, level.attraction * (isStray ? STRAY_ATTRACTION : 1));
+      if (parent)
+        followParent(
+          points,
+          parent,
+          level.attraction * (isStray ? STRAY_ATTRACTION : 1),
+          joinFraction,
+        );
+      if (level.curl) applyCurl(points, level.curl, random);
+      const bendCount = bendGain * evaluateCurve(BEND_COUNT_CURVE, measureLengthMm(tracedPoints));
       applyFrizz(points, level.frizzMm * (isStray ? STRAY_FRIZZ : 1), bendCount, random);
       const logTone = (parent?.logTone ?? 0) + level.toneSigma * sampleNormal(random);
-      return { root, deviation, tracedPoints, points, logTone };
+      return { root, deviation, tracedPoints, points, lengthMm: measureLengthMm(points), logTone };
     });
     return parents;
   });

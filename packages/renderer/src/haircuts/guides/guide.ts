@@ -16,6 +16,7 @@ export interface Guide {
   readonly tracedPoints: Float32Array;
   /** The same after clumping and frizz. */
   readonly points: Float32Array;
+  readonly lengthMm: number;
   /** Logarithm of the reflectance, relative to the person's colour. */
   readonly logTone: number;
 }
@@ -23,6 +24,7 @@ export interface Guide {
 /** What the growth of the hair depends on besides the style. Directions are head-space unit vectors. */
 export interface GrowthContext {
   readonly hairline: Hairline;
+  readonly partingXMm: number;
   readonly gravity: Vector3;
   readonly cameraDirection: Vector3;
   /** Heights above those of the average face. A fringe follows the brows, and hanging hair the chin. */
@@ -44,13 +46,17 @@ export function findNearestGuide(guides: readonly Guide[], root: Vector3): Guide
   return nearest;
 }
 
-/** Writes to `distancesMm` the length of the polyline `points` up to each of its points. */
-export function measureDistances(points: Float32Array, distancesMm: number[]): void {
-  distancesMm[0] = 0;
-  for (let offset = 3; offset < points.length; offset += 3) {
-    const x = points[offset] - points[offset - 3];
-    const y = points[offset + 1] - points[offset - 2];
-    const z = points[offset + 2] - points[offset - 1];
-    distancesMm[offset / 3] = distancesMm[offset / 3 - 1] + Math.sqrt(x * x + y * y + z * z);
-  }
+/** Returns the length of the segment that ends at `offset` in the xyz triples `points`. */
+export function measureSegmentMm(points: Float32Array, offset: number): number {
+  const x = points[offset] - points[offset - 3];
+  const y = points[offset + 1] - points[offset - 2];
+  const z = points[offset + 2] - points[offset - 1];
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
+export function measureLengthMm(points: Float32Array): number {
+  let lengthMm = 0;
+  for (let offset = 3; offset < points.length; offset += 3)
+    lengthMm += measureSegmentMm(points, offset);
+  return lengthMm;
 }

@@ -10,7 +10,7 @@ import { setFromPolar } from "../scalp/hairline";
 
 const SCALP_RADIUS_MM = 95;
 /** Distance over which a strand rises from its root to the root lift. */
-const LIFT_DISTANCE_MM = 9;
+const LIFT_DISTANCE_MM = 12;
 /** Height of the hair that grows above the ears, relative to the hair from the parting. */
 const INNER_LAYER_HEIGHT = 0.15;
 /** Its own weight flattens the hair by this share where it bends over the side of the skull. */
@@ -28,15 +28,22 @@ const SAG_PROFILE: Curve = [
   [1, 0],
 ];
 /** Points lie closer together near the root, where the path bends most. */
-const SPACING_EXPONENT = 1.25;
+const SPACING_EXPONENT = 1.15;
 /** Hair starts to follow gravity instead of the head over this distance. */
 const GRAVITY_ONSET_MM = 110;
 /** A lock drifts sideways by this much per millimetre of fall and unit of deviation. */
-const DRIFT_SLOPE = 0.022;
+const DRIFT_SLOPE = 0.03;
 /** Neighbouring locks wave together; the phase wanders around the head and between locks. */
 const WAVE_NOISE_FREQUENCY = 1.1;
 const WAVE_NOISE_RAD = 1.8;
 const WAVE_SIGMA_RAD = 0.6;
+/** Share of the flare by the exit azimuth in degrees: the front locks stay beside the face. */
+const FLARE_WEIGHT_CURVE: Curve = [
+  [52, 0],
+  [85, 1],
+];
+/** The flare reaches three quarters of its width at this distance below the exit point. */
+const FLARE_DROP_MM = 130;
 
 interface Drape {
   readonly front: FallProfile;
@@ -49,6 +56,7 @@ interface Drape {
   readonly sagRad: number;
   readonly liftMm: number;
   readonly heightMm: number;
+  readonly flareMm: number;
   readonly wavePhaseRad: number;
 }
 
@@ -87,6 +95,7 @@ function planDrape(
     sagRad: layer * lerp(front.sagDeg, back.sagDeg, blend) * MathUtils.DEG2RAD,
     liftMm: fitHeightMm(shape.rootLiftMm, root, skullExcessMm) * heightScale,
     heightMm: lerp(front.volumeMm, back.volumeMm, blend) * heightScale,
+    flareMm: shape.flareMm * heightScale * evaluateCurve(FLARE_WEIGHT_CURVE, exitAzimuthDeg),
     wavePhaseRad: WAVE_NOISE_RAD * waveNoise + WAVE_SIGMA_RAD * deviation.length,
   };
 }
@@ -128,10 +137,18 @@ function displaceFallPoint(
     evaluateCurve(back.forwardMm, y),
     blend,
   );
+  const flareMm = drape.flareMm * Math.tanh(dropMm / FLARE_DROP_MM);
   const amplitudeMm = evaluateCurve(shape.waveAmplitudeMm, y);
   const phaseRad = drape.wavePhaseRad + (2 * Math.PI * dropMm) / shape.wavePeriodMm;
-  target.x += shape.side * (outwardMm + amplitudeMm * Math.sin(phaseRad));
+  target.x += shape.side * (outwardMm + flareMm + amplitudeMm * Math.sin(phaseRad));
   target.z += forwardMm + amplitudeMm * Math.cos(phaseRad);
+}
+
+/** Rounds the corners that the piecewise-linear profiles leave in the xyz triples `points`. */
+function smoothPolyline(points: Float32Array): void {
+  for (let offset = 3; offset < points.length - 3; offset++) {
+    points[offset] = (points[offset - 3] + 2 * points[offset] + points[offset + 3]) / 4;
+  }
 }
 
 export function createDrapeTracer(
@@ -159,5 +176,6 @@ export function createDrapeTracer(
       }
       point.toArray(points, index * 3);
     }
+    smoothPolyline(points);
   };
 }

@@ -7,7 +7,7 @@ import type { HairAnalysis } from "../../hair/analyze-hair";
 import { blurPlane } from "../../image/blur";
 import { samplePlane } from "../../image/plane";
 import { sampleNoise2D } from "../../math/noise";
-import { clamp, createRange, evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import { getSkullPoint } from "../../scene/skull";
 import type { Viewport } from "../../scene/viewport";
 
@@ -35,6 +35,23 @@ const AVERAGE_POLAR_DEG: Curve = [
   [122, 77],
   [128, 115],
   [180, 130],
+];
+/** Offsets from the average, by bearing, of the rounded hairline that replaces a hidden one. */
+const ROUNDED_OFFSET_DEG: Curve = [
+  [0, 1],
+  [14, 0],
+  [30, -3],
+  [46, -5.5],
+  [64, -2.5],
+  [80, 0],
+];
+/** The same for a bald head, on which a mature hairline with receded corners is the believable one. */
+const MATURE_OFFSET_DEG: Curve = [
+  [0, 2],
+  [20, 3.5],
+  [38, 6],
+  [60, 2],
+  [80, 1],
 ];
 const BEARINGS_DEG = createRange(-180, 180, 1);
 const SCALP_MM_PER_DEG = 1.55;
@@ -76,6 +93,11 @@ function createHairline(offsetsDeg: Float32Array): Hairline {
 }
 
 export const AVERAGE_HAIRLINE = createHairline(new Float32Array(BEARINGS_DEG.length));
+const MATURE_HAIRLINE = createHairline(
+  Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
+    evaluateCurve(MATURE_OFFSET_DEG, Math.abs(bearingDeg)),
+  ),
+);
 
 function measureOffsetDeg({ bust, hairMask }: OwnHair, bearingDeg: number): number {
   const averageDeg = evaluateCurve(AVERAGE_POLAR_DEG, Math.abs(bearingDeg));
@@ -90,12 +112,13 @@ function measureOffsetDeg({ bust, hairMask }: OwnHair, bearingDeg: number): numb
     return samplePlane(hairMask, point.x, point.y) > 0.5;
   });
   const offsetDeg = (firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG)) - MASK_LAG_DEG;
-  return offsetDeg * smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg);
+  const visibility = smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg);
+  return lerp(evaluateCurve(ROUNDED_OFFSET_DEG, Math.abs(bearingDeg)), offsetDeg, visibility);
 }
 
-/** Follows the person's own hairline where it is visible, and the average one elsewhere. */
+/** Follows the person's own hairline where it is visible, and a rounded one elsewhere. */
 export function fitHairline(analysis: OwnHair): Hairline {
-  if (analysis.isBald) return AVERAGE_HAIRLINE;
+  if (analysis.isBald) return MATURE_HAIRLINE;
   const offsetsDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
     Math.abs(bearingDeg) > MAX_FITTED_BEARING_DEG ? 0 : measureOffsetDeg(analysis, bearingDeg),
   );

@@ -51,7 +51,7 @@ export function copyHairlineStrip(
     coarse,
     (root, point, index) =>
       evaluateCurve(STRIP_OPACITY, getHairlineDistanceMm(hairline, root)) *
-      getPartingCover(root, style.partingXMm) *
+      getPartingCover(root, style.parting?.xMm) *
       smoothstep(MAX_OVERHANG_COVERAGE, 0, overhang[index]) *
       smoothstep(GRAZING_COSINES.min, GRAZING_COSINES.max, root.dot(cameraDirection)) *
       smoothstep(THICKNESS_RANGE.min, THICKNESS_RANGE.max, evaluateCurve(style.fade, point.y)),

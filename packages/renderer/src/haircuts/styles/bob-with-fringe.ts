@@ -4,13 +4,14 @@ import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
   side: 1,
-  rootLiftMm: 11,
+  rootLiftMm: 10,
+  flareMm: 6,
   waveAmplitudeMm: [
     [-60, 2.6],
     [45, 0],
   ],
   wavePeriodMm: 150,
-  tipSigmaMm: 2.8,
+  tipSigmaMm: 4.5,
   turnSigmaDeg: 3,
   profiles: [
     {
@@ -37,7 +38,7 @@ const RIGHT_SHAPE: DrapedShape = {
       rootAngleDeg: 72,
       exitAzimuthDeg: 66,
       sagDeg: 5,
-      volumeMm: 15,
+      volumeMm: 18,
       tipYMm: -98,
       outwardMm: [
         [-102, -19],
@@ -57,7 +58,7 @@ const RIGHT_SHAPE: DrapedShape = {
       rootAngleDeg: 100,
       exitAzimuthDeg: 92,
       sagDeg: 3,
-      volumeMm: 15,
+      volumeMm: 19,
       tipYMm: -94,
       outwardMm: [
         [-100, -22],
@@ -95,26 +96,17 @@ const RIGHT_SHAPE: DrapedShape = {
 const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
 
 const RIGHT_SIDE: Section = {
-  bounds: [
-    { normal: [1, 0, 0], offsetMm: 0 },
-    { normal: [1, 0, -1], offsetMm: -12 },
-  ],
-  segmentCount: 21,
+  bounds: [{ normal: [1, 0, -1], offsetMm: -12 }],
+  partingSide: 1,
+  segmentCount: 23,
   vellusLengthMm: 10,
   flyaways: { count: 500, lengthMm: 20 },
   levels: [
-    { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.1 },
-    { guideCount: 130, attraction: 0.3, variation: 0.6, frizzMm: 2, toneSigma: 0.15 },
-    { guideCount: 720, attraction: 0.65, variation: 0.28, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.14 },
+    { guideCount: 90, attraction: 0.3, variation: 0.55, frizzMm: 2, toneSigma: 0.12 },
+    { guideCount: 350, attraction: 0.55, variation: 0.28, frizzMm: 1, toneSigma: 0.05 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.29,
-    rootSpreadMm: 1.8,
-    tipSpreadMm: 1,
-    frizzMm: 0.8,
-    thinning: 0.12,
-  },
+  card: { widthMm: 6, hairCount: 10, opacity: 0.3, rootSpreadMm: 6, thinning: 0.14, driftMm: 0.9 },
   tone: [
     [0, 0.7],
     [50, 1],
@@ -125,10 +117,8 @@ const RIGHT_SIDE: Section = {
 
 const LEFT_SIDE: Section = {
   ...RIGHT_SIDE,
-  bounds: [
-    { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [-1, 0, -1], offsetMm: -12 },
-  ],
+  bounds: [{ normal: [-1, 0, -1], offsetMm: -12 }],
+  partingSide: -1,
   shape: LEFT_SHAPE,
 };
 
@@ -144,17 +134,10 @@ const FRINGE: Section = {
   flyaways: { count: 120, lengthMm: 16 },
   levels: [
     { guideCount: 18, attraction: 0, variation: 0.7, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 70, attraction: 0.3, variation: 0.7, frizzMm: 1, toneSigma: 0.15 },
-    { guideCount: 850, attraction: 0.7, variation: 0.35, frizzMm: 0.4, toneSigma: 0.12 },
+    { guideCount: 70, attraction: 0.3, variation: 0.7, frizzMm: 1, toneSigma: 0.12 },
+    { guideCount: 380, attraction: 0.7, variation: 0.35, frizzMm: 0.4, toneSigma: 0.07 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.32,
-    rootSpreadMm: 1.2,
-    tipSpreadMm: 0.6,
-    frizzMm: 0.3,
-    thinning: 0.22,
-  },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.34, rootSpreadMm: 6, thinning: 0.25, driftMm: 0.5 },
   tone: [
     [0, 0.7],
     [50, 0.9],

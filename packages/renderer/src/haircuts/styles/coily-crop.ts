@@ -9,16 +9,17 @@ export const COILY_SIDES: Section = {
   segmentCount: 1,
   vellusLengthMm: 3,
   levels: [
-    { guideCount: 200, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
-    { guideCount: 3000, attraction: 0, variation: 0.7, frizzMm: 0, toneSigma: 0.25 },
+    { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 1800, attraction: 0, variation: 0.7, frizzMm: 0, toneSigma: 0.2 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.22,
-    rootSpreadMm: 1.2,
-    tipSpreadMm: 0.6,
-    frizzMm: 0.6,
-    thinning: 0.6,
+  card: {
+    widthMm: 4,
+    hairCount: 7,
+    opacity: 0.32,
+    rootSpreadMm: 2,
+    thinning: 0.5,
+    driftMm: 0.5,
+    coilRadiusMm: 0.6,
   },
   tone: [
     [0, 0.75],
@@ -67,21 +68,21 @@ export const COILY_SIDES: Section = {
 
 export const COILY_TOP: Section = {
   bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
-  segmentCount: 2,
+  segmentCount: 3,
   vellusLengthMm: 4,
-  coils: { countPerGuide: 6, radiusMm: 1.3, periodMm: 2.4, spreadMm: 0.9, widthMm: 0.15 },
   flyaways: { count: 200, lengthMm: 6 },
   levels: [
-    { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.14 },
-    { guideCount: 2200, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.12 },
+    { guideCount: 1200, attraction: 0.45, variation: 0.3, frizzMm: 1.5, toneSigma: 0.08 },
   ],
-  bundle: {
-    strandCount: 2,
-    widthMm: 0.14,
-    rootSpreadMm: 1.2,
-    tipSpreadMm: 1,
-    frizzMm: 1.4,
-    thinning: 0.6,
+  card: {
+    widthMm: 6,
+    hairCount: 6,
+    opacity: 0.3,
+    rootSpreadMm: 4,
+    thinning: 0.3,
+    driftMm: 0.8,
+    coilRadiusMm: 0.9,
   },
   tone: [
     [0, 0.6],

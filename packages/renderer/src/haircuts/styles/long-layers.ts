@@ -1,14 +1,11 @@
 import type { DrapedShape, HaircutStyle, Section } from "../haircut-style";
 import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 
-const PARTING_X_MM = -17;
-/** The main locks begin this far from the parting, and leave its edges to the fine roots. */
-const PARTING_GAP_MM = 3;
-
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
   side: 1,
-  rootLiftMm: 9,
+  rootLiftMm: 10,
+  flareMm: 15,
   waveAmplitudeMm: [
     [-160, 12],
     [-60, 7.5],
@@ -44,7 +41,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 59,
       sagDeg: 14,
       volumeMm: 17,
-      tipYMm: -200,
+      tipYMm: -225,
       outwardMm: [
         [-220, -22],
         [-150, -19],
@@ -64,7 +61,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 86,
       sagDeg: 6,
       volumeMm: 18,
-      tipYMm: -220,
+      tipYMm: -255,
       outwardMm: [
         [-220, -12],
         [-150, 0],
@@ -116,23 +113,17 @@ const RIGHT_SHAPE: DrapedShape = {
 const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
 
 const RIGHT_SIDE: Section = {
-  bounds: [{ normal: [1, 0, 0], offsetMm: PARTING_X_MM + PARTING_GAP_MM }],
-  segmentCount: 28,
+  bounds: [],
+  partingSide: 1,
+  segmentCount: 32,
   vellusLengthMm: 12,
   flyaways: { count: 700, lengthMm: 24 },
   levels: [
-    { guideCount: 30, attraction: 0, variation: 0.9, frizzMm: 3.5, toneSigma: 0.12 },
-    { guideCount: 140, attraction: 0.5, variation: 0.55, frizzMm: 1.8, toneSigma: 0.16 },
-    { guideCount: 740, attraction: 0.78, variation: 0.22, frizzMm: 0.7, toneSigma: 0.08 },
+    { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 5, toneSigma: 0.16 },
+    { guideCount: 90, attraction: 0.4, variation: 0.45, frizzMm: 2.4, toneSigma: 0.12 },
+    { guideCount: 380, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.29,
-    rootSpreadMm: 1.9,
-    tipSpreadMm: 0.9,
-    frizzMm: 0.8,
-    thinning: 0.3,
-  },
+  card: { widthMm: 6.5, hairCount: 11, opacity: 0.3, rootSpreadMm: 5, thinning: 0.3, driftMm: 1 },
   tone: [
     [0, 0.6],
     [60, 0.95],
@@ -143,80 +134,8 @@ const RIGHT_SIDE: Section = {
 
 const LEFT_SIDE: Section = {
   ...RIGHT_SIDE,
-  bounds: [{ normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + PARTING_GAP_MM }],
+  partingSide: -1,
   shape: LEFT_SHAPE,
-};
-
-/** Fine hair that lies on the scalp beside the parting. */
-const RIGHT_ROOTS: Section = {
-  bounds: [
-    { normal: [1, 0, 0], offsetMm: PARTING_X_MM + 1 },
-    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM - 12 },
-    { normal: [0, 1, 0], offsetMm: 40 },
-  ],
-  segmentCount: 5,
-  vellusLengthMm: 0,
-  flyaways: { count: 60, lengthMm: 12 },
-  levels: [{ guideCount: 260, attraction: 0, variation: 1, frizzMm: 1, toneSigma: 0.15 }],
-  bundle: {
-    strandCount: 4,
-    widthMm: 0.09,
-    rootSpreadMm: 0.9,
-    tipSpreadMm: 2,
-    frizzMm: 1,
-    thinning: 0.4,
-  },
-  tone: [
-    [0, 0.6],
-    [35, 0.9],
-  ],
-  shape: {
-    kind: "combed",
-    isMirrored: false,
-    turnSigmaDeg: 10,
-    reachSigma: 0.2,
-    heightSigma: 0.25,
-    points: [
-      {
-        azimuthDeg: 0,
-        elevationDeg: 60,
-        reachMm: 34,
-        archHeightMm: 7,
-        tipHeightMm: 6,
-        rootLean: 0.6,
-        rootDirection: [1, 0, -0.15],
-        tipDirection: [1, 0, -0.15],
-      },
-    ],
-  },
-};
-
-const LEFT_ROOTS: Section = {
-  ...RIGHT_ROOTS,
-  bounds: [
-    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + 1 },
-    { normal: [1, 0, 0], offsetMm: PARTING_X_MM - 12 },
-    { normal: [0, 1, 0], offsetMm: 40 },
-  ],
-  shape: {
-    kind: "combed",
-    isMirrored: false,
-    turnSigmaDeg: 10,
-    reachSigma: 0.2,
-    heightSigma: 0.25,
-    points: [
-      {
-        azimuthDeg: 0,
-        elevationDeg: 60,
-        reachMm: 34,
-        archHeightMm: 7,
-        tipHeightMm: 6,
-        rootLean: 0.6,
-        rootDirection: [-1, 0, -0.15],
-        tipDirection: [-1, 0, -0.15],
-      },
-    ],
-  },
 };
 
 /** Loose waves past the collarbone from an off-centre parting; the shortest layer frames the jaw. */
@@ -226,8 +145,6 @@ export const LONG_LAYERS: HaircutStyle = {
     RIGHT_SIDE,
     { ...LEFT_NAPE, shape: LEFT_SHAPE },
     { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
-    LEFT_ROOTS,
-    RIGHT_ROOTS,
   ],
   seed: 1,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
@@ -236,7 +153,7 @@ export const LONG_LAYERS: HaircutStyle = {
     [100, 1],
   ],
   scalpOpacity: 0.9,
-  partingXMm: PARTING_X_MM,
+  parting: { xMm: -17, minOffsetMm: 0, maxOffsetMm: 32 },
   keepsOwnHairline: true,
   hasBacking: true,
   gloss: 1.3,

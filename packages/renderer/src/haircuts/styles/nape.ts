@@ -10,17 +10,10 @@ export const RIGHT_NAPE: Omit<Section, "shape"> = {
   segmentCount: 14,
   vellusLengthMm: 0,
   levels: [
-    { guideCount: 40, attraction: 0, variation: 0.5, frizzMm: 3, toneSigma: 0.3 },
-    { guideCount: 300, attraction: 0.15, variation: 0.5, frizzMm: 1.5, toneSigma: 0.3 },
+    { guideCount: 20, attraction: 0, variation: 0.5, frizzMm: 3, toneSigma: 0.2 },
+    { guideCount: 70, attraction: 0.15, variation: 0.5, frizzMm: 1.5, toneSigma: 0.2 },
   ],
-  bundle: {
-    strandCount: 2,
-    widthMm: 0.7,
-    rootSpreadMm: 2,
-    tipSpreadMm: 2,
-    frizzMm: 1,
-    thinning: 0.1,
-  },
+  card: { widthMm: 10, hairCount: 20, opacity: 0.7, rootSpreadMm: 4, thinning: 0.12, driftMm: 1 },
   tone: [
     [0, 0.7],
     [200, 1.1],

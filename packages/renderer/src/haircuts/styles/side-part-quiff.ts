@@ -1,31 +1,21 @@
 import type { HaircutStyle, Section } from "../haircut-style";
+import { COILY_QUIFF_SECTIONS } from "./coily-quiff";
 
-const PARTING_X_MM = -46;
-const PARTING_GAP_MM = 1.2;
 /** Height above the skull's centre at which the long top begins. */
 const RIDGE_HEIGHT_MM = 47;
 
 const TOP: Section = {
-  bounds: [
-    { normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM },
-    { normal: [1, 0, 0], offsetMm: PARTING_X_MM + PARTING_GAP_MM },
-  ],
+  bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
+  partingSide: 1,
   segmentCount: 11,
   vellusLengthMm: 10,
   flyaways: { count: 500, lengthMm: 13 },
   levels: [
-    { guideCount: 45, attraction: 0, variation: 0.7, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 260, attraction: 0.35, variation: 0.6, frizzMm: 1.8, toneSigma: 0.15 },
-    { guideCount: 1700, attraction: 0.6, variation: 0.3, frizzMm: 1, toneSigma: 0.12 },
+    { guideCount: 40, attraction: 0, variation: 0.75, frizzMm: 2.5, toneSigma: 0.12 },
+    { guideCount: 180, attraction: 0.25, variation: 0.45, frizzMm: 1.4, toneSigma: 0.1 },
+    { guideCount: 850, attraction: 0.35, variation: 0.3, frizzMm: 1, toneSigma: 0.05 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.24,
-    rootSpreadMm: 1.3,
-    tipSpreadMm: 0.7,
-    frizzMm: 0.9,
-    thinning: 0.45,
-  },
+  card: { widthMm: 6, hairCount: 10, opacity: 0.24, rootSpreadMm: 9, thinning: 0.5, driftMm: 1.2 },
   tone: [
     [0, 0.7],
     [50, 1.2],
@@ -113,25 +103,16 @@ const TOP: Section = {
 
 /** Combed down and back from the parting. */
 const PARTED_SIDE: Section = {
-  bounds: [
-    { normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM },
-    { normal: [-1, 0, 0], offsetMm: -PARTING_X_MM + PARTING_GAP_MM },
-  ],
+  bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
+  partingSide: -1,
   segmentCount: 6,
   vellusLengthMm: 7,
   flyaways: { count: 60, lengthMm: 9 },
   levels: [
-    { guideCount: 70, attraction: 0, variation: 0.8, frizzMm: 0.8, toneSigma: 0.14 },
-    { guideCount: 650, attraction: 0.4, variation: 0.4, frizzMm: 0.5, toneSigma: 0.14 },
+    { guideCount: 50, attraction: 0, variation: 0.8, frizzMm: 0.8, toneSigma: 0.1 },
+    { guideCount: 300, attraction: 0.3, variation: 0.4, frizzMm: 0.5, toneSigma: 0.1 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.2,
-    rootSpreadMm: 1,
-    tipSpreadMm: 0.8,
-    frizzMm: 0.5,
-    thinning: 0.4,
-  },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.6 },
   tone: [
     [0, 0.75],
     [30, 1.1],
@@ -173,17 +154,10 @@ const SIDES: Section = {
   vellusLengthMm: 6,
   flyaways: { count: 150, lengthMm: 5 },
   levels: [
-    { guideCount: 200, attraction: 0, variation: 0.7, frizzMm: 0.3, toneSigma: 0.14 },
-    { guideCount: 1800, attraction: 0.3, variation: 0.6, frizzMm: 0.3, toneSigma: 0.22 },
+    { guideCount: 150, attraction: 0, variation: 0.7, frizzMm: 0.3, toneSigma: 0.1 },
+    { guideCount: 1100, attraction: 0.2, variation: 0.6, frizzMm: 0.3, toneSigma: 0.12 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.21,
-    rootSpreadMm: 1.4,
-    tipSpreadMm: 1,
-    frizzMm: 0.8,
-    thinning: 0.5,
-  },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.5, driftMm: 0.8 },
   tone: [
     [0, 0.75],
     [20, 1.1],
@@ -240,8 +214,9 @@ export const SIDE_PART_QUIFF: HaircutStyle = {
     [80, 1],
   ],
   scalpOpacity: 0.8,
-  partingXMm: PARTING_X_MM,
+  parting: { xMm: -49, minOffsetMm: 45, maxOffsetMm: 52 },
   keepsOwnHairline: true,
-  gloss: 1.3,
+  coilyVariant: { sections: COILY_QUIFF_SECTIONS, gloss: 0.45, hairlineSoftness: 0.75 },
+  gloss: 1,
   contactShadowStrength: 0.14,
 };

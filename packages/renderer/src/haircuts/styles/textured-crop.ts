@@ -11,17 +11,10 @@ const TOP: Section = {
   flyaways: { count: 500, lengthMm: 11 },
   levels: [
     { guideCount: 45, attraction: 0, variation: 0.65, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 260, attraction: 0.35, variation: 0.6, frizzMm: 2, toneSigma: 0.13 },
-    { guideCount: 1900, attraction: 0.66, variation: 0.36, frizzMm: 0.9, toneSigma: 0.12 },
+    { guideCount: 240, attraction: 0.3, variation: 0.55, frizzMm: 1.6, toneSigma: 0.12 },
+    { guideCount: 1100, attraction: 0.55, variation: 0.36, frizzMm: 0.7, toneSigma: 0.08 },
   ],
-  bundle: {
-    strandCount: 3,
-    widthMm: 0.24,
-    rootSpreadMm: 1.2,
-    tipSpreadMm: 0.7,
-    frizzMm: 0.6,
-    thinning: 0.4,
-  },
+  card: { widthMm: 4.5, hairCount: 8, opacity: 0.26, rootSpreadMm: 6, thinning: 0.5, driftMm: 0.9 },
   tone: [
     [0, 0.7],
     [40, 1.15],
@@ -137,17 +130,10 @@ const SIDES: Section = {
   segmentCount: 2,
   vellusLengthMm: 4,
   levels: [
-    { guideCount: 200, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
-    { guideCount: 2800, attraction: 0.1, variation: 0.7, frizzMm: 0.2, toneSigma: 0.25 },
+    { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 1400, attraction: 0.1, variation: 0.7, frizzMm: 0.2, toneSigma: 0.15 },
   ],
-  bundle: {
-    strandCount: 2,
-    widthMm: 0.21,
-    rootSpreadMm: 1.2,
-    tipSpreadMm: 1.2,
-    frizzMm: 0.7,
-    thinning: 0.5,
-  },
+  card: { widthMm: 3.5, hairCount: 8, opacity: 0.28, rootSpreadMm: 3, thinning: 0.5, driftMm: 0.8 },
   tone: [
     [0, 0.75],
     [15, 0.95],

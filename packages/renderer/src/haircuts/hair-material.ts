@@ -1,0 +1,55 @@
+/** The colours of the new hair: the person's pigment, and the same hair greyed or bleached by the sun. */
+import type { HairColor } from "../hair/hair-color";
+import { createRgb, encodeSrgb, getLuminance, lerpRgb, type Rgb } from "../image/color";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import type { Lighting } from "../scene/lighting";
+import type { HairMaterial } from "../strands/colorize-strands";
+
+/** Multiplier of the pigment's chroma, by its chroma per luminance. */
+const SATURATION_CURVE: Curve = [
+  [0.3, 1.1],
+  [0.7, 0.95],
+];
+/** Multipliers of the pigment at the roots and in fully bleached ends, which are also warmer. */
+const ROOT_GAINS: Rgb = [0.83, 0.81, 0.83];
+const BLEACHED_GAINS: Rgb = [1.33, 1.32, 1.28];
+/** By the pigment's luminance relative to white: black hair hardly bleaches. */
+const BLEACH_WEIGHT_CURVE: Curve = [
+  [0.1, 0.3],
+  [0.25, 1],
+];
+/** From this grey fraction on, the lighter hairs are grey instead of bleached. */
+const FULL_GREY_FRACTION = 0.15;
+
+/** Compensates for the rendered sheen, which dulls a muted colour and intensifies a vivid one. */
+function correctSaturation(pigment: Rgb): Rgb {
+  const luminance = getLuminance(pigment);
+  const chroma = Math.max(...pigment) - Math.min(...pigment);
+  const saturation = evaluateCurve(SATURATION_CURVE, chroma / (luminance + Number.EPSILON));
+  return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
+}
+
+/** Returns 1 if the material's `greyColor` is that of bleached hair, and 0 if it is that of grey hair. */
+export function getBleachShare({ greyFraction }: HairColor): number {
+  return smoothstep(FULL_GREY_FRACTION, 0, greyFraction);
+}
+
+export function createHairMaterial(
+  hairColor: HairColor,
+  { whiteLevel }: Lighting,
+): Omit<HairMaterial, "gloss"> {
+  const pigment = correctSaturation(hairColor.pigment);
+  const bleachShare = getBleachShare(hairColor);
+  const weight = evaluateCurve(
+    BLEACH_WEIGHT_CURVE,
+    getLuminance(pigment) / encodeSrgb(getLuminance(whiteLevel)),
+  );
+  const [root, bleached] = [ROOT_GAINS, BLEACHED_GAINS].map((gains) =>
+    createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
+  );
+  return {
+    pigmentColor: lerpRgb(pigment, root, bleachShare),
+    greyColor: lerpRgb(hairColor.grey, bleached, bleachShare),
+    litColor: hairColor.highlight,
+  };
+}

@@ -1,0 +1,133 @@
+/** Adapts a haircut, which is described for straight hair, to wavy, curly or coily hair. */
+import type { Curve } from "../../math/scalar";
+import type { CombedShape, Curl, DrapedShape, HaircutStyle, Section } from "../haircut-style";
+
+interface HairTexture {
+  readonly minCurliness: number;
+  /** Waves move the coarsest locks (0); curls wind each of the next level's locks (1) by itself. */
+  readonly curlLevelIndex: number;
+  readonly curls: Readonly<Record<Section["shape"]["kind"], Curl>>;
+  /** Curls hold the hairs of a lock together at least this much. */
+  readonly minAttraction: number;
+  /** Multipliers of the section's or the style's own values. */
+  readonly segmentGain: number;
+  readonly guideGain: number;
+  readonly volumeGain: number;
+  readonly glossGain: number;
+  /** Distance by which hanging hair stands further out at the jaw. */
+  readonly flareMm: number;
+  /** Distance by which a fringe springs up. */
+  readonly shrinkageMm: number;
+  readonly card?: Partial<Section["card"]>;
+}
+
+const WAVY: HairTexture = {
+  minCurliness: 0.24,
+  curlLevelIndex: 0,
+  curls: { draped: { radiusMm: 5.5, periodMm: 105 }, combed: { radiusMm: 3, periodMm: 75 } },
+  minAttraction: 0.4,
+  segmentGain: 1.3,
+  guideGain: 0.85,
+  volumeGain: 1.08,
+  glossGain: 0.9,
+  flareMm: 2,
+  shrinkageMm: 2,
+};
+
+const CURLY: HairTexture = {
+  minCurliness: 0.42,
+  curlLevelIndex: 1,
+  curls: { draped: { radiusMm: 6.5, periodMm: 42 }, combed: { radiusMm: 4.5, periodMm: 30 } },
+  minAttraction: 0.8,
+  segmentGain: 3,
+  guideGain: 0.55,
+  volumeGain: 1.4,
+  glossGain: 0.55,
+  flareMm: 3,
+  shrinkageMm: 7,
+  card: { widthMm: 6.5, opacity: 0.3, driftMm: 1.6 },
+};
+
+const COILY: HairTexture = {
+  minCurliness: 0.8,
+  curlLevelIndex: 1,
+  curls: { draped: { radiusMm: 3, periodMm: 21 }, combed: { radiusMm: 2.6, periodMm: 17 } },
+  minAttraction: 0.7,
+  segmentGain: 2.2,
+  guideGain: 0.65,
+  volumeGain: 1.9,
+  glossGain: 0.45,
+  flareMm: 4,
+  shrinkageMm: 10,
+  card: { widthMm: 8, hairCount: 7, opacity: 0.42, coilRadiusMm: 1.3 },
+};
+
+const TEXTURES = [WAVY, CURLY, COILY];
+/** Hair in a section with fewer segments is too short to curl. */
+const MIN_CURLED_SEGMENT_COUNT = 6;
+/** Share of `volumeGain` that applies to combed hair, which already stands off the scalp. */
+const COMBED_VOLUME_EXPONENT = 0.3;
+
+function offsetCurve(curve: Curve, offset: number): Curve {
+  return curve.map(([x, y]) => [x, y + offset]);
+}
+
+function inflateDrape(shape: DrapedShape, { volumeGain, flareMm }: HairTexture): DrapedShape {
+  return {
+    ...shape,
+    rootLiftMm: shape.rootLiftMm * volumeGain,
+    tipSigmaMm: shape.tipSigmaMm * Math.sqrt(volumeGain),
+    flareMm: shape.flareMm + flareMm,
+    profiles: shape.profiles.map((profile) => ({
+      ...profile,
+      volumeMm: profile.volumeMm * volumeGain,
+    })),
+  };
+}
+
+function inflateComb(shape: CombedShape, { volumeGain, shrinkageMm }: HairTexture): CombedShape {
+  const gain = volumeGain ** COMBED_VOLUME_EXPONENT;
+  return {
+    ...shape,
+    cutYMm: shape.cutYMm && offsetCurve(shape.cutYMm, shrinkageMm),
+    points: shape.points.map((point) => ({
+      ...point,
+      archHeightMm: point.archHeightMm * gain,
+      tipHeightMm: point.tipHeightMm * gain,
+    })),
+  };
+}
+
+function curlSection(section: Section, texture: HairTexture): Section {
+  const { shape, levels, segmentCount, card } = section;
+  if (segmentCount < MIN_CURLED_SEGMENT_COUNT || card.coilRadiusMm) return section;
+  return {
+    ...section,
+    shape: shape.kind === "draped" ? inflateDrape(shape, texture) : inflateComb(shape, texture),
+    segmentCount: Math.round(segmentCount * texture.segmentGain),
+    card: { ...card, ...texture.card },
+    levels: levels.map((level, index) => ({
+      ...level,
+      guideCount: Math.round(
+        level.guideCount * (index === levels.length - 1 ? texture.guideGain : 1),
+      ),
+      attraction:
+        index > texture.curlLevelIndex
+          ? Math.max(level.attraction, texture.minAttraction)
+          : level.attraction,
+      curl: index === texture.curlLevelIndex ? texture.curls[shape.kind] : undefined,
+    })),
+  };
+}
+
+/** Returns `style` in hair of `curliness`, from 0 for straight to 1 for coily. */
+export function applyHairTexture(style: HaircutStyle, curliness: number): HaircutStyle {
+  const texture = TEXTURES.findLast(({ minCurliness }) => curliness >= minCurliness);
+  if (!texture) return style;
+  if (texture === COILY && style.coilyVariant) return { ...style, ...style.coilyVariant };
+  return {
+    ...style,
+    gloss: style.gloss * texture.glossGain,
+    sections: style.sections.map((section) => curlSection(section, texture)),
+  };
+}

@@ -1,0 +1,160 @@
+/**
+ * Procedural textures for hair cards. Each texture holds the single hairs of one thin lock, splatted
+ * with a tent filter as wide as a pixel of the picture, so that a card needs one lookup per pixel.
+ */
+import { sampleNormal, type Random } from "../math/random";
+import { lerp, smoothstep } from "../math/scalar";
+import { sampleWave } from "./wave-noise";
+
+export const ATLAS_COLUMN_COUNT = 40;
+/** `density` has a mean of 1 across a row that holds every hair, and `reflectance` is around 1. */
+export const TEXEL_LAYOUT = { density: 0, reflectance: 1, stride: 2 } as const;
+
+/** The hairs of one card. */
+export interface CardPattern {
+  readonly widthMm: number;
+  readonly hairCount: number;
+  /** The hairs begin within this distance of the card's root. */
+  readonly rootSpreadMm: number;
+  /** Largest share of the card's length by which a hair is shorter. */
+  readonly thinning: number;
+  /** Amplitude of each hair's slow sideways drift. */
+  readonly driftMm: number;
+  /** Radius of each hair's helix; straight hair has none. */
+  readonly coilRadiusMm?: number;
+}
+
+export interface TextureRequest {
+  readonly pattern: CardPattern;
+  readonly lengthMm: number;
+  /** Standard deviation of the logarithm of a hair's reflectance. */
+  readonly toneSigma: number;
+}
+
+/** Consecutive rows of the atlas, from the root to the tip. */
+export interface CardTexture extends TextureRequest {
+  readonly firstRow: number;
+  readonly rowCount: number;
+}
+
+const STRAIGHT_ROWS_PER_PX = 0.5;
+const COILED_ROWS_PER_PX = 1.5;
+const MIN_ROW_COUNT = 8;
+/** Share of the card's width over which the hairs are distributed, most densely in the middle. */
+const HAIR_SPREAD = 0.9;
+const DRIFT_PERIOD_MM = 45;
+const COIL_PERIOD_RADII = 3.4;
+/** A helix seen obliquely also swings along its axis, by this share of its radius. */
+const COIL_OBLIQUITY = 0.7;
+const COIL_PHASE_NOISE_RAD = 2.5;
+/** A hair twists, so its reflectance varies along it. */
+const GLINT_PERIOD_MM = 9;
+const GLINT_AMPLITUDE = 0.4;
+/** Above 1, most hairs end near the tip. */
+const THINNING_EXPONENT = 1.4;
+const TAPER_LENGTH_MM = 6;
+/** Straight hairs gather toward the tip of their lock: by this share, over this length. */
+const TIP_CONVERGENCE = 0.45;
+const CONVERGENCE_LENGTH_MM = 35;
+
+const ROW_STRIDE = ATLAS_COLUMN_COUNT * TEXEL_LAYOUT.stride;
+
+/** One texture while it is drawn. Its reflectance is premultiplied by its density. */
+interface Canvas {
+  readonly texels: Float32Array;
+  readonly rowCount: number;
+  readonly columnRadius: number;
+  readonly rowRadius: number;
+}
+
+function splatSample(
+  { texels, rowCount, columnRadius, rowRadius }: Canvas,
+  x: number,
+  y: number,
+  weight: number,
+  reflectance: number,
+): void {
+  const firstColumn = Math.max(0, Math.ceil(x - columnRadius));
+  const endColumn = Math.min(ATLAS_COLUMN_COUNT, x + columnRadius);
+  const endRow = Math.min(rowCount, y + rowRadius);
+  for (let row = Math.max(0, Math.floor(y - rowRadius + 1)); row < endRow; row++) {
+    const rowWeight = (weight * (1 - Math.abs(row - y) / rowRadius)) / (rowRadius * columnRadius);
+    for (let column = firstColumn; column < endColumn; column++) {
+      const density = rowWeight * (1 - Math.abs(column - x) / columnRadius);
+      const offset = row * ROW_STRIDE + column * TEXEL_LAYOUT.stride;
+      texels[offset + TEXEL_LAYOUT.density] += density;
+      texels[offset + TEXEL_LAYOUT.reflectance] += density * reflectance;
+    }
+  }
+}
+
+function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
+  const { pattern, lengthMm, rowCount } = texture;
+  const rowsPerMm = rowCount / lengthMm;
+  const columnsPerMm = ATLAS_COLUMN_COUNT / pattern.widthMm;
+  const radiusMm = (pattern.coilRadiusMm ?? 0) * lerp(0.6, 1.3, random());
+  const centerMm = (HAIR_SPREAD * (pattern.widthMm - 2 * radiusMm) * (random() + random() - 1)) / 2;
+  const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
+  const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
+  const tone = Math.exp(texture.toneSigma * sampleNormal(random));
+  const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
+  const convergenceStartMm = Math.max(0, lengthMm - CONVERGENCE_LENGTH_MM);
+  const rowStep = radiusMm > 0 ? 0.5 : 1;
+  for (let row = startRow; row < endRow; row += rowStep) {
+    const distanceMm = row / rowsPerMm;
+    let xMm = centerMm + pattern.driftMm * sampleWave(driftSeed, distanceMm / DRIFT_PERIOD_MM);
+    let y = row;
+    let glint = sampleWave(glintSeed, distanceMm / GLINT_PERIOD_MM);
+    if (radiusMm > 0) {
+      const turnCount = coilSeed + distanceMm / (COIL_PERIOD_RADII * radiusMm);
+      const phaseRad =
+        2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * sampleWave(coilSeed, turnCount / 3);
+      xMm += radiusMm * Math.sin(phaseRad);
+      y += COIL_OBLIQUITY * radiusMm * rowsPerMm * Math.cos(phaseRad);
+      glint += Math.cos(phaseRad);
+    } else {
+      xMm *=
+        1 -
+        TIP_CONVERGENCE *
+          smoothstep(convergenceStartMm, convergenceStartMm + CONVERGENCE_LENGTH_MM, distanceMm);
+    }
+    const taper = Math.min(1, (endRow - row) / (TAPER_LENGTH_MM * rowsPerMm));
+    const weight = (rowStep * taper * ATLAS_COLUMN_COUNT) / pattern.hairCount;
+    const x = (ATLAS_COLUMN_COUNT - 1) / 2 + xMm * columnsPerMm;
+    splatSample(canvas, x, y, weight, tone * (1 + GLINT_AMPLITUDE * glint));
+  }
+}
+
+export class CardAtlas {
+  /** `TEXEL_LAYOUT` values in rows of `ATLAS_COLUMN_COUNT` texels. */
+  texels = new Float32Array(0);
+  private rowCount = 0;
+
+  constructor(private readonly pixelsPerMm: number) {}
+
+  addTexture({ pattern, lengthMm, toneSigma }: TextureRequest, random: Random): CardTexture {
+    const rowsPerPx = pattern.coilRadiusMm ? COILED_ROWS_PER_PX : STRAIGHT_ROWS_PER_PX;
+    const rowCount = Math.max(MIN_ROW_COUNT, Math.ceil(lengthMm * this.pixelsPerMm * rowsPerPx));
+    const texture = { pattern, lengthMm, toneSigma, firstRow: this.rowCount, rowCount };
+    const texels = this.appendRows(rowCount);
+    const columnRadius = ATLAS_COLUMN_COUNT / (pattern.widthMm * this.pixelsPerMm);
+    const canvas = { texels, rowCount, columnRadius, rowRadius: Math.max(1, rowsPerPx) };
+    for (let index = 0; index < pattern.hairCount; index++) drawHair(canvas, texture, random);
+    for (let offset = 0; offset < texels.length; offset += TEXEL_LAYOUT.stride) {
+      texels[offset + TEXEL_LAYOUT.reflectance] /= texels[offset + TEXEL_LAYOUT.density] || 1;
+    }
+    return texture;
+  }
+
+  private appendRows(rowCount: number): Float32Array {
+    const start = this.rowCount * ROW_STRIDE;
+    const end = start + rowCount * ROW_STRIDE;
+    if (end > this.texels.length) {
+      const texels = new Float32Array(2 * end);
+      texels.set(this.texels);
+      this.texels = texels;
+    }
+    this.rowCount += rowCount;
+    return this.texels.subarray(start, end);
+  }
+}
