@@ -2,25 +2,28 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
-import type { Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { computePolygonInsetMm } from "../image/polygon-distance";
 import { lerp, smoothstep } from "../math/scalar";
-import { drawPolygon, fillPolygon } from "../raster/polygon";
+import { drawPolygon } from "../raster/polygon";
 import { FAR_DEPTH } from "../raster/triangles";
+import { transformHead } from "../scene/head";
 import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
+import { createViewport, getPhotoToGrid, type BoundsMm } from "../scene/viewport";
+import { fitBody, type Body } from "./body-outline";
+import { projectBodyPoints } from "./body-space";
 import { fitEar, type Ear } from "./ear-outline";
 import { detectLongHair } from "./long-hair";
 import { projectOutline, SIDES } from "./outline-fitting";
-import { fitShoulder, type Shoulder } from "./shoulder-outline";
 
 /** Arrays are `[left, right]`. Planes lie on the bust's grid; a mask's edge is its 0.5 contour. */
 export interface Anatomy {
   readonly ears: readonly Ear[];
   /** Whether hair hangs below the ear. If not, the photo stays untouched there. */
   readonly hasLongHair: readonly boolean[];
-  /** Empty unless a side has long hair. */
-  readonly shoulders: readonly Shoulder[];
+  /** Undefined unless a side has long hair. */
+  readonly body: Body | undefined;
   readonly headMask: Plane;
   readonly earMask: Plane;
   readonly bodyMask: Plane;
@@ -36,6 +39,8 @@ export const MIN_MASK_VALUE = 0.01;
 export const OPAQUE_MASK_VALUE = 0.99;
 /** Below this height the skull lies behind the face and the neck. */
 const MIN_SKULL_Y_MM = 10;
+const HEAD_BOUNDS_MM: BoundsMm = { x: [-95, 95], y: [-130, 145], z: [-60, 50] };
+const SUPERSAMPLING = 2;
 const LOBE_OVERLAP_MM = 2;
 /** Hair below this height joins a beard as its sideburn, and stays. */
 const SIDEBURN_Y_MM = 8;
@@ -47,24 +52,36 @@ const FITTED_JAW_Y_MM = [-90, -65] as const;
 const OUTLINE_BLEND_MM = [22, 10] as const;
 
 function createHeadMask({ bust }: HairAnalysis): Plane {
-  const face = renderFaceDepth(bust).data;
-  const skull = renderSkullDepth(bust).data;
-  const mask = generatePlane(bust, (index) =>
-    face[index] > FAR_DEPTH || (skull[index] > FAR_DEPTH && bust.y[index] > MIN_SKULL_Y_MM) ? 1 : 0,
-  );
+  // The bust's pixels serve as the photo of a supersampled viewport around the head.
+  const { region } = createViewport({ photo: bust, head: bust.head }, HEAD_BOUNDS_MM);
+  const grid = {
+    width: region.width * SUPERSAMPLING,
+    height: region.height * SUPERSAMPLING,
+    region,
+  };
+  const viewport = { head: transformHead(bust.head, getPhotoToGrid(grid)), ...grid };
+  const [face, skull] = [renderFaceDepth(viewport), renderSkullDepth(viewport)];
+  const mask = createPlane(bust);
+  for (let row = 0; row < grid.height; row++) {
+    const rowStart = (region.top + Math.floor(row / SUPERSAMPLING)) * bust.width + region.left;
+    for (let column = 0; column < grid.width; column++) {
+      const index = rowStart + Math.floor(column / SUPERSAMPLING);
+      const sample = row * grid.width + column;
+      const isSkull = skull.data[sample] > FAR_DEPTH && bust.y[index] > MIN_SKULL_Y_MM;
+      if (isSkull || face.data[sample] > FAR_DEPTH) mask.data[index] += 1 / SUPERSAMPLING ** 2;
+    }
+  }
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 
 function createBodyMask(
   analysis: HairAnalysis,
-  { ears, shoulders, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
+  { ears, body, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
-  const [left = [], right = []] = shoulders.map(({ outline, side }) =>
-    projectOutline(bust, outline, side),
-  );
-  const fitted =
-    shoulders.length > 0 ? fillPolygon(bust, [...left, ...right.reverse()]) : createPlane(bust);
+  const { pixelsPerMm } = bust.head;
+  const outline = projectBodyPoints(bust.head, body?.outline ?? []);
+  const insetMm = computePolygonInsetMm(bust, outline, pixelsPerMm, 0.5 / pixelsPerMm).data;
   const mask = generatePlane(bust, (index) => {
     if (bust.y[index] > ears[getSideIndex(bust, index)].bottomYMm + LOBE_OVERLAP_MM) return 0;
     const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
@@ -74,19 +91,17 @@ function createBodyMask(
       smoothstep(OUTLINE_BLEND_MM[0], OUTLINE_BLEND_MM[1], hairDistanceMm.data[index]),
       smoothstep(FITTED_JAW_Y_MM[0], FITTED_JAW_Y_MM[1], bust.y[index]),
     );
-    return lerp(observed, fitted.data[index], fittedWeight);
+    return lerp(observed, 0.5 + insetMm[index] * pixelsPerMm, fittedWeight);
   });
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 
-export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
+export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const { bust, hairMask, isBald } = analysis;
   const headMask = createHeadMask(analysis);
   const ears = SIDES.map((side) => fitEar(analysis, headMask, side));
   const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, headMask, ear));
-  const shoulders = hasLongHair.includes(true)
-    ? SIDES.map((side) => fitShoulder(analysis, skinColor, side))
-    : [];
+  const body = hasLongHair.includes(true) ? fitBody(analysis, headMask) : undefined;
   const removedHair = generatePlane(bust, (index) => {
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);
@@ -101,6 +116,6 @@ export function fitAnatomy(analysis: HairAnalysis, skinColor: Rgb): Anatomy {
   for (const { outline, side } of ears)
     drawPolygon(earPolygons, projectOutline(bust, outline, side));
   const earMask = blurPlane(earPolygons, MASK_SIGMA_PX);
-  const parts = { ears, hasLongHair, shoulders, headMask, earMask, hairDistanceMm };
+  const parts = { ears, hasLongHair, body, headMask, earMask, hairDistanceMm };
   return { bodyMask: createBodyMask(analysis, parts), ...parts };
 }

@@ -5,7 +5,7 @@ import type { Plane } from "../image/plane";
 import { createRange } from "../math/scalar";
 import type { Ear } from "./ear-outline";
 import type { Side } from "./outline-fitting";
-import { measureJawHalfWidthMm } from "./shoulder-outline";
+import { measureJawHalfWidthMm } from "./body-outline";
 
 const HANGING_STEP_MM = 1.5;
 const HANGING_COLUMNS_MM = createRange(46, 150, HANGING_STEP_MM);

@@ -5,15 +5,19 @@ import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/pl
 import type { Region } from "../image/resample";
 import { interpolateRow, mapColumns, type Matte } from "../inpainting/fill";
 import { lerp, smoothstep } from "../math/scalar";
+import type { Scene } from "../scene/scene";
 import { MASK_SIGMA_PX } from "./anatomy";
 import type { Subject } from "./subject";
 
 interface MatteSource extends Subject {
   readonly photo: Photo;
+  readonly blurSigmaPx: number;
   readonly silhouette: Plane;
 }
 
-const EDGE_HALF_WIDTH_PX = 1.3;
+/** A smoothstep of this half width matches a Gaussian edge. */
+const EDGE_HALF_WIDTH_PER_SIGMA = 2;
+const MIN_EDGE_HALF_WIDTH_PX = 1.3;
 /** The colours of person and background are read this many mask pixels to each side. */
 const PROBE_OFFSET_PX = 3;
 /** If the outer probe finds more of the person than this, the edge is not an outline. */
@@ -29,6 +33,11 @@ const MIN_EDGE_VALUE = 0.06;
 const SKIN_PROBABILITY = { transparent: 0.4, opaque: 0.6 };
 /** Position of a pixel's colour on the line from the background (0) to the person (1). */
 const COLOR_POSITION = { transparent: 0.15, opaque: 0.85 };
+
+/** Returns half the width of an edge that is as sharp as those of the photo. */
+export function getEdgeHalfWidthPx({ blurSigmaPx }: Pick<Scene, "blurSigmaPx">): number {
+  return Math.max(MIN_EDGE_HALF_WIDTH_PX, EDGE_HALF_WIDTH_PER_SIGMA * blurSigmaPx);
+}
 
 /** Projects the photo's colour at (x, y) on the line from the background to the person. */
 function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: number): number {
@@ -80,7 +89,7 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
 export function computeMatte(source: MatteSource, region: Region): Matte {
   const { bust, silhouette } = source;
   const sigmaPx = (MASK_SIGMA_PX * bust.region.width) / bust.width;
-  const halfRange = EDGE_HALF_WIDTH_PX / (sigmaPx * Math.sqrt(2 * Math.PI));
+  const halfRange = getEdgeHalfWidthPx(source) / (sigmaPx * Math.sqrt(2 * Math.PI));
   const columns = mapColumns(bust, region);
   const values = new Float32Array(bust.width + 1);
   const alpha = createPlane(region);

@@ -1,62 +1,161 @@
-/** Skin for the neck and the chest: a membrane of albedo under modelled shading. */
-import { getSideIndex } from "../hair/bust";
-import { blurPlane } from "../image/blur";
-import type { Rgb } from "../image/color";
-import { mapChannels, type Image } from "../image/image";
+/**
+ * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
+ * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
+ */
+import { blurPlane, blurWeighted } from "../image/blur";
+import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import type { Layer } from "../image/compositor";
+import { getPixel, mapChannels, type Image } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
-import { smoothstep } from "../math/scalar";
-import type { Subject } from "./subject";
+import { sampleNoise2D } from "../math/noise";
+import { lerp, smoothstep } from "../math/scalar";
+import type { Scene } from "../scene/scene";
+import { computeNeckShadow } from "./neck-shading";
+import type { TorsoLayout } from "./torso-layout";
 
-const OCCLUSION_SIGMA_MM = 8;
-const RIM_DARKENING = 0.36;
-const JAW_DARKENING = 0.44;
-const JAW_SHADOW_DROP_MM = 13;
-/** Light that bounces between jaw and neck makes their shadows red. */
-const SHADOW_ABSORPTION: Rgb = [0.88, 1.04, 1.1];
-
-/** A hollow runs from behind the jaw down toward the breastbone, beside the neck's long muscle. */
-const HOLLOW = { darkening: 0.1, halfWidthMm: 24, topMm: 50, bottomMm: -55, inwardSlope: 0.25 };
-
-/** The rim of the body and the shadow of the jaw. */
-function computeOcclusion({ bust, bodyMask, headMask }: Subject): Plane {
-  const { pixelsPerMm } = bust.head;
-  const dropPx = Math.round(JAW_SHADOW_DROP_MM * pixelsPerMm);
-  const occlusion = generatePlane(bust, (index, column, row) => {
-    const jaw = headMask.data[Math.max(0, row - dropPx) * bust.width + column];
-    return Math.max(RIM_DARKENING * (1 - bodyMask.data[index]), JAW_DARKENING * jaw);
-  });
-  return blurPlane(occlusion, OCCLUSION_SIGMA_MM * pixelsPerMm);
+interface Skin extends Fill {
+  /** Gives the visible skin near hair the fill's tone, and keeps its detail. */
+  readonly relighting: Layer;
 }
 
-function sampleHollow({ bust, shoulders }: Subject, index: number): number {
-  const { neckXMm, shoulderYMm } = shoulders[getSideIndex(bust, index)];
-  const heightMm = bust.y[index] - shoulderYMm;
-  const centerXMm = neckXMm - HOLLOW.inwardSlope * (HOLLOW.topMm - heightMm);
-  const across = smoothstep(HOLLOW.halfWidthMm, 0, Math.abs(Math.abs(bust.x[index]) - centerXMm));
-  return HOLLOW.darkening * across * smoothstep(HOLLOW.bottomMm, 0, heightMm);
+/** Light that bounces between jaw and neck makes their shadows red, and more so on pale skin. */
+const SHADOW_ABSORPTION = { saturated: [0.93, 1, 1.04], pale: [0.76, 1, 1.16] } as const;
+const BLUE_PER_RED = { saturated: 0.55, pale: 0.88 };
+/** A lit neck relative to the lit face. */
+const NECK_BRIGHTNESS = 0.9;
+/** Visible skin decides the tone from this area on, unless it is much darker than the face. */
+const FULL_TONE_AREA_MM2 = 1500;
+const TONE_BRIGHTNESS = { shaded: 0.6, lit: 0.95 };
+const SHADED_TONE_CONFIDENCE = 0.3;
+const TONE_SAMPLE_STRIDE = 3;
+/** Arms have their own light. */
+const MAX_TONE_X_MM = 110;
+
+/** Hair shades the skin where this much of the surroundings is hair on the body. */
+const SHADING_DENSITY = [0.02, 0.14] as const;
+const SHADING_SIGMA_MM = 18;
+const BAND_SIGMA_MM = 2.5;
+const MIN_BAND_SUPPORT = 0.05;
+/** Relit skin loses this much of its detail, among which are faint wisps. */
+const DETAIL_LOSS = 0.25;
+
+/** Known pixels are soft constraints, so that a necklace or a strand leaves no streak. */
+const SOURCE_WEIGHT = 0.3;
+/** Far from known pixels, the albedo returns to the tone. */
+const TONE_WEIGHT = 0.0004;
+const MIN_SOURCE_DISTANCE_MM = 3;
+const CONTACT_SHADOW = { widthMm: 5, darkening: 0.2 };
+const MOTTLE = { periodMm: 15, amplitude: 0.012 };
+
+/** Returns the colour of lit skin on the body. */
+function measureTone({ skinColor }: Scene, { subject: { bust } }: TorsoLayout, skin: Plane): Rgb {
+  const colors: Rgb[] = [];
+  for (let index = 0; index < skin.data.length; index += TONE_SAMPLE_STRIDE) {
+    if (skin.data[index] < 0.5 || Math.abs(bust.x[index]) > MAX_TONE_X_MM) continue;
+    colors.push(getPixel(bust.image, index));
+  }
+  const measured = computeTrimmedMean(colors, 0.5, 0.9);
+  const expected = scaleRgb(skinColor, NECK_BRIGHTNESS);
+  const areaMm2 = (colors.length * TONE_SAMPLE_STRIDE) / bust.head.pixelsPerMm ** 2;
+  const confidence =
+    smoothstep(0, FULL_TONE_AREA_MM2, areaMm2) *
+    lerp(
+      SHADED_TONE_CONFIDENCE,
+      1,
+      smoothstep(TONE_BRIGHTNESS.shaded, TONE_BRIGHTNESS.lit, measured[1] / expected[1]),
+    );
+  return lerpRgb(expected, measured, confidence);
 }
 
-/** Interpolates the skin where `known` is 0. Known pixels on the chin count as unshaded. */
-export function fillNeck(subject: Subject, known: Plane): Image {
-  const { bust, headMask } = subject;
-  const occlusion = computeOcclusion(subject).data;
-  const shadow = generatePlane(
-    bust,
-    (index) => occlusion[index] + sampleHollow(subject, index) * (1 - occlusion[index]),
+/** Returns the weight of the wide band. */
+function computeShade({ subject, hole, alpha }: TorsoLayout): Float32Array {
+  const density = blurPlane(hole, SHADING_SIGMA_MM * subject.bust.head.pixelsPerMm).data;
+  return generatePlane(hole, (index) =>
+    Math.max(alpha.data[index], smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], density[index])),
   ).data;
-  const albedo = mapChannels(bust.image, ({ data }, channelIndex) =>
-    generatePlane(
-      bust,
-      (index) =>
-        data[index] /
-        (1 - SHADOW_ABSORPTION[channelIndex] * shadow[index] * (1 - headMask.data[index])),
+}
+
+/** Interpolates the skin from the pixels where `known` is positive. */
+function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): Image {
+  const { subject, body, garmentInsetMm, alpha } = layout;
+  const { bust } = subject;
+  const paleness = smoothstep(BLUE_PER_RED.saturated, BLUE_PER_RED.pale, tone[2] / tone[0]);
+  const absorption = lerpRgb(SHADOW_ABSORPTION.saturated, SHADOW_ABSORPTION.pale, paleness);
+  const shadow = computeNeckShadow(scene, subject, body, tone[1]).data;
+  const weights = generatePlane(bust, (index) =>
+    Math.max(TONE_WEIGHT, SOURCE_WEIGHT * known.data[index]),
+  );
+  const albedo = mapChannels(bust.image, ({ data }, channel) =>
+    generatePlane(bust, (index) =>
+      SOURCE_WEIGHT * known.data[index] > TONE_WEIGHT
+        ? data[index] / (1 - absorption[channel] * shadow[index])
+        : tone[channel],
     ),
   );
-  return mapChannels(fillSmooth(albedo, known), ({ data }, channelIndex) =>
-    generatePlane(
-      bust,
-      (index) => data[index] * (1 - SHADOW_ABSORPTION[channelIndex] * shadow[index]),
-    ),
+  const image = fillSmooth(albedo, weights);
+  for (let index = 0; index < shadow.length; index++) {
+    if (subject.bodyMask.data[index] === 0) continue;
+    const contact = smoothstep(-CONTACT_SHADOW.widthMm, 1, garmentInsetMm.data[index]);
+    const mottle =
+      alpha.data[index] > 0
+        ? sampleNoise2D(bust.x[index] / MOTTLE.periodMm, bust.y[index] / MOTTLE.periodMm)
+        : 0;
+    const darkening = lerp(
+      shadow[index],
+      1,
+      CONTACT_SHADOW.darkening * contact + MOTTLE.amplitude * mottle,
+    );
+    for (let channel = 0; channel < 3; channel++) {
+      image.channels[channel].data[index] *= 1 - absorption[channel] * darkening;
+    }
+  }
+  return image;
+}
+
+/** Returns the layer that replaces the low band of the photo with `image`, by `shade`. */
+function createRelighting(layout: TorsoLayout, image: Image, shade: Float32Array): Layer {
+  const { subject, garmentInsetMm, visible } = layout;
+  const { bust } = subject;
+  const bare = generatePlane(bust, (index) =>
+    smoothstep(0, -MIN_SOURCE_DISTANCE_MM, garmentInsetMm.data[index]),
+  ).data;
+  const samples = generatePlane(bust, (index) => (bare[index] < 1 ? 0 : visible.data[index]));
+  const sigmaPx = BAND_SIGMA_MM * bust.head.pixelsPerMm;
+  const support = blurPlane(samples, sigmaPx).data;
+  const weights = generatePlane(
+    bust,
+    (index) =>
+      shade[index] *
+      bare[index] *
+      smoothstep(MIN_BAND_SUPPORT, 0.5, support[index]) *
+      smoothstep(0.5, 0, subject.headMask.data[index]) *
+      smoothstep(0.5, 1, subject.bodyMask.data[index]),
+  ).data;
+  return {
+    alpha: generatePlane(bust, (index) => DETAIL_LOSS * weights[index]),
+    color: mapChannels(image, ({ data }, channel) => {
+      const lowBand = blurWeighted(bust.image.channels[channel], samples, sigmaPx).data;
+      return generatePlane(
+        bust,
+        (index) => weights[index] * (data[index] - (1 - DETAIL_LOSS) * lowBand[index]),
+      );
+    }),
+  };
+}
+
+/** The fill extends under the garment, which must mask it. */
+export function reconstructSkin(scene: Scene, layout: TorsoLayout): Skin {
+  const { subject, garmentInsetMm, visible, alpha } = layout;
+  const { bust, skinMask } = subject;
+  const skin = generatePlane(bust, (index) =>
+    garmentInsetMm.data[index] < -MIN_SOURCE_DISTANCE_MM && skinMask.data[index] > 0.5
+      ? visible.data[index]
+      : 0,
   );
+  const shade = computeShade(layout);
+  const known = generatePlane(bust, (index) => skin.data[index] * (1 - shade[index]) ** 2);
+  const image = fillSkin(scene, layout, measureTone(scene, layout, skin), known);
+  return { grid: bust, image, alpha, relighting: createRelighting(layout, image, shade) };
 }

@@ -1,75 +1,169 @@
-/** The boundary between skin and clothes: a quarter ellipse per side, fitted to what is visible. */
-import { getSideIndex } from "../hair/bust";
+/**
+ * The outline of the garment: a symmetric superellipse for the neckline and a line per armhole,
+ * fitted to the visible skin and fabric and then deformed to follow their boundary.
+ */
+import { Vector2 } from "three";
 import { generatePlane, type Plane } from "../image/plane";
-import { createRange } from "../math/scalar";
-import { CHIN_INDEX } from "../scene/face-mesh";
-import { createSideSampler, maximizeScore } from "./outline-fitting";
-import type { Shoulder } from "./shoulder-outline";
+import { computePolygonInsetMm } from "../image/polygon-distance";
+import { clamp, createRange } from "../math/scalar";
+import { fitContour } from "./active-contour";
+import { getShoulderY, type Body } from "./body-outline";
+import { createBodySampler, projectBodyPoints, type BodySampler } from "./body-space";
+import { computePriorCost, maximizeScore, SIDES, type Side } from "./outline-fitting";
 import type { Subject } from "./subject";
 
 interface Neckline {
-  readonly halfWidthMm: number;
+  /** Distance from the neck at which the neckline crosses each shoulder. */
+  readonly gapMm: number;
+  /** Distance of its lowest point below `Body.shoulderYMm`; negative for a high collar. */
   readonly depthMm: number;
+  /** 1 for a V, 2 for a round neckline and 4 for a square one. */
+  readonly exponent: number;
+  /** Offset of its lowest point from the neck's axis, as on a turned body. */
+  readonly skewMm: number;
 }
 
-/** The ellipse's centre lies this far above the shoulder; above it, the whole neck is bare. */
-const CENTER_HEIGHT_MM = 30;
-const AVERAGE_GAP_MM = 12;
-const AVERAGE_DEPTH_MM = 85;
-const STEP_MM = 7;
-const COLUMNS_MM = createRange(2, 170, STEP_MM);
-const BOTTOM_Y_MM = -230;
-/** A depth of 0 is a turtleneck. */
-const CANDIDATES = { halfWidthMm: createRange(36, 200, 6), depthMm: createRange(0, 260, 13) };
-/** Scores are in square millimetres that agree; priors are per squared millimetre of deviation. */
-const PRIOR_WEIGHTS: Neckline = { halfWidthMm: 0.3, depthMm: 0.015 };
-/** Samples on hair and on the background score less than this. */
-const MIN_SAMPLE_SCORE = 1;
+/** Returns the evidence of skin, in square millimetres, left of `xMm` in a row of `ROWS_MM`. */
+type RowIntegral = (rowIndex: number, xMm: number) => number;
 
-function isInside(
-  { halfWidthMm, depthMm }: Neckline,
-  shoulder: Shoulder,
-  x: number,
-  y: number,
-): boolean {
-  if (depthMm === 0) return false;
-  const down = (shoulder.shoulderYMm + CENTER_HEIGHT_MM - y) / depthMm;
-  if (down < 0) return x < Math.max(halfWidthMm, shoulder.neckXMm + AVERAGE_GAP_MM);
-  return (x / halfWidthMm) ** 2 + down * down < 1;
-}
+const STEP_MM = 4;
+const COLUMNS_MM = createRange(-260, 260, STEP_MM);
+const ROWS_MM = createRange(-400, -60, STEP_MM);
+const FAR_MM = 700;
+const MIN_HEIGHT_MM = 30;
+const MAX_INSET_MM = 14;
 
-function fitNeckline({ bust, skinMask, clothingMask }: Subject, shoulder: Shoulder): Neckline {
-  const sampleSkin = createSideSampler(bust, skinMask, shoulder.side);
-  const sampleClothing = createSideSampler(bust, clothingMask, shoulder.side);
-  const samples = createRange(BOTTOM_Y_MM, bust.head.points[CHIN_INDEX].y, STEP_MM).flatMap((y) =>
-    COLUMNS_MM.map((x) => ({
-      x,
-      y,
-      score: (sampleSkin(x, y) - sampleClothing(x, y)) * STEP_MM ** 2,
-    })).filter(({ score }) => Math.abs(score) > MIN_SAMPLE_SCORE),
-  );
-  const expected = { halfWidthMm: shoulder.neckXMm + AVERAGE_GAP_MM, depthMm: AVERAGE_DEPTH_MM };
-  return maximizeScore(expected, CANDIDATES, (neckline) => {
-    let total = -PRIOR_WEIGHTS.halfWidthMm * (neckline.halfWidthMm - expected.halfWidthMm) ** 2;
-    total -= PRIOR_WEIGHTS.depthMm * (neckline.depthMm - expected.depthMm) ** 2;
-    for (const { x, y, score } of samples) if (isInside(neckline, shoulder, x, y)) total += score;
-    return total;
+const AVERAGE_NECKLINE: Neckline = { gapMm: 20, depthMm: 55, exponent: 2, skewMm: 0 };
+/** The score has a local maximum for each kind of garment, so the search starts from each. */
+const INITIAL_NECKLINES: Neckline[] = [
+  AVERAGE_NECKLINE,
+  ...[-30, 0, 30].map((skewMm) => ({ gapMm: 8, depthMm: 30, exponent: 1, skewMm })),
+  { gapMm: 30, depthMm: 160, exponent: 1.2, skewMm: 0 },
+  { gapMm: 240, depthMm: 160, exponent: 4, skewMm: 0 },
+];
+const CANDIDATES: Record<keyof Neckline, number[]> = {
+  depthMm: [...createRange(-50, 120, 5), ...createRange(130, 330, 10)],
+  gapMm: [...createRange(0, 80, 4), 100, 120, 160, 240],
+  exponent: [1, 1.2, 1.5, 2, 2.5, 4],
+  skewMm: createRange(-60, 60, 5),
+};
+/** Scores are in square millimetres that agree; priors are per squared unit of deviation. */
+const PRIOR_WEIGHTS: Neckline = { gapMm: 0.12, depthMm: 0.004, exponent: 40, skewMm: 0.1 };
+/** Bare shoulders are far from the average, but common. */
+const MAX_PRIOR_COST = 700;
+
+/** Distances of an armhole from the neck's axis. The largest lies beyond the arm: a sleeve. */
+const ARMHOLE_DISTANCES_MM = createRange(84, 300, STEP_MM).reverse();
+const MIN_BARE_ARM_AREA_MM2 = 300;
+
+function integrateRows(sampleEvidence: BodySampler): RowIntegral {
+  const sums = ROWS_MM.map((y) => {
+    let sum = 0;
+    return COLUMNS_MM.map((x) => (sum += sampleEvidence(x - STEP_MM / 2, y) * STEP_MM ** 2));
   });
+  return (rowIndex, xMm) =>
+    sums[rowIndex][clamp(Math.round((xMm - COLUMNS_MM[0]) / STEP_MM), 0, COLUMNS_MM.length - 1)];
 }
 
-/** Returns 1 where the body is expected to be bare and 0 where it is expected to be clothed. */
-export function estimateBareRegion(subject: Subject): Plane {
-  const { bust, shoulders } = subject;
-  const necklines = shoulders.map((shoulder) => fitNeckline(subject, shoulder));
+/** Returns a function that gives the left and right x of the opening at a height. */
+function createOpening(body: Body, { gapMm, depthMm, exponent, skewMm }: Neckline) {
+  const radiusMm = body.neckRadiusMm + gapMm;
+  const bottomYMm = body.shoulderYMm - depthMm;
+  const crossingYMm = (getShoulderY(body, -radiusMm) + getShoulderY(body, radiusMm)) / 2;
+  const heightMm = Math.max(MIN_HEIGHT_MM, crossingYMm - bottomYMm);
+  return (yMm: number) => {
+    const descent = clamp(1 - (yMm - bottomYMm) / heightMm);
+    const centerXMm = body.neckCenterXMm + skewMm * descent;
+    const halfWidthMm = radiusMm * (1 - descent ** exponent) ** (1 / exponent);
+    return [centerXMm - halfWidthMm, centerXMm + halfWidthMm];
+  };
+}
+
+function fitNeckline(body: Body, integrateRow: RowIntegral): Neckline {
+  const computeScore = (neckline: Neckline) => {
+    const getOpening = createOpening(body, neckline);
+    let score = -Math.min(
+      MAX_PRIOR_COST,
+      computePriorCost(neckline, AVERAGE_NECKLINE, PRIOR_WEIGHTS),
+    );
+    ROWS_MM.forEach((y, rowIndex) => {
+      if (y <= body.shoulderYMm - neckline.depthMm) return;
+      const [left, right] = getOpening(y);
+      score += integrateRow(rowIndex, right) - integrateRow(rowIndex, left);
+    });
+    return score;
+  };
+  return INITIAL_NECKLINES.map((initial) =>
+    maximizeScore(initial, CANDIDATES, computeScore),
+  ).reduce((best, neckline) => (computeScore(neckline) > computeScore(best) ? neckline : best));
+}
+
+/** Returns the polygon of the bare neck and chest. */
+function traceOpening(body: Body, neckline: Neckline, sampleEvidence: BodySampler): Vector2[] {
+  const getOpening = createOpening(body, neckline);
+  const bottomYMm = body.shoulderYMm - neckline.depthMm;
+  const neckBaseYMm = Math.max(
+    ...SIDES.map((side) => getShoulderY(body, side * body.neckRadiusMm)),
+  );
+  const heightMm = Math.max(MIN_HEIGHT_MM, neckBaseYMm - bottomYMm);
+  // The spacing is densest at the bottom, where a round neckline is level.
+  const rowsMm = createRange(0, 1, 1 / 32).map((fraction) => bottomYMm + heightMm * fraction ** 3);
+  const [left, right] = [0, 1].map((end) => rowsMm.map((y) => new Vector2(getOpening(y)[end], y)));
+  const contour = fitContour([...left.reverse(), ...right.slice(1)], sampleEvidence);
+  return [new Vector2(-FAR_MM, FAR_MM), ...contour, new Vector2(FAR_MM, FAR_MM)];
+}
+
+/** Returns the distance from the neck's axis beyond which the arm is bare, if it is. */
+function fitArmholeMm(body: Body, side: Side, integrateRow: RowIntegral): number | undefined {
+  const areasMm2 = ARMHOLE_DISTANCES_MM.map((distanceMm) => {
+    const x = body.neckCenterXMm + side * distanceMm;
+    return ROWS_MM.reduce(
+      (sum, _, row) => sum + side * (integrateRow(row, side * FAR_MM) - integrateRow(row, x)),
+      0,
+    );
+  });
+  const maxAreaMm2 = Math.max(...areasMm2);
+  if (maxAreaMm2 < MIN_BARE_ARM_AREA_MM2) return undefined;
+  return ARMHOLE_DISTANCES_MM.find(
+    (_, index) => areasMm2[index] > maxAreaMm2 - MIN_BARE_ARM_AREA_MM2 / 3,
+  );
+}
+
+/** Returns the polygon of a bare arm. */
+function traceArm(side: Side, armholeXMm: number, sampleEvidence: BodySampler): Vector2[] {
+  const ends = [new Vector2(armholeXMm, 0), new Vector2(armholeXMm, -FAR_MM)];
+  const [start, end] = side > 0 ? ends : ends.reverse();
+  const corners = [end, start].map(({ y }) => new Vector2(side * FAR_MM, y));
+  return [...fitContour([start, end], sampleEvidence), ...corners];
+}
+
+/**
+ * Returns the signed distance to the garment's edge, positive on fabric and negative on skin.
+ * `visible` is 1 where the body is in view.
+ */
+export function computeGarmentInsetMm(subject: Subject, body: Body, visible: Plane): Plane {
+  const { bust, skinMask, clothingMask } = subject;
+  const evidence = generatePlane(
+    bust,
+    (index) => visible.data[index] * (skinMask.data[index] - clothingMask.data[index]),
+  );
+  const sampleEvidence = createBodySampler(bust, evidence);
+  const integrateRow = integrateRows(sampleEvidence);
+  const armholeXsMm = SIDES.map(
+    (side) => body.neckCenterXMm + side * (fitArmholeMm(body, side, integrateRow) ?? Infinity),
+  );
+  const neckline = fitNeckline(body, integrateRow);
+  const arms = SIDES.flatMap((side, sideIndex) =>
+    Number.isFinite(armholeXsMm[sideIndex])
+      ? [traceArm(side, armholeXsMm[sideIndex], sampleEvidence)]
+      : [],
+  );
+  const skinInsetsMm = [traceOpening(body, neckline, sampleEvidence), ...arms]
+    .map((polygon) => projectBodyPoints(bust.head, polygon))
+    .map((polygon) => computePolygonInsetMm(bust, polygon, bust.head.pixelsPerMm, MAX_INSET_MM));
   return generatePlane(bust, (index) => {
-    const sideIndex = getSideIndex(bust, index);
-    return isInside(
-      necklines[sideIndex],
-      shoulders[sideIndex],
-      Math.abs(bust.x[index]),
-      bust.y[index],
-    )
-      ? 1
-      : 0;
+    let insetMm = MAX_INSET_MM;
+    for (const { data } of skinInsetsMm) insetMm = Math.min(insetMm, -data[index]);
+    return insetMm;
   });
 }

@@ -30,6 +30,17 @@ export function projectOutline(
   return outline.map(({ x, y }) => projectToImage(head, side * x, y, OUTLINE_Z_MM));
 }
 
+/** Returns the weighted sum of the squared deviations of `parameters` from `expected`. */
+export function computePriorCost<Name extends string>(
+  parameters: Record<Name, number>,
+  expected: Record<Name, number>,
+  weights: Record<Name, number>,
+): number {
+  let cost = 0;
+  for (const name in weights) cost += weights[name] * (parameters[name] - expected[name]) ** 2;
+  return cost;
+}
+
 /** Returns a local maximum of `computeScore`, varying one parameter at a time over `candidates`. */
 export function maximizeScore<Name extends string>(
   initial: Record<Name, number>,

@@ -12,9 +12,7 @@ const MAX_YAW_DEG = 20;
 /** A photo that is cropped below this point shows too little of a haircut. */
 const HAIRLINE_MM = { y: 95, z: 40 };
 
-/** An invented neck in front of invented clutter looks cut out, so its limit is lower. */
-const MAX_CLUTTER_AREA_MM2 = { aroundHead: 15_000, besideRebuiltNeck: 6500 };
-const MIN_REBUILT_NECK_AREA_MM2 = 200;
+const MAX_CLUTTER_AREA_MM2 = 30_000;
 /** With less of it in view, what the background looks like is unknown. */
 const MIN_BACKGROUND_AREA_MM2 = 500;
 /** Over a larger area the neckline is a guess, and hair on the chest is mistaken for clothes. */
@@ -45,9 +43,7 @@ export function assertRemovable(
     "background_cluttered",
     "clutterAreaMm2",
     background.synthesizedAreaMm2,
-    torsoAreaMm2 > MIN_REBUILT_NECK_AREA_MM2
-      ? MAX_CLUTTER_AREA_MM2.besideRebuiltNeck
-      : MAX_CLUTTER_AREA_MM2.aroundHead,
+    MAX_CLUTTER_AREA_MM2,
   );
   if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
     throw new RenderError(

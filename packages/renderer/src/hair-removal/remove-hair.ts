@@ -17,7 +17,6 @@ import {
 } from "../scene/viewport";
 import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
-import { sampleBetweenLocksWeight, sampleThroatWeight } from "./kept-neck";
 import { computeMatte } from "./matte";
 import { reconstructHead } from "./reconstruct-head";
 import { assertHeadInView, assertRemovable } from "./removability";
@@ -92,8 +91,8 @@ export function removeHair(
   if (analysis.isCovered)
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   assertHeadInView(scene);
-  const { photo } = scene;
-  const subject = createSubject(analysis, fitAnatomy(analysis, scene.skinColor));
+  const { photo, blurSigmaPx } = scene;
+  const subject = createSubject(analysis, fitAnatomy(analysis));
   const { bust } = subject;
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(
@@ -103,11 +102,7 @@ export function removeHair(
       silhouette.data[index] > OPAQUE_MASK_VALUE ||
       isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
-  const torso = reconstructTorso(
-    scene,
-    subject,
-    coverage.coversShoulders ? sampleBetweenLocksWeight : sampleThroatWeight,
-  );
+  const torso = reconstructTorso(scene, subject);
 
   const head = reconstructHead(scene, subject, coverage);
   assertRemovable(head.hiddenEyeCount, background, coverage.coversShoulders ? undefined : torso);
@@ -116,10 +111,10 @@ export function removeHair(
   const region = coverage.coversEars
     ? backgroundRegion
     : extendToShortHaircut(scene, backgroundRegion);
-  const matte = computeMatte({ photo, silhouette, ...subject }, region);
+  const matte = computeMatte({ photo, blurSigmaPx, silhouette, ...subject }, region);
   const skinTexture = createSkinTexture(scene);
 
-  if (torso) compositeFill(photo, torso, skinTexture);
+  torso?.drawTorso(skinTexture);
   head.drawHead(skinTexture, matte);
   compositeFill(photo, background, background.grain, matte);
   // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.

@@ -9,6 +9,7 @@ import { fillSmooth } from "./smooth-fill";
 const PATCH_RADIUS_PX = 2;
 const MAX_LEVEL_COUNT = 3;
 const MIN_LEVEL_SIZE_PX = 24;
+const MIN_SOURCE_COUNT = 60;
 /** From the finest level to the coarsest. */
 const ITERATION_COUNTS = [2, 3, 5];
 const SEARCH_RADII_PX = [16, 5, 1.5];
@@ -19,11 +20,16 @@ const SYNTHESIZED_WEIGHT = 0.25;
 /** The patch distance skips every second pixel. */
 const TAP_STRIDE = 2;
 const MIN_COARSE_KNOWN_FRACTION = 0.7;
+const PEEL_CANDIDATE_COUNT = 100;
+/** Unfilled pixels pull weakly toward the median colour, so that a logo does not multiply. */
+const MEDIAN_COLOR_WEIGHT = 0.08;
 const UNMATCHED = -1;
 
 interface Level {
   readonly image: Image;
   readonly known: Float32Array;
+  /** The weight of each pixel in the patch distance. */
+  readonly weights: Float32Array;
   /** Whether the patch around each pixel is wholly known. */
   readonly isSource: Uint8Array;
   readonly sourceIndices: readonly number[];
@@ -56,6 +62,7 @@ function createLevel(image: Image, known: Plane, target: Plane, depth: number): 
   return {
     image: mapChannels(image, clonePlane),
     known: known.data,
+    weights: known.data.map((value) => value + SYNTHESIZED_WEIGHT),
     isSource,
     sourceIndices,
     targetIndices,
@@ -71,7 +78,7 @@ function createLevel(image: Image, known: Plane, target: Plane, depth: number): 
 
 /** Returns the patch distance, or any value of at least `maxCost` once that is exceeded. */
 function computeCost(level: Level, target: number, source: number, maxCost: number): number {
-  const { image, known, patchOffsets } = level;
+  const { image, weights, patchOffsets } = level;
   const red = image.channels[0].data;
   const green = image.channels[1].data;
   const blue = image.channels[2].data;
@@ -85,7 +92,7 @@ function computeCost(level: Level, target: number, source: number, maxCost: numb
       Math.abs(red[first] - red[second]) +
       Math.abs(green[first] - green[second]) +
       Math.abs(blue[first] - blue[second]);
-    cost += (SYNTHESIZED_WEIGHT + known[first]) * difference * difference;
+    cost += weights[first] * difference * difference;
   }
   return cost;
 }
@@ -136,6 +143,45 @@ function votePatches({ image, known, targetIndices, matches, patchOffsets }: Lev
   }
 }
 
+function findMedianIndex({ channels: [, { data }] }: Image, indices: readonly number[]): number {
+  return indices.toSorted((first, second) => data[first] - data[second])[indices.length >> 1];
+}
+
+/**
+ * Fills the target inward from its edge, matching mainly pixels that are known or already filled.
+ * This continues edges, whereas a smooth first estimate attracts patches of a mean colour.
+ */
+function peelInward(level: Level, known: Plane, random: Random): void {
+  const { image, weights, matches, isSource, sourceIndices, patchOffsets } = level;
+  const depthsPx = computeDistanceMm(known, 1).data;
+  weights.set(known.data);
+  const medianIndex = findMedianIndex(image, sourceIndices);
+  for (const index of level.targetIndices) {
+    if (known.data[index] > 0) continue;
+    for (const { data } of image.channels) data[index] = data[medianIndex];
+    weights[index] = MEDIAN_COLOR_WEIGHT;
+  }
+  for (const target of level.targetIndices.toSorted(
+    (first, second) => depthsPx[first] - depthsPx[second],
+  )) {
+    let bestCost = Infinity;
+    for (let count = 0; count < patchOffsets.length + PEEL_CANDIDATE_COUNT; count++) {
+      const source =
+        count < patchOffsets.length
+          ? matches[target + patchOffsets[count]] - patchOffsets[count]
+          : sourceIndices[Math.floor(random() * sourceIndices.length)];
+      if (source < 0 || source >= isSource.length || isSource[source] === 0) continue;
+      const cost = computeCost(level, target, source, bestCost);
+      if (cost >= bestCost) continue;
+      bestCost = cost;
+      matches[target] = source;
+    }
+    if (known.data[target] > 0) continue;
+    for (const { data } of image.channels) data[target] = data[matches[target]];
+    weights[target] = SYNTHESIZED_WEIGHT;
+  }
+}
+
 function inheritMatches({ image, targetIndices, matches }: Level, coarser: Level): void {
   const coarseWidth = coarser.image.width;
   for (const target of targetIndices) {
@@ -148,27 +194,42 @@ function inheritMatches({ image, targetIndices, matches }: Level, coarser: Level
   }
 }
 
+/** Returns undefined if halving leaves too few source patches. */
+function synthesizeCoarserLevel(
+  image: Image,
+  known: Plane,
+  target: Plane,
+  depth: number,
+): Level | undefined {
+  const size = { width: Math.ceil(image.width / 2), height: Math.ceil(image.height / 2) };
+  if (depth + 1 >= MAX_LEVEL_COUNT || Math.min(size.width, size.height) < MIN_LEVEL_SIZE_PX)
+    return undefined;
+  const knownFraction = resizePlane(known, size).data;
+  const coarser = synthesizeLevel(
+    mapChannels(image, (channel) => resizePlane(channel, size)),
+    generatePlane(size, (index) => (knownFraction[index] > MIN_COARSE_KNOWN_FRACTION ? 1 : 0)),
+    resizePlane(target, size),
+    depth + 1,
+  );
+  return coarser.sourceIndices.length < MIN_SOURCE_COUNT ? undefined : coarser;
+}
+
 function synthesizeLevel(image: Image, known: Plane, target: Plane, depth: number): Level {
   const level = createLevel(image, known, target, depth);
-  if (level.sourceIndices.length === 0) return level;
-  const size = { width: Math.ceil(image.width / 2), height: Math.ceil(image.height / 2) };
-  if (depth + 1 < MAX_LEVEL_COUNT && Math.min(size.width, size.height) >= MIN_LEVEL_SIZE_PX) {
-    const knownFraction = resizePlane(known, size).data;
-    const coarser = synthesizeLevel(
-      mapChannels(image, (channel) => resizePlane(channel, size)),
-      generatePlane(size, (index) => (knownFraction[index] > MIN_COARSE_KNOWN_FRACTION ? 1 : 0)),
-      resizePlane(target, size),
-      depth + 1,
-    );
+  if (level.sourceIndices.length < MIN_SOURCE_COUNT) return level;
+  const random = createRandom(depth);
+  const coarser = synthesizeCoarserLevel(image, known, target, depth);
+  if (coarser) {
     inheritMatches(level, coarser);
     level.image.channels.forEach(({ data }, channelIndex) => {
       const estimate = resizePlane(coarser.image.channels[channelIndex], image).data;
-      for (const index of level.targetIndices) {
+      for (let index = 0; index < data.length; index++) {
         if (known.data[index] === 0) data[index] = estimate[index];
       }
     });
+  } else {
+    peelInward(level, known, random);
   }
-  const random = createRandom(depth);
   for (let iteration = 0; iteration < ITERATION_COUNTS[depth]; iteration++) {
     improveMatches(level, random);
     votePatches(level);

@@ -1,0 +1,178 @@
+/**
+ * Fits the outline of the neck and both shoulders in body space. Priors tie the sides together, so
+ * a hidden shoulder mirrors a visible one.
+ */
+import { Vector2 } from "three";
+import type { HairAnalysis } from "../hair/analyze-hair";
+import { blurPlane } from "../image/blur";
+import { generatePlane, type Plane } from "../image/plane";
+import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
+import { CHIN_INDEX } from "../scene/face-mesh";
+import type { Head } from "../scene/head";
+import { fitContour } from "./active-contour";
+import { createBodySampler, getBodyLandmark, type BodySampler } from "./body-space";
+import { computePriorCost, maximizeScore, SIDES, type Side } from "./outline-fitting";
+
+export interface BodyShape {
+  readonly neckCenterXMm: number;
+  readonly neckRadiusMm: number;
+  /** Mean height of the shoulders at `REFERENCE_X_MM` from the neck's axis. */
+  readonly shoulderYMm: number;
+  /** Mean drop of the shoulders per millimetre away from the neck. */
+  readonly slope: number;
+  /** Rise of both shoulders per millimetre toward the right. */
+  readonly tilt: number;
+  /** Distances from the neck's axis to the outside of each arm. */
+  readonly leftWidthMm: number;
+  readonly rightWidthMm: number;
+}
+
+export interface Body extends BodyShape {
+  /** A polygon in body space. */
+  readonly outline: readonly Vector2[];
+}
+
+const REFERENCE_X_MM = 100;
+const JAW_CORNER_INDICES = [172, 397];
+const NECK_WIDTH_PER_JAW_WIDTH = 0.88;
+const AVERAGE_SHOULDER_Y_MM = -143;
+const MIN_CHIN_CLEARANCE_MM = 40;
+const AVERAGE_SHAPE = {
+  neckCenterXMm: 0,
+
+  slope: 0.36,
+  tilt: 0,
+  leftWidthMm: 215,
+  rightWidthMm: 215,
+};
+/** Parabolic fillets round off the corners between neck, shoulder and arm. */
+const TRAPEZIUS_MM = { width: 36, height: 32 };
+const DELTOID_MM = { width: 60, height: 90 };
+
+const STEP_MM = 3;
+const TOP_Y_MM = -10;
+/** Below any viewport. */
+const BOTTOM_Y_MM = -700;
+const COLUMNS_MM = createRange(-240, 240, STEP_MM);
+const ROWS_MM = createRange(-290, -44, STEP_MM);
+const CANDIDATES: Record<keyof BodyShape, number[]> = {
+  shoulderYMm: createRange(-185, -70, 3),
+  tilt: createRange(-0.4, 0.4, 0.025),
+  neckCenterXMm: createRange(-30, 30, 1.5),
+  neckRadiusMm: createRange(39, 81, 1.5),
+  slope: createRange(0.1, 0.7, 0.04),
+  leftWidthMm: createRange(130, 270, 7),
+  rightWidthMm: createRange(130, 270, 7),
+};
+/** Scores are in square millimetres of body; priors are per squared unit of deviation. */
+const PRIOR_WEIGHTS: BodyShape = {
+  neckCenterXMm: 2,
+  neckRadiusMm: 3,
+  shoulderYMm: 0.6,
+  slope: 12_000,
+  tilt: 8000,
+  leftWidthMm: 0.08,
+  rightWidthMm: 0.08,
+};
+/** Hair may hide any shoulder, but hair beside the neck rarely hides a neck wider than the jaw. */
+const HAIR_EVIDENCE = { onBody: -0.02, besideNeck: -0.5 };
+const BESIDE_NECK = { xPerJawRadius: [0.86, 1.1], yMm: [-115, -90] } as const;
+/** What seems to be body among this much hair may be a highlight or a shadow of the hair. */
+const ENCLOSING_DENSITY = [0.35, 0.8] as const;
+const DENSITY_SIGMA_MM = 10;
+
+function computeFillet(fillet: typeof DELTOID_MM, distanceMm: number): number {
+  const remainder = 1 - Math.sqrt(clamp(distanceMm / fillet.width));
+  return fillet.height * remainder * remainder;
+}
+
+function getWidthMm(shape: BodyShape, side: number): number {
+  return side < 0 ? shape.leftWidthMm : shape.rightWidthMm;
+}
+
+/** Returns the height of the shoulder at the signed `offsetMm` from the neck's axis. */
+export function getShoulderY(shape: BodyShape, offsetMm: number): number {
+  const distanceMm = Math.abs(offsetMm);
+  return (
+    shape.shoulderYMm -
+    shape.slope * (distanceMm - REFERENCE_X_MM) +
+    shape.tilt * offsetMm +
+    computeFillet(TRAPEZIUS_MM, distanceMm - shape.neckRadiusMm) -
+    computeFillet(DELTOID_MM, getWidthMm(shape, offsetMm) - distanceMm)
+  );
+}
+
+function getOutlineY(shape: BodyShape, xMm: number): number {
+  const offsetMm = xMm - shape.neckCenterXMm;
+  if (Math.abs(offsetMm) < shape.neckRadiusMm) return TOP_Y_MM;
+  if (Math.abs(offsetMm) > getWidthMm(shape, offsetMm)) return BOTTOM_Y_MM;
+  return getShoulderY(shape, offsetMm);
+}
+
+/** Returns one side from the top of the neck to the bottom of the arm. */
+function traceSide(shape: BodyShape, side: Side): Vector2[] {
+  // The spacing is densest at both ends, where the fillets are steep.
+  const shoulder = createRange(0, 1, 1 / 32)
+    .map((fraction) =>
+      lerp(shape.neckRadiusMm, getWidthMm(shape, side), smoothstep(0, 1, fraction)),
+    )
+    .map((x) => new Vector2(shape.neckCenterXMm + side * x, getShoulderY(shape, side * x)));
+  const armX = shoulder[shoulder.length - 1].x;
+  return [new Vector2(shoulder[0].x, TOP_Y_MM), ...shoulder, new Vector2(armX, BOTTOM_Y_MM)];
+}
+
+export function measureJawHalfWidthMm({ points }: Head): number {
+  const [left, right] = JAW_CORNER_INDICES.map((index) => points[index].x);
+  return (right - left) / 2;
+}
+
+/** Returns 1 on the body, -1 on the background and about 0 where hair or the head hides both. */
+function computeEvidence(analysis: HairAnalysis, headMask: Plane): Plane {
+  const { bust, skinMask, clothingMask, hairMask } = analysis;
+  const { xPerJawRadius, yMm } = BESIDE_NECK;
+  const jawRadiusMm = measureJawHalfWidthMm(bust.head);
+  const density = blurPlane(hairMask, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
+  return generatePlane(bust, (index) => {
+    const body = skinMask.data[index] + clothingMask.data[index];
+    const hair = hairMask.data[index];
+    const besideNeck =
+      smoothstep(xPerJawRadius[0], xPerJawRadius[1], Math.abs(bust.x[index]) / jawRadiusMm) *
+      smoothstep(yMm[0], yMm[1], bust.y[index]);
+    const evidence =
+      body * smoothstep(ENCLOSING_DENSITY[1], ENCLOSING_DENSITY[0], density[index]) +
+      hair * lerp(HAIR_EVIDENCE.onBody, HAIR_EVIDENCE.besideNeck, besideNeck) -
+      (1 - body - hair);
+    return evidence * (1 - headMask.data[index]);
+  });
+}
+
+function fitShape(head: Head, sampleEvidence: BodySampler): BodyShape {
+  const cumulativeScores = COLUMNS_MM.map((x) => {
+    let sum = 0;
+    return ROWS_MM.map((y) => (sum += sampleEvidence(x, y) * STEP_MM ** 2));
+  });
+  const expected = {
+    neckRadiusMm: NECK_WIDTH_PER_JAW_WIDTH * measureJawHalfWidthMm(head),
+    shoulderYMm: Math.min(
+      AVERAGE_SHOULDER_Y_MM,
+      getBodyLandmark(head, CHIN_INDEX).y - MIN_CHIN_CLEARANCE_MM,
+    ),
+    ...AVERAGE_SHAPE,
+  };
+  return maximizeScore(expected, CANDIDATES, (shape) => {
+    let score = -computePriorCost(shape, expected, PRIOR_WEIGHTS);
+    for (let column = 0; column < COLUMNS_MM.length; column++) {
+      const row = Math.round((getOutlineY(shape, COLUMNS_MM[column]) - ROWS_MM[0]) / STEP_MM);
+      score += cumulativeScores[column][clamp(row, 0, ROWS_MM.length - 1)];
+    }
+    return score;
+  });
+}
+
+export function fitBody(analysis: HairAnalysis, headMask: Plane): Body {
+  const sampleEvidence = createBodySampler(analysis.bust, computeEvidence(analysis, headMask));
+  const shape = fitShape(analysis.bust.head, sampleEvidence);
+  const [left, right] = SIDES.map((side) => traceSide(shape, side));
+  const outline = [right.reverse(), left].flatMap((side) => fitContour(side, sampleEvidence));
+  return { outline, ...shape };
+}

@@ -1,0 +1,96 @@
+/** The garment under the hair: its own fabric, with the shading of a hem, folds and a shoulder. */
+import { blurPlane } from "../image/blur";
+import { generatePlane, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
+import { fillTextured, type TexturedFill } from "../inpainting/texture-fill";
+import { sampleNoise2D } from "../math/noise";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { getShoulderY, type Body } from "./body-outline";
+import { computeBodyCoordinates } from "./body-space";
+import { measureAreaMm2 } from "./subject";
+import type { TorsoLayout } from "./torso-layout";
+
+export interface Garment extends Fill, TexturedFill {
+  readonly hiddenAreaMm2: number;
+  readonly sourceAreaMm2: number;
+}
+
+const SOURCE = { minInsetMm: 2, minProbability: 0.6, maxAlpha: 0.5 };
+/** The fill extends this far over the skin, which must mask it. */
+const OVERSHOOT_MM = 3;
+/** Brightness over the distance from the garment's edge: a rolled edge, a band and its seam. */
+const HEM_CURVE: Curve = [
+  [0, 0.86],
+  [2.5, 1.04],
+  [7, 1.02],
+  [9, 0.92],
+  [12, 1],
+];
+/** Brightness over the depth below the shoulder's outline. Its top faces the light. */
+const SHOULDER_CURVE: Curve = [
+  [0, 1.04],
+  [18, 1.07],
+  [60, 1],
+];
+const RIM = { sigmaMm: 4, darkening: 0.3 };
+/** Folds run from the neck toward the armpit. */
+const FOLDS = { widthMm: 30, lengthMm: 130, outwardSlope: 0.45, amplitude: 0.06 };
+/** Pale fabric scatters light into its own shadows. */
+const PALE_FABRIC = { green: [0.5, 1], contrastLoss: 0.6 } as const;
+
+function sampleShading(body: Body, xMm: number, yMm: number): number {
+  const offsetMm = xMm - body.neckCenterXMm;
+  const acrossMm = offsetMm + Math.sign(offsetMm) * FOLDS.outwardSlope * (yMm - body.shoulderYMm);
+  const fold = sampleNoise2D(acrossMm / FOLDS.widthMm, yMm / FOLDS.lengthMm);
+  return (
+    evaluateCurve(SHOULDER_CURVE, getShoulderY(body, offsetMm) - yMm) *
+    (1 + FOLDS.amplitude * fold * smoothstep(0, body.neckRadiusMm, Math.abs(offsetMm)))
+  );
+}
+
+function findSource({ subject, visible, alpha, garmentInsetMm }: TorsoLayout): Plane {
+  return generatePlane(visible, (index) =>
+    garmentInsetMm.data[index] > SOURCE.minInsetMm &&
+    subject.clothingMask.data[index] > SOURCE.minProbability &&
+    alpha.data[index] < SOURCE.maxAlpha
+      ? visible.data[index]
+      : 0,
+  );
+}
+
+export function reconstructGarment(layout: TorsoLayout): Garment {
+  const { subject, body, garmentInsetMm } = layout;
+  const { bust, bodyMask } = subject;
+  const source = findSource(layout);
+  const alpha = generatePlane(bust, (index) =>
+    garmentInsetMm.data[index] > -OVERSHOOT_MM ? layout.alpha.data[index] : 0,
+  );
+  const target = generatePlane(bust, (index) =>
+    alpha.data[index] > 0 ? 1 - source.data[index] : 0,
+  );
+  const fill = fillTextured(bust.image, source, target);
+  const { x, y } = computeBodyCoordinates(bust);
+  const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
+  const { channels } = fill.image;
+  for (let index = 0; index < interior.length; index++) {
+    if (alpha.data[index] === 0) continue;
+    const shading =
+      sampleShading(body, x[index], y[index]) *
+      evaluateCurve(HEM_CURVE, garmentInsetMm.data[index]) *
+      (1 - RIM.darkening * (1 - interior[index]));
+    const paleness = smoothstep(
+      PALE_FABRIC.green[0],
+      PALE_FABRIC.green[1],
+      channels[1].data[index],
+    );
+    const gain = 1 + (shading - 1) * (1 - PALE_FABRIC.contrastLoss * paleness);
+    for (const { data } of channels) data[index] *= gain;
+  }
+  return {
+    grid: bust,
+    alpha,
+    hiddenAreaMm2: measureAreaMm2(bust, target),
+    sourceAreaMm2: measureAreaMm2(bust, source),
+    ...fill,
+  };
+}

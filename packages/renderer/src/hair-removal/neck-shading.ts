@@ -1,0 +1,118 @@
+/** A model of the light on a bare neck and chest: cylinder, muscles, collarbones and jaw shadow. */
+import { readLandmarkColors } from "../hair/hair-samples";
+import { blurPlane } from "../image/blur";
+import { computeTrimmedMean, getLuminance } from "../image/color";
+import { generatePlane, type Plane } from "../image/plane";
+import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import { CHEEK_INDICES, CHIN_INDEX } from "../scene/face-mesh";
+import type { Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import type { Body } from "./body-outline";
+import { computeBodyCoordinates, createBodySampler, getBodyLandmark } from "./body-space";
+import type { Subject } from "./subject";
+
+const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
+/** The side light is that of the cheeks, and levels off beyond the neck. */
+const MAX_SIDE_CONTRAST = 0.25;
+
+/** Heights are above the notch between the collarbones, which lies this far below the shoulders. */
+const NOTCH_DEPTH_MM = 32;
+/** The long muscles form a column that narrows toward the notch. */
+const COLUMN = { bottomRadiusMm: 20, heightMm: 75, darkening: 0.2, hollowWidthMm: 26 };
+const NOTCH = { radiusXMm: 11, radiusYMm: 15, heightMm: 8, darkening: 0.07 };
+const COLLARBONE = { slope: 0.1, radiusMm: 7, gain: 0.05, hollowMm: 12, darkening: 0.08 };
+const COLLARBONE_ENDS_MM = { inner: [8, 28], outer: [150, 70] } as const;
+const RIM = { sigmaMm: 6, darkening: 0.24 };
+
+const THROAT_COLUMNS_MM = createRange(-16, 16, 4);
+const THROAT_DEPTHS_MM = createRange(3, 27, 2);
+const JAW_DARKENING = { min: 0.2, max: 0.55 };
+const MIN_JAW_SHADOW_MM = 9;
+const AVERAGE_JAW_SHADOW = { darkening: 0.34, lengthMm: 16 };
+const PENUMBRA_PER_LENGTH = 0.45;
+
+function sampleBell(offset: number, radius: number): number {
+  return smoothstep(2 * radius, 0, Math.abs(offset));
+}
+
+/** Returns by what fraction the right cheek is brighter than the mean of both. */
+function measureSideContrast(scene: Scene): number {
+  const [left, right] = CHEEK_INDICES.map((index) =>
+    getLuminance(computeTrimmedMean(readLandmarkColors(scene, [index], CHEEK_PATCH), 0.3, 0.9)),
+  );
+  const contrast = (right - left) / (right + left + Number.EPSILON);
+  return clamp(contrast, -MAX_SIDE_CONTRAST, MAX_SIDE_CONTRAST);
+}
+
+/** Continues the shadow that is visible under the chin along the whole jaw. */
+function castJawShadow({ bust, headMask }: Subject, litGreen: number): Plane {
+  const chin = getBodyLandmark(bust.head, CHIN_INDEX);
+  const sampleGreen = createBodySampler(bust, bust.image.channels[1]);
+  const darkenings = THROAT_DEPTHS_MM.map((depthMm) => {
+    const greens = THROAT_COLUMNS_MM.map((x) => sampleGreen(chin.x + x, chin.y - depthMm));
+    return 1 - computeQuantile(greens, 0.5) / litGreen;
+  });
+  const peak = Math.max(
+    ...darkenings.filter((_, index) => THROAT_DEPTHS_MM[index] <= MIN_JAW_SHADOW_MM),
+  );
+  const visibleLengthMm = THROAT_DEPTHS_MM.find(
+    (depthMm, index) => depthMm >= MIN_JAW_SHADOW_MM && darkenings[index] < peak / 2,
+  );
+  // A shadow that does not end is that of the hair.
+  const { darkening, lengthMm } = visibleLengthMm
+    ? { darkening: clamp(peak, JAW_DARKENING.min, JAW_DARKENING.max), lengthMm: visibleLengthMm }
+    : AVERAGE_JAW_SHADOW;
+  const lengthPx = Math.round(lengthMm * bust.head.pixelsPerMm);
+  const umbra = generatePlane(
+    bust,
+    (_, column, row) =>
+      darkening * headMask.data[Math.max(0, row - lengthPx) * bust.width + column],
+  );
+  return blurPlane(umbra, PENUMBRA_PER_LENGTH * lengthPx);
+}
+
+/** Returns the darkening at `distanceMm` from the neck's axis and `heightMm` above the notch. */
+function sampleRelief({ neckRadiusMm }: Body, distanceMm: number, heightMm: number): number {
+  const rise = clamp(heightMm / COLUMN.heightMm);
+  const radiusMm = lerp(COLUMN.bottomRadiusMm, neckRadiusMm, rise * (2 - rise));
+  const column =
+    distanceMm < radiusMm
+      ? smoothstep(0, radiusMm, distanceMm) * (distanceMm / radiusMm)
+      : smoothstep(COLUMN.hollowWidthMm, 0, distanceMm - radiusMm);
+  const notch =
+    sampleBell(distanceMm, NOTCH.radiusXMm) *
+    sampleBell(heightMm - NOTCH.heightMm, NOTCH.radiusYMm);
+  const { inner, outer } = COLLARBONE_ENDS_MM;
+  const aboveBoneMm = heightMm - COLLARBONE.slope * distanceMm;
+  const collarbone =
+    smoothstep(inner[0], inner[1], distanceMm) *
+    smoothstep(outer[0], outer[1], distanceMm) *
+    (COLLARBONE.darkening * sampleBell(aboveBoneMm - COLLARBONE.hollowMm, COLLARBONE.radiusMm) -
+      COLLARBONE.gain * sampleBell(aboveBoneMm, COLLARBONE.radiusMm));
+  return COLUMN.darkening * column * rise + NOTCH.darkening * notch + collarbone;
+}
+
+/** Returns the fraction by which each pixel is darker than lit skin, whose green is `litGreen`. */
+export function computeNeckShadow(
+  scene: Scene,
+  subject: Subject,
+  body: Body,
+  litGreen: number,
+): Plane {
+  const { bust, bodyMask } = subject;
+  const { x, y } = computeBodyCoordinates(bust);
+  const sideContrast = measureSideContrast(scene);
+  const jawShadow = castJawShadow(subject, litGreen).data;
+  const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
+  return generatePlane(bust, (index) => {
+    if (bodyMask.data[index] === 0) return 0;
+    const offsetMm = x[index] - body.neckCenterXMm;
+    const heightMm = y[index] - body.tilt * offsetMm - body.shoulderYMm + NOTCH_DEPTH_MM;
+    const brightness =
+      (1 - sampleRelief(body, Math.abs(offsetMm), heightMm)) *
+      (1 - Math.max(jawShadow[index], RIM.darkening * (1 - interior[index]))) *
+      (1 + sideContrast * clamp(offsetMm / body.neckRadiusMm, -1, 1));
+    return 1 - brightness;
+  });
+}

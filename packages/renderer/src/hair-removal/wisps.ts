@@ -1,0 +1,61 @@
+/** Wisps on the body are too thin for the segmentation; a ridge filter traces them from the hair. */
+import { blurPlane } from "../image/blur";
+import { selectConnected } from "../image/flood-fill";
+import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { computeQuantile } from "../math/statistics";
+import { OPAQUE_MASK_VALUE } from "./anatomy";
+import type { Subject } from "./subject";
+
+const RIDGE_RADIUS_PX = 2;
+const JAW_SHADOW_SIGMA_MM = 5;
+const MAX_HAIR_DISTANCE_MM = 90;
+/** How far a wisp differs from both its sides: at least, and relative to the fabric's pattern. */
+const MIN_CONTRAST = 0.025;
+const MIN_CONTRAST_PER_PATTERN = 5;
+const PATTERN_QUANTILE = 0.8;
+/** A blur bridges the gaps along a wisp. */
+const BRIDGE = { sigmaPx: 1, gain: 6 };
+
+/** Returns by how much each pixel is nearer to the hair's colour than its two equal sides. */
+function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: Subject): Plane {
+  const nearHead = blurPlane(headMask, JAW_SHADOW_SIGMA_MM * bust.head.pixelsPerMm).data;
+  const { width, data } = bust.image.channels[1];
+  const ridges = createPlane(bust);
+  const strides = [1, width - 1, width + 1].map((stride) => stride * RIDGE_RADIUS_PX);
+  for (let index = strides[2]; index < data.length - strides[2]; index++) {
+    if (bodyMask.data[index] - nearHead[index] < OPAQUE_MASK_VALUE) continue;
+    if (hairDistanceMm.data[index] > MAX_HAIR_DISTANCE_MM) continue;
+    for (const stride of strides) {
+      const before = data[index - stride];
+      const after = data[index + stride];
+      const surround = (before + after) / 2;
+      const towardHair = Math.sign(hairColor.highlight[1] - surround) * (data[index] - surround);
+      const contrast = Math.max(towardHair - Math.abs(before - after), Number.EPSILON);
+      ridges.data[index] = Math.max(ridges.data[index], contrast);
+    }
+  }
+  return ridges;
+}
+
+/** Returns 1 on the thin lines that are connected to the hair. */
+export function findWisps(subject: Subject): Plane {
+  const { bust, clothingMask, hairDistanceMm } = subject;
+  const ridges = measureRidges(subject).data;
+  const pattern = ridges.filter(
+    (contrast, index) => contrast > 0 && clothingMask.data[index] > 0.5,
+  );
+  const minFabricContrast = Math.max(
+    MIN_CONTRAST,
+    MIN_CONTRAST_PER_PATTERN * computeQuantile(pattern, PATTERN_QUANTILE),
+  );
+  const lines = generatePlane(bust, (index) => {
+    const minContrast = clothingMask.data[index] > 0.5 ? minFabricContrast : MIN_CONTRAST;
+    return Number(ridges[index] > minContrast || hairDistanceMm.data[index] === 0);
+  });
+  const nearLines = blurPlane(lines, BRIDGE.sigmaPx).data;
+  const bridged = generatePlane(bust, (index) => BRIDGE.gain * nearLines[index]);
+  return multiplyPlanes(
+    lines,
+    selectConnected(bridged, (index) => hairDistanceMm.data[index] === 0),
+  );
+}

@@ -1,0 +1,100 @@
+/**
+ * Simultaneous structure and texture inpainting (Bertalmio et al. 2003). PatchMatch continues the
+ * edges but averages any pattern away, so the pattern is separated first and quilted.
+ */
+import { blurWeighted } from "../image/blur";
+import { getLuminance } from "../image/color";
+import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
+import { readPhotoColor, type Photo } from "../image/photo";
+import { createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
+import type { Grid, Region } from "../image/resample";
+import { clamp } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
+import { fillPatches } from "./patch-fill";
+import { NO_SOURCE, quiltTexture } from "./quilting";
+
+export interface TexturedFill {
+  readonly image: Image;
+  /** Per pixel, the index of the pixel whose texture it has, or `NO_SOURCE`. */
+  readonly sourceIndices: Int32Array;
+}
+
+/** Texture is what a blur of this size removes, up to a multiple of its typical amplitude. */
+const TEXTURE_SIGMA_PX = 4;
+const MAX_RELATIVE_AMPLITUDE = 4;
+/** Where the local amplitude exceeds this multiple, there is a seam, a button or a letter. */
+const MAX_SOURCE_RELATIVE_AMPLITUDE = 1.6;
+const AMPLITUDE_SIGMA_PX = 2.5;
+const BLACK_OFFSET = 0.02;
+
+/** Fills the pixels where `target` is 1 from those where `known` is 1. */
+export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
+  const deviations = mapChannels(image, (channel) => {
+    const { data } = blurWeighted(channel, known, TEXTURE_SIGMA_PX);
+    return generatePlane(image, (index) => known.data[index] * (channel.data[index] - data[index]));
+  });
+  const [red, green, blue] = deviations.channels.map(({ data }) => data);
+  const magnitudes = generatePlane(image, (index) =>
+    Math.max(Math.abs(red[index]), Math.abs(green[index]), Math.abs(blue[index])),
+  );
+  const amplitudes = blurWeighted(magnitudes, known, AMPLITUDE_SIGMA_PX).data;
+  const typicalAmplitude = computeQuantile(
+    amplitudes.filter((_, index) => known.data[index] > 0),
+    0.5,
+  );
+  const limit = MAX_RELATIVE_AMPLITUDE * typicalAmplitude;
+  const texture = mapChannels(deviations, ({ data }) =>
+    generatePlane(image, (index) => clamp(data[index], -limit, limit)),
+  );
+  const structure = mapChannels(image, ({ data }, channelIndex) =>
+    generatePlane(image, (index) => data[index] - texture.channels[channelIndex].data[index]),
+  );
+  const source = generatePlane(image, (index) =>
+    amplitudes[index] <= MAX_SOURCE_RELATIVE_AMPLITUDE * typicalAmplitude ? known.data[index] : 0,
+  );
+  const guide = fillPatches(structure, known, target);
+  const quilt = quiltTexture({ texture, guide, known, source, target });
+  return {
+    image: mapChannels(guide, ({ data }, channelIndex) =>
+      generatePlane(
+        image,
+        (index) => data[index] + quilt.texture.channels[channelIndex].data[index],
+      ),
+    ),
+    sourceIndices: quilt.sourceIndices,
+  };
+}
+
+/**
+ * Returns, for each pixel of `region`, the relative deviation that is too fine for the grid of
+ * `fill`. `original` is the unedited `photo` on that grid.
+ */
+export function readFineTexture(
+  photo: Photo,
+  original: Grid & { readonly image: Image },
+  { sourceIndices }: TexturedFill,
+  region: Region,
+): Plane {
+  const { width } = original;
+  const { left, top } = original.region;
+  const scaleX = width / original.region.width;
+  const scaleY = original.height / original.region.height;
+  const luminance = computeLuminancePlane(original.image);
+  const texture = createPlane(region);
+  for (let row = 0; row < region.height; row++) {
+    const y = region.top + row + 0.5 - top;
+    for (let column = 0; column < region.width; column++) {
+      const x = region.left + column + 0.5 - left;
+      const index = getPixelIndex(original, x * scaleX, y * scaleY);
+      const source = sourceIndices[index];
+      if (source === NO_SOURCE) continue;
+      const columnShift = (source % width) - (index % width);
+      const sourceX = x + Math.round(columnShift / scaleX);
+      const sourceY = y + Math.round((source - index - columnShift) / width / scaleY);
+      const mean = samplePlane(luminance, sourceX * scaleX, sourceY * scaleY);
+      const value = getLuminance(readPhotoColor(photo, left + sourceX, top + sourceY));
+      texture.data[row * region.width + column] = (value - mean) / (mean + BLACK_OFFSET);
+    }
+  }
+  return texture;
+}
