@@ -1,7 +1,15 @@
 /** The colour and texture of a person's beard, from their hair and from any beard that they have. */
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { encodeSrgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import type { HairColor } from "../hair/hair-color";
+import {
+  computeLuminance,
+  encodeSrgb,
+  getLuminance,
+  lerpRgb,
+  scaleRgb,
+  type Rgb,
+} from "../image/color";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardMeasurements } from "./measure-beard";
 
@@ -17,20 +25,65 @@ export interface BeardAppearance {
 }
 
 /** Light that the skin reflects into the beard warms it. */
-const SKIN_BOUNCE_WEIGHT = 0.2;
+const SKIN_BOUNCE_WEIGHT = 0.15;
 /** Pigmented hair stays darker than the skin, so that stubble shows on every skin tone. */
 const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE: Curve = [
   [0.42, 0.26],
-  [0.64, 0.6],
+  [0.64, 0.5],
 ];
 /** Even the darkest pixels of a beard include skin and sheen, which the rendering adds again. */
 const MEASURED_PIGMENT_GAIN = 0.7;
 /** Dark hair has little contrast with dark skin, and needs more coverage to show equally. */
 const WIDTH_GAIN_BY_SKIN_TONE: Curve = [
-  [0.35, 1.8],
+  [0.35, 1.55],
   [0.62, 1],
 ];
+/** The same holds for fair hair on fair skin. */
+const WIDTH_GAIN_BY_LUMINANCE_RATIO: Curve = [
+  [0.3, 1],
+  [0.5, 1.25],
+];
 const COILY_CURLINESS_RANGE = [0.45, 0.9] as const;
+
+/** Green's position between blue and red in hair whose colour comes from melanin. */
+const MELANIN_HUE = { min: 0.3, max: 0.48 };
+/** A beard has more red pigment than the eyebrows, and is at least as warm as the scalp hair. */
+const SATURATION_PER_SKIN = 1.3;
+const MAX_SATURATION = 0.8;
+/** Black hair stays black. */
+const MAX_CHROMA_GAIN_BY_LUMINANCE: Curve = [
+  [0.12, 1.1],
+  [0.35, 2.2],
+];
+
+function getSaturation(color: Rgb): number {
+  return (color[0] - color[2]) / (getLuminance(color) + 1e-3);
+}
+
+/** Returns a natural colour with the luminance of `pigment`, which may be ashen or dyed. */
+function shiftTowardMelanin(
+  { pigment, greyFraction }: HairColor,
+  scalpPigment: Rgb,
+  skinColor: Rgb,
+): Rgb {
+  const [red, , blue] = pigment;
+  const luminance = getLuminance(pigment);
+  const saturation = Math.max(
+    getSaturation(scalpPigment),
+    SATURATION_PER_SKIN * getSaturation(skinColor),
+  );
+  const warmChroma = Math.min(
+    Math.min(MAX_SATURATION, saturation) * luminance * (1 - greyFraction),
+    evaluateCurve(MAX_CHROMA_GAIN_BY_LUMINANCE, luminance) *
+      (Math.max(...pigment) - Math.min(...pigment)),
+  );
+  const chroma = Math.max(red - blue, warmChroma);
+  const [scalpRed, scalpGreen, scalpBlue] = scalpPigment;
+  const scalpHue = (scalpGreen - scalpBlue) / Math.max(1e-3, scalpRed - scalpBlue);
+  const hue = clamp(scalpHue, MELANIN_HUE.min, MELANIN_HUE.max);
+  const base = Math.max(0, luminance - computeLuminance(chroma, hue * chroma, 0));
+  return [base + chroma, base + hue * chroma, base];
+}
 
 function adaptPigmentToSkin(pigment: Rgb, skinColor: Rgb, skinTone: number): Rgb {
   const skinLuminance = getLuminance(skinColor) + 1e-3;
@@ -43,7 +96,11 @@ function adaptPigmentToSkin(pigment: Rgb, skinColor: Rgb, skinTone: number): Rgb
 }
 
 export function chooseBeardAppearance(
-  { beardColor, curliness }: Pick<HairAnalysis, "beardColor" | "curliness">,
+  {
+    beardColor,
+    hairColor,
+    curliness,
+  }: Pick<HairAnalysis, "beardColor" | "hairColor" | "curliness">,
   { skinColor, lighting }: Pick<Scene, "skinColor" | "lighting">,
   existing?: BeardMeasurements,
 ): BeardAppearance {
@@ -52,10 +109,16 @@ export function chooseBeardAppearance(
   const weight = existing?.opacity ?? 0;
   const ownPigment =
     existing?.pigmentColor && scaleRgb(existing.pigmentColor, MEASURED_PIGMENT_GAIN);
-  const pigment = lerpRgb(beardColor.pigment, ownPigment ?? beardColor.pigment, weight);
+  const hairPigment = shiftTowardMelanin(beardColor, hairColor.pigment, skinColor);
+  const pigment = lerpRgb(hairPigment, ownPigment ?? hairPigment, weight);
+  const pigmentColor = adaptPigmentToSkin(pigment, skinColor, skinTone);
+  const luminanceRatio = getLuminance(pigmentColor) / (getLuminance(skinColor) + 1e-3);
   return {
-    pigmentColor: adaptPigmentToSkin(pigment, skinColor, skinTone),
-    widthGain: evaluateCurve(WIDTH_GAIN_BY_SKIN_TONE, skinTone),
+    pigmentColor,
+    widthGain: Math.max(
+      evaluateCurve(WIDTH_GAIN_BY_SKIN_TONE, skinTone),
+      evaluateCurve(WIDTH_GAIN_BY_LUMINANCE_RATIO, luminanceRatio),
+    ),
     greyColor: lerpRgb(beardColor.grey, existing?.greyColor ?? beardColor.grey, weight),
     greyFraction: lerp(beardColor.greyFraction, existing?.greyFraction ?? 0, weight),
     coilWeight: smoothstep(...COILY_CURLINESS_RANGE, curliness),

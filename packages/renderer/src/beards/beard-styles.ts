@@ -5,6 +5,7 @@ import {
   JAW_BAND,
   LOWER_LIP_SIDES,
   MOUSTACHE,
+  MOUSTACHE_WINGS,
   MOUTH_SIDES,
   NATURAL_CHEEKS,
   ROUNDED_CHIN,
@@ -29,17 +30,20 @@ export interface BeardStyle {
   readonly necklineMm: number;
 }
 
-const MOUSTACHE_ZONE: BeardZone = { outline: MOUSTACHE, density: 1, featherMm: 1.8 };
+const MOUSTACHE_ZONES: readonly BeardZone[] = [
+  { outline: MOUSTACHE, density: 0.5, featherMm: 2.4 },
+  { outline: MOUSTACHE_WINGS, density: 1, featherMm: 1.8 },
+];
 const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.8, featherMm: 1.8 };
 const MOUTH_ZONES: readonly BeardZone[] = [
-  MOUSTACHE_ZONE,
+  ...MOUSTACHE_ZONES,
   SOUL_PATCH_ZONE,
   { outline: MOUTH_SIDES, density: 0.8, featherMm: 2 },
   { outline: LOWER_LIP_SIDES, density: 0.22, featherMm: 2.5 },
 ];
 const NATURAL_ZONES: readonly BeardZone[] = [
   ...MOUTH_ZONES,
-  { outline: NATURAL_CHEEKS, density: 1, featherMm: 5.5 },
+  { outline: NATURAL_CHEEKS, density: 1, featherMm: 6.5 },
 ];
 
 /** Everywhere that a beard grows, whether a style keeps it or shaves it. */
@@ -53,14 +57,14 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     necklineMm: 36,
   },
   "beard-heavy-stubble": {
-    zones: [...MOUTH_ZONES, { outline: NATURAL_CHEEKS, density: 1, featherMm: 4 }],
+    zones: [...MOUTH_ZONES, { outline: NATURAL_CHEEKS, density: 1, featherMm: 5 }],
     strandsPerCm2: 72,
     lengthMm: { moustache: 4, cheeks: 4, chin: 4.5 },
     necklineMm: 28,
   },
   "beard-moustache": {
-    zones: [MOUSTACHE_ZONE],
-    strandsPerCm2: 100,
+    zones: MOUSTACHE_ZONES,
+    strandsPerCm2: 78,
     lengthMm: { moustache: 10, cheeks: 8, chin: 8 },
     necklineMm: 0,
   },
@@ -68,14 +72,14 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
     zones: [
       SOUL_PATCH_ZONE,
       { outline: UPPER_CHIN, density: 0.5, featherMm: 3 },
-      { outline: CHIN, density: 1, featherMm: 2.5 },
+      { outline: CHIN, density: 1, featherMm: 3.2 },
     ],
     strandsPerCm2: 72,
     lengthMm: { moustache: 6, cheeks: 6, chin: 8 },
     necklineMm: 18,
   },
   "beard-circle-beard": {
-    zones: [...MOUTH_ZONES, { outline: ROUNDED_CHIN, density: 1, featherMm: 2.5 }],
+    zones: [...MOUTH_ZONES, { outline: ROUNDED_CHIN, density: 1, featherMm: 3.4 }],
     strandsPerCm2: 82,
     lengthMm: { moustache: 8, cheeks: 7, chin: 9.5 },
     necklineMm: 16,
@@ -86,12 +90,12 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
       // Short, sparse hair grades the trimmed line into the skin.
       { outline: JAW_BAND, density: 0.7, featherMm: 4.5 },
     ],
-    strandsPerCm2: 88,
-    lengthMm: { moustache: 4.4, cheeks: 4.4, chin: 4.8 },
+    strandsPerCm2: 100,
+    lengthMm: { moustache: 4.4, cheeks: 5.2, chin: 5.2 },
     necklineMm: 14,
   },
   "beard-short-boxed": {
-    zones: [...MOUTH_ZONES, { outline: BOXED_CHEEKS, density: 1, featherMm: 3 }],
+    zones: [...MOUTH_ZONES, { outline: BOXED_CHEEKS, density: 1, featherMm: 4 }],
     strandsPerCm2: 78,
     lengthMm: { moustache: 9, cheeks: 10, chin: 13 },
     necklineMm: 20,

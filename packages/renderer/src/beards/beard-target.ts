@@ -47,6 +47,7 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
     const overlap = face.outlineDistanceMm.data[index] < 0 ? face.hairVicinity.data[index] : 0;
     const cover = Math.max(
       overlap,
+      face.chinCover.data[index],
       smoothstep(HAIR_MASK_RANGE[0], HAIR_MASK_RANGE[1], hairMask[index]),
       smoothstep(COVERING_MASK_RANGE[0], COVERING_MASK_RANGE[1], coveringMask[index]),
     );

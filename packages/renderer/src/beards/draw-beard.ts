@@ -1,11 +1,10 @@
-/** Draws a beard on skin that is ready for it: follicle shadow first, then the strands. */
+/** Draws a beard on skin that is ready for it: root shadow first, then the strands. */
 import { Box3 } from "three";
-import { getLuminance, scaleRgb, type Rgb } from "../image/color";
-import { compositeShadow } from "../image/compositor";
-import { createPlane, multiplyPlanes, type Plane } from "../image/plane";
+import { getLuminance, lerpRgb } from "../image/color";
+import { multiplyPlanes } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { createRandom } from "../math/random";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
@@ -14,39 +13,36 @@ import { drawStrands } from "../strands/draw-strands";
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
 import type { BeardAppearance } from "./beard-appearance";
-import { NATURAL_GROWTH, type BeardStyle } from "./beard-styles";
-import { renderBeardDepth, type BeardChart } from "./beard-surface";
+import type { BeardStyle } from "./beard-styles";
+import { renderBeardDepth } from "./beard-surface";
 import type { BeardTarget } from "./beard-target";
-import { getDensityMap, sampleDensity, type DensityMap } from "./density-map";
+import { getDensityMap } from "./density-map";
 import { scatterFollicles, type Follicle } from "./follicles";
 import { groomBeard } from "./groom-beard";
 import { excludeMouth } from "./mouth-mask";
+import { drawRootShadow } from "./root-shadow";
 
 const RANDOM_SEED = 11;
 const MAX_PIXELS_PER_MM = 3.6;
 /** Fewer and wider strands keep their contrast in a small or soft photo, at equal coverage. */
 const STRAND_WIDTH_BY_BLUR_SIGMA_MM: Curve = [
   [0.13, 0.125],
-  [0.23, 0.2],
-  [0.45, 0.27],
+  [0.23, 0.18],
+  [0.5, 0.22],
 ];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
 const THROAT_MM = { y: -120, z: -30 };
-/** Dark hair below the surface of the skin gives it a blue-grey cast. */
-const FOLLICLE_ABSORPTION: Rgb = [0.1, 0.085, 0.07];
-const GLOSS = { wavy: 0.8, coily: 1.3 };
+/** The lighter hairs of a beard are also the redder ones. */
+const LIT_SATURATION_GAIN = 1.1;
+const GLOSS = { wavy: 1, coily: 1.3 };
 const SHADOW_MARGIN_MM = 16;
 /** A strand and its shadow end this many lengths below the root. */
 const DROP_PER_LENGTH = 1.2;
 const SHADOW_CELL_MM = 1.6;
 const CAST_SHADOW_STRENGTH = { pigmented: 0.4, grey: 0.25 };
 const CONTACT_SHADOW_PER_MM = 0.008;
-const DARK_PIGMENT_SKIN_RATIO_RANGE = [1, 0.3] as const;
-const LIGHT_FOLLICLE_WEIGHT = 0.4;
 const TYPICAL_POINT_COUNT = 10;
-/** Share of the follicle shadow that remains where the style is shaved. */
-const SHAVED_FOLLICLE_WEIGHT = 0.45;
 
 function createStrandViewport(
   { head, photo }: Scene,
@@ -65,39 +61,11 @@ function createOccluder({ chart, personMask }: BeardTarget, viewport: Viewport):
   const depth = renderBeardDepth(chart.surface, viewport);
   const throatDepth = projectToImage(viewport.head, 0, THROAT_MM.y, THROAT_MM.z).z;
   for (let index = 0; index < depth.data.length; index++) {
-    if (depth.data[index] === FAR_DEPTH) depth.data[index] = throatDepth;
+    if (depth.data[index] !== FAR_DEPTH) continue;
+    // A step in depth below the surface would detach the shadow there.
+    depth.data[index] = index < depth.width ? throatDepth : depth.data[index - depth.width];
   }
   return { depth, alpha: resamplePlane(personMask, chart.viewport, viewport) };
-}
-
-function getFollicleAbsorption(
-  { pigmentColor, greyFraction }: BeardAppearance,
-  skinColor: Rgb,
-): Rgb {
-  const darkness = smoothstep(
-    DARK_PIGMENT_SKIN_RATIO_RANGE[0],
-    DARK_PIGMENT_SKIN_RATIO_RANGE[1],
-    getLuminance(pigmentColor) / getLuminance(skinColor),
-  );
-  return scaleRgb(
-    FOLLICLE_ABSORPTION,
-    lerp(LIGHT_FOLLICLE_WEIGHT, 1, darkness * (1 - greyFraction)),
-  );
-}
-
-function renderFollicleShadow(densityMap: DensityMap, chart: BeardChart, growthMask: Plane): Plane {
-  const naturalMap = getDensityMap(NATURAL_GROWTH);
-  const shadow = createPlane(growthMask);
-  for (let index = 0; index < shadow.data.length; index++) {
-    if (growthMask.data[index] === 0) continue;
-    const u = chart.u.data[index];
-    const v = chart.v.data[index];
-    const jawDistanceMm = chart.jawDistance.data[index];
-    const keptDensity = sampleDensity(densityMap, u, v, jawDistanceMm);
-    const shavedDensity = SHAVED_FOLLICLE_WEIGHT * sampleDensity(naturalMap, u, v, jawDistanceMm);
-    shadow.data[index] = growthMask.data[index] * Math.max(keptDensity, shavedDensity);
-  }
-  return shadow;
 }
 
 export function drawBeard(
@@ -110,13 +78,7 @@ export function drawBeard(
   const densityMap = getDensityMap(style);
   const writeMask = excludeMouth(target.writeMask, chart.viewport);
   const growthMask = multiplyPlanes(target.growthMask, writeMask);
-  const follicleShadow = renderFollicleShadow(densityMap, chart, growthMask);
-  compositeShadow(
-    scene.photo,
-    chart.viewport,
-    follicleShadow,
-    getFollicleAbsorption(appearance, scene.skinColor),
-  );
+  drawRootShadow(scene, chart, growthMask, style, appearance);
 
   const random = createRandom(RANDOM_SEED);
 
@@ -127,8 +89,14 @@ export function drawBeard(
   const viewport = createStrandViewport(scene, follicles, style);
   const strands = new StrandBuffer(viewport.head, follicles.length * TYPICAL_POINT_COUNT);
   groomBeard(strands, follicles, style, appearance, strandWidthMm, random);
+  const luminance = getLuminance(appearance.pigmentColor);
   drawStrands(scene, viewport, strands, {
     pigmentColor: appearance.pigmentColor,
+    litColor: lerpRgb(
+      [luminance, luminance, luminance],
+      appearance.pigmentColor,
+      LIT_SATURATION_GAIN,
+    ),
     greyColor: appearance.greyColor,
     gloss: lerp(GLOSS.wavy, GLOSS.coily, appearance.coilWeight),
     occluder: createOccluder(target, viewport),

@@ -9,7 +9,7 @@ import type { LowerFace } from "./lower-face";
 
 interface FacePlanes extends Pick<
   LowerFace,
-  "image" | "texture" | "redness" | "outlineDistanceMm"
+  "image" | "texture" | "redness" | "outlineDistanceMm" | "skinInsetMm"
 > {
   readonly chart: Pick<LowerFace["chart"], "u" | "v" | "jawDistance">;
 }
@@ -30,6 +30,9 @@ const CHEEKBONE_WINDOW: SampleWindow = { uMm: [24, 58], vMm: [-14, 4] };
 const UPPER_LIP_WINDOW: SampleWindow = { uMm: [4, 20], vMm: [-31, -25] };
 const CHIN_WINDOW: SampleWindow = { uMm: [0, 25], vMm: [-90, -74] };
 const JAW_WINDOW: SampleWindow = { uMm: [46, 72], vMm: [-62, -42] };
+
+/** The edge of whatever borders or covers the skin is as rough as hair. */
+const MIN_SKIN_INSET_MM = 5;
 
 /** The farthest that hair found in each window may extend. */
 const UPPER_LIP_EXTENT: ZoneOutline = [
@@ -88,7 +91,7 @@ const MIN_CONFIDENCE = 0.25;
 const COLOR_EVIDENCE_GAIN = 2;
 
 function measureWindow(
-  { chart, texture, redness }: FacePlanes,
+  { chart, texture, redness, skinInsetMm }: FacePlanes,
   luminance: Plane,
   { uMm, vMm }: SampleWindow,
 ): WindowStatistics {
@@ -96,6 +99,7 @@ function measureWindow(
   const rednesses: number[] = [];
   const textures: number[] = [];
   for (let index = 0; index < luminance.data.length; index++) {
+    if (skinInsetMm.data[index] < MIN_SKIN_INSET_MM) continue;
     const u = Math.abs(chart.u.data[index]);
     const v = chart.v.data[index];
     if (u < uMm[0] || u > uMm[1] || v < vMm[0] || v > vMm[1] || chart.jawDistance.data[index] > 0)

@@ -3,9 +3,10 @@ import { Triangle, Vector3 } from "three";
 import { getPixelIndex } from "../image/plane";
 import { sampleNoise2D } from "../math/noise";
 import type { Random } from "../math/random";
-import { evaluateCurve, type Curve } from "../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { BeardTarget } from "./beard-target";
 import { sampleDensity, type DensityMap } from "./density-map";
+import { getMoustacheWeight } from "./growth-field";
 
 export interface Follicle {
   /** Head-space position. */
@@ -25,10 +26,18 @@ const MIN_DENSITY = 0.002;
 const DENSITY_BY_U: Curve = [
   [25, 1],
   [48, 0.62],
-  [90, 0.55],
+  [85, 0.7],
 ];
-const PATCH_FREQUENCY_PER_MM = 0.09;
-const PATCH_AMPLITUDE = 0.14;
+const MOUSTACHE_DENSITY_GAIN = 1.45;
+/** Noise displaces the zones, so that no edge is a smooth curve or the mirror image of another. */
+const EDGE_WARP = { amplitudeMm: 1.5, frequencyPerMm: 0.075 };
+/** The nose and lips leave no room for it. */
+const VERTICAL_WARP_BY_U: Curve = [
+  [15, 0.4],
+  [45, 1.5],
+];
+const PATCH_FREQUENCY_PER_MM = 0.16;
+const PATCH_AMPLITUDE = 0.3;
 /** Steps of the R2 sequence (Roberts 2018). */
 const R2_STEPS = [0.754877666, 0.569840291];
 
@@ -70,7 +79,9 @@ export function scatterFollicles(
     const triangle = new Triangle(points[a], points[b], points[c]);
     const facing = Math.abs(triangle.getNormal(scratch).dot(viewDirection));
     const areaCm2 = (triangle.getArea() / 100) * Math.min(1, MAX_FORESHORTENING * facing);
-    const sampleCount = Math.floor(areaCm2 * strandsPerCm2 + random());
+    const center = chartTriangle.getMidpoint(scratch);
+    const gain = lerp(1, MOUSTACHE_DENSITY_GAIN, getMoustacheWeight({ u: center.x, v: center.y }));
+    const sampleCount = Math.floor(areaCm2 * strandsPerCm2 * gain + random());
     let first = random();
     let second = random();
     for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
@@ -83,7 +94,15 @@ export function scatterFollicles(
         y: v,
         z: jawDistanceMm,
       } = interpolateTriangle(chartTriangle, weightB, weightC, scratch);
-      const density = sampleDensity(map, u, v, jawDistanceMm);
+      const warpMm =
+        EDGE_WARP.amplitudeMm *
+        sampleNoise2D(v * EDGE_WARP.frequencyPerMm, u * EDGE_WARP.frequencyPerMm);
+      const density = sampleDensity(
+        map,
+        u + warpMm,
+        v + warpMm * evaluateCurve(VERTICAL_WARP_BY_U, Math.abs(u)),
+        jawDistanceMm,
+      );
       if (density < MIN_DENSITY) continue;
       const patchiness =
         1 + PATCH_AMPLITUDE * sampleNoise2D(u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);

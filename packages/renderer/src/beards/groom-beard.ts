@@ -11,12 +11,18 @@ import { MAX_POINT_COUNT, traceBeardStrand } from "./trace-beard-strand";
 
 const TIP_WIDTH_SCALE = 0.55;
 const EDGE_WIDTH_SCALE = 0.5;
-const ROOT_TONE = 0.75;
-const TIP_TONE = 1.3;
+/** Change of tone from the middle of a strand to its tip. Long hair is shaded inside and bleached outside. */
+const TONE_SLOPE_BY_POINT_COUNT: Curve = [
+  [2, 0.2],
+  [5, 0.6],
+];
+const WIDTH_SIGMA = 0.18;
 /** Standard deviations of the log tone. */
-const STRAND_TONE_SIGMA = 0.65;
+const STRAND_TONE_SIGMA = 0.55;
 const PATCH_TONE_SIGMA = 0.3;
 const PATCH_FREQUENCY_PER_MM = 0.07;
+const TUFT_TONE_SIGMA = 0.45;
+const TUFT_FREQUENCY_PER_MM = { across: 0.22, along: 0.09 };
 const MAX_GLOSS = 3;
 /** Beards turn grey on each side of the chin first, and last in the moustache. */
 const GREY_BIAS_BY_U: Curve = [
@@ -26,15 +32,16 @@ const GREY_BIAS_BY_U: Curve = [
   [75, -0.4],
   [95, 0.4],
 ];
+const TUFT_GREY_BIAS = 0.6;
 const MOUSTACHE_GREY_BIAS = -0.5;
 
-function getGreyProbability(follicle: Follicle, greyFraction: number): number {
+function getGreyProbability(follicle: Follicle, greyFraction: number, tuftNoise: number): number {
   const bias = lerp(
     evaluateCurve(GREY_BIAS_BY_U, Math.abs(follicle.u)),
     MOUSTACHE_GREY_BIAS,
     getMoustacheWeight(follicle),
   );
-  return greyFraction * (1 + bias * (1 - greyFraction));
+  return greyFraction * (1 + (bias + TUFT_GREY_BIAS * tuftNoise) * (1 - greyFraction));
 }
 
 /** Appends one strand per follicle to `strands`. */
@@ -51,10 +58,23 @@ export function groomBeard(
     const { u, v, density, illumination } = follicle;
     const pointCount = traceBeardStrand(follicle, style, appearance.coilWeight, random, points);
     const patchNoise = sampleNoise2D(-u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
-    const tone = Math.exp(STRAND_TONE_SIGMA * sampleNormal(random) + PATCH_TONE_SIGMA * patchNoise);
+    const tuftNoise = sampleNoise2D(
+      u * TUFT_FREQUENCY_PER_MM.across,
+      v * TUFT_FREQUENCY_PER_MM.along,
+    );
+    const tone = Math.exp(
+      STRAND_TONE_SIGMA * sampleNormal(random) +
+        PATCH_TONE_SIGMA * patchNoise +
+        TUFT_TONE_SIGMA * tuftNoise,
+    );
+    const toneSlope = evaluateCurve(TONE_SLOPE_BY_POINT_COUNT, pointCount);
     const gloss = MAX_GLOSS * random() * random() * random();
-    const widthMm = strandWidthMm * appearance.widthGain * lerp(EDGE_WIDTH_SCALE, 1, density);
-    const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction);
+    const widthMm =
+      strandWidthMm *
+      appearance.widthGain *
+      (1 + WIDTH_SIGMA * sampleNormal(random)) *
+      lerp(EDGE_WIDTH_SCALE, 1, density);
+    const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction, tuftNoise);
     strands.beginStrand(isGrey ? 1 : 0, 0);
     for (let index = 0; index < pointCount; index++) {
       const fraction = index / (pointCount - 1);
@@ -63,7 +83,7 @@ export function groomBeard(
         points[index * 3 + 1],
         points[index * 3 + 2],
         widthMm * lerp(1, TIP_WIDTH_SCALE, fraction),
-        tone * lerp(ROOT_TONE, TIP_TONE, fraction),
+        tone * lerp(1 - toneSlope, 1 + toneSlope, fraction),
         illumination,
         gloss,
       );

@@ -54,7 +54,7 @@ const SWIRL_FREQUENCY_PER_MM = 0.06;
 const SWIRL_SLOPE = 0.25;
 
 /** Returns 1 on the upper lip and 0 on the cheeks and chin. */
-export function getMoustacheWeight({ u, v }: Follicle): number {
+export function getMoustacheWeight({ u, v }: Pick<Follicle, "u" | "v">): number {
   return (
     smoothstep(MOUSTACHE_U_RANGE[0], MOUSTACHE_U_RANGE[1], Math.abs(u)) *
     smoothstep(MOUSTACHE_V_RANGE[0], MOUSTACHE_V_RANGE[1], v)

@@ -12,6 +12,7 @@ import { computeSignedDistanceMm } from "../image/signed-distance";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { renderBeardChart, type BeardChart } from "./beard-surface";
+import { findChinCover } from "./chin-cover";
 import { renderMouthMask } from "./mouth-mask";
 import { segmentSkin } from "./segment-skin";
 
@@ -30,6 +31,8 @@ export interface LowerFace {
   readonly mouthMask: Plane;
   /** Distance in the image from the outline of the face; negative inside it. */
   readonly outlineDistanceMm: Plane;
+  /** 1 on a scarf, collar or object in front of the chin. */
+  readonly chinCover: Plane;
   /** 1 on the face and neck, with any beard that they have. */
   readonly skinMask: Plane;
   /** Distance from the edge of `skinMask`; 0 outside it. */
@@ -83,8 +86,10 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
     mouthMask: renderMouthMask(chart.viewport, 0),
     outlineDistanceMm: computeSignedDistanceMm(createFaceMask(chart.viewport), pixelsPerMm),
   };
-  const skinMask = segmentSkin(face, hair, scene.skinColor);
-  return { ...face, skinMask, skinInsetMm: computeInsetMm(skinMask, pixelsPerMm) };
+  const chinCover = findChinCover(face, scene.skinColor);
+  const skin = segmentSkin(face, hair, scene.skinColor).data;
+  const skinMask = generatePlane(chinCover, (index) => skin[index] * (1 - chinCover.data[index]));
+  return { ...face, chinCover, skinMask, skinInsetMm: computeInsetMm(skinMask, pixelsPerMm) };
 }
 
 /** Blurs `plane` without taking values from the mouth or the surroundings. */

@@ -8,7 +8,7 @@ import { resamplePlane } from "../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import type { LowerFace } from "./lower-face";
 
-type UnsegmentedFace = Omit<LowerFace, "skinMask" | "skinInsetMm">;
+type UnsegmentedFace = Omit<LowerFace, "chinCover" | "skinMask" | "skinInsetMm">;
 
 /** Landmarks on the outline are accurate to about this distance. */
 const OUTLINE_ERROR_MM = 6;
@@ -21,6 +21,8 @@ const UNLIKELY_PROBABILITY = 0.2;
 const SAMPLE_STEP = 3;
 
 const THROAT = { maxUMm: 55, maxDistanceMm: 28 };
+/** Nearer to the midline, what the hair analysis takes for hair is the shadow of the chin. */
+const MIN_LOCK_U_MM = 32;
 const MAX_SHADOW_BRIGHTNESS = 0.35;
 /** By brightness relative to the skin: fill light greys the shadows, while a bright grey is cloth. */
 const MIN_SKIN_REDNESS_BY_BRIGHTNESS: Curve = [
@@ -53,6 +55,7 @@ function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: 
   const { viewport, u } = face.chart;
   const red = face.image.channels[0].data;
   const skin = resamplePlane(hair.skinMask, hair.bust, viewport).data;
+  const lockMask = resamplePlane(hair.hairMask, hair.bust, viewport).data;
   for (let index = 0; index < skin.length; index++) {
     const distanceMm = face.outlineDistanceMm.data[index];
     const redness = face.redness.data[index];
@@ -63,7 +66,9 @@ function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: 
       redness < MAX_SKIN_REDNESS;
     const isNearFace = !hair.isCovered && distanceMm < THROAT.maxDistanceMm;
     const isThroat = isNearFace && Math.abs(u.data[index]) < THROAT.maxUMm;
-    if (isThroat && distanceMm < BEARD_REACH_MM && brightness < MAX_SHADOW_BRIGHTNESS)
+    const isLock = lockMask[index] > 0.5 && Math.abs(u.data[index]) > MIN_LOCK_U_MM;
+    if (isLock) skin[index] = 0;
+    else if (isThroat && distanceMm < BEARD_REACH_MM && brightness < MAX_SHADOW_BRIGHTNESS)
       skin[index] = face.personMask.data[index];
     else if (!hasSkinHue) skin[index] = 0;
     else if (isThroat || (isNearFace && hair.isBald)) skin[index] = face.personMask.data[index];

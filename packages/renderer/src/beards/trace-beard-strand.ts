@@ -17,10 +17,10 @@ export const MAX_POINT_COUNT = 20;
 
 /** A person's beard lies between these two textures. Slopes are relative to the growth direction. */
 const WAVY = {
-  liftSlope: 0.55,
-  scatterSlope: 0.5,
-  coilRadiusMm: 0.75,
-  coilPeriodMm: 13,
+  liftSlope: 0.6,
+  scatterSlope: 0.55,
+  coilRadiusMm: 0.7,
+  coilPeriodMm: 12,
   segmentMm: 2.3,
 };
 const COILY = {
@@ -32,18 +32,18 @@ const COILY = {
 };
 
 /** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
-const EDGE_LENGTH_SCALE = 0.45;
-const MIN_LENGTH_SCALE = 0.6;
-const MAX_LENGTH_SCALE = 1.15;
+const EDGE_LENGTH_SCALE = 0.55;
+const MIN_LENGTH_SCALE = 0.45;
+const MAX_LENGTH_SCALE = 1.1;
 /** Hair lies flatter and more evenly on the sides, and where it is long enough to be combed. */
 const TRIM_SCALE_BY_U: Curve = [
   [40, 1],
   [75, 0.5],
 ];
 const TRIM_SCALE_BY_LENGTH_MM: Curve = [
-  [3, 1.25],
+  [3, 1.15],
   [10, 0.95],
-  [25, 0.6],
+  [25, 0.72],
 ];
 const STRAY_PROBABILITY = 0.03;
 const STRAY_SCATTER_SCALE = 1.8;
@@ -56,10 +56,10 @@ const COILED_LENGTH_MM: Curve = [
   [12, 7],
   [30, 16],
 ];
-const COIL_SIZE_SIGMA = 0.2;
+const COIL_SIZE_SIGMA = 0.26;
 const DROOP_PER_MM = 0.011;
 /** Tips curve back toward the skin, which gives a groomed outline. */
-const INWARD_BEND_SLOPE = 0.16;
+const INWARD_BEND_SLOPE = 0.26;
 const BEND_SLOPE = 0.4;
 /** A shared noise field displaces the tips, so neighbouring strands converge into clumps. */
 const CLUMP_FREQUENCY_PER_MM = { across: 0.12, along: 0.05 };

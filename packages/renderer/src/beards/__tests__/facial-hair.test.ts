@@ -23,6 +23,7 @@ function measureJawConfidence(chinLuminance: number) {
       image: { ...SIZE, channels: [luminance, luminance, luminance] },
       texture: createRow([0.15, 0.15, 0.5, 0.21]),
       redness: createPlane(SIZE, 1),
+      skinInsetMm: createPlane(SIZE, 10),
       outlineDistanceMm: createPlane(SIZE, -10),
     },
     2.2,

@@ -23,7 +23,10 @@ const CHIN_FOLLICLE = {
 
 /** Returns the length of a chin strand divided by the distance from its root to its tip. */
 function measureTortuosity(curliness: number) {
-  const { coilWeight } = chooseBeardAppearance({ beardColor: BEARD_COLOR, curliness }, SCENE);
+  const { coilWeight } = chooseBeardAppearance(
+    { beardColor: BEARD_COLOR, hairColor: BEARD_COLOR, curliness },
+    SCENE,
+  );
   const values = new Float32Array(MAX_POINT_COUNT * 3);
   const length = traceBeardStrand(
     CHIN_FOLLICLE,
