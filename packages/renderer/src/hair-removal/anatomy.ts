@@ -13,9 +13,9 @@ import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
 import { createViewport, getPhotoToGrid, type BoundsMm } from "../scene/viewport";
 import { fitBody, type Body } from "./body-outline";
 import { projectBodyPoints } from "./body-space";
-import { fitEar, type Ear } from "./ear-outline";
+import { fitEars, type Ear } from "./ear-outline";
 import { detectLongHair } from "./long-hair";
-import { projectOutline, SIDES } from "./outline-fitting";
+import { projectOutline } from "./outline-fitting";
 
 /** Arrays are `[left, right]`. Planes lie on the bust's grid; a mask's edge is its 0.5 contour. */
 export interface Anatomy {
@@ -99,7 +99,7 @@ function createBodyMask(
 export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const { bust, hairMask, isBald } = analysis;
   const headMask = createHeadMask(analysis);
-  const ears = SIDES.map((side) => fitEar(analysis, headMask, side));
+  const ears = fitEars(analysis, headMask);
   const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, headMask, ear));
   const body = hasLongHair.includes(true) ? fitBody(analysis, headMask) : undefined;
   const removedHair = generatePlane(bust, (index) => {

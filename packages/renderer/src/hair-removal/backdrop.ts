@@ -28,8 +28,8 @@ export interface Backdrop extends Viewport {
 
 const PIXELS_PER_MM = 0.3;
 const MARGINS_MM = {
-  shortHair: { cluttered: 9, plain: 36 },
-  longHair: { cluttered: 14, plain: 85 },
+  shortHair: { cluttered: 9, plain: 24, flyaways: 50 },
+  longHair: { cluttered: 14, plain: 42, flyaways: 85 },
 };
 
 const DETAIL_RADIUS_PX = 2;
@@ -116,7 +116,7 @@ export function analyzeBackdrop(scene: Scene, subject: Subject): Backdrop {
   const personDistanceMm = computeDistanceMm(resizePlane(person, viewport), pixelsPerMm);
   const image = mapChannels(bust.image, (channel) => resizePlane(channel, viewport));
   const detail = resizePlane(findDetail(bust.image.channels[1]), viewport);
-  const objects = findObjects(image, detail, personDistanceMm.data, marginsMm.plain);
+  const objects = findObjects(image, detail, personDistanceMm.data, marginsMm.flyaways);
   const objectDistancesMm = computeDistanceMm(objects, pixelsPerMm).data;
   const plainness = fillPlane(
     generatePlane(viewport, (index) =>

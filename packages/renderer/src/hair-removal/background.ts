@@ -31,6 +31,8 @@ export interface Background extends Fill {
 
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.7;
+const FLYAWAY_SIGMA_PX = 3;
+const FLYAWAY_DETAIL = [0.005, 0.04] as const;
 const FLYAWAY_MARGIN_MM = 4;
 const FLYAWAY_REACH_MM = [140, 110] as const;
 /** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
@@ -56,12 +58,18 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
   const { marginsMm } = backdrop;
   const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
   const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
+  const outerDetail = generatePlane(backdrop, (index) =>
+    backdrop.personDistanceMm.data[index] > marginsMm.cluttered ? backdrop.detail.data[index] * backdrop.plainness.data[index] : 0,
+  );
+  const flyawayDetail = blurPlane(outerDetail, FLYAWAY_SIGMA_PX).data;
   const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
   return generatePlane(backdrop, (index) => {
     const plainness = backdrop.plainness.data[index];
     const distanceMm = backdrop.personDistanceMm.data[index];
     const marginMm = lerp(marginsMm.cluttered, marginsMm.plain, plainness);
-    if (distanceMm > marginMm) return 0;
+    const nearFlyaway = distanceMm < marginsMm.flyaways ? plainness * smoothstep(FLYAWAY_DETAIL[0], FLYAWAY_DETAIL[1], flyawayDetail[index]) : 0;
+    const opacity = Math.max(nearFlyaway, smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm));
+    if (opacity === 0) return 0;
     const sideIndex = x.data[index] > 0 ? 1 : 0;
     const aboveLobe = smoothstep(
       -LOBE_FADE_MM,
@@ -75,10 +83,7 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
       (hasEarrings ? 0 : plainness) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
       smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
-    return (
-      Math.max(aboveLobe, nearLongHair, flyaways) *
-      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm)
-    );
+    return opacity * Math.max(aboveLobe, nearLongHair, flyaways);
   });
 }
 

@@ -31,6 +31,7 @@ const COLUMNS_MM = createRange(-260, 260, STEP_MM);
 const ROWS_MM = createRange(-400, -60, STEP_MM);
 const FAR_MM = 700;
 const MIN_HEIGHT_MM = 30;
+const PROFILE_STEP_COUNT = 1024;
 const MAX_INSET_MM = 14;
 
 const AVERAGE_NECKLINE: Neckline = { gapMm: 20, depthMm: 55, exponent: 2, skewMm: 0 };
@@ -65,17 +66,25 @@ function integrateRows(sampleEvidence: BodySampler): RowIntegral {
     sums[rowIndex][clamp(Math.round((xMm - COLUMNS_MM[0]) / STEP_MM), 0, COLUMNS_MM.length - 1)];
 }
 
-/** Returns a function that gives the left and right x of the opening at a height. */
+/** Per exponent, the relative half width over the fraction of the way down. */
+const PROFILES = new Map(
+  CANDIDATES.exponent.map((exponent) => [
+    exponent,
+    createRange(0, 1, 1 / PROFILE_STEP_COUNT).map((descent) => (1 - descent ** exponent) ** (1 / exponent)),
+  ]),
+);
+
+/** Returns a function that gives the x of one side of the opening at a height. */
 function createOpening(body: Body, { gapMm, depthMm, exponent, skewMm }: Neckline) {
   const radiusMm = body.neckRadiusMm + gapMm;
   const bottomYMm = body.shoulderYMm - depthMm;
   const crossingYMm = (getShoulderY(body, -radiusMm) + getShoulderY(body, radiusMm)) / 2;
   const heightMm = Math.max(MIN_HEIGHT_MM, crossingYMm - bottomYMm);
-  return (yMm: number) => {
+  const profile = PROFILES.get(exponent) ?? [];
+  return (side: Side, yMm: number) => {
     const descent = clamp(1 - (yMm - bottomYMm) / heightMm);
-    const centerXMm = body.neckCenterXMm + skewMm * descent;
-    const halfWidthMm = radiusMm * (1 - descent ** exponent) ** (1 / exponent);
-    return [centerXMm - halfWidthMm, centerXMm + halfWidthMm];
+    const halfWidthMm = radiusMm * profile[Math.round(descent * PROFILE_STEP_COUNT)];
+    return body.neckCenterXMm + skewMm * descent + side * halfWidthMm;
   };
 }
 
@@ -86,11 +95,10 @@ function fitNeckline(body: Body, integrateRow: RowIntegral): Neckline {
       MAX_PRIOR_COST,
       computePriorCost(neckline, AVERAGE_NECKLINE, PRIOR_WEIGHTS),
     );
-    ROWS_MM.forEach((y, rowIndex) => {
-      if (y <= body.shoulderYMm - neckline.depthMm) return;
-      const [left, right] = getOpening(y);
-      score += integrateRow(rowIndex, right) - integrateRow(rowIndex, left);
-    });
+    for (let row = ROWS_MM.length - 1; row >= 0 && ROWS_MM[row] > body.shoulderYMm - neckline.depthMm; row--) {
+      const y = ROWS_MM[row];
+      score += integrateRow(row, getOpening(1, y)) - integrateRow(row, getOpening(-1, y));
+    }
     return score;
   };
   return INITIAL_NECKLINES.map((initial) =>
@@ -108,7 +116,7 @@ function traceOpening(body: Body, neckline: Neckline, sampleEvidence: BodySample
   const heightMm = Math.max(MIN_HEIGHT_MM, neckBaseYMm - bottomYMm);
   // The spacing is densest at the bottom, where a round neckline is level.
   const rowsMm = createRange(0, 1, 1 / 32).map((fraction) => bottomYMm + heightMm * fraction ** 3);
-  const [left, right] = [0, 1].map((end) => rowsMm.map((y) => new Vector2(getOpening(y)[end], y)));
+  const [left, right] = SIDES.map((side) => rowsMm.map((y) => new Vector2(getOpening(side, y), y)));
   const contour = fitContour([...left.reverse(), ...right.slice(1)], sampleEvidence);
   return [new Vector2(-FAR_MM, FAR_MM), ...contour, new Vector2(FAR_MM, FAR_MM)];
 }

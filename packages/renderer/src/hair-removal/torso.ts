@@ -4,7 +4,7 @@ import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { compositeFill, getFillRegion, type Fill, type Matte } from "../inpainting/fill";
 import { readFineTexture } from "../inpainting/texture-fill";
-import { smoothstep } from "../math/scalar";
+import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { reconstructGarment } from "./garment";
 import { getEdgeHalfWidthPx } from "./matte";
@@ -19,8 +19,11 @@ export interface Torso {
   readonly drawTorso: (skinTexture: Plane) => void;
 }
 
-/** Skin and clothes are copied from within this distance of the hair. */
-const SOURCE_MARGIN_MM = 70;
+/** Over the area near hair, in square millimetres: how far around it sources are taken. */
+const SOURCE_MARGIN_CURVE_MM: Curve = [
+[1000, 30],
+[6000, 80],
+];
 
 /** Returns a matte over `fill` that rises from 0 to 1 between two values of `insetMm`. */
 function createEdgeMatte(
@@ -50,7 +53,8 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
       : 0,
   );
   if (nearHair.data.every((value) => value < MIN_HOLE_BODY_VALUE)) return undefined;
-  const subject = cropSubject(person, nearHair, SOURCE_MARGIN_MM);
+  const marginMm = evaluateCurve(SOURCE_MARGIN_CURVE_MM, measureAreaMm2(person.bust, nearHair));
+ const subject = cropSubject(person, nearHair, marginMm);
   const layout = createTorsoLayout(subject, person.body);
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);
