@@ -59,7 +59,9 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
   const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
   const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
   const outerDetail = generatePlane(backdrop, (index) =>
-    backdrop.personDistanceMm.data[index] > marginsMm.cluttered ? backdrop.detail.data[index] * backdrop.plainness.data[index] : 0,
+    backdrop.personDistanceMm.data[index] > marginsMm.cluttered
+      ? backdrop.detail.data[index] * backdrop.plainness.data[index]
+      : 0,
   );
   const flyawayDetail = blurPlane(outerDetail, FLYAWAY_SIGMA_PX).data;
   const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
@@ -67,8 +69,14 @@ function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: 
     const plainness = backdrop.plainness.data[index];
     const distanceMm = backdrop.personDistanceMm.data[index];
     const marginMm = lerp(marginsMm.cluttered, marginsMm.plain, plainness);
-    const nearFlyaway = distanceMm < marginsMm.flyaways ? plainness * smoothstep(FLYAWAY_DETAIL[0], FLYAWAY_DETAIL[1], flyawayDetail[index]) : 0;
-    const opacity = Math.max(nearFlyaway, smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm));
+    const nearFlyaway =
+      distanceMm < marginsMm.flyaways
+        ? plainness * smoothstep(FLYAWAY_DETAIL[0], FLYAWAY_DETAIL[1], flyawayDetail[index])
+        : 0;
+    const opacity = Math.max(
+      nearFlyaway,
+      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm),
+    );
     if (opacity === 0) return 0;
     const sideIndex = x.data[index] > 0 ? 1 : 0;
     const aboveLobe = smoothstep(

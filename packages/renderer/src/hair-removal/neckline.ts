@@ -70,7 +70,9 @@ function integrateRows(sampleEvidence: BodySampler): RowIntegral {
 const PROFILES = new Map(
   CANDIDATES.exponent.map((exponent) => [
     exponent,
-    createRange(0, 1, 1 / PROFILE_STEP_COUNT).map((descent) => (1 - descent ** exponent) ** (1 / exponent)),
+    createRange(0, 1, 1 / PROFILE_STEP_COUNT).map(
+      (descent) => (1 - descent ** exponent) ** (1 / exponent),
+    ),
   ]),
 );
 
@@ -95,7 +97,11 @@ function fitNeckline(body: Body, integrateRow: RowIntegral): Neckline {
       MAX_PRIOR_COST,
       computePriorCost(neckline, AVERAGE_NECKLINE, PRIOR_WEIGHTS),
     );
-    for (let row = ROWS_MM.length - 1; row >= 0 && ROWS_MM[row] > body.shoulderYMm - neckline.depthMm; row--) {
+    for (
+      let row = ROWS_MM.length - 1;
+      row >= 0 && ROWS_MM[row] > body.shoulderYMm - neckline.depthMm;
+      row--
+    ) {
       const y = ROWS_MM[row];
       score += integrateRow(row, getOpening(1, y)) - integrateRow(row, getOpening(-1, y));
     }

@@ -21,8 +21,8 @@ export interface Torso {
 
 /** Over the area near hair, in square millimetres: how far around it sources are taken. */
 const SOURCE_MARGIN_CURVE_MM: Curve = [
-[1000, 30],
-[6000, 80],
+  [1000, 30],
+  [6000, 80],
 ];
 
 /** Returns a matte over `fill` that rises from 0 to 1 between two values of `insetMm`. */
@@ -54,7 +54,7 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   );
   if (nearHair.data.every((value) => value < MIN_HOLE_BODY_VALUE)) return undefined;
   const marginMm = evaluateCurve(SOURCE_MARGIN_CURVE_MM, measureAreaMm2(person.bust, nearHair));
- const subject = cropSubject(person, nearHair, marginMm);
+  const subject = cropSubject(person, nearHair, marginMm);
   const layout = createTorsoLayout(subject, person.body);
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);

@@ -6,7 +6,14 @@ import { blurWeighted } from "../image/blur";
 import { getLuminance } from "../image/color";
 import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
 import { readPhotoColor, type Photo } from "../image/photo";
-import { clonePlane, createPlane, generatePlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
+import {
+  clonePlane,
+  createPlane,
+  generatePlane,
+  getPixelIndex,
+  samplePlane,
+  type Plane,
+} from "../image/plane";
 import type { Grid, Region } from "../image/resample";
 import { clamp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
@@ -29,8 +36,12 @@ const BLACK_OFFSET = 0.02;
 
 /** Fills the pixels where `target` is 1 from those where `known` is 1. */
 export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
-  if (!target.data.includes(1)) return { image: mapChannels(image, clonePlane), sourceIndices: new Int32Array(target.data.length).fill(NO_SOURCE) };
- const deviations = mapChannels(image, (channel) => {
+  if (!target.data.includes(1))
+    return {
+      image: mapChannels(image, clonePlane),
+      sourceIndices: new Int32Array(target.data.length).fill(NO_SOURCE),
+    };
+  const deviations = mapChannels(image, (channel) => {
     const { data } = blurWeighted(channel, known, TEXTURE_SIGMA_PX);
     return generatePlane(image, (index) => known.data[index] * (channel.data[index] - data[index]));
   });
