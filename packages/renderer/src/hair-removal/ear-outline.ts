@@ -44,7 +44,7 @@ const ROOT_COLUMNS_MM = createRange(50, 110, 0.5);
 const AVERAGE_ROOT_X_MM = 78;
 const ROW_STEP_MM = 2;
 const ROWS_MM = createRange(-48, 46, ROW_STEP_MM);
-const WIDTH_MM = { min: 2, average: 13, maxExpected: 21, max: 30, perYawDeg: 0.7 };
+const WIDTH_MM = { min: 2, average: 12, maxExpected: 21, max: 30, perYawDeg: 0.7 };
 const AVERAGE_EAR = { bottomYMm: -33, topYMm: 22 };
 const CANDIDATES = {
   widthMm: createRange(WIDTH_MM.min, WIDTH_MM.max, 1),

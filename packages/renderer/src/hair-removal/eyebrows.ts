@@ -25,11 +25,11 @@ interface BrowStyle extends BrowShape {
 }
 
 /** Under a fringe, the landmarks put the eyebrows about this much too high. */
-const HIDDEN_BROW_OFFSET_MM = -2.5;
+const HIDDEN_BROW_OFFSET_MM = -1.5;
 const BEARDED_THICKNESS_MM = 7.5;
 /** The luminance of an unseen eyebrow's hairs: relative to the hair, and its range over the skin. */
 const LUMINANCE_PER_HAIR = 0.8;
-const LUMINANCE_PER_SKIN = [0.2, 0.45] as const;
+const LUMINANCE_PER_SKIN = [0.18, 0.4] as const;
 /** Darkening skin with these exponents gives the brown of undyed hair. */
 const PIGMENT_EXPONENTS: Rgb = [0.94, 1.02, 1.1];
 const HAIR_HUE_WEIGHT = 0.25;

@@ -32,6 +32,8 @@ const ORBIT_INDICES = [
   LEFT_ORBIT_INDICES.map((index) => MIRRORED_INDICES[index]),
 ];
 const FEATHER_SIGMA_MM = 2.5;
+/** Highlights belong to the light on their own side. */
+const MAX_RATIO = 1.12;
 
 function createOrbitViewport({ head, photo }: Scene, sideIndex: number): Viewport {
   const bounds = new Box3()
@@ -60,7 +62,10 @@ export function mirrorOrbit(scene: Scene, sideIndex: number, skin: Fill): void {
   const image = mapChannels(readImage(scene.photo, source), (ratio, channelIndex) => {
     const bareSource = resamplePlane(skin.image.channels[channelIndex], skin.grid, source).data;
     for (let index = 0; index < bareSource.length; index++) {
-      ratio.data[index] /= bareSource[index] + Number.EPSILON;
+      ratio.data[index] = Math.min(
+        MAX_RATIO,
+        ratio.data[index] / (bareSource[index] + Number.EPSILON),
+      );
     }
     const channel = resamplePlane(skin.image.channels[channelIndex], skin.grid, target);
     for (let index = 0; index < orbit.length; index++) {

@@ -2,14 +2,14 @@
  * The part of the head that new skin replaces. Region growing extends the hair mask over what the
  * segmentation takes for skin: the tips of a fringe, single strands and deep shadow.
  */
-import { getSideIndex } from "../hair/bust";
+import { getSideIndex, type Bust } from "../hair/bust";
 import { computeDistanceMm } from "../image/distance";
 import { selectConnected } from "../image/flood-fill";
 import { generatePlane, type Plane } from "../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { MIN_MASK_VALUE } from "./anatomy";
 import type { SkinModel } from "./skin-shading";
-import { findStrayStrands } from "./stray-strands";
+
 import type { Subject } from "./subject";
 import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 
@@ -25,7 +25,15 @@ const FOREHEAD_MIN_Y_MM = 38;
 /** A fringe or a lock that crosses an eyebrow can reach down to this height. */
 const FRINGE_MIN_Y_MM = 18;
 const MIN_PERSON_PROBABILITY = 0.9;
-const MAX_CHEEK_INSET_MM = 20;
+const MAX_CHEEK_INSET_MM = 26;
+/** Flatter lines are wrinkles, unless a fringe sweeps across the forehead. */
+const MIN_STRAND_ANGLE_DEG = 25;
+/** Over head-space y: lines nearer to the midline are the folds of the nose and the mouth. */
+const FOLD_HALF_WIDTH_CURVE_MM: Curve = [
+  [-38, 52],
+  [-15, 40],
+  [5, 34],
+];
 /** This close to its outline, the face mesh may enclose background. */
 const LANDMARK_ERROR_MM = 3;
 /** How far from the hair mask the hole grows, and below which brightness. */
@@ -45,6 +53,10 @@ const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 export function isOverhanging(subject: Subject, index: number): boolean {
   const { bust, hairlineYMm = 0, hasLooseHair } = subject;
   return hairlineYMm < MIN_BARE_HAIRLINE_Y_MM || hasLooseHair[getSideIndex(bust, index)];
+}
+
+function isOnOuterCheek({ faceX, faceY }: Bust, index: number): boolean {
+  return Math.abs(faceX[index]) > evaluateCurve(FOLD_HALF_WIDTH_CURVE_MM, faceY[index]);
 }
 
 function findSeeds(subject: Subject, features: VisibleFeatures): Plane {
@@ -73,16 +85,20 @@ export function findScalpHole(
 ): Plane {
   const { bust, headMask, skinMask, hairDistanceMm, hasLongHair } = subject;
   const seeds = findSeeds(subject, features).data;
-  const strands = findStrayStrands(subject).data;
+
   const minYsMm = features.brows.map((sections) =>
     isUnderFringe(sections) ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM,
   );
+  const hasFringe = subject.hairlineYMm === undefined || features.brows.some(isUnderFringe);
   const isCandidate = (index: number) => {
     const sideIndex = getSideIndex(bust, index);
     const insetMm = model.insetMm.data[index];
     const isUpperFace = bust.faceY[index] > minYsMm[sideIndex];
+    const isBelowFringe = hasFringe && bust.faceY[index] > FOREHEAD_MIN_Y_MM;
+    const isStrand = model.strandAnglesDeg.data[index] > (isBelowFringe ? 0 : MIN_STRAND_ANGLE_DEG);
+    if (isStrand && (isUpperFace || (hasLongHair[sideIndex] && isOnOuterCheek(bust, index))))
+      return true;
     if (!isUpperFace && !(hasLongHair[sideIndex] && insetMm < MAX_CHEEK_INSET_MM)) return false;
-    if (strands[index] > 0) return true;
     const upperGrowth = isOverhanging(subject, index) ? GROWTH.overhang : GROWTH.hairline;
     const growth = isUpperFace ? upperGrowth : GROWTH.cheek;
     if (hairDistanceMm.data[index] > growth.distanceMm) return false;

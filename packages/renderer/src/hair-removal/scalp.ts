@@ -38,7 +38,7 @@ const FEATURE_GAIN_CURVE: Curve = [
   [5, 1],
 ];
 const MIN_SOURCE = { headValue: 0.95, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
-const MIN_LIT_BRIGHTNESS = 0.8;
+const MIN_LIT_BRIGHTNESS = 0.9;
 const SIGMA_MM = { observed: 2.6, lit: 6 };
 /** The ratio of lit to observed albedo above which skin is in shadow. */
 const SHADOW_RATIO = [0.98, 1.04] as const;

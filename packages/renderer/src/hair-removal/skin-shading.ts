@@ -5,7 +5,7 @@
 import type { Bust } from "../hair/bust";
 import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
-import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
+import { computeTrimmedMean, getLuminance } from "../image/color";
 import { computeInsetMm } from "../image/distance";
 import { mapChannels, type Image } from "../image/image";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
@@ -15,6 +15,7 @@ import { computeQuantile } from "../math/statistics";
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { findStrandAngles } from "./face-strands";
 import type { Subject } from "./subject";
 
 /** Planes lie on the grid of the subject's bust. */
@@ -26,6 +27,8 @@ export interface SkinModel {
   readonly brightness: Plane;
   /** Distance to the head's outline, from inside. */
   readonly insetMm: Plane;
+  /** See `findStrandAngles`. */
+  readonly strandAnglesDeg: Plane;
 }
 
 /** Brightness over the position from the middle of the face (0) to its outline (1). */
@@ -78,7 +81,8 @@ const HOLLOWS = {
 };
 
 /** Light scatters under the skin and its sheen fades, so shaded skin is more saturated. */
-const SHADE_ABSORPTION: Rgb = [0.85, 1, 1.14];
+const SHADE_SATURATION_EXPONENT = 0.65;
+const MAX_ABSORPTION = 1.16;
 
 /** `[left, right]` landmarks on the front and toward the side of the cheek. */
 const INNER_CHEEK_INDICES = [101, 330];
@@ -87,7 +91,12 @@ const CHEEK_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 6, stepMm: 2 };
 const MAX_SLOPE_PER_MM = 0.005;
 /** The loss of brightness between the two cheek landmarks at which the contrast is 1. */
 const AVERAGE_CHEEK_FALLOFF = 0.2;
-const CONTRAST_RANGE = [0.6, 1.05] as const;
+const MAX_CONTRAST = 1.05;
+/** Over the skin's luminance: a camera compresses the contrast of bright tones. */
+const MIN_CONTRAST_CURVE: Curve = [
+  [0.72, 0.62],
+  [0.92, 0.38],
+];
 const BARE_SKIN_QUANTILE = 0.6;
 
 function readCheekLuminance(scene: Scene, landmarkIndex: number): number {
@@ -103,9 +112,10 @@ function measureFaceLight(scene: Scene): { slopePerMm: number; contrast: number 
   const slope = (2 * (right - left)) / (right + left) / (rightX - leftX);
   // Hair may shade a cheek, so the side with less falloff counts.
   const falloff = 1 - Math.max(outer[0] / left, outer[1] / right);
+  const minContrast = evaluateCurve(MIN_CONTRAST_CURVE, Math.max(left, right));
   return {
     slopePerMm: clamp(slope, -MAX_SLOPE_PER_MM, MAX_SLOPE_PER_MM),
-    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, ...CONTRAST_RANGE),
+    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, minContrast, MAX_CONTRAST),
   };
 }
 
@@ -138,13 +148,17 @@ function computeHollows(bust: Bust): Plane {
   return hollows;
 }
 
-export function fitSkinModel(scene: Scene, { bust, headMask }: Subject): SkinModel {
+export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
+  const { bust, headMask } = subject;
+  const { skinColor } = scene;
   const insetMm = computeInsetMm(headMask, bust.head.pixelsPerMm);
   const { slopePerMm, contrast } = measureFaceLight(scene);
   const falloff = computeFalloff(bust, insetMm).data;
   const hollows = computeHollows(bust).data;
   const shading = mapChannels(bust.image, (_, channelIndex) => {
-    const absorption = contrast * SHADE_ABSORPTION[channelIndex];
+    const deficit = (skinColor[1] + Number.EPSILON) / (skinColor[channelIndex] + Number.EPSILON);
+    const absorption =
+      contrast * clamp(deficit ** SHADE_SATURATION_EXPONENT, 1 / MAX_ABSORPTION, MAX_ABSORPTION);
     return generatePlane(bust, (index) => {
       const shade = 1 - falloff[index] * hollows[index];
       return (1 - absorption * shade) * (1 + slopePerMm * bust.faceX[index]);
@@ -161,5 +175,11 @@ export function fitSkinModel(scene: Scene, { bust, headMask }: Subject): SkinMod
   });
   const bareGreen = computeQuantile(samples, BARE_SKIN_QUANTILE) + Number.EPSILON;
   const brightness = generatePlane(bust, (index) => green.data[index] / bareGreen);
-  return { shading, albedo, brightness, insetMm };
+  return {
+    shading,
+    albedo,
+    brightness,
+    insetMm,
+    strandAnglesDeg: findStrandAngles(scene, subject),
+  };
 }

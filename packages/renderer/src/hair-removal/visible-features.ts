@@ -3,7 +3,7 @@
  * bare skin, the feature ends there; where it meets none, hair touches the feature.
  */
 import { Vector3 } from "three";
-import { createPlane, samplePlane, type Plane } from "../image/plane";
+import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import { computePathField } from "../image/strokes";
 import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
 import { createRange } from "../math/scalar";
@@ -49,7 +49,12 @@ const HIDDEN_SECTION_MM = { halfLength: 4, halfHeight: 6 };
 const MIN_VISIBLE_SECTION_COUNT = 6;
 /** Hair beside the temple may hide this many sections without coming near the eye. */
 const TAIL_SECTION_COUNT = 2;
-const BARE_SKIN = { minBrightness: 0.72, maxHairProbability: 0.6, minLengthMm: 2 };
+const BARE_SKIN = {
+  minBrightness: 0.72,
+  maxHairProbability: 0.6,
+  maxStrandAngleDeg: 55,
+  minLengthMm: 2,
+};
 
 type RayCaster = (origin: Vector3, direction: Vector3, stepsMm: number[]) => number | undefined;
 
@@ -60,6 +65,8 @@ function createRayCaster({ bust, hairMask, isBald }: Subject, model: SkinModel):
     point.copy(origin).addScaledVector(direction, stepMm).applyMatrix4(bust.head.headToImage);
     return (
       samplePlane(model.brightness, point.x, point.y) > BARE_SKIN.minBrightness &&
+      model.strandAnglesDeg.data[getPixelIndex(bust, point.x, point.y)] <
+        BARE_SKIN.maxStrandAngleDeg &&
       (isBald || samplePlane(hairMask, point.x, point.y) < BARE_SKIN.maxHairProbability)
     );
   };

@@ -30,7 +30,7 @@ export interface BrowSection {
 export const AVERAGE_BROW: BrowShape = { offsetMm: 0, thicknessMm: 6 };
 
 /** Per pair of landmarks: where the axis runs, from the lower (0) to the upper one (1). */
-const AXIS_FRACTIONS = [0.35, 0.48, 0.55, 0.5, 0.4];
+const AXIS_FRACTIONS = [0.35, 0.42, 0.5, 0.55, 0.75];
 const SECTION_COUNT = 64;
 const HAIRS_PER_SECTION = 5;
 const MARGIN_MM = 14;
@@ -40,15 +40,15 @@ const THICKNESS_CURVE: Curve = [
   [0, 0.85],
   [0.15, 1],
   [0.55, 0.8],
-  [0.8, 0.45],
-  [1, 0.15],
+  [0.8, 0.52],
+  [1, 0.2],
 ];
 const OPTICAL_DEPTH_CURVE: Curve = [
-  [0, 0.15],
-  [0.15, 0.75],
-  [0.35, 1.1],
-  [0.65, 0.95],
-  [1, 0.45],
+  [0, 0.3],
+  [0.12, 0.8],
+  [0.35, 1.05],
+  [0.7, 1],
+  [1, 0.7],
 ];
 /** The angle between a hair on the axis and the axis. */
 const FLOW_CURVE_DEG: Curve = [
