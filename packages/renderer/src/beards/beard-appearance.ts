@@ -31,8 +31,18 @@ const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE: Curve = [
   [0.42, 0.26],
   [0.64, 0.5],
 ];
+const BLOND_GAIN_BY_SCALP_SKIN_RATIO: Curve = [
+  [0.6, 1],
+  [1, 1.2],
+];
+/** Grey hair stays lighter than the skin, and keeps some dark strands that give it texture. */
+const MIN_GREY_SKIN_RATIO = 1.15;
+const MAX_GREY_LUMINANCE = 0.8;
+const MAX_GREY_FRACTION = 0.85;
 /** Even the darkest pixels of a beard include skin and sheen, which the rendering adds again. */
 const MEASURED_PIGMENT_GAIN = 0.7;
+/** Likewise, the lightest pixels include skin and shadow. */
+const MEASURED_GREY_WHITENING = 0.25;
 /** Dark hair has little contrast with dark skin, and needs more coverage to show equally. */
 const WIDTH_GAIN_BY_SKIN_TONE: Curve = [
   [0.35, 1.55],
@@ -55,6 +65,10 @@ const MAX_CHROMA_GAIN_BY_LUMINANCE: Curve = [
   [0.12, 1.1],
   [0.35, 2.2],
 ];
+
+function getLuminanceRatio(color: Rgb, skinColor: Rgb): number {
+  return (getLuminance(color) + 1e-3) / (getLuminance(skinColor) + 1e-3);
+}
 
 function getSaturation(color: Rgb): number {
   return (color[0] - color[2]) / (getLuminance(color) + 1e-3);
@@ -85,13 +99,24 @@ function shiftTowardMelanin(
   return [base + chroma, base + hue * chroma, base];
 }
 
-function adaptPigmentToSkin(pigment: Rgb, skinColor: Rgb, skinTone: number): Rgb {
-  const skinLuminance = getLuminance(skinColor) + 1e-3;
-  const ratio = (getLuminance(pigment) + 1e-3) / skinLuminance;
-  const warmed = lerpRgb(pigment, scaleRgb(skinColor, ratio), SKIN_BOUNCE_WEIGHT);
+function addSkinBounce(color: Rgb, skinColor: Rgb): Rgb {
+  return lerpRgb(
+    color,
+    scaleRgb(skinColor, getLuminanceRatio(color, skinColor)),
+    SKIN_BOUNCE_WEIGHT,
+  );
+}
+
+function adaptPigmentToSkin(pigment: Rgb, skinColor: Rgb, maxRatio: number): Rgb {
+  const gain = Math.min(1, maxRatio / getLuminanceRatio(pigment, skinColor));
+  return scaleRgb(addSkinBounce(pigment, skinColor), gain);
+}
+
+function adaptGreyToSkin(grey: Rgb, skinColor: Rgb): Rgb {
+  const minLuminance = Math.min(MAX_GREY_LUMINANCE, MIN_GREY_SKIN_RATIO * getLuminance(skinColor));
   return scaleRgb(
-    warmed,
-    Math.min(1, evaluateCurve(MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE, skinTone) / ratio),
+    addSkinBounce(grey, skinColor),
+    Math.max(1, minLuminance / (getLuminance(grey) + 1e-3)),
   );
 }
 
@@ -104,23 +129,38 @@ export function chooseBeardAppearance(
   { skinColor, lighting }: Pick<Scene, "skinColor" | "lighting">,
   existing?: BeardMeasurements,
 ): BeardAppearance {
+  const white = encodeSrgb(getLuminance(lighting.whiteLevel));
   // Relative to white, so that a dim photo is not taken for dark skin.
-  const skinTone = getLuminance(skinColor) / encodeSrgb(getLuminance(lighting.whiteLevel));
+  const skinTone = getLuminance(skinColor) / white;
   const weight = existing?.opacity ?? 0;
   const ownPigment =
     existing?.pigmentColor && scaleRgb(existing.pigmentColor, MEASURED_PIGMENT_GAIN);
+  const ownGrey =
+    existing?.greyColor &&
+    lerpRgb(existing.greyColor, [white, white, white], MEASURED_GREY_WHITENING);
   const hairPigment = shiftTowardMelanin(beardColor, hairColor.pigment, skinColor);
-  const pigment = lerpRgb(hairPigment, ownPigment ?? hairPigment, weight);
-  const pigmentColor = adaptPigmentToSkin(pigment, skinColor, skinTone);
-  const luminanceRatio = getLuminance(pigmentColor) / (getLuminance(skinColor) + 1e-3);
+  const maxRatio =
+    evaluateCurve(MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE, skinTone) *
+    evaluateCurve(BLOND_GAIN_BY_SCALP_SKIN_RATIO, getLuminanceRatio(hairColor.pigment, skinColor));
+  const pigmentColor = adaptPigmentToSkin(
+    lerpRgb(hairPigment, ownPigment ?? hairPigment, weight),
+    skinColor,
+    maxRatio,
+  );
   return {
     pigmentColor,
     widthGain: Math.max(
       evaluateCurve(WIDTH_GAIN_BY_SKIN_TONE, skinTone),
-      evaluateCurve(WIDTH_GAIN_BY_LUMINANCE_RATIO, luminanceRatio),
+      evaluateCurve(WIDTH_GAIN_BY_LUMINANCE_RATIO, getLuminanceRatio(pigmentColor, skinColor)),
     ),
-    greyColor: lerpRgb(beardColor.grey, existing?.greyColor ?? beardColor.grey, weight),
-    greyFraction: lerp(beardColor.greyFraction, existing?.greyFraction ?? 0, weight),
+    greyColor: adaptGreyToSkin(
+      lerpRgb(beardColor.grey, ownGrey ?? beardColor.grey, weight),
+      skinColor,
+    ),
+    greyFraction: Math.min(
+      MAX_GREY_FRACTION,
+      lerp(beardColor.greyFraction, existing?.greyFraction ?? 0, weight),
+    ),
     coilWeight: smoothstep(...COILY_CURLINESS_RANGE, curliness),
   };
 }

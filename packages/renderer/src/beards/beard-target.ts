@@ -1,7 +1,7 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { getLuminance } from "../image/color";
 import { computeLuminancePlane } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
@@ -12,7 +12,7 @@ import { blurWithinSkin, type LowerFace } from "./lower-face";
 /** Where and how a beard can be drawn. Every plane lies on the viewport of `chart`. */
 export interface BeardTarget {
   readonly chart: BeardChart;
-  /** 1 on skin; 0 on clothes, hair and background. */
+  /** Up to 1 on skin; 0 on clothes, hair and background. */
   readonly growthMask: Plane;
   /** 0 on whatever lies in front of the beard. */
   readonly writeMask: Plane;
@@ -30,6 +30,9 @@ const HAIR_MASK_RANGE = [0.15, 0.5] as const;
 const COVERING_MASK_RANGE = [0, 0.1] as const;
 const PERSON_MASK_RANGE = [0.9, 1] as const;
 
+/** The person's own hair takes the place of this share of the strands. */
+const RETAINED_HAIR_THINNING = 0.7;
+
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
 function estimateIllumination(scene: Scene, face: LowerFace): Plane {
   const luminance = blurWithinSkin(face, computeLuminancePlane(face.image), ILLUMINATION_SIGMA_MM);
@@ -39,7 +42,13 @@ function estimateIllumination(scene: Scene, face: LowerFace): Plane {
   );
 }
 
-export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnalysis): BeardTarget {
+/** `retainedHair` is the opacity of the person's own beard, where it stays. */
+export function createBeardTarget(
+  scene: Scene,
+  face: LowerFace,
+  hair: HairAnalysis,
+  retainedHair = createPlane(face.skinMask),
+): BeardTarget {
   const { chart, skinMask } = face;
   const hairMask = resamplePlane(hair.hairMask, hair.bust, chart.viewport).data;
   const coveringMask = resamplePlane(hair.coveringMask, hair.bust, chart.viewport).data;
@@ -55,7 +64,10 @@ export function createBeardTarget(scene: Scene, face: LowerFace, hair: HairAnaly
   });
   return {
     chart: { ...chart, surface: fitJawWidth(chart, skinMask) },
-    growthMask: skinMask,
+    growthMask: generatePlane(
+      skinMask,
+      (index) => skinMask.data[index] * (1 - RETAINED_HAIR_THINNING * retainedHair.data[index]),
+    ),
     writeMask,
     personMask: generatePlane(skinMask, (index) =>
       Math.max(

@@ -35,7 +35,7 @@ const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
 const THROAT_MM = { y: -120, z: -30 };
 /** The lighter hairs of a beard are also the redder ones. */
 const LIT_SATURATION_GAIN = 1.1;
-const GLOSS = { wavy: 1, coily: 1.3 };
+const GLOSS = { wavy: 1, coily: 1.6 };
 const SHADOW_MARGIN_MM = 16;
 /** A strand and its shadow end this many lengths below the root. */
 const DROP_PER_LENGTH = 1.2;

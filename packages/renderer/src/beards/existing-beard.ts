@@ -36,7 +36,7 @@ const EARLOBE_RANGES = { rednessRatio: [1, 1.4], distanceMm: [0, 3], v: [-48, -3
 const LIP_RANGES = { rednessRatio: [0.75, 1.05], distanceMm: [5, 2] } as const;
 /** Colour counts less down the neck, where shadows are grey and dark too. */
 const COLOR_EVIDENCE_RANGE_MM = [18, 10] as const;
-/** The edge of the skin is as rough as hair up to this distance from it. */
+/** The edge of the skin is as rough as hair up to this distance; only darkness counts there. */
 const EDGE_TEXTURE_RANGE_MM = [2, 5] as const;
 const MARGIN_SIGMA_MM = 2;
 /** Outside the skin and on its edge, the mask continues that of the skin within this distance. */
@@ -116,8 +116,16 @@ function findHairPixels(
   const { pixelsPerMm } = face.chart.viewport.head;
   const evidence = computeHairEvidence(face, zones, skinTexture, expectedSkin);
   const mouthDistanceMm = computeDistanceMm(face.mouthMask, pixelsPerMm).data;
+  const green = face.image.channels[1].data;
+  const expectedGreen = expectedSkin.channels[1].data;
   const reliability = generatePlane(zones, (index) =>
-    smoothstep(EDGE_TEXTURE_RANGE_MM[0], EDGE_TEXTURE_RANGE_MM[1], face.skinInsetMm.data[index]),
+    green[index] < LUMINANCE_RATIO_RANGE[1] * expectedGreen[index]
+      ? face.skinMask.data[index]
+      : smoothstep(
+          EDGE_TEXTURE_RANGE_MM[0],
+          EDGE_TEXTURE_RANGE_MM[1],
+          face.skinInsetMm.data[index],
+        ),
   );
   const local = blurWeighted(evidence, reliability, MARGIN_SIGMA_MM * pixelsPerMm).data;
   const extrapolated = blurWeighted(

@@ -67,8 +67,9 @@ const EXTENT_FEATHER_MM = 1.5;
 const REACH_BY_V_MM: Curve = [
   [-75, 55],
   [-45, 30],
-  [-28, 20],
-  [-15, 8],
+  [-28, 23],
+  [-15, 15],
+  [0, 9],
 ];
 
 /** Each range runs from bare skin to certain hair. */

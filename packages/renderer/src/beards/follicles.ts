@@ -28,7 +28,7 @@ const DENSITY_BY_U: Curve = [
   [48, 0.62],
   [85, 0.7],
 ];
-const MOUSTACHE_DENSITY_GAIN = 1.45;
+const MOUSTACHE_DENSITY_GAIN = 1.35;
 /** Noise displaces the zones, so that no edge is a smooth curve or the mirror image of another. */
 const EDGE_WARP = { amplitudeMm: 1.5, frequencyPerMm: 0.075 };
 /** The nose and lips leave no room for it. */

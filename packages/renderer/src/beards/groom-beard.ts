@@ -22,7 +22,9 @@ const STRAND_TONE_SIGMA = 0.55;
 const PATCH_TONE_SIGMA = 0.3;
 const PATCH_FREQUENCY_PER_MM = 0.07;
 const TUFT_TONE_SIGMA = 0.45;
-const TUFT_FREQUENCY_PER_MM = { across: 0.22, along: 0.09 };
+const TUFT_FREQUENCY_PER_MM = { across: 0.25, along: 0.09 };
+/** Coily hair gathers in tufts with skin between them, even as stubble. */
+const COILY_TUFT_WIDTH_AMPLITUDE = 0.65;
 const MAX_GLOSS = 3;
 /** Beards turn grey on each side of the chin first, and last in the moustache. */
 const GREY_BIAS_BY_U: Curve = [
@@ -60,7 +62,7 @@ export function groomBeard(
     const patchNoise = sampleNoise2D(-u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
     const tuftNoise = sampleNoise2D(
       u * TUFT_FREQUENCY_PER_MM.across,
-      v * TUFT_FREQUENCY_PER_MM.along,
+      v * lerp(TUFT_FREQUENCY_PER_MM.along, TUFT_FREQUENCY_PER_MM.across, appearance.coilWeight),
     );
     const tone = Math.exp(
       STRAND_TONE_SIGMA * sampleNormal(random) +
@@ -72,6 +74,7 @@ export function groomBeard(
     const widthMm =
       strandWidthMm *
       appearance.widthGain *
+      (1 + COILY_TUFT_WIDTH_AMPLITUDE * appearance.coilWeight * tuftNoise) *
       (1 + WIDTH_SIGMA * sampleNormal(random)) *
       lerp(EDGE_WIDTH_SCALE, 1, density);
     const isGrey = random() < getGreyProbability(follicle, appearance.greyFraction, tuftNoise);

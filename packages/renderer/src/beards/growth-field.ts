@@ -26,10 +26,10 @@ const UPPER_LIP_V_BY_U: Curve = [
   [14, -34.8],
   [19, -37.8],
   [23, -41],
-  [27, -50],
-  [32, -90],
+  [29, -44],
+  [36, -50],
 ];
-const LIP_OVERHANG_MM = 4;
+const LIP_OVERHANG_MM = 3;
 
 /** The lower face is a cylinder around this vertical axis, rounded below this point. */
 const JAW_CENTER_MM = { y: -50, z: -25 };

@@ -18,11 +18,11 @@ export async function renderBeard(scene: Scene, lookId: BeardLookId): Promise<vo
   const face = await readLowerFace(scene, hair);
   const glasses = copyGlasses(scene);
   const existingBeard = findExistingBeard(scene, face);
-  if (existingBeard) shaveBeard(scene, face, existingBeard, style);
+  const retainedHair = existingBeard && shaveBeard(scene, face, existingBeard, style);
   const bareFace = { ...face, image: existingBeard?.bareSkin ?? face.image };
   drawBeard(
     scene,
-    createBeardTarget(scene, bareFace, hair),
+    createBeardTarget(scene, bareFace, hair, retainedHair),
     style,
     chooseBeardAppearance(hair, scene, existingBeard),
   );

@@ -18,21 +18,24 @@ import type { ExistingBeard } from "./existing-beard";
 import type { LowerFace } from "./lower-face";
 import { renderMouthMask } from "./mouth-mask";
 import { synthesizeShavedSkin } from "./shaved-skin";
-import { trimSilhouette } from "./trim-silhouette";
+import { trimSilhouette, type TrimmedSilhouette } from "./trim-silhouette";
 
 const MAX_PIXELS_PER_MM = 2.5;
 const MIN_VISIBLE_ALPHA = 0.04;
 /** Share of the old beard that stays under a new one, by the new one's length on the chin. */
 const RETENTION_BY_LENGTH_MM: Curve = [
-  [1.5, 0.2],
-  [4.5, 0.4],
-  [8, 0.5],
-  [12, 0.8],
+  [1.5, 0.12],
+  [4.5, 0.45],
+  [8, 0.8],
+  [12, 0.95],
 ];
-const RETENTION_DENSITY_RANGE = [0.65, 1] as const;
+const RETENTION_DENSITY_RANGE = [0.5, 0.9] as const;
+const STUBBLE_OPACITY = 0.45;
 /** A style of this length on the chin can be drawn over a beard that hides the neck. */
 const MIN_COVERING_LENGTH_MM = 25;
 
+/** Stubble has no silhouette of its own. */
+const MIN_SILHOUETTE_OPACITY = 0.06;
 type LevelRange = readonly [zeroLevel: number, oneLevel: number];
 /** Shaved skin ends sharply at a trimmed outline, and fades toward one that the photo keeps. */
 const NEW_OUTLINE_DISTANCE_RANGE_MM: LevelRange = [0.6, -0.6];
@@ -54,12 +57,17 @@ function createEnclosingViewport({ head, photo }: Scene, alpha: Plane, source: V
   return createRegionViewport(head, region, MAX_PIXELS_PER_MM);
 }
 
-function computeShavedShare(face: LowerFace, beard: ExistingBeard, style: BeardStyle): Plane {
-  const retained = thresholdLevels(
-    renderDensity(getDensityMap(style), face.chart),
+/** Returns the share of the old beard that stays under `style`. */
+function computeRetention({ chart }: LowerFace, style: BeardStyle): Plane {
+  const { data } = thresholdLevels(
+    renderDensity(getDensityMap(style), chart),
     RETENTION_DENSITY_RANGE,
-  ).data;
-  const retention = evaluateCurve(RETENTION_BY_LENGTH_MM, style.lengthMm.chin);
+  );
+  const maxRetention = evaluateCurve(RETENTION_BY_LENGTH_MM, style.lengthMm.chin);
+  return generatePlane(chart.viewport, (index) => maxRetention * data[index]);
+}
+
+function computeShavedShare(face: LowerFace, beard: ExistingBeard, retention: Plane): Plane {
   const innerMouth = renderMouthMask(face.chart.viewport, MAX_LIP_OVERHANG * beard.opacity).data;
   return generatePlane(beard.mask, (index) => {
     const lipWeight = smoothstep(
@@ -68,45 +76,63 @@ function computeShavedShare(face: LowerFace, beard: ExistingBeard, style: BeardS
       face.redness.data[index],
     );
     const mouth = lerp(innerMouth[index], face.mouthMask.data[index], lipWeight);
-    return beard.mask.data[index] * (1 - mouth) * (1 - retention * retained[index]);
+    return beard.mask.data[index] * (1 - mouth) * (1 - retention.data[index]);
   });
 }
 
+function fadeTowardOutline({ skinInsetMm }: LowerFace): Plane {
+  return thresholdLevels(skinInsetMm, KEPT_OUTLINE_INSET_RANGE_MM);
+}
+
+/** Returns `shavedShare` on `viewport`, at whose resolution the new outline is antialiased. */
+function clipToSilhouette(
+  shavedShare: Plane,
+  face: LowerFace,
+  { distanceMm, weight }: TrimmedSilhouette,
+  viewport: Viewport,
+): Plane {
+  const fade = fadeTowardOutline(face).data;
+  const alpha = generatePlane(
+    weight,
+    (index) => shavedShare.data[index] * lerp(fade[index], 1, weight.data[index]),
+  );
+  const fineDistanceMm = resamplePlane(distanceMm, face.chart.viewport, viewport);
+  return multiplyPlanes(
+    resamplePlane(alpha, face.chart.viewport, viewport),
+    thresholdLevels(fineDistanceMm, NEW_OUTLINE_DISTANCE_RANGE_MM),
+  );
+}
+
 /**
- * Removes `beard` from `scene.photo`, except where `style` covers it. Throws `RenderError` if the
- * beard hides the jaw and neck that `style` would show.
+ * Removes `beard` from `scene.photo`, except where `style` covers it, and returns the opacity of
+ * what remains. Throws `RenderError` if the beard hides the jaw and neck that `style` would show.
  */
 export function shaveBeard(
   scene: Scene,
   face: LowerFace,
   beard: ExistingBeard,
   style: BeardStyle,
-): void {
+): Plane {
   if (beard.hidesNeck) {
-    if (style.lengthMm.chin >= MIN_COVERING_LENGTH_MM) return;
+    if (style.lengthMm.chin >= MIN_COVERING_LENGTH_MM) return beard.mask;
     throw new RenderError(
       "beard_not_removable",
       `The existing beard hides the neck, and lengthMm.chin=${style.lengthMm.chin} does not cover it`,
     );
   }
   const chartViewport = face.chart.viewport;
-  const shavedShare = computeShavedShare(face, beard, style);
+  const retention = computeRetention(face, style);
+  const shavedShare = computeShavedShare(face, beard, retention);
   const viewport = createEnclosingViewport(scene, shavedShare, chartViewport);
   const skin = synthesizeShavedSkin(scene, face, beard, viewport);
-  const { distanceMm, weight } = trimSilhouette(scene.photo, face, beard);
-  const fade = thresholdLevels(face.skinInsetMm, KEPT_OUTLINE_INSET_RANGE_MM).data;
-  const alpha = generatePlane(
-    weight,
-    (index) => shavedShare.data[index] * lerp(fade[index], 1, weight.data[index]),
-  );
-  const outline = thresholdLevels(
-    resamplePlane(distanceMm, chartViewport, viewport),
-    NEW_OUTLINE_DISTANCE_RANGE_MM,
-  );
-  compositeImage(
-    scene.photo,
-    viewport,
-    skin,
-    multiplyPlanes(resamplePlane(alpha, chartViewport, viewport), outline),
+  const alpha =
+    beard.opacity < MIN_SILHOUETTE_OPACITY
+      ? resamplePlane(multiplyPlanes(shavedShare, fadeTowardOutline(face)), chartViewport, viewport)
+      : clipToSilhouette(shavedShare, face, trimSilhouette(scene.photo, face, beard), viewport);
+  compositeImage(scene.photo, viewport, skin, alpha);
+  const opacity = lerp(STUBBLE_OPACITY, 1, beard.opacity);
+  return generatePlane(
+    retention,
+    (index) => opacity * beard.mask.data[index] * retention.data[index],
   );
 }

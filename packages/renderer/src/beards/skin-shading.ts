@@ -30,7 +30,7 @@ const CAVITY = { sigmaMm: 3.5, brightnessPerMm: 0.13 };
 /** Light from the front or below brightens the neck. It lowers the key light and its shadow. */
 const OVERHEAD_WEIGHT_BY_NECK_BRIGHTNESS: Curve = [
   [0.6, 1],
-  [0.95, 0.5],
+  [0.95, 0.62],
 ];
 const LIT_SKIN_QUANTILE = 0.85;
 const MAX_SAMPLE_U_MM = 50;
@@ -48,9 +48,9 @@ const NECK_BRIGHTNESS_BY_U: Curve = [
 ];
 /** The chin overhangs the neck, while the side of the jaw runs into it. */
 const JAW_EDGE_HALF_WIDTH_BY_U: Curve = [
-  [15, 3.5],
-  [50, 5],
-  [75, 8],
+  [15, 3],
+  [50, 3.8],
+  [75, 7],
 ];
 
 /** Returns the brightness of the lit neck relative to the face, or 0 if no neck shows. */

@@ -32,7 +32,7 @@ const COILY = {
 };
 
 /** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
-const EDGE_LENGTH_SCALE = 0.55;
+const EDGE_LENGTH_SCALE = 0.2;
 const MIN_LENGTH_SCALE = 0.45;
 const MAX_LENGTH_SCALE = 1.1;
 /** Hair lies flatter and more evenly on the sides, and where it is long enough to be combed. */
@@ -47,6 +47,7 @@ const TRIM_SCALE_BY_LENGTH_MM: Curve = [
 ];
 const STRAY_PROBABILITY = 0.03;
 const STRAY_SCATTER_SCALE = 1.8;
+const MOUSTACHE_SCATTER_SCALE = 0.7;
 const MOUSTACHE_COIL_SCALE = 0.6;
 /** Coils shorten a strand once it is long enough to turn. */
 const COILED_LENGTH_MM: Curve = [
@@ -90,16 +91,20 @@ export function traceBeardStrand(
   points: Float32Array,
 ): number {
   const { root, u, v, density } = follicle;
-  const weight = coilWeight * lerp(1, MOUSTACHE_COIL_SCALE, getMoustacheWeight(follicle));
+  const moustacheWeight = getMoustacheWeight(follicle);
+  const weight = coilWeight * lerp(1, MOUSTACHE_COIL_SCALE, moustacheWeight);
   const growthLengthMm = getGrowthLengthMm(follicle, style);
   const lengthMm =
     lerp(growthLengthMm, evaluateCurve(COILED_LENGTH_MM, growthLengthMm), weight) *
-    lerp(EDGE_LENGTH_SCALE, 1, density) *
+    lerp(EDGE_LENGTH_SCALE, 1, Math.sqrt(density)) *
     lerp(MIN_LENGTH_SCALE, MAX_LENGTH_SCALE, random());
 
   const trimScale =
     evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) * evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
-  const scatterScale = trimScale * (random() < STRAY_PROBABILITY ? STRAY_SCATTER_SCALE : 1);
+  const scatterScale =
+    trimScale *
+    lerp(1, MOUSTACHE_SCATTER_SCALE, moustacheWeight) *
+    (random() < STRAY_PROBABILITY ? STRAY_SCATTER_SCALE : 1);
   getGrowthDirection(follicle, getSkinNormal(follicle, normal), direction);
   direction.addScaledVector(normal, trimScale * lerp(WAVY.liftSlope, COILY.liftSlope, weight));
   addJitter(
