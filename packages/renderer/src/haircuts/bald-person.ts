@@ -1,7 +1,11 @@
+import type { HairAnalysis } from "../hair/analyze-hair";
 import type { HairColor } from "../hair/hair-color";
+import type { Scene } from "../scene/scene";
 import type { BustMasks } from "./bust-occluder";
-import { AVERAGE_HAIRLINE, type Hairline } from "./scalp/hairline";
-import { AVERAGE_OVERHEAD_INTENSITY } from "./overhead-light";
+import { createColorReference, type ColorReference } from "./color/color-reference";
+import { measureSkullExcessMm } from "./guides/crown-fit";
+import { AVERAGE_HAIRLINE, fitHairline, type Hairline } from "./scalp/hairline";
+import { AVERAGE_OVERHEAD_INTENSITY, estimateOverheadIntensity } from "./overhead-light";
 
 /** What a haircut adapts to, measured from the person's own hair before it is removed. */
 export interface HairTraits {
@@ -10,6 +14,8 @@ export interface HairTraits {
   readonly curliness: number;
   /** Head-space x of the parting at the hairline; undefined if none shows. */
   readonly partingXMm: number | undefined;
+  /** Undefined if too little hair shows. */
+  readonly colorReference: ColorReference | undefined;
   /** Height by which the generic skull exceeds the person's own. */
   readonly skullExcessMm: number;
   /** Of the light above the head, relative to the key light. */
@@ -25,7 +31,20 @@ export interface BaldPerson extends Partial<HairTraits> {
 export const AVERAGE_TRAITS: HairTraits = {
   hairline: AVERAGE_HAIRLINE,
   curliness: 0,
+  colorReference: undefined,
   partingXMm: undefined,
   skullExcessMm: 0,
   overheadIntensity: AVERAGE_OVERHEAD_INTENSITY,
 };
+
+export function measureHairTraits(scene: Scene, analysis: HairAnalysis): HairTraits {
+  const colorReference = createColorReference(scene, analysis);
+  return {
+    hairline: fitHairline(analysis),
+    curliness: analysis.curliness,
+    colorReference: analysis.isBald ? undefined : colorReference,
+    partingXMm: analysis.partingXMm,
+    skullExcessMm: measureSkullExcessMm(analysis.bust),
+    overheadIntensity: estimateOverheadIntensity(analysis.bust, colorReference.weight),
+  };
+}

@@ -1,13 +1,14 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
-import { getLuminance, lerpRgb, scaleRgb } from "../image/color";
+import { getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { drawStrands } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
 import { AVERAGE_TRAITS, type BaldPerson } from "./bald-person";
+import { transferColor } from "./color/color-transfer";
 import { growStrands } from "./grow-strands";
-import { createHairMaterial } from "./hair-material";
+import { createHairMaterial } from "./color/hair-material";
 import { createOverheadLight } from "./overhead-light";
 import { paintScalpSheen } from "./scalp-sheen";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
@@ -21,9 +22,17 @@ const GLOSS_CURVE: Curve = [
   [2, 2],
 ];
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
-const VOLUME_SLANT = 0.7;
+const VOLUME_SLANT = 0.5;
 const SHADOW_CELL_MM = 4;
-const CAST_SHADOW_STRENGTH = 0.55;
+/** By the intensity of the overhead light: light from the front casts its shadow behind the hair. */
+const CAST_SHADOW_CURVE: Curve = [
+  [0.4, 0.34],
+  [2, 0.52],
+];
+/** Light that has passed through hair is warm. */
+const SHADOW_ABSORPTION: Rgb = [0.9, 1.02, 1.1];
+/** The cards' textures already have fine noise. */
+const GRAIN_SHARE = 0.6;
 /** Relative brightness of the underlay, by the hair's luminance. */
 const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
   [0.4, 0.55],
@@ -33,7 +42,7 @@ const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
 /** Draws the haircut into `scene.photo`, which shows `person` without hair. */
 export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
   const traits = { ...AVERAGE_TRAITS, ...person };
-  const { hairColor, overheadIntensity } = traits;
+  const { hairColor, colorReference, overheadIntensity } = traits;
   const style = moveParting(
     applyHairTexture(HAIRCUT_STYLES[lookId], traits.curliness),
     traits.partingXMm,
@@ -51,15 +60,21 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   if (style.scalpGloss) {
     paintScalpSheen(scene, hairline, [scene.lighting.lights[0], overheadLight], style.scalpGloss);
   }
+  const gloss = style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity);
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,
-    ...createHairMaterial({ ...hairColor, pigment }, scene.lighting),
+    ...createHairMaterial({ ...hairColor, pigment }, scene.lighting, gloss),
     extraLights: [overheadLight],
-    gloss: style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity),
+    adjustColor:
+      colorReference &&
+      ((layer) => transferColor(layer, hair.viewport, scene.head, colorReference)),
     volumeCenterMm: VOLUME_CENTER_MM,
     volumeSlant: VOLUME_SLANT,
     shadowCellMm: SHADOW_CELL_MM,
-    castShadowStrength: CAST_SHADOW_STRENGTH,
+    castShadowStrength: evaluateCurve(CAST_SHADOW_CURVE, overheadIntensity),
+    shadowAbsorption: SHADOW_ABSORPTION,
+    grainShare: GRAIN_SHARE,
+    speckleGain: 0,
     contactShadowStrength: style.contactShadowStrength,
   });
 }

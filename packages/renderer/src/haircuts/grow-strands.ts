@@ -12,11 +12,12 @@ import { StrandBuffer } from "../strands/strand-buffer";
 import type { BaldPerson, HairTraits } from "./bald-person";
 import { createBustOccluder, SHADOW_MARGIN_MM } from "./bust-occluder";
 import { emitCards } from "./emission/emit-cards";
+import { emitLooseHairs } from "./emission/emit-loose-hairs";
 import { emitFlyaways, emitVellus } from "./emission/emit-single-hairs";
 import { createHairMass, type HairMass } from "./emission/hair-mass";
 import { growGuides } from "./guides/grow-guides";
 import type { Guide } from "./guides/guide";
-import { getBleachShare } from "./hair-material";
+import { getBleachShare } from "./color/hair-material";
 import type { HaircutStyle } from "./haircut-style";
 import { getCameraDirection } from "./scalp/scalp-plane";
 import { VisibilityGrid } from "./emission/visibility-grid";
@@ -92,7 +93,7 @@ export function growStrands(
     strands: new StrandBuffer(viewport.head, VERTEX_CAPACITY),
     hairline,
     cameraDirection: context.cameraDirection,
-    partingXMm: context.partingXMm,
+    partingXMm: style.parting?.xMm,
     fade: style.fade,
     greyFraction: hairColor.greyFraction,
     bleachShare: getBleachShare(hairColor),
@@ -102,6 +103,7 @@ export function growStrands(
     const emitter = { random: createRandom(style.seed + index), ...sharedEmitter };
     const { guides } = ribbons[index];
     emitCards(emitter, section, guides);
+    emitLooseHairs(emitter, section, guides);
     emitFlyaways(emitter, section, guides);
     if (section.vellusLengthMm > 0) emitVellus(emitter, section, levelsBySection[index][0]);
   });

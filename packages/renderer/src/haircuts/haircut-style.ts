@@ -119,6 +119,8 @@ export interface Section {
   readonly tone: Curve;
   /** Length of the fine hairs along the hairline; 0 for none. */
   readonly vellusLengthMm: number;
+  /** Whether the section only closes gaps in the shade, where its texture does not show. */
+  readonly isFiller?: boolean;
   /** Single hairs that stand away from the locks. */
   readonly flyaways?: { readonly count: number; readonly lengthMm: number };
 }

@@ -1,9 +1,9 @@
 /** The light from the ceiling or the sky, which the face hardly shows but the top of the hair mirrors. */
 import { Vector3 } from "three";
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
+import type { Bust } from "../hair/bust";
 import { getLuminance } from "../image/color";
 import { getPixel } from "../image/image";
+import type { Plane } from "../image/plane";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Lighting } from "../scene/lighting";
@@ -16,9 +16,7 @@ const OVERHEAD_SPECULAR_GAIN = 2.2;
 const MIN_SIDE_Y_MM = 30;
 const MAX_SIDE_Y_MM = 100;
 const MIN_TOP_Y_MM = 120;
-/** Pixels near the edge of the hair mask are mixed with the background or the skin. */
-const EDGE_SIGMA_MM = 2.5;
-const MIN_INTERIOR_WEIGHT = 0.9;
+const MIN_INTERIOR_WEIGHT = 0.7;
 const MIN_SAMPLE_COUNT = 30;
 const SHEEN_QUANTILE = 0.85;
 /** Overhead intensity by the luminance of the sheen on top, relative to that at the sides. */
@@ -27,9 +25,8 @@ const INTENSITY_CURVE: Curve = [
   [1.7, 2],
 ];
 
-/** Returns the intensity of the overhead light, from the sheen on the person's own hair. */
-export function estimateOverheadIntensity({ bust, hairMask }: HairAnalysis): number {
-  const interior = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm).data;
+/** Returns the intensity of the overhead light, from the sheen in the `interior` of the own hair. */
+export function estimateOverheadIntensity(bust: Bust, { data: interior }: Plane): number {
   const top: number[] = [];
   const sides: number[] = [];
   for (let index = 0; index < interior.length; index++) {

@@ -47,6 +47,9 @@ const COIL_PERIOD_RADII = 3.4;
 /** A helix seen obliquely also swings along its axis, by this share of its radius. */
 const COIL_OBLIQUITY = 0.7;
 const COIL_PHASE_NOISE_RAD = 2.5;
+/** Neighbouring hairs share a part of their reflectance, in units of `toneSigma`. */
+const STREAK_GAIN = 1.8;
+const STREAK_PERIOD_MM = 4;
 /** A hair twists, so its reflectance varies along it. */
 const GLINT_PERIOD_MM = 9;
 const GLINT_AMPLITUDE = 0.4;
@@ -65,6 +68,7 @@ interface Canvas {
   readonly rowCount: number;
   readonly columnRadius: number;
   readonly rowRadius: number;
+  readonly streakSeed: number;
 }
 
 function splatSample(
@@ -96,7 +100,8 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   const centerMm = (HAIR_SPREAD * (pattern.widthMm - 2 * radiusMm) * (random() + random() - 1)) / 2;
   const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
   const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
-  const tone = Math.exp(texture.toneSigma * sampleNormal(random));
+  const streak = sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
+  const tone = Math.exp(texture.toneSigma * (sampleNormal(random) + STREAK_GAIN * streak));
   const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
   const convergenceStartMm = Math.max(0, lengthMm - CONVERGENCE_LENGTH_MM);
   const rowStep = radiusMm > 0 ? 0.5 : 1;
@@ -138,7 +143,13 @@ export class CardAtlas {
     const texture = { pattern, lengthMm, toneSigma, firstRow: this.rowCount, rowCount };
     const texels = this.appendRows(rowCount);
     const columnRadius = ATLAS_COLUMN_COUNT / (pattern.widthMm * this.pixelsPerMm);
-    const canvas = { texels, rowCount, columnRadius, rowRadius: Math.max(1, rowsPerPx) };
+    const canvas = {
+      texels,
+      rowCount,
+      columnRadius,
+      rowRadius: Math.max(1, rowsPerPx),
+      streakSeed: random(),
+    };
     for (let index = 0; index < pattern.hairCount; index++) drawHair(canvas, texture, random);
     for (let offset = 0; offset < texels.length; offset += TEXEL_LAYOUT.stride) {
       texels[offset + TEXEL_LAYOUT.reflectance] /= texels[offset + TEXEL_LAYOUT.density] || 1;

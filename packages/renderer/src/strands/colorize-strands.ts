@@ -19,6 +19,10 @@ export interface HairMaterial {
   readonly gloss: number;
   /** sRGB colour whose hue brightly lit pigment takes; `pigmentColor` by default. */
   readonly litColor?: Rgb;
+  /** From 0, the default, to 1 for a mass of fair hair, which evens out light and warms shadows. */
+  readonly scattering?: number;
+  /** Multiplier of the random glints of single pixels; 1 by default. */
+  readonly speckleGain?: number;
 }
 
 const EXPOSURE_SAMPLE_STEP = 23;
@@ -36,6 +40,8 @@ const MIN_COMPONENT = 1e-3;
 const AMBIENT_INTENSITY = 0.03;
 /** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
 const SHADOW_SATURATION = 0.4;
+/** Light that is scattered through many pigmented hairs loses these further shares. */
+const MELANIN_ABSORPTION: Rgb = [0, 0.7, 1.2];
 /** Radiance that the highlight adds at `SPECULAR_QUANTILE`. */
 const HIGHLIGHT_PER_WHITE = 0.034;
 const HIGHLIGHT_PER_PIGMENT = 0.25;
@@ -55,21 +61,30 @@ function encodeRadiance(radiance: number): number {
 }
 
 /** Returns sRGB triples by diffuse intensity, which equal `color` at intensity 1. */
-function createColorRamp(color: Rgb, litColor: Rgb, blackLevel: Rgb): Float32Array {
+function createColorRamp(
+  color: Rgb,
+  litColor: Rgb,
+  blackLevel: Rgb,
+  scattering: number,
+): Float32Array {
   const ramp = new Float32Array(RAMP_STEP_COUNT * 3);
   const maxAlbedo = Math.max(...color, MIN_COMPONENT) ** 2;
+  const warmth = Math.max(0, color[0] ** 2 - color[2] ** 2) / maxAlbedo;
   color.forEach((component, channelIndex) => {
     const albedo = component ** 2;
     const floor = Math.min(getLuminance(blackLevel), albedo / 2);
-    const absorption = SHADOW_SATURATION * (1 - albedo / maxAlbedo);
+    const absorption =
+      SHADOW_SATURATION * (1 - albedo / maxAlbedo) +
+      scattering * warmth * MELANIN_ABSORPTION[channelIndex];
     for (let step = 0; step < RAMP_STEP_COUNT; step++) {
-      const intensity = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
+      const direct = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
+      const intensity = (direct * (1 + scattering)) / (1 + scattering * direct);
       const litAlbedo = lerp(
         albedo,
         litColor[channelIndex] ** 2,
         smoothstep(...LIT_INTENSITY_RANGE, intensity),
       );
-      const reflected = intensity * lerp(1, Math.min(intensity, 1), absorption);
+      const reflected = intensity * lerp(1, Math.min(intensity, 1), Math.min(absorption, 1));
       ramp[step * 3 + channelIndex] = Math.sqrt(lerp(floor, litAlbedo, reflected));
     }
   });
@@ -104,10 +119,16 @@ export function colorizeStrands(
 ): Layer {
   const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
   const { diffuseGain, specularGain, specularFloor } = measureExposure(pixels);
-  const { pigmentColor, greyColor, litColor = pigmentColor } = material;
+  const {
+    pigmentColor,
+    greyColor,
+    litColor = pigmentColor,
+    scattering = 0,
+    speckleGain = 1,
+  } = material;
   const litHue = scaleRgb(litColor, getLuminance(pigmentColor) / (getLuminance(litColor) || 1));
-  const pigmentRamp = createColorRamp(pigmentColor, litHue, blackLevel);
-  const greyRamp = createColorRamp(greyColor, greyColor, blackLevel);
+  const pigmentRamp = createColorRamp(pigmentColor, litHue, blackLevel, scattering);
+  const greyRamp = createColorRamp(greyColor, greyColor, blackLevel, scattering);
   const tint = createRgb(
     (channelIndex) =>
       (litColor[channelIndex] + HIGHLIGHT_WHITENESS) /
@@ -131,7 +152,7 @@ export function colorizeStrands(
     const diffuse = pixels[offset + pigment] + pixels[offset + grey];
     const greyShare = pixels[offset + grey] / (diffuse + MIN_DIFFUSE);
     // Cuticle scales and twists break reflections into glints. The mean of `speckle` is 0.
-    const speckle = 4 * random() * random() - 1;
+    const speckle = speckleGain && speckleGain * (4 * random() * random() - 1);
     const intensity = (diffuse / coverage) * diffuseGain * (1 + DIFFUSE_GLINT_STRENGTH * speckle);
     const step = Math.min(RAMP_STEP_COUNT - 1, intensity * RAMP_STEPS_PER_UNIT) | 0;
     const glint = 1 + GLINT_STRENGTH * speckle;

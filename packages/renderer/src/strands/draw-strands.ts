@@ -1,7 +1,7 @@
 /** The strand pipeline of beards and haircuts: shade, rasterize, colour, shadow and composite. */
 import type { Vector3Like } from "three";
 import { blurLayer } from "../image/blur";
-import { getLuminance } from "../image/color";
+import { getLuminance, type Rgb } from "../image/color";
 import { compositeLayer, compositeShadow, type Layer } from "../image/compositor";
 import type { Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
@@ -24,6 +24,12 @@ interface StrandOptions extends HairMaterial, ShadowOptions {
   readonly volumeCenterMm: Vector3Like;
   /** See `HairVolume.slant`; 0 by default. */
   readonly volumeSlant?: number;
+  /** Relative darkening of each channel in a shadow; that of skin by default. */
+  readonly shadowAbsorption?: Rgb;
+  /** Share of the photo's grain that is added to the hair; 1 by default. */
+  readonly grainShare?: number;
+  /** Edits the hair's layer in place, before it is blurred and composited. */
+  readonly adjustColor?: (layer: Layer) => void;
   /** Multiplies the strands and their shadows: pixels at 0 stay untouched. */
   readonly writeMask?: Plane;
 }
@@ -94,14 +100,12 @@ export function drawStrands(
     computeExtinction(strands, options),
   );
   const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
-  const layer = matchPhotoBlur(
-    colorizeStrands(pixels, viewport, options, scene.lighting),
-    scene,
-    viewport,
-  );
+  const sharpLayer = colorizeStrands(pixels, viewport, options, scene.lighting);
+  options.adjustColor?.(sharpLayer);
+  const layer = matchPhotoBlur(sharpLayer, scene, viewport);
   const skinLights = lights.slice(extraLights.length);
   const shadow = computeStrandShadow(head, layer.alpha, occluder, skinLights, options);
   if (writeMask) applyWriteMask([...layer.color.channels, layer.alpha, shadow], writeMask);
-  compositeShadow(scene.photo, viewport, shadow);
-  compositeLayer(scene.photo, viewport, layer, scene.grainSigma);
+  compositeShadow(scene.photo, viewport, shadow, options.shadowAbsorption);
+  compositeLayer(scene.photo, viewport, layer, scene.grainSigma * (options.grainShare ?? 1));
 }

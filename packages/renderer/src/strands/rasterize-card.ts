@@ -1,5 +1,7 @@
-/** Scanline fill of one segment of a hair card: a textured ribbon with mitred joints that faces the camera. */
-import { clamp } from "../math/scalar";
+/**
+ * A hair card is a textured triangle strip that faces the camera. The two triangles that meet across
+ * a vertex are drawn together, so a change in the order of two cards runs obliquely, as hairs do.
+ */
 import { ATLAS_COLUMN_COUNT, TEXEL_LAYOUT } from "./card-atlas";
 import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
 import { SHADING_LAYOUT } from "./shade-strands";
@@ -20,119 +22,138 @@ const {
 } = SHADING_LAYOUT;
 const { stride: TEXEL_STRIDE, density: DENSITY, reflectance: REFLECTANCE } = TEXEL_LAYOUT;
 
-/** A sharper joint is cut square, because its mitre would be a spike. */
-const MIN_MITRE_COSINE = 0.2;
 /** Keeps the slope of a horizontal edge finite. */
-const EPSILON = 1e-6;
+const EPSILON = 1e-9;
+const MIN_DETERMINANT = 0.01;
 
-/** Returns the unit direction in the image plane of the segment that ends at each vertex; 0 at a root. */
-export function computeCardDirections({ vertices, vertexCount }: StrandBuffer): Float32Array {
-  const directions = new Float32Array(2 * (vertexCount + 1));
-  for (let index = 1; index < vertexCount; index++) {
-    const end = index * VERTEX_STRIDE;
-    if (vertices[end + CARD_WIDTH] === 0 || vertices[end + WIDTH] === 0) continue;
-    const deltaX = vertices[end] - vertices[end - VERTEX_STRIDE] || EPSILON;
-    const deltaY = vertices[end + 1] - vertices[end - VERTEX_STRIDE + 1] || EPSILON;
-    const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-    directions[2 * index] = deltaX / length;
-    directions[2 * index + 1] = deltaY / length;
-  }
-  return directions;
-}
-
-/** Returns one component of the normal of the joint between the segments `index` and `otherIndex`. */
-function getJointNormal(
-  directions: Float32Array,
-  index: number,
-  otherIndex: number,
-  axis: number,
-): number {
-  const cosine =
-    directions[2 * index] * directions[2 * otherIndex] +
-    directions[2 * index + 1] * directions[2 * otherIndex + 1];
-  const other = cosine > MIN_MITRE_COSINE ? directions[2 * otherIndex + axis] : 0;
-  return directions[2 * index + axis] + other || EPSILON;
-}
-
-export function drawCardSegment(
+/** Fills the triangle between both edges at `baseIndex` and one edge at the adjacent `apexIndex`. */
+function drawTriangle(
   target: RasterTarget,
   { vertices, atlas: { texels } }: StrandBuffer,
   shading: Float32Array,
-  directions: Float32Array,
-  endIndex: number,
+  baseIndex: number,
+  apexIndex: number,
+  edgeOffsets: Float32Array,
 ): void {
   const { pixels, opaqueFlags } = target;
   const width = target.depth.width | 0;
   const occluderDepths = target.depth.data;
   const occluderAlphas = target.alpha.data;
-  const end = endIndex * VERTEX_STRIDE;
-  const start = end - VERTEX_STRIDE;
-  // In these coordinates, the centre of a pixel is its column and row.
-  const startX = vertices[start] - 0.5;
-  const startY = vertices[start + 1] - 0.5;
-  const deltaX = vertices[end] - vertices[start];
-  const deltaY = vertices[end + 1] - vertices[start + 1];
-  const directionX = directions[2 * endIndex];
-  const directionY = directions[2 * endIndex + 1];
-  const inverseLength = 1 / (deltaX * directionX + deltaY * directionY + EPSILON);
-  const startNormalX = getJointNormal(directions, endIndex, endIndex - 1, 0);
-  const endNormalX = getJointNormal(directions, endIndex, endIndex + 1, 0);
-  const startSlope = -getJointNormal(directions, endIndex, endIndex - 1, 1) / startNormalX;
-  const endSlope = -getJointNormal(directions, endIndex, endIndex + 1, 1) / endNormalX;
-  const axisSlope = directionX / directionY;
-  const halfWidth = Math.abs(vertices[end + CARD_WIDTH]) / 2;
-  const halfSpan = halfWidth / Math.abs(directionY);
-  const opacity = vertices[end + WIDTH] / (2 * halfWidth);
-  const texelsPerPx = (ATLAS_COLUMN_COUNT - 1) / vertices[end + CARD_WIDTH];
-  const startAtlasRow = vertices[start + ATLAS_ROW];
-  const atlasRowDelta = vertices[end + ATLAS_ROW] - startAtlasRow;
-  const startDepth = vertices[start + 2] + target.depthBiasPx;
-  const depthDelta = vertices[end + 2] - vertices[start + 2];
-  const endShading = endIndex * SHADING_STRIDE;
-  const startPigment = shading[endShading - SHADING_STRIDE + PIGMENT];
-  const startGrey = shading[endShading - SHADING_STRIDE + GREY];
-  const startSpecular = shading[endShading - SHADING_STRIDE + SPECULAR];
-  const pigmentDelta = shading[endShading + PIGMENT] - startPigment;
-  const greyDelta = shading[endShading + GREY] - startGrey;
-  const specularDelta = shading[endShading + SPECULAR] - startSpecular;
+  const base = baseIndex * VERTEX_STRIDE;
+  const apex = apexIndex * VERTEX_STRIDE;
+  const side = apexIndex - baseIndex;
+  const acrossX = -2 * side * edgeOffsets[2 * baseIndex];
+  const acrossY = -2 * side * edgeOffsets[2 * baseIndex + 1];
+  const cornerX = vertices[base] - acrossX / 2;
+  const cornerY = vertices[base + 1] - acrossY / 2;
+  const alongX = vertices[apex] + side * edgeOffsets[2 * apexIndex] - cornerX;
+  const alongY = vertices[apex + 1] + side * edgeOffsets[2 * apexIndex + 1] - cornerY;
+  const determinant = acrossX * alongY - acrossY * alongX;
+  if (Math.abs(determinant) < MIN_DETERMINANT) return;
 
-  const firstRow = Math.max(0, startY + Math.min(0, deltaY) - halfWidth + 1) | 0;
-  const endRow = Math.min(target.depth.height, startY + Math.max(0, deltaY) + halfWidth + 1) | 0;
+  // The barycentric coordinates u and v run from the corner across and along the card.
+  const uPerX = alongY / determinant || EPSILON;
+  const uPerY = -alongX / determinant;
+  const vPerX = -acrossY / determinant || EPSILON;
+  const vPerY = acrossX / determinant;
+  const sumPerX = uPerX + vPerX || EPSILON;
+  const edgeSlope = -uPerY / uPerX;
+  const baseSlope = -vPerY / vPerX;
+  const diagonalSlope = -(uPerY + vPerY) / sumPerX;
+  const cardWidth = vertices[base + CARD_WIDTH];
+  const opacity = vertices[Math.max(base, apex) + WIDTH] / Math.abs(cardWidth);
+  const atlasColumnDelta = (side * cardWidth > 0 ? 1 : -1) * (ATLAS_COLUMN_COUNT - 1);
+  const baseAtlasColumn = (ATLAS_COLUMN_COUNT - atlasColumnDelta) / 2;
+  const baseAtlasRow = vertices[base + ATLAS_ROW];
+  const atlasRowDelta = vertices[apex + ATLAS_ROW] - baseAtlasRow;
+  const baseDepth = vertices[base + 2] + target.depthBiasPx;
+  const depthDelta = vertices[apex + 2] - vertices[base + 2];
+  const basePigment = shading[baseIndex * SHADING_STRIDE + PIGMENT];
+  const baseGrey = shading[baseIndex * SHADING_STRIDE + GREY];
+  const baseSpecular = shading[baseIndex * SHADING_STRIDE + SPECULAR];
+  const pigmentDelta = shading[apexIndex * SHADING_STRIDE + PIGMENT] - basePigment;
+  const greyDelta = shading[apexIndex * SHADING_STRIDE + GREY] - baseGrey;
+  const specularDelta = shading[apexIndex * SHADING_STRIDE + SPECULAR] - baseSpecular;
+
+  const firstRow = Math.max(0, cornerY + Math.min(0, acrossY, alongY) + 0.5) | 0;
+  const endRow = Math.min(target.depth.height, cornerY + Math.max(0, acrossY, alongY) + 0.5) | 0;
   for (let row = firstRow; row < endRow; row++) {
-    const y = row - startY;
-    const startJointX = y * startSlope;
-    const endJointX = deltaX + (y - deltaY) * endSlope;
-    let minX = y * axisSlope - halfSpan;
-    let maxX = y * axisSlope + halfSpan;
-    if (startNormalX > 0 && startJointX > minX) minX = startJointX;
-    if (startNormalX < 0 && startJointX < maxX) maxX = startJointX;
-    if (endNormalX < 0 && endJointX > minX) minX = endJointX;
-    if (endNormalX > 0 && endJointX < maxX) maxX = endJointX;
-    const endColumn = clamp(startX + maxX + 1, 0, width) | 0;
-    for (let column = clamp(startX + minX + 1, 0, width) | 0; column < endColumn; column++) {
+    const y = row + 0.5 - cornerY;
+    const edgeX = cornerX + y * edgeSlope;
+    const baseX = cornerX + y * baseSlope;
+    const diagonalX = cornerX + acrossX + (y - acrossY) * diagonalSlope;
+    let minX = 0;
+    let maxX = width;
+    if (uPerX > 0 && edgeX > minX) minX = edgeX;
+    if (uPerX < 0 && edgeX < maxX) maxX = edgeX;
+    if (vPerX > 0 && baseX > minX) minX = baseX;
+    if (vPerX < 0 && baseX < maxX) maxX = baseX;
+    if (sumPerX < 0 && diagonalX > minX) minX = diagonalX;
+    if (sumPerX > 0 && diagonalX < maxX) maxX = diagonalX;
+    if (minX >= maxX) continue;
+    const endColumn = (maxX + 0.5) | 0;
+    for (let column = (minX + 0.5) | 0; column < endColumn; column++) {
       const pixelIndex = (Math.imul(row, width) + column) | 0;
       if (opaqueFlags[pixelIndex] === 1) continue;
-      const x = column - startX;
-      const fraction = clamp((x * directionX + y * directionY) * inverseLength);
-      const atlasColumn = ATLAS_COLUMN_COUNT / 2 + (x * directionY - y * directionX) * texelsPerPx;
-      const atlasRow = (startAtlasRow + atlasRowDelta * fraction) | 0;
-      const texel = (Math.imul(atlasRow, ATLAS_COLUMN_COUNT) + (atlasColumn | 0)) * TEXEL_STRIDE;
-      let coverage = clamp(opacity * texels[texel + DENSITY]);
-      if (startDepth + depthDelta * fraction < occluderDepths[pixelIndex]) {
-        coverage *= 1 - occluderAlphas[pixelIndex];
-      }
-      if (coverage <= 0) continue;
+      const x = column + 0.5 - cornerX;
+      const v = x * vPerX + y * vPerY;
+      const atlasColumn = (baseAtlasColumn + atlasColumnDelta * (x * uPerX + y * uPerY)) | 0;
+      const atlasRow = (baseAtlasRow + atlasRowDelta * v) | 0;
+      const texel = Math.imul(Math.imul(atlasRow, ATLAS_COLUMN_COUNT) + atlasColumn, TEXEL_STRIDE);
+      const density = texels[texel + DENSITY];
+      if (density === 0) continue;
       const offset = Math.imul(pixelIndex, SHADING_STRIDE);
       const alpha = pixels[offset + ALPHA];
-      const weight = (1 - alpha) * coverage;
+      let weight = opacity * density < 1 ? (1 - alpha) * opacity * density : 1 - alpha;
+      if (baseDepth + depthDelta * v < occluderDepths[pixelIndex]) {
+        weight *= 1 - occluderAlphas[pixelIndex];
+      }
       const reflectance = texels[texel + REFLECTANCE];
       const reflected = weight * reflectance;
-      pixels[offset + PIGMENT] += reflected * (startPigment + pigmentDelta * fraction);
-      pixels[offset + GREY] += reflected * (startGrey + greyDelta * fraction);
-      pixels[offset + SPECULAR] +=
-        reflected * reflectance * (startSpecular + specularDelta * fraction);
+      pixels[offset + PIGMENT] += reflected * (basePigment + pigmentDelta * v);
+      pixels[offset + GREY] += reflected * (baseGrey + greyDelta * v);
+      pixels[offset + SPECULAR] += reflected * reflectance * (baseSpecular + specularDelta * v);
       pixels[offset + ALPHA] = alpha + weight;
       if (alpha + weight >= OPAQUE_ALPHA) opaqueFlags[pixelIndex] = 1;
     }
+  }
+}
+
+function hasSegmentTo({ vertices, vertexCount }: StrandBuffer, index: number): boolean {
+  return index < vertexCount && vertices[index * VERTEX_STRIDE + WIDTH] > 0;
+}
+
+/** Returns an xy pair per vertex. The card's edges are at plus and minus that offset in pixels. */
+export function computeEdgeOffsets(strands: StrandBuffer): Float32Array {
+  const { vertices, vertexCount } = strands;
+  const edgeOffsets = new Float32Array(2 * vertexCount);
+  for (let index = 0; index < vertexCount; index++) {
+    const offset = index * VERTEX_STRIDE;
+    if (vertices[offset + CARD_WIDTH] === 0) continue;
+    const previous = hasSegmentTo(strands, index) ? offset - VERTEX_STRIDE : offset;
+    const next = hasSegmentTo(strands, index + 1) ? offset + VERTEX_STRIDE : offset;
+    const deltaX = vertices[next] - vertices[previous];
+    const deltaY = vertices[next + 1] - vertices[previous + 1];
+    const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + EPSILON;
+    const scale = Math.abs(vertices[offset + CARD_WIDTH]) / (2 * length);
+    edgeOffsets[2 * index] = scale * deltaY;
+    edgeOffsets[2 * index + 1] = -scale * deltaX;
+  }
+  return edgeOffsets;
+}
+
+/** Draws the part of a card around its vertex `index`. */
+export function drawCardVertex(
+  target: RasterTarget,
+  strands: StrandBuffer,
+  shading: Float32Array,
+  index: number,
+  edgeOffsets: Float32Array,
+): void {
+  if (hasSegmentTo(strands, index)) {
+    drawTriangle(target, strands, shading, index, index - 1, edgeOffsets);
+  }
+  if (hasSegmentTo(strands, index + 1)) {
+    drawTriangle(target, strands, shading, index, index + 1, edgeOffsets);
   }
 }

@@ -1,7 +1,7 @@
 /** Antialiased line drawing with analytic coverage, front to back, skipping opaque pixels. */
 import type { Plane } from "../image/plane";
 import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
-import { computeCardDirections, drawCardSegment } from "./rasterize-card";
+import { computeEdgeOffsets, drawCardVertex } from "./rasterize-card";
 import { SHADING_LAYOUT } from "./shade-strands";
 import { sortSegments } from "./sort-segments";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
@@ -117,13 +117,13 @@ export function rasterizeStrands(
     depthBiasPx,
   };
   const order = sortSegments(strands, depth);
-  const directions = computeCardDirections(strands);
+  const edgeOffsets = computeEdgeOffsets(strands);
   for (let rank = 0; rank < order.length; rank++) {
-    const endIndex = order[rank];
-    if (strands.vertices[endIndex * VERTEX_STRIDE + VERTEX_LAYOUT.cardWidth] === 0) {
-      drawLineSegment(target, strands.vertices, shading, endIndex);
+    const index = order[rank];
+    if (strands.vertices[index * VERTEX_STRIDE + VERTEX_LAYOUT.cardWidth] === 0) {
+      drawLineSegment(target, strands.vertices, shading, index);
     } else {
-      drawCardSegment(target, strands, shading, directions, endIndex);
+      drawCardVertex(target, strands, shading, index, edgeOffsets);
     }
   }
   return pixels;

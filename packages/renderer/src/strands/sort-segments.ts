@@ -11,15 +11,12 @@ import {
   type Plane,
   type Size,
 } from "../image/plane";
-import { lerp } from "../math/scalar";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
 const SURFACE_CELL_MM = 6;
 const SURFACE_SIGMA_CELLS = 1.5;
 /** Hair that is nearer by this distance weighs e times as much, so the surface ignores hair far behind. */
 const SURFACE_DEPTH_SCALE_MM = 25;
-/** Share of its depth that a segment takes from the one before, so that locks seldom change order. */
-const DEPTH_PERSISTENCE = 0.5;
 const BUCKET_COUNT = 8192;
 /** A wrong order shows between cards, but not between thin lines. */
 const CARD_BUCKETS_PER_PX = 2;
@@ -62,35 +59,33 @@ function computeSegmentDepths({ vertices, vertexCount }: StrandBuffer): Float32A
   return depths;
 }
 
-function subtractFrontSurface(depths: Float32Array, strands: StrandBuffer, size: Size): void {
+/** Returns the depth of each vertex relative to the front surface. */
+function computeRelativeDepths(strands: StrandBuffer, size: Size): Float32Array {
   const { vertices, vertexCount, pixelsPerMm } = strands;
-  const { stride, width } = VERTEX_LAYOUT;
   const cellsPerPx = 1 / (SURFACE_CELL_MM * pixelsPerMm);
   const surface = computeFrontSurface(strands, size, cellsPerPx);
-  for (let index = 1; index < vertexCount; index++) {
-    const end = index * stride;
-    const start = end - stride;
-    if (vertices[end + width] === 0) continue;
-    const x = (vertices[start] + vertices[end]) / 2;
-    const y = (vertices[start + 1] + vertices[end + 1]) / 2;
-    depths[index] -= samplePlane(surface, x * cellsPerPx, y * cellsPerPx);
-    if (vertices[start + width] === 0) continue;
-    depths[index] = lerp(depths[index], depths[index - 1], DEPTH_PERSISTENCE);
+  const depths = new Float32Array(vertexCount);
+  for (let index = 0; index < vertexCount; index++) {
+    const offset = index * VERTEX_LAYOUT.stride;
+    depths[index] =
+      vertices[offset + 2] -
+      samplePlane(surface, vertices[offset] * cellsPerPx, vertices[offset + 1] * cellsPerPx);
   }
+  return depths;
 }
 
-/** Returns the end vertex of each segment, nearest segment first. `size` is the viewport's. */
+/** Returns each card vertex and the end of each line segment, nearest first. `size` is the viewport's. */
 export function sortSegments(strands: StrandBuffer, size: Size): Int32Array {
   const { vertices, vertexCount, atlas } = strands;
-  const { stride, width } = VERTEX_LAYOUT;
+  const { stride, width, cardWidth } = VERTEX_LAYOUT;
   const hasCards = atlas.texels.length > 0;
   const bucketsPerPx = hasCards ? CARD_BUCKETS_PER_PX : LINE_BUCKETS_PER_PX;
-  const depths = computeSegmentDepths(strands);
-  if (hasCards) subtractFrontSurface(depths, strands, size);
+  const depths = hasCards ? computeRelativeDepths(strands, size) : computeSegmentDepths(strands);
   const buckets = new Int16Array(vertexCount).fill(-1);
   const bucketStarts = new Int32Array(BUCKET_COUNT + 1);
   for (let index = 1; index < vertexCount; index++) {
-    if (vertices[index * stride + width] === 0) continue;
+    if (vertices[index * stride + width] === 0 && vertices[index * stride + cardWidth] === 0)
+      continue;
     buckets[index] = (BUCKET_COUNT / 2 - depths[index] * bucketsPerPx) & (BUCKET_COUNT - 1);
     bucketStarts[buckets[index] + 1]++;
   }

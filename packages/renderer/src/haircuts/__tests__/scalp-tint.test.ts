@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { getLuminance, type Rgb } from "../../image/color";
-import { removeScalpTint } from "../scalp-tint";
+import { removeScalpTint } from "../color/scalp-tint";
 
 const SKIN: Rgb = [0.7, 0.48, 0.42];
 const PINK_BLOND: Rgb = [0.46, 0.35, 0.33];

@@ -9,15 +9,15 @@ import { getGreyAmount, type Emitter } from "./emitter";
 import { sampleHairMass } from "./hair-mass";
 import { measureSegmentMm, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
-import { getFollicleDensity } from "../scalp/roots";
+import { getFollicleDensity, getPartingCover } from "../scalp/roots";
 
 /** A section has as many textures as fit into this length, within `TEXTURE_COUNT_RANGE`. */
 const TOTAL_TEXTURE_LENGTH_MM = 500;
 const TEXTURE_COUNT_RANGE = { min: 3, max: 24 };
 const MIN_CARD_LENGTH_MM = 10;
-const HAIR_TONE_SIGMA = 0.45;
+const HAIR_TONE_SIGMA = 0.36;
 /** Added to `HAIR_TONE_SIGMA` for an even mix of grey and pigmented hairs. */
-const GREY_MIX_TONE_SIGMA = 0.4;
+const GREY_MIX_TONE_SIGMA = 0.3;
 const CARD_GLOSS_SIGMA = 0.2;
 /** Width by the root's cosine to the camera: a lock on the outline is seen edge-on. */
 const RIM_WIDTH_CURVE: Curve = [
@@ -37,7 +37,7 @@ const THICKENING_DISTANCE_MM = 30;
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const CARD_HIGHLIGHT_SIGMA = 0.02;
 /** Exposure in the shaded box around the jaw and the neck, and the soft faces of that box. */
-const SHADE_EXPOSURE = 0.25;
+const SHADE_EXPOSURE = 0.15;
 const SHADE_SIDE_MM = { inner: 66, outer: 100 };
 const SHADE_TOP_MM = { inner: 20, outer: 90 };
 const SHADE_BOTTOM_MM = { inner: -120, outer: -200 };
@@ -101,7 +101,7 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
   const rootThickness = lerp(
     HAIRLINE_THICKNESS,
     1,
-    getFollicleDensity(emitter.hairline, root) ** 2,
+    (getFollicleDensity(emitter.hairline, root) * getPartingCover(root, emitter.partingXMm)) ** 2,
   );
   const cardTone = Math.exp(Math.sqrt(toneContrast) * guide.logTone);
   const gloss = Math.exp(CARD_GLOSS_SIGMA * sampleNormal(random));

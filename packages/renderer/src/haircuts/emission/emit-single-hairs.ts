@@ -2,8 +2,8 @@
 import { MathUtils, Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
 import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
-import { getSkullPoint, SKULL_CENTER_MM } from "../../scene/skull";
-import { sampleGreyAmount, setRandomOffset, type Emitter } from "./emitter";
+import { getSkullPoint } from "../../scene/skull";
+import { sampleGreyAmount, setOutwardDirection, setRandomOffset, type Emitter } from "./emitter";
 import { sampleHairMass } from "./hair-mass";
 import { findNearestGuide, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
@@ -21,7 +21,7 @@ interface HairKind {
 }
 
 const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.25, droopRad: 0, tone: 0.6, gloss: 0.2 };
-const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.17, droopRad: 0.1, tone: 1.15, gloss: 2 };
+const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.17, droopRad: 0.2, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -37,7 +37,7 @@ const MAX_VELLUS_WIDTH_MM = 0.1;
 const FIRST_VELLUS_LENGTH = 0.4;
 /** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
 const VELLUS_FLATTENING = 0.6;
-const CANDIDATES_PER_FLYAWAY = 6;
+const CANDIDATES_PER_FLYAWAY = 3;
 /** By `HairMass.hairShare`: flyaways show mostly at the edges of the hair. */
 const FLYAWAY_PROBABILITY_CURVE: Curve = [
   [0.8, 1],
@@ -46,7 +46,7 @@ const FLYAWAY_PROBABILITY_CURVE: Curve = [
 const FLYAWAY_WIDTH_MM = 0.06;
 const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 2.4 };
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.4;
+const FLYAWAY_LIFT = 0.3;
 
 const position = new Vector3();
 const step = new Vector3();
@@ -86,7 +86,8 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
       POLAR_SIGMA_DEG * sampleNormal(random);
     setFromPolar(root, bearingDeg * MathUtils.DEG2RAD, polarDeg * MathUtils.DEG2RAD);
     const guide =
-      isWithinSection(section, emitter.partingXMm, root, random) && findNearestGuide(guides, root);
+      isWithinSection(section, emitter.partingXMm ?? 0, root, random) &&
+      findNearestGuide(guides, root);
     if (!guide) continue;
     step
       .fromArray(guide.points, Math.ceil(section.segmentCount / 4) * 3)
@@ -115,8 +116,7 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
     if (random() > evaluateCurve(FLYAWAY_PROBABILITY_CURVE, hairShare)) continue;
     if (!visibility.isPointVisible(guide.points, pointIndex * 3)) continue;
     position.fromArray(guide.points, pointIndex * 3);
-    offset.subVectors(position, SKULL_CENTER_MM);
-    offset.setY(Math.max(0, offset.y)).setLength(FLYAWAY_LIFT * random());
+    setOutwardDirection(offset, position).multiplyScalar(FLYAWAY_LIFT * random());
     step
       .fromArray(guide.points, (pointIndex + 1) * 3)
       .sub(position)

@@ -1,6 +1,7 @@
 import type { Vector3 } from "three";
 import type { Random } from "../../math/random";
 import { clamp, evaluateCurve, lerp, type Curve } from "../../math/scalar";
+import { SKULL_CENTER_MM } from "../../scene/skull";
 import type { StrandBuffer } from "../../strands/strand-buffer";
 import type { Guide } from "../guides/guide";
 import type { Hairline } from "../scalp/hairline";
@@ -15,7 +16,7 @@ export interface Emitter {
   /** Head-space unit vector. */
   readonly cameraDirection: Vector3;
   readonly hairline: Hairline;
-  readonly partingXMm: number;
+  readonly partingXMm: number | undefined;
   readonly fade: Curve;
   readonly greyFraction: number;
   /** See `getBleachShare`. */
@@ -60,4 +61,10 @@ export function sampleGreyAmount(emitter: Emitter, guide: Guide, distanceMm = 0)
 /** Sets each component of `target` to a uniform value between `-limit` and `limit`. */
 export function setRandomOffset(target: Vector3, limit: number, random: Random): Vector3 {
   return target.set(random() - 0.5, random() - 0.5, random() - 0.5).multiplyScalar(2 * limit);
+}
+
+/** Sets `target` to the unit normal of the hair's volume at `point`: a dome on a column. */
+export function setOutwardDirection(target: Vector3, point: Vector3): Vector3 {
+  target.subVectors(point, SKULL_CENTER_MM);
+  return target.setY(Math.max(0, target.y)).normalize();
 }

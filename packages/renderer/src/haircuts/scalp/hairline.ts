@@ -61,6 +61,9 @@ const SEARCH_OFFSETS_DEG = createRange(-16, 9, 0.5);
 /** Hair that begins between these offsets is increasingly likely to be a fringe. */
 const LOWEST_HAIRLINE_OFFSET_DEG = -5;
 const FRINGE_OFFSET_DEG = -12;
+/** Hair beside a fringe is probably the fringe's shorter end. */
+const FRINGE_SIGMA_DEG = 14;
+const MIN_NEARBY_VISIBILITY = 0.5;
 /** The hair mask begins where the hair is dense, this far behind the first hairs. */
 const MASK_LAG_DEG = 2;
 /** Swept hair hides one side of a hairline, so each side rises by this share toward its mirror image. */
@@ -111,25 +114,41 @@ function measureOffsetDeg({ bust, hairMask }: OwnHair, bearingDeg: number): numb
     getSkullPoint(point, 0, point).applyMatrix4(bust.head.headToImage);
     return samplePlane(hairMask, point.x, point.y) > 0.5;
   });
-  const offsetDeg = (firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG)) - MASK_LAG_DEG;
-  const visibility = smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg);
-  return lerp(evaluateCurve(ROUNDED_OFFSET_DEG, Math.abs(bearingDeg)), offsetDeg, visibility);
+  return (firstOffsetDeg ?? Math.max(...SEARCH_OFFSETS_DEG)) - MASK_LAG_DEG;
+}
+
+function blurOverBearings(data: Float32Array, sigmaDeg: number): Float32Array {
+  return blurPlane({ width: data.length, height: 1, data }, sigmaDeg).data;
+}
+
+/** Replaces the offsets at and around a fringe with those of the rounded hairline. */
+function replaceHiddenOffsets(offsetsDeg: Float32Array): Float32Array {
+  const visibilities = offsetsDeg.map((offsetDeg) =>
+    smoothstep(FRINGE_OFFSET_DEG, LOWEST_HAIRLINE_OFFSET_DEG, offsetDeg),
+  );
+  const nearbyVisibilities = blurOverBearings(visibilities, FRINGE_SIGMA_DEG);
+  return offsetsDeg.map((offsetDeg, index) =>
+    lerp(
+      evaluateCurve(ROUNDED_OFFSET_DEG, Math.abs(BEARINGS_DEG[index])),
+      offsetDeg,
+      visibilities[index] * smoothstep(MIN_NEARBY_VISIBILITY, 1, nearbyVisibilities[index]),
+    ),
+  );
 }
 
 /** Follows the person's own hairline where it is visible, and a rounded one elsewhere. */
 export function fitHairline(analysis: OwnHair): Hairline {
   if (analysis.isBald) return MATURE_HAIRLINE;
-  const offsetsDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
+  const measuredDeg = Float32Array.from(BEARINGS_DEG, (bearingDeg) =>
     Math.abs(bearingDeg) > MAX_FITTED_BEARING_DEG ? 0 : measureOffsetDeg(analysis, bearingDeg),
   );
-  const data = offsetsDeg.map(
+  const offsetsDeg = replaceHiddenOffsets(measuredDeg);
+  const balancedDeg = offsetsDeg.map(
     (offsetDeg, index) =>
       offsetDeg +
       SYMMETRY_WEIGHT * Math.max(0, offsetsDeg[offsetsDeg.length - 1 - index] - offsetDeg),
   );
-  return createHairline(
-    blurPlane({ width: data.length, height: 1, data }, SMOOTHING_SIGMA_DEG).data,
-  );
+  return createHairline(blurOverBearings(balancedDeg, SMOOTHING_SIGMA_DEG));
 }
 
 export function getPolarAngleDeg({ polarAnglesDeg }: Hairline, bearingDeg: number): number {

@@ -24,8 +24,8 @@ const STRIP_OPACITY: Curve = [
 ];
 /** Hair this far in front of the hairline is a fringe or a stray lock, and must stay removed. */
 const OVERHANG_DISTANCE_MM = -3;
-const OVERHANG_SIGMA_MM = 7;
-const MAX_OVERHANG_COVERAGE = 0.1;
+const OVERHANG_SIGMA_MM = 11;
+const MAX_OVERHANG_COVERAGE = 0.07;
 /** Cosines to the camera between which the strip fades out toward the outline of the skull. */
 const GRAZING_COSINES = { min: 0.08, max: 0.35 };
 /** Values of the style's fade between which the new hair is thick enough to continue the old. */

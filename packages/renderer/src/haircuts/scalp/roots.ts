@@ -18,19 +18,24 @@ const TUFT_DEPTH_MM = 2;
 const TUFT_FREQUENCY = 14;
 /** Neighbouring sections overlap by this much. */
 const BORDER_JITTER_MM = 6;
-const PARTING_WAVE_MM = 1.2;
+const PARTING_WAVE_MM = 0.7;
 const PARTING_WAVES_PER_RADIUS = 4;
 /** A parting runs toward the crown, where it has this share of its offset from the midline. */
 const CROWN_PARTING_SHARE = 0.8;
 /** Share of the scalp that hair hides, by the distance from an open parting in millimetres. */
 const PARTING_COVER_CURVE: Curve = [
-  [0.5, 0],
-  [2.5, 0.6],
-  [9, 1],
+  [0.3, 0.25],
+  [2, 0.7],
+  [7, 1],
+];
+/** Multiplier of those distances by the root's z: a parting opens toward the forehead. */
+const PARTING_WIDTH_CURVE: Curve = [
+  [0.55, 0.8],
+  [0.8, 2.5],
 ];
 /** The z of the roots between which a parting closes. */
-const OPEN_PARTING_Z = 0.4;
-const CLOSED_PARTING_Z = -0.1;
+const OPEN_PARTING_Z = 0.6;
+const CLOSED_PARTING_Z = -0.15;
 /** Where a parting is closed, its two sides interleave over this width. */
 const CROWN_OVERLAP_MM = 30;
 const CANDIDATE_COUNT = 32768;
@@ -78,7 +83,11 @@ function getPartingClosure(root: Vector3Like): number {
 export function getPartingCover(root: Vector3Like, partingXMm: number | undefined): number {
   if (partingXMm === undefined) return 1;
   const distanceMm = Math.abs(getPartingDistanceMm(root, partingXMm));
-  return lerp(evaluateCurve(PARTING_COVER_CURVE, distanceMm), 1, getPartingClosure(root));
+  const cover = evaluateCurve(
+    PARTING_COVER_CURVE,
+    distanceMm / evaluateCurve(PARTING_WIDTH_CURVE, root.z),
+  );
+  return lerp(cover, 1, getPartingClosure(root));
 }
 
 export function isWithinSection(

@@ -2,27 +2,21 @@ import type { HaircutStyle, Section } from "../haircut-style";
 
 const SCALP: Section = {
   bounds: [],
-  segmentCount: 8,
+  segmentCount: 4,
   vellusLengthMm: 5,
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
-    { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.1 },
-    {
-      guideCount: 1500,
-      attraction: 0.1,
-      variation: 0.8,
-      frizzMm: 4,
-      toneSigma: 0.1,
-      curl: { radiusMm: 3, periodMm: 17 },
-    },
+    { guideCount: 110, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.08 },
+    { guideCount: 350, attraction: 0.15, variation: 0.8, frizzMm: 3, toneSigma: 0.1 },
+    { guideCount: 1400, attraction: 0.3, variation: 0.3, frizzMm: 3, toneSigma: 0.06 },
   ],
   card: {
-    widthMm: 8,
-    hairCount: 5,
-    opacity: 0.3,
-    rootSpreadMm: 5,
-    thinning: 0.2,
-    driftMm: 1.2,
+    widthMm: 10,
+    hairCount: 12,
+    opacity: 0.22,
+    rootSpreadMm: 6,
+    thinning: 0.22,
+    driftMm: 1.5,
     coilRadiusMm: 1.1,
   },
   tone: [
@@ -132,6 +126,6 @@ export const AFRO: HaircutStyle = {
   scalpOpacity: 0.95,
   keepsOwnHairline: true,
   hasBacking: true,
-  gloss: 0.5,
+  gloss: 0.3,
   contactShadowStrength: 0.25,
 };

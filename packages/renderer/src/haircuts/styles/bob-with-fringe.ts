@@ -16,7 +16,7 @@ const RIGHT_SHAPE: DrapedShape = {
   profiles: [
     {
       rootAngleDeg: 52,
-      exitAzimuthDeg: 53,
+      exitAzimuthDeg: 56,
       sagDeg: 6,
       volumeMm: 13,
       tipYMm: -97,
@@ -106,9 +106,9 @@ const RIGHT_SIDE: Section = {
     { guideCount: 90, attraction: 0.3, variation: 0.55, frizzMm: 2, toneSigma: 0.12 },
     { guideCount: 350, attraction: 0.55, variation: 0.28, frizzMm: 1, toneSigma: 0.05 },
   ],
-  card: { widthMm: 6, hairCount: 10, opacity: 0.3, rootSpreadMm: 6, thinning: 0.14, driftMm: 0.9 },
+  card: { widthMm: 6, hairCount: 10, opacity: 0.28, rootSpreadMm: 6, thinning: 0.2, driftMm: 0.9 },
   tone: [
-    [0, 0.7],
+    [0, 0.55],
     [50, 1],
     [200, 1.15],
   ],
@@ -133,11 +133,11 @@ const FRINGE: Section = {
   vellusLengthMm: 0,
   flyaways: { count: 120, lengthMm: 16 },
   levels: [
-    { guideCount: 18, attraction: 0, variation: 0.7, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 70, attraction: 0.3, variation: 0.7, frizzMm: 1, toneSigma: 0.12 },
-    { guideCount: 380, attraction: 0.7, variation: 0.35, frizzMm: 0.4, toneSigma: 0.07 },
+    { guideCount: 14, attraction: 0, variation: 0.8, frizzMm: 2.5, toneSigma: 0.12 },
+    { guideCount: 60, attraction: 0.25, variation: 0.6, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 340, attraction: 0.6, variation: 0.3, frizzMm: 0.5, toneSigma: 0.05 },
   ],
-  card: { widthMm: 4, hairCount: 8, opacity: 0.34, rootSpreadMm: 6, thinning: 0.25, driftMm: 0.5 },
+  card: { widthMm: 5, hairCount: 8, opacity: 0.26, rootSpreadMm: 8, thinning: 0.32, driftMm: 0.7 },
   tone: [
     [0, 0.7],
     [50, 0.9],
@@ -145,9 +145,9 @@ const FRINGE: Section = {
   shape: {
     kind: "combed",
     isMirrored: true,
-    turnSigmaDeg: 3.5,
-    reachSigma: 0.12,
-    heightSigma: 0.22,
+    turnSigmaDeg: 4.5,
+    reachSigma: 0.15,
+    heightSigma: 0.16,
     cutYMm: [
       [0, 48],
       [35, 47],
@@ -218,5 +218,5 @@ export const BOB_WITH_FRINGE: HaircutStyle = {
   scalpOpacity: 0.9,
   hasBacking: true,
   gloss: 1.5,
-  contactShadowStrength: 0.55,
+  contactShadowStrength: 0.45,
 };

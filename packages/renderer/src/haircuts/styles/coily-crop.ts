@@ -72,16 +72,16 @@ export const COILY_TOP: Section = {
   vellusLengthMm: 4,
   flyaways: { count: 200, lengthMm: 6 },
   levels: [
-    { guideCount: 260, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.12 },
-    { guideCount: 1200, attraction: 0.45, variation: 0.3, frizzMm: 1.5, toneSigma: 0.08 },
+    { guideCount: 220, attraction: 0, variation: 1, frizzMm: 2, toneSigma: 0.1 },
+    { guideCount: 1000, attraction: 0.4, variation: 0.3, frizzMm: 2, toneSigma: 0.06 },
   ],
   card: {
-    widthMm: 6,
-    hairCount: 6,
-    opacity: 0.3,
+    widthMm: 8,
+    hairCount: 10,
+    opacity: 0.2,
     rootSpreadMm: 4,
     thinning: 0.3,
-    driftMm: 0.8,
+    driftMm: 1,
     coilRadiusMm: 0.9,
   },
   tone: [

@@ -1,5 +1,5 @@
 /** Adapts a haircut, which is described for straight hair, to wavy, curly or coily hair. */
-import type { Curve } from "../../math/scalar";
+import { smoothstep, type Curve } from "../../math/scalar";
 import type { CombedShape, Curl, DrapedShape, HaircutStyle, Section } from "../haircut-style";
 
 interface HairTexture {
@@ -22,7 +22,7 @@ interface HairTexture {
 }
 
 const WAVY: HairTexture = {
-  minCurliness: 0.24,
+  minCurliness: 0.18,
   curlLevelIndex: 0,
   curls: { draped: { radiusMm: 5.5, periodMm: 105 }, combed: { radiusMm: 3, periodMm: 75 } },
   minAttraction: 0.4,
@@ -41,28 +41,29 @@ const CURLY: HairTexture = {
   minAttraction: 0.8,
   segmentGain: 3,
   guideGain: 0.55,
-  volumeGain: 1.4,
+  volumeGain: 1.3,
   glossGain: 0.55,
   flareMm: 3,
   shrinkageMm: 7,
-  card: { widthMm: 6.5, opacity: 0.3, driftMm: 1.6 },
+  card: { widthMm: 5.5, opacity: 0.32, driftMm: 1.4 },
 };
 
 const COILY: HairTexture = {
   minCurliness: 0.8,
   curlLevelIndex: 1,
-  curls: { draped: { radiusMm: 3, periodMm: 21 }, combed: { radiusMm: 2.6, periodMm: 17 } },
+  curls: { draped: { radiusMm: 3, periodMm: 26 }, combed: { radiusMm: 2.5, periodMm: 22 } },
   minAttraction: 0.7,
-  segmentGain: 2.2,
-  guideGain: 0.65,
-  volumeGain: 1.9,
+  segmentGain: 1.8,
+  guideGain: 0.55,
+  volumeGain: 1.7,
   glossGain: 0.45,
   flareMm: 4,
   shrinkageMm: 10,
-  card: { widthMm: 8, hairCount: 7, opacity: 0.42, coilRadiusMm: 1.3 },
+  card: { widthMm: 10, hairCount: 12, opacity: 0.28, coilRadiusMm: 1.3 },
 };
 
 const TEXTURES = [WAVY, CURLY, COILY];
+const FLAT_WAVE_CURLINESS = 0.1;
 /** Hair in a section with fewer segments is too short to curl. */
 const MIN_CURLED_SEGMENT_COUNT = 6;
 /** Share of `volumeGain` that applies to combed hair, which already stands off the scalp. */
@@ -75,7 +76,7 @@ function offsetCurve(curve: Curve, offset: number): Curve {
 function inflateDrape(shape: DrapedShape, { volumeGain, flareMm }: HairTexture): DrapedShape {
   return {
     ...shape,
-    rootLiftMm: shape.rootLiftMm * volumeGain,
+    rootLiftMm: shape.rootLiftMm * Math.sqrt(volumeGain),
     tipSigmaMm: shape.tipSigmaMm * Math.sqrt(volumeGain),
     flareMm: shape.flareMm + flareMm,
     profiles: shape.profiles.map((profile) => ({
@@ -98,9 +99,11 @@ function inflateComb(shape: CombedShape, { volumeGain, shrinkageMm }: HairTextur
   };
 }
 
-function curlSection(section: Section, texture: HairTexture): Section {
+function curlSection(section: Section, texture: HairTexture, strength: number): Section {
   const { shape, levels, segmentCount, card } = section;
-  if (segmentCount < MIN_CURLED_SEGMENT_COUNT || card.coilRadiusMm) return section;
+  if (segmentCount < MIN_CURLED_SEGMENT_COUNT || card.coilRadiusMm || section.isFiller)
+    return section;
+  const { radiusMm, periodMm } = texture.curls[shape.kind];
   return {
     ...section,
     shape: shape.kind === "draped" ? inflateDrape(shape, texture) : inflateComb(shape, texture),
@@ -115,7 +118,8 @@ function curlSection(section: Section, texture: HairTexture): Section {
         index > texture.curlLevelIndex
           ? Math.max(level.attraction, texture.minAttraction)
           : level.attraction,
-      curl: index === texture.curlLevelIndex ? texture.curls[shape.kind] : undefined,
+      curl:
+        index === texture.curlLevelIndex ? { radiusMm: strength * radiusMm, periodMm } : undefined,
     })),
   };
 }
@@ -125,9 +129,11 @@ export function applyHairTexture(style: HaircutStyle, curliness: number): Haircu
   const texture = TEXTURES.findLast(({ minCurliness }) => curliness >= minCurliness);
   if (!texture) return style;
   if (texture === COILY && style.coilyVariant) return { ...style, ...style.coilyVariant };
+  // Waves deepen gradually, so that a small error in `curliness` changes little.
+  const strength = smoothstep(FLAT_WAVE_CURLINESS, CURLY.minCurliness, curliness);
   return {
     ...style,
     gloss: style.gloss * texture.glossGain,
-    sections: style.sections.map((section) => curlSection(section, texture)),
+    sections: style.sections.map((section) => curlSection(section, texture, strength)),
   };
 }

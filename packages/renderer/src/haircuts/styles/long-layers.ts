@@ -4,30 +4,30 @@ import { LEFT_NAPE, RIGHT_NAPE } from "./nape";
 const RIGHT_SHAPE: DrapedShape = {
   kind: "draped",
   side: 1,
-  rootLiftMm: 10,
+  rootLiftMm: 12,
   flareMm: 15,
   waveAmplitudeMm: [
-    [-160, 12],
-    [-60, 7.5],
-    [0, 1.5],
+    [-160, 9],
+    [-60, 4.5],
+    [0, 1],
     [45, 0],
   ],
-  wavePeriodMm: 145,
+  wavePeriodMm: 165,
   tipSigmaMm: 13,
   turnSigmaDeg: 3,
   profiles: [
     {
       rootAngleDeg: 38,
       exitAzimuthDeg: 51,
-      sagDeg: 8,
+      sagDeg: 5,
       volumeMm: 12,
       tipYMm: -125,
       outwardMm: [
         [-140, -14],
         [-100, -6],
-        [-55, 5],
-        [-15, 9],
-        [20, 5],
+        [-55, 0],
+        [-15, 3],
+        [20, 2],
         [45, 0],
       ],
       forwardMm: [
@@ -39,7 +39,7 @@ const RIGHT_SHAPE: DrapedShape = {
     {
       rootAngleDeg: 56,
       exitAzimuthDeg: 59,
-      sagDeg: 14,
+      sagDeg: 10,
       volumeMm: 17,
       tipYMm: -225,
       outwardMm: [

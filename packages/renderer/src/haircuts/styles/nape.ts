@@ -9,11 +9,12 @@ export const RIGHT_NAPE: Omit<Section, "shape"> = {
   ],
   segmentCount: 14,
   vellusLengthMm: 0,
+  isFiller: true,
   levels: [
     { guideCount: 20, attraction: 0, variation: 0.5, frizzMm: 3, toneSigma: 0.2 },
-    { guideCount: 70, attraction: 0.15, variation: 0.5, frizzMm: 1.5, toneSigma: 0.2 },
+    { guideCount: 60, attraction: 0.1, variation: 0.5, frizzMm: 1.5, toneSigma: 0.2 },
   ],
-  card: { widthMm: 10, hairCount: 20, opacity: 0.7, rootSpreadMm: 4, thinning: 0.12, driftMm: 1 },
+  card: { widthMm: 12, hairCount: 16, opacity: 0.7, rootSpreadMm: 4, thinning: 0.12, driftMm: 1 },
   tone: [
     [0, 0.7],
     [200, 1.1],

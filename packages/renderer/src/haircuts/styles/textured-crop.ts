@@ -23,7 +23,7 @@ const TOP: Section = {
     kind: "combed",
     isMirrored: false,
     turnSigmaDeg: 15,
-    reachSigma: 0.13,
+    reachSigma: 0.19,
     heightSigma: 0.24,
     cutYMm: [
       [0, 83],
@@ -185,9 +185,9 @@ export const TEXTURED_CROP: HaircutStyle = {
   seed: 5,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
-    [10, 0.4],
-    [40, 0.58],
-    [85, 1],
+    [10, 0.5],
+    [40, 0.7],
+    [80, 1],
   ],
   scalpOpacity: 0.8,
   hairlineSoftness: 0.75,

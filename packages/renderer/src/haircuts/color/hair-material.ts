@@ -1,9 +1,9 @@
 /** The colours of the new hair: the person's pigment, and the same hair greyed or bleached by the sun. */
-import type { HairColor } from "../hair/hair-color";
-import { createRgb, encodeSrgb, getLuminance, lerpRgb, type Rgb } from "../image/color";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import type { Lighting } from "../scene/lighting";
-import type { HairMaterial } from "../strands/colorize-strands";
+import type { HairColor } from "../../hair/hair-color";
+import { createRgb, encodeSrgb, getLuminance, lerpRgb, type Rgb } from "../../image/color";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import type { Lighting } from "../../scene/lighting";
+import type { HairMaterial } from "../../strands/colorize-strands";
 
 /** Multiplier of the pigment's chroma, by its chroma per luminance. */
 const SATURATION_CURVE: Curve = [
@@ -11,12 +11,21 @@ const SATURATION_CURVE: Curve = [
   [0.7, 0.95],
 ];
 /** Multipliers of the pigment at the roots and in fully bleached ends, which are also warmer. */
-const ROOT_GAINS: Rgb = [0.83, 0.81, 0.83];
-const BLEACHED_GAINS: Rgb = [1.33, 1.32, 1.28];
-/** By the pigment's luminance relative to white: black hair hardly bleaches. */
+const ROOT_GAINS: Rgb = [0.8, 0.81, 0.86];
+const BLEACHED_GAINS: Rgb = [1.38, 1.33, 1.22];
+/** By the mean luminance relative to white: black hair hardly bleaches. */
 const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
   [0.25, 1],
+];
+/** By the mean luminance relative to white. The highlight of fair hair hardly stands out. */
+const SCATTERING_CURVE: Curve = [
+  [0.2, 0],
+  [0.55, 0.6],
+];
+const GLOSS_CURVE: Curve = [
+  [0.25, 1],
+  [0.6, 0.5],
 ];
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
 const FULL_GREY_FRACTION = 0.15;
@@ -37,19 +46,21 @@ export function getBleachShare({ greyFraction }: HairColor): number {
 export function createHairMaterial(
   hairColor: HairColor,
   { whiteLevel }: Lighting,
-): Omit<HairMaterial, "gloss"> {
+  gloss: number,
+): HairMaterial {
   const pigment = correctSaturation(hairColor.pigment);
+  const white = encodeSrgb(getLuminance(whiteLevel));
+  const lightness = getLuminance(lerpRgb(pigment, hairColor.grey, hairColor.greyFraction)) / white;
   const bleachShare = getBleachShare(hairColor);
-  const weight = evaluateCurve(
-    BLEACH_WEIGHT_CURVE,
-    getLuminance(pigment) / encodeSrgb(getLuminance(whiteLevel)),
-  );
+  const weight = evaluateCurve(BLEACH_WEIGHT_CURVE, lightness);
   const [root, bleached] = [ROOT_GAINS, BLEACHED_GAINS].map((gains) =>
     createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
   );
   return {
     pigmentColor: lerpRgb(pigment, root, bleachShare),
     greyColor: lerpRgb(hairColor.grey, bleached, bleachShare),
+    scattering: evaluateCurve(SCATTERING_CURVE, lightness),
+    gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
     litColor: hairColor.highlight,
   };
 }

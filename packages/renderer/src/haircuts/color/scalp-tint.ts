@@ -1,7 +1,7 @@
 /** Takes the pink of the scalp, which shows through thin hair, out of a measured hair colour. */
-import type { HairColor } from "../hair/hair-color";
-import { getLuminance, scaleRgb, type Rgb } from "../image/color";
-import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import type { HairColor } from "../../hair/hair-color";
+import { getLuminance, scaleRgb, type Rgb } from "../../image/color";
+import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
 
 /** Weight by the pigment's luminance relative to the skin's: dark hair hides the scalp. */
 const LUMINANCE_WEIGHT_CURVE: Curve = [

@@ -1,0 +1,56 @@
+/** Long single hairs that wander from their lock, across the others and over the outline. */
+import { Vector3 } from "three";
+import { sampleNormal } from "../../math/random";
+import { lerp } from "../../math/scalar";
+import { sampleGreyAmount, setOutwardDirection, type Emitter } from "./emitter";
+import { applyFrizz } from "../guides/frizz";
+import type { Guide } from "../guides/guide";
+import type { Section } from "../haircut-style";
+
+const HAIRS_PER_GUIDE = 0.5;
+const MIN_LENGTH_MM = 25;
+const WIDTH_MM = 0.085;
+/** Largest distance from the lock, per square root of the length in millimetres. */
+const MAX_DRIFT = 0.9;
+const MIN_DRIFT_SHARE = 0.25;
+/** Share of the drift that is directed away from the head. */
+const OUTWARD_SHARE = 0.4;
+const BENDS_PER_SQRT_MM = 0.075;
+const TONE = 1.2;
+const TONE_SIGMA = 0.35;
+
+const point = new Vector3();
+const outward = new Vector3();
+
+function emitLooseHair(emitter: Emitter, guide: Guide): void {
+  const { strands, visibility, random } = emitter;
+  const points = guide.points.slice();
+  const driftMm = MAX_DRIFT * Math.sqrt(guide.lengthMm) * lerp(MIN_DRIFT_SHARE, 1, random() ** 2);
+  const tone = TONE * Math.exp(TONE_SIGMA * sampleNormal(random));
+  const greyAmount = sampleGreyAmount(emitter, guide, guide.lengthMm / 2);
+  applyFrizz(points, driftMm, BENDS_PER_SQRT_MM * Math.sqrt(guide.lengthMm), random);
+  strands.beginStrand(greyAmount, 0);
+  for (let offset = 0; offset < points.length; offset += 3) {
+    const fraction = offset / (points.length - 3);
+    setOutwardDirection(outward, point.fromArray(points, offset));
+    point
+      .addScaledVector(outward, OUTWARD_SHARE * driftMm * Math.sqrt(fraction))
+      .toArray(points, offset);
+    if (visibility.isPointVisible(points, offset)) {
+      strands.addVertex(point.x, point.y, point.z, WIDTH_MM * (1 - fraction ** 4), tone, 1, tone);
+    } else {
+      strands.beginStrand(greyAmount, 0);
+    }
+  }
+}
+
+export function emitLooseHairs(
+  emitter: Emitter,
+  { card, isFiller }: Section,
+  guides: readonly Guide[],
+): void {
+  if (card.coilRadiusMm || isFiller) return;
+  for (const guide of guides.slice(0, HAIRS_PER_GUIDE * guides.length)) {
+    if (guide.lengthMm >= MIN_LENGTH_MM) emitLooseHair(emitter, guide);
+  }
+}
