@@ -49,11 +49,6 @@ export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Su
       head: transformHead(bust.head, new Matrix4().makeTranslation(-window.left, -window.top, 0)),
       image: mapChannels(bust.image, crop),
       texture: crop(bust.texture),
-      strands: {
-        cosine: crop(bust.strands.cosine),
-        sine: crop(bust.strands.sine),
-        contrast: crop(bust.strands.contrast),
-      },
       personMask: crop(bust.personMask),
       x: cropValues(bust.x),
       y: cropValues(bust.y),
