@@ -18,22 +18,22 @@ interface Fold {
 const BASE_BRIGHTNESS = 0.93;
 const SHADE_FOLDS: Record<string, Fold> = {
   lobe: { across: [0.25, 0.36, 0.36], up: [0.06, 0.14, 0.26], radiiMm: [5, 5], value: 1.04 },
-  concha: { across: [0.1, 0.16, 0.12], up: [0.3, 0.42, 0.56], radiiMm: [6, 6], value: 0.7 },
+  concha: { across: [0.1, 0.16, 0.12], up: [0.3, 0.42, 0.56], radiiMm: [6, 6], value: 0.62 },
   fossa: { across: [0.12, 0.3, 0.5], up: [0.66, 0.77, 0.85], radiiMm: [4, 4], value: 0.76 },
   scapha: { across: [0.74, 0.76, 0.62], up: [0.5, 0.7, 0.88], radiiMm: [3, 4], value: 0.82 },
   antihelix: {
     across: [0.44, 0.56, 0.55, 0.38],
     up: [0.33, 0.45, 0.59, 0.73],
     radiiMm: [2.5, 4.5],
-    value: 1.12,
+    value: 1.17,
   },
   antihelixEdge: {
     across: [0.48, 0.63, 0.71, 0.7, 0.6, 0.5],
     up: [0.21, 0.31, 0.45, 0.59, 0.72, 0.82],
-    radiiMm: [2, 1.1],
-    value: 0.64,
+    radiiMm: [2.4, 1.1],
+    value: 0.6,
   },
-  cymba: { across: [0.02, 0.14, 0.3], up: [0.56, 0.635, 0.63], radiiMm: [5, 1.6], value: 0.57 },
+  cymba: { across: [0.02, 0.14, 0.3], up: [0.56, 0.635, 0.63], radiiMm: [5, 1.6], value: 0.5 },
   helix: {
     across: [-0.02, 0.2, 0.5, 0.78, 0.92, 0.9, 0.8],
     up: [0.72, 0.88, 0.955, 0.91, 0.76, 0.6, 0.44],
@@ -58,7 +58,7 @@ const SHADE_FOLDS: Record<string, Fold> = {
     across: [0.02, 0.14, 0.28, 0.44],
     up: [0.22, 0.3, 0.355, 0.345],
     radiiMm: [1.1, 3.6],
-    value: 0.58,
+    value: 0.52,
   },
   outerEdge: {
     across: [-0.1, 0.25, 0.5, 0.7, 0.8, 0.92, 1.02, 1.02, 0.9],

@@ -7,6 +7,7 @@ import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Plane } from "../image/plane";
 import { clamp, createRange, evaluateCurve, lerp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
+import type { Head } from "../scene/head";
 import { EAR_PROFILE, getEarPoint, UNIT_EAR_OUTLINE, type EarShape } from "./ear-template";
 import {
   createSideSampler,
@@ -22,6 +23,8 @@ export interface Ear extends EarShape {
   readonly outline: readonly Vector2[];
   /** Hair hides the ear above this height: `Infinity` if it is bare, `-Infinity` if wholly hidden. */
   readonly hiddenAboveYMm: number;
+  /** The share of the ear that hair covers. */
+  readonly hairFraction: number;
   /** Whether the whole ear is replaced. Otherwise only the hair on it is retouched. */
   readonly isRebuilt: boolean;
 }
@@ -44,7 +47,7 @@ const ROOT_COLUMNS_MM = createRange(50, 110, 0.5);
 const AVERAGE_ROOT_X_MM = 78;
 const ROW_STEP_MM = 2;
 const ROWS_MM = createRange(-48, 46, ROW_STEP_MM);
-const WIDTH_MM = { min: 2, average: 12, maxExpected: 21, max: 30, perYawDeg: 0.7 };
+const WIDTH_MM = { min: 2, average: 12, maxExpected: 21, max: 30, perYawDeg: 0.6 };
 const AVERAGE_EAR = { bottomYMm: -33, topYMm: 22 };
 const CANDIDATES = {
   widthMm: createRange(WIDTH_MM.min, WIDTH_MM.max, 1),
@@ -72,6 +75,7 @@ const MIN_HAIR_EXCESS = 0.6;
 const MIN_BARE_FRACTION = 0.35;
 /** With more hair on it, a retouched ear would be a patchwork. Loose hair also shades it. */
 const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.06 };
+const REBUILT_EXCESS_MM = [-1.5, 3] as const;
 const MAX_SNAP_MM = 5;
 const SNAP_SMOOTHING_MM = 5;
 
@@ -114,21 +118,22 @@ function fitSize({ spanScores }: Evidence, expected: EarSize, positionPrior: num
   });
 }
 
-/** Fits the more visible ear against the average ear, and the other ear against that fit. */
-function fitShapes({ bust: { head } }: HairAnalysis, evidence: readonly Evidence[]): EarShape[] {
+function getExpectedWidthMm(head: Head, sideIndex: number, excessMm = 0): number {
   const yawDeg = MathUtils.radToDeg(Math.asin(head.headToImage.elements[2] / head.pixelsPerMm));
-  const getWidthMm = (sideIndex: number, excessMm: number) => {
-    const widthMm = WIDTH_MM.average + SIDES[sideIndex] * WIDTH_MM.perYawDeg * yawDeg + excessMm;
-    return clamp(widthMm, WIDTH_MM.min, WIDTH_MM.maxExpected);
-  };
+  const widthMm = WIDTH_MM.average + SIDES[sideIndex] * WIDTH_MM.perYawDeg * yawDeg + excessMm;
+  return clamp(widthMm, WIDTH_MM.min, WIDTH_MM.maxExpected);
+}
+
+/** Fits the more visible ear against the average ear, and the other ear against that fit. */
+function fitShapes(head: Head, evidence: readonly Evidence[]): EarShape[] {
   const skinAreas = evidence.map(({ spanScores }) =>
     computeMean(spanScores.map((sums) => Math.max(...sums))),
   );
   const firstIndex = skinAreas[0] >= skinAreas[1] ? 0 : 1;
-  const average = { widthMm: getWidthMm(firstIndex, 0), ...AVERAGE_EAR };
+  const average = { widthMm: getExpectedWidthMm(head, firstIndex), ...AVERAGE_EAR };
   const first = fitSize(evidence[firstIndex], average, PRIORS.position);
   const excessMm = WIDTH_CORRELATION * (first.widthMm - average.widthMm);
-  const paired = { ...first, widthMm: getWidthMm(1 - firstIndex, excessMm) };
+  const paired = { ...first, widthMm: getExpectedWidthMm(head, 1 - firstIndex, excessMm) };
   const second = fitSize(evidence[1 - firstIndex], paired, PRIORS.pairedPosition);
   return evidence.map(({ root }, sideIndex) =>
     Object.assign({}, root, sideIndex === firstIndex ? first : second),
@@ -162,15 +167,25 @@ function findHiddenHeight(shape: EarShape, hairFractions: readonly number[]): nu
     : lerp(shape.bottomYMm, shape.topYMm, bareFraction);
 }
 
+/** Hair has no edge to fit, and pale hair passes for skin, so a rebuilt ear keeps a usual width. */
+function limitWidth(shape: EarShape, expectedMm: number): EarShape {
+  const excessMm = clamp(shape.widthMm - expectedMm, ...REBUILT_EXCESS_MM);
+  return { ...shape, widthMm: expectedMm + excessMm };
+}
+
 /** Returns `[left, right]`. */
 export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
+  const { head } = analysis.bust;
   const evidence = SIDES.map((side) => readEvidence(analysis, headMask, side));
-  return fitShapes(analysis, evidence).map((shape, sideIndex) => {
+  const maxHairFraction =
+    MAX_KEPT_HAIR_FRACTION[analysis.hasLooseHair.includes(true) ? "looseHair" : "shortHair"];
+  return fitShapes(head, evidence).map((fitted, sideIndex) => {
     const { sampleSkin, sampleHair } = evidence[sideIndex];
-    const hairFractions = measureHairFractions(shape, sampleHair);
-    const hiddenAboveYMm = findHiddenHeight(shape, hairFractions);
-    const hairKind = analysis.hasLooseHair[sideIndex] ? "looseHair" : "shortHair";
-    const isRebuilt = computeMean(hairFractions) > MAX_KEPT_HAIR_FRACTION[hairKind];
+    const hairFractions = measureHairFractions(fitted, sampleHair);
+    const hairFraction = computeMean(hairFractions);
+    const hiddenAboveYMm = findHiddenHeight(fitted, hairFractions);
+    const isRebuilt = hairFraction > maxHairFraction;
+    const shape = isRebuilt ? limitWidth(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
     const template = UNIT_EAR_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
     const rim = isRebuilt
       ? template
@@ -179,7 +194,7 @@ export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
       ({ x, y }) => new Vector2(x - ROOT_OVERLAP_MM, y),
     );
     const outline = [...rim, ...roots];
-    return { side: SIDES[sideIndex], hiddenAboveYMm, isRebuilt, outline, ...shape };
+    return { side: SIDES[sideIndex], hiddenAboveYMm, hairFraction, isRebuilt, outline, ...shape };
   });
 }
 

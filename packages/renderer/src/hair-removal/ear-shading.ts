@@ -1,6 +1,6 @@
 /**
  * Draws a hidden ear as the mirror image of the visible one, or else as the folds of an average ear
- * in the tone of the cheek. On an ear that stays, the same folds replace only the hair.
+ * in the tone of the cheek.
  */
 import { Box3 } from "three";
 import { OUTLINE_Z_MM, sampleOutlinePlane } from "../hair/bust";
@@ -10,21 +10,23 @@ import { compositeImage } from "../image/compositor";
 import { createImage, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, getPixelIndex, multiplyPlanes, type Plane } from "../image/plane";
+import { computePolygonInsetMm } from "../image/polygon-distance";
 import { resamplePlane } from "../image/resample";
-import { computePathField } from "../image/strokes";
+
 import type { Matte } from "../inpainting/fill";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, lerp, smoothstep } from "../math/scalar";
 import { computeMean } from "../math/statistics";
-import { fillPolygon } from "../raster/polygon";
+
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import { sampleEarFolds } from "./ear-folds";
 import type { Ear } from "./ear-outline";
 import { getEarAcross, getEarPoint } from "./ear-template";
+import { getEdgeHalfWidthPx } from "./matte";
 import { projectOutline } from "./outline-fitting";
 import type { Scalp } from "./scalp";
 import type { Subject } from "./subject";
@@ -44,6 +46,7 @@ interface EarView {
 }
 
 const MARGIN_MM = 6;
+const TRIM_REACH_MM = 5;
 const OVERSHOOT_MM = [3, 1.5] as const;
 /** Values of the head mask: the cheek hides the ear's root, and merges softly with the lobe. */
 const HEAD_EDGE = { opaque: 0.36, transparent: 0.72, lobeTransparent: 0.92, lobeUp: 0.3 };
@@ -52,14 +55,12 @@ const NEIGHBOR_MASK = [0.3, 0.15] as const;
 const CHEEK_INSET_MM = 15;
 const CHEEK_ROWS_MM = [-20, -5, 10];
 const MOTTLE = { amplitude: 0.035, periodMm: 6 };
-/** A mirrored ear stays this far inside its source, whose edge is mixed with the background. */
-const MIRROR_INSET_MM = 1.5;
-const MIRROR = { minSourceWidthMm: 10, maxWidthDifferenceMm: 4 };
-/** On an ear that stays, the folds fade in over this distance below the hair. */
-const BLEND_HEIGHT_MM = [8, 2] as const;
+/** Nearer to its outline, an ear is mixed with what lies behind it. */
+const EDGE_INSET_MM = 1.5;
+const MIRROR = { maxHairFraction: 0.08, minSourceWidthMm: 10, maxWidthDifferenceMm: 6 };
 /** A pixel among this much hair and this dark for its fold is hair too. */
 const REMNANT_DENSITY = [0.08, 0.25] as const;
-const REMNANT_BRIGHTNESS = [0.85, 0.62] as const;
+const REMNANT_BRIGHTNESS = [0.78, 0.55] as const;
 const DENSITY_SIGMA_MM = 3.5;
 const REMNANT_SIGMA_MM = 1;
 const REMNANT_GAIN = 2;
@@ -73,12 +74,7 @@ function createEarView({ head, photo }: Scene, subject: Subject, ear: Ear): EarV
   const across = x.data.map((xMm, index) => getEarAcross(ear, ear.side * xMm, y.data[index]));
   const up = y.data.map((yMm) => (yMm - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm));
   const polygon = projectOutline(viewport, ear.outline, ear.side);
-  const inside = fillPolygon(viewport, polygon).data;
-  const insetMm = computePathField(
-    viewport,
-    polygon,
-    MARGIN_MM * head.pixelsPerMm,
-  ).distance.data.map((d, i) => Math.min(MARGIN_MM, d / head.pixelsPerMm) * (2 * inside[i] - 1));
+  const insetMm = computePolygonInsetMm(viewport, polygon, head.pixelsPerMm, MARGIN_MM).data;
   const headMask = resamplePlane(subject.headMask, subject.bust, viewport).data;
   const coverage = generatePlane(viewport, (index) => {
     const lobe = smoothstep(HEAD_EDGE.lobeUp, 0, up[index]);
@@ -124,40 +120,41 @@ function tintImage(image: Image, tint: Rgb): Image {
   );
 }
 
-function retouchEar(scene: Scene, subject: Subject, view: EarView, skinTexture: Plane): void {
-  const { ear, viewport, coverage } = view;
+/** Inpaints the hair on an ear that stays from the ear's own skin. */
+function retouchEar(scene: Scene, subject: Subject, view: EarView): void {
+  const { viewport, coverage, insetMm } = view;
   const { pixelsPerMm } = viewport.head;
   const hair = resamplePlane(subject.hairMask, subject.bust, viewport);
-  const photo = readImage(scene.photo, viewport);
-  const folds = renderFolds(scene, view, skinTexture);
+  const image = readImage(scene.photo, viewport);
+  const [red] = image.channels;
   const bare = generatePlane(viewport, (index) =>
-    view.insetMm[index] > MIRROR_INSET_MM ? coverage.data[index] * (1 - hair.data[index]) : 0,
+    insetMm[index] > EDGE_INSET_MM ? coverage.data[index] * (1 - hair.data[index]) : 0,
   );
-  const sumBare = (plane: Plane) => computeMean(multiplyPlanes(plane, bare).data) + Number.EPSILON;
-  const image = tintImage(
-    folds,
-    createRgb((index) => sumBare(photo.channels[index]) / sumBare(folds.channels[index])),
-  );
+  const meanRed = computeMean(multiplyPlanes(red, bare).data) / computeMean(bare.data);
+  if (!(meanRed > 0)) return;
   const density = blurPlane(hair, DENSITY_SIGMA_MM * pixelsPerMm).data;
-  const remnants = generatePlane(viewport, (index) => {
-    const brightness = photo.channels[0].data[index] / image.channels[0].data[index];
-    return (
+  const remnants = generatePlane(
+    viewport,
+    (index) =>
       smoothstep(REMNANT_DENSITY[0], REMNANT_DENSITY[1], density[index]) *
-      smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], brightness)
-    );
-  });
+      smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], red.data[index] / meanRed),
+  );
   const spread = blurPlane(remnants, REMNANT_SIGMA_MM * pixelsPerMm).data;
-  const alpha = generatePlane(viewport, (index) => {
-    const depthMm = ear.hiddenAboveYMm - lerp(ear.bottomYMm, ear.topYMm, view.up[index]);
-    const hidden = smoothstep(BLEND_HEIGHT_MM[0], BLEND_HEIGHT_MM[1], depthMm);
-    return coverage.data[index] * clamp(hidden + REMNANT_GAIN * spread[index]);
-  });
-  compositeImage(scene.photo, viewport, image, alpha);
+  const alpha = generatePlane(
+    viewport,
+    (index) => coverage.data[index] * clamp(REMNANT_GAIN * spread[index]),
+  );
+  const known = generatePlane(viewport, (index) =>
+    Number(bare.data[index] - 2 * alpha.data[index] > 0.5),
+  );
+  if (!known.data.includes(1)) return;
+  compositeImage(scene.photo, viewport, fillSmooth(image, known), alpha, scene.grainSigma);
 }
 
 function isMirrorable(source: Ear, target: Ear): boolean {
   return (
     !source.isRebuilt &&
+    source.hairFraction <= MIRROR.maxHairFraction &&
     source.widthMm >= MIRROR.minSourceWidthMm &&
     Math.abs(source.widthMm - target.widthMm) <= MIRROR.maxWidthDifferenceMm
   );
@@ -165,7 +162,7 @@ function isMirrorable(source: Ear, target: Ear): boolean {
 
 function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp): Image {
   const interior = generatePlane(source.viewport, (index) =>
-    Number(source.insetMm[index] > MIRROR_INSET_MM),
+    Number(source.insetMm[index] > EDGE_INSET_MM),
   );
   const extended = fillSmooth(readImage(scene.photo, source.viewport), interior);
   const [sourceTone, targetTone] = [source, target].map(({ ear }) => readCheekTone(skin, ear));
@@ -182,14 +179,14 @@ function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp):
 function trimMatte(scene: Scene, subject: Subject, view: EarView, { region, alpha }: Matte): void {
   const { viewport, insetMm, headMask } = view;
   const body = resamplePlane(subject.bodyMask, subject.bust, viewport).data;
-  const edgeMm = Math.max(1.3, 2 * scene.blurSigmaPx) / viewport.head.pixelsPerMm;
+  const edgeMm = getEdgeHalfWidthPx(scene) / viewport.head.pixelsPerMm;
   for (let index = 0; index < insetMm.length; index++) {
     const weight = smoothstep(
       NEIGHBOR_MASK[0],
       NEIGHBOR_MASK[1],
       Math.max(headMask[index], body[index]),
     );
-    if (weight === 0 || insetMm[index] <= -MARGIN_MM) continue;
+    if (weight === 0 || insetMm[index] < -TRIM_REACH_MM) continue;
     const x = viewport.region.left - region.left + (index % viewport.width);
     const y = viewport.region.top - region.top + Math.floor(index / viewport.width);
     const matteIndex = getPixelIndex(alpha, x, y);
@@ -208,7 +205,7 @@ export function restoreEars(
 ): void {
   const views = subject.ears.map((ear) => createEarView(scene, subject, ear));
   for (const view of views) {
-    if (!view.ear.isRebuilt) retouchEar(scene, subject, view, skinTexture);
+    if (!view.ear.isRebuilt) retouchEar(scene, subject, view);
   }
   for (const [sideIndex, view] of views.entries()) {
     if (!view.ear.isRebuilt) continue;

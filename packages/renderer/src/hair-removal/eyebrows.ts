@@ -24,8 +24,8 @@ interface BrowStyle extends BrowShape {
   readonly color: Rgb;
 }
 
-/** Under a fringe, the landmarks put the eyebrows about this much too high. */
-const HIDDEN_BROW_OFFSET_MM = -1.5;
+/** Under a fringe, the landmarks put the eyebrows too high and arch them too much. */
+const HIDDEN_BROW = { offsetMm: -0.3, archMm: -1.7 };
 const BEARDED_THICKNESS_MM = 7.5;
 /** The luminance of an unseen eyebrow's hairs: relative to the hair, and its range over the skin. */
 const LUMINANCE_PER_HAIR = 0.8;
@@ -36,7 +36,7 @@ const HAIR_HUE_WEIGHT = 0.25;
 
 const PROFILE_STEP_MM = 0.5;
 const PROFILE_BOTTOM_MM = -7;
-const MIN_THICKNESS_MM = 3;
+const MIN_THICKNESS_MM = 4;
 /** The opacity of a drawn eyebrow's densest part. */
 const CORE_OPACITY = 0.72;
 
@@ -47,14 +47,17 @@ function inferBrowStyle({ skinColor }: Scene, { hairColor, hasBeard }: Subject):
   const brown = createRgb((index) => skinColor[index] * darkening ** PIGMENT_EXPONENTS[index]);
   const hairHue = scaleRgb(hairColor.pigment, getLuminance(brown) / hairLuminance);
   return {
-    offsetMm: HIDDEN_BROW_OFFSET_MM,
+    ...HIDDEN_BROW,
     thicknessMm: hasBeard ? BEARDED_THICKNESS_MM : AVERAGE_BROW.thicknessMm,
     color: lerpRgb(brown, hairHue, HAIR_HUE_WEIGHT),
   };
 }
 
 /** Reads the profile across one section: the eyebrow is the part darker than its half maximum. */
-function measureSection({ photo, head }: Scene, section: ObservedSection): BrowStyle {
+function measureSection(
+  { photo, head }: Scene,
+  section: ObservedSection,
+): Omit<BrowStyle, "archMm"> {
   const { center, normal, topMm } = section;
   const heightsMm = createRange(PROFILE_BOTTOM_MM, topMm, PROFILE_STEP_MM);
   const colors = readColors(
@@ -84,6 +87,7 @@ function measureBrowStyle(scene: Scene, sections: readonly ObservedSection[]): B
   const colors = styles.map(({ color }) => color);
   return {
     offsetMm: computeMean(adjacent.map(({ offsetMm }) => offsetMm)),
+    archMm: 0,
     thicknessMm: Math.max(MIN_THICKNESS_MM, computeQuantile(thicknessesMm, 0.5)),
     color: computeTrimmedMean(colors, 0.2, 0.7),
   };

@@ -6,7 +6,7 @@ import { getSideIndex, type Bust } from "../hair/bust";
 import { computeDistanceMm } from "../image/distance";
 import { selectConnected } from "../image/flood-fill";
 import { generatePlane, type Plane } from "../image/plane";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { MIN_MASK_VALUE } from "./anatomy";
 import type { SkinModel } from "./skin-shading";
 
@@ -23,7 +23,7 @@ export const FEATURE_FEATHER_MM = [0, 3] as const;
 const MIN_FEATURE_DISTANCE_MM = 1.5;
 const FOREHEAD_MIN_Y_MM = 38;
 /** A fringe or a lock that crosses an eyebrow can reach down to this height. */
-const FRINGE_MIN_Y_MM = 18;
+const FRINGE_MIN_Y_MM = 14;
 const MIN_PERSON_PROBABILITY = 0.9;
 const MAX_CHEEK_INSET_MM = 26;
 /** Flatter lines are wrinkles, unless a fringe sweeps across the forehead. */
@@ -38,21 +38,36 @@ const FOLD_HALF_WIDTH_CURVE_MM: Curve = [
 const LANDMARK_ERROR_MM = 3;
 /** How far from the hair mask the hole grows, and below which brightness. */
 const GROWTH = {
-  hairline: { distanceMm: 7, maxBrightness: 0.8 },
-  overhang: { distanceMm: 30, maxBrightness: 0.74 },
-  cheek: { distanceMm: 24, maxBrightness: 0.62 },
+  upperFace: {
+    bare: { distanceMm: 7, maxBrightness: 0.75 },
+    overhung: { distanceMm: 30, maxBrightness: 0.72 },
+  },
+  outerFace: {
+    bare: { distanceMm: 10, maxBrightness: 0.5 },
+    overhung: { distanceMm: 24, maxBrightness: 0.62 },
+  },
 };
 /** Hair that begins lower than this hangs over its roots. */
 const MIN_BARE_HAIRLINE_Y_MM = 100;
+/** The front of the head gives way to its side over these distances from the midline. */
+const FRONT_X_MM = [25, 50] as const;
 /** Skin between locks that are less than twice this far apart is replaced with them. */
 const GAP_RADIUS_MM = 13;
 /** The fill is opaque where the head mask, less its neighbour's over the divisor, has this value. */
 const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 
-/** Whether the hair beside the pixel hangs over the face instead of growing away from it. */
-export function isOverhanging(subject: Subject, index: number): boolean {
-  const { bust, hairlineYMm = 0, hasLooseHair } = subject;
-  return hairlineYMm < MIN_BARE_HAIRLINE_Y_MM || hasLooseHair[getSideIndex(bust, index)];
+/** Returns 1 where hair hangs over the face and shades it, and 0 where it grows away from it. */
+export function computeOverhang(subject: Subject, { brows }: VisibleFeatures): Plane {
+  const { bust, hairlineYMm = 0, hasLongHair } = subject;
+  const [left, right] = brows.map((sections, sideIndex) =>
+    Number(hasLongHair[sideIndex] || isUnderFringe(sections)),
+  );
+  const front = Number(hairlineYMm < MIN_BARE_HAIRLINE_Y_MM && !subject.isBald);
+  return generatePlane(bust, (index) => {
+    const x = bust.faceX[index];
+    const side = lerp(left, right, smoothstep(-FRONT_X_MM[0], FRONT_X_MM[0], x));
+    return Math.max(side, front * smoothstep(FRONT_X_MM[1], FRONT_X_MM[0], Math.abs(x)));
+  });
 }
 
 function isOnOuterCheek({ faceX, faceY }: Bust, index: number): boolean {
@@ -82,6 +97,7 @@ export function findScalpHole(
   subject: Subject,
   model: SkinModel,
   features: VisibleFeatures,
+  overhang: Plane,
 ): Plane {
   const { bust, headMask, skinMask, hairDistanceMm, hasLongHair } = subject;
   const seeds = findSeeds(subject, features).data;
@@ -96,14 +112,18 @@ export function findScalpHole(
     const isUpperFace = bust.faceY[index] > minYsMm[sideIndex];
     const isBelowFringe = hasFringe && bust.faceY[index] > FOREHEAD_MIN_Y_MM;
     const isStrand = model.strandAnglesDeg.data[index] > (isBelowFringe ? 0 : MIN_STRAND_ANGLE_DEG);
-    if (isStrand && (isUpperFace || (hasLongHair[sideIndex] && isOnOuterCheek(bust, index))))
+    const isBesideLocks = hasLongHair[sideIndex] && !subject.hasBeard;
+    const isOverhung = overhang.data[index] > 0.5;
+    if (isStrand && (isUpperFace ? isOverhung : isBesideLocks && isOnOuterCheek(bust, index)))
       return true;
-    if (!isUpperFace && !(hasLongHair[sideIndex] && insetMm < MAX_CHEEK_INSET_MM)) return false;
-    const upperGrowth = isOverhanging(subject, index) ? GROWTH.overhang : GROWTH.hairline;
-    const growth = isUpperFace ? upperGrowth : GROWTH.cheek;
+    const isOuterFace =
+      insetMm < MAX_CHEEK_INSET_MM && (isBesideLocks || bust.faceY[index] > FRINGE_MIN_Y_MM);
+    if (!isUpperFace && !isOuterFace) return false;
+    const growth =
+      GROWTH[isUpperFace ? "upperFace" : "outerFace"][isOverhung ? "overhung" : "bare"];
     if (hairDistanceMm.data[index] > growth.distanceMm) return false;
     const isGap = skinMask.data[index] < 0.5 || insetMm < LANDMARK_ERROR_MM;
-    return isGap || model.brightness.data[index] < growth.maxBrightness;
+    return isGap || isStrand || model.brightness.data[index] < growth.maxBrightness;
   };
   const isReplaceable = (index: number) =>
     headMask.data[index] >= MIN_MASK_VALUE &&

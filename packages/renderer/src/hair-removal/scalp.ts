@@ -12,7 +12,7 @@ import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
-import { computeScalpAlpha, findScalpHole, isOverhanging } from "./scalp-mask";
+import { computeScalpAlpha, computeOverhang, findScalpHole } from "./scalp-mask";
 import { addSkinDetail } from "./skin-detail";
 import type { SkinModel } from "./skin-shading";
 import type { Subject } from "./subject";
@@ -26,7 +26,7 @@ export interface Scalp extends Fill {
 }
 
 /** How far beyond the hole the hair shades the skin. */
-const SHADOW_REACH_MM = { hairline: 8, overhang: 18 };
+const SHADOW_REACH_MM = { bare: 8, overhung: 18 };
 /** Within this fraction of its reach, the shadow is removed completely. */
 const UMBRA_FRACTION = 0.25;
 /** Skin beyond this fraction of the reach counts as lit. */
@@ -38,7 +38,13 @@ const FEATURE_GAIN_CURVE: Curve = [
   [5, 1],
 ];
 const MIN_SOURCE = { headValue: 0.95, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
-const MIN_LIT_BRIGHTNESS = 0.9;
+/** Over the fraction of the reach: dark skin near overhanging hair is probably in its shadow. */
+const MIN_LIT_BRIGHTNESS_CURVE: Curve = [
+  [1, 0.88],
+  [1.8, 0.6],
+];
+/** Brighter skin is a specular highlight. */
+const MAX_LIT_BRIGHTNESS = 1.45;
 const SIGMA_MM = { observed: 2.6, lit: 6 };
 /** The ratio of lit to observed albedo above which skin is in shadow. */
 const SHADOW_RATIO = [0.98, 1.04] as const;
@@ -59,11 +65,12 @@ export function reconstructScalp(
   const { bust, headMask } = subject;
   const { pixelsPerMm } = bust.head;
   const brightness = model.brightness.data;
-  const hole = findScalpHole(subject, model, features);
+  const overhang = computeOverhang(subject, features);
+  const hole = findScalpHole(subject, model, features, overhang);
   const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm);
   const holeInsetMm = computeInsetMm(hole, pixelsPerMm);
   const shadowPositions = generatePlane(bust, (index) => {
-    const reachMm = SHADOW_REACH_MM[isOverhanging(subject, index) ? "overhang" : "hairline"];
+    const reachMm = lerp(SHADOW_REACH_MM.bare, SHADOW_REACH_MM.overhung, overhang.data[index]);
     return holeDistanceMm.data[index] / reachMm;
   }).data;
   const visibleSkin = generatePlane(bust, (index) =>
@@ -74,11 +81,12 @@ export function reconstructScalp(
         brightness[index] > MIN_SOURCE.brightness,
     ),
   );
-  const litSkin = generatePlane(bust, (index) =>
-    shadowPositions[index] > LIT_FRACTION && brightness[index] > MIN_LIT_BRIGHTNESS
-      ? visibleSkin.data[index]
-      : 0,
-  );
+  const litSkin = generatePlane(bust, (index) => {
+    if (shadowPositions[index] < LIT_FRACTION || brightness[index] > MAX_LIT_BRIGHTNESS) return 0;
+    const minBrightness =
+      overhang.data[index] * evaluateCurve(MIN_LIT_BRIGHTNESS_CURVE, shadowPositions[index]);
+    return brightness[index] > minBrightness ? visibleSkin.data[index] : 0;
+  });
   const observed = interpolateAlbedo(model.albedo, visibleSkin, SIGMA_MM.observed * pixelsPerMm);
   const lit = interpolateAlbedo(model.albedo, litSkin, SIGMA_MM.lit * pixelsPerMm);
 

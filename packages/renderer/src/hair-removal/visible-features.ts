@@ -4,9 +4,9 @@
  */
 import { Vector3 } from "three";
 import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
-import { computePathField } from "../image/strokes";
+import { computePolygonInsetMm } from "../image/polygon-distance";
 import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
-import { createRange } from "../math/scalar";
+import { clamp, createRange } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
 import { drawPolygon, fillPolygon } from "../raster/polygon";
 import type { Viewport } from "../scene/viewport";
@@ -144,12 +144,10 @@ function computePolygonDistanceMm(viewport: Viewport, polygons: readonly Vector3
   const { pixelsPerMm } = viewport.head;
   const distanceMm = createPlane(viewport, FEATURE_REACH_MM);
   for (const polygon of polygons) {
-    const path = projectPoints(viewport, [...polygon, polygon[0]]);
-    const edge = computePathField(viewport, path, FEATURE_REACH_MM * pixelsPerMm).distance.data;
-    const inside = fillPolygon(viewport, path).data;
-    for (let index = 0; index < edge.length; index++) {
-      const valueMm = inside[index] === 1 ? 0 : edge[index] / pixelsPerMm;
-      if (valueMm < distanceMm.data[index]) distanceMm.data[index] = valueMm;
+    const outline = projectPoints(viewport, polygon);
+    const insetMm = computePolygonInsetMm(viewport, outline, pixelsPerMm, FEATURE_REACH_MM).data;
+    for (let index = 0; index < insetMm.length; index++) {
+      distanceMm.data[index] = clamp(-insetMm[index], 0, distanceMm.data[index]);
     }
   }
   return distanceMm;

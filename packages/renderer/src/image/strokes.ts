@@ -23,7 +23,7 @@ const TAPER_FRACTION = 0.3;
 const END_OPACITY = 0.35;
 
 /** The field is exact within `reach` of `path`. */
-export function computePathField(size: Size, path: readonly Point[], reach: number): PathField {
+function computePathField(size: Size, path: readonly Point[], reach: number): PathField {
   const distance = createPlane(size, Infinity);
   const { width, height, data } = distance;
   const position = new Float32Array(data.length);

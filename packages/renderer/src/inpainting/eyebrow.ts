@@ -14,8 +14,10 @@ import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scen
 import type { Fill } from "./fill";
 
 export interface BrowShape {
-  /** Height of the eyebrow's middle above the axis that the landmarks give. */
+  /** Height of the eyebrow above the axis that the landmarks give. */
   readonly offsetMm: number;
+  /** Added to `offsetMm` halfway along the eyebrow. */
+  readonly archMm: number;
   /** At the thickest point. */
   readonly thicknessMm: number;
 }
@@ -27,7 +29,7 @@ export interface BrowSection {
   readonly normal: Vector3;
 }
 
-export const AVERAGE_BROW: BrowShape = { offsetMm: 0, thicknessMm: 6 };
+export const AVERAGE_BROW: BrowShape = { offsetMm: 0, archMm: 0, thicknessMm: 6 };
 
 /** Per pair of landmarks: where the axis runs, from the lower (0) to the upper one (1). */
 const AXIS_FRACTIONS = [0.35, 0.42, 0.5, 0.55, 0.75];
@@ -114,6 +116,7 @@ function accumulateHairs(
   sections.forEach(({ center, tangent, normal }, sectionIndex) => {
     const position = sectionIndex / (sections.length - 1);
     const thicknessMm = shape.thicknessMm * evaluateCurve(THICKNESS_CURVE, position);
+    const offsetMm = shape.offsetMm + shape.archMm * Math.sin(Math.PI * position);
     const areaPx = thicknessMm * spacingMm * pixelsPerMm ** 2;
     const hairAmount = (areaPx * evaluateCurve(OPTICAL_DEPTH_CURVE, position)) / HAIRS_PER_SECTION;
     for (let hairIndex = 0; hairIndex < HAIRS_PER_SECTION; hairIndex++) {
@@ -124,7 +127,7 @@ function accumulateHairs(
       // A few coarse hairs among many fine ones; the factor has a mean of 1.
       const amount = (3 * random() ** 2 * hairAmount) / SAMPLES_PER_HAIR;
       let alongMm = ROOT_SIGMA_MM * sampleNormal(random) - (Math.cos(rootAngle) * lengthMm) / 2;
-      let acrossMm = shape.offsetMm + ROOT_SIGMA_MM * sampleNormal(random);
+      let acrossMm = offsetMm + ROOT_SIGMA_MM * sampleNormal(random);
       acrossMm += (across * thicknessMm - Math.sin(rootAngle) * lengthMm) / 2;
       for (let sampleIndex = 0; sampleIndex < SAMPLES_PER_HAIR; sampleIndex++) {
         const angle = rootAngle * (1 - (HAIR_BEND * sampleIndex) / SAMPLES_PER_HAIR);
