@@ -1,6 +1,6 @@
 /** Evidence for a part of a frame across a ray: two sharp edges of opposite sign. */
-import { createPlane, type Plane } from "../image/plane";
-import { STEP_MM } from "./front-view";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { LUMINANCE_OFFSET, STEP_MM } from "./front-view";
 
 const MAX_DARK_WIDTH_MM = 10;
 /** Only wire is brighter than skin; a wider bright band is skin between two dark features. */
@@ -11,8 +11,11 @@ const SINGLE_EDGE_WEIGHT = 0.35;
 /** The log luminance step that gives an evidence of 0.5. */
 const HALF_EVIDENCE_CONTRAST = 0.2;
 
-/** Keeps the noise of nearly black pixels from dominating the logarithm. */
-const LUMINANCE_OFFSET = 0.1;
+const LINE_RADIUS_MM = 1.5;
+/** The log luminance by which a line with an evidence of 0.5 differs from both of its sides. */
+const HALF_EVIDENCE_LINE_CONTRAST = 0.05;
+/** Hairs and creases are dark lines too. */
+const DARK_LINE_WEIGHT = 0.7;
 
 /** Central difference of log luminance along each row. */
 function computeLogGradient(luminance: Plane): Plane {
@@ -49,4 +52,19 @@ export function computeBandEvidence(stripLuminance: Plane): Plane {
       saturateContrast(Math.min(nearEdge, farEdge)) * (isDark ? 1 : BRIGHT_BAND_WEIGHT);
   }
   return evidence;
+}
+
+/** Returns, in [0, 1), the evidence for a faint, thin line. Steps and wide bands give none. */
+export function computeLineEvidence(stripLuminance: Plane): Plane {
+  const { width, data } = stripLuminance;
+  const radius = LINE_RADIUS_MM / STEP_MM;
+  return generatePlane(stripLuminance, (index, column) => {
+    if (column < radius || column >= width - radius) return 0;
+    const before = data[index] - data[index - radius];
+    const after = data[index] - data[index + radius];
+    if (before * after <= 0) return 0;
+    const contrast = Math.min(Math.abs(before), Math.abs(after)) / (data[index] + LUMINANCE_OFFSET);
+    const weight = before > 0 ? 1 : DARK_LINE_WEIGHT;
+    return (weight * contrast) / (contrast + HALF_EVIDENCE_LINE_CONTRAST);
+  });
 }

@@ -32,7 +32,7 @@ const PATH: PathConstraints = {
 /** A bar crosses every group, so its evidence is that of the weaker ones. */
 const EVIDENCE_QUANTILE = 0.25;
 const MIN_BAR_SEPARATION_MM = 3;
-const MIN_BRIDGE_EVIDENCE = 0.17;
+const MIN_BRIDGE_EVIDENCE = 0.14;
 const MIN_SECOND_BAR_EVIDENCE = 0.36;
 
 /** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */

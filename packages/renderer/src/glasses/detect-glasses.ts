@@ -1,17 +1,20 @@
-/** Glasses are present if a bar crosses the nose and, unless they are rimless, rims cross the cheeks. */
-import { hasFringe } from "../frames/fringe";
+/** Glasses are present if a bar crosses the nose and lines run where rims and hinges would. */
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
 import { findBars, type Bar } from "./bridge";
-import { createFeatureMasks, type FeatureMasks } from "./feature-masks";
+import { createBrowMask, createFeatureMasks, type FeatureMasks } from "./feature-masks";
 import { createFrontView, createTracingView, type FrontView } from "./front-view";
 import {
+  CLEAR_RIM,
+  OPAQUE_RIM,
   selectLowerArc,
   traceLensOutlines,
   traceLowerArcs,
   type LensOutline,
 } from "./lens-outlines";
+import { measureFrameProminence } from "./line-prominence";
+import { measureRimProfile, type RimProfile } from "./rim-profile";
 
 export interface Glasses {
   readonly view: FrontView;
@@ -19,16 +22,16 @@ export interface Glasses {
   readonly bars: readonly Bar[];
   /** Left, then right. */
   readonly lenses: readonly LensOutline[];
+  readonly rimProfile: RimProfile;
+  readonly hasClearRims: boolean;
 }
 
-/** A fringe imitates the bar and creases imitate the rims, but a bare face rarely has both. */
-const MIN_RIM_EVIDENCE = 0.17;
-const MIN_TOTAL_EVIDENCE = 0.53;
-/** Rimless glasses show little but their bridge. */
-const CERTAIN_BRIDGE_EVIDENCE = 0.42;
+/** Deep creases and fringes reach 15; rimless glasses on a small, noisy face start near 20. */
+const MIN_FRAME_PROMINENCE = 19;
+const MIN_OPAQUE_RIM_EVIDENCE = 0.27;
 const RIM_EVIDENCE_QUANTILE = 0.3;
 
-const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 66], z: [-30, 60] };
+const FRAME_BOUNDS_MM: BoundsMm = { x: [-104, 104], y: [-24, 74], z: [-30, 60] };
 const CHEEK_BOUNDS_MM: BoundsMm = { x: [-80, 80], y: [-24, 28], z: [45, 60] };
 
 function measureRimEvidence(lenses: readonly LensOutline[]): number {
@@ -41,22 +44,30 @@ function measureRimEvidence(lenses: readonly LensOutline[]): number {
 /** Returns the evidence for rims on the cheeks in the current pixels of `scene`. */
 export function measureRemainingRims(scene: Scene): number {
   const evidence = traceLowerArcs(createTracingView(scene, CHEEK_BOUNDS_MM));
-  return computeQuantile(evidence, RIM_EVIDENCE_QUANTILE);
+  return computeQuantile(evidence, 0.5);
 }
 
 export function detectGlasses(scene: Scene): Glasses | undefined {
   const bars = findBars(scene);
   if (bars.length === 0) return undefined;
 
-  const view = createFrontView(scene, FRAME_BOUNDS_MM);
-  const features = createFeatureMasks(view);
-  const lenses = traceLensOutlines(view, features.brows);
-  const rimEvidence = measureRimEvidence(lenses);
-  const [bridge] = bars;
-  const hasRims =
-    rimEvidence >= MIN_RIM_EVIDENCE && bridge.evidence + rimEvidence >= MIN_TOTAL_EVIDENCE;
-  const hasCertainBridge = bridge.evidence >= CERTAIN_BRIDGE_EVIDENCE && !hasFringe(scene);
-  if (!hasRims && !hasCertainBridge) return undefined;
+  const tracingView = createTracingView(scene, FRAME_BOUNDS_MM);
+  const brows = createBrowMask(tracingView.viewport);
+  const outlines = traceLensOutlines(tracingView, brows, OPAQUE_RIM);
+  const prominence = measureFrameProminence(tracingView, bars[0], outlines);
+  if (prominence < MIN_FRAME_PROMINENCE) return undefined;
 
-  return { view, features, lenses, bars };
+  // Eyebrows and the outline of the face attract the first trace away from a faint rim.
+  const hasClearRims = measureRimEvidence(outlines) < MIN_OPAQUE_RIM_EVIDENCE;
+  const lenses = hasClearRims ? traceLensOutlines(tracingView, brows, CLEAR_RIM) : outlines;
+  const view = createFrontView(scene, tracingView);
+  const rimProfile = measureRimProfile(view, lenses);
+  return {
+    view,
+    features: createFeatureMasks(view, brows),
+    lenses,
+    bars,
+    rimProfile,
+    hasClearRims,
+  };
 }

@@ -3,12 +3,12 @@ import type { Scene } from "../scene/scene";
 import { assertEyesUncovered } from "./covered-eyes";
 import { detectGlasses, measureRemainingRims } from "./detect-glasses";
 import { eraseMask } from "./erase-mask";
-import { createFrameMask, createLensMask, findRefractedBackdrop, uniteMasks } from "./frame-mask";
+import { createFrameMask, createLensMask } from "./frame-mask";
 import { removeLensGlare } from "./lens-glare";
 import { hasTintedLenses } from "./sunglasses";
 
 /** Above that of deep creases, and of the shadows of rims under hard light. */
-const MAX_REMAINING_RIM_EVIDENCE = 0.46;
+const MAX_REMAINING_RIM_EVIDENCE = 0.5;
 
 /**
  * Erases the person's own glasses from `scene.photo`, and leaves a bare face unchanged. Throws
@@ -22,9 +22,8 @@ export function eraseGlasses(scene: Scene): void {
   const frameMask = createFrameMask(glasses);
   assertEyesUncovered(glasses, frameMask);
   const lensMask = createLensMask(glasses);
-  const backdrop = findRefractedBackdrop(glasses, lensMask);
   removeLensGlare(scene.photo, glasses, lensMask);
-  eraseMask(scene, glasses, uniteMasks(frameMask, backdrop));
+  eraseMask(scene, glasses, frameMask, lensMask);
 
   const rimEvidence = measureRemainingRims(scene);
   if (rimEvidence > MAX_REMAINING_RIM_EVIDENCE) {

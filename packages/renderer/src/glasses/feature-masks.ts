@@ -1,11 +1,11 @@
 /** Masks of the facial features that are as dark and sharp as a frame. */
-import { BROW_CONTOURS, createFaceMask } from "../hair/face-regions";
-import { getLuminance } from "../image/color";
+import { BROW_CONTOURS } from "../hair/face-regions";
 import { computeDistanceMm, computeInsetMm } from "../image/distance";
-import { createPlane, type Plane } from "../image/plane";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
 import { drawPolygon } from "../raster/polygon";
+import { FAR_DEPTH } from "../raster/triangles";
+import { renderFaceDepth } from "../scene/head-depth";
 import { createSkinTest } from "../scene/skin-resemblance";
 import type { Viewport } from "../scene/viewport";
 import type { FrontView } from "./front-view";
@@ -15,11 +15,10 @@ export interface FeatureMasks {
   readonly eyes: Plane;
   readonly eyeDistanceMm: Plane;
   readonly brows: Plane;
+  readonly faceDepth: Plane;
   /** Distance inward from the outline of the face. */
   readonly faceInsetMm: Plane;
   readonly skinResemblance: Plane;
-  /** The median change of luminance per millimetre on the face, relative to lit skin. */
-  readonly textureContrast: number;
 }
 
 const EYE_CONTOURS = [
@@ -33,7 +32,6 @@ const LASH_CONTOURS = EYE_CONTOURS.map((contour) =>
 );
 const LASH_MARGIN_MM = { full: 1, none: 2.2 };
 const BROW_MARGIN_MM = { full: 1, none: 3.5 };
-const TEXTURE_SAMPLE_STRIDE = 11;
 
 function computeContourDistance(viewport: Viewport, contours: readonly number[][]): Plane {
   const union = createPlane(viewport);
@@ -67,27 +65,20 @@ function measureSkinResemblance({ image, skinColor }: FrontView): Plane {
   return resemblance;
 }
 
-function measureTextureContrast(
-  { viewport, luminance, skinColor }: FrontView,
-  face: Float32Array,
-): number {
-  const { width, data } = luminance;
-  const differences: number[] = [];
-  for (let index = width; index < data.length - width; index += TEXTURE_SAMPLE_STRIDE) {
-    if (face[index] > 0) differences.push(Math.abs(data[index + width] - data[index - width]) / 2);
-  }
-  return (computeQuantile(differences, 0.5) * viewport.head.pixelsPerMm) / getLuminance(skinColor);
+export function createBrowMask(viewport: Viewport): Plane {
+  return featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM);
 }
 
-export function createFeatureMasks(view: FrontView): FeatureMasks {
+export function createFeatureMasks(view: FrontView, brows: Plane): FeatureMasks {
   const { viewport } = view;
-  const face = createFaceMask(viewport);
+  const faceDepth = renderFaceDepth(viewport);
+  const face = generatePlane(viewport, (index) => Number(faceDepth.data[index] > FAR_DEPTH));
   return {
     eyes: featherDistance(computeContourDistance(viewport, LASH_CONTOURS), LASH_MARGIN_MM),
     eyeDistanceMm: computeContourDistance(viewport, EYE_CONTOURS),
-    textureContrast: measureTextureContrast(view, face.data),
     skinResemblance: measureSkinResemblance(view),
-    brows: featherDistance(computeContourDistance(viewport, BROW_CONTOURS), BROW_MARGIN_MM),
+    brows,
+    faceDepth,
     faceInsetMm: computeInsetMm(face, viewport.head.pixelsPerMm),
   };
 }

@@ -1,11 +1,10 @@
 /** Follows the rims, bars and temples of a person's glasses as bands of varying width. */
-import { Vector2 } from "three";
 import { generatePlane, type Plane, type Point } from "../image/plane";
-import { createRange, lerp } from "../math/scalar";
+import { clamp, createRange, lerp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { TEMPLE_INDICES } from "../scene/face-mesh";
 import { computeBandEvidence } from "./band-evidence";
-import { measureExtents } from "./band-extent";
+import { scoreBorders, traceBorder, traceMirroredBorders } from "./band-extent";
 import type { Bar } from "./bridge";
 import type { Glasses } from "./detect-glasses";
 import {
@@ -17,18 +16,19 @@ import {
   type Ray,
   type Strip,
 } from "./front-view";
-import { selectLowerArc, type LensOutline } from "./lens-outlines";
+import { createOutwardRays, type LensOutline } from "./lens-outlines";
 import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
 
 /** The two borders of a band in frame space, point for point. */
 export type Band = readonly [near: readonly Point[], far: readonly Point[]];
 
-const MAX_EXTENT_MM = 9;
-const MAX_INWARD_EXTENT_MM = 3;
-const LOWER_RIM_Y_MM = -12;
-const LOWER_RIM_TOLERANCE_MM = 1.5;
-const MAX_BROW_PER_CHEEK_EXTENT = 1.5;
-const MIN_BAR_EXTENT_MM = 2;
+const MAX_EXTENT_MM = 10;
+const MAX_INWARD_EXTENT_MM = 4;
+const MAX_CLEAR_EXTENT_MM = 2;
+const UPPER_PER_LOWER_EXTENT = 1.25;
+/** Bars and temples are traced along their lower edge. */
+const MAX_OPEN_EXTENTS_MM = [5, 10];
+const MIN_BAR_EXTENT_MM = 3.5;
 const MIN_TEMPLE_EXTENT_MM = 1.5;
 
 const RAY_SPACING_MM = 2;
@@ -40,6 +40,8 @@ const BAR_PATH: PathConstraints = {
   isClosed: false,
 };
 const BAR_SEARCH_MM = 7;
+/** The bridge and the temples of rimless glasses reach this far into the lenses. */
+const DRILL_MOUNT_LENGTH_MM = 6;
 
 const TEMPLE_PATH: PathConstraints = {
   maxSlope: 4,
@@ -48,7 +50,7 @@ const TEMPLE_PATH: PathConstraints = {
   bendCost: 0.06,
   isClosed: false,
 };
-const TEMPLE_Y_MM = { minOffsetMm: -6, maxOffsetMm: 28 };
+const TEMPLE_Y_MM = { minOffsetMm: -6, maxOffsetMm: 34 };
 const MIN_TEMPLE_LENGTH_MM = 6;
 const TEMPLE_TAIL_MM = 6;
 /** A temple stays visible beyond the face mesh, up to the ear. */
@@ -57,7 +59,7 @@ const MIN_TEMPLE_EVIDENCE = 0.2;
 const CLUTTER_QUANTILE = 0.7;
 const HINGE_ABOVE_BRIDGE_MM = 3;
 const HINGE_TOLERANCE_MM = 8;
-const MAX_TEMPLE_SLOPE = 0.5;
+const MAX_TEMPLE_SLOPE = 0.8;
 
 function reverseRays(rays: readonly Ray[]): Ray[] {
   return rays.map(({ origin, direction }) => ({
@@ -71,8 +73,8 @@ function getBorder(rays: readonly Ray[], extentsMm: readonly number[]): Point[] 
 }
 
 function createOpenBand(glasses: Glasses, rays: readonly Ray[], minExtentMm: number): Band {
-  const [near, far] = [reverseRays(rays), rays].map((borderRays) => {
-    const extentsMm = measureExtents(glasses, borderRays, MAX_EXTENT_MM);
+  const [near, far] = [reverseRays(rays), rays].map((borderRays, index) => {
+    const extentsMm = traceBorder(scoreBorders(glasses, borderRays, MAX_OPEN_EXTENTS_MM[index]));
     return getBorder(
       borderRays,
       extentsMm.map((extentMm) => Math.max(extentMm, minExtentMm)),
@@ -81,36 +83,33 @@ function createOpenBand(glasses: Glasses, rays: readonly Ray[], minExtentMm: num
   return [near, far];
 }
 
-function createOutwardRays({ points }: LensOutline, side: number): Ray[] {
-  const getPoint = (index: number): Point => points[(index + points.length) % points.length];
-  return points.map((origin, index) => {
-    const tangent = new Vector2().subVectors(getPoint(index + 1), getPoint(index - 1));
-    tangent.setLength(side === 0 ? -1 : 1);
-    return { origin, direction: { x: tangent.y, y: -tangent.x } };
-  });
+function traceRimExtents(
+  glasses: Glasses,
+  raysBySide: readonly Ray[][],
+  maxExtentMm: number,
+): number[][] {
+  // What shows through a clear rim has stronger edges than the rim.
+  const reachMm = glasses.hasClearRims ? MAX_CLEAR_EXTENT_MM : maxExtentMm;
+  return traceMirroredBorders(raysBySide.map((rays) => scoreBorders(glasses, rays, reachMm)));
 }
 
 function traceRims(glasses: Glasses): Band[] {
-  const raysBySide = glasses.lenses.map(createOutwardRays);
-  const extentsBySide = raysBySide.map((rays) =>
-    measureExtents(glasses, rays, MAX_EXTENT_MM, true),
-  );
-  const cheekExtentMm = computeQuantile(extentsBySide.flatMap(selectLowerArc), 0.5);
-  return raysBySide.map((rays, side) => {
-    const extentsMm = extentsBySide[side].map((extentMm, index) => {
-      // A rim has an even width below the eyes. Above, an eyebrow or hair can hide its edge.
-      if (rays[index].origin.y < LOWER_RIM_Y_MM)
-        return Math.min(extentMm, cheekExtentMm + LOWER_RIM_TOLERANCE_MM);
-      const mirroredExtentMm = Math.min(
-        extentsBySide[1 - side][index],
-        MAX_BROW_PER_CHEEK_EXTENT * cheekExtentMm,
-      );
-      return Math.max(extentMm, mirroredExtentMm);
-    });
-    const inwardRays = reverseRays(rays);
+  const outwardRays = glasses.lenses.map(createOutwardRays);
+  const inwardRays = outwardRays.map(reverseRays);
+  const outwardMm = traceRimExtents(glasses, outwardRays, MAX_EXTENT_MM);
+  const inwardMm = traceRimExtents(glasses, inwardRays, MAX_INWARD_EXTENT_MM);
+  // A rim is narrowest on the cheek, which is also where its border is clearest.
+  const { rimProfile } = glasses;
+  return outwardRays.map((rays, side) => {
+    const extentsMm = outwardMm[side].map((extentMm, index) =>
+      Math.max(
+        extentMm,
+        rimProfile.outwardMm * lerp(1, UPPER_PER_LOWER_EXTENT, clamp(rays[index].direction.y)),
+      ),
+    );
     const inner = getBorder(
-      inwardRays,
-      measureExtents(glasses, inwardRays, MAX_INWARD_EXTENT_MM, true),
+      inwardRays[side],
+      inwardMm[side].map((extentMm) => Math.max(extentMm, rimProfile.inwardMm)),
     );
     const outer = getBorder(rays, extentsMm);
     return [
@@ -128,8 +127,13 @@ function moveRaysToPath({ rays, minOffsetMm }: Strip, columns: readonly number[]
   }));
 }
 
+function getMountLengthMm({ hasClearRims }: Glasses): number {
+  return hasClearRims ? DRILL_MOUNT_LENGTH_MM : 0;
+}
+
 function traceBar(glasses: Glasses, { yMm }: Bar): Band {
   const { view, lenses } = glasses;
+  const mountMm = getMountLengthMm(glasses);
   const [leftX, rightX] = lenses.map(({ points }) => {
     const level = Math.min(yMm, Math.max(...points.map((point) => point.y)));
     return Math.min(
@@ -137,7 +141,7 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
     );
   });
   const strip = {
-    rays: createVerticalRays(createRange(-leftX, rightX, RAY_SPACING_MM)),
+    rays: createVerticalRays(createRange(-leftX - mountMm, rightX + mountMm, RAY_SPACING_MM)),
     minOffsetMm: yMm - BAR_SEARCH_MM,
     maxOffsetMm: yMm + BAR_SEARCH_MM,
   };
@@ -145,7 +149,7 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
   return createOpenBand(
     glasses,
     moveRaysToPath(strip, findSmoothPath(evidence, BAR_PATH)),
-    MIN_BAR_EXTENT_MM,
+    Math.max(MIN_BAR_EXTENT_MM, glasses.rimProfile.outwardMm),
   );
 }
 
@@ -174,7 +178,7 @@ function traceTemple(glasses: Glasses, { points }: LensOutline, side: number): B
   const startX = Math.max(...points.map((point) => Math.abs(point.x)));
   const faceX = Math.abs(locateLandmark(view, TEMPLE_INDICES[side]).x);
   const distances = createRange(
-    startX,
+    startX - getMountLengthMm(glasses),
     Math.max(startX, faceX) + TEMPLE_OVERHANG_MM,
     RAY_SPACING_MM,
   );

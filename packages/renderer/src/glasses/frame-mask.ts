@@ -1,30 +1,38 @@
 /** Rasterizes the traced parts of a person's glasses. */
 import { Vector2, Vector3 } from "three";
-import { computeDistanceMm } from "../image/distance";
-import { clonePlane, createPlane, type Plane, type Point } from "../image/plane";
+import { getLuminance } from "../image/color";
+import { computeDistanceMm, computeInsetMm } from "../image/distance";
+import { clonePlane, createPlane, generatePlane, type Plane, type Point } from "../image/plane";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { drawPolygon } from "../raster/polygon";
 import type { Glasses } from "./detect-glasses";
 import { traceFrameBands, type Band } from "./frame-bands";
 import { projectFrontPoint, unprojectToFront, type FrontView } from "./front-view";
-import type { LensOutline } from "./lens-outlines";
-import { findRemnants } from "./remnants";
+import { selectUpperArc, type LensOutline } from "./lens-outlines";
+import { findRemnants, findSlivers } from "./remnants";
 
 /** Pads are translucent and hard to trace, so their usual position beside each rim is masked. */
 const NOSE_PAD_MM = { minY: -15, maxY: 5, maxX: 22, towardNose: 4.5, towardEye: 3 };
 /** A pad rests behind the rim, so it appears displaced when the head turns. */
 const NOSE_PAD_Z_MM = -10;
-/** Fraction of the outline, from its outermost point upward. */
-const END_PIECE_ARC = 0.17;
+/** Fractions of the outline, from its outermost point upward. */
+const END_PIECE_ARC = { start: 0.03, end: 0.17 };
 const RIM_WIDTH_QUANTILE = 0.3;
 const END_PIECE_WIDTH_BY_RIM_WIDTH_MM: Curve = [
-  [3, 3],
-  [5, 12],
-  [7, 15],
+  [3.5, 3],
+  [5.5, 12],
+  [7.5, 15],
 ];
-const EYELID_WIDTH_MM = 8;
-const MAX_REFRACTION_MM = 12;
+/** Relative to lit skin. */
+const MAX_DARK_FRAME_LUMINANCE = 0.55;
+/** A part that is presumed rather than traced does not justify erasing the corner of an eye. */
+const MIN_PRESUMED_EYE_DISTANCE_MM = 4;
+const EYELID_WIDTH_MM = 7;
+/** Distance from the outline of the face within which a lens shows what lies beside the face. */
+const MAX_REFRACTION_MM = 20;
+/** The shaded edge of the face, which a lens displaces with the backdrop. */
+const LIMB_WIDTH_MM = 5;
 
 function createNosePadBand(view: FrontView, { points }: LensOutline): Band {
   const { minY, maxY, maxX, towardNose, towardEye } = NOSE_PAD_MM;
@@ -41,12 +49,14 @@ function createNosePadBand(view: FrontView, { points }: LensOutline): Band {
 function createEndPieceBand([inner, outer]: Band): Band {
   const spans = inner.map((point, index) => new Vector2().subVectors(outer[index], point));
   const rimWidthMm = computeQuantile(
-    spans.map((span) => span.length()),
+    selectUpperArc(spans).map((span) => span.length()),
     RIM_WIDTH_QUANTILE,
   );
   const widthMm = evaluateCurve(END_PIECE_WIDTH_BY_RIM_WIDTH_MM, rimWidthMm);
-  const corner = inner.slice(0, END_PIECE_ARC * inner.length);
-  return [corner, corner.map((point, index) => spans[index].setLength(widthMm).add(point))];
+  const widened = inner.map((point, index) => spans[index].setLength(widthMm).add(point));
+  const selectCorner = (points: readonly Point[]) =>
+    points.slice(END_PIECE_ARC.start * points.length, END_PIECE_ARC.end * points.length);
+  return [selectCorner(inner), selectCorner(widened)];
 }
 
 export function fillBands(view: FrontView, bands: readonly Band[]): Plane {
@@ -68,14 +78,37 @@ export function uniteMasks(first: Plane, { data: second }: Plane): Plane {
   return union;
 }
 
+/** Beside a dark frame, bright pixels are skin, an ear or the backdrop, and are kept. */
+function createEndPieceMask(view: FrontView, rims: readonly Band[]): Plane {
+  const { data: luminances } = view.luminance;
+  const rimMask = fillBands(view, rims).data;
+  const rimLuminance = computeQuantile(
+    luminances.filter((_, index) => rimMask[index] > 0),
+    0.5,
+  );
+  const maxDarkLuminance = MAX_DARK_FRAME_LUMINANCE * getLuminance(view.skinColor);
+  const endPieces = fillBands(view, rims.map(createEndPieceBand));
+  if (rimLuminance > maxDarkLuminance) return endPieces;
+  return generatePlane(endPieces, (index) =>
+    luminances[index] < maxDarkLuminance ? endPieces.data[index] : 0,
+  );
+}
+
 export function createFrameMask(glasses: Glasses): Plane {
-  const { view, lenses } = glasses;
+  const { view, features, lenses } = glasses;
   const { rims, bars, temples } = traceFrameBands(glasses);
-  const endPieces = rims.map(createEndPieceBand);
   const nosePads = lenses.map((lens) => createNosePadBand(view, lens));
-  const traced = fillBands(view, [...rims, ...bars, ...temples, ...endPieces, ...nosePads]);
-  const remnants = findRemnants(glasses, computeDistanceMm(traced, view.viewport.head.pixelsPerMm));
-  return uniteMasks(traced, remnants);
+  const observed = fillBands(view, [...rims, ...bars, ...temples]).data;
+  const presumed = uniteMasks(createEndPieceMask(view, rims), fillBands(view, nosePads)).data;
+  const traced = generatePlane(view.viewport, (index) =>
+    features.eyeDistanceMm.data[index] < MIN_PRESUMED_EYE_DISTANCE_MM
+      ? observed[index]
+      : Math.max(observed[index], presumed[index]),
+  );
+  const distanceMm = computeDistanceMm(traced, view.viewport.head.pixelsPerMm);
+  return [traced, findRemnants(glasses, distanceMm), findSlivers(glasses, distanceMm)].reduce(
+    uniteMasks,
+  );
 }
 
 export function createLensMask({ view, lenses }: Glasses): Plane {
@@ -85,18 +118,29 @@ export function createLensMask({ view, lenses }: Glasses): Plane {
   );
 }
 
-/** Marks the hair or backdrop that a lens refracts into the face. */
-export function findRefractedBackdrop({ features }: Glasses, lensMask: Plane): Plane {
-  const backdrop = createPlane(lensMask);
-  for (let index = 0; index < lensMask.data.length; index++) {
-    const isBackdrop =
-      lensMask.data[index] > 0 &&
-      features.skinResemblance.data[index] < 0.5 &&
-      features.faceInsetMm.data[index] > 0 &&
-      features.faceInsetMm.data[index] < MAX_REFRACTION_MM &&
-      features.eyeDistanceMm.data[index] > EYELID_WIDTH_MM &&
-      features.brows.data[index] < 0.5;
-    if (isBackdrop) backdrop.data[index] = 1;
-  }
-  return backdrop;
+/** Marks the hair or backdrop that a lens refracts into `skinRegion`. */
+export function findRefractedBackdrop(
+  { view, features }: Glasses,
+  frame: Plane,
+  lensMask: Plane,
+  skinRegion: Plane,
+): Plane {
+  const { eyeDistanceMm, brows, skinResemblance } = features;
+  const insetsMm = computeInsetMm(skinRegion, view.viewport.head.pixelsPerMm).data;
+  const isCandidate = (index: number): boolean =>
+    lensMask.data[index] > 0 &&
+    brows.data[index] < 0.5 &&
+    eyeDistanceMm.data[index] > EYELID_WIDTH_MM &&
+    insetsMm[index] > 0 &&
+    insetsMm[index] < MAX_REFRACTION_MM;
+  const backdrop = generatePlane(lensMask, (index) =>
+    Number(
+      insetsMm[index] === 0 ||
+        (isCandidate(index) && frame.data[index] === 0 && skinResemblance.data[index] < 0.5),
+    ),
+  );
+  const distancesMm = computeDistanceMm(backdrop, view.viewport.head.pixelsPerMm).data;
+  return generatePlane(lensMask, (index) =>
+    Number(distancesMm[index] < LIMB_WIDTH_MM && isCandidate(index)),
+  );
 }

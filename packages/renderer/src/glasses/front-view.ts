@@ -39,7 +39,10 @@ export interface Strip {
 
 /** Distance between the samples of a ray. */
 export const STEP_MM = 0.5;
+/** Keeps the noise of nearly black pixels from dominating a logarithm. */
+export const LUMINANCE_OFFSET = 0.1;
 
+const PROFILE_SHIFTS_MM = [-2, -1, 0, 1, 2];
 const PIXELS_PER_MM = 0.9;
 const FINE_PIXELS_PER_MM = 1.7;
 
@@ -66,8 +69,7 @@ export function createTracingView(scene: Scene, bounds: BoundsMm): TracingView {
   return { viewport, frameToImage: fitFrameCamera(viewport.head).frameToImage, fineLuminance };
 }
 
-export function createFrontView(scene: Scene, bounds: BoundsMm): FrontView {
-  const view = createTracingView(scene, bounds);
+export function createFrontView(scene: Scene, view: TracingView): FrontView {
   const image = readImage(scene.photo, view.viewport);
   return { ...view, image, luminance: computeLuminancePlane(image), skinColor: scene.skinColor };
 }
@@ -121,4 +123,20 @@ export function sampleStrip(
     }
   });
   return samples;
+}
+
+/**
+ * Returns the log luminance along `strip`, each ray averaged with its parallel neighbours. An edge
+ * that crosses the ray at a right angle keeps its contrast; pores, noise and hairs cancel.
+ */
+export function sampleProfiles(view: TracingView, strip: Strip): Plane {
+  const rays = strip.rays.flatMap(({ origin, direction }) =>
+    PROFILE_SHIFTS_MM.map((shiftMm) => ({
+      origin: { x: origin.x - direction.y * shiftMm, y: origin.y + direction.x * shiftMm },
+      direction,
+    })),
+  );
+  const samples = sampleStrip(view, view.fineLuminance, { ...strip, rays });
+  const means = resizePlane(samples, { width: samples.width, height: strip.rays.length });
+  return { ...means, data: means.data.map((mean) => Math.log(mean + LUMINANCE_OFFSET)) };
 }

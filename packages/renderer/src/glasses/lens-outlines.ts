@@ -2,6 +2,7 @@
  * Traces both lenses as closed paths in polar coordinates. A frame is symmetric and creases are
  * not, so one path is first found in the mirrored sum of the evidence, then refined on each side.
  */
+import { Vector2 } from "three";
 import { generatePlane, samplePlane, type Plane, type Point } from "../image/plane";
 import { createRange, smoothstep } from "../math/scalar";
 import {
@@ -10,7 +11,7 @@ import {
   OUTER_EYE_CORNER_INDICES,
   UPPER_EYELID_INDICES,
 } from "../scene/face-mesh";
-import { computeBandEvidence } from "./band-evidence";
+import { computeBandEvidence, computeLineEvidence } from "./band-evidence";
 import {
   getRayPoint,
   locateLandmark,
@@ -26,6 +27,27 @@ export interface LensOutline {
   readonly points: readonly Point[];
   readonly evidence: readonly number[];
 }
+
+/** How a kind of rim appears across a ray. */
+interface RimModel {
+  readonly computeEvidence: (stripLuminance: Plane) => Plane;
+  /** Share of the evidence on an eyebrow that is attributed to its hairs. */
+  readonly browDiscount: number;
+  /** Lines this near to the opening of the eye are lashes or the crease of the lid. */
+  readonly eyeMarginMm: Point;
+}
+
+export const OPAQUE_RIM: RimModel = {
+  computeEvidence: computeBandEvidence,
+  browDiscount: 0.2,
+  eyeMarginMm: { x: 1, y: 1.5 },
+};
+/** The edge of a rimless lens or of clear acetate. */
+export const CLEAR_RIM: RimModel = {
+  computeEvidence: computeLineEvidence,
+  browDiscount: 0.25,
+  eyeMarginMm: { x: 5, y: 6 },
+};
 
 const RAY_COUNT = 48;
 const CENTER_MM = { x: 33, y: -4 };
@@ -43,9 +65,7 @@ const PATH: PathConstraints = {
 
 /** No lens reaches nearer to the midline, or farther from it. */
 const LENS_X_RANGE_MM = [3, 70] as const;
-const EYE_MARGIN_MM = { x: 1, y: 1.5 };
 const EYE_PENALTY = 0.3;
-const BROW_DISCOUNT = 0.2;
 const MIRROR_OFFSETS_X_MM = createRange(-5, 5, 0.5);
 const MIRROR_OFFSETS_Y_MM = createRange(-1.5, 1.5, 0.5);
 const ASYMMETRY_COST_PER_SQUARE_MM = 0.02;
@@ -76,13 +96,13 @@ function getPolarPoint(side: number, column: number, row: number): Point {
 }
 
 /** Band evidence, with a penalty on the eye, whose lashes look like a rim. */
-function computeRimEvidence(view: TracingView, brows: Plane, side: number): Plane {
+function computeRimEvidence(view: TracingView, brows: Plane, side: number, model: RimModel): Plane {
   const strip = {
     rays: RAYS_BY_SIDE[side],
     minOffsetMm: MIN_RADIUS_MM,
     maxOffsetMm: MAX_RADIUS_MM,
   };
-  const evidence = computeBandEvidence(sampleStrip(view, view.fineLuminance, strip));
+  const evidence = model.computeEvidence(sampleStrip(view, view.fineLuminance, strip));
   const browWeights = sampleStrip(view, brows, strip).data;
   const [inner, outer, upper, lower] = [
     INNER_EYE_CORNER_INDICES,
@@ -90,8 +110,8 @@ function computeRimEvidence(view: TracingView, brows: Plane, side: number): Plan
     UPPER_EYELID_INDICES,
     LOWER_EYELID_INDICES,
   ].map((indices) => locateLandmark(view, indices[side]));
-  const halfWidth = Math.abs(outer.x - inner.x) / 2 + EYE_MARGIN_MM.x;
-  const halfHeight = (upper.y - lower.y) / 2 + EYE_MARGIN_MM.y;
+  const halfWidth = Math.abs(outer.x - inner.x) / 2 + model.eyeMarginMm.x;
+  const halfHeight = (upper.y - lower.y) / 2 + model.eyeMarginMm.y;
   return generatePlane(evidence, (index, column, row) => {
     const { x, y } = getPolarPoint(side, column, row);
     const outwardX = side === 0 ? -x : x;
@@ -100,7 +120,8 @@ function computeRimEvidence(view: TracingView, brows: Plane, side: number): Plan
     const eyeY = (y - (upper.y + lower.y) / 2) / halfHeight;
     const weight = smoothstep(0.6, 1.2, eyeX * eyeX + eyeY * eyeY);
     return (
-      weight * (evidence.data[index] * (1 - BROW_DISCOUNT * browWeights[index]) + EYE_PENALTY) -
+      weight *
+        (evidence.data[index] * (1 - model.browDiscount * browWeights[index]) + EYE_PENALTY) -
       EYE_PENALTY
     );
   });
@@ -134,8 +155,8 @@ function findMirrorShifts(left: Plane, right: Plane): number[] {
 }
 
 /** Returns the left and the right outline. A bare face gives outlines with low evidence. */
-export function traceLensOutlines(view: TracingView, brows: Plane): LensOutline[] {
-  const [left, right] = [0, 1].map((side) => computeRimEvidence(view, brows, side));
+export function traceLensOutlines(view: TracingView, brows: Plane, model: RimModel): LensOutline[] {
+  const [left, right] = [0, 1].map((side) => computeRimEvidence(view, brows, side, model));
   const shifts = findMirrorShifts(left, right);
   const jointEvidence = generatePlane(left, (_, column, row) => {
     const leftValue = samplePlane(left, column + 0.5 - shifts[row], row + 0.5);
@@ -155,6 +176,16 @@ export function traceLensOutlines(view: TracingView, brows: Plane): LensOutline[
       points: columns.map((column, row) => getPolarPoint(side, column, row)),
       evidence: readPathValues(evidence, columns),
     };
+  });
+}
+
+/** Returns the outward normal at each point of the outline. */
+export function createOutwardRays({ points }: LensOutline, side: number): Ray[] {
+  const getPoint = (index: number): Point => points[(index + points.length) % points.length];
+  return points.map((origin, index) => {
+    const tangent = new Vector2().subVectors(getPoint(index + 1), getPoint(index - 1));
+    tangent.setLength(side === 0 ? -1 : 1);
+    return { origin, direction: { x: tangent.y, y: -tangent.x } };
   });
 }
 
