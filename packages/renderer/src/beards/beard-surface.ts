@@ -44,7 +44,7 @@ const NECK_STRIP_ORIGIN_MM = new Vector3(0, 5, 0);
 /** Behind this depth the cheek turns away from the camera, and depth adds to `u`. */
 const CHEEK_FRONT_Z_MM = 20;
 const U_PER_DEPTH = 0.5;
-const CHART_PIXELS_PER_MM = 0.8;
+const CHART_PIXELS_PER_MM = 0.68;
 const MAX_BEARD_DROP_MM = 45;
 const REGION_MARGIN_MM = 18;
 
@@ -87,6 +87,8 @@ function findBeardRegion({ head, photo }: Scene): Region {
   const box = new Box3()
     .setFromPoints(imagePoints)
     .expandByScalar(REGION_MARGIN_MM * head.pixelsPerMm);
+  // Hair grows downward, so it needs no margin above the sideburns.
+  box.min.y += REGION_MARGIN_MM * head.pixelsPerMm;
   return getEnclosingRegion(box, photo);
 }
 

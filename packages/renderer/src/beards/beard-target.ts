@@ -7,7 +7,7 @@ import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardChart } from "./beard-surface";
 import { fitJawWidth } from "./fit-jaw-width";
-import { blurWithinSkin, type LowerFace } from "./lower-face";
+import { createSkinBlur, type LowerFace } from "./lower-face";
 
 /** Where and how a beard can be drawn. Every plane lies on the viewport of `chart`. */
 export interface BeardTarget {
@@ -35,7 +35,7 @@ const RETAINED_HAIR_THINNING = 0.7;
 
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
 function estimateIllumination(scene: Scene, face: LowerFace): Plane {
-  const luminance = blurWithinSkin(face, computeLuminancePlane(face.image), ILLUMINATION_SIGMA_MM);
+  const luminance = createSkinBlur(face, ILLUMINATION_SIGMA_MM)(computeLuminancePlane(face.image));
   const skinLuminance = getLuminance(scene.skinColor) + 1e-3;
   return generatePlane(luminance, (index) =>
     clamp((luminance.data[index] / skinLuminance) ** 2, MIN_ILLUMINATION, MAX_ILLUMINATION),

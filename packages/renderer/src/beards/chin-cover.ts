@@ -51,6 +51,7 @@ function coversOnlyChin(face: FacePlanes, { data }: Plane): boolean {
   const lipValues: number[] = [];
   for (let index = 0; index < data.length; index++) {
     const v = face.chart.v.data[index];
+    if (face.outlineDistanceMm.data[index] > 0) continue;
     if (isOnChin(face, index)) chinValues.push(data[index]);
     if (
       v > UPPER_LIP.minV &&

@@ -1,5 +1,5 @@
 /** Draws a beard on skin that is ready for it: root shadow first, then the strands. */
-import { Box3 } from "three";
+import { Box3, Vector3 } from "three";
 import { getLuminance, lerpRgb } from "../image/color";
 import { multiplyPlanes } from "../image/plane";
 import { resamplePlane } from "../image/resample";
@@ -49,9 +49,10 @@ function createStrandViewport(
   follicles: readonly Follicle[],
   style: BeardStyle,
 ): Viewport {
-  const box = new Box3().setFromPoints(
-    follicles.map((follicle) => follicle.root.clone().applyMatrix4(head.headToImage)),
-  );
+  const box = new Box3();
+  const point = new Vector3();
+  for (const { root } of follicles)
+    box.expandByPoint(point.copy(root).applyMatrix4(head.headToImage));
   box.expandByScalar(SHADOW_MARGIN_MM * head.pixelsPerMm);
   box.max.y += DROP_PER_LENGTH * style.lengthMm.chin * head.pixelsPerMm;
   return createRegionViewport(head, getEnclosingRegion(box, photo), MAX_PIXELS_PER_MM);

@@ -9,7 +9,7 @@ import type { LowerFace } from "./lower-face";
 
 interface FacePlanes extends Pick<
   LowerFace,
-  "image" | "texture" | "redness" | "outlineDistanceMm" | "skinInsetMm"
+  "image" | "texture" | "redness" | "outlineDistanceMm" | "skinInsetMm" | "sharpness"
 > {
   readonly chart: Pick<LowerFace["chart"], "u" | "v" | "jawDistance">;
 }
@@ -80,8 +80,6 @@ const REDNESS_DEFICIT_RANGE = [0.45, 0.7] as const;
 const BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM: Curve = [
   [1.5, 0.23],
   [2.1, 0.125],
-  [2.4, 0.125],
-  [2.9, 0.075],
 ];
 /** Hair on the chin makes hair in the other zones this much more plausible. */
 const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.7 };
@@ -116,14 +114,14 @@ function measureWindow(
   };
 }
 
-/** Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin. */
-function computeColorGain(statistics: WindowStatistics, reference: WindowStatistics): number {
+/** Returns 0 for the colour of skin, and 1 for that of dark or grey hair. */
+function computeColorEvidence(statistics: WindowStatistics, reference: WindowStatistics): number {
   const darkness = smoothstep(
     ...LUMINANCE_RATIO_RANGE,
     statistics.luminance / (reference.luminance + 1e-3),
   );
   const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
-  return 1 + COLOR_EVIDENCE_GAIN * Math.max(darkness, greyness);
+  return Math.max(darkness, greyness);
 }
 
 interface FacialHairZones {
@@ -147,16 +145,24 @@ export function findFacialHairZones(
   ].map((window) => measureWindow(face, luminance, window));
   // A beard that darkens the jaw darkens the chin too, so any further darkness is shadow.
   const jawLuminance = Math.max(jawStatistics.luminance, chinStatistics.luminance);
-  const bareExcess = evaluateCurve(BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM, photoPixelsPerMm);
+  const bareExcess =
+    Math.sqrt(face.sharpness) *
+    evaluateCurve(BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM, photoPixelsPerMm);
   const computeConfidence = (statistics: WindowStatistics, priorGain: number) => {
-    const excess =
-      computeColorGain(statistics, reference) * (statistics.texture - reference.texture);
+    // Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin.
+    const gain = 1 + COLOR_EVIDENCE_GAIN * computeColorEvidence(statistics, reference);
+    const excess = gain * (statistics.texture - reference.texture);
     return smoothstep(...TEXTURE_EXCESS_RANGE, (priorGain * excess) / bareExcess);
   };
   const chin = computeConfidence(chinStatistics, 1);
+  const litJawStatistics = { ...jawStatistics, luminance: jawLuminance };
+  // Beside a bearded chin, colour suffices: a small photo blurs the hair on the jaw.
   const jaw =
     chin *
-    computeConfidence({ ...jawStatistics, luminance: jawLuminance }, BEARDED_EVIDENCE_GAIN.jaw);
+    Math.max(
+      computeConfidence(litJawStatistics, BEARDED_EVIDENCE_GAIN.jaw),
+      computeColorEvidence(litJawStatistics, reference),
+    );
   // The edges of the nose and lip add texture, so a moustache alone needs more evidence.
   const loneMoustache =
     computeConfidence(lipStatistics, LONE_MOUSTACHE_EVIDENCE_GAIN) *

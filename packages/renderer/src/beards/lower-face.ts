@@ -1,12 +1,12 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { measureTexture } from "../hair/color-model";
 import { createFaceMask } from "../hair/face-regions";
-import { blurPlane, blurWeighted } from "../image/blur";
+import { blurPlane } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
 import { computeInsetMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { computeSignedDistanceMm } from "../image/signed-distance";
 import { clamp, smoothstep } from "../math/scalar";
@@ -92,16 +92,21 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
   return { ...face, chinCover, skinMask, skinInsetMm: computeInsetMm(skinMask, pixelsPerMm) };
 }
 
-/** Blurs `plane` without taking values from the mouth or the surroundings. */
-export function blurWithinSkin(
+/** Returns a blur that takes no values from the mouth or the surroundings. */
+export function createSkinBlur(
   { chart, skinMask, mouthMask }: LowerFace,
-  plane: Plane,
   sigmaMm: number,
-): Plane {
+): (plane: Plane) => Plane {
   const sigmaPx = sigmaMm * chart.viewport.head.pixelsPerMm;
-  const weights = generatePlane(
-    plane,
-    (index) => skinMask.data[index] * (1 - mouthMask.data[index]) + 1e-3,
-  );
-  return blurWeighted(plane, weights, sigmaPx);
+  const weights = createPlane(skinMask);
+  for (let index = 0; index < weights.data.length; index++) {
+    weights.data[index] = skinMask.data[index] * (1 - mouthMask.data[index]) + 1e-3;
+  }
+  const weightSums = blurPlane(weights, sigmaPx).data;
+  return (plane) => {
+    const blurred = blurPlane(multiplyPlanes(plane, weights), sigmaPx);
+    for (let index = 0; index < weightSums.length; index++)
+      blurred.data[index] /= weightSums[index];
+    return blurred;
+  };
 }

@@ -19,7 +19,7 @@ import type { Viewport } from "../scene/viewport";
 import { NATURAL_GROWTH } from "./beard-styles";
 import { getDensityMap, renderDensity } from "./density-map";
 import type { ExistingBeard } from "./existing-beard";
-import { blurWithinSkin, type LowerFace } from "./lower-face";
+import { createSkinBlur, type LowerFace } from "./lower-face";
 
 const DETAIL_SIGMA_MM = 1;
 /** Pores break up the sheen, so their contrast, relative to the cheekbones', follows it. */
@@ -40,8 +40,7 @@ const MIN_ROOT_WEIGHT = 0.25;
 /** The upper lip, where a moustache hid it, relative to the skin. */
 const LIP_TINT: Rgb = [0.9, 0.68, 0.72];
 
-const SHADING_SIGMA_MM = 1.2;
-const DEVIATION_SIGMA_MM = 2;
+const SHADING_SIGMA_MM = 1.3;
 const EXPOSURE_SIGMA_MM = 6;
 /** The skin between hairs differs from the local mean by up to this many mean deviations. */
 const MAX_DEVIATION_COUNT = 2.5;
@@ -93,27 +92,27 @@ function recoverShading(face: LowerFace, beard: ExistingBeard, deviation: Plane)
   const expected = computeLuminancePlane(beard.bareSkin).data;
   const luminance = computeLuminancePlane(face.image).data;
   const error = generatePlane(deviation, (index) => luminance[index] - expected[index]);
-  const localError = blurWithinSkin(face, error, SHADING_SIGMA_MM).data;
-  const meanError = blurWithinSkin(face, error, EXPOSURE_SIGMA_MM).data;
-  const localDeviation = blurWithinSkin(face, deviation, DEVIATION_SIGMA_MM).data;
-  const meanDeviation = blurWithinSkin(face, deviation, EXPOSURE_SIGMA_MM).data;
+  const planes = [error, deviation];
+  const [localError, localDeviation] = planes.map(createSkinBlur(face, SHADING_SIGMA_MM));
+  const [meanError, meanDeviation] = planes.map(createSkinBlur(face, EXPOSURE_SIGMA_MM));
   const { hidden, thickBeard, stubble } = PHOTO_SHADING_WEIGHT;
   const maxWeight = lerp(stubble, thickBeard, beard.opacity);
   return generatePlane(deviation, (index) => {
     // Hair shifts the brightness in proportion to the contrast that it adds.
     const deviationCount = clamp(
-      meanError[index] / (meanDeviation[index] + 1e-4),
+      meanError.data[index] / (meanDeviation.data[index] + 1e-4),
       -MAX_DEVIATION_COUNT,
       MAX_DEVIATION_COUNT,
     );
     const level = expected[index] + 1e-3;
-    const residual = (localError[index] - deviationCount * localDeviation[index]) / level;
+    const residual = (localError.data[index] - deviationCount * localDeviation.data[index]) / level;
     // Light hair cannot darken the skin, so what is darker than expected is a real shadow.
-    if (beard.isLighterThanSkin) return 1 + residual * (localError[index] < 0 ? maxWeight : hidden);
+    if (beard.isLighterThanSkin)
+      return 1 + residual * (localError.data[index] < 0 ? maxWeight : hidden);
     const visibility = smoothstep(
       VISIBLE_SKIN_ERROR_RANGE[0],
       VISIBLE_SKIN_ERROR_RANGE[1],
-      -meanError[index] / level,
+      -meanError.data[index] / level,
     );
     return 1 + residual * lerp(hidden, maxWeight, visibility);
   });

@@ -10,29 +10,41 @@ function createRow(values: readonly number[]) {
   return generatePlane(SIZE, (index) => values[index]);
 }
 
+function findZones(luminances: readonly number[], textures: readonly number[], pixelsPerMm = 2.2) {
+  const luminance = createRow(luminances);
+  const face = {
+    chart: {
+      u: createRow([40, 10, 10, 60]),
+      v: createRow([-5, -28, -80, -50]),
+      jawDistance: createPlane(SIZE),
+    },
+    image: { ...SIZE, channels: [luminance, luminance, luminance] as const },
+    texture: createRow(textures),
+    sharpness: 1,
+    redness: createPlane(SIZE, 1),
+    skinInsetMm: createPlane(SIZE, 10),
+    outlineDistanceMm: createPlane(SIZE, -10),
+  };
+  return findFacialHairZones(face, pixelsPerMm)?.zones;
+}
+
 /** The chin is rough with hair. The jaw is dark, and only slightly rougher than the cheekbone. */
 function measureJawConfidence(chinLuminance: number) {
-  const luminance = createRow([0.6, 0.6, chinLuminance, 0.2]);
-  return findFacialHairZones(
-    {
-      chart: {
-        u: createRow([40, 10, 10, 60]),
-        v: createRow([-5, -28, -80, -50]),
-        jawDistance: createPlane(SIZE),
-      },
-      image: { ...SIZE, channels: [luminance, luminance, luminance] },
-      texture: createRow([0.15, 0.15, 0.5, 0.21]),
-      redness: createPlane(SIZE, 1),
-      skinInsetMm: createPlane(SIZE, 10),
-      outlineDistanceMm: createPlane(SIZE, -10),
-    },
-    2.2,
-  )?.zones.data[JAW_PIXEL_INDEX];
+  return findZones([0.6, 0.6, chinLuminance, 0.2], [0.15, 0.15, 0.5, 0.21])?.data[JAW_PIXEL_INDEX];
 }
 
 describe("findFacialHairZones", () => {
   it("classifies a dark jaw beside a dark chin as hair", () => {
     expect(measureJawConfidence(0.2)).toBeCloseTo(1);
+  });
+
+  it.each([
+    ["stubble", 2.2, true],
+    ["creases", 0.7, false],
+  ])("classifies a slightly rough chin as %s at %f px/mm", (_, pixelsPerMm, hasHair) => {
+    const zones = findZones([0.6, 0.6, 0.6, 0.6], [0.05, 0.2, 0.2, 0.3], pixelsPerMm);
+
+    expect(zones !== undefined).toBe(hasHair);
   });
 
   it("classifies a dark jaw beside a bright chin as shadow", () => {

@@ -156,6 +156,15 @@ describe("renderBeard", () => {
     expect(countChangedPixelsOfColor(coveredScene, result, [30, 70, 150])).toBe(0);
   });
 
+  it("leaves a scarf in front of the chin untouched", async () => {
+    const scarf = `<path d="M-90 -50 Q0 -115 90 -50 L110 -220 H-110 Z" fill="rgb(30,70,150)"/>`;
+    const coveredScene = await overlayShapes(scene, scarf);
+
+    const result = await renderOnCopy(coveredScene, "beard-goatee");
+
+    expect(countChangedPixelsOfColor(coveredScene, result, [30, 70, 150])).toBe(0);
+  });
+
   it("leaves long hair in front of the jaw untouched", async () => {
     const hair = `<path d="M-72 -150 L-88 40 A88 88 0 0 0 88 40 L72 -150" fill="none" stroke="rgb(45,30,22)" stroke-width="44"/>`;
     const longHairScene = await overlayShapes(scene, hair);

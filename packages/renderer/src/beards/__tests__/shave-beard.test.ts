@@ -47,6 +47,12 @@ describe("a moustache on a person with a short beard", async () => {
     expect(Math.abs(measureLuminance(result, index) / expected - 1)).toBeLessThan(0.25);
   });
 
+  it("shades the underside of the chin", () => {
+    expect(measureLuminance(result, CHIN_INDEX)).toBeLessThan(
+      0.85 * measureLuminance(result, CHIN_FRONT_INDEX),
+    );
+  });
+
   it("gives the chin the texture of skin", () => {
     const roughness = measureRoughness(result, CHIN_FRONT_INDEX);
 
