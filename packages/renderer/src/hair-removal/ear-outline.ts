@@ -197,7 +197,3 @@ export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
     return { side: SIDES[sideIndex], hiddenAboveYMm, hairFraction, isRebuilt, outline, ...shape };
   });
 }
-
-export function fitEar(analysis: HairAnalysis, headMask: Plane, side: Side): Ear {
-  return fitEars(analysis, headMask)[SIDES.indexOf(side)];
-}

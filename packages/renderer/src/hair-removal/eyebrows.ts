@@ -34,6 +34,8 @@ const LUMINANCE_PER_SKIN = [0.18, 0.4] as const;
 const PIGMENT_EXPONENTS: Rgb = [0.94, 1.02, 1.1];
 const HAIR_HUE_WEIGHT = 0.25;
 
+/** With fewer sections missing, the eyebrow merely fades out a little early. */
+const MIN_RESTORED_SECTION_COUNT = 2;
 const PROFILE_STEP_MM = 0.5;
 const PROFILE_BOTTOM_MM = -7;
 const MIN_THICKNESS_MM = 4;
@@ -107,9 +109,10 @@ export function restoreEyebrows(
     for (const sideIndex of [0, 1]) drawEyebrow(scene, sideIndex, skin, style.color, style);
     return;
   }
-  if (hiddenCounts[sourceIndex] > 0) {
+  if (hiddenCounts[sourceIndex] >= MIN_RESTORED_SECTION_COUNT) {
     const style = measureBrowStyle(scene, brows[sourceIndex]);
     drawEyebrow(scene, sourceIndex, skin, style.color, style);
   }
-  if (hiddenCounts[1 - sourceIndex] > 0) mirrorOrbit(scene, 1 - sourceIndex, skin);
+  if (hiddenCounts[1 - sourceIndex] >= MIN_RESTORED_SECTION_COUNT)
+    mirrorOrbit(scene, 1 - sourceIndex, skin);
 }

@@ -5,7 +5,7 @@
 import { MathUtils } from "three";
 import { blurPlane } from "../image/blur";
 import { BYTES_PER_PIXEL } from "../image/photo";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { createPlane, type Plane } from "../image/plane";
 import { clamp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Subject } from "./subject";
@@ -15,7 +15,7 @@ const TAP_DISTANCES_MM = [0.5, 1.5];
 const WINDOW_SIGMA_MM = 2;
 /** Limits the weight of one strong edge within the window. Contrasts are relative to the skin. */
 const MAX_CONTRAST = 0.2;
-const MIN_CONTRAST = 0.075;
+const MIN_CONTRAST = 0.085;
 const MIN_COHERENCE = 0.52;
 const BLACK_OFFSET = 20;
 const MAX_Y_MM = 115;
@@ -52,9 +52,9 @@ function addAnisotropy(
       const diagonal = (trace * (falling - rising)) / 2;
       const length = Math.sqrt(axial * axial + diagonal * diagonal);
       const weight = Math.min(1, MAX_CONTRAST ** 2 / (length + Number.EPSILON));
-      cosine[index] = weight * axial;
-      sine[index] = weight * diagonal;
-      energy[index] = weight * length;
+      cosine[index] += weight * axial;
+      sine[index] += weight * diagonal;
+      energy[index] += weight * length;
     }
   }
 }
@@ -70,10 +70,12 @@ export function findStrandAngles(scene: Scene, subject: Subject): Plane {
   const [rightX, rightY] = bust.head.headToImage.elements;
   const rollCosine = Math.cos(2 * Math.atan2(rightY, rightX));
   const rollSine = Math.sin(2 * Math.atan2(rightY, rightX));
-  return generatePlane(bust, (index) => {
-    const length = Math.sqrt(cosine[index] ** 2 + sine[index] ** 2);
-    if (length < MIN_CONTRAST ** 2 || length < MIN_COHERENCE * energy[index]) return 0;
+  const anglesDeg = createPlane(bust);
+  for (let index = 0; index < energy.length; index++) {
+    const length = Math.sqrt(cosine[index] * cosine[index] + sine[index] * sine[index]);
+    if (length < MIN_CONTRAST ** 2 || length < MIN_COHERENCE * energy[index]) continue;
     const uprightness = (cosine[index] * rollCosine + sine[index] * rollSine) / length;
-    return MathUtils.radToDeg(Math.acos(clamp(-uprightness, -1, 1))) / 2;
-  });
+    anglesDeg.data[index] = MathUtils.radToDeg(Math.acos(clamp(-uprightness, -1, 1))) / 2;
+  }
+  return anglesDeg;
 }

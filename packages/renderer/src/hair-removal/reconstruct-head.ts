@@ -1,7 +1,7 @@
 /** Rebuilds what hair hides of the head: skin, eyebrows and ears. */
-import { applyGain } from "../image/gain";
 import type { Plane } from "../image/plane";
 import { compositeFill, type Matte } from "../inpainting/fill";
+import { applyGain } from "../inpainting/gain";
 import type { Scene } from "../scene/scene";
 import { restoreEars } from "./ear-shading";
 import { restoreEyebrows } from "./eyebrows";

@@ -4,15 +4,17 @@
  * ratio lifts the hair's shadow off the real skin, and the second fills the hole.
  */
 import { blurPlane } from "../image/blur";
-import { computeDistanceMm, computeInsetMm } from "../image/distance";
+import { computeDistanceMm } from "../image/distance";
 import { createImage, mapChannels, type Image } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, multiplyPlanes, type Plane } from "../image/plane";
+import { resizePlane } from "../image/resample";
 import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
-import { computeScalpAlpha, computeOverhang, findScalpHole } from "./scalp-mask";
+import { computeOverhang } from "./overhang";
+import { computeScalpAlpha, findScalpHole } from "./scalp-mask";
 import { addSkinDetail } from "./skin-detail";
 import type { SkinModel } from "./skin-shading";
 import type { Subject } from "./subject";
@@ -45,15 +47,65 @@ const MIN_LIT_BRIGHTNESS_CURVE: Curve = [
 ];
 /** Brighter skin is a specular highlight. */
 const MAX_LIT_BRIGHTNESS = 1.45;
-const SIGMA_MM = { observed: 2.6, lit: 6 };
+const SIGMA_MM = { observed: 2.3, lit: 4.8 };
+const COARSE_SIGMA_PX = 0.7;
 /** The ratio of lit to observed albedo above which skin is in shadow. */
 const SHADOW_RATIO = [0.98, 1.04] as const;
 /** A highlight at the edge of the hole fades out over this distance inside it. */
 const HIGHLIGHT_FADE_MM = 16;
 
+/** The hair on the head, as distances on the grid of the bust. */
+interface Hole {
+  readonly distanceMm: Plane;
+  readonly overhang: Plane;
+}
+
+/** Returns the distance from the hole as a fraction of the reach of its shadow. */
+function getShadowPosition({ distanceMm, overhang }: Hole, index: number): number {
+  const reachMm = lerp(SHADOW_REACH_MM.bare, SHADOW_REACH_MM.overhung, overhang.data[index]);
+  return distanceMm.data[index] / reachMm;
+}
+
+function findSources(
+  { headMask }: Subject,
+  model: SkinModel,
+  features: VisibleFeatures,
+  hole: Hole,
+) {
+  const brightness = model.brightness.data;
+  const visible = createPlane(headMask);
+  const lit = createPlane(headMask);
+  for (let index = 0; index < brightness.length; index++) {
+    const isVisible =
+      headMask.data[index] > MIN_SOURCE.headValue &&
+      hole.distanceMm.data[index] > MIN_SOURCE.holeDistanceMm &&
+      features.distanceMm.data[index] > MIN_SOURCE.featureDistanceMm &&
+      brightness[index] > MIN_SOURCE.brightness;
+    if (!isVisible) continue;
+    visible.data[index] = 1;
+    const position = getShadowPosition(hole, index);
+    if (position < LIT_FRACTION || brightness[index] > MAX_LIT_BRIGHTNESS) continue;
+    const minBrightness = evaluateCurve(MIN_LIT_BRIGHTNESS_CURVE, position);
+    if (brightness[index] > hole.overhang.data[index] * minBrightness) lit.data[index] = 1;
+  }
+  return { visible, lit };
+}
+
+/** Returns a blurred membrane through `known`, solved with pixels of the size of the blur. */
 function interpolateAlbedo(albedo: Image, known: Plane, sigmaPx: number): Float32Array[] {
-  const membrane = mapChannels(fillSmooth(albedo, known), (channel) => blurPlane(channel, sigmaPx));
-  return membrane.channels.map(({ data }) => data);
+  const stepPx = Math.max(1, sigmaPx / COARSE_SIGMA_PX);
+  const size = { width: Math.ceil(known.width / stepPx), height: Math.ceil(known.height / stepPx) };
+  const weights = resizePlane(known, size);
+  const coarse = mapChannels(albedo, (channel) => {
+    const mean = resizePlane(multiplyPlanes(channel, known), size);
+    for (let index = 0; index < mean.data.length; index++) {
+      mean.data[index] /= weights.data[index] + Number.EPSILON;
+    }
+    return mean;
+  });
+  return fillSmooth(coarse, weights).channels.map(
+    (channel) => resizePlane(blurPlane(channel, COARSE_SIGMA_PX), known).data,
+  );
 }
 
 export function reconstructScalp(
@@ -64,53 +116,46 @@ export function reconstructScalp(
 ): Scalp {
   const { bust, headMask } = subject;
   const { pixelsPerMm } = bust.head;
-  const brightness = model.brightness.data;
   const overhang = computeOverhang(subject, features);
-  const hole = findScalpHole(subject, model, features, overhang);
-  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm);
-  const holeInsetMm = computeInsetMm(hole, pixelsPerMm);
-  const shadowPositions = generatePlane(bust, (index) => {
-    const reachMm = lerp(SHADOW_REACH_MM.bare, SHADOW_REACH_MM.overhung, overhang.data[index]);
-    return holeDistanceMm.data[index] / reachMm;
-  }).data;
-  const visibleSkin = generatePlane(bust, (index) =>
-    Number(
-      headMask.data[index] > MIN_SOURCE.headValue &&
-        holeDistanceMm.data[index] > MIN_SOURCE.holeDistanceMm &&
-        features.distanceMm.data[index] > MIN_SOURCE.featureDistanceMm &&
-        brightness[index] > MIN_SOURCE.brightness,
-    ),
+  const holeMask = findScalpHole(subject, model, features, overhang);
+  const hole = {
+    distanceMm: computeDistanceMm(holeMask, pixelsPerMm),
+    overhang,
+  };
+  const sources = findSources(subject, model, features, hole);
+  const observed = interpolateAlbedo(
+    model.albedo,
+    sources.visible,
+    SIGMA_MM.observed * pixelsPerMm,
   );
-  const litSkin = generatePlane(bust, (index) => {
-    if (shadowPositions[index] < LIT_FRACTION || brightness[index] > MAX_LIT_BRIGHTNESS) return 0;
-    const minBrightness =
-      overhang.data[index] * evaluateCurve(MIN_LIT_BRIGHTNESS_CURVE, shadowPositions[index]);
-    return brightness[index] > minBrightness ? visibleSkin.data[index] : 0;
-  });
-  const observed = interpolateAlbedo(model.albedo, visibleSkin, SIGMA_MM.observed * pixelsPerMm);
-  const lit = interpolateAlbedo(model.albedo, litSkin, SIGMA_MM.lit * pixelsPerMm);
+  const lit = interpolateAlbedo(model.albedo, sources.lit, SIGMA_MM.lit * pixelsPerMm);
 
+  const skinDistanceMm = computeDistanceMm(sources.visible, pixelsPerMm);
+  const alpha = computeScalpAlpha(subject, features, hole.distanceMm);
   const image = createImage(bust);
   const gain = createImage(bust, [1, 1, 1]);
-  for (let index = 0; index < brightness.length; index++) {
+  for (let index = 0; index < alpha.data.length; index++) {
     const ratio = lit[1][index] / (observed[1][index] + Number.EPSILON);
     const litWeight = Math.max(
-      smoothstep(1, UMBRA_FRACTION, shadowPositions[index]) *
+      smoothstep(1, UMBRA_FRACTION, getShadowPosition(hole, index)) *
         smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio),
-      smoothstep(0, HIGHLIGHT_FADE_MM, holeInsetMm.data[index]),
+      smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]),
     );
     const gainWeight =
-      smoothstep(0.5, 1, headMask.data[index]) *
-      evaluateCurve(FEATURE_GAIN_CURVE, features.distanceMm.data[index]);
+      litWeight > 0 && alpha.data[index] < 1
+        ? smoothstep(0.5, 1, headMask.data[index]) *
+          evaluateCurve(FEATURE_GAIN_CURVE, features.distanceMm.data[index])
+        : 0;
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const current = observed[channelIndex][index] + Number.EPSILON;
       const albedo = lerp(current, lit[channelIndex][index], litWeight);
+      const shading = model.shading.channels[channelIndex].data[index];
+      image.channels[channelIndex].data[index] = albedo * shading;
+      if (gainWeight === 0) continue;
       const factor = clamp(albedo / current, 1 / MAX_GAIN, MAX_GAIN);
       gain.channels[channelIndex].data[index] = lerp(1, factor, gainWeight);
-      image.channels[channelIndex].data[index] =
-        albedo * model.shading.channels[channelIndex].data[index];
     }
   }
-  addSkinDetail(scene, bust, image, holeInsetMm);
-  return { grid: bust, image, gain, alpha: computeScalpAlpha(subject, features, holeDistanceMm) };
+  addSkinDetail(scene, bust, { image, alpha }, skinDistanceMm);
+  return { grid: bust, image, gain, alpha };
 }

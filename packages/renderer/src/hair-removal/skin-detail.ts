@@ -2,8 +2,8 @@
 import type { Bust } from "../hair/bust";
 import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, type Rgb } from "../image/color";
-import type { Image } from "../image/image";
 import { samplePlane, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
 import { sampleNoise2D } from "../math/noise";
 import { clamp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
@@ -71,13 +71,18 @@ function sampleHighlights(xMm: number, yMm: number): number {
   return sum;
 }
 
-/** Edits `skin` in place where `holeInsetMm` is positive. `scene.photo` must be unedited. */
-export function addSkinDetail(scene: Scene, bust: Bust, skin: Image, holeInsetMm: Plane): void {
+/** Edits `fill.image` in place. `skinDistanceMm` is the distance to real skin. */
+export function addSkinDetail(
+  scene: Scene,
+  bust: Bust,
+  fill: Omit<Fill, "grid">,
+  skinDistanceMm: Plane,
+): void {
   const mottleAmplitude = measureMottle(bust);
   const sheenAmplitude = measureSheen(scene);
   const shiftMm = HIGHLIGHT_SHIFT_MM * scene.lighting.lights[0].direction.x;
-  for (let index = 0; index < holeInsetMm.data.length; index++) {
-    if (holeInsetMm.data[index] === 0) continue;
+  for (let index = 0; index < fill.alpha.data.length; index++) {
+    if (fill.alpha.data[index] === 0) continue;
     const x = bust.faceX[index];
     const y = bust.faceY[index];
     const mottle = mottleAmplitude * sampleNoise2D(x / MOTTLE_PERIOD_MM.x, y / MOTTLE_PERIOD_MM.y);
@@ -85,9 +90,9 @@ export function addSkinDetail(scene: Scene, bust: Bust, skin: Image, holeInsetMm
     const sheen =
       sheenAmplitude *
       sampleHighlights(x - shiftMm, y) *
-      smoothstep(0, SHEEN_FADE_MM, holeInsetMm.data[index]);
+      smoothstep(0, SHEEN_FADE_MM, skinDistanceMm.data[index]);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
-      const { data } = skin.channels[channelIndex];
+      const { data } = fill.image.channels[channelIndex];
       const diffuse = data[index] * (1 + mottle + flush * FLUSH_AMPLITUDES[channelIndex]);
       data[index] = diffuse + (1 - diffuse) * sheen;
     }

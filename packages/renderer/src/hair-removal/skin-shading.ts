@@ -5,12 +5,12 @@
 import type { Bust } from "../hair/bust";
 import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
-import { computeTrimmedMean, getLuminance } from "../image/color";
+import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
 import { computeInsetMm } from "../image/distance";
-import { mapChannels, type Image } from "../image/image";
+import { createImage, type Image } from "../image/image";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import { drawStroke } from "../image/strokes";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
@@ -47,6 +47,11 @@ const CHEEK_FALLOFF: Curve = [
   [0.9, 0.72],
   [1, 0.6],
 ];
+const TABLE_STEP_COUNT = 128;
+const [FOREHEAD_FALLOFF_TABLE, CHEEK_FALLOFF_TABLE] = [FOREHEAD_FALLOFF, CHEEK_FALLOFF].map(
+  (curve) =>
+    Float32Array.from(createRange(0, 1, 1 / TABLE_STEP_COUNT), (x) => evaluateCurve(curve, x)),
+);
 const FOREHEAD_BLEND_Y_MM = [5, 45] as const;
 /** Above this height the head also falls off toward the crown, at this rate relative to sideways. */
 const DOME = { minYMm: 60, rate: 0.7 };
@@ -120,18 +125,19 @@ function measureFaceLight(scene: Scene): { slopePerMm: number; contrast: number 
 }
 
 function computeFalloff(bust: Bust, insetMm: Plane): Plane {
-  const falloff = generatePlane(bust, (index) => {
+  const falloff = createPlane(bust);
+  for (let index = 0; index < falloff.data.length; index++) {
     const x = bust.faceX[index];
     const y = bust.faceY[index];
     const riseMm = DOME.rate * Math.max(0, y - DOME.minYMm);
     const radiusMm = Math.sqrt(x * x + riseMm * riseMm) + Number.EPSILON;
-    const position = radiusMm / (radiusMm + insetMm.data[index]);
-    return lerp(
-      evaluateCurve(CHEEK_FALLOFF, position),
-      evaluateCurve(FOREHEAD_FALLOFF, position),
+    const position = Math.floor((TABLE_STEP_COUNT * radiusMm) / (radiusMm + insetMm.data[index]));
+    falloff.data[index] = lerp(
+      CHEEK_FALLOFF_TABLE[position],
+      FOREHEAD_FALLOFF_TABLE[position],
       smoothstep(FOREHEAD_BLEND_Y_MM[0], FOREHEAD_BLEND_Y_MM[1], y),
     );
-  });
+  }
   return blurPlane(falloff, FALLOFF_SIGMA_MM * bust.head.pixelsPerMm);
 }
 
@@ -148,26 +154,29 @@ function computeHollows(bust: Bust): Plane {
   return hollows;
 }
 
+function getShadeAbsorption(skinColor: Rgb, channelIndex: number): number {
+  const deficit = (skinColor[1] + Number.EPSILON) / (skinColor[channelIndex] + Number.EPSILON);
+  return clamp(deficit ** SHADE_SATURATION_EXPONENT, 1 / MAX_ABSORPTION, MAX_ABSORPTION);
+}
+
 export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
   const { bust, headMask } = subject;
-  const { skinColor } = scene;
   const insetMm = computeInsetMm(headMask, bust.head.pixelsPerMm);
   const { slopePerMm, contrast } = measureFaceLight(scene);
   const falloff = computeFalloff(bust, insetMm).data;
   const hollows = computeHollows(bust).data;
-  const shading = mapChannels(bust.image, (_, channelIndex) => {
-    const deficit = (skinColor[1] + Number.EPSILON) / (skinColor[channelIndex] + Number.EPSILON);
-    const absorption =
-      contrast * clamp(deficit ** SHADE_SATURATION_EXPONENT, 1 / MAX_ABSORPTION, MAX_ABSORPTION);
-    return generatePlane(bust, (index) => {
-      const shade = 1 - falloff[index] * hollows[index];
-      return (1 - absorption * shade) * (1 + slopePerMm * bust.faceX[index]);
-    });
-  });
-  const albedo = mapChannels(bust.image, ({ data }, channelIndex) => {
+  const shading = createImage(bust);
+  const albedo = createImage(bust);
+  for (const [channelIndex, { data }] of bust.image.channels.entries()) {
+    const absorption = contrast * getShadeAbsorption(scene.skinColor, channelIndex);
     const factors = shading.channels[channelIndex].data;
-    return generatePlane(bust, (index) => data[index] / factors[index]);
-  });
+    const albedos = albedo.channels[channelIndex].data;
+    for (let index = 0; index < data.length; index++) {
+      const shade = 1 - falloff[index] * hollows[index];
+      factors[index] = (1 - absorption * shade) * (1 + slopePerMm * bust.faceX[index]);
+      albedos[index] = data[index] / factors[index];
+    }
+  }
   const green = albedo.channels[1];
   const samples = BARE_SKIN_INDICES.map((index) => {
     const { x, y } = bust.head.imagePoints[index];

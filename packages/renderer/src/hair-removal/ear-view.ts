@@ -1,0 +1,65 @@
+/** The surroundings of one ear as a viewport, with the ear's own coordinates at each pixel. */
+import { Box3 } from "three";
+import { OUTLINE_Z_MM } from "../hair/bust";
+import { createPlane, type Plane } from "../image/plane";
+import { computePolygonInsetMm } from "../image/polygon-distance";
+import { resamplePlane } from "../image/resample";
+import { lerp, smoothstep } from "../math/scalar";
+import { computeCoronalCoordinates } from "../scene/head";
+import type { Scene } from "../scene/scene";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import type { Ear } from "./ear-outline";
+import { getEarAcross } from "./ear-template";
+import { projectOutline } from "./outline-fitting";
+import type { Subject } from "./subject";
+
+export interface EarView {
+  readonly ear: Ear;
+  readonly viewport: Viewport;
+  /** Fractions of the ear's width and height. */
+  readonly across: Float32Array;
+  readonly up: Float32Array;
+  /** Signed distance to the ear's outline: positive inside, and at least `-EAR_MARGIN_MM`. */
+  readonly insetMm: Float32Array;
+  readonly headMask: Float32Array;
+  /** 1 on the ear and slightly beyond its outline, which the background then trims. */
+  readonly coverage: Plane;
+}
+
+export const EAR_MARGIN_MM = 5;
+/** Nearer to its outline, an ear is mixed with what lies behind it. */
+export const EAR_EDGE_MM = 1.5;
+const OVERSHOOT_MM = [3, 1.5] as const;
+/** Values of the head mask: the cheek hides the ear's root, and merges softly with the lobe. */
+const HEAD_EDGE = { opaque: 0.36, transparent: 0.72, lobeTransparent: 0.92 };
+const LOBE_HEIGHT_FRACTION = 0.3;
+
+export function createEarView(
+  { head, photo }: Scene,
+  subject: Subject,
+  ear: Ear,
+  maxPixelsPerMm = Infinity,
+): EarView {
+  const bounds = new Box3()
+    .setFromPoints(projectOutline({ head }, ear.outline, ear.side))
+    .expandByScalar(EAR_MARGIN_MM * head.pixelsPerMm);
+  const viewport = createRegionViewport(head, getEnclosingRegion(bounds, photo), maxPixelsPerMm);
+  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
+  const polygon = projectOutline(viewport, ear.outline, ear.side);
+  const { pixelsPerMm } = viewport.head;
+  const insetMm = computePolygonInsetMm(viewport, polygon, pixelsPerMm, EAR_MARGIN_MM).data;
+  const headMask = resamplePlane(subject.headMask, subject.bust, viewport).data;
+  const across = new Float32Array(insetMm.length);
+  const up = new Float32Array(insetMm.length);
+  const coverage = createPlane(viewport);
+  for (let index = 0; index < insetMm.length; index++) {
+    across[index] = getEarAcross(ear, ear.side * x.data[index], y.data[index]);
+    up[index] = (y.data[index] - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm);
+    const lobe = smoothstep(LOBE_HEIGHT_FRACTION, 0, up[index]);
+    const transparent = lerp(HEAD_EDGE.transparent, HEAD_EDGE.lobeTransparent, lobe);
+    coverage.data[index] =
+      smoothstep(OVERSHOOT_MM[0], OVERSHOOT_MM[1], -insetMm[index]) *
+      smoothstep(transparent, HEAD_EDGE.opaque, headMask[index]);
+  }
+  return { ear, viewport, across, up, insetMm, headMask, coverage };
+}
