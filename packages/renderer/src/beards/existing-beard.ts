@@ -134,7 +134,10 @@ function findHairPixels(
     EXTRAPOLATION_SIGMA_MM * pixelsPerMm,
   ).data;
   return generatePlane(zones, (index) => {
-    const spread = lerp(extrapolated[index], local[index], reliability.data[index]);
+    // Shadows on the neck are weak evidence, and would leave spots in a fine mask.
+    const localWeight =
+      face.outlineDistanceMm.data[index] < COLOR_EVIDENCE_RANGE_MM[1] ? reliability.data[index] : 0;
+    const spread = lerp(extrapolated[index], local[index], localWeight);
     const weight = zones.data[index] * smoothstep(NEAR_HAIR_RANGE[0], NEAR_HAIR_RANGE[1], spread);
     return weight < NEGLIGIBLE_MASK_VALUE
       ? 0

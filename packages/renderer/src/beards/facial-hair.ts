@@ -76,6 +76,8 @@ const REACH_BY_V_MM: Curve = [
 const TEXTURE_EXCESS_RANGE = [0.95, 1.2] as const;
 const LUMINANCE_RATIO_RANGE = [0.55, 0.35] as const;
 const REDNESS_DEFICIT_RANGE = [0.45, 0.7] as const;
+/** The sheen of dark skin is grey too. */
+const GREY_LUMINANCE_RANGE = [0.26, 0.38] as const;
 /** In a small photo, the creases of a bare chin are as fine as hair, and stubble does not show. */
 const BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM: Curve = [
   [1.5, 0.23],
@@ -120,7 +122,9 @@ function computeColorEvidence(statistics: WindowStatistics, reference: WindowSta
     ...LUMINANCE_RATIO_RANGE,
     statistics.luminance / (reference.luminance + 1e-3),
   );
-  const greyness = smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
+  const greyness =
+    smoothstep(...GREY_LUMINANCE_RANGE, statistics.luminance) *
+    smoothstep(...REDNESS_DEFICIT_RANGE, reference.redness - statistics.redness);
   return Math.max(darkness, greyness);
 }
 
