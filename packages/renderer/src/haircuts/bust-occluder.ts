@@ -1,6 +1,6 @@
 /** Gives the bald person's masks a depth, so that hair can pass behind the head, ears and neck. */
 import { blurPlane } from "../image/blur";
-import { createPlane, generatePlane, type Plane, type Size } from "../image/plane";
+import { generatePlane, type Plane, type Size } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
@@ -98,28 +98,28 @@ function fadeMargins(
 }
 
 function renderBustDepth(viewport: Viewport, alpha: Plane, coversEars: boolean): Plane {
-  const faceSetbackMm = coversEars ? 0 : SIDEBURN_DEPTH_MM;
+  const faceSetbackPx = coversEars ? 0 : SIDEBURN_DEPTH_MM * viewport.head.pixelsPerMm;
   const { width, height, head } = viewport;
   const faceDepths = renderFaceDepth(viewport).data;
-  const skullDepths = renderSkullDepth(viewport).data;
+  const depth = renderSkullDepth(viewport);
   const [leftEar, rightEar] = [-1, 1].map((side) =>
     projectToImage(head, side * EAR_POSITION_MM.x, EAR_POSITION_MM.y, EAR_POSITION_MM.z),
   );
   const betweenEarlobes = projectToImage(head, 0, EARLOBE_Y_MM, EAR_POSITION_MM.z);
   const neck = projectToImage(head, 0, NECK_POSITION_MM.y, NECK_POSITION_MM.z);
-  const depth = createPlane(viewport, FAR_DEPTH);
+  const { data: depths } = depth;
+  const { data: opacities } = alpha;
   for (let row = 0; row < height; row++) {
     const bodyDepth = neck.z + CHEST_SLOPE * Math.max(0, row - neck.y);
-    for (let column = 0; column < width; column++) {
-      const index = row * width + column;
-      if (alpha.data[index] === 0) continue;
-      const earDepth = column < betweenEarlobes.x ? leftEar.z : rightEar.z;
-      const flatDepth = !coversEars && row < betweenEarlobes.y ? earDepth : bodyDepth;
-      const headDepth = Math.max(
-        faceDepths[index] - faceSetbackMm * head.pixelsPerMm,
-        skullDepths[index],
-      );
-      depth.data[index] = headDepth === FAR_DEPTH ? flatDepth : headDepth;
+    const isEarRow = !coversEars && row < betweenEarlobes.y;
+    const leftDepth = isEarRow ? leftEar.z : bodyDepth;
+    const rightDepth = isEarRow ? rightEar.z : bodyDepth;
+    const middleIndex = row * width + betweenEarlobes.x;
+    for (let index = row * width; index < (row + 1) * width; index++) {
+      if (opacities[index] === 0) continue;
+      const faceDepth = faceDepths[index] - faceSetbackPx;
+      if (faceDepth > depths[index]) depths[index] = faceDepth;
+      if (depths[index] === FAR_DEPTH) depths[index] = index < middleIndex ? leftDepth : rightDepth;
     }
   }
   return depth;

@@ -9,8 +9,9 @@ import { AVERAGE_TRAITS, type BaldPerson } from "./bald-person";
 import { transferColor } from "./color/color-transfer";
 import { growStrands } from "./grow-strands";
 import { createHairMaterial } from "./color/hair-material";
+import { fitExcessToPhoto } from "./guides/crown-fit";
 import { createOverheadLight } from "./overhead-light";
-import { paintScalpSheen } from "./scalp-sheen";
+import { paintClippedScalp } from "./clipped-scalp";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 import { applyHairTexture } from "./styles/hair-textures";
 import { moveParting } from "./styles/parting";
@@ -21,6 +22,8 @@ const GLOSS_CURVE: Curve = [
   [0.4, 1.5],
   [2, 2],
 ];
+/** Of the roots, relative to the person's colour. */
+const CLIPPED_BRIGHTNESS = 0.82;
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const VOLUME_SLANT = 0.5;
 const SHADOW_CELL_MM = 4;
@@ -42,24 +45,26 @@ const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
 /** Draws the haircut into `scene.photo`, which shows `person` without hair. */
 export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
   const traits = { ...AVERAGE_TRAITS, ...person };
-  const { hairColor, colorReference, overheadIntensity } = traits;
+  const { hairColor, overheadIntensity } = traits;
   const style = moveParting(
     applyHairTexture(HAIRCUT_STYLES[lookId], traits.curliness),
     traits.partingXMm,
   );
   const hairline = { ...traits.hairline, softness: style.hairlineSoftness ?? 1 };
-  const hair = growStrands(scene, style, { ...traits, hairline });
+  const skullExcessMm = fitExcessToPhoto(scene.head, style, traits.skullExcessMm);
+  const hair = growStrands(scene, style, { ...traits, hairline, skullExcessMm });
 
-  const pigment = scaleRgb(hairColor.pigment, style.pigmentBrightness ?? 1);
+  const pigment = scaleRgb(hairColor.pigment, style.isClipped ? CLIPPED_BRIGHTNESS : 1);
   const meanColor = lerpRgb(pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
   const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
   applyAmbientOcclusion(hair, luminance);
   paintUnderlay(scene, hair, style, hairline, underlayColor);
   const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);
-  if (style.scalpGloss) {
-    paintScalpSheen(scene, hairline, [scene.lighting.lights[0], overheadLight], style.scalpGloss);
+  if (style.isClipped) {
+    paintClippedScalp(scene, hairline, [scene.lighting.lights[0], overheadLight], luminance);
   }
+  const colorReference = style.isClipped ? undefined : traits.colorReference;
   const gloss = style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity);
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,

@@ -32,9 +32,9 @@ export interface GrownHair {
 
 const MAX_PIXELS_PER_MM = 2.6;
 /** Holds a typical haircut, so that the buffer is not copied as it grows. */
-const VERTEX_CAPACITY = 60_000;
+const VERTEX_CAPACITY = 50_000;
 /** Hairs taper and end early, so a card hides this share of its nominal coverage. */
-const CARD_COVERAGE_FRACTION = 0.7;
+const CARD_COVERAGE_FRACTION = 0.9;
 const BROW_TOP_INDICES = [105, 334];
 /** Every level of every section has its own random sequence. */
 const SEEDS_PER_SECTION = 10;
@@ -79,7 +79,10 @@ export function growStrands(
   const levelsBySection = style.sections.map((section, index) =>
     growGuides(section, context, style.seed * SEEDS_PER_STYLE + index * SEEDS_PER_SECTION),
   );
-  const viewport = createHairViewport(scene, levelsBySection.flat(2));
+  const viewport = createHairViewport(
+    scene,
+    levelsBySection.flatMap((levels) => levels[levels.length - 1]),
+  );
   const occluder = createBustOccluder(scene, viewport, masks, style.coverage.coversEars);
   const ribbons = style.sections.map(({ card, levels }, index) => ({
     guides: levelsBySection[index][levels.length - 1],

@@ -144,13 +144,11 @@ export interface HaircutStyle {
   readonly hairlineSoftness?: number;
   /** Opacity of the hair-coloured underlay on the scalp. */
   readonly scalpOpacity: number;
-  /** Opacity of the highlight on the scalp, for hair that is short enough to show it. */
-  readonly scalpGloss?: number;
   /** Whether the hair beyond the head is a solid mass, through which no background shows. */
   readonly hasBacking?: boolean;
   readonly parting?: Parting;
-  /** Multiplier of the person's colour, 1 by default; lower if only the darker roots remain. */
-  readonly pigmentBrightness?: number;
+  /** Whether only the dark roots remain, through which the scalp shows. */
+  readonly isClipped?: boolean;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */
   readonly gloss: number;
   /** Darkening, 0 to 1, of the skin next to the hair. */

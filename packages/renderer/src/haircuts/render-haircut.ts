@@ -6,7 +6,7 @@ import { compositeImage } from "../image/compositor";
 import type { Scene } from "../scene/scene";
 import { measureHairTraits } from "./bald-person";
 import { drawHaircut } from "./draw-haircut";
-import { copyHairlineStrip } from "./scalp/own-hairline";
+import { copyKeptHair } from "./scalp/own-hairline";
 import { removeScalpTint } from "./color/scalp-tint";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
@@ -15,11 +15,10 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   const style = HAIRCUT_STYLES[lookId];
   const analysis = await analyzeHair(scene);
   const traits = measureHairTraits(scene, analysis);
-  const keepsHairline = style.keepsOwnHairline && analysis.hairlineYMm !== undefined;
-  const strip = keepsHairline && copyHairlineStrip(scene, analysis, traits.hairline, style);
+  const keptHair = copyKeptHair(scene, analysis, traits.hairline, style);
   const glasses = copyGlasses(scene);
   const masks = removeHair(scene, analysis, style.coverage);
-  for (const copy of [strip, glasses]) {
+  for (const copy of [...keptHair, glasses]) {
     if (copy) compositeImage(scene.photo, copy.grid, copy.image, copy.alpha);
   }
   const hairColor = removeScalpTint(analysis.hairColor, scene.skinColor);

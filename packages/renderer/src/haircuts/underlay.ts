@@ -4,6 +4,7 @@ import type { Rgb } from "../image/color";
 import { compositeColor } from "../image/compositor";
 import { generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
+import { subsamplePlane } from "../image/subsample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
@@ -15,12 +16,14 @@ import { getFollicleDensity, getPartingCover } from "./scalp/roots";
 import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
 const MAX_PIXELS_PER_MM = 0.75;
+/** A dense underlay begins further behind the hairline, where the hair hides its edge. */
+const SETBACK_EXPONENT = 3.5;
 const SCALP_EDGE_SIGMA_PX = 0.55;
 /** The underlay fades out between these heights, where the skull passes behind the cheeks. */
 const LOWER_EDGE_Y_MM = { min: 10, max: 32 };
 
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
-const FILL_RANGE = { min: 0.88, max: 0.99 };
+const FILL_RANGE = { min: 0.8, max: 0.96 };
 const HAIR_RANGE = { min: 0.1, max: 0.3 };
 
 function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Hairline): Plane {
@@ -32,7 +35,11 @@ function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Ha
     const edgeFade = smoothstep(LOWER_EDGE_Y_MM.min, LOWER_EDGE_Y_MM.max, point.y);
     const thickness = density * edgeFade * evaluateCurve(fade, point.y);
     const opacity =
-      scalpOpacity * density ** 4 * thickness * thickness * getPartingCover(root, parting?.xMm);
+      scalpOpacity *
+      density ** (SETBACK_EXPONENT * scalpOpacity) *
+      thickness *
+      thickness *
+      getPartingCover(root, parting?.xMm);
     // A ray at a grazing angle passes through more hair.
     const slant = 1 - clamp(root.dot(cameraDirection));
     return lerp(opacity, opacity * (2 - opacity), slant * slant);
@@ -52,7 +59,7 @@ function computeBackingAlpha({ hairShare, filledShare }: HairMass): Plane {
 function addBacking(alpha: Plane, hair: GrownHair): void {
   const { data } = alpha;
   const backing = resizePlane(computeBackingAlpha(hair.mass), alpha).data;
-  const person = resizePlane(hair.occluder.alpha, alpha).data;
+  const person = subsamplePlane(hair.occluder.alpha, alpha, 1).data;
   for (let index = 0; index < data.length; index++) {
     data[index] = Math.min(1, data[index] + backing[index] * (1 - person[index]));
   }

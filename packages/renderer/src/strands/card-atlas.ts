@@ -52,7 +52,8 @@ const STREAK_GAIN = 1.8;
 const STREAK_PERIOD_MM = 4;
 /** A hair twists, so its reflectance varies along it. */
 const GLINT_PERIOD_MM = 9;
-const GLINT_AMPLITUDE = 0.4;
+const GLINT_AMPLITUDE = 0.2;
+const COIL_GLINT_GAIN = 1.6;
 /** Above 1, most hairs end near the tip. */
 const THINNING_EXPONENT = 1.4;
 const TAPER_LENGTH_MM = 6;
@@ -116,7 +117,7 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
         2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * sampleWave(coilSeed, turnCount / 3);
       xMm += radiusMm * Math.sin(phaseRad);
       y += COIL_OBLIQUITY * radiusMm * rowsPerMm * Math.cos(phaseRad);
-      glint += Math.cos(phaseRad);
+      glint += COIL_GLINT_GAIN * Math.cos(phaseRad);
     } else {
       xMm *=
         1 -
@@ -126,7 +127,7 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
     const taper = Math.min(1, (endRow - row) / (TAPER_LENGTH_MM * rowsPerMm));
     const weight = (rowStep * taper * ATLAS_COLUMN_COUNT) / pattern.hairCount;
     const x = (ATLAS_COLUMN_COUNT - 1) / 2 + xMm * columnsPerMm;
-    splatSample(canvas, x, y, weight, tone * (1 + GLINT_AMPLITUDE * glint));
+    splatSample(canvas, x, y, weight, tone * (1 + GLINT_AMPLITUDE * glint) ** 2);
   }
 }
 

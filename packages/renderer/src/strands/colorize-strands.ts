@@ -37,6 +37,8 @@ const LIT_INTENSITY_RANGE = [0.6, 2.2] as const;
 const MIN_ALPHA = 0.002;
 const MIN_DIFFUSE = 1e-9;
 const MIN_COMPONENT = 1e-3;
+/** Shadows stay above the photo's black level, but can fall to this share of the pigment. */
+const MAX_FLOOR_SHARE = 0.5;
 const AMBIENT_INTENSITY = 0.03;
 /** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
 const SHADOW_SATURATION = 0.4;
@@ -70,9 +72,13 @@ function createColorRamp(
   const ramp = new Float32Array(RAMP_STEP_COUNT * 3);
   const maxAlbedo = Math.max(...color, MIN_COMPONENT) ** 2;
   const warmth = Math.max(0, color[0] ** 2 - color[2] ** 2) / maxAlbedo;
+  const floorShare = Math.min(
+    MAX_FLOOR_SHARE,
+    getLuminance(blackLevel) / Math.max(getLuminance(color), MIN_COMPONENT) ** 2,
+  );
   color.forEach((component, channelIndex) => {
     const albedo = component ** 2;
-    const floor = Math.min(getLuminance(blackLevel), albedo / 2);
+    const floor = albedo * floorShare;
     const absorption =
       SHADOW_SATURATION * (1 - albedo / maxAlbedo) +
       scattering * warmth * MELANIN_ABSORPTION[channelIndex];
@@ -134,7 +140,7 @@ export function colorizeStrands(
       (litColor[channelIndex] + HIGHLIGHT_WHITENESS) /
       (getLuminance(litColor) + HIGHLIGHT_WHITENESS),
   );
-  const highlight = createRgb(
+  const [redHighlight, greenHighlight, blueHighlight] = createRgb(
     (channelIndex) =>
       material.gloss *
       specularGain *
@@ -142,7 +148,7 @@ export function colorizeStrands(
         HIGHLIGHT_PER_PIGMENT * litHue[channelIndex] ** 2),
   );
   const layer = { color: createImage(size), alpha: createPlane(size) };
-  const channels = layer.color.channels.map((channel) => channel.data);
+  const [reds, greens, blues] = layer.color.channels.map((channel) => channel.data);
   const opacities = layer.alpha.data;
   const random = createRandom(1);
   for (let index = 0; index < opacities.length; index++) {
@@ -158,15 +164,12 @@ export function colorizeStrands(
     const glint = 1 + GLINT_STRENGTH * speckle;
     const sheen = glint * Math.max(0, pixels[offset + specular] / coverage - specularFloor);
     opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
-    for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
-      const base = lerp(
-        pigmentRamp[step * 3 + channelIndex],
-        greyRamp[step * 3 + channelIndex],
-        greyShare,
-      );
-      channels[channelIndex][index] =
-        opacities[index] * encodeRadiance(base * base + highlight[channelIndex] * sheen);
-    }
+    const red = lerp(pigmentRamp[step * 3], greyRamp[step * 3], greyShare);
+    const green = lerp(pigmentRamp[step * 3 + 1], greyRamp[step * 3 + 1], greyShare);
+    const blue = lerp(pigmentRamp[step * 3 + 2], greyRamp[step * 3 + 2], greyShare);
+    reds[index] = opacities[index] * encodeRadiance(red * red + redHighlight * sheen);
+    greens[index] = opacities[index] * encodeRadiance(green * green + greenHighlight * sheen);
+    blues[index] = opacities[index] * encodeRadiance(blue * blue + blueHighlight * sheen);
   }
   return layer;
 }

@@ -2,6 +2,7 @@
  * A hair card is a textured triangle strip that faces the camera. The two triangles that meet across
  * a vertex are drawn together, so a change in the order of two cards runs obliquely, as hairs do.
  */
+import { getPixelIndex } from "../image/plane";
 import { ATLAS_COLUMN_COUNT, TEXEL_LAYOUT } from "./card-atlas";
 import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
 import { SHADING_LAYOUT } from "./shade-strands";
@@ -24,6 +25,8 @@ const { stride: TEXEL_STRIDE, density: DENSITY, reflectance: REFLECTANCE } = TEX
 
 /** Keeps the slope of a horizontal edge finite. */
 const EPSILON = 1e-9;
+/** Alpha converges on this instead of 1, so a pixel is opaque before its faintest layers are drawn. */
+const LIMIT_ALPHA = 1.1;
 const MIN_DETERMINANT = 0.01;
 
 /** Fills the triangle between both edges at `baseIndex` and one edge at the adjacent `apexIndex`. */
@@ -104,7 +107,7 @@ function drawTriangle(
       if (density === 0) continue;
       const offset = Math.imul(pixelIndex, SHADING_STRIDE);
       const alpha = pixels[offset + ALPHA];
-      let weight = opacity * density < 1 ? (1 - alpha) * opacity * density : 1 - alpha;
+      let weight = (LIMIT_ALPHA - alpha) * (opacity * density < 1 ? opacity * density : 1);
       if (baseDepth + depthDelta * v < occluderDepths[pixelIndex]) {
         weight *= 1 - occluderAlphas[pixelIndex];
       }
@@ -142,6 +145,21 @@ export function computeEdgeOffsets(strands: StrandBuffer): Float32Array {
   return edgeOffsets;
 }
 
+/** Whether five pixels across the card at its vertex `index` are opaque already. */
+function isVertexHidden(
+  { depth, opaqueFlags }: RasterTarget,
+  vertices: Float32Array,
+  edgeOffsets: Float32Array,
+  index: number,
+): boolean {
+  for (let step = -1; step <= 1; step += 0.5) {
+    const x = vertices[index * VERTEX_STRIDE] + step * edgeOffsets[2 * index];
+    const y = vertices[index * VERTEX_STRIDE + 1] + step * edgeOffsets[2 * index + 1];
+    if (opaqueFlags[getPixelIndex(depth, x, y)] === 0) return false;
+  }
+  return true;
+}
+
 /** Draws the part of a card around its vertex `index`. */
 export function drawCardVertex(
   target: RasterTarget,
@@ -150,6 +168,7 @@ export function drawCardVertex(
   index: number,
   edgeOffsets: Float32Array,
 ): void {
+  if (isVertexHidden(target, strands.vertices, edgeOffsets, index)) return;
   if (hasSegmentTo(strands, index)) {
     drawTriangle(target, strands, shading, index, index - 1, edgeOffsets);
   }

@@ -9,6 +9,7 @@ import {
   type Size,
 } from "../image/plane";
 import { resizePlane } from "../image/resample";
+import { subsamplePlane } from "../image/subsample";
 import { lerp, smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
 import { projectToImage, type Head } from "../scene/head";
@@ -30,6 +31,7 @@ const SHADOW_EXTINCTION = 0.8;
 const UMBRA_SIGMA_MM = 2;
 const PENUMBRA_SIGMA_CELLS = 2.4;
 const CONTACT_SIGMA_MM = 8.5;
+const CONTACT_TAP_COUNT = 2;
 const MAX_CONTACT_COVERAGE = 0.6;
 /** The depth of the torso is unknown, so shadows fade between these head-space heights. */
 const NECK_Y_MM = -110;
@@ -89,7 +91,10 @@ export function computeStrandShadow(
     blocked,
     PENUMBRA_SIGMA_CELLS * options.shadowCellMm * pixelsPerMm,
   ).data;
-  const contact = blurPlane(resizePlane(coverage, size), CONTACT_SIGMA_MM * pixelsPerMm).data;
+  const contact = blurPlane(
+    subsamplePlane(coverage, size, CONTACT_TAP_COUNT),
+    CONTACT_SIGMA_MM * pixelsPerMm,
+  ).data;
   const [scalpRow, foreheadRow, neckRow, torsoRow] = [
     SCALP_Y_MM,
     FOREHEAD_Y_MM,

@@ -15,26 +15,28 @@ import {
   type Plane,
   type Size,
 } from "../../image/plane";
-import { resamplePlane, type Grid } from "../../image/resample";
-import { createRowMagnifier } from "../../image/row-magnifier";
-import { clamp, smoothstep } from "../../math/scalar";
+import { resamplePlane, resizePlane } from "../../image/resample";
+import { subsamplePlane } from "../../image/subsample";
+import { clamp } from "../../math/scalar";
 import { createRegionViewport, type Viewport } from "../../scene/viewport";
 import type { Head } from "../../scene/head";
 import { findInteriorPoints, type ColorReference } from "./color-reference";
 import { measureStrandContrast } from "./strand-contrast";
 
-const CELLS_PER_MM = 0.22;
-const SAMPLES_PER_CELL_SIDE = 4;
+const CELLS_PER_MM = 0.18;
+const TAP_COUNT = 3;
 /** Added to both colours of a ratio, so that noise in black hair has no effect. */
 const BLACK_OFFSET = 0.03;
 /** Limits of the logarithm of a cell's ratio, which bound the harm of a hair clip or a wrong mask. */
-const MAX_LUMINANCE_LOG_RATIO = 0.55;
-const MAX_CHROMA_LOG_RATIO = 0.22;
+const LUMINANCE_LOG_RATIO_RANGE = { min: -0.6, max: 0.42 };
+const MAX_CHROMA_LOG_RATIO = 0.18;
 /** From broad to fine. A scale has half of its effect where the overlap is `halfWeight`. */
 const SCALES = [
   { sigmaMm: 50, halfWeight: 0.03 },
   { sigmaMm: 10, halfWeight: 0.4 },
 ];
+/** The gains are so smooth that blocks of pixels can share them. */
+const BLOCK_SIZE_PX = 4;
 const DETAIL_SIGMA_MM = 5;
 const DETAIL_GAIN_RANGE = { min: 0.95, max: 1.9 };
 /** A strand is brightened by at most this factor. */
@@ -46,22 +48,6 @@ export function createColorReference({ bust, hairMask }: HairAnalysis): ColorRef
     smoothstep(INTERIOR_RANGE.min, INTERIOR_RANGE.max, data[index]),
   );
   return { grid: bust, image: bust.image, weight };
-}
-
-/** Like `resizePlane`, but reads only a few pixels of each cell. */
-function subsamplePlane({ width, height, data }: Plane, size: Size): Plane {
-  const means = createPlane(size);
-  const stepX = width / (size.width * SAMPLES_PER_CELL_SIDE);
-  const stepY = height / (size.height * SAMPLES_PER_CELL_SIDE);
-  for (let row = 0; row < size.height * SAMPLES_PER_CELL_SIDE; row++) {
-    const sourceOffset = (((row + 0.5) * stepY) | 0) * width;
-    const targetOffset = ((row / SAMPLES_PER_CELL_SIDE) | 0) * size.width;
-    for (let column = 0; column < size.width * SAMPLES_PER_CELL_SIDE; column++) {
-      means.data[targetOffset + ((column / SAMPLES_PER_CELL_SIDE) | 0)] +=
-        data[sourceOffset + (((column + 0.5) * stepX) | 0)] / SAMPLES_PER_CELL_SIDE ** 2;
-    }
-  }
-  return means;
 }
 
 function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: number): Image {
@@ -76,7 +62,8 @@ function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: nu
     const luminance = computeLuminance(logRatios[0], logRatios[1], logRatios[2]);
     logRatios.forEach((logRatio, channelIndex) => {
       ratios.channels[channelIndex].data[index] =
-        Math.sqrt(fullness) * clamp(luminance, -MAX_LUMINANCE_LOG_RATIO, MAX_LUMINANCE_LOG_RATIO) +
+        Math.sqrt(fullness) *
+          clamp(luminance, LUMINANCE_LOG_RATIO_RANGE.min, LUMINANCE_LOG_RATIO_RANGE.max) +
         fullness * clamp(logRatio - luminance, -MAX_CHROMA_LOG_RATIO, MAX_CHROMA_LOG_RATIO);
     });
   });
@@ -119,23 +106,28 @@ function computeDetailGain(
 function applyGains(layer: Layer, gains: Image, meanLuminance: Plane, detailGain: number): void {
   const { width, height, data: opacities } = layer.alpha;
   const [red, green, blue] = layer.color.channels.map(({ data }) => data);
-  const rowReaders = [...gains.channels, meanLuminance].map((plane) =>
-    createRowMagnifier(plane, layer.alpha),
+  const blocks = {
+    width: Math.ceil(width / BLOCK_SIZE_PX) | 0,
+    height: Math.ceil(height / BLOCK_SIZE_PX) | 0,
+  };
+  const [redGains, greenGains, blueGains, means] = [...gains.channels, meanLuminance].map(
+    (plane) => resizePlane(plane, blocks).data,
   );
   for (let row = 0; row < height; row++) {
-    const [redGains, greenGains, blueGains, means] = rowReaders.map((readRow) => readRow(row));
+    const blockOffset = ((row / BLOCK_SIZE_PX) | 0) * blocks.width;
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
       if (opacities[index] === 0) continue;
+      const block = blockOffset + ((column / BLOCK_SIZE_PX) | 0);
       const luminance = computeLuminance(red[index], green[index], blue[index]);
-      const mean = means[column] * opacities[index];
+      const mean = means[block] * opacities[index];
       const sum = luminance + mean + BLACK_OFFSET;
       const deviation = (detailGain - 1) * (luminance - mean);
       // This is a Padé approximant of (luminance / mean) ** (detailGain - 1).
       const factor = clamp((sum + deviation) / (sum - deviation), 0, MAX_DETAIL_FACTOR);
-      red[index] *= factor * redGains[column];
-      green[index] *= factor * greenGains[column];
-      blue[index] *= factor * blueGains[column];
+      red[index] *= factor * redGains[block];
+      green[index] *= factor * greenGains[block];
+      blue[index] *= factor * blueGains[block];
     }
   }
 }
@@ -148,9 +140,9 @@ export function transferColor(
   reference: ColorReference,
 ): void {
   const cells = createRegionViewport(photoHead, viewport.region, CELLS_PER_MM);
-  const alpha = subsamplePlane(layer.alpha, cells);
+  const alpha = subsamplePlane(layer.alpha, cells, TAP_COUNT);
   const drawn = mapChannels(layer.color, (channel) => {
-    const { data } = subsamplePlane(channel, cells);
+    const { data } = subsamplePlane(channel, cells, TAP_COUNT);
     return generatePlane(cells, (index) => data[index] / (alpha.data[index] || 1));
   });
   const own = mapChannels(reference.image, (channel) =>

@@ -14,7 +14,8 @@ import { getFollicleDensity, getPartingCover } from "../scalp/roots";
 /** A section has as many textures as fit into this length, within `TEXTURE_COUNT_RANGE`. */
 const TOTAL_TEXTURE_LENGTH_MM = 500;
 const TEXTURE_COUNT_RANGE = { min: 3, max: 24 };
-const MIN_CARD_LENGTH_MM = 10;
+/** Shorter hair is drawn as stubble. */
+const MIN_CARD_LENGTH_MM = { straight: 10, coiled: 4.5 };
 const HAIR_TONE_SIGMA = 0.36;
 /** Added to `HAIR_TONE_SIGMA` for an even mix of grey and pigmented hairs. */
 const GREY_MIX_TONE_SIGMA = 0.3;
@@ -24,6 +25,11 @@ const RIM_WIDTH_CURVE: Curve = [
   [0.05, 0.6],
   [0.5, 1],
 ];
+/** Width by the card's cosine to the camera: seen end-on, a wide card would be a crossbar. */
+const END_ON_WIDTH_CURVE: Curve = [
+  [0.75, 1],
+  [0.97, 0.55],
+];
 /** By `HairMass.filledShare`: light from behind shines through the hairs on the outline. */
 const OUTLINE_THICKNESS_CURVE: Curve = [
   [0.55, 0.25],
@@ -31,7 +37,7 @@ const OUTLINE_THICKNESS_CURVE: Curve = [
   [0.97, 1],
 ];
 /** Relative thickness of the hairs at the very hairline. */
-const HAIRLINE_THICKNESS = 0.22;
+const HAIRLINE_THICKNESS = 0.1;
 const THICKENING_DISTANCE_MM = 30;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
@@ -89,6 +95,15 @@ function createTextures(
   });
 }
 
+function getViewCosine({ cameraDirection }: Emitter, points: Float32Array, index: number): number {
+  const offset = 3 * Math.max(1, index);
+  const depthMm =
+    (points[offset] - points[offset - 3]) * cameraDirection.x +
+    (points[offset + 1] - points[offset - 2]) * cameraDirection.y +
+    (points[offset + 2] - points[offset - 1]) * cameraDirection.z;
+  return Math.abs(depthMm) / (measureSegmentMm(points, offset) || 1);
+}
+
 function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: CardTexture): void {
   const { strands, mass, toneContrast, random } = emitter;
   const { card, segmentCount } = section;
@@ -116,23 +131,29 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
     const x = points[index * 3];
     const y = points[index * 3 + 1];
     const z = points[index * 3 + 2];
-    const filledShare = sampleHairMass(mass, mass.filledShare, points, index * 3);
+    const filledShare = card.coilRadiusMm
+      ? 1
+      : sampleHairMass(mass, mass.filledShare, points, index * 3);
     const thickness =
       evaluateCurve(OUTLINE_THICKNESS_CURVE, filledShare) *
       Math.min(1, rootThickness + distanceMm / THICKENING_DISTANCE_MM);
+    const widthScale = card.coilRadiusMm
+      ? 1
+      : evaluateCurve(END_ON_WIDTH_CURVE, getViewCosine(emitter, points, index));
     const mottle = 1 + MOTTLE_AMPLITUDE * sampleWave(mottleSeed, distanceMm / MOTTLE_PERIOD_MM);
     const tone = cardTone * mottle * evaluateCurve(section.tone, distanceMm) ** toneContrast;
     strands.setGreyAmount(getGreyAmount(emitter, guide, distanceMm));
     strands.addVertex(x, y, z, coverageMm * thickness, tone, getExposure(x, y, z), gloss * tone);
     const atlasRow = texture.firstRow + ((texture.rowCount - 0.5) * distanceMm) / guide.lengthMm;
-    strands.mapVertexToCard(signedWidthMm, atlasRow);
+    strands.mapVertexToCard(signedWidthMm * widthScale, atlasRow);
   }
 }
 
 export function emitCards(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
+  const minLengthMm = MIN_CARD_LENGTH_MM[section.card.coilRadiusMm ? "coiled" : "straight"];
   const cardGuides: Guide[] = [];
   for (const guide of guides) {
-    if (guide.lengthMm >= MIN_CARD_LENGTH_MM) cardGuides.push(guide);
+    if (guide.lengthMm >= minLengthMm) cardGuides.push(guide);
     else if (emitter.visibility.isPointVisible(guide.points, guide.points.length - 3))
       emitStubble(emitter, section, guide);
   }

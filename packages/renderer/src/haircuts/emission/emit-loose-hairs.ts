@@ -7,7 +7,7 @@ import { applyFrizz } from "../guides/frizz";
 import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 
-const HAIRS_PER_GUIDE = 0.5;
+const HAIRS_PER_GUIDE = 0.4;
 const MIN_LENGTH_MM = 25;
 const WIDTH_MM = 0.085;
 /** Largest distance from the lock, per square root of the length in millimetres. */

@@ -7,11 +7,11 @@ import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 import { getFollicleDensity } from "../scalp/roots";
 
-const TONE_SIGMA = 0.3;
+const TONE_SIGMA = 0.45;
 /** Largest displacement of a tip, per millimetre of length. */
 const TIP_SCATTER = 0.22;
 /** Relative width of the hairs at the very hairline. */
-const HAIRLINE_WIDTH = 0.2;
+const HAIRLINE_WIDTH = 0.25;
 /** Width by the root's cosine to the camera: the background shines through hair on the outline. */
 const RIM_WIDTH_CURVE: Curve = [
   [0.05, 0.4],
@@ -27,14 +27,16 @@ export function emitStubble(emitter: Emitter, section: Section, guide: Guide): v
   const { strands, random } = emitter;
   const { card } = section;
   const { root, points, lengthMm } = guide;
+  const density = getFollicleDensity(emitter.hairline, root);
+  const hairCount = card.hairCount * Math.sqrt(density);
   const widthMm =
     ((card.opacity * card.widthMm) / card.hairCount) *
-    lerp(HAIRLINE_WIDTH, 1, getFollicleDensity(emitter.hairline, root)) *
+    lerp(HAIRLINE_WIDTH, 1, density) *
     evaluateCurve(emitter.fade, points[1]) *
     evaluateCurve(RIM_WIDTH_CURVE, root.dot(emitter.cameraDirection));
   const guideTone = Math.exp(guide.logTone) * evaluateCurve(section.tone, lengthMm);
   axis.fromArray(points, points.length - 3).sub(start.fromArray(points));
-  for (let index = 0; index < card.hairCount; index++) {
+  for (let index = 0; index < hairCount; index++) {
     setRandomOffset(offset, card.widthMm / 2, random);
     start.fromArray(points).add(offset).addScaledVector(root, -offset.dot(root));
     setRandomOffset(end, TIP_SCATTER * lengthMm, random).add(axis);

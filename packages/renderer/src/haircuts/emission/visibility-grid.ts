@@ -7,12 +7,12 @@ import type { Viewport } from "../../scene/viewport";
 import type { Occluder } from "../../strands/rasterize-strands";
 import type { Guide } from "../guides/guide";
 
-const CELL_MM = 3;
-const SLICE_MM = 10;
-const SLICE_COUNT = 28;
+const CELL_MM = 4;
+const SLICE_MM = 8;
+const SLICE_COUNT = 32;
 const FRONT_Z_MM = 110;
 /** A point behind this many full layers of hair is hidden. */
-const OPAQUE_LAYER_COUNT = 3.5;
+const OPAQUE_LAYER_COUNT = 3;
 /** So is one this far behind the person, or outside the photo. */
 const HIDDEN_DISTANCE_MM = 12;
 const OPAQUE_OCCLUDER_ALPHA = 0.99;

@@ -36,6 +36,8 @@ const BEND_GAIN_PER_LEVEL = 1.35;
 /** Cosines to the camera between which combed hair disappears behind the head. */
 const HIDDEN_COSINE = -0.55;
 const VISIBLE_COSINE = -0.15;
+/** Below 1, because many thin locks make a finer hairline than a few thick ones. */
+const GUIDE_DENSITY_EXPONENT = 0.6;
 /** Draped hair from the back of the head shows only beside the neck, so it can be sparser. */
 const HIDDEN_DRAPE_DENSITY = 0.25;
 /** By the distance from the parting or the hairline: the hair from there covers the rest. */
@@ -69,7 +71,7 @@ function getRootWeight(
     smoothstep(HIDDEN_COSINE, VISIBLE_COSINE, root.dot(cameraDirection)),
   );
   if (visibility === 0 || !isWithinSection(section, partingXMm, root, random)) return 0;
-  const weight = visibility * getFollicleDensity(hairline, root);
+  const weight = visibility * getFollicleDensity(hairline, root) ** GUIDE_DENSITY_EXPONENT;
   if (section.shape.kind === "combed") return weight;
   const edgeDistanceMm = Math.min(
     root.y > 0 ? Math.abs(getPartingDistanceMm(root, partingXMm)) : Infinity,

@@ -30,9 +30,22 @@ const MAX_OVERHANG_COVERAGE = 0.07;
 const GRAZING_COSINES = { min: 0.08, max: 0.35 };
 /** Values of the style's fade between which the new hair is thick enough to continue the old. */
 const THICKNESS_RANGE = { min: 0.3, max: 0.85 };
+const SIDEBURN_BOUNDS_MM: BoundsMm = { x: [-84, 84], y: [-10, 45], z: [-50, 10] };
+/** By y in millimetres: the own sideburn fades into the new sides. */
+const SIDEBURN_OPACITY: Curve = [
+  [8, 1],
+  [24, 0.45],
+  [42, 0],
+];
+/** By the root's z: a sideburn lies between the ear and the cheek. */
+const SIDEBURN_DEPTH_OPACITY: Curve = [
+  [0, 0],
+  [0.12, 1],
+  [0.45, 1],
+  [0.6, 0],
+];
 
-/** Call it before the hair is removed, and composite the result afterwards. */
-export function copyHairlineStrip(
+function copyHairlineStrip(
   scene: Scene,
   { bust, hairMask }: HairAnalysis,
   hairline: Hairline,
@@ -62,4 +75,35 @@ export function copyHairlineStrip(
     image: readImage(scene.photo, viewport),
     alpha: resamplePlane(alpha, coarse, viewport),
   };
+}
+
+/** The sideburns join the person's beard to the new haircut. */
+function copySideburns(scene: Scene): Fill {
+  const coarse = createViewport(scene, SIDEBURN_BOUNDS_MM, MASK_PIXELS_PER_MM);
+  const alpha = generateScalpPlane(
+    coarse,
+    (root, point) =>
+      evaluateCurve(SIDEBURN_OPACITY, point.y) * evaluateCurve(SIDEBURN_DEPTH_OPACITY, root.z),
+  );
+  const viewport = createViewport(scene, SIDEBURN_BOUNDS_MM, MAX_PIXELS_PER_MM);
+  return {
+    grid: viewport,
+    image: readImage(scene.photo, viewport),
+    alpha: resamplePlane(alpha, coarse, viewport),
+  };
+}
+
+/** Returns the parts of the person's own hair that `style` keeps. Call it before the hair is removed. */
+export function copyKeptHair(
+  scene: Scene,
+  analysis: HairAnalysis,
+  hairline: Hairline,
+  style: HaircutStyle,
+): Fill[] {
+  const copies: Fill[] = [];
+  if (style.keepsOwnHairline && analysis.hairlineYMm !== undefined) {
+    copies.push(copyHairlineStrip(scene, analysis, hairline, style));
+  }
+  if (analysis.hasBeard && !style.coverage.coversEars) copies.push(copySideburns(scene));
+  return copies;
 }

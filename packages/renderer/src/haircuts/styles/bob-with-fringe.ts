@@ -99,12 +99,12 @@ const RIGHT_SIDE: Section = {
   bounds: [{ normal: [1, 0, -1], offsetMm: -12 }],
   partingSide: 1,
   segmentCount: 23,
-  vellusLengthMm: 10,
+  vellusLengthMm: 0,
   flyaways: { count: 500, lengthMm: 20 },
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.14 },
     { guideCount: 90, attraction: 0.3, variation: 0.55, frizzMm: 2, toneSigma: 0.12 },
-    { guideCount: 350, attraction: 0.55, variation: 0.28, frizzMm: 1, toneSigma: 0.05 },
+    { guideCount: 290, attraction: 0.55, variation: 0.28, frizzMm: 1, toneSigma: 0.05 },
   ],
   card: { widthMm: 6, hairCount: 10, opacity: 0.28, rootSpreadMm: 6, thinning: 0.2, driftMm: 0.9 },
   tone: [
@@ -135,7 +135,7 @@ const FRINGE: Section = {
   levels: [
     { guideCount: 14, attraction: 0, variation: 0.8, frizzMm: 2.5, toneSigma: 0.12 },
     { guideCount: 60, attraction: 0.25, variation: 0.6, frizzMm: 1, toneSigma: 0.1 },
-    { guideCount: 340, attraction: 0.6, variation: 0.3, frizzMm: 0.5, toneSigma: 0.05 },
+    { guideCount: 310, attraction: 0.6, variation: 0.3, frizzMm: 0.5, toneSigma: 0.05 },
   ],
   card: { widthMm: 5, hairCount: 8, opacity: 0.26, rootSpreadMm: 8, thinning: 0.32, driftMm: 0.7 },
   tone: [

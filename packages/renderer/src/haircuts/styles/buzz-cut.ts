@@ -1,4 +1,44 @@
-import type { HaircutStyle, Section } from "../haircut-style";
+import type { CombedShape, HaircutStyle, Section } from "../haircut-style";
+
+const SHAPE: CombedShape = {
+  kind: "combed",
+  isMirrored: true,
+  turnSigmaDeg: 18,
+  reachSigma: 0.15,
+  heightSigma: 0.08,
+  points: [
+    {
+      azimuthDeg: 0,
+      elevationDeg: 60,
+      reachMm: 5.5,
+      archHeightMm: 2,
+      tipHeightMm: 2.3,
+      rootLean: 1,
+      rootDirection: [0, -0.3, 1],
+      tipDirection: [0, -0.3, 1],
+    },
+    {
+      azimuthDeg: 80,
+      elevationDeg: 40,
+      reachMm: 3.5,
+      archHeightMm: 1.7,
+      tipHeightMm: 1.9,
+      rootLean: 1,
+      rootDirection: [0.3, -1, 0.5],
+      tipDirection: [0.3, -1, 0.5],
+    },
+    {
+      azimuthDeg: 90,
+      elevationDeg: 0,
+      reachMm: 2,
+      archHeightMm: 0.7,
+      tipHeightMm: 1,
+      rootLean: 1,
+      rootDirection: [0, -1, 0],
+      tipDirection: [0, -1, 0],
+    },
+  ],
+};
 
 const SCALP: Section = {
   bounds: [],
@@ -8,50 +48,26 @@ const SCALP: Section = {
     { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.08 },
     { guideCount: 2600, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
   ],
-  card: { widthMm: 4.5, hairCount: 9, opacity: 0.24, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
+  card: { widthMm: 4.5, hairCount: 9, opacity: 0.27, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
   tone: [
     [0, 1],
     [6, 1],
   ],
-  shape: {
-    kind: "combed",
-    isMirrored: true,
-    turnSigmaDeg: 18,
-    reachSigma: 0.15,
-    heightSigma: 0.08,
-    points: [
-      {
-        azimuthDeg: 0,
-        elevationDeg: 60,
-        reachMm: 5.5,
-        archHeightMm: 2,
-        tipHeightMm: 2.3,
-        rootLean: 1,
-        rootDirection: [0, -0.3, 1],
-        tipDirection: [0, -0.3, 1],
-      },
-      {
-        azimuthDeg: 80,
-        elevationDeg: 40,
-        reachMm: 3.5,
-        archHeightMm: 1.7,
-        tipHeightMm: 1.9,
-        rootLean: 1,
-        rootDirection: [0.3, -1, 0.5],
-        tipDirection: [0.3, -1, 0.5],
-      },
-      {
-        azimuthDeg: 90,
-        elevationDeg: 0,
-        reachMm: 2,
-        archHeightMm: 0.7,
-        tipHeightMm: 1,
-        rootLean: 1,
-        rootDirection: [0, -1, 0],
-        tipDirection: [0, -1, 0],
-      },
-    ],
+  shape: SHAPE,
+};
+
+const COILY_SCALP: Section = {
+  ...SCALP,
+  card: {
+    widthMm: 4,
+    hairCount: 7,
+    opacity: 0.26,
+    rootSpreadMm: 1.5,
+    thinning: 0.3,
+    driftMm: 0.5,
+    coilRadiusMm: 0.55,
   },
+  shape: { ...SHAPE, turnSigmaDeg: 70 },
 };
 
 /** Guard 2 on top, fading to the skin at the ears. */
@@ -60,14 +76,14 @@ export const BUZZ_CUT: HaircutStyle = {
   seed: 1,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
-    [10, 0.5],
-    [45, 0.78],
-    [85, 1],
+    [10, 0.4],
+    [50, 0.65],
+    [105, 1],
   ],
-  scalpOpacity: 0.42,
-  scalpGloss: 0.12,
-  pigmentBrightness: 0.9,
-  coilyVariant: { gloss: 2, scalpOpacity: 0.58, hairlineSoftness: 0.7 },
-  gloss: 1,
+  scalpOpacity: 0.24,
+  hairlineSoftness: 1.2,
+  isClipped: true,
+  coilyVariant: { sections: [COILY_SCALP], gloss: 0.6, scalpOpacity: 0.36, hairlineSoftness: 0.7 },
+  gloss: 1.6,
   contactShadowStrength: 0.04,
 };

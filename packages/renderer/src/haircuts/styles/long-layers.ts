@@ -115,15 +115,15 @@ const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
 const RIGHT_SIDE: Section = {
   bounds: [],
   partingSide: 1,
-  segmentCount: 32,
+  segmentCount: 30,
   vellusLengthMm: 12,
   flyaways: { count: 700, lengthMm: 24 },
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 5, toneSigma: 0.16 },
     { guideCount: 90, attraction: 0.4, variation: 0.45, frizzMm: 2.4, toneSigma: 0.12 },
-    { guideCount: 380, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
+    { guideCount: 310, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
   ],
-  card: { widthMm: 6.5, hairCount: 11, opacity: 0.3, rootSpreadMm: 5, thinning: 0.3, driftMm: 1 },
+  card: { widthMm: 6.5, hairCount: 11, opacity: 0.32, rootSpreadMm: 5, thinning: 0.3, driftMm: 1 },
   tone: [
     [0, 0.6],
     [60, 0.95],

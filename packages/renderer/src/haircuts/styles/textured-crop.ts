@@ -34,7 +34,7 @@ const TOP: Section = {
       {
         azimuthDeg: 0,
         elevationDeg: 44,
-        reachMm: 46,
+        reachMm: 50,
         archHeightMm: 7,
         tipHeightMm: 4,
         rootLean: 0.8,
@@ -44,7 +44,7 @@ const TOP: Section = {
       {
         azimuthDeg: 0,
         elevationDeg: 64,
-        reachMm: 50,
+        reachMm: 58,
         archHeightMm: 14,
         tipHeightMm: 10,
         rootLean: 0.5,
@@ -190,8 +190,9 @@ export const TEXTURED_CROP: HaircutStyle = {
     [80, 1],
   ],
   scalpOpacity: 0.8,
+  hasBacking: true,
   hairlineSoftness: 0.75,
-  coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.45 },
+  coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.28 },
   gloss: 0.8,
   contactShadowStrength: 0.2,
 };

@@ -1,7 +1,8 @@
-/** The Blinn-Phong highlight of the scalp, which shows through clipped hair. */
+/** The scalp that shows through clipped hair: greyed by the follicles, with a Blinn-Phong highlight. */
 import { Vector3 } from "three";
-import { createRgb, encodeSrgb } from "../image/color";
-import { compositeColor } from "../image/compositor";
+import { createRgb, encodeSrgb, getLuminance, scaleRgb, type Rgb } from "../image/color";
+import { compositeColor, compositeShadow } from "../image/compositor";
+import { clamp } from "../math/scalar";
 import type { Light } from "../scene/lighting";
 import type { Scene } from "../scene/scene";
 import { createViewport } from "../scene/viewport";
@@ -12,25 +13,32 @@ import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp/scalp-plane";
 const MAX_PIXELS_PER_MM = 0.35;
 /** The highlight falls to 1/e at about 17 degrees from its centre. */
 const LOBE_CONCENTRATION = 22;
+/** The highlight's peak opacity for a light of intensity 1. */
+const SHEEN_OPACITY = 0.11;
+/** Black hair beneath the skin absorbs the red light that would otherwise scatter back. */
+const FOLLICLE_ABSORPTION: Rgb = [0.2, 0.11, 0.06];
 
-/** `gloss` is the highlight's peak opacity for a light of intensity 1. */
-export function paintScalpSheen(
+export function paintClippedScalp(
   scene: Scene,
   hairline: Hairline,
   lights: readonly Light[],
-  gloss: number,
+  hairLuminance: number,
 ): void {
   const viewport = createViewport(scene, SCALP_BOUNDS_MM, MAX_PIXELS_PER_MM);
+  const density = generateScalpPlane(viewport, (root) => getFollicleDensity(hairline, root) ** 2);
+  const darkness = clamp(1 - hairLuminance / getLuminance(scene.skinColor));
+  compositeShadow(scene.photo, viewport, density, scaleRgb(FOLLICLE_ABSORPTION, darkness));
+
   const lobes = lights.map(({ direction, intensity }) => ({
     halfVector: new Vector3(0, 0, 1).add(direction).transformDirection(scene.head.imageToHead),
     intensity,
   }));
-  const alpha = generateScalpPlane(viewport, (root) => {
+  const alpha = generateScalpPlane(viewport, (root, _point, index) => {
     let sheen = 0;
     for (const { halfVector, intensity } of lobes) {
       sheen += intensity * Math.exp(LOBE_CONCENTRATION * (root.dot(halfVector) - 1));
     }
-    return gloss * sheen * getFollicleDensity(hairline, root);
+    return SHEEN_OPACITY * sheen * density.data[index];
   });
   const color = createRgb((channelIndex) => encodeSrgb(scene.lighting.whiteLevel[channelIndex]));
   compositeColor(scene.photo, viewport, color, alpha);
