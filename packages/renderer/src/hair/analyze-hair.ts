@@ -1,27 +1,18 @@
-import { computeTrimmedMean, getLuminance } from "../image/color";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
-import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { detectBaldness, MAX_BARE_CROWN_Y_MM } from "./baldness";
 import { readBust, type Bust, type Resolution } from "./bust";
-import { measureCurliness } from "./curliness";
+import { detectCoilyBeard, measureCurliness } from "./curliness";
 import { deriveBeardColor, inferHairColor, measureHairColor, type HairColor } from "./hair-color";
 import { findHairSamples } from "./hair-samples";
 import { measureCrownY, traceHairline } from "./hairline";
-import { detectHeadCovering, type Crown } from "./head-covering";
+import { detectHeadCovering } from "./head-covering";
 import { findPartingX } from "./parting";
-import { getRelativeSaturation } from "./relative-color";
 import { segmentHair, type Segmentation } from "./segment-hair";
+import { measureStrandField } from "./strand-field";
 import { measureStrandPattern } from "./strand-pattern";
 
-const MIN_HAIR_SAMPLE_COUNT = 25;
-/** A bare or shaved scalp adds no height, has no strand direction, and is nearly skin-coloured. */
-const BARE_SCALP = {
-  maxCrownYMm: 145,
-  maxCoherence: 0.41,
-  minLuminancePerSkin: 0.5,
-  minRelativeSaturation: 0.35,
-};
 /** Hair that begins lower than this is a fringe. */
 const MIN_HAIRLINE_Y_MM = 84;
 const RECEDED_HAIRLINE_Y_MM = 110;
@@ -46,24 +37,14 @@ export interface HairAnalysis extends Segmentation {
   readonly beardColor: HairColor;
 }
 
-function detectBaldness(scene: Scene, crownYMm: number, { samples, pattern }: Crown): boolean {
-  if (samples.length < MIN_HAIR_SAMPLE_COUNT) return true;
-  const color = computeTrimmedMean(readColors(scene.photo, samples), 0.3, 0.7);
-  return (
-    crownYMm < BARE_SCALP.maxCrownYMm &&
-    pattern.coherence < BARE_SCALP.maxCoherence &&
-    getLuminance(color) > BARE_SCALP.minLuminancePerSkin * getLuminance(scene.skinColor) &&
-    getRelativeSaturation(scene, color) > BARE_SCALP.minRelativeSaturation
-  );
-}
-
 /** Segments and measures the person's hair. `scene.photo` must be unedited. */
 export async function analyzeHair(
   scene: Scene,
   resolution: Resolution = "fine",
 ): Promise<HairAnalysis> {
   const bust = await readBust(scene, resolution);
-  const segmentation = segmentHair(bust, scene.skinColor);
+  const strands = measureStrandField(scene, bust, bust.personMask);
+  const segmentation = segmentHair(bust, strands, scene.skinColor);
   const { hairMask, clothingMask } = segmentation;
   const samples = findHairSamples(scene, bust, hairMask);
   const crown = {
@@ -74,15 +55,19 @@ export async function analyzeHair(
   const crownYMm = measureCrownY(bust);
   const hairlineYMm = computeQuantile(crown.edgeYsMm, HAIRLINE_QUANTILE);
   const isThin =
-    crownYMm < BARE_SCALP.maxCrownYMm &&
+    crownYMm < MAX_BARE_CROWN_Y_MM &&
     hairlineYMm > RECEDED_HAIRLINE_Y_MM &&
     !segmentation.hasLooseHair.includes(true);
-  const isBald = detectBaldness(scene, crownYMm, crown);
+  const isBald = detectBaldness(scene, crownYMm, samples);
   const isCovered = !isBald && detectHeadCovering(scene, crown);
   const isHairVisible = !isBald && !isCovered;
   const hairColor = isHairVisible
     ? measureHairColor(scene, samples, isThin)
     : inferHairColor(scene, isCovered ? [] : samples, segmentation.hasBeard);
+  const curliness =
+    isBald && segmentation.hasBeard
+      ? Number(detectCoilyBeard(scene, bust))
+      : measureCurliness(scene, bust, hairMask);
 
   return {
     bust,
@@ -93,8 +78,8 @@ export async function analyzeHair(
     isCovered,
     isBald,
     hairlineYMm: isHairVisible && hairlineYMm >= MIN_HAIRLINE_Y_MM ? hairlineYMm : undefined,
-    partingXMm: isHairVisible ? findPartingX(bust, hairMask) : undefined,
-    curliness: isCovered ? 0 : measureCurliness(bust, hairMask),
+    partingXMm: isHairVisible ? findPartingX(bust, strands, hairMask) : undefined,
+    curliness: isCovered ? 0 : curliness,
     hairColor,
     beardColor: deriveBeardColor(scene, hairColor),
   };

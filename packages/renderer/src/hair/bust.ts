@@ -5,7 +5,6 @@ import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type Viewport } from "../scene/viewport";
 import { measureTexture } from "./color-model";
-import { measureStrandField, type StrandField } from "./strand-field";
 
 /** Head-space z of the coronal plane through the ears, on which outlines are measured. */
 export const OUTLINE_Z_MM = -30;
@@ -27,7 +26,6 @@ export type Resolution = keyof typeof RESOLUTIONS;
 export interface Bust extends Viewport {
   readonly image: Image;
   readonly texture: Plane;
-  readonly strands: StrandField;
   readonly personMask: Plane;
   /** Head-space coordinates in millimetres of each pixel, on the plane through the ears. */
   readonly x: Float32Array;
@@ -42,13 +40,11 @@ export async function readBust(scene: Scene, resolution: Resolution): Promise<Bu
   const viewport = createViewport(scene, boundsMm, pixelsPerMm);
   const outline = computeCoronalCoordinates(viewport.head, viewport, OUTLINE_Z_MM);
   const forehead = computeCoronalCoordinates(viewport.head, viewport, FOREHEAD_Z_MM);
-  const personMask = await scene.readPersonMask(viewport);
   // A leading spread would give each bust its own hidden class, which deoptimizes all pixel loops.
   return {
     image: readImage(scene.photo, viewport),
     texture: measureTexture(scene, viewport),
-    strands: measureStrandField(scene, viewport, personMask),
-    personMask,
+    personMask: await scene.readPersonMask(viewport),
     x: outline.x.data,
     y: outline.y.data,
     faceX: forehead.x.data,

@@ -1,60 +1,121 @@
-/** Curliness from how fast the strand direction turns: over a lock for curls, within a pixel for coils. */
-import { computeInsetMm } from "../image/distance";
-import type { Plane } from "../image/plane";
-import { evaluateCurve, lerp, type Curve } from "../math/scalar";
-import type { Bust } from "./bust";
+/**
+ * Curliness from the autocorrelation of the strand direction: straight hair keeps its direction over
+ * a long distance, curls over a short one and coils over none.
+ */
+import { generatePlane, type Plane } from "../image/plane";
+import { createRange, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { computeMean } from "../math/statistics";
+import { projectToImage } from "../scene/head";
+import { getPatchPositions, type Patch } from "../scene/patches";
+import type { Scene } from "../scene/scene";
+import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
+import { measureStrandTensor, type StrandTensor } from "./strand-pattern";
 
-const LOCK_SIZE_MM = 20;
+/** By row and column of a head-space lattice; undefined where there is no hair. */
+type TensorGrid = readonly (readonly (StrandTensor | undefined)[])[];
+
+const SPACING_MM = 4.5;
+const COLUMNS_MM = createRange(-135, 135, SPACING_MM);
+const ROWS_MM = createRange(-198, 175, SPACING_MM);
+const PATCH: Patch = { halfWidthMm: 1.8, halfHeightMm: 1.8, stepMm: 0.89 };
 /** Nearer to the hair's outline, the direction is that of the outline. */
-const MIN_INSET_MM = 5;
-/** Over the alignment of the directions within a lock, from 0 to 1. */
-const CURLINESS_CURVE: Curve = [
-  [0.55, 0.7],
-  [0.76, 0.5],
-  [0.85, 0.25],
-  [0.94, 0],
-];
-/** Over the mean coherence times the alignment: the weight of coily hair. */
-const COIL_WEIGHT_CURVE: Curve = [
-  [0.095, 1],
-  [0.125, 0],
-];
-/** Over the mean contrast: a bare scalp has no strand direction either, but it is smooth. */
-const VISIBILITY_CURVE: Curve = [
-  [0.5, 0],
-  [0.75, 1],
-];
+const MIN_INSET_MM = 4;
+/** The distance, in lattice steps, over which a curl turns and straight hair does not. */
+const LOCK_STEP_COUNT = 3;
+/** Weight pulls the hair on top straight, so the lengths below `maxYMm` count for more. */
+const LENGTHS = { maxYMm: 40, weight: 5 };
 
-/** Returns 0 for straight hair, about 0.3 for wavy, 0.6 for curly and 1 for coily hair. */
-export function measureCurliness({ width, height, head, strands }: Bust, hairMask: Plane): number {
-  const lockSizePx = Math.round(LOCK_SIZE_MM * head.pixelsPerMm);
-  const insetMm = computeInsetMm(hairMask, head.pixelsPerMm).data;
-  let pixelCount = 0;
-  let contrastSum = 0;
-  let coherenceSum = Number.EPSILON;
-  let lockCoherenceSum = 0;
-  for (let top = 0; top < height; top += lockSizePx) {
-    for (let left = 0; left < width; left += lockSizePx) {
-      let cosineSum = 0;
-      let sineSum = 0;
-      for (let row = top; row < Math.min(top + lockSizePx, height); row++) {
-        for (let column = left; column < Math.min(left + lockSizePx, width); column++) {
-          const index = row * width + column;
-          if (insetMm[index] < MIN_INSET_MM) continue;
-          const cosine = strands.cosine.data[index];
-          const sine = strands.sine.data[index];
-          pixelCount++;
-          cosineSum += cosine;
-          sineSum += sine;
-          coherenceSum += Math.sqrt(cosine * cosine + sine * sine);
-          contrastSum += strands.contrast.data[index];
-        }
+/** Over the correlation across a lock, as a fraction of that between neighbours. */
+const CURLINESS_CURVE: Curve = [
+  [0.25, 0.7],
+  [0.43, 0.52],
+  [0.5, 0.35],
+  [0.63, 0.2],
+  [0.76, 0],
+];
+/** Over the hair's area in mm²: short hair turns with the skull and the comb, and shows no curl. */
+const CURL_WEIGHT_CURVE: Curve = [
+  [5000, 0],
+  [9500, 1],
+];
+/** Over the correlation between neighbours. */
+const COIL_WEIGHT_CURVE: Curve = [
+  [0.028, 1],
+  [0.04, 0],
+];
+/** Over the mean gradient: a bare scalp and underexposed hair have no direction, but are smooth. */
+const VISIBILITY_CURVE: Curve = [
+  [0.033, 0],
+  [0.04, 1],
+];
+const CHIN_MM = { minY: -97, maxY: -64, maxX: 30 };
+/** Stubble has no direction either, but it lacks the deep shadows between coils. */
+const COILY_BEARD = { maxCorrelation: 0.09, minContrast: 0.24 };
+
+function readTensorGrid(scene: Scene, bust: Bust, mask: Plane): TensorGrid {
+  const { photo, head } = scene;
+  const offsets = getPatchPositions(head, { x: 0, y: 0 }, PATCH);
+  const isHair = (xMm: number, yMm: number) => sampleOutlinePlane(bust, mask, xMm, yMm) > 0.5;
+  return ROWS_MM.map((yMm) =>
+    COLUMNS_MM.map((xMm) => {
+      const isInterior =
+        isHair(xMm - MIN_INSET_MM, yMm) &&
+        isHair(xMm + MIN_INSET_MM, yMm) &&
+        isHair(xMm, yMm - MIN_INSET_MM) &&
+        isHair(xMm, yMm + MIN_INSET_MM);
+      if (!isInterior) return undefined;
+      const { x, y } = projectToImage(head, xMm, yMm, OUTLINE_Z_MM);
+      const isInPhoto = x > 0 && y > 0 && x < photo.width && y < photo.height;
+      return isInPhoto ? measureStrandTensor(scene, { x, y }, offsets) : undefined;
+    }),
+  );
+}
+
+function listTensors(grid: TensorGrid): StrandTensor[] {
+  return grid.flatMap((tensors) => tensors.filter((tensor) => tensor !== undefined));
+}
+
+/** Returns the mean dot product of the directions that lie `stepCount` rows or columns apart. */
+function correlateDirections(grid: TensorGrid, stepCount: number): number {
+  let sum = 0;
+  let weightSum = Number.EPSILON;
+  grid.forEach((tensors, row) => {
+    const weight = ROWS_MM[row] < LENGTHS.maxYMm ? LENGTHS.weight : 1;
+    tensors.forEach((tensor, column) => {
+      if (!tensor) return;
+      for (const other of [tensors.at(column + stepCount), grid.at(row + stepCount)?.[column]]) {
+        if (!other) continue;
+        sum += weight * (tensor.cosine * other.cosine + tensor.sine * other.sine);
+        weightSum += weight;
       }
-      lockCoherenceSum += Math.hypot(cosineSum, sineSum);
-    }
-  }
-  if (pixelCount === 0) return 0;
-  const curliness = evaluateCurve(CURLINESS_CURVE, lockCoherenceSum / coherenceSum);
-  const coilWeight = evaluateCurve(COIL_WEIGHT_CURVE, lockCoherenceSum / pixelCount);
-  return lerp(curliness, 1, coilWeight) * evaluateCurve(VISIBILITY_CURVE, contrastSum / pixelCount);
+    });
+  });
+  return sum / weightSum;
+}
+
+/** Returns 0 if the hair in `mask` is straight, about 0.3 if wavy, 0.6 if curly and 1 if coily. */
+export function measureCurliness(scene: Scene, bust: Bust, mask: Plane): number {
+  const grid = readTensorGrid(scene, bust, mask);
+  const gradients = listTensors(grid).map(({ gradient }) => gradient);
+  const nearCorrelation = Math.max(Number.EPSILON, correlateDirections(grid, 1));
+  const curliness =
+    evaluateCurve(CURLINESS_CURVE, correlateDirections(grid, LOCK_STEP_COUNT) / nearCorrelation) *
+    evaluateCurve(CURL_WEIGHT_CURVE, gradients.length * SPACING_MM ** 2);
+  return (
+    lerp(curliness, 1, evaluateCurve(COIL_WEIGHT_CURVE, nearCorrelation)) *
+    evaluateCurve(VISIBILITY_CURVE, computeMean(gradients))
+  );
+}
+
+export function detectCoilyBeard(scene: Scene, bust: Bust): boolean {
+  const { faceX, faceY } = bust;
+  const { minY, maxY, maxX } = CHIN_MM;
+  const chinMask = generatePlane(bust, (index) =>
+    Number(faceY[index] > minY && faceY[index] < maxY && Math.abs(faceX[index]) < maxX),
+  );
+  const grid = readTensorGrid(scene, bust, chinMask);
+  return (
+    correlateDirections(grid, 1) < COILY_BEARD.maxCorrelation &&
+    computeMean(listTensors(grid).map(({ contrast }) => contrast)) > COILY_BEARD.minContrast
+  );
 }

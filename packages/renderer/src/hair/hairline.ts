@@ -5,7 +5,7 @@ import { computeQuantile } from "../math/statistics";
 import { projectToImage } from "../scene/head";
 import { FOREHEAD_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
 
-const HAIRLINE_COLUMNS_MM = createRange(-45, 45, 3);
+export const HAIRLINE_COLUMNS_MM = createRange(-45, 45, 3);
 const HAIRLINE_ROWS_MM = createRange(52, 150, 1);
 const CROWN_COLUMNS_MM = createRange(-20, 20, 10);
 const CROWN_ROWS_MM = createRange(100, 200, 1);

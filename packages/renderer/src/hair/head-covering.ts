@@ -6,9 +6,11 @@ import { CHIN_INDEX } from "../scene/face-mesh";
 import { projectToImage } from "../scene/head";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { FOREHEAD_Z_MM } from "./bust";
 import type { HairSample } from "./hair-samples";
+import { HAIRLINE_COLUMNS_MM } from "./hairline";
 import { getRelativeSaturation, getWhite } from "./relative-color";
-import { measureStrandPattern, type StrandPattern } from "./strand-pattern";
+import { measureStrandPattern, measureStrandTensor, type StrandPattern } from "./strand-pattern";
 
 /** What the segmentation found on top of the head, which may be hair, a bare scalp or fabric. */
 export interface Crown {
@@ -20,8 +22,9 @@ export interface Crown {
 
 /** A brim or a cuff is level and smooth, and lower than a hairline. */
 const BRIM = { maxYMm: 90, maxSpreadMm: 16, maxRoughnessMm: 1.1 };
-/** A blunt fringe is level too, but it ends below this range; a hairline lies above it. */
-const MID_FOREHEAD_Y_MM = [66, 83] as const;
+const EDGE_OFFSETS_MM = createRange(-3, 3, 0.5);
+/** Ribbed fabric resembles strands, but its hem is one line, whereas a fringe ends in tips. */
+const HEM = { minYMm: 55, maxYMm: 83, minLevelness: 0.52 };
 const BAND_MM = { halfWidth: 45, height: 30 };
 const MIN_STRAND_COHERENCE = 0.34;
 const MIN_STRAND_CONTRAST = 0.06;
@@ -45,7 +48,17 @@ function hasStrands({ coherence, contrast }: StrandPattern): boolean {
   return coherence > MIN_STRAND_COHERENCE && contrast > MIN_STRAND_CONTRAST;
 }
 
-function detectBrim(scene: Scene, { samples, edgeYsMm }: Crown): boolean {
+/** Returns 1 if the photo shows only level lines at the edge, and -1 if only hanging strands. */
+function measureEdgeLevelness(scene: Scene, edgeYsMm: readonly number[]): number {
+  const positions = HAIRLINE_COLUMNS_MM.flatMap((xMm, index) =>
+    EDGE_OFFSETS_MM.map((offsetMm) =>
+      projectToImage(scene.head, xMm, edgeYsMm[index] + offsetMm, FOREHEAD_Z_MM),
+    ),
+  );
+  return measureStrandTensor(scene, { x: 0, y: 0 }, positions).cosine;
+}
+
+function detectBrim(scene: Scene, { samples, pattern, edgeYsMm }: Crown): boolean {
   const yMm = computeQuantile(edgeYsMm, 0.5);
   const spreadMm = computeQuantile(edgeYsMm, 0.9) - computeQuantile(edgeYsMm, 0.1);
   const roughnessMm = computeMean(
@@ -54,11 +67,12 @@ function detectBrim(scene: Scene, { samples, edgeYsMm }: Crown): boolean {
   if (yMm > BRIM.maxYMm || spreadMm > BRIM.maxSpreadMm || roughnessMm > BRIM.maxRoughnessMm) {
     return false;
   }
-  if (yMm > MID_FOREHEAD_Y_MM[0] && yMm < MID_FOREHEAD_Y_MM[1]) return true;
+  const isOnForehead = yMm > HEM.minYMm && yMm < HEM.maxYMm;
+  if (isOnForehead && measureEdgeLevelness(scene, edgeYsMm) > HEM.minLevelness) return true;
   const band = samples.filter(
     (sample) => Math.abs(sample.xMm) < BAND_MM.halfWidth && sample.yMm < yMm + BAND_MM.height,
   );
-  return measureStrandPattern(scene, band).coherence < MIN_STRAND_COHERENCE;
+  return !hasStrands(pattern) && !hasStrands(measureStrandPattern(scene, band));
 }
 
 function hasUnnaturalColor(scene: Scene, { samples }: Crown, minChroma: number): boolean {

@@ -5,10 +5,11 @@ import { computeMean } from "../math/statistics";
 import { projectToImage } from "../scene/head";
 import { FOREHEAD_Z_MM, type Bust } from "./bust";
 import { findHairlineY } from "./hairline";
+import type { StrandField } from "./strand-field";
 
 const COLUMNS_MM = createRange(-66, 66, 3);
 /** Heights above the hairline at which the strands are read. */
-const BAND_HEIGHTS_MM = createRange(2, 22, 2);
+const BAND_HEIGHTS_MM = createRange(0, 20, 1.5);
 const MAX_PARTING_X_MM = 55;
 /** A fringe also fans out from a point, but it hides the forehead up to this height. */
 const MIN_PARTING_Y_MM = 72;
@@ -16,24 +17,26 @@ const MIN_PARTING_Y_MM = 72;
 const MIN_MEAN_SLANT = 0.13;
 
 /** Returns 1 if the strands above the hairline at `xMm` fall to the right, and -1 to the left. */
-function measureSlant(bust: Bust, hairMask: Plane, xMm: number): number {
-  const [rightX, rightY] = bust.head.headToImage.elements;
-  const doubleRollRad = 2 * Math.atan2(rightY, rightX);
+function measureSlant(bust: Bust, strands: StrandField, hairMask: Plane, xMm: number): number {
+  const [rightX, rightY, , , upX, upY] = bust.head.headToImage.elements;
   const hairlineYMm = findHairlineY(bust, hairMask, xMm);
   const slants = BAND_HEIGHTS_MM.map((heightMm) => {
     const { x, y } = projectToImage(bust.head, xMm, hairlineYMm + heightMm, FOREHEAD_Z_MM);
     const index = getPixelIndex(bust, x, y);
-    const slant =
-      bust.strands.sine.data[index] * Math.cos(doubleRollRad) -
-      bust.strands.cosine.data[index] * Math.sin(doubleRollRad);
-    return slant * hairMask.data[index];
+    const right = strands.gradientX[index] * rightX + strands.gradientY[index] * rightY;
+    const up = strands.gradientX[index] * upX + strands.gradientY[index] * upY;
+    return (2 * right * up * hairMask.data[index]) / (right ** 2 + up ** 2 + Number.EPSILON);
   });
   return computeMean(slants);
 }
 
 /** Returns the parting's head-space x at the hairline, or undefined if the hair has none. */
-export function findPartingX(bust: Bust, hairMask: Plane): number | undefined {
-  const slants = COLUMNS_MM.map((xMm) => measureSlant(bust, hairMask, xMm));
+export function findPartingX(
+  bust: Bust,
+  strands: StrandField,
+  hairMask: Plane,
+): number | undefined {
+  const slants = COLUMNS_MM.map((xMm) => measureSlant(bust, strands, hairMask, xMm));
   const candidates = COLUMNS_MM.filter((xMm) => Math.abs(xMm) < MAX_PARTING_X_MM);
   const scores = candidates.map((xMm) =>
     computeMean(slants.map((slant, index) => slant * Math.sign(COLUMNS_MM[index] - xMm))),

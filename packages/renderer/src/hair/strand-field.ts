@@ -1,92 +1,63 @@
-/** The direction of the strands at each pixel, from the structure tensor at strand scale. */
-import { blurPlane } from "../image/blur";
+/** Sobel gradients at strand scale, whose structure tensor gives the direction of the strands. */
 import { BYTES_PER_PIXEL } from "../image/photo";
-import { createPlane, type Plane } from "../image/plane";
+import type { Plane } from "../image/plane";
 import { clamp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
 
 /**
- * The direction as a vector at twice its angle from the image's x axis, so that opposite directions
- * are equal. Its length is the coherence: 1 for parallel strands and near 0 for coils or noise.
+ * The gradient at each pixel's centre, which points across the strands. Its squared length is the
+ * contrast relative to the brightness.
  */
 export interface StrandField {
-  readonly cosine: Plane;
-  readonly sine: Plane;
-  /** Mean gradient relative to the brightness, as a fraction of `MAX_CONTRAST`. */
-  readonly contrast: Plane;
+  readonly gradientX: Float32Array;
+  readonly gradientY: Float32Array;
 }
 
-const SAMPLE_SPACING_MM = 1;
-const GRADIENT_STEP_MM = 0.45;
-const MIN_MASK_VALUE = 0.01;
-const WINDOW_SIGMA_MM = 2.2;
+const GRADIENT_STEP_MM = 0.5;
+const MIN_MASK_VALUE = 0.1;
 /** In 8-bit levels. Added to the brightness that divides a gradient, which bounds noise in shadows. */
 const SHADOW_OFFSET = 30;
-/** Gradients are limited to this, so that one strong edge does not outweigh the strands near it. */
-const MAX_CONTRAST = 0.12;
-/** Quantization alone gives this fraction of `MAX_CONTRAST`, with no meaningful direction. */
-const NOISE_CONTRAST = 0.06;
+/** The contrast is limited to this, so that one strong edge does not outweigh the strands near it. */
+const MAX_CONTRAST = 0.2;
 
-/** Returns the photo's pixel under each of `count` even steps, at least `margin` from its border. */
-function listSamplePixels(
-  start: number,
-  span: number,
-  count: number,
-  margin: number,
-  size: number,
-) {
-  return Int32Array.from({ length: count }, (_, index) =>
-    clamp(start + ((index + 0.5) * span) / count, margin, size - 1 - margin),
-  );
-}
-
-/** Measures the pixels of `viewport` at which `mask` is positive. */
+/** Measures the pixels of `viewport` that `mask` selects; the others are zero. */
 export function measureStrandField(
   { photo, head }: Scene,
-  viewport: Viewport,
+  { width, height, region }: Viewport,
   mask: Plane,
 ): StrandField {
-  const { width, height, region } = viewport;
   const { data } = photo;
   const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
-  const factor = Math.ceil(1 / (SAMPLE_SPACING_MM * viewport.head.pixelsPerMm));
-  const xs = listSamplePixels(region.left, region.width, width * factor, step, photo.width);
-  const ys = listSamplePixels(region.top, region.height, height * factor, step, photo.height);
   const right = step * BYTES_PER_PIXEL;
   const down = right * photo.width;
-  const sums = [createPlane(viewport), createPlane(viewport), createPlane(viewport)];
-  for (let index = 0; index < width * height; index++) {
-    if (mask.data[index] < MIN_MASK_VALUE) continue;
-    const firstColumn = (index % width) * factor;
-    const firstRow = ((index / width) | 0) * factor;
-    let cosine = 0;
-    let sine = 0;
-    let contrast = 0;
-    for (let row = firstRow; row < firstRow + factor; row++) {
-      for (let column = firstColumn; column < firstColumn + factor; column++) {
-        const offset = (ys[row] * photo.width + xs[column]) * BYTES_PER_PIXEL + 1;
-        const falling = data[offset + right + down] - data[offset];
-        const rising = data[offset + right] - data[offset + down];
-        const gradientX = falling + rising;
-        const gradientY = falling - rising;
-        const energy = gradientX * gradientX + gradientY * gradientY;
-        if (energy === 0) continue;
-        const weight = clamp(Math.sqrt(energy) / (MAX_CONTRAST * (data[offset] + SHADOW_OFFSET)));
-        cosine += ((gradientY * gradientY - gradientX * gradientX) * weight) / energy;
-        sine -= (2 * gradientX * gradientY * weight) / energy;
-        contrast += weight;
-      }
+  const gradientX = new Float32Array(width * height);
+  const gradientY = new Float32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const y = clamp(
+      region.top + ((row + 0.5) * region.height) / height,
+      step,
+      photo.height - 1 - step,
+    );
+    for (let column = 0, index = row * width; column < width; column++, index++) {
+      if (mask.data[index] < MIN_MASK_VALUE) continue;
+      const x = clamp(
+        region.left + ((column + 0.5) * region.width) / width,
+        step,
+        photo.width - 1 - step,
+      );
+      const offset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL + 1;
+      const falling = data[offset + right + down] - data[offset - right - down];
+      const rising = data[offset + right - down] - data[offset - right + down];
+      const sobelX = (2 * (data[offset + right] - data[offset - right]) + falling + rising) / 4;
+      const sobelY = (2 * (data[offset + down] - data[offset - down]) + falling - rising) / 4;
+      const magnitude = Math.sqrt(sobelX * sobelX + sobelY * sobelY);
+      if (magnitude === 0) continue;
+      const contrast = Math.min(MAX_CONTRAST, magnitude / (data[offset] + SHADOW_OFFSET));
+      const gain = Math.sqrt(contrast) / magnitude;
+      gradientX[index] = sobelX * gain;
+      gradientY[index] = sobelY * gain;
     }
-    sums[0].data[index] = cosine / (factor * factor);
-    sums[1].data[index] = sine / (factor * factor);
-    sums[2].data[index] = contrast / (factor * factor);
   }
-  const sigmaPx = WINDOW_SIGMA_MM * viewport.head.pixelsPerMm;
-  const [cosine, sine, contrast] = sums.map((sum) => blurPlane(sum, sigmaPx));
-  for (let index = 0; index < width * height; index++) {
-    cosine.data[index] /= contrast.data[index] + NOISE_CONTRAST;
-    sine.data[index] /= contrast.data[index] + NOISE_CONTRAST;
-  }
-  return { cosine, sine, contrast };
+  return { gradientX, gradientY };
 }

@@ -10,38 +10,54 @@ const PATCH_COUNT = 40;
 const GRADIENT_STEP_MM = 0.5;
 const SHADOW_OFFSET = 0.08;
 
-export interface StrandPattern {
-  /** 1 if the strands within a patch are parallel, and near 0 if they point everywhere. */
-  readonly coherence: number;
-  /** Median gradient at strand scale, relative to the brightness. */
+/**
+ * The direction is a vector at twice the strands' angle from the image's x axis, so that opposite
+ * directions are equal. Its length is 1 for parallel strands and near 0 for coils or noise.
+ */
+export interface StrandTensor {
+  readonly cosine: number;
+  readonly sine: number;
+  /** Mean difference across 1 mm, in sRGB units. */
+  readonly gradient: number;
+  /** Typical gradient relative to the brightness; a few strong edges hardly raise it. */
   readonly contrast: number;
 }
 
-function measurePatch(
+export interface StrandPattern {
+  /** 1 if the strands within a patch are parallel, and near 0 if they point everywhere. */
+  readonly coherence: number;
+  /** As in `StrandTensor`. */
+  readonly contrast: number;
+}
+
+/** Measures the photo at `offsets` pixels from `center`. */
+export function measureStrandTensor(
   { photo, head }: Scene,
   center: Point,
   offsets: readonly Point[],
-): StrandPattern {
+): StrandTensor {
   const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
-
-  let anisotropy = 0;
-  let shear = 0;
-  let energy = Number.EPSILON;
-  const contrasts = offsets.map((offset) => {
+  let cosine = 0;
+  let sine = 0;
+  let rootContrastSum = 0;
+  let gradientSum = Number.EPSILON;
+  for (const offset of offsets) {
     const x = center.x + offset.x;
     const y = center.y + offset.y;
     const gradientX = readPhotoGreen(photo, x + step, y) - readPhotoGreen(photo, x - step, y);
     const gradientY = readPhotoGreen(photo, x, y + step) - readPhotoGreen(photo, x, y - step);
     // Dividing by the magnitude keeps one strong edge, such as the hairline, from dominating.
-    const magnitude = Math.sqrt(gradientX ** 2 + gradientY ** 2) + Number.EPSILON;
-    anisotropy += (gradientX ** 2 - gradientY ** 2) / magnitude;
-    shear += (2 * gradientX * gradientY) / magnitude;
-    energy += magnitude;
-    return magnitude / (readPhotoGreen(photo, x, y) + SHADOW_OFFSET);
-  });
+    const magnitude = Math.sqrt(gradientX * gradientX + gradientY * gradientY) + Number.EPSILON;
+    cosine += (gradientY * gradientY - gradientX * gradientX) / magnitude;
+    sine -= (2 * gradientX * gradientY) / magnitude;
+    gradientSum += magnitude;
+    rootContrastSum += Math.sqrt(magnitude / (readPhotoGreen(photo, x, y) + SHADOW_OFFSET));
+  }
   return {
-    coherence: Math.hypot(anisotropy, shear) / energy,
-    contrast: computeQuantile(contrasts, 0.5),
+    cosine: cosine / gradientSum,
+    sine: sine / gradientSum,
+    gradient: gradientSum / offsets.length,
+    contrast: (rootContrastSum / offsets.length) ** 2,
   };
 }
 
@@ -49,17 +65,10 @@ function measurePatch(
 export function measureStrandPattern(scene: Scene, positions: readonly Point[]): StrandPattern {
   const offsets = getPatchPositions(scene.head, { x: 0, y: 0 }, PATCH);
   const stride = Math.ceil(positions.length / PATCH_COUNT);
-  const patterns = positions
+  const tensors = positions
     .filter((_, index) => index % stride === 0)
-    .map((center) => measurePatch(scene, center, offsets));
-  return {
-    coherence: computeQuantile(
-      patterns.map(({ coherence }) => coherence),
-      0.5,
-    ),
-    contrast: computeQuantile(
-      patterns.map(({ contrast }) => contrast),
-      0.5,
-    ),
-  };
+    .map((center) => measureStrandTensor(scene, center, offsets));
+  const coherences = tensors.map(({ cosine, sine }) => Math.hypot(cosine, sine));
+  const contrasts = tensors.map(({ contrast }) => contrast);
+  return { coherence: computeQuantile(coherences, 0.5), contrast: computeQuantile(contrasts, 0.5) };
 }

@@ -1,0 +1,105 @@
+/**
+ * Classifies cells as hair, skin or clothing with a Gaussian conditional random field: weighted cues
+ * give log-odds, which diffuse between neighbours that look alike.
+ */
+import { CELL_SIZE_MM, type Cell, type CellGraph } from "./cell-graph";
+import { prepareContextCues, type ClassProbabilities } from "./context-cues";
+import { CONTEXT_WEIGHTS, INITIAL_WEIGHTS, type CueWeights } from "./cue-weights";
+import { createLocalCues, type Cue } from "./local-cues";
+import { computeSimilarity, createResemblanceMeasure } from "./resemblance";
+
+type Diffuse = (values: Float32Array) => Float32Array;
+
+/** Per cell, against skin. */
+interface LogOdds {
+  readonly hair: Float32Array;
+  readonly clothing: Float32Array;
+}
+
+const DIFFUSION_STEP_COUNT = 6;
+const CONTEXT_PASS_COUNT = 2;
+
+/** Returns Jacobi iterations that pull each value toward its own and those of similar neighbours. */
+export function createDiffusion({ cells, borders }: CellGraph): Diffuse {
+  const ownWeights = Float32Array.from(cells, ({ areaMm2 }) => areaMm2 / CELL_SIZE_MM ** 2);
+  const weightSums = ownWeights.slice();
+  const links = borders.map(({ first, second, length }) => {
+    const weight = length * computeSimilarity(cells[first], cells[second]);
+    weightSums[first] += weight;
+    weightSums[second] += weight;
+    return { first, second, weight };
+  });
+  return (values) => {
+    const current = values.slice();
+    const sums = new Float32Array(values.length);
+    for (let step = 0; step < DIFFUSION_STEP_COUNT; step++) {
+      sums.fill(0);
+      for (const { first, second, weight } of links) {
+        sums[first] += weight * current[second];
+        sums[second] += weight * current[first];
+      }
+      for (let index = 0; index < values.length; index++) {
+        current[index] = (sums[index] + ownWeights[index] * values[index]) / weightSums[index];
+      }
+    }
+    return current;
+  };
+}
+
+/** Adds the evidence of `cues` to each of `logOdds`, with the weights at the same index. */
+function addCues<Name extends string>(
+  cells: readonly Cell[],
+  cues: Record<Name, Cue>,
+  weightTables: readonly CueWeights<NoInfer<Name>>[],
+  logOdds: readonly LogOdds[],
+): void {
+  const strengths = new Float32Array(cells.length);
+  for (const name in cues) {
+    const measureCue = cues[name];
+    for (let index = 0; index < cells.length; index++)
+      strengths[index] = measureCue(cells[index], index);
+    logOdds.forEach(({ hair, clothing }, tableIndex) => {
+      const [hairWeight, clothingWeight] = weightTables[tableIndex][name];
+      for (let index = 0; index < cells.length; index++) {
+        hair[index] += hairWeight * strengths[index];
+        clothing[index] += clothingWeight * strengths[index];
+      }
+    });
+  }
+}
+
+function computeProbabilities(logOdds: LogOdds, diffuse: Diffuse): ClassProbabilities {
+  const hair = diffuse(logOdds.hair);
+  const clothing = diffuse(logOdds.clothing);
+  const skin = new Float32Array(hair.length);
+  for (let index = 0; index < skin.length; index++) {
+    const hairOdds = Math.exp(hair[index]);
+    const clothingOdds = Math.exp(clothing[index]);
+    skin[index] = 1 / (1 + hairOdds + clothingOdds);
+    hair[index] = hairOdds * skin[index];
+    clothing[index] = clothingOdds * skin[index];
+  }
+  return { hair, skin, clothing };
+}
+
+function createLogOdds(cellCount: number): LogOdds {
+  return { hair: new Float32Array(cellCount), clothing: new Float32Array(cellCount) };
+}
+
+export function classifyCells(graph: CellGraph, hasBeard: boolean): ClassProbabilities {
+  const { cells } = graph;
+  const diffuse = createDiffusion(graph);
+  const measureResemblance = createResemblanceMeasure(cells);
+  const createContextCues = prepareContextCues(graph, measureResemblance);
+  const initial = createLogOdds(cells.length);
+  const local = createLogOdds(cells.length);
+  const localCues = createLocalCues(cells, measureResemblance, hasBeard);
+  addCues(cells, localCues, [INITIAL_WEIGHTS, CONTEXT_WEIGHTS], [initial, local]);
+  let probabilities = computeProbabilities(initial, diffuse);
+  for (let pass = 0; pass < CONTEXT_PASS_COUNT; pass++) {
+    const logOdds = { hair: local.hair.slice(), clothing: local.clothing.slice() };
+    addCues(cells, createContextCues(probabilities), [CONTEXT_WEIGHTS], [logOdds]);
+    probabilities = computeProbabilities(logOdds, diffuse);
+  }
+  return probabilities;
+}

@@ -1,0 +1,82 @@
+/** Evidence that needs no labels: where a cell lies, and how it differs from the crown and cheeks. */
+import { clamp, smoothstep } from "../../math/scalar";
+import { averageCells, type Cell } from "./cell-graph";
+import type { MeasureResemblance } from "./resemblance";
+import { isOnCheek, isOnChin, isOnCrown, ZONES } from "./zones";
+
+/** Returns the strength of one kind of evidence at the cell with `index`. */
+export type Cue = (cell: Cell, index: number) => number;
+
+/** A beard has this much more texture energy than the cheeks. */
+const MIN_BEARD_TEXTURE_EXCESS = 0.13;
+/** `[zero, full]` of the zone that a beard can cover. */
+const BEARD_DISTANCE_MM = [20, 8] as const;
+const BEARD_Y_MM = [20, -10] as const;
+const TEXTURE_NOISE_FLOOR = 0.04;
+/** Redness plus yellowness from which a colour is as warm as brown hair or skin. */
+const WARM_CHROMA = 0.12;
+const MAX_CHROMA_DEFICIT = 0.2;
+const HUE_TOLERANCE = 0.025;
+/** Added to the skin's chroma, so that a greyscale photo has a skin hue too. */
+const CHROMA_OFFSET = 0.02;
+
+function summarizeCells(cells: readonly Cell[]) {
+  return {
+    logLuminance: averageCells(cells, ({ color }) => color.logLuminance),
+    redness: averageCells(cells, ({ color }) => color.redness),
+    yellowness: averageCells(cells, ({ color }) => color.yellowness),
+    logContrast: averageCells(cells, ({ strands }) => strands.logContrast),
+    logTexture: averageCells(cells, getLogTexture),
+  };
+}
+
+function getLogTexture({ texture }: Cell): number {
+  return Math.log(texture + TEXTURE_NOISE_FLOOR);
+}
+
+export function detectBeard(cells: readonly Cell[]): boolean {
+  const [chinTexture, cheekTexture] = [isOnChin, isOnCheek].map((isInZone) =>
+    averageCells(cells.filter(isInZone), ({ texture }) => texture),
+  );
+  return chinTexture - cheekTexture > MIN_BEARD_TEXTURE_EXCESS;
+}
+
+export function createLocalCues(
+  cells: readonly Cell[],
+  measureResemblance: MeasureResemblance,
+  hasBeard: boolean,
+) {
+  const crown = summarizeCells(cells.filter(isOnCrown));
+  const cheek = summarizeCells(cells.filter(isOnCheek));
+  const minRedness = Math.min(crown.redness, cheek.redness);
+  const minYellowness = Math.min(crown.yellowness, cheek.yellowness);
+  const skinHueRad = Math.atan2(cheek.yellowness + CHROMA_OFFSET, cheek.redness + CHROMA_OFFSET);
+  const [hueSine, hueCosine] = [Math.sin(skinHueRad), Math.cos(skinHueRad)];
+  const crownResemblance = measureResemblance(cells.map(ZONES.crown));
+  const faceResemblance = measureResemblance(cells.map(ZONES.lowerFace));
+  return {
+    ...ZONES,
+    beard: ({ y, faceDistanceMm }) =>
+      hasBeard
+        ? smoothstep(...BEARD_DISTANCE_MM, faceDistanceMm) * smoothstep(...BEARD_Y_MM, y)
+        : 0,
+    likeCrown: (_, index) => crownResemblance[index],
+    likeFace: (_, index) => faceResemblance[index],
+    darkerThanCheeks: ({ color }) => Math.max(0, cheek.logLuminance - color.logLuminance),
+    warm: ({ color }) => smoothstep(0, WARM_CHROMA, color.redness + color.yellowness),
+    coolerThanHead: ({ color }) =>
+      clamp((minRedness - color.redness) / MAX_CHROMA_DEFICIT) +
+      clamp((minYellowness - color.yellowness) / MAX_CHROMA_DEFICIT),
+    offSkinHue: ({ color }) =>
+      Math.log(
+        1 + Math.abs(color.redness * hueSine - color.yellowness * hueCosine) / HUE_TOLERANCE,
+      ),
+    rougherThanCheeks: (cell) => getLogTexture(cell) - cheek.logTexture,
+    textureUnlikeCrown: (cell) => Math.abs(getLogTexture(cell) - crown.logTexture),
+    contrastOverCrown: ({ strands }) => strands.logContrast - crown.logContrast,
+    parallelStrands: ({ strands }) => strands.coherence,
+    hangingStrands: (cell) => cell.strands.verticality * ZONES.torso(cell),
+  } satisfies Record<string, Cue>;
+}
+
+export type LocalCueName = keyof ReturnType<typeof createLocalCues>;
