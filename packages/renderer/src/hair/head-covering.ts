@@ -1,6 +1,6 @@
 /** Detects a hat or a headscarf by its edge, its colour and whether it hides the throat. */
 import { getLuminance, type Rgb } from "../image/color";
-import { createRange } from "../math/scalar";
+import { createRange, evaluateCurve, type Curve } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
 import { CHIN_INDEX } from "../scene/face-mesh";
 import { projectToImage } from "../scene/head";
@@ -21,10 +21,19 @@ export interface Crown {
 }
 
 /** A brim or a cuff is level and smooth, and lower than a hairline. */
-const BRIM = { maxYMm: 90, maxSpreadMm: 16, maxRoughnessMm: 1.1 };
+const BRIM = { maxYMm: 90, maxSpreadMm: 16, maxRoughnessMm: 2.5 };
+const BEND_STEP_COUNT = 3;
 const EDGE_OFFSETS_MM = createRange(-3, 3, 0.5);
 /** Ribbed fabric resembles strands, but its hem is one line, whereas a fringe ends in tips. */
-const HEM = { minYMm: 55, maxYMm: 83, minLevelness: 0.52 };
+const HEM = { maxYMm: 83, minLevelness: 0.25 };
+/** Over the levelness: the sharper the line in the photo, the less the outline of the mask counts. */
+const MAX_HEM_ROUGHNESS_CURVE_MM: Curve = [
+  [0.25, 0.9],
+  [0.65, 1.15],
+  [0.78, 2.5],
+];
+/** A lower edge is not traced, because it meets the eyebrows. */
+const MIN_VISIBLE_EDGE_Y_MM = 55;
 const BAND_MM = { halfWidth: 45, height: 30 };
 const MIN_STRAND_COHERENCE = 0.34;
 const MIN_STRAND_CONTRAST = 0.06;
@@ -58,17 +67,30 @@ function measureEdgeLevelness(scene: Scene, edgeYsMm: readonly number[]): number
   return measureStrandTensor(scene, { x: 0, y: 0 }, positions).cosine;
 }
 
-function detectBrim(scene: Scene, { samples, pattern, edgeYsMm }: Crown): boolean {
+/** Returns how far the edge's curvature varies; it is 0 for a parabola. */
+function measureRoughnessMm(edgeYsMm: readonly number[]): number {
+  const bendsMm = edgeYsMm
+    .slice(2 * BEND_STEP_COUNT)
+    .map((y, index) => y - 2 * edgeYsMm[index + BEND_STEP_COUNT] + edgeYsMm[index]);
+  const meanBendMm = computeMean(bendsMm);
+  return computeMean(bendsMm.map((bendMm) => Math.abs(bendMm - meanBendMm)));
+}
+
+function detectBrim(scene: Scene, crown: Crown): boolean {
+  const { samples, pattern, edgeYsMm } = crown;
   const yMm = computeQuantile(edgeYsMm, 0.5);
   const spreadMm = computeQuantile(edgeYsMm, 0.9) - computeQuantile(edgeYsMm, 0.1);
-  const roughnessMm = computeMean(
-    edgeYsMm.slice(2).map((y, index) => Math.abs(y - 2 * edgeYsMm[index + 1] + edgeYsMm[index])),
-  );
+  const roughnessMm = measureRoughnessMm(edgeYsMm);
   if (yMm > BRIM.maxYMm || spreadMm > BRIM.maxSpreadMm || roughnessMm > BRIM.maxRoughnessMm) {
     return false;
   }
-  const isOnForehead = yMm > HEM.minYMm && yMm < HEM.maxYMm;
-  if (isOnForehead && measureEdgeLevelness(scene, edgeYsMm) > HEM.minLevelness) return true;
+  const levelness = measureEdgeLevelness(scene, edgeYsMm);
+  const isHem = yMm < HEM.maxYMm && levelness > HEM.minLevelness;
+  if (yMm > MIN_VISIBLE_EDGE_Y_MM) {
+    if (levelness < 0) return false;
+    if (isHem && roughnessMm < evaluateCurve(MAX_HEM_ROUGHNESS_CURVE_MM, levelness)) return true;
+    if (isHem && hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA)) return true;
+  }
   const band = samples.filter(
     (sample) => Math.abs(sample.xMm) < BAND_MM.halfWidth && sample.yMm < yMm + BAND_MM.height,
   );
