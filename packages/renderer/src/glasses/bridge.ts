@@ -34,6 +34,8 @@ const EVIDENCE_QUANTILE = 0.25;
 const MIN_BAR_SEPARATION_MM = 3;
 const MIN_BRIDGE_EVIDENCE = 0.14;
 const MIN_SECOND_BAR_EVIDENCE = 0.36;
+/** A translucent bridge shows as two faint bars, one along each of its edges. */
+const MAX_BRIDGE_HEIGHT_MM = 9;
 
 /** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */
 export function findBars(scene: Scene): Bar[] {
@@ -60,5 +62,7 @@ export function findBars(scene: Scene): Bar[] {
   const bridge = extractBar();
   if (bridge.evidence < MIN_BRIDGE_EVIDENCE) return [];
   const secondBar = extractBar();
-  return secondBar.evidence < MIN_SECOND_BAR_EVIDENCE ? [bridge] : [bridge, secondBar];
+  const isFarEdge = Math.abs(secondBar.yMm - bridge.yMm) < MAX_BRIDGE_HEIGHT_MM;
+  const minEvidence = isFarEdge ? MIN_BRIDGE_EVIDENCE : MIN_SECOND_BAR_EVIDENCE;
+  return secondBar.evidence < minEvidence ? [bridge] : [bridge, secondBar];
 }

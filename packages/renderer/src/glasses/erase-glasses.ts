@@ -8,7 +8,7 @@ import { removeLensGlare } from "./lens-glare";
 import { hasTintedLenses } from "./sunglasses";
 
 /** Above that of deep creases, and of the shadows of rims under hard light. */
-const MAX_REMAINING_RIM_EVIDENCE = 0.5;
+const MAX_REMAINING_RIM_EVIDENCE = 0.6;
 
 /**
  * Erases the person's own glasses from `scene.photo`, and leaves a bare face unchanged. Throws

@@ -1,6 +1,6 @@
 import { hasFringe } from "../frames/fringe";
-import { drawEyebrow } from "../inpainting/eyebrow";
-import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { AVERAGE_BROW, drawEyebrow } from "../inpainting/eyebrow";
+import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { getPixel } from "../image/image";
 import { multiplyPlanes, type Plane } from "../image/plane";
@@ -21,9 +21,11 @@ const HALO_WIDTH_PX = 1.2;
 const HOLE_FEATHER_MM = 1.4;
 /** An eyebrow that loses less than this share looks better as it is than redrawn. */
 const MIN_REDRAWN_BROW_SHARE = 0.3;
+/** An eyebrow that is too thin changes a face less than one that is too thick. */
+const REDRAWN_BROW = { ...AVERAGE_BROW, thicknessMm: 4.5 };
 const BROW_QUANTILES = [0.01, 0.12] as const;
-/** Brightness, relative to the skin, of an eyebrow that the frame hides entirely. */
-const HIDDEN_BROW_BRIGHTNESS = 0.42;
+/** Colour, relative to the skin, of an eyebrow that the frame hides entirely. */
+const HIDDEN_BROW_GAINS: Rgb = [0.44, 0.38, 0.32];
 const BROW_VISIBILITY = { hidden: 0.2, visible: 0.6 };
 
 function estimateBrowColor({ view, features }: Glasses, mask: Plane): Rgb {
@@ -35,7 +37,7 @@ function estimateBrowColor({ view, features }: Glasses, mask: Plane): Rgb {
     if (mask.data[index] === 0) visibleColors.push(getPixel(view.image, index));
   }
   return lerpRgb(
-    scaleRgb(view.skinColor, HIDDEN_BROW_BRIGHTNESS),
+    createRgb((channel) => view.skinColor[channel] * HIDDEN_BROW_GAINS[channel]),
     computeTrimmedMean(visibleColors, ...BROW_QUANTILES),
     smoothstep(
       BROW_VISIBILITY.hidden,
@@ -80,9 +82,9 @@ export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane, lensMask:
   if (measureErasedBrowShare(glasses, hole) < MIN_REDRAWN_BROW_SHARE) return;
   const erasedSkin = {
     grid: view.viewport,
-    image: fill.image,
+
     alpha: multiplyPlanes(hole, fill.skinWeight),
   };
   const browColor = estimateBrowColor(glasses, hole);
-  for (const side of [0, 1]) drawEyebrow(scene, side, erasedSkin, browColor);
+  for (const side of [0, 1]) drawEyebrow(scene, side, erasedSkin, browColor, REDRAWN_BROW);
 }

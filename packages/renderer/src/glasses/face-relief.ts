@@ -1,7 +1,7 @@
 /** Shading of the face mesh. It restores the nose and the eye sockets, which a membrane flattens. */
 import { blurPlane, blurWeighted } from "../image/blur";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { clamp, smoothstep } from "../math/scalar";
+import { clamp, lerp, smoothstep } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { Lighting } from "../scene/lighting";
 import type { Glasses } from "./detect-glasses";
@@ -12,8 +12,9 @@ const SHADING_GAIN_RANGE = [0.12, 0.35] as const;
 /** Skin darkens toward its outline, where it turns away or passes under hair. */
 const LIMB_SHADE = 0.45;
 const LIMB_SIGMA_MM = 4;
-const EYELID_SHADE = 0.35;
-const EYELID_WIDTH_MM = 4.5;
+const EYELID_SHADE = 0.3;
+const UPPER_EYELID_WIDTH_MM = 10;
+const LOWER_EYELID_WIDTH_MM = 4.5;
 /** The mesh is too steep to be reliable near its silhouette. */
 const RELIABLE_INSET_MM = { none: 3, full: 14 };
 
@@ -50,6 +51,17 @@ function fitShadingGain(luminance: Plane, shading: Plane, weights: Plane): numbe
   return clamp(covariance / variance / meanLuminance || 0, ...SHADING_GAIN_RANGE);
 }
 
+function getEyelidWeight({ width, data: eyeDistancesMm }: Plane, index: number): number {
+  if (eyeDistancesMm[index] > UPPER_EYELID_WIDTH_MM || index < width) return 0;
+  const upwardSlopeMm = eyeDistancesMm[index - width] - eyeDistancesMm[index];
+  const widthMm = lerp(
+    LOWER_EYELID_WIDTH_MM,
+    UPPER_EYELID_WIDTH_MM,
+    clamp((1 + upwardSlopeMm) / 2),
+  );
+  return smoothstep(widthMm, 0, eyeDistancesMm[index]);
+}
+
 /** Returns the log brightness that the shape of the face gives each pixel, up to a constant. */
 export function computeFaceRelief(
   glasses: Glasses,
@@ -66,6 +78,6 @@ export function computeFaceRelief(
     (index) =>
       gain * shading.data[index] -
       LIMB_SHADE * (1 - skinShares[index]) -
-      EYELID_SHADE * smoothstep(EYELID_WIDTH_MM, 0, features.eyeDistanceMm.data[index]),
+      EYELID_SHADE * getEyelidWeight(features.eyeDistanceMm, index),
   );
 }

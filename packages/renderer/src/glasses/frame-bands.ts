@@ -40,6 +40,8 @@ const BAR_PATH: PathConstraints = {
   isClosed: false,
 };
 const BAR_SEARCH_MM = 7;
+const BAR_TOLERANCE_MM = 1.5;
+const MAX_BAR_SLOPE = 0.6;
 /** The bridge and the temples of rimless glasses reach this far into the lenses. */
 const DRILL_MOUNT_LENGTH_MM = 6;
 
@@ -146,9 +148,16 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
     maxOffsetMm: yMm + BAR_SEARCH_MM,
   };
   const evidence = computeBandEvidence(sampleStrip(view, view.fineLuminance, strip));
+  // Pinning the path on the midline keeps it off the other bar of a double bridge.
+  const scores = generatePlane(evidence, (index, column, row) => {
+    const deviationMm = Math.abs(column * STEP_MM - BAR_SEARCH_MM);
+    const isReachable =
+      deviationMm <= BAR_TOLERANCE_MM + MAX_BAR_SLOPE * Math.abs(strip.rays[row].origin.x);
+    return isReachable ? evidence.data[index] : -Infinity;
+  });
   return createOpenBand(
     glasses,
-    moveRaysToPath(strip, findSmoothPath(evidence, BAR_PATH)),
+    moveRaysToPath(strip, findSmoothPath(scores, BAR_PATH)),
     Math.max(MIN_BAR_EXTENT_MM, glasses.rimProfile.outwardMm),
   );
 }
