@@ -24,12 +24,12 @@ interface BrowStyle extends BrowShape {
   readonly color: Rgb;
 }
 
-/** Under a fringe, the landmarks put the eyebrows too high and arch them too much. */
-const HIDDEN_BROW = { offsetMm: -0.3, archMm: -1.7 };
+/** Under a fringe, the landmarks arch the eyebrows too much. */
+const HIDDEN_BROW = { offsetMm: 0.3, archMm: -0.8 };
 const BEARDED_THICKNESS_MM = 7.5;
 /** The luminance of an unseen eyebrow's hairs: relative to the hair, and its range over the skin. */
 const LUMINANCE_PER_HAIR = 0.8;
-const LUMINANCE_PER_SKIN = [0.18, 0.4] as const;
+const LUMINANCE_PER_SKIN = [0.22, 0.44] as const;
 /** Darkening skin with these exponents gives the brown of undyed hair. */
 const PIGMENT_EXPONENTS: Rgb = [0.94, 1.02, 1.1];
 const HAIR_HUE_WEIGHT = 0.25;
@@ -38,6 +38,7 @@ const HAIR_HUE_WEIGHT = 0.25;
 const MIN_RESTORED_SECTION_COUNT = 2;
 const PROFILE_STEP_MM = 0.5;
 const PROFILE_BOTTOM_MM = -7;
+const MAX_MEASURED_LUMINANCE_PER_SKIN = 0.55;
 const MIN_THICKNESS_MM = 4;
 /** The opacity of a drawn eyebrow's densest part. */
 const CORE_OPACITY = 0.72;
@@ -86,12 +87,17 @@ function measureBrowStyle(scene: Scene, sections: readonly ObservedSection[]): B
   // The drawn part must line up with the end of the visible part that it continues.
   const adjacent = sections[0].isHidden ? styles.slice(0, 2) : styles.slice(-2);
   const thicknessesMm = styles.map(({ thicknessMm }) => thicknessMm);
-  const colors = styles.map(({ color }) => color);
+  const color = computeTrimmedMean(
+    styles.map((style) => style.color),
+    0.2,
+    0.7,
+  );
+  const maxLuminance = MAX_MEASURED_LUMINANCE_PER_SKIN * getLuminance(scene.skinColor);
   return {
     offsetMm: computeMean(adjacent.map(({ offsetMm }) => offsetMm)),
     archMm: 0,
     thicknessMm: Math.max(MIN_THICKNESS_MM, computeQuantile(thicknessesMm, 0.5)),
-    color: computeTrimmedMean(colors, 0.2, 0.7),
+    color: scaleRgb(color, Math.min(1, maxLuminance / getLuminance(color))),
   };
 }
 

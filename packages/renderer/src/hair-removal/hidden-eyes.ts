@@ -1,23 +1,31 @@
-/** Detects hair over an eye, which no fill can replace, by the darkness of the skin below the eye. */
-import { readLandmarkColors } from "../hair/hair-samples";
-import { computeTrimmedMean, getLuminance } from "../image/color";
-import type { Patch } from "../scene/patches";
-import type { Scene } from "../scene/scene";
+/**
+ * Detects hair over an eye, which no fill can replace: it touches nearly all of the eye's contour,
+ * or most of it while it also darkens the skin below the eye.
+ */
+import { samplePlane } from "../image/plane";
+import { computeMean } from "../math/statistics";
+import type { Viewport } from "../scene/viewport";
+import type { SkinModel } from "./skin-shading";
+import type { VisibleFeatures } from "./visible-features";
 
 /** `[left, right]`: landmarks on the skin just below the eye. */
 const UNDER_EYE_INDICES = [
-  [230, 229],
-  [450, 449],
+  [230, 229, 228],
+  [450, 449, 448],
 ];
-const UNDER_EYE_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 2, stepMm: 1 };
-/** Relative to lit skin. */
-const MIN_UNDER_EYE_BRIGHTNESS = 0.4;
+const MIN_UNDER_EYE_BRIGHTNESS = 0.68;
+/** Fractions of the eye's contour. */
+const MAX_CONTACT = { overDarkSkin: 0.6, overLitSkin: 0.78 };
 
-/** Counts the eyes over which hair runs from the eyebrow down to the cheek. */
-export function countHiddenEyes(scene: Scene, hiddenBrowPoints: readonly boolean[][]): number {
-  return UNDER_EYE_INDICES.filter((indices, sideIndex) => {
-    const color = computeTrimmedMean(readLandmarkColors(scene, indices, UNDER_EYE_PATCH), 0.5, 0.9);
-    const isDark = getLuminance(color) < MIN_UNDER_EYE_BRIGHTNESS * getLuminance(scene.skinColor);
-    return isDark && !hiddenBrowPoints[sideIndex].includes(false);
+export function countHiddenEyes(
+  { head }: Viewport,
+  model: SkinModel,
+  features: VisibleFeatures,
+): number {
+  return features.eyeContacts.filter((contact, sideIndex) => {
+    const points = UNDER_EYE_INDICES[sideIndex].map((index) => head.imagePoints[index]);
+    const brightness = computeMean(points.map(({ x, y }) => samplePlane(model.brightness, x, y)));
+    const isDark = brightness < MIN_UNDER_EYE_BRIGHTNESS;
+    return contact > (isDark ? MAX_CONTACT.overDarkSkin : MAX_CONTACT.overLitSkin);
   }).length;
 }

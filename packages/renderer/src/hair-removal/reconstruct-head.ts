@@ -16,7 +16,6 @@ const CROP_MARGIN_MM = 3;
 /** What the new haircut hides of the head. */
 interface HeadCoverage {
   readonly coversEars: boolean;
-  readonly coversForehead: boolean;
 }
 
 interface HeadReconstruction {
@@ -40,10 +39,7 @@ export function reconstructHead(
   const features = findVisibleFeatures(subject, model);
   const scalp = reconstructScalp(scene, subject, model, features);
   return {
-    hiddenEyeCount: countHiddenEyes(
-      scene,
-      features.brows.map((s) => s.map((x) => x.isHidden)),
-    ),
+    hiddenEyeCount: countHiddenEyes(subject.bust, model, features),
     drawHead: (skinTexture, matte) => {
       applyGain(scene.photo, scalp.grid, scalp.gain);
       compositeFill(scene.photo, scalp, skinTexture);

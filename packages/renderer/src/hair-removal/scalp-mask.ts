@@ -13,10 +13,16 @@ import type { Subject } from "./subject";
 import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 
 /** Over head-space y: the width over which the fill fades out around the hole. */
-const FEATHER_CURVE_MM: Curve = [
-  [20, 5],
-  [60, 9],
-];
+const FEATHER_CURVES_MM: Record<"hairline" | "fringe", Curve> = {
+  hairline: [
+    [20, 5],
+    [60, 9],
+  ],
+  fringe: [
+    [30, 5],
+    [58, 17],
+  ],
+};
 /** The fill fades in over these distances from an eye or an eyebrow. */
 const FEATURE_FEATHER_MM = [0, 3] as const;
 const MIN_FEATURE_DISTANCE_MM = 1.5;
@@ -53,6 +59,10 @@ const GAP_RADIUS_MM = 13;
 /** The fill is opaque where the head mask, less its neighbour's over the divisor, has this value. */
 const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 
+function detectFringe({ hairlineYMm, isBald }: Subject, { brows }: VisibleFeatures): boolean {
+  return !isBald && (hairlineYMm === undefined || brows.some(isUnderFringe));
+}
+
 function isOnOuterCheek({ faceX, faceY }: Bust, index: number): boolean {
   return Math.abs(faceX[index]) > evaluateCurve(FOLD_HALF_WIDTH_CURVE_MM, faceY[index]);
 }
@@ -76,7 +86,7 @@ function createGrowthTest(
   const minYsMm = features.brows.map((sections) =>
     isUnderFringe(sections) ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM,
   );
-  const hasFringe = subject.hairlineYMm === undefined || features.brows.some(isUnderFringe);
+  const hasFringe = detectFringe(subject, features);
   return (index: number) => {
     const sideIndex = getSideIndex(bust, index);
     const yMm = bust.faceY[index];
@@ -138,14 +148,16 @@ export function findScalpHole(
 
 /** Returns the opacity of the new skin. */
 export function computeScalpAlpha(
-  { bust, headMask, bodyMask, earMask, hairMask }: Subject,
+  subject: Subject,
   features: VisibleFeatures,
   holeDistanceMm: Plane,
 ): Plane {
+  const { bust, headMask, bodyMask, earMask, hairMask } = subject;
+  const featherCurve = FEATHER_CURVES_MM[detectFringe(subject, features) ? "fringe" : "hairline"];
   const alpha = createPlane(bust);
   for (let index = 0; index < alpha.data.length; index++) {
     if (headMask.data[index] < MIN_MASK_VALUE) continue;
-    const featherMm = evaluateCurve(FEATHER_CURVE_MM, bust.y[index]);
+    const featherMm = evaluateCurve(featherCurve, bust.y[index]);
     if (holeDistanceMm.data[index] > featherMm) continue;
     // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
     const neighbor = Math.max(

@@ -3,14 +3,16 @@
  * span the head: one through all visible skin and one through the skin that no hair shades. Their
  * ratio lifts the hair's shadow off the real skin, and the second fills the hole.
  */
+import type { Bust } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { createImage, mapChannels, type Image } from "../image/image";
-import { createPlane, multiplyPlanes, type Plane } from "../image/plane";
+import { clonePlane, createPlane, getPixelIndex, multiplyPlanes, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
 import { computeOverhang } from "./overhang";
@@ -42,17 +44,20 @@ const FEATURE_GAIN_CURVE: Curve = [
 const MIN_SOURCE = { headValue: 0.95, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
 /** Over the fraction of the reach: dark skin near overhanging hair is probably in its shadow. */
 const MIN_LIT_BRIGHTNESS_CURVE: Curve = [
-  [1, 0.88],
+  [1, 0.92],
   [1.8, 0.6],
 ];
 /** Brighter skin is a specular highlight. */
 const MAX_LIT_BRIGHTNESS = 1.45;
+const FOREHEAD_CENTER_INDEX = 151;
+const FOREHEAD_PATCH: Patch = { halfWidthMm: 36, halfHeightMm: 10, stepMm: 1.5 };
+const MIN_ANCHOR_DISTANCE_MM = 14;
 const SIGMA_MM = { observed: 2.3, lit: 4.8 };
 const COARSE_SIGMA_PX = 0.7;
 /** The ratio of lit to observed albedo above which skin is in shadow. */
 const SHADOW_RATIO = [0.98, 1.04] as const;
 /** A highlight at the edge of the hole fades out over this distance inside it. */
-const HIGHLIGHT_FADE_MM = 16;
+const HIGHLIGHT_FADE_MM = 28;
 
 /** The hair on the head, as distances on the grid of the bust. */
 interface Hole {
@@ -89,6 +94,24 @@ function findSources(
     if (brightness[index] > hole.overhang.data[index] * minBrightness) lit.data[index] = 1;
   }
   return { visible, lit };
+}
+
+/**
+ * All skin near a hidden forehead is shaded, so the forehead's middle is set to lit skin and added
+ * to `known`. Returns the albedo with that change.
+ */
+function anchorForehead(bust: Bust, model: SkinModel, skinDistanceMm: Plane, known: Plane): Image {
+  const albedo = mapChannels(model.albedo, clonePlane);
+  const center = bust.head.imagePoints[FOREHEAD_CENTER_INDEX];
+  for (const { x, y } of getPatchPositions(bust.head, center, FOREHEAD_PATCH)) {
+    const index = getPixelIndex(bust, x, y);
+    if (skinDistanceMm.data[index] < MIN_ANCHOR_DISTANCE_MM) continue;
+    known.data[index] = 1;
+    for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
+      albedo.channels[channelIndex].data[index] = model.litAlbedo[channelIndex];
+    }
+  }
+  return albedo;
 }
 
 /** Returns a blurred membrane through `known`, solved with pixels of the size of the blur. */
@@ -128,9 +151,10 @@ export function reconstructScalp(
     sources.visible,
     SIGMA_MM.observed * pixelsPerMm,
   );
-  const lit = interpolateAlbedo(model.albedo, sources.lit, SIGMA_MM.lit * pixelsPerMm);
-
   const skinDistanceMm = computeDistanceMm(sources.visible, pixelsPerMm);
+  const litAlbedo = anchorForehead(bust, model, skinDistanceMm, sources.lit);
+  const lit = interpolateAlbedo(litAlbedo, sources.lit, SIGMA_MM.lit * pixelsPerMm);
+
   const alpha = computeScalpAlpha(subject, features, hole.distanceMm);
   const image = createImage(bust);
   const gain = createImage(bust, [1, 1, 1]);

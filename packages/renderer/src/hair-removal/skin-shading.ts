@@ -7,11 +7,10 @@ import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
 import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
 import { computeInsetMm } from "../image/distance";
-import { createImage, type Image } from "../image/image";
-import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
+import { createImage, getPixel, type Image } from "../image/image";
+import { createPlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
 import { drawStroke } from "../image/strokes";
 import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
@@ -23,6 +22,8 @@ export interface SkinModel {
   /** The factor by which each channel of the albedo is multiplied in the photo. */
   readonly shading: Image;
   readonly albedo: Image;
+  /** Of the parts of the face that are turned toward the light. */
+  readonly litAlbedo: Rgb;
   /** The albedo relative to that of bare skin. */
   readonly brightness: Plane;
   /** Distance to the head's outline, from inside. */
@@ -96,13 +97,19 @@ const CHEEK_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 6, stepMm: 2 };
 const MAX_SLOPE_PER_MM = 0.005;
 /** The loss of brightness between the two cheek landmarks at which the contrast is 1. */
 const AVERAGE_CHEEK_FALLOFF = 0.2;
-const MAX_CONTRAST = 1.05;
+
 /** Over the skin's luminance: a camera compresses the contrast of bright tones. */
 const MIN_CONTRAST_CURVE: Curve = [
   [0.72, 0.62],
   [0.92, 0.38],
 ];
-const BARE_SKIN_QUANTILE = 0.6;
+const MAX_CONTRAST_CURVE: Curve = [
+  [0.68, 1.05],
+  [0.9, 0.55],
+];
+/** Luminance ranks among the skin landmarks. */
+const BARE_SKIN_QUANTILES = [0.55, 0.65] as const;
+const LIT_SKIN_QUANTILES = [0.6, 0.9] as const;
 
 function readCheekLuminance(scene: Scene, landmarkIndex: number): number {
   const colors = readLandmarkColors(scene, [landmarkIndex], CHEEK_PATCH);
@@ -118,9 +125,10 @@ function measureFaceLight(scene: Scene): { slopePerMm: number; contrast: number 
   // Hair may shade a cheek, so the side with less falloff counts.
   const falloff = 1 - Math.max(outer[0] / left, outer[1] / right);
   const minContrast = evaluateCurve(MIN_CONTRAST_CURVE, Math.max(left, right));
+  const maxContrast = evaluateCurve(MAX_CONTRAST_CURVE, Math.max(left, right));
   return {
     slopePerMm: clamp(slope, -MAX_SLOPE_PER_MM, MAX_SLOPE_PER_MM),
-    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, minContrast, MAX_CONTRAST),
+    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, minContrast, maxContrast),
   };
 }
 
@@ -180,13 +188,14 @@ export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
   const green = albedo.channels[1];
   const samples = BARE_SKIN_INDICES.map((index) => {
     const { x, y } = bust.head.imagePoints[index];
-    return samplePlane(green, x, y);
+    return getPixel(albedo, getPixelIndex(albedo, x, y));
   });
-  const bareGreen = computeQuantile(samples, BARE_SKIN_QUANTILE) + Number.EPSILON;
+  const bareGreen = computeTrimmedMean(samples, ...BARE_SKIN_QUANTILES)[1] + Number.EPSILON;
   const brightness = generatePlane(bust, (index) => green.data[index] / bareGreen);
   return {
     shading,
     albedo,
+    litAlbedo: computeTrimmedMean(samples, ...LIT_SKIN_QUANTILES),
     brightness,
     insetMm,
     strandAnglesDeg: findStrandAngles(scene, subject),

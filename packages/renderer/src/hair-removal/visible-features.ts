@@ -31,7 +31,7 @@ export interface VisibleFeatures {
 }
 
 /** `[left, right]`: from the inner corner along the upper eyelid, and back along the lower one. */
-export const EYE_CONTOURS = [
+const EYE_CONTOURS = [
   [133, 173, 157, 158, 159, 160, 161, 246, 33, 7, 163, 144, 145, 153, 154, 155],
   [362, 398, 384, 385, 386, 387, 388, 466, 263, 249, 390, 373, 374, 380, 381, 382],
 ];

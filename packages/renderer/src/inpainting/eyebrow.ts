@@ -32,7 +32,7 @@ export interface BrowSection {
 export const AVERAGE_BROW: BrowShape = { offsetMm: 0, archMm: 0, thicknessMm: 6 };
 
 /** Per pair of landmarks: where the axis runs, from the lower (0) to the upper one (1). */
-const AXIS_FRACTIONS = [0.35, 0.42, 0.5, 0.55, 0.75];
+const AXIS_FRACTIONS = [0.35, 0.42, 0.5, 0.55, 0.55];
 const SECTION_COUNT = 64;
 const HAIRS_PER_SECTION = 5;
 const MARGIN_MM = 14;
