@@ -18,6 +18,7 @@ const MIN_HAIRLINE_Y_MM = 84;
 const RECEDED_HAIRLINE_Y_MM = 110;
 /** The rank, among the heights across the forehead, that is taken as the hairline's middle. */
 const HAIRLINE_QUANTILE = 0.6;
+const MIN_CUT_OFF_WIDTH_MM = 5;
 
 /** The person's own hair. Every mask lies on the grid of `bust`. */
 export interface HairAnalysis extends Segmentation {
@@ -37,6 +38,13 @@ export interface HairAnalysis extends Segmentation {
   readonly beardColor: HairColor;
 }
 
+/** Returns whether hair runs over the lower edge of `bust` into the rest of the photo. */
+function isHairCutOff({ photo }: Scene, { region, head, width }: Bust, hairMask: Plane): boolean {
+  if (region.top + region.height >= photo.height) return false;
+  const widthPx = hairMask.data.subarray(-width).filter((value) => value > 0.5).length;
+  return widthPx / head.pixelsPerMm > MIN_CUT_OFF_WIDTH_MM;
+}
+
 /** Segments and measures the person's hair. `scene.photo` must be unedited. */
 export async function analyzeHair(
   scene: Scene,
@@ -46,6 +54,8 @@ export async function analyzeHair(
   const strands = measureStrandField(scene, bust, bust.personMask);
   const segmentation = segmentHair(bust, strands, scene.skinColor);
   const { hairMask, clothingMask } = segmentation;
+  if (resolution === "fine" && isHairCutOff(scene, bust, hairMask))
+    return analyzeHair(scene, "extended");
   const samples = findHairSamples(scene, bust, hairMask);
   const crown = {
     samples,

@@ -13,11 +13,12 @@ export const FOREHEAD_Z_MM = 40;
 const OUTLINE_PLANE = [OUTLINE_Z_MM, OUTLINE_Z_MM] as const;
 /**
  * `coarse` suffices for colours and for what hangs beside the jaw. `fine` resolves the ears, and
- * spans an afro and hair that reaches the chest.
+ * spans an afro and hair that reaches the chest. `extended` spans hair down to the waist.
  */
 const RESOLUTIONS = {
   coarse: { pixelsPerMm: 0.25, boundsMm: { x: [-145, 145], y: [-205, 180], z: OUTLINE_PLANE } },
   fine: { pixelsPerMm: 0.6, boundsMm: { x: [-195, 195], y: [-300, 235], z: OUTLINE_PLANE } },
+  extended: { pixelsPerMm: 0.6, boundsMm: { x: [-240, 240], y: [-440, 235], z: OUTLINE_PLANE } },
 } as const;
 
 export type Resolution = keyof typeof RESOLUTIONS;

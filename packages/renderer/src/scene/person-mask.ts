@@ -12,7 +12,7 @@ export interface PersonMask {
 }
 
 const INPUT_SIZE = { width: 256, height: 256 };
-const BUST_BOUNDS_MM: BoundsMm = { x: [-300, 300], y: [-340, 250], z: [-30, -30] };
+const BUST_BOUNDS_MM: BoundsMm = { x: [-300, 300], y: [-440, 240], z: [-30, -30] };
 
 export async function segmentPerson(
   photo: Photo,

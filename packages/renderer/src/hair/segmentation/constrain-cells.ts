@@ -16,6 +16,8 @@ const BEARD_DEPTH_CURVE_MM: Curve = [
 /** Hair that is tied behind the head shows within this distance of the face. */
 const MAX_NAPE_DISTANCE_MM = 25;
 const MIN_LINK_PROBABILITY = 0.2;
+/** Locks that are thinner than a cell reach this far beyond the attached cells. */
+const WISP_REACH_CELL_COUNT = 2;
 
 function isFacial(cell: Cell, hair: number, hasBeard: boolean): boolean {
   if (cell.lowerFaceFraction > 0.5 && (hair < MIN_FACE_HAIR_PROBABILITY || isOnEye(cell)))
@@ -46,6 +48,18 @@ function findAttachedCells({ cells, borders }: CellGraph, hair: Float32Array): U
   return attached;
 }
 
+function dilateCells({ borders }: CellGraph, selection: Uint8Array): Uint8Array {
+  const dilated = selection.slice();
+  for (let step = 0; step < WISP_REACH_CELL_COUNT; step++) {
+    const previous = dilated.slice();
+    for (const { first, second } of borders) {
+      dilated[first] |= previous[second];
+      dilated[second] |= previous[first];
+    }
+  }
+  return dilated;
+}
+
 /** Changes `probabilities` in place. A cell that can only be skin gets a `skin` of exactly 1. */
 export function constrainCells(
   graph: CellGraph,
@@ -58,9 +72,9 @@ export function constrainCells(
     skin[index] = 1;
     clothing[index] = 0;
   });
-  const attached = findAttachedCells(graph, hair);
+  const reach = dilateCells(graph, findAttachedCells(graph, hair));
   graph.cells.forEach((cell, index) => {
-    if (attached[index] || hair[index] <= MIN_LINK_PROBABILITY) return;
+    if (reach[index] || isRoot(cell)) return;
     const otherClass = cell.faceDistanceMm < MAX_NAPE_DISTANCE_MM ? skin : clothing;
     otherClass[index] += hair[index];
     hair[index] = 0;
