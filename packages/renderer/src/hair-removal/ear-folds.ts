@@ -68,7 +68,7 @@ const SHADE_FOLDS: Record<string, Fold> = {
   },
 };
 /** Light that passes through the thin cartilage is red. */
-const BASE_REDNESS = 0.3;
+const BASE_REDNESS = 0.2;
 const REDNESS_FOLDS: Record<string, Fold> = {
   concha: { across: [0.2, 0.3, 0.2], up: [0.36, 0.48, 0.62], radiiMm: [5, 5], value: 0.65 },
   scapha: {

@@ -76,6 +76,7 @@ const MIN_BARE_FRACTION = 0.35;
 /** With more hair on it, a retouched ear would be a patchwork. Loose hair also shades it. */
 const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.06 };
 const REBUILT_EXCESS_MM = [-1.5, 3] as const;
+const MAX_REBUILT_HEIGHT_MM = 57;
 const MAX_SNAP_MM = 5;
 const SNAP_SMOOTHING_MM = 5;
 
@@ -167,10 +168,11 @@ function findHiddenHeight(shape: EarShape, hairFractions: readonly number[]): nu
     : lerp(shape.bottomYMm, shape.topYMm, bareFraction);
 }
 
-/** Hair has no edge to fit, and pale hair passes for skin, so a rebuilt ear keeps a usual width. */
-function limitWidth(shape: EarShape, expectedMm: number): EarShape {
+/** Hair has no edge to fit, and pale hair passes for skin, so a rebuilt ear keeps a usual size. */
+function limitSize(shape: EarShape, expectedMm: number): EarShape {
   const excessMm = clamp(shape.widthMm - expectedMm, ...REBUILT_EXCESS_MM);
-  return { ...shape, widthMm: expectedMm + excessMm };
+  const bottomYMm = Math.max(shape.bottomYMm, shape.topYMm - MAX_REBUILT_HEIGHT_MM);
+  return { ...shape, bottomYMm, widthMm: expectedMm + excessMm };
 }
 
 /** Returns `[left, right]`. */
@@ -185,7 +187,7 @@ export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
     const hairFraction = computeMean(hairFractions);
     const hiddenAboveYMm = findHiddenHeight(fitted, hairFractions);
     const isRebuilt = hairFraction > maxHairFraction;
-    const shape = isRebuilt ? limitWidth(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
+    const shape = isRebuilt ? limitSize(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
     const template = UNIT_EAR_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
     const rim = isRebuilt
       ? template

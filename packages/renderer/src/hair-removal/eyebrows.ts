@@ -10,9 +10,11 @@ import {
   scaleRgb,
   type Rgb,
 } from "../image/color";
+import { computeDistanceMm } from "../image/distance";
+import { generatePlane } from "../image/plane";
 import { AVERAGE_BROW, drawEyebrow, type BrowShape } from "../inpainting/eyebrow";
 import type { Fill } from "../inpainting/fill";
-import { clamp, createRange } from "../math/scalar";
+import { clamp, createRange, smoothstep } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
 import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
@@ -36,6 +38,8 @@ const HAIR_HUE_WEIGHT = 0.25;
 
 /** With fewer sections missing, the eyebrow merely fades out a little early. */
 const MIN_RESTORED_SECTION_COUNT = 2;
+/** Drawn hairs reach this far from the hidden sections. */
+const OVERLAP_MM = 7;
 const PROFILE_STEP_MM = 0.5;
 const PROFILE_BOTTOM_MM = -7;
 const MAX_MEASURED_LUMINANCE_PER_SKIN = 0.55;
@@ -105,7 +109,7 @@ function measureBrowStyle(scene: Scene, sections: readonly ObservedSection[]): B
 export function restoreEyebrows(
   scene: Scene,
   subject: Subject,
-  { brows }: VisibleFeatures,
+  { brows, hiddenBrowMask }: VisibleFeatures,
   skin: Fill,
 ): void {
   const hiddenCounts = brows.map((sections) => sections.filter(({ isHidden }) => isHidden).length);
@@ -117,7 +121,13 @@ export function restoreEyebrows(
   }
   if (hiddenCounts[sourceIndex] >= MIN_RESTORED_SECTION_COUNT) {
     const style = measureBrowStyle(scene, brows[sourceIndex]);
-    drawEyebrow(scene, sourceIndex, skin, style.color, style);
+    const distancesMm = computeDistanceMm(hiddenBrowMask, subject.bust.head.pixelsPerMm).data;
+    const alpha = generatePlane(
+      skin.alpha,
+      (index) =>
+        skin.alpha.data[index] * smoothstep(OVERLAP_MM, OVERLAP_MM / 2, distancesMm[index]),
+    );
+    drawEyebrow(scene, sourceIndex, { grid: skin.grid, alpha }, style.color, style);
   }
   if (hiddenCounts[1 - sourceIndex] >= MIN_RESTORED_SECTION_COUNT)
     mirrorOrbit(scene, 1 - sourceIndex, skin);

@@ -26,15 +26,18 @@ const FEATHER_CURVES_MM: Record<"hairline" | "fringe", Curve> = {
 /** The fill fades in over these distances from an eye or an eyebrow. */
 const FEATURE_FEATHER_MM = [0, 3] as const;
 const MIN_FEATURE_DISTANCE_MM = 1.5;
-/** Nearer to a feature, the hair mask may be make-up. */
-const MIN_SEED_DISTANCE_MM = 6;
+/** Nearer to a feature, what looks like hair may be make-up or the feature itself. */
+const FEATURE_EDGE_MM = 5;
 const FOREHEAD_MIN_Y_MM = 38;
 /** A fringe or a lock that crosses an eyebrow can reach down to this height. */
 const FRINGE_MIN_Y_MM = 14;
 const MIN_PERSON_PROBABILITY = 0.9;
+/** A highlight on a bare scalp would show as a white band under the new hairline. */
+const GLARE = { minYMm: 88, minBrightness: 1.12 };
 const MAX_CHEEK_INSET_MM = 26;
-/** Flatter lines are wrinkles, unless a fringe sweeps across the forehead. */
-const MIN_STRAND_ANGLE_DEG = 25;
+/** Flatter lines are wrinkles, unless hair sweeps across the forehead, or an eyebrow's edge. */
+const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
+const MAX_STRAND_DISTANCE_MM = 21;
 /** Over head-space y: lines nearer to the midline are the folds of the nose and the mouth. */
 const FOLD_HALF_WIDTH_CURVE_MM: Curve = [
   [-38, 52],
@@ -68,10 +71,17 @@ function isOnOuterCheek({ faceX, faceY }: Bust, index: number): boolean {
 }
 
 /** Whether the pixel is known to need new skin, without looking at its neighbours. */
-function isSeed(subject: Subject, features: VisibleFeatures, index: number): boolean {
+function isSeed(
+  subject: Subject,
+  model: SkinModel,
+  features: VisibleFeatures,
+  index: number,
+): boolean {
   const { bust, isBald, hairDistanceMm } = subject;
   const isForehead = bust.faceY[index] > FOREHEAD_MIN_Y_MM;
   if (isForehead && bust.personMask.data[index] < MIN_PERSON_PROBABILITY) return true;
+  const isGlare = bust.image.channels[1].data[index] > GLARE.minBrightness * model.litAlbedo[1];
+  if (isGlare && bust.faceY[index] > GLARE.minYMm) return true;
   return !isBald && (hairDistanceMm.data[index] === 0 || features.hiddenBrowMask.data[index] === 1);
 }
 
@@ -94,7 +104,12 @@ function createGrowthTest(
     const isUpperFace = yMm > minYsMm[sideIndex];
     const isBesideLocks = hasLongHair[sideIndex] && !hasBeard;
     const isOverhung = overhang.data[index] > 0.5;
-    const minAngleDeg = hasFringe && yMm > FOREHEAD_MIN_Y_MM ? 0 : MIN_STRAND_ANGLE_DEG;
+    const isSweptOver =
+      hasFringe || (isOverhung && hairDistanceMm.data[index] < MAX_STRAND_DISTANCE_MM);
+    const minAngleDeg = Math.max(
+      isSweptOver && yMm > FOREHEAD_MIN_Y_MM ? 0 : MIN_STRAND_ANGLE_DEG.skin,
+      features.distanceMm.data[index] < FEATURE_EDGE_MM ? MIN_STRAND_ANGLE_DEG.featureEdge : 0,
+    );
     const isStrand = model.strandAnglesDeg.data[index] > minAngleDeg;
     if (isStrand && isUpperFace && isOverhung) return true;
     if (isStrand && isBesideLocks && isOnOuterCheek(bust, index)) return true;
@@ -136,11 +151,18 @@ export function findScalpHole(
   for (let index = 0; index < featureDistancesMm.length; index++) {
     if (headMask.data[index] < MIN_MASK_VALUE) continue;
     if (featureDistancesMm[index] < MIN_FEATURE_DISTANCE_MM) continue;
-    if (isSeed(subject, features, index) || (!isBald && canGrow(index))) candidates.data[index] = 1;
+    if (isSeed(subject, model, features, index) || (!isBald && canGrow(index)))
+      candidates.data[index] = 1;
   }
+  // A thin strand is detected in pieces, which need not touch the hair.
+  const isLooseStrand = (index: number) =>
+    model.strandAnglesDeg.data[index] > 0 &&
+    subject.hairDistanceMm.data[index] < MAX_STRAND_DISTANCE_MM;
   const hole = selectConnected(
     candidates,
-    (index) => featureDistancesMm[index] > MIN_SEED_DISTANCE_MM && isSeed(subject, features, index),
+    (index) =>
+      featureDistancesMm[index] > FEATURE_EDGE_MM &&
+      (isSeed(subject, model, features, index) || isLooseStrand(index)),
   );
   if (overhang.data.includes(1)) closeGaps(hole, bust, features);
   return hole;

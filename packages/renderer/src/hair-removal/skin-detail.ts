@@ -25,11 +25,13 @@ const NOSE_RIDGE_INDICES = [197, 195, 5];
 const NOSE_PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 3, stepMm: 1 };
 /** The forehead is flatter than the nose, so its highlight is wider and weaker. */
 const SHEEN_PER_NOSE_SHEEN = 0.8;
+/** Even matt skin has this much sheen, relative to its brightness. */
+const MIN_RELATIVE_SHEEN = 0.22;
 const MAX_SHEEN = 0.3;
 /** Highlights on the glabella, the two frontal eminences and the two brow ridges. */
 const HIGHLIGHTS_MM = [
   { x: 0, y: 56, radiusX: 12, radiusY: 11, strength: 0.55 },
-  { x: 13, y: 80, radiusX: 17, radiusY: 13, strength: 0.75 },
+  { x: 13, y: 77, radiusX: 17, radiusY: 13, strength: 0.75 },
   { x: 34, y: 60, radiusX: 13, radiusY: 5, strength: 0.3 },
 ].flatMap((highlight) =>
   highlight.x === 0 ? [highlight] : [highlight, { ...highlight, x: -highlight.x }],
@@ -59,7 +61,7 @@ function measureSheen(scene: Scene): number {
   const [, , diffuse] = computeTrimmedMean(colors, 0.4, 0.6);
   const [, , specular] = computeTrimmedMean(colors, 0.92, 1);
   const noseSheen = (specular - diffuse) / (1 - diffuse + Number.EPSILON);
-  return clamp(SHEEN_PER_NOSE_SHEEN * noseSheen, 0, MAX_SHEEN);
+  return clamp(SHEEN_PER_NOSE_SHEEN * noseSheen, MIN_RELATIVE_SHEEN * diffuse, MAX_SHEEN);
 }
 
 function sampleHighlights(xMm: number, yMm: number): number {

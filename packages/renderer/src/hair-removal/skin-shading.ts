@@ -60,6 +60,14 @@ const FALLOFF_SIGMA_MM = 2;
 
 /** Each runs through landmarks, given as `[left, right]`. */
 const HOLLOWS = {
+  aboveBrowRidge: {
+    indices: [
+      [151, 108, 69, 104, 68],
+      [151, 337, 299, 333, 298],
+    ],
+    radiusMm: 8,
+    brightness: 0.96,
+  },
   orbit: {
     indices: [
       [244, 189, 221, 222, 223, 224, 225, 113, 226],

@@ -81,19 +81,14 @@ function createRayCaster({ bust, hairMask, isBald }: Subject, model: SkinModel):
 function observeBrow({ head }: Viewport, sideIndex: number, castRay: RayCaster): ObservedSection[] {
   const sections = getBrowSections(head, sideIndex, BROW_SECTION_COUNT);
   const topsMm = sections.map(({ center, normal }) => castRay(center, normal, BROW_RAY_MM));
-  // Only the longest run of visible sections stays.
-  let run = { start: 0, length: MIN_VISIBLE_SECTION_COUNT - 1 };
-  let length = 0;
-  topsMm.forEach((topMm, index) => {
-    length = topMm === undefined ? 0 : length + 1;
-    if (length > run.length) run = { start: index + 1 - length, length };
-  });
+  const isVisible = topsMm.map((topMm) => topMm !== undefined);
+  // Only a long run of visible sections stays, and it must begin near the head of the eyebrow.
+  const start = isVisible.indexOf(true);
+  const end = [...isVisible, false].indexOf(false, start);
+  const isRunKept = start >= 0 && start <= 1 && end - start >= MIN_VISIBLE_SECTION_COUNT;
   return sections.map((section, index) => ({
     topMm: topsMm[index] ?? 0,
-    isHidden:
-      run.length < MIN_VISIBLE_SECTION_COUNT ||
-      index < run.start ||
-      index >= run.start + run.length,
+    isHidden: !isRunKept || index < start || index >= end,
     ...section,
   }));
 }
