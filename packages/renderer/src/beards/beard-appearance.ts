@@ -25,7 +25,7 @@ export interface BeardAppearance {
 }
 
 /** Light that the skin reflects into the beard warms it. */
-const SKIN_BOUNCE_WEIGHT = 0.15;
+const SKIN_BOUNCE_WEIGHT = 0.12;
 /** Pigmented hair stays darker than the skin, so that stubble shows on every skin tone. */
 const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE: Curve = [
   [0.42, 0.26],
@@ -56,10 +56,13 @@ const WIDTH_GAIN_BY_LUMINANCE_RATIO: Curve = [
 const COILY_CURLINESS_RANGE = [0.45, 0.9] as const;
 
 /** Green's position between blue and red in hair whose colour comes from melanin. */
-const MELANIN_HUE = { min: 0.3, max: 0.48 };
+const MELANIN_HUE = { min: 0.38, max: 0.55 };
 /** A beard has more red pigment than the eyebrows, and is at least as warm as the scalp hair. */
-const SATURATION_PER_SKIN = 1.3;
-const MAX_SATURATION = 0.8;
+const MIN_SATURATION_BY_SKIN_SATURATION: Curve = [
+  [0, 0],
+  [0.35, 0.45],
+];
+const MAX_SATURATION = 0.72;
 /** Black hair stays black. */
 const MAX_CHROMA_GAIN_BY_LUMINANCE: Curve = [
   [0.12, 1.1],
@@ -84,7 +87,7 @@ function shiftTowardMelanin(
   const luminance = getLuminance(pigment);
   const saturation = Math.max(
     getSaturation(scalpPigment),
-    SATURATION_PER_SKIN * getSaturation(skinColor),
+    evaluateCurve(MIN_SATURATION_BY_SKIN_SATURATION, getSaturation(skinColor)),
   );
   const warmChroma = Math.min(
     Math.min(MAX_SATURATION, saturation) * luminance * (1 - greyFraction),

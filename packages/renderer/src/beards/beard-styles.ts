@@ -38,7 +38,7 @@ const SOUL_PATCH_ZONE: BeardZone = { outline: SOUL_PATCH, density: 0.8, featherM
 const MOUTH_ZONES: readonly BeardZone[] = [
   ...MOUSTACHE_ZONES,
   SOUL_PATCH_ZONE,
-  { outline: MOUTH_SIDES, density: 0.8, featherMm: 2 },
+  { outline: MOUTH_SIDES, density: 1, featherMm: 2 },
   { outline: LOWER_LIP_SIDES, density: 0.22, featherMm: 2.5 },
 ];
 const NATURAL_ZONES: readonly BeardZone[] = [
@@ -86,7 +86,7 @@ export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   },
   "beard-chin-strap": {
     zones: [
-      { outline: JAW_BAND, density: 0.9, featherMm: 1.6 },
+      { outline: JAW_BAND, density: 0.9, featherMm: 2.2 },
       // Short, sparse hair grades the trimmed line into the skin.
       { outline: JAW_BAND, density: 0.7, featherMm: 4.5 },
     ],

@@ -32,10 +32,11 @@ const STRAND_WIDTH_BY_BLUR_SIGMA_MM: Curve = [
 ];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;
 const VOLUME_CENTER_MM = { x: 0, y: -40, z: -30 };
+const THROAT_EASING_MM = 8;
 const THROAT_MM = { y: -120, z: -30 };
 /** The lighter hairs of a beard are also the redder ones. */
 const LIT_SATURATION_GAIN = 1.1;
-const GLOSS = { wavy: 1, coily: 1.6 };
+const GLOSS = { wavy: 1.25, coily: 1.6 };
 const SHADOW_MARGIN_MM = 16;
 /** A strand and its shadow end this many lengths below the root. */
 const DROP_PER_LENGTH = 1.2;
@@ -61,10 +62,14 @@ function createStrandViewport(
 function createOccluder({ chart, personMask }: BeardTarget, viewport: Viewport): Occluder {
   const depth = renderBeardDepth(chart.surface, viewport);
   const throatDepth = projectToImage(viewport.head, 0, THROAT_MM.y, THROAT_MM.z).z;
+  const easing = 1 / (1 + THROAT_EASING_MM * viewport.head.pixelsPerMm);
   for (let index = 0; index < depth.data.length; index++) {
     if (depth.data[index] !== FAR_DEPTH) continue;
     // A step in depth below the surface would detach the shadow there.
-    depth.data[index] = index < depth.width ? throatDepth : depth.data[index - depth.width];
+    depth.data[index] =
+      index < depth.width
+        ? throatDepth
+        : lerp(depth.data[index - depth.width], throatDepth, easing);
   }
   return { depth, alpha: resamplePlane(personMask, chart.viewport, viewport) };
 }

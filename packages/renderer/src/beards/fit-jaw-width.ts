@@ -1,6 +1,6 @@
 /**
- * On narrow faces and close selfies, the landmarks of the jaw lie outside the face. Follicles there
- * would be discarded, which leaves a beard without sides, so the surface is narrowed to the skin.
+ * The landmarks of the jaw lie outside a narrow face and inside a full one. Either leaves a beard
+ * without sides, so the width of the surface is fitted to the skin.
  */
 import { samplePlane, type Plane } from "../image/plane";
 import { createRange, smoothstep } from "../math/scalar";
@@ -12,8 +12,11 @@ import type { BeardChart, BeardSurface } from "./beard-surface";
 /** Between these chart heights, neither the neck nor an ear lies behind the jaw. */
 const SILHOUETTE_V_MM = { min: -62, max: -20 };
 const MAX_INSET_MM = 7;
-const CANDIDATE_INSETS_MM = createRange(0, MAX_INSET_MM, 0.5);
-const MIN_SKIN_PROBABILITY = 0.9;
+const MAX_OUTSET_MM = 4;
+/** The outset fades toward the ears, which it would cover. */
+const OUTSET_V_RANGE = [-5, -35] as const;
+const CANDIDATE_INSETS_MM = createRange(-MAX_OUTSET_MM, MAX_INSET_MM, 0.5);
+const MIN_SKIN_PROBABILITY = 0.7;
 /** The inset applies from not at all beside the mouth to fully on the side of the jaw. */
 const INSET_U_RANGE = [32, 68] as const;
 
@@ -33,14 +36,15 @@ function measureInsetMm({ surface, viewport }: BeardChart, skinMask: Plane, side
   return computeMean(insetsMm);
 }
 
-/** Returns the surface of `chart` with each side moved inward onto `skinMask`. */
+/** Returns the surface of `chart` with each side moved toward the edge of `skinMask`. */
 export function fitJawWidth(chart: BeardChart, skinMask: Plane): BeardSurface {
   const { surface } = chart;
   const leftInsetMm = measureInsetMm(chart, skinMask, -1);
   const rightInsetMm = measureInsetMm(chart, skinMask, 1);
   const points = surface.points.map((point, index) => {
-    const u = surface.chartPoints[index].x;
-    const offsetMm = u < 0 ? leftInsetMm : -rightInsetMm;
+    const { x: u, y: v } = surface.chartPoints[index];
+    const minInsetMm = -MAX_OUTSET_MM * smoothstep(...OUTSET_V_RANGE, v);
+    const offsetMm = -Math.sign(u) * Math.max(minInsetMm, u < 0 ? leftInsetMm : rightInsetMm);
     return point.clone().setX(point.x + offsetMm * smoothstep(...INSET_U_RANGE, Math.abs(u)));
   });
   return { ...surface, points };

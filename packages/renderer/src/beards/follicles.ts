@@ -7,6 +7,7 @@ import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import type { BeardTarget } from "./beard-target";
 import { sampleDensity, type DensityMap } from "./density-map";
 import { getMoustacheWeight } from "./growth-field";
+import { traceUpperLip } from "./mouth-mask";
 
 export interface Follicle {
   /** Head-space position. */
@@ -14,6 +15,8 @@ export interface Follicle {
   readonly u: number;
   readonly v: number;
   readonly jawDistanceMm: number;
+  /** Height above the upper lip, which a smile reduces; 0 below it. */
+  readonly lipDistanceMm: number;
   /** Value of the density map: strands are shorter and finer where it is low. */
   readonly density: number;
   readonly illumination: number;
@@ -70,6 +73,7 @@ export function scatterFollicles(
   const { points, chartPoints, triangles } = chart.surface;
   const { head } = chart.viewport;
   const viewDirection = new Vector3(0, 0, 1).transformDirection(head.imageToHead);
+  const upperLip = traceUpperLip(points);
   const follicles: Follicle[] = [];
   const scratch = new Vector3();
   for (let offset = 0; offset < triangles.length; offset += 3) {
@@ -120,6 +124,7 @@ export function scatterFollicles(
         u,
         v,
         jawDistanceMm,
+        lipDistanceMm: Math.max(0, root.y - evaluateCurve(upperLip, root.x)),
         density,
         illumination: illumination.data[pixelIndex],
       });

@@ -1,4 +1,5 @@
 /** Turns follicles into strands, each with its own tone, greyness and taper. */
+import { getLuminance } from "../image/color";
 import { sampleNoise2D } from "../math/noise";
 import { sampleNormal, type Random } from "../math/random";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
@@ -18,13 +19,17 @@ const TONE_SLOPE_BY_POINT_COUNT: Curve = [
 ];
 const WIDTH_SIGMA = 0.18;
 /** Standard deviations of the log tone. */
-const STRAND_TONE_SIGMA = 0.55;
-const PATCH_TONE_SIGMA = 0.3;
+const PATCH_TONE_SIGMA = 0.4;
 const PATCH_FREQUENCY_PER_MM = 0.07;
 const TUFT_TONE_SIGMA = 0.45;
 const TUFT_FREQUENCY_PER_MM = { across: 0.25, along: 0.09 };
 /** Coily hair gathers in tufts with skin between them, even as stubble. */
 const COILY_TUFT_WIDTH_AMPLITUDE = 0.65;
+/** Fair hair scatters light between strands, which evens their tones. */
+const STRAND_TONE_SIGMA_BY_LUMINANCE: Curve = [
+  [0.15, 0.7],
+  [0.4, 0.3],
+];
 const MAX_GLOSS = 3;
 /** Beards turn grey on each side of the chin first, and last in the moustache. */
 const GREY_BIAS_BY_U: Curve = [
@@ -56,6 +61,10 @@ export function groomBeard(
   random: Random,
 ): void {
   const points = new Float32Array(MAX_POINT_COUNT * 3);
+  const strandToneSigma = evaluateCurve(
+    STRAND_TONE_SIGMA_BY_LUMINANCE,
+    getLuminance(appearance.pigmentColor),
+  );
   for (const follicle of follicles) {
     const { u, v, density, illumination } = follicle;
     const pointCount = traceBeardStrand(follicle, style, appearance.coilWeight, random, points);
@@ -65,7 +74,7 @@ export function groomBeard(
       v * lerp(TUFT_FREQUENCY_PER_MM.along, TUFT_FREQUENCY_PER_MM.across, appearance.coilWeight),
     );
     const tone = Math.exp(
-      STRAND_TONE_SIGMA * sampleNormal(random) +
+      strandToneSigma * sampleNormal(random) +
         PATCH_TONE_SIGMA * patchNoise +
         TUFT_TONE_SIGMA * tuftNoise,
     );

@@ -20,16 +20,7 @@ const LENGTH_SCALE_BY_JAW_DISTANCE: Curve = [
   [0, 1],
   [15, 0.55],
 ];
-const UPPER_LIP_V_BY_U: Curve = [
-  [0, -33.8],
-  [7, -33],
-  [14, -34.8],
-  [19, -37.8],
-  [23, -41],
-  [29, -44],
-  [36, -50],
-];
-const LIP_OVERHANG_MM = 3;
+const LIP_OVERHANG_MM = 3.2;
 
 /** The lower face is a cylinder around this vertical axis, rounded below this point. */
 const JAW_CENTER_MM = { y: -50, z: -25 };
@@ -62,13 +53,12 @@ export function getMoustacheWeight({ u, v }: Pick<Follicle, "u" | "v">): number 
 }
 
 export function getGrowthLengthMm(follicle: Follicle, { lengthMm }: BeardStyle): number {
-  const { u, v } = follicle;
+  const { v, lipDistanceMm } = follicle;
   const chinWeight = smoothstep(CHIN_V_RANGE[0], CHIN_V_RANGE[1], v);
   const beardMm = Math.min(
     lerp(lengthMm.cheeks, lengthMm.chin, chinWeight),
     evaluateCurve(MAX_LENGTH_BY_V_MM, v),
   );
-  const lipDistanceMm = Math.max(0, v - evaluateCurve(UPPER_LIP_V_BY_U, Math.abs(u)));
   const moustacheMm = Math.min(lengthMm.moustache, lipDistanceMm + LIP_OVERHANG_MM);
   return lerp(
     beardMm * evaluateCurve(LENGTH_SCALE_BY_JAW_DISTANCE, follicle.jawDistanceMm),

@@ -9,6 +9,7 @@ describe("getGrowthDirection", () => {
       u: 88 * side,
       v: -35,
       jawDistanceMm: 0,
+      lipDistanceMm: 0,
       density: 1,
       illumination: 1,
     };

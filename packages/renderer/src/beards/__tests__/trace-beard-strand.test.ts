@@ -17,6 +17,7 @@ const CHIN_FOLLICLE = {
   u: 0,
   v: -80,
   jawDistanceMm: 0,
+  lipDistanceMm: 0,
   density: 1,
   illumination: 1,
 };
