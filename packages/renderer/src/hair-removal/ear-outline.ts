@@ -67,16 +67,16 @@ const WIDTH_CORRELATION = 0.7;
 
 /** Hair is sampled at these fractions of the ear's height, from the top, and of its width. */
 const PROBE_ROWS = createRange(0.05, 0.95, 0.05).reverse();
-const PROBE_COLUMNS = [0.4, 0.6, 0.8];
+const PROBE_COLUMNS = [0.52, 0.68, 0.84];
 const MAX_BARE_HAIR_FRACTION = 0.45;
 /** An ear is bare unless its top rows exceed `MAX_BARE_HAIR_FRACTION` by this sum. */
 const MIN_HAIR_EXCESS = 0.6;
 /** An ear that is bare over less than this fraction of its height is wholly hidden. */
 const MIN_BARE_FRACTION = 0.35;
 /** With more hair on it, a retouched ear would be a patchwork. Loose hair also shades it. */
-const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.06 };
-const REBUILT_EXCESS_MM = [-1.5, 3] as const;
-const MAX_REBUILT_HEIGHT_MM = 57;
+const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.1 };
+const UNSEEN_EXCESS_MM = [-1.5, 3] as const;
+const MAX_UNSEEN_HEIGHT_MM = 57;
 const MAX_SNAP_MM = 5;
 const SNAP_SMOOTHING_MM = 5;
 
@@ -168,10 +168,10 @@ function findHiddenHeight(shape: EarShape, hairFractions: readonly number[]): nu
     : lerp(shape.bottomYMm, shape.topYMm, bareFraction);
 }
 
-/** Hair has no edge to fit, and pale hair passes for skin, so a rebuilt ear keeps a usual size. */
+/** Hair has no edge to fit, and pale hair passes for skin, so an unseen ear keeps a usual size. */
 function limitSize(shape: EarShape, expectedMm: number): EarShape {
-  const excessMm = clamp(shape.widthMm - expectedMm, ...REBUILT_EXCESS_MM);
-  const bottomYMm = Math.max(shape.bottomYMm, shape.topYMm - MAX_REBUILT_HEIGHT_MM);
+  const excessMm = clamp(shape.widthMm - expectedMm, ...UNSEEN_EXCESS_MM);
+  const bottomYMm = Math.max(shape.bottomYMm, shape.topYMm - MAX_UNSEEN_HEIGHT_MM);
   return { ...shape, bottomYMm, widthMm: expectedMm + excessMm };
 }
 
@@ -179,15 +179,16 @@ function limitSize(shape: EarShape, expectedMm: number): EarShape {
 export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
   const { head } = analysis.bust;
   const evidence = SIDES.map((side) => readEvidence(analysis, headMask, side));
-  const maxHairFraction =
-    MAX_KEPT_HAIR_FRACTION[analysis.hasLooseHair.includes(true) ? "looseHair" : "shortHair"];
+  const hasLooseHair = analysis.hasLooseHair.includes(true);
+  const maxHairFraction = MAX_KEPT_HAIR_FRACTION[hasLooseHair ? "looseHair" : "shortHair"];
   return fitShapes(head, evidence).map((fitted, sideIndex) => {
     const { sampleSkin, sampleHair } = evidence[sideIndex];
     const hairFractions = measureHairFractions(fitted, sampleHair);
     const hairFraction = computeMean(hairFractions);
     const hiddenAboveYMm = findHiddenHeight(fitted, hairFractions);
     const isRebuilt = hairFraction > maxHairFraction;
-    const shape = isRebuilt ? limitSize(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
+    const isUnseen = isRebuilt && (hasLooseHair || hiddenAboveYMm < Infinity);
+    const shape = isUnseen ? limitSize(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
     const template = UNIT_EAR_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
     const rim = isRebuilt
       ? template

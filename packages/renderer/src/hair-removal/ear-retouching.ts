@@ -1,27 +1,47 @@
 /** Inpaints the hair on an ear that stays with a membrane through the ear's own skin. */
 import { blurPlane } from "../image/blur";
 import { readImage } from "../image/photo";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import { compositeFill } from "../inpainting/fill";
+import { createPlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
+import { resamplePlane, resizePlane } from "../image/resample";
+import { compositeFill, type Matte } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, smoothstep } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { Ear } from "./ear-outline";
-import { createEarView, EAR_EDGE_MM } from "./ear-view";
+import { createEarView, EAR_EDGE_MM, type EarView } from "./ear-view";
 import type { Subject } from "./subject";
 
-const MAX_PIXELS_PER_MM = 0.9;
+const MAX_PIXELS_PER_MM = 0.75;
 /** A pixel among this much hair and this dark, relative to the ear, is hair too. */
 const REMNANT_DENSITY = [0.05, 0.2] as const;
 const REMNANT_BRIGHTNESS = [0.78, 0.55] as const;
 const DENSITY_SIGMA_MM = 4;
 const SPREAD = { sigmaMm: 1, gain: 2 };
 const MAX_SOURCE_ALPHA = 0.25;
+const OPAQUE_INSET_MM = [1.2, 2.2] as const;
 
-export function retouchEar(scene: Scene, subject: Subject, ear: Ear, skinTexture: Plane): void {
-  const { viewport, coverage, insetMm } = createEarView(scene, subject, ear, MAX_PIXELS_PER_MM);
+/** The difference matte takes dark folds for background, which would show through the ear. */
+function fillMatte({ viewport, insetMm }: EarView, { region, alpha }: Matte): void {
+  const { left, top, width, height } = viewport.region;
+  const coarse = { width: viewport.width, height: viewport.height, data: insetMm };
+  const insetsMm = resizePlane(coarse, viewport.region).data;
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const opacity = smoothstep(
+        OPAQUE_INSET_MM[0],
+        OPAQUE_INSET_MM[1],
+        insetsMm[row * width + column],
+      );
+      if (opacity === 0) continue;
+      const index = getPixelIndex(alpha, left + column - region.left, top + row - region.top);
+      alpha.data[index] = Math.max(alpha.data[index], opacity);
+    }
+  }
+}
+
+function inpaintHair(scene: Scene, subject: Subject, view: EarView, skinTexture: Plane): void {
+  const { viewport, coverage, insetMm } = view;
   const { pixelsPerMm } = viewport.head;
   const hair = resamplePlane(subject.hairMask, subject.bust, viewport);
   const image = readImage(scene.photo, viewport);
@@ -48,4 +68,16 @@ export function retouchEar(scene: Scene, subject: Subject, ear: Ear, skinTexture
     { grid: viewport, image: fillSmooth(image, known), alpha },
     skinTexture,
   );
+}
+
+export function retouchEar(
+  scene: Scene,
+  subject: Subject,
+  ear: Ear,
+  skinTexture: Plane,
+  matte: Matte,
+): void {
+  const view = createEarView(scene, subject, ear, MAX_PIXELS_PER_MM);
+  inpaintHair(scene, subject, view, skinTexture);
+  fillMatte(view, matte);
 }

@@ -33,7 +33,7 @@ const NEIGHBOR_MASK = [0.3, 0.15] as const;
 const CHEEK_INSET_MM = 15;
 const CHEEK_ROWS_MM = [-20, -5, 10];
 const MOTTLE = { amplitude: 0.035, periodMm: 6 };
-const MIRROR = { maxHairFraction: 0.08, minSourceWidthMm: 10, maxWidthDifferenceMm: 6 };
+const MIRROR = { maxHairFraction: 0.08, sourceWidthMm: [10, 22], maxWidthDifferenceMm: 6 };
 
 function readCheekTone(skin: Scalp, { side, rootXMm, rootSlope }: Ear): Rgb {
   return createRgb((channelIndex) =>
@@ -73,7 +73,8 @@ function isMirrorable(source: Ear, target: Ear): boolean {
   return (
     !source.isRebuilt &&
     source.hairFraction <= MIRROR.maxHairFraction &&
-    source.widthMm >= MIRROR.minSourceWidthMm &&
+    source.widthMm >= MIRROR.sourceWidthMm[0] &&
+    source.widthMm <= MIRROR.sourceWidthMm[1] &&
     Math.abs(source.widthMm - target.widthMm) <= MIRROR.maxWidthDifferenceMm
   );
 }
@@ -122,7 +123,7 @@ export function restoreEars(
   matte: Matte,
 ): void {
   for (const ear of subject.ears) {
-    if (!ear.isRebuilt) retouchEar(scene, subject, ear, skinTexture);
+    if (!ear.isRebuilt) retouchEar(scene, subject, ear, skinTexture, matte);
   }
   for (const [sideIndex, ear] of subject.ears.entries()) {
     if (!ear.isRebuilt) continue;

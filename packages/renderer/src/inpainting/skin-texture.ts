@@ -1,17 +1,19 @@
 /** Texture synthesis for filled skin: a tile quilted from the high frequencies of the cheeks. */
 import { blurPlane } from "../image/blur";
 import { computeLuminance } from "../image/color";
-import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
+import { BYTES_PER_PIXEL, readPhotoGreen, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, type Plane, type Point } from "../image/plane";
 import { createRandom } from "../math/random";
 import { clamp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
+import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 
 /** Landmarks on the cheeks and the forehead. The smoothest hold no hair, wrinkle or frame. */
 const SOURCE_INDICES = [50, 280, 101, 330, 36, 266, 187, 411, 151, 108, 337];
 const SOURCE_COUNT = 3;
 const PATCH_SIZE_MM = 12;
+const PROBE_PATCH: Patch = { halfWidthMm: 6, halfHeightMm: 6, stepMm: 1.5 };
 const HIGH_PASS_SIGMA_MM = 1.6;
 const PATCHES_PER_SIDE = 8;
 /** Larger deviations are moles or hairs, whose repetition would be visible. */
@@ -53,15 +55,29 @@ function readDetail({ photo, head }: Scene, center: Point, size: number): Plane 
   return detail;
 }
 
+/** Returns the mean relative difference between a patch's pixels and their surroundings. */
+function measureRoughness({ photo, head }: Scene, center: Point): number {
+  const offset = HIGH_PASS_SIGMA_MM * head.pixelsPerMm;
+  return computeMean(
+    getPatchPositions(head, center, PROBE_PATCH).map(({ x, y }) => {
+      const horizontal =
+        readPhotoGreen(photo, x - offset, y) + readPhotoGreen(photo, x + offset, y);
+      const vertical = readPhotoGreen(photo, x, y - offset) + readPhotoGreen(photo, x, y + offset);
+      const mean = (horizontal + vertical) / 4;
+      return Math.abs(readPhotoGreen(photo, x, y) - mean) / (mean + BLACK_OFFSET);
+    }),
+  );
+}
+
 /** Returns a seamless tile of relative luminance deviations. Call it before the face is edited. */
 export function createSkinTexture(scene: Scene): Plane {
   const spacing = Math.ceil((PATCH_SIZE_MM * scene.head.pixelsPerMm) / 2);
   const size = 2 * spacing;
-  const sources = SOURCE_INDICES.map((index) =>
-    readDetail(scene, scene.head.imagePoints[index], size),
-  )
-    .map(({ data }) => ({ data, energy: computeMean(data.map(Math.abs)) }))
-    .sort((first, second) => first.energy - second.energy);
+  const sources = SOURCE_INDICES.map((index) => scene.head.imagePoints[index])
+    .map((center) => ({ center, roughness: measureRoughness(scene, center) }))
+    .sort((first, second) => first.roughness - second.roughness)
+    .slice(0, SOURCE_COUNT)
+    .map(({ center }) => readDetail(scene, center, size));
   // The squares of overlapping sine windows sum to 1, which preserves the variance.
   const window = Float32Array.from({ length: size }, (_, index) =>
     Math.sin((Math.PI * (index + 0.5)) / size),
