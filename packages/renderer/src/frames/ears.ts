@@ -1,6 +1,7 @@
 /** Finds where the temples rest. The mesh has no ears, so their tops are searched in the photo. */
 import { Vector3 } from "three";
-import { readPhotoColor } from "../image/photo";
+import type { Rgb } from "../image/color";
+import { readPhotoColor, type Photo } from "../image/photo";
 import { createRange } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import { TEMPLE_INDICES } from "../scene/face-mesh";
@@ -25,14 +26,36 @@ interface Probe {
 const REST_OFFSET_MM = { x: 7, z: -26 };
 const AVERAGE_TOP_Y_MM = 7;
 const TOP_PROBE: Probe = { columnsMm: createRange(0, 8, 2), rowsMm: createRange(-24, 34, 1) };
-const BODY_PROBE: Probe = { columnsMm: createRange(-3, 3, 2), rowsMm: createRange(-28, -2, 2) };
+/** The second lies beyond a sideburn. */
+const BODY_PROBES: readonly Probe[] = [
+  { columnsMm: createRange(-3, 3, 2), rowsMm: createRange(-28, -2, 2) },
+  { columnsMm: createRange(3, 7, 2), rowsMm: createRange(-22, -2, 2) },
+];
+const ABOVE_PROBE: Probe = { columnsMm: createRange(8, 16, 4), rowsMm: createRange(6, 18, 3) };
+const ROOT_PROBE: Probe = { columnsMm: createRange(0, 10, 1), rowsMm: createRange(-8, -2, 2) };
+const ROOT_EDGE_RADIUS_MM = 1.5;
+const ROOT_COST_PER_SQUARE_MM = 0.0008;
 const COMPARED_ROW_COUNT = 10;
 const DEVIATION_COST_PER_SQUARE_MM = 0.0018;
 /** The helix rises this far above the point where the ear joins the head. */
 const HELIX_HEIGHT_MM = 4;
 const MIN_VISIBLE_SKIN_SHARE = 0.5;
+/** Fair hair has the colour of skin, but continues above the position of the ear. */
+const MAX_SKIN_SHARE_ABOVE = 0.5;
 /** Keeps the temple off the backdrop when a close camera hides the ear behind the face. */
 const HIDDEN_EAR_INSET_MM = 3;
+
+function readProbeColor(
+  photo: Photo,
+  camera: FrameCamera,
+  origin: Vector3,
+  outwardMm: number,
+  upwardMm: number,
+): Rgb {
+  const point = new Vector3(Math.sign(origin.x) * outwardMm, upwardMm, 0).add(origin);
+  point.applyMatrix4(camera.frameToImage);
+  return readPhotoColor(photo, point.x, point.y);
+}
 
 /** Returns the share of skin in each row of a frame-space grid around `origin`. */
 function measureSkinRows(
@@ -42,16 +65,9 @@ function measureSkinRows(
   probe: Probe,
 ): number[] {
   const testSkin = createSkinTest(skinColor);
-  const point = new Vector3();
   return probe.rowsMm.map((y) =>
     computeMean(
-      probe.columnsMm.map((x) => {
-        point
-          .set(Math.sign(origin.x) * x, y, 0)
-          .add(origin)
-          .applyMatrix4(camera.frameToImage);
-        return testSkin(...readPhotoColor(photo, point.x, point.y));
-      }),
+      probe.columnsMm.map((x) => testSkin(...readProbeColor(photo, camera, origin, x, y))),
     ),
   );
 }
@@ -68,13 +84,31 @@ function findTopY(skinShares: readonly number[]): number {
   return candidatesMm[scores.indexOf(Math.max(...scores))];
 }
 
+/** Returns the column of `ROOT_PROBE` at which the shaded side of the head meets the lit helix. */
+function findRootX({ photo }: Scene, camera: FrameCamera, top: Vector3): number {
+  const { columnsMm, rowsMm } = ROOT_PROBE;
+  const readRed = (x: number): number =>
+    computeMean(rowsMm.map((y) => readProbeColor(photo, camera, top, x, y)[0]));
+  const scores = columnsMm.map(
+    (x) =>
+      readRed(x + ROOT_EDGE_RADIUS_MM) -
+      readRed(x - ROOT_EDGE_RADIUS_MM) -
+      ROOT_COST_PER_SQUARE_MM * x * x,
+  );
+  return columnsMm[scores.indexOf(Math.max(...scores))] - ROOT_EDGE_RADIUS_MM;
+}
+
 function locateEar(scene: Scene, camera: FrameCamera, temple: Vector3): Ear {
   const sign = Math.sign(temple.x);
   const top = new Vector3(sign * REST_OFFSET_MM.x, 0, REST_OFFSET_MM.z).add(temple);
   top.y += findTopY(measureSkinRows(scene, camera, top, TOP_PROBE));
+  const measureShare = (probe: Probe): number =>
+    computeMean(measureSkinRows(scene, camera, top, probe));
   const isVisible =
-    computeMean(measureSkinRows(scene, camera, top, BODY_PROBE)) > MIN_VISIBLE_SKIN_SHARE;
-  const offset = new Vector3(isVisible ? 0 : -sign * HIDDEN_EAR_INSET_MM, -HELIX_HEIGHT_MM, 0);
+    Math.max(...BODY_PROBES.map(measureShare)) > MIN_VISIBLE_SKIN_SHARE &&
+    measureShare(ABOVE_PROBE) < MAX_SKIN_SHARE_ABOVE;
+  const outwardMm = isVisible ? findRootX(scene, camera, top) : -HIDDEN_EAR_INSET_MM;
+  const offset = new Vector3(sign * outwardMm, -HELIX_HEIGHT_MM, 0);
   return { restPoint: top.add(offset), isVisible };
 }
 

@@ -1,7 +1,7 @@
 /** Shaders of the frame's body: polished acetate, clear acetate and metal. */
 import { decodeSrgb } from "../image/color";
 import { getPixelIndex } from "../image/plane";
-import { lerp, smoothstep } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { AcetateMaterial, CrystalMaterial, FinishMaterial, MetalMaterial } from "./finishes";
 import {
   getGrazingWeight,
@@ -21,21 +21,33 @@ const MIRRORED_FACE_GAIN = 0.3;
 const ACETATE_REFLECTANCE = 0.04;
 const ACETATE_GRAZING_REFLECTANCE = 0.6;
 const ACETATE_GLINT_EXPONENT = 1.5;
+/** Dim walls and bright lights make a surface look polished rather than grey. */
+const POLISH_GAIN_BY_RADIANCE: Curve = [
+  [1, 0.4],
+  [6, 1.7],
+];
 /** An end piece is flat, so a light that it mirrored in full would grey all of it. */
-const END_PIECE_MAX_RADIANCE = 2;
+const END_PIECE_MAX_RADIANCE = 0.7;
 const END_PIECE_X_MM = { start: 55, full: 65 };
-const BEVEL_TRANSMITTANCE = 0.5;
+const BEVEL_TRANSMITTANCE = 0.28;
+/** Light from above passes through the sheet and leaves by the lower bevel. */
+const INNER_GLOW_GAIN = 1;
 const BACKLIGHT_GAIN = 1.6;
 
 /** A wire a few pixels wide averages the room to one colour; glints restore its variation. */
-const METAL_GLINT_EXPONENT = 2.1;
-const MAX_METAL_RADIANCE = 3.5;
+const METAL_GLINT_EXPONENT = 3.2;
+const MAX_METAL_RADIANCE = 5;
 /** Micro-roughness spreads the key light into a highlight that follows the whole wire. */
-const METAL_SHEEN_RADIANCE = 1;
+const METAL_SHEEN_RADIANCE = 1.3;
 const METAL_SHEEN_COSINE = 0.9;
 const METAL_ROOM_GAIN = 0.6;
 /** Light from the room that reaches the sides of a wire, more of it from above. */
-const METAL_AMBIENT_RADIANCE = { below: 0.03, above: 0.3 };
+const METAL_AMBIENT_RADIANCE = { below: 0.005, above: 0.14 };
+/** The flat side of a temple mirrors the room beside the head. */
+const TEMPLE_AMBIENT_RADIANCE = { below: 0.22, above: 0.7 };
+/** The sides of a wire mirror the gap behind it, after a second bounce that deepens their colour. */
+const METAL_FACE_GAIN = 0.16;
+const METAL_SIDE_NORMAL_Z = { room: 0.88, face: 0.62 };
 
 /** Lateral displacement of the face seen through the bevel of clear acetate. */
 const REFRACTION_OFFSET_MM = 3;
@@ -54,7 +66,7 @@ function getFaceWeight({ normal }: SurfaceSample): number {
 }
 
 function createAcetateShader(material: AcetateMaterial, context: ShadingContext): Shader {
-  const { albedo, patchAlbedo = albedo, translucency } = material;
+  const { albedo, patchAlbedo = albedo, patchSparseness = 1, translucency } = material;
   const { lighting, background } = context;
   // Pigments mix by absorption, which interpolation of the square roots approximates.
   const baseRoots = albedo.map(Math.sqrt);
@@ -63,7 +75,8 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     const index = sample.row * background.width + sample.column;
     const exposure = getSideExposure(sample, lighting);
     const irradiance = getIrradiance(sample, lighting);
-    const radiance = sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
+    const mirrored = sample.mirroredRadiance * Math.exp(ACETATE_GLINT_EXPONENT * sample.glint);
+    const radiance = mirrored * evaluateCurve(POLISH_GAIN_BY_RADIANCE, mirrored);
     const endPieceWeight = smoothstep(
       END_PIECE_X_MM.start,
       END_PIECE_X_MM.full,
@@ -71,8 +84,11 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     );
     const room = lerp(radiance, Math.min(radiance, END_PIECE_MAX_RADIANCE), endPieceWeight);
     const faceWeight = getFaceWeight(sample);
+    const patchWeight = Math.max(0, sample.patchWeight) ** patchSparseness;
     // A ray that enters at the bevel travels farther through the pigment.
-    const pathGain = lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z));
+    const pathGain =
+      lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z)) *
+      (1 + INNER_GLOW_GAIN * sample.normal.y);
     const reflectance = lerp(
       ACETATE_REFLECTANCE,
       ACETATE_GRAZING_REFLECTANCE,
@@ -81,7 +97,7 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     for (let channel = 0; channel < 3; channel++) {
       const white = lighting.whiteLevel[channel] * exposure;
       const behind = decodeSrgb(background.channels[channel].data[index]);
-      const root = lerp(baseRoots[channel], patchRoots[channel], sample.patchWeight);
+      const root = lerp(baseRoots[channel], patchRoots[channel], patchWeight);
       const diffuse =
         pathGain * root * root * lerp(irradiance * white, BACKLIGHT_GAIN * behind, translucency);
       const specular = lerp(room * white, MIRRORED_FACE_GAIN * behind, faceWeight);
@@ -102,21 +118,20 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     const mirror = METAL_ROOM_GAIN * sample.mirroredRadiance;
-    const ambient =
-      lerp(
-        METAL_AMBIENT_RADIANCE.below,
-        METAL_AMBIENT_RADIANCE.above,
-        smoothstep(0.5, -1, normal.y),
-      ) *
-      (1 + sample.glint);
+    const { below, above } =
+      sample.position.z < TEMPLE_START_Z_MM ? TEMPLE_AMBIENT_RADIANCE : METAL_AMBIENT_RADIANCE;
+    const ambient = lerp(below, above, smoothstep(0.5, -1, normal.y)) * Math.exp(sample.glint);
     const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfway));
     const room =
       Math.min(MAX_METAL_RADIANCE, mirror + METAL_SHEEN_RADIANCE * sheen * sheen) *
       Math.exp(METAL_GLINT_EXPONENT * sample.glint) *
       getSideExposure(sample, lighting);
-    const faceWeight = getFaceWeight(sample);
+    const faceWeight = smoothstep(METAL_SIDE_NORMAL_Z.room, METAL_SIDE_NORMAL_Z.face, normal.z);
     for (let channel = 0; channel < 3; channel++) {
-      const face = MIRRORED_FACE_GAIN * decodeSrgb(background.channels[channel].data[index]);
+      const face =
+        METAL_FACE_GAIN *
+        reflectance[channel] *
+        decodeSrgb(background.channels[channel].data[index]);
       const white = lighting.whiteLevel[channel];
       output[channel] =
         reflectance[channel] * (lerp(room * white, face, faceWeight) + ambient * white);

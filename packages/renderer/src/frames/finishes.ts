@@ -7,6 +7,8 @@ export interface AcetateMaterial {
   readonly albedo: Rgb;
   /** Albedo of the dark patches of a mottled sheet. */
   readonly patchAlbedo?: Rgb;
+  /** Exponent of the weight of the patches. Either they or the base must contrast with any skin. */
+  readonly patchSparseness?: number;
   /** Fraction of the diffuse light that comes from behind the frame. */
   readonly translucency: number;
 }
@@ -28,20 +30,21 @@ export const FINISH_MATERIALS: Readonly<Record<FinishId, FinishMaterial>> = {
   black: { kind: "acetate", albedo: [0.003, 0.003, 0.0035], translucency: 0 },
   tortoiseshell: {
     kind: "acetate",
-    albedo: [0.32, 0.105, 0.014],
+    albedo: [0.48, 0.16, 0.015],
     patchAlbedo: [0.005, 0.003, 0.002],
     translucency: 0.1,
   },
   honey: {
     kind: "acetate",
-    albedo: [0.47, 0.205, 0.028],
-    patchAlbedo: [0.06, 0.018, 0.004],
-    translucency: 0.3,
+    albedo: [0.85, 0.39, 0.04],
+    patchAlbedo: [0.13, 0.032, 0.003],
+    patchSparseness: 2.6,
+    translucency: 0.15,
   },
   clear: { kind: "crystal", transmittance: [0.9, 0.91, 0.93] },
   navy: { kind: "acetate", albedo: [0.005, 0.017, 0.058], translucency: 0.3 },
   burgundy: { kind: "acetate", albedo: [0.075, 0.003, 0.01], translucency: 0.4 },
-  gold: { kind: "metal", reflectance: [0.95, 0.66, 0.36] },
+  gold: { kind: "metal", reflectance: [1, 0.65, 0.32] },
   silver: { kind: "metal", reflectance: [0.7, 0.71, 0.73] },
   gunmetal: { kind: "metal", reflectance: [0.16, 0.16, 0.17] },
 };

@@ -28,9 +28,13 @@ const SAMPLES_PER_MM = { wire: 8, acetate: 5 };
 const MIN_SUPERSAMPLING = 2;
 const MAX_SUPERSAMPLING = 6;
 
-const MOUNTED_LENS_EDGE_OPACITY = 0.3;
-const BARE_LENS_EDGE_OPACITY = 0.75;
-const NOSE_PAD_OPACITY = 0.45;
+/** The groove of a wire rim shades the edge of its lens, whereas acetate leaves the bevel lit. */
+const FROSTED = {
+  edgeInWire: { opacity: 0.55, glow: 0.1 },
+  edgeInAcetate: { opacity: 0.55, glow: 0.8 },
+  bareEdge: { opacity: 0.85, glow: 1.2 },
+  nosePad: { opacity: 0.4, glow: 0.55 },
+};
 
 function createShaders(options: FrameLayerOptions): Record<Surface, Shader> {
   const { style, finishId, lighting, background, camera } = options;
@@ -44,9 +48,12 @@ function createShaders(options: FrameLayerOptions): Record<Surface, Shader> {
     acetate: createFinishShader(FINISH_MATERIALS[finishId], context),
     metal: createFinishShader(FINISH_MATERIALS[metalFinishId], context),
     lens: createLensShader(context),
-    mountedLensEdge: createFrostedShader(MOUNTED_LENS_EDGE_OPACITY, context),
-    bareLensEdge: createFrostedShader(BARE_LENS_EDGE_OPACITY, context),
-    nosePad: createFrostedShader(NOSE_PAD_OPACITY, context),
+    mountedLensEdge: createFrostedShader(
+      style.wire ? FROSTED.edgeInWire : FROSTED.edgeInAcetate,
+      context,
+    ),
+    bareLensEdge: createFrostedShader(FROSTED.bareEdge, context),
+    nosePad: createFrostedShader(FROSTED.nosePad, context),
   };
 }
 

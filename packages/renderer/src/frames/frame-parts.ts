@@ -33,10 +33,10 @@ const FLECK_CYCLES_PER_MM = 0.3;
 const FLECK_WEIGHT = 0.22;
 /** Patches are drawn out diagonally when the sheet is pressed. */
 const PATCH_SHEAR = 0.5;
-const PATCH_NOISE_EDGES = { none: -0.85, full: 0.35 };
+const PATCH_NOISE_EDGES = { none: -0.85, full: 0.15 };
 const GLINT_CYCLES_PER_MM = 0.03;
 const SPARKLE_CYCLES_PER_MM = 0.11;
-const SPARKLE_WEIGHT = 0.3;
+const SPARKLE_WEIGHT = 0.42;
 
 /** Two octaves of noise, of which the finer also warps the coarser. */
 function computePatchWeight(x: number, y: number, z: number): number {

@@ -3,6 +3,12 @@ import { decodeSrgb, type Rgb } from "../image/color";
 import { lerp, smoothstep } from "../math/scalar";
 import { getSideExposure, type Shader, type ShadingContext } from "./shading";
 
+interface FrostedMaterial {
+  readonly opacity: number;
+  /** Radiance of the brightest stretches, relative to the white level. */
+  readonly glow: number;
+}
+
 const COATING_TINT: Rgb = [0.85, 1.15, 1.25];
 const BASE_REFLECTANCE = 0.008;
 const SKY_REFLECTANCE = 0.02;
@@ -21,9 +27,11 @@ const GLARE = {
 };
 
 const EDGE_TRANSMITTANCE = 0.25;
-const EDGE_GLOW = 0.85;
-const EDGE_GLOW_EDGES = { none: -0.5, full: 0.8 };
-const EDGE_REFLECTANCE = 0.1;
+const EDGE_GLOW_EDGES = { none: -0.3, full: 0.6 };
+/** An edge is narrower than a pixel, so a strong dependence on its normal would alias. */
+const EDGE_NORMAL_WEIGHT = 0.2;
+const EDGE_GLOW_HEIGHT_MM = 90;
+const EDGE_REFLECTANCE = 0.07;
 /** A ray near the silhouette crosses more material than one that meets it head on. */
 const FACING_OPACITY_GAIN = 0.7;
 
@@ -44,20 +52,25 @@ export function createLensShader({ lighting }: ShadingContext): Shader {
 }
 
 /** Internal reflection makes a ground edge alternately darker and brighter than the face. */
-export function createFrostedShader(opacity: number, context: ShadingContext): Shader {
+export function createFrostedShader(material: FrostedMaterial, context: ShadingContext): Shader {
   const { lighting, background } = context;
   return (sample, output) => {
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     // Light from above leaves through the side that faces down.
     const glow =
-      EDGE_GLOW * smoothstep(EDGE_GLOW_EDGES.none, EDGE_GLOW_EDGES.full, sample.glint + normal.y);
+      material.glow *
+      smoothstep(
+        EDGE_GLOW_EDGES.none,
+        EDGE_GLOW_EDGES.full,
+        sample.glint + EDGE_NORMAL_WEIGHT * normal.y - sample.position.y / EDGE_GLOW_HEIGHT_MM,
+      );
     const mirrored = EDGE_REFLECTANCE * sample.mirroredRadiance;
-    const added = (glow + mirrored) * normal.z * normal.z * getSideExposure(sample, lighting);
+    const added = (glow + mirrored) * getSideExposure(sample, lighting);
     for (let channel = 0; channel < 3; channel++) {
       const behind = decodeSrgb(background.channels[channel].data[index]);
       output[channel] = EDGE_TRANSMITTANCE * behind + added * lighting.whiteLevel[channel];
     }
-    output[3] = opacity * lerp(1, FACING_OPACITY_GAIN, Math.abs(normal.z));
+    output[3] = material.opacity * lerp(1, FACING_OPACITY_GAIN, Math.abs(normal.z));
   };
 }

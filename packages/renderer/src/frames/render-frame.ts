@@ -21,7 +21,9 @@ import { createVisibilityTest, renderHeadDepth, type Occluders } from "./frame-o
 import { buildFrame, computeImageBounds, type FramePart } from "./frame-parts";
 import { renderFrameShadow } from "./frame-shadow";
 import { FRAME_STYLES, type FrameStyle } from "./frame-styles";
-import { findRimsUnderFringe, hasFringe } from "./fringe";
+import { hasFringe } from "./fringe";
+import { createHairVeil } from "./hair-veil";
+import { assertEyesVisible } from "./hidden-eye";
 import { drawSideLocks, findSideLocks } from "./side-locks";
 
 interface Appearance {
@@ -42,6 +44,8 @@ const SOFT_PIXELS_PER_MM = 0.55;
 const BLUR_MARGIN_PX = 4;
 /** Room for the shadow before and after the frame, along the image's axes. */
 const SHADOW_MARGIN_MM = { before: new Vector3(3, 5, 0), after: new Vector3(3, 16, 0) };
+/** A lock has a sharp edge against the skin, but merges with a fringe. */
+const LOCK_SIGMA_MM = { onSkin: 0.9, inFringe: 2.5 };
 const SHADOW_ABSORPTION: Rgb = [0.82, 0.92, 0.95];
 const CRYSTAL_SHADOW_OPACITY = 0.45;
 
@@ -64,15 +68,16 @@ function createTargets(
     SOFT_PIXELS_PER_MM,
   );
   const fringe = hasFringe(scene) ? findUpperFaceCover(scene, softGrid) : undefined;
-  const softCamera = transformCamera(photoCamera, getPhotoToGrid(softGrid));
-  const isRimUnderFringe = fringe ? findRimsUnderFringe(parts, softCamera, fringe) : [false, false];
+  const veil = fringe && createHairVeil(scene, photoCamera, softGrid, fringe);
   const locks = findSideLocks(scene, photoCamera, facePoints);
+  const lockSigmaMm = fringe ? LOCK_SIGMA_MM.inFringe : LOCK_SIGMA_MM.onSkin;
   return [sharpGrid, softGrid].map((grid) => {
     const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
     const occluders = {
       cover: fringe ? resamplePlane(fringe, softGrid, grid) : createPlane(grid),
-      isRimUnderFringe,
-      sideLocks: locks.length > 0 ? drawSideLocks(grid, locks, camera.pixelsPerMm) : undefined,
+      veil,
+      sideLocks:
+        locks.length > 0 ? drawSideLocks(grid, locks, lockSigmaMm * camera.pixelsPerMm) : undefined,
       headDepth: renderHeadDepth(grid, facePoints, camera),
       ears,
     };
@@ -87,7 +92,7 @@ function renderParts(
   { camera, occluders }: Target,
   background: Image,
 ): Layer {
-  const getVisibility = createVisibilityTest(scene, occluders, background, camera.pixelsPerMm);
+  const getVisibility = createVisibilityTest(scene, occluders, background, camera);
   return renderFrameLayer({
     ...appearance,
     parts,
@@ -104,7 +109,10 @@ function computeMeanColor({ color, alpha }: Layer): Rgb {
   return createRgb((channelIndex) => computeMean(color.channels[channelIndex].data) / meanAlpha);
 }
 
-/** Draws the frame on a bare face. Throws `RangeError` if it is not offered in `finishId`. */
+/**
+ * Draws the frame on a bare face. Throws `RangeError` if it is not offered in `finishId`, and
+ * `RenderError` if hair hides an eye.
+ */
 export function renderFrame(
   scene: Scene,
   lookId: FrameLookId,
@@ -113,6 +121,7 @@ export function renderFrame(
   if (!FRAME_FINISH_IDS[lookId].includes(finishId)) {
     throw new RangeError(`finishId=${finishId} is not a finish of lookId=${lookId}`);
   }
+  assertEyesVisible(scene);
   const { photo, head, lighting } = scene;
   const style = FRAME_STYLES[lookId];
   const photoCamera = fitFrameCamera(head);

@@ -41,7 +41,6 @@ const MIN_OVERLAP_COLUMN_COUNT = 10;
 const MAX_EDGE_COLUMN = 15;
 /** Beyond the widest frame. */
 const OUTER_COLUMN = 80;
-const EDGE_SIGMA_MM = 0.7;
 const FACE_BOUNDS_MM: BoundsMm = { x: [-95, 95], y: [0, 60], z: [-20, 50] };
 const FACE_PIXELS_PER_MM = 0.7;
 
@@ -109,7 +108,7 @@ export function findSideLocks(
 export function drawSideLocks(
   grid: Grid,
   outlines: readonly Vector3[][],
-  pixelsPerMm: number,
+  edgeSigmaPx: number,
 ): Plane {
   const photoToGrid = getPhotoToGrid(grid);
   const mask = createPlane(grid);
@@ -117,5 +116,5 @@ export function drawSideLocks(
     const polygon = outline.map((point) => point.clone().applyMatrix4(photoToGrid));
     drawPolygon(mask, polygon);
   }
-  return blurPlane(mask, EDGE_SIGMA_MM * pixelsPerMm);
+  return blurPlane(mask, edgeSigmaPx);
 }

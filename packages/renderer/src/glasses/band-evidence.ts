@@ -35,12 +35,15 @@ function saturateContrast(contrast: number): number {
 }
 
 /** Returns, in [0, 1), the evidence that a band starts at each sample and extends along the ray. */
-export function computeBandEvidence(stripLuminance: Plane): Plane {
+export function computeBandEvidence(
+  stripLuminance: Plane,
+  maxBrightWidthMm = MAX_BRIGHT_WIDTH_MM,
+): Plane {
   const { width, data } = computeLogGradient(stripLuminance);
   const evidence = createPlane(stripLuminance);
   for (let index = 0; index < data.length; index++) {
     const isDark = data[index] < 0;
-    const maxWidth = (isDark ? MAX_DARK_WIDTH_MM : MAX_BRIGHT_WIDTH_MM) / STEP_MM;
+    const maxWidth = (isDark ? MAX_DARK_WIDTH_MM : maxBrightWidthMm) / STEP_MM;
     const lastIndex = index + Math.min(maxWidth, width - 1 - (index % width));
     const nearEdge = Math.abs(data[index]);
     let farEdge = isDark ? SINGLE_EDGE_WEIGHT * nearEdge : 0;

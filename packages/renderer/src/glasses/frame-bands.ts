@@ -1,8 +1,6 @@
 /** Follows the rims, bars and temples of a person's glasses as bands of varying width. */
-import { generatePlane, type Plane, type Point } from "../image/plane";
+import { generatePlane, type Point } from "../image/plane";
 import { clamp, createRange, lerp } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import { TEMPLE_INDICES } from "../scene/face-mesh";
 import { computeBandEvidence } from "./band-evidence";
 import { scoreBorders, traceBorder, traceMirroredBorders } from "./band-extent";
 import type { Bar } from "./bridge";
@@ -10,14 +8,14 @@ import type { Glasses } from "./detect-glasses";
 import {
   createVerticalRays,
   getRayPoint,
-  locateLandmark,
+  moveRaysToPath,
   sampleStrip,
   STEP_MM,
   type Ray,
-  type Strip,
 } from "./front-view";
-import { createOutwardRays, type LensOutline } from "./lens-outlines";
-import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+import { createOutwardRays } from "./lens-outlines";
+import { findSmoothPath, type PathConstraints } from "./smooth-path";
+import { traceTempleLines } from "./temple-lines";
 
 /** The two borders of a band in frame space, point for point. */
 export type Band = readonly [near: readonly Point[], far: readonly Point[]];
@@ -44,24 +42,6 @@ const BAR_TOLERANCE_MM = 1.5;
 const MAX_BAR_SLOPE = 0.6;
 /** The bridge and the temples of rimless glasses reach this far into the lenses. */
 const DRILL_MOUNT_LENGTH_MM = 6;
-
-const TEMPLE_PATH: PathConstraints = {
-  maxSlope: 4,
-  maxBend: 2,
-  slopeCost: 0.004,
-  bendCost: 0.06,
-  isClosed: false,
-};
-const TEMPLE_Y_MM = { minOffsetMm: -6, maxOffsetMm: 34 };
-const MIN_TEMPLE_LENGTH_MM = 6;
-const TEMPLE_TAIL_MM = 6;
-/** A temple stays visible beyond the face mesh, up to the ear. */
-const TEMPLE_OVERHANG_MM = 16;
-const MIN_TEMPLE_EVIDENCE = 0.2;
-const CLUTTER_QUANTILE = 0.7;
-const HINGE_ABOVE_BRIDGE_MM = 3;
-const HINGE_TOLERANCE_MM = 8;
-const MAX_TEMPLE_SLOPE = 0.8;
 
 function reverseRays(rays: readonly Ray[]): Ray[] {
   return rays.map(({ origin, direction }) => ({
@@ -121,14 +101,6 @@ function traceRims(glasses: Glasses): Band[] {
   });
 }
 
-/** Returns the rays of `strip`, each restarted at its column of a path. */
-function moveRaysToPath({ rays, minOffsetMm }: Strip, columns: readonly number[]): Ray[] {
-  return rays.map((ray, row) => ({
-    origin: getRayPoint(ray, minOffsetMm + columns[row] * STEP_MM),
-    direction: ray.direction,
-  }));
-}
-
 function getMountLengthMm({ hasClearRims }: Glasses): number {
   return hasClearRims ? DRILL_MOUNT_LENGTH_MM : 0;
 }
@@ -162,65 +134,13 @@ function traceBar(glasses: Glasses, { yMm }: Bar): Band {
   );
 }
 
-/** Hair gives evidence all along a ray; only what stands out from it remains positive. */
-function subtractClutter(evidence: Plane): Plane {
-  const { width, height, data } = evidence;
-  const thresholds = Array.from({ length: height }, (_, row) => {
-    const clutter = computeQuantile(
-      data.subarray(row * width, (row + 1) * width),
-      CLUTTER_QUANTILE,
-    );
-    return lerp(clutter, 1, MIN_TEMPLE_EVIDENCE);
-  });
-  return generatePlane(evidence, (index, _, row) => data[index] - thresholds[row]);
-}
-
-/** Returns the length of the prefix of `evidence` that has the largest sum. */
-function findSupportedLength(evidence: readonly number[]): number {
-  const sums = [0];
-  for (const value of evidence) sums.push(sums[sums.length - 1] + value);
-  return sums.indexOf(Math.max(...sums));
-}
-
-function traceTemple(glasses: Glasses, { points }: LensOutline, side: number): Band {
-  const { view } = glasses;
-  const startX = Math.max(...points.map((point) => Math.abs(point.x)));
-  const faceX = Math.abs(locateLandmark(view, TEMPLE_INDICES[side]).x);
-  const distances = createRange(
-    startX - getMountLengthMm(glasses),
-    Math.max(startX, faceX) + TEMPLE_OVERHANG_MM,
-    RAY_SPACING_MM,
-  );
-  const strip = {
-    rays: createVerticalRays(distances.map((x) => (side === 0 ? -x : x))),
-    ...TEMPLE_Y_MM,
-  };
-  const evidence = subtractClutter(
-    computeBandEvidence(sampleStrip(view, view.fineLuminance, strip)),
-  );
-  const hingeY = Math.min(...glasses.bars.map((bar) => bar.yMm)) + HINGE_ABOVE_BRIDGE_MM;
-  const scores = generatePlane(evidence, (index, column, row) => {
-    const deviationMm = Math.abs(strip.minOffsetMm + column * STEP_MM - hingeY);
-    if (deviationMm > HINGE_TOLERANCE_MM + MAX_TEMPLE_SLOPE * row * RAY_SPACING_MM) return -1;
-    // Weak evidence scores nothing, so hair beyond the end of the temple does not steer the path.
-    return Math.max(0, evidence.data[index]);
-  });
-  const columns = findSmoothPath(scores, TEMPLE_PATH);
-  const supportedCount = findSupportedLength(readPathValues(evidence, columns));
-  const rayCount =
-    Math.max(MIN_TEMPLE_LENGTH_MM / RAY_SPACING_MM, supportedCount) +
-    TEMPLE_TAIL_MM / RAY_SPACING_MM;
-  return createOpenBand(
-    glasses,
-    moveRaysToPath(strip, columns).slice(0, rayCount),
-    MIN_TEMPLE_EXTENT_MM,
-  );
-}
-
 export function traceFrameBands(glasses: Glasses): Record<"rims" | "bars" | "temples", Band[]> {
+  const templeLines = [0, 1].flatMap((side) =>
+    traceTempleLines(glasses, side, getMountLengthMm(glasses)),
+  );
   return {
     rims: traceRims(glasses),
     bars: glasses.bars.map((bar) => traceBar(glasses, bar)),
-    temples: glasses.lenses.map((lens, side) => traceTemple(glasses, lens, side)),
+    temples: templeLines.map((rays) => createOpenBand(glasses, rays, MIN_TEMPLE_EXTENT_MM)),
   };
 }

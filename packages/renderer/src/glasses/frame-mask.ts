@@ -20,9 +20,9 @@ const NOSE_PAD_Z_MM = -10;
 const END_PIECE_ARC = { start: 0.03, end: 0.17 };
 const RIM_WIDTH_QUANTILE = 0.3;
 const END_PIECE_WIDTH_BY_RIM_WIDTH_MM: Curve = [
-  [3.5, 3],
-  [5.5, 12],
-  [7.5, 15],
+  [3, 3],
+  [4.5, 11],
+  [6.5, 14],
 ];
 /** Relative to lit skin. */
 const MAX_DARK_FRAME_LUMINANCE = 0.55;
@@ -46,7 +46,7 @@ function createNosePadBand(view: FrontView, { points }: LensOutline): Band {
 }
 
 /** The corner of a thick frame merges with dark hair, so it is sized from the rim's width. */
-function createEndPieceBand([inner, outer]: Band): Band {
+function createEndPieceBand({ points: inner }: LensOutline, [, outer]: Band): Band {
   const spans = inner.map((point, index) => new Vector2().subVectors(outer[index], point));
   const rimWidthMm = computeQuantile(
     selectUpperArc(spans).map((span) => span.length()),
@@ -79,7 +79,7 @@ export function uniteMasks(first: Plane, { data: second }: Plane): Plane {
 }
 
 /** Beside a dark frame, bright pixels are skin, an ear or the backdrop, and are kept. */
-function createEndPieceMask(view: FrontView, rims: readonly Band[]): Plane {
+function createEndPieceMask({ view, lenses }: Glasses, rims: readonly Band[]): Plane {
   const { data: luminances } = view.luminance;
   const rimMask = fillBands(view, rims).data;
   const rimLuminance = computeQuantile(
@@ -87,7 +87,10 @@ function createEndPieceMask(view: FrontView, rims: readonly Band[]): Plane {
     0.5,
   );
   const maxDarkLuminance = MAX_DARK_FRAME_LUMINANCE * getLuminance(view.skinColor);
-  const endPieces = fillBands(view, rims.map(createEndPieceBand));
+  const endPieces = fillBands(
+    view,
+    lenses.map((lens, side) => createEndPieceBand(lens, rims[side])),
+  );
   if (rimLuminance > maxDarkLuminance) return endPieces;
   return generatePlane(endPieces, (index) =>
     luminances[index] < maxDarkLuminance ? endPieces.data[index] : 0,
@@ -99,7 +102,7 @@ export function createFrameMask(glasses: Glasses): Plane {
   const { rims, bars, temples } = traceFrameBands(glasses);
   const nosePads = lenses.map((lens) => createNosePadBand(view, lens));
   const observed = fillBands(view, [...rims, ...bars, ...temples]).data;
-  const presumed = uniteMasks(createEndPieceMask(view, rims), fillBands(view, nosePads)).data;
+  const presumed = uniteMasks(createEndPieceMask(glasses, rims), fillBands(view, nosePads)).data;
   const traced = generatePlane(view.viewport, (index) =>
     features.eyeDistanceMm.data[index] < MIN_PRESUMED_EYE_DISTANCE_MM
       ? observed[index]

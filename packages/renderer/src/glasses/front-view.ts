@@ -83,6 +83,14 @@ export function getRayPoint({ origin, direction }: Ray, offsetMm: number): Point
   return { x: origin.x + direction.x * offsetMm, y: origin.y + direction.y * offsetMm };
 }
 
+/** Returns the rays of `strip`, each restarted at its column of a path. */
+export function moveRaysToPath({ rays, minOffsetMm }: Strip, columns: readonly number[]): Ray[] {
+  return rays.map((ray, row) => ({
+    origin: getRayPoint(ray, minOffsetMm + columns[row] * STEP_MM),
+    direction: ray.direction,
+  }));
+}
+
 export function projectFrontPoint(view: TracingView, { x, y }: Point): Vector3 {
   return new Vector3(x, y, 0).applyMatrix4(view.frameToImage);
 }
