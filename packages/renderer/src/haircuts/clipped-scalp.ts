@@ -1,6 +1,6 @@
 /** The scalp that shows through clipped hair: greyed by the follicles, with a Blinn-Phong highlight. */
 import { Vector3 } from "three";
-import { createRgb, encodeSrgb, getLuminance, scaleRgb, type Rgb } from "../image/color";
+import { createRgb, encodeSrgb, getLuminance } from "../image/color";
 import { compositeColor, compositeShadow } from "../image/compositor";
 import { clamp } from "../math/scalar";
 import type { Light } from "../scene/lighting";
@@ -15,8 +15,9 @@ const MAX_PIXELS_PER_MM = 0.35;
 const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
 const SHEEN_OPACITY = 0.11;
-/** Black hair beneath the skin absorbs the red light that would otherwise scatter back. */
-const FOLLICLE_ABSORPTION: Rgb = [0.2, 0.11, 0.06];
+/** Black hair beneath the skin darkens it and absorbs the red light that would scatter back. */
+const FOLLICLE_DARKENING = 0.08;
+const FOLLICLE_DESATURATION = 0.4;
 
 export function paintClippedScalp(
   scene: Scene,
@@ -27,7 +28,11 @@ export function paintClippedScalp(
   const viewport = createViewport(scene, SCALP_BOUNDS_MM, MAX_PIXELS_PER_MM);
   const density = generateScalpPlane(viewport, (root) => getFollicleDensity(hairline, root) ** 2);
   const darkness = clamp(1 - hairLuminance / getLuminance(scene.skinColor));
-  compositeShadow(scene.photo, viewport, density, scaleRgb(FOLLICLE_ABSORPTION, darkness));
+  const absorption = createRgb((channelIndex) => {
+    const saturation = 1 - Math.min(...scene.skinColor) / (scene.skinColor[channelIndex] || 1);
+    return darkness * (FOLLICLE_DARKENING + FOLLICLE_DESATURATION * saturation);
+  });
+  compositeShadow(scene.photo, viewport, density, absorption);
 
   const lobes = lights.map(({ direction, intensity }) => ({
     halfVector: new Vector3(0, 0, 1).add(direction).transformDirection(scene.head.imageToHead),

@@ -12,6 +12,7 @@ import { createHairMaterial } from "./color/hair-material";
 import { fitExcessToPhoto } from "./guides/crown-fit";
 import { createOverheadLight } from "./overhead-light";
 import { paintClippedScalp } from "./clipped-scalp";
+import { paintPartingLine } from "./scalp/parting-line";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 import { applyHairTexture } from "./styles/hair-textures";
 import { moveParting } from "./styles/parting";
@@ -60,6 +61,7 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
   applyAmbientOcclusion(hair, luminance);
   paintUnderlay(scene, hair, style, hairline, underlayColor);
+  if (style.parting) paintPartingLine(scene, hairline, style.parting.xMm);
   const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);
   if (style.isClipped) {
     paintClippedScalp(scene, hairline, [scene.lighting.lights[0], overheadLight], luminance);
@@ -78,6 +80,7 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
     shadowCellMm: SHADOW_CELL_MM,
     castShadowStrength: evaluateCurve(CAST_SHADOW_CURVE, overheadIntensity),
     shadowAbsorption: SHADOW_ABSORPTION,
+    touchesTorso: style.coverage.coversShoulders,
     grainShare: GRAIN_SHARE,
     speckleGain: 0,
     contactShadowStrength: style.contactShadowStrength,

@@ -96,6 +96,8 @@ export interface ClumpLevel {
 interface Card extends CardPattern {
   /** Share of the card's area that its hairs cover. */
   readonly opacity: number;
+  /** From 0, the default, for hairs that shine as one lock, to 1 for hairs in every direction. */
+  readonly disorder?: number;
 }
 
 /** The side of a plane to which `normal` points. The plane is `offsetMm` from the skull's centre. */

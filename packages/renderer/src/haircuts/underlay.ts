@@ -23,7 +23,7 @@ const SCALP_EDGE_SIGMA_PX = 0.55;
 const LOWER_EDGE_Y_MM = { min: 10, max: 32 };
 
 /** Shares of a neighbourhood, occupied at all and by hair, between which the backing fades in. */
-const FILL_RANGE = { min: 0.8, max: 0.96 };
+const FILL_RANGE = { min: 0.8, max: 0.98 };
 const HAIR_RANGE = { min: 0.1, max: 0.3 };
 
 function computeScalpAlpha(viewport: Viewport, style: HaircutStyle, hairline: Hairline): Plane {

@@ -1,7 +1,11 @@
 import { createPlane, type Plane, type Size } from "./plane";
 
 /** Minifies like `resizePlane`, but faster: each result averages only `tapCount` squared pixels. */
-export function subsamplePlane({ width, height, data }: Plane, size: Size, tapCount: number): Plane {
+export function subsamplePlane(
+  { width, height, data }: Plane,
+  size: Size,
+  tapCount: number,
+): Plane {
   const means = createPlane(size);
   const stepX = width / (size.width * tapCount);
   const stepY = height / (size.height * tapCount);

@@ -69,7 +69,7 @@ function drawTriangle(
   const baseAtlasColumn = (ATLAS_COLUMN_COUNT - atlasColumnDelta) / 2;
   const baseAtlasRow = vertices[base + ATLAS_ROW];
   const atlasRowDelta = vertices[apex + ATLAS_ROW] - baseAtlasRow;
-  const baseDepth = vertices[base + 2] + target.depthBiasPx;
+  const baseDepth = vertices[base + 2] + target.depthBiasPx / 2;
   const depthDelta = vertices[apex + 2] - vertices[base + 2];
   const basePigment = shading[baseIndex * SHADING_STRIDE + PIGMENT];
   const baseGrey = shading[baseIndex * SHADING_STRIDE + GREY];
@@ -108,8 +108,10 @@ function drawTriangle(
       const offset = Math.imul(pixelIndex, SHADING_STRIDE);
       const alpha = pixels[offset + ALPHA];
       let weight = (LIMIT_ALPHA - alpha) * (opacity * density < 1 ? opacity * density : 1);
-      if (baseDepth + depthDelta * v < occluderDepths[pixelIndex]) {
-        weight *= 1 - occluderAlphas[pixelIndex];
+      const sinkDepth = occluderDepths[pixelIndex] - baseDepth - depthDelta * v;
+      if (sinkDepth > 0) {
+        // A hard depth test would cut a straight edge where the card enters the head.
+        weight *= 1 - occluderAlphas[pixelIndex] * Math.min(1, sinkDepth / target.depthBiasPx);
       }
       const reflectance = texels[texel + REFLECTANCE];
       const reflected = weight * reflectance;

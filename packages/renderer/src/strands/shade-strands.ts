@@ -48,7 +48,7 @@ function accumulateLight(
   { center, slant }: HairVolume,
   extinction: number,
 ): void {
-  const { stride, width, highlightShift } = VERTEX_LAYOUT;
+  const { stride, width, highlightShift, disorder } = VERTEX_LAYOUT;
   const { stride: shadingStride, pigment, specular } = SHADING_LAYOUT;
   const { opacityMap, intensity, specularGain = 1 } = light;
   const { x: lightX, y: lightY, z: lightZ } = light.direction;
@@ -65,14 +65,14 @@ function accumulateLight(
     const tangentX = vertices[next] - vertices[previous];
     const tangentY = vertices[next + 1] - vertices[previous + 1];
     const tangentZ = vertices[next + 2] - vertices[previous + 2];
-    const inverseLength =
-      1 /
+    const tangentScale =
+      (1 - vertices[offset + disorder]) /
       Math.sqrt(
         tangentX * tangentX + tangentY * tangentY + tangentZ * tangentZ + MIN_SQUARED_LENGTH,
       );
-    const lightCosine = (tangentX * lightX + tangentY * lightY + tangentZ * lightZ) * inverseLength;
+    const lightCosine = (tangentX * lightX + tangentY * lightY + tangentZ * lightZ) * tangentScale;
     const halfCosine =
-      (tangentX * halfX + tangentY * halfY + tangentZ * halfZ) * inverseLength +
+      (tangentX * halfX + tangentY * halfY + tangentZ * halfZ) * tangentScale +
       vertices[offset + highlightShift];
 
     const normalX = x - centerX;

@@ -83,7 +83,7 @@ export function sortSegments(strands: StrandBuffer, size: Size): Int32Array {
   const depths = hasCards ? computeRelativeDepths(strands, size) : computeSegmentDepths(strands);
   const buckets = new Int16Array(vertexCount).fill(-1);
   const bucketStarts = new Int32Array(BUCKET_COUNT + 1);
-  for (let index = 1; index < vertexCount; index++) {
+  for (let index = 0; index < vertexCount; index++) {
     if (vertices[index * stride + width] === 0 && vertices[index * stride + cardWidth] === 0)
       continue;
     buckets[index] = (BUCKET_COUNT / 2 - depths[index] * bucketsPerPx) & (BUCKET_COUNT - 1);
@@ -93,7 +93,7 @@ export function sortSegments(strands: StrandBuffer, size: Size): Int32Array {
     bucketStarts[bucket + 1] += bucketStarts[bucket];
   }
   const order = new Int32Array(bucketStarts[BUCKET_COUNT]);
-  for (let index = 1; index < vertexCount; index++) {
+  for (let index = 0; index < vertexCount; index++) {
     if (buckets[index] >= 0) order[bucketStarts[buckets[index]]++] = index;
   }
   return order;

@@ -14,7 +14,8 @@ export const VERTEX_LAYOUT = {
   /** Width in pixels of the card over which that hair is spread; 0 for a plain line. */
   cardWidth: 9,
   atlasRow: 10,
-  stride: 11,
+  disorder: 11,
+  stride: 12,
 } as const;
 
 const DEFAULT_VERTEX_CAPACITY = 1 << 16;
@@ -84,11 +85,15 @@ export class StrandBuffer {
     this.greyAmount = greyAmount;
   }
 
-  /** Makes the last vertex part of a hair card. A negative `cardWidthMm` mirrors the texture. */
-  mapVertexToCard(cardWidthMm: number, atlasRow: number): void {
+  /**
+   * Makes the last vertex part of a hair card. A negative `cardWidthMm` mirrors the texture.
+   * `disorder` is 0 if the hairs run along the card, and 1 if they point in every direction.
+   */
+  mapVertexToCard(cardWidthMm: number, atlasRow: number, disorder: number): void {
     const offset = (this.vertexCount - 1) * VERTEX_LAYOUT.stride;
     this.vertices[offset + VERTEX_LAYOUT.cardWidth] = cardWidthMm * this.pixelsPerMm;
     this.vertices[offset + VERTEX_LAYOUT.atlasRow] = atlasRow;
+    this.vertices[offset + VERTEX_LAYOUT.disorder] = disorder;
   }
 
   private doubleCapacity(): void {

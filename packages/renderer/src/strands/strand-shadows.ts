@@ -24,11 +24,13 @@ export interface ShadowOptions {
   readonly castShadowStrength: number;
   /** Darkening, 0 to 1, per unit of hair coverage around a pixel. */
   readonly contactShadowStrength: number;
+  /** Whether the hair lies on the torso, where its contact shadow then keeps its full strength. */
+  readonly touchesTorso?: boolean;
 }
 
 const SHADOW_PIXELS_PER_MM = 0.5;
 const SHADOW_EXTINCTION = 0.8;
-const UMBRA_SIGMA_MM = 2;
+const MIN_UMBRA_SIGMA_MM = 2;
 const PENUMBRA_SIGMA_CELLS = 2.4;
 const CONTACT_SIGMA_MM = 8.5;
 const CONTACT_TAP_COUNT = 2;
@@ -86,7 +88,10 @@ export function computeStrandShadow(
     height: Math.ceil(coverage.height * scale) | 0,
   };
   const blocked = computeBlockedLight(size, occluder.depth, lights);
-  const umbra = blurPlane(blocked, UMBRA_SIGMA_MM * pixelsPerMm).data;
+  const umbra = blurPlane(
+    blocked,
+    Math.max(MIN_UMBRA_SIGMA_MM, options.shadowCellMm) * pixelsPerMm,
+  ).data;
   const penumbra = blurPlane(
     blocked,
     PENUMBRA_SIGMA_CELLS * options.shadowCellMm * pixelsPerMm,
@@ -104,13 +109,18 @@ export function computeStrandShadow(
   const shadow = generatePlane(size, (index, column, row) => {
     const borderPx = Math.min(column, row, size.width - 1 - column, size.height - 1 - row);
     const direct = 1 - (options.castShadowStrength * (umbra[index] + penumbra[index])) / 2;
-    const ambient =
-      1 - options.contactShadowStrength * Math.min(MAX_CONTACT_COVERAGE, contact[index]);
+    const contactShadow =
+      options.contactShadowStrength * Math.min(MAX_CONTACT_COVERAGE, contact[index]);
+    const headShadow = 1 - direct * (1 - contactShadow);
+    const torsoShadow = lerp(
+      options.touchesTorso ? contactShadow : 0,
+      headShadow,
+      TORSO_SHADOW_WEIGHT,
+    );
     return (
-      (1 - direct * ambient) *
+      lerp(headShadow, torsoShadow, smoothstep(neckRow, torsoRow, row)) *
       smoothstep(0, BORDER_FADE_MM * pixelsPerMm, borderPx) *
-      lerp(1, SCALP_SHADOW_WEIGHT, smoothstep(foreheadRow, scalpRow, row)) *
-      lerp(1, TORSO_SHADOW_WEIGHT, smoothstep(neckRow, torsoRow, row))
+      lerp(1, SCALP_SHADOW_WEIGHT, smoothstep(foreheadRow, scalpRow, row))
     );
   });
   return multiplyPlanes(resizePlane(shadow, coverage), occluder.alpha);

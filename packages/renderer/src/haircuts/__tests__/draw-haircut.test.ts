@@ -74,6 +74,16 @@ describe("drawHaircut", () => {
     expect((loweredRow - regularRow) / MANNEQUIN.scene.head.pixelsPerMm).toBeGreaterThan(3);
   });
 
+  it("shows the scalp along the person's own parting", () => {
+    const scene = drawOnMannequin("haircut-long-layers", { partingXMm: 25 });
+
+    const [right, left] = [24, -24].map((xMm) =>
+      getLuminance(measureMeanColor(scene, projectToImage(scene.head, xMm, 110, 0), 1.5)),
+    );
+
+    expect(right).toBeGreaterThan(1.3 * left);
+  });
+
   it("draws the same pixels on every call", () => {
     const first = drawOnMannequin("haircut-side-part-quiff");
     const second = drawOnMannequin("haircut-side-part-quiff");

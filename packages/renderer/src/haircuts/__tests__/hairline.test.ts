@@ -10,7 +10,7 @@ import {
   setFromPolar,
   type Hairline,
 } from "../scalp/hairline";
-import { MANNEQUIN } from "./fixtures";
+import { EMPTY_MASKS, MANNEQUIN } from "./fixtures";
 
 /** Fits the hairline to a mask that has hair above `lowestYMm`. */
 function fitToHairAbove(lowestYMm: number) {
@@ -34,6 +34,14 @@ describe("fitHairline", () => {
     const cornerDeg = getPolarAngleDeg(fitToHairAbove(55), 45);
 
     expect(cornerDeg).toBeLessThan(getPolarAngleDeg(AVERAGE_HAIRLINE, 45) - 3);
+  });
+
+  it("recedes at the corners of a bald head", () => {
+    const { viewport: bust, silhouette: hairMask } = EMPTY_MASKS;
+
+    const cornerDeg = getPolarAngleDeg(fitHairline({ bust, hairMask, isBald: true }), 38);
+
+    expect(cornerDeg).toBeGreaterThan(getPolarAngleDeg(AVERAGE_HAIRLINE, 38) + 3);
   });
 
   it("does not lower the middle of the hairline to a fringe", () => {

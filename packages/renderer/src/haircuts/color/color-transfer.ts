@@ -13,7 +13,6 @@ import {
   getPixelIndex,
   multiplyPlanes,
   type Plane,
-  type Size,
 } from "../../image/plane";
 import { resamplePlane, resizePlane } from "../../image/resample";
 import { subsamplePlane } from "../../image/subsample";
@@ -37,18 +36,10 @@ const SCALES = [
 ];
 /** The gains are so smooth that blocks of pixels can share them. */
 const BLOCK_SIZE_PX = 4;
-const DETAIL_SIGMA_MM = 5;
-const DETAIL_GAIN_RANGE = { min: 0.95, max: 1.9 };
+const DETAIL_SIGMA_MM = 3;
+const DETAIL_GAIN_RANGE = { min: 1, max: 1.6 };
 /** A strand is brightened by at most this factor. */
-const MAX_DETAIL_FACTOR = 1.35;
-
-export function createColorReference({ bust, hairMask }: HairAnalysis): ColorReference {
-  const { data } = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm);
-  const weight = generatePlane(bust, (index) =>
-    smoothstep(INTERIOR_RANGE.min, INTERIOR_RANGE.max, data[index]),
-  );
-  return { grid: bust, image: bust.image, weight };
-}
+const MAX_DETAIL_FACTOR = 1.2;
 
 function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: number): Image {
   const ratios = createImage(own);

@@ -1,6 +1,13 @@
 /** The colours of the new hair: the person's pigment, and the same hair greyed or bleached by the sun. */
 import type { HairColor } from "../../hair/hair-color";
-import { createRgb, encodeSrgb, getLuminance, lerpRgb, type Rgb } from "../../image/color";
+import {
+  createRgb,
+  encodeSrgb,
+  getLuminance,
+  lerpRgb,
+  scaleRgb,
+  type Rgb,
+} from "../../image/color";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import type { Lighting } from "../../scene/lighting";
 import type { HairMaterial } from "../../strands/colorize-strands";
@@ -11,8 +18,8 @@ const SATURATION_CURVE: Curve = [
   [0.7, 0.95],
 ];
 /** Multipliers of the pigment at the roots and in fully bleached ends, which are also warmer. */
-const ROOT_GAINS: Rgb = [0.8, 0.81, 0.86];
-const BLEACHED_GAINS: Rgb = [1.38, 1.33, 1.22];
+const ROOT_GAINS: Rgb = [0.8, 0.8, 0.84];
+const BLEACHED_GAINS: Rgb = [1.36, 1.34, 1.3];
 /** By the mean luminance relative to white: black hair hardly bleaches. */
 const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
@@ -27,6 +34,10 @@ const GLOSS_CURVE: Curve = [
   [0.25, 1],
   [0.6, 0.5],
 ];
+/** The measured highlight is mostly the light's own colour, which over a wide area looks like grey hair. */
+const LIT_PIGMENT_SHARE = 0.4;
+/** Discounts the hue of a nearly black pigment, which is mostly noise. */
+const BLACK_OFFSET = 0.05;
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
 const FULL_GREY_FRACTION = 0.15;
 
@@ -56,11 +67,15 @@ export function createHairMaterial(
   const [root, bleached] = [ROOT_GAINS, BLEACHED_GAINS].map((gains) =>
     createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
   );
+  const litPigment = scaleRgb(
+    pigment,
+    getLuminance(hairColor.highlight) / (getLuminance(pigment) + BLACK_OFFSET),
+  );
   return {
     pigmentColor: lerpRgb(pigment, root, bleachShare),
     greyColor: lerpRgb(hairColor.grey, bleached, bleachShare),
     scattering: evaluateCurve(SCATTERING_CURVE, lightness),
     gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
-    litColor: hairColor.highlight,
+    litColor: lerpRgb(hairColor.highlight, litPigment, LIT_PIGMENT_SHARE),
   };
 }

@@ -4,12 +4,17 @@ import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/s
 import { computeMean } from "../../math/statistics";
 import type { CardTexture } from "../../strands/card-atlas";
 import { sampleWave } from "../../strands/wave-noise";
+import {
+  getEndOnScale,
+  getOutlineThickness,
+  getRimScale,
+  getRootThickness,
+  getShaftThickness,
+} from "./card-width";
 import { emitStubble } from "./emit-stubble";
 import { getGreyAmount, type Emitter } from "./emitter";
-import { sampleHairMass } from "./hair-mass";
 import { measureSegmentMm, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
-import { getFollicleDensity, getPartingCover } from "../scalp/roots";
 
 /** A section has as many textures as fit into this length, within `TEXTURE_COUNT_RANGE`. */
 const TOTAL_TEXTURE_LENGTH_MM = 500;
@@ -20,25 +25,13 @@ const HAIR_TONE_SIGMA = 0.36;
 /** Added to `HAIR_TONE_SIGMA` for an even mix of grey and pigmented hairs. */
 const GREY_MIX_TONE_SIGMA = 0.3;
 const CARD_GLOSS_SIGMA = 0.2;
-/** Width by the root's cosine to the camera: a lock on the outline is seen edge-on. */
-const RIM_WIDTH_CURVE: Curve = [
-  [0.05, 0.6],
-  [0.5, 1],
+/** By the distance from the root in millimetres: weathered ends are duller. */
+const GLOSS_CURVE: Curve = [
+  [0, 0.6],
+  [35, 1],
+  [160, 1.1],
+  [260, 0.55],
 ];
-/** Width by the card's cosine to the camera: seen end-on, a wide card would be a crossbar. */
-const END_ON_WIDTH_CURVE: Curve = [
-  [0.75, 1],
-  [0.97, 0.55],
-];
-/** By `HairMass.filledShare`: light from behind shines through the hairs on the outline. */
-const OUTLINE_THICKNESS_CURVE: Curve = [
-  [0.55, 0.25],
-  [0.8, 0.5],
-  [0.97, 1],
-];
-/** Relative thickness of the hairs at the very hairline. */
-const HAIRLINE_THICKNESS = 0.1;
-const THICKENING_DISTANCE_MM = 30;
 /** Standard deviations of the highlight's position, as cosines. */
 const LOCK_HIGHLIGHT_SIGMA = 0.04;
 const CARD_HIGHLIGHT_SIGMA = 0.02;
@@ -95,31 +88,16 @@ function createTextures(
   });
 }
 
-function getViewCosine({ cameraDirection }: Emitter, points: Float32Array, index: number): number {
-  const offset = 3 * Math.max(1, index);
-  const depthMm =
-    (points[offset] - points[offset - 3]) * cameraDirection.x +
-    (points[offset + 1] - points[offset - 2]) * cameraDirection.y +
-    (points[offset + 2] - points[offset - 1]) * cameraDirection.z;
-  return Math.abs(depthMm) / (measureSegmentMm(points, offset) || 1);
-}
-
 function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: CardTexture): void {
-  const { strands, mass, toneContrast, random } = emitter;
+  const { strands, toneContrast, random } = emitter;
   const { card, segmentCount } = section;
-  const { root, points } = guide;
-  const facing = section.shape.kind === "combed" ? root.dot(emitter.cameraDirection) : 1;
-  const rimScale = card.coilRadiusMm ? 1 : evaluateCurve(RIM_WIDTH_CURVE, facing);
-  const signedWidthMm = card.widthMm * rimScale * (random() < 0.5 ? -1 : 1);
-  const coverageMm =
-    card.opacity * card.widthMm * rimScale * evaluateCurve(emitter.fade, points[1]);
-  const rootThickness = lerp(
-    HAIRLINE_THICKNESS,
-    1,
-    (getFollicleDensity(emitter.hairline, root) * getPartingCover(root, emitter.partingXMm)) ** 2,
-  );
+  const { points } = guide;
+  const widthMm = card.widthMm * getRimScale(emitter, section, guide);
+  const signedWidthMm = random() < 0.5 ? -widthMm : widthMm;
+  const coverageMm = card.opacity * widthMm * evaluateCurve(emitter.fade, points[1]);
+  const rootThickness = getRootThickness(emitter, guide);
   const cardTone = Math.exp(Math.sqrt(toneContrast) * guide.logTone);
-  const gloss = Math.exp(CARD_GLOSS_SIGMA * sampleNormal(random));
+  const cardGloss = cardTone * Math.exp(CARD_GLOSS_SIGMA * sampleNormal(random));
   const highlightShift =
     LOCK_HIGHLIGHT_SIGMA * guide.deviation.height + CARD_HIGHLIGHT_SIGMA * sampleNormal(random);
   const mottleSeed = random();
@@ -131,21 +109,17 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
     const x = points[index * 3];
     const y = points[index * 3 + 1];
     const z = points[index * 3 + 2];
-    const filledShare = card.coilRadiusMm
-      ? 1
-      : sampleHairMass(mass, mass.filledShare, points, index * 3);
     const thickness =
-      evaluateCurve(OUTLINE_THICKNESS_CURVE, filledShare) *
-      Math.min(1, rootThickness + distanceMm / THICKENING_DISTANCE_MM);
-    const widthScale = card.coilRadiusMm
-      ? 1
-      : evaluateCurve(END_ON_WIDTH_CURVE, getViewCosine(emitter, points, index));
+      getOutlineThickness(emitter, section, guide, index) *
+      getShaftThickness(rootThickness, distanceMm);
     const mottle = 1 + MOTTLE_AMPLITUDE * sampleWave(mottleSeed, distanceMm / MOTTLE_PERIOD_MM);
     const tone = cardTone * mottle * evaluateCurve(section.tone, distanceMm) ** toneContrast;
+    const gloss = cardGloss * evaluateCurve(GLOSS_CURVE, distanceMm);
     strands.setGreyAmount(getGreyAmount(emitter, guide, distanceMm));
-    strands.addVertex(x, y, z, coverageMm * thickness, tone, getExposure(x, y, z), gloss * tone);
+    strands.addVertex(x, y, z, coverageMm * thickness, tone, getExposure(x, y, z), gloss);
     const atlasRow = texture.firstRow + ((texture.rowCount - 0.5) * distanceMm) / guide.lengthMm;
-    strands.mapVertexToCard(signedWidthMm * widthScale, atlasRow);
+    const widthScale = getEndOnScale(emitter, section, guide, index);
+    strands.mapVertexToCard(signedWidthMm * widthScale, atlasRow, card.disorder ?? 0);
   }
 }
 
@@ -154,8 +128,7 @@ export function emitCards(emitter: Emitter, section: Section, guides: readonly G
   const cardGuides: Guide[] = [];
   for (const guide of guides) {
     if (guide.lengthMm >= minLengthMm) cardGuides.push(guide);
-    else if (emitter.visibility.isPointVisible(guide.points, guide.points.length - 3))
-      emitStubble(emitter, section, guide);
+    else emitStubble(emitter, section, guide);
   }
   if (cardGuides.length === 0) return;
   const sortedGuides = cardGuides.sort((first, second) => first.lengthMm - second.lengthMm);

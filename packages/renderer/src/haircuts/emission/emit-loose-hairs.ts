@@ -7,15 +7,17 @@ import { applyFrizz } from "../guides/frizz";
 import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 
-const HAIRS_PER_GUIDE = 0.4;
+const HAIRS_PER_GUIDE = 0.6;
 const MIN_LENGTH_MM = 25;
 const WIDTH_MM = 0.085;
 /** Largest distance from the lock, per square root of the length in millimetres. */
-const MAX_DRIFT = 0.9;
+const MAX_DRIFT = 0.8;
 const MIN_DRIFT_SHARE = 0.25;
 /** Share of the drift that is directed away from the head. */
-const OUTWARD_SHARE = 0.4;
+const OUTWARD_SHARE = 0.35;
 const BENDS_PER_SQRT_MM = 0.075;
+/** Smallest share of its lock's length that a hair has. */
+const MIN_EXTENT = 0.35;
 const TONE = 1.2;
 const TONE_SIGMA = 0.35;
 
@@ -28,16 +30,25 @@ function emitLooseHair(emitter: Emitter, guide: Guide): void {
   const driftMm = MAX_DRIFT * Math.sqrt(guide.lengthMm) * lerp(MIN_DRIFT_SHARE, 1, random() ** 2);
   const tone = TONE * Math.exp(TONE_SIGMA * sampleNormal(random));
   const greyAmount = sampleGreyAmount(emitter, guide, guide.lengthMm / 2);
+  const extent = lerp(MIN_EXTENT, 1, random());
   applyFrizz(points, driftMm, BENDS_PER_SQRT_MM * Math.sqrt(guide.lengthMm), random);
   strands.beginStrand(greyAmount, 0);
-  for (let offset = 0; offset < points.length; offset += 3) {
+  for (let offset = 0; offset < extent * (points.length - 3); offset += 3) {
     const fraction = offset / (points.length - 3);
     setOutwardDirection(outward, point.fromArray(points, offset));
     point
       .addScaledVector(outward, OUTWARD_SHARE * driftMm * Math.sqrt(fraction))
       .toArray(points, offset);
     if (visibility.isPointVisible(points, offset)) {
-      strands.addVertex(point.x, point.y, point.z, WIDTH_MM * (1 - fraction ** 4), tone, 1, tone);
+      strands.addVertex(
+        point.x,
+        point.y,
+        point.z,
+        WIDTH_MM * (1 - (fraction / extent) ** 3),
+        tone,
+        1,
+        tone,
+      );
     } else {
       strands.beginStrand(greyAmount, 0);
     }

@@ -21,7 +21,7 @@ interface HairKind {
 }
 
 const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.25, droopRad: 0, tone: 0.6, gloss: 0.2 };
-const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.17, droopRad: 0.2, tone: 1.15, gloss: 2 };
+const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.24, droopRad: 0.2, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -37,16 +37,18 @@ const MAX_VELLUS_WIDTH_MM = 0.1;
 const FIRST_VELLUS_LENGTH = 0.4;
 /** Vellus hairs lie flatter than their guide: this share of its lift is removed. */
 const VELLUS_FLATTENING = 0.6;
-const CANDIDATES_PER_FLYAWAY = 3;
+const CANDIDATES_PER_FLYAWAY = 5;
 /** By `HairMass.hairShare`: flyaways show mostly at the edges of the hair. */
 const FLYAWAY_PROBABILITY_CURVE: Curve = [
-  [0.8, 1],
-  [0.95, 0.1],
+  [0.85, 1],
+  [0.97, 0.02],
 ];
-const FLYAWAY_WIDTH_MM = 0.06;
-const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 2.4 };
+/** Above 1, more flyaways start near the root, as young hairs do. */
+const FLYAWAY_ROOT_BIAS = 1.8;
+const FLYAWAY_WIDTH_MM = 0.055;
+const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 1.9 };
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.3;
+const FLYAWAY_LIFT = 0.5;
 
 const position = new Vector3();
 const step = new Vector3();
@@ -111,7 +113,7 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
   if (!flyaways || guides.length === 0) return;
   for (let index = 0; index < flyaways.count * CANDIDATES_PER_FLYAWAY; index++) {
     const guide = guides[index % guides.length];
-    const pointIndex = Math.floor(random() * segmentCount);
+    const pointIndex = Math.floor(random() ** FLYAWAY_ROOT_BIAS * segmentCount);
     const hairShare = sampleHairMass(mass, mass.hairShare, guide.points, pointIndex * 3);
     if (random() > evaluateCurve(FLYAWAY_PROBABILITY_CURVE, hairShare)) continue;
     if (!visibility.isPointVisible(guide.points, pointIndex * 3)) continue;

@@ -27,6 +27,7 @@ export function emitStubble(emitter: Emitter, section: Section, guide: Guide): v
   const { strands, random } = emitter;
   const { card } = section;
   const { root, points, lengthMm } = guide;
+  if (!emitter.visibility.isPointVisible(points, points.length - 3)) return;
   const density = getFollicleDensity(emitter.hairline, root);
   const hairCount = card.hairCount * Math.sqrt(density);
   const widthMm =

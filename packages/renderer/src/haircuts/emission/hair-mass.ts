@@ -4,7 +4,9 @@ import { blurPlane } from "../../image/blur";
 import { generatePlane, samplePlane, type Plane } from "../../image/plane";
 import type { Viewport } from "../../scene/viewport";
 
-const SIGMA_MM = 4.5;
+const SIGMA_MM = 5.5;
+/** A cell is fully occupied by this many layers of hair. */
+const FULL_LAYER_COUNT = 1.8;
 
 /** Coarse planes that cover `viewport`, with the share of each cell's neighbourhood that is occupied. */
 export interface HairMass {
@@ -24,7 +26,9 @@ export function createHairMass(
 ): HairMass {
   const stepX = personAlpha.width / layerCounts.width;
   const stepY = personAlpha.height / layerCounts.height;
-  const hair = generatePlane(layerCounts, (index) => Math.min(1, layerCounts.data[index]));
+  const hair = generatePlane(layerCounts, (index) =>
+    Math.min(1, layerCounts.data[index] / FULL_LAYER_COUNT),
+  );
   const filled = generatePlane(hair, (index, column, row) =>
     Math.max(
       hair.data[index],

@@ -2,7 +2,7 @@
 import { Vector3 } from "three";
 import { createRandom, sampleNormal, type Random } from "../../math/random";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
-import { applyCoil } from "../../strands/coil";
+import { applyCurl } from "./curl";
 import { applyFrizz } from "./frizz";
 import {
   findNearestGuide,
@@ -11,7 +11,7 @@ import {
   type GrowthContext,
   type Guide,
 } from "./guide";
-import type { ClumpLevel, Curl, Section } from "../haircut-style";
+import type { ClumpLevel, Section } from "../haircut-style";
 import { AVERAGE_HAIRLINE, getHairlineDistanceMm } from "../scalp/hairline";
 import {
   getFollicleDensity,
@@ -25,14 +25,14 @@ import { createDrapeTracer } from "./trace-draped";
 /** Share of the guides that hardly follow their lock, and their multipliers. */
 const STRAY_FRACTION = 0.1;
 const STRAY_ATTRACTION = 0.25;
-const STRAY_FRIZZ = 2.5;
+const STRAY_FRIZZ = 2;
 /** Random bends along a guide, by its length in millimetres; each finer level has more. */
 const BEND_COUNT_CURVE: Curve = [
   [0, 0.2],
   [60, 0.8],
-  [350, 1.9],
+  [350, 1.6],
 ];
-const BEND_GAIN_PER_LEVEL = 1.35;
+const BEND_GAIN_PER_LEVEL = 1.1;
 /** Cosines to the camera between which combed hair disappears behind the head. */
 const HIDDEN_COSINE = -0.55;
 const VISIBLE_COSINE = -0.15;
@@ -48,10 +48,6 @@ const DRAPE_DENSITY_CURVE: Curve = [
 ];
 /** Added to that distance where the hairline is level with the ears, under the hair from above. */
 const HAIRLINE_SETBACK_MM = 20;
-/** Standard deviation of the logarithm of a curl's size between locks. */
-const CURL_SIZE_SIGMA = 0.2;
-/** A curl has its full radius this many periods from the root. */
-const CURL_RAMP_PERIODS = 0.9;
 /** Share of its length over which a guide joins a curled lock. */
 const CURL_JOIN_FRACTION = 0.35;
 
@@ -104,21 +100,6 @@ function followParent(
   }
 }
 
-function applyCurl(points: Float32Array, curl: Curl, random: Random): void {
-  const radiusMm = curl.radiusMm * Math.exp(CURL_SIZE_SIGMA * sampleNormal(random));
-  const periodMm = curl.periodMm * Math.exp(CURL_SIZE_SIGMA * sampleNormal(random));
-  const handedness = random() < 0.5 ? -1 : 1;
-  const phaseRad = 2 * Math.PI * random();
-  applyCoil(
-    points,
-    points.length / 3,
-    radiusMm,
-    handedness * periodMm,
-    phaseRad,
-    CURL_RAMP_PERIODS * periodMm,
-  );
-}
-
 /** Returns the guides of each of the section's levels. */
 export function growGuides(section: Section, context: GrowthContext, seed: number): Guide[][] {
   const { shape, segmentCount } = section;
@@ -128,6 +109,8 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
   let parents: Guide[] = [];
   return section.levels.map((level, levelIndex) => {
     const random = createRandom(seed + levelIndex);
+    // With a sequence of their own, curls leave the arrangement of the locks unchanged.
+    const curlRandom = createRandom(-seed - levelIndex);
     const isFinestLevel = levelIndex === section.levels.length - 1;
     const rootContext = isFinestLevel ? context : { ...context, ...AVERAGE_PERSON };
     const bendGain = BEND_GAIN_PER_LEVEL ** levelIndex;
@@ -155,7 +138,7 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
           level.attraction * (isStray ? STRAY_ATTRACTION : 1),
           joinFraction,
         );
-      if (level.curl) applyCurl(points, level.curl, random);
+      if (level.curl) applyCurl(points, level.curl, curlRandom);
       const bendCount = bendGain * evaluateCurve(BEND_COUNT_CURVE, measureLengthMm(tracedPoints));
       applyFrizz(points, level.frizzMm * (isStray ? STRAY_FRIZZ : 1), bendCount, random);
       const logTone = (parent?.logTone ?? 0) + level.toneSigma * sampleNormal(random);

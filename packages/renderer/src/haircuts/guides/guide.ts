@@ -8,7 +8,7 @@ export interface Deviation {
   readonly turn: number;
 }
 
-/** The path and colour that a lock, or a bundle of strands within it, follows. */
+/** The path and colour that a lock, or a card within it, follows. */
 export interface Guide {
   readonly root: Vector3;
   readonly deviation: Deviation;

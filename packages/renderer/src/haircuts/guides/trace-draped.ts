@@ -31,12 +31,13 @@ const SAG_PROFILE: Curve = [
 const SPACING_EXPONENT = 1.15;
 /** Hair starts to follow gravity instead of the head over this distance. */
 const GRAVITY_ONSET_MM = 110;
-/** A lock drifts sideways by this much per millimetre of fall and unit of deviation. */
-const DRIFT_SLOPE = 0.03;
+/** A lock drifts sideways by up to this much per millimetre of fall. */
+const MAX_DRIFT_SLOPE = 0.036;
 /** Neighbouring locks wave together; the phase wanders around the head and between locks. */
 const WAVE_NOISE_FREQUENCY = 1.1;
 const WAVE_NOISE_RAD = 1.8;
-const WAVE_SIGMA_RAD = 0.6;
+const WAVE_SIGMA_RAD = 0.5;
+const DEPTH_WAVE_SHARE = 0.7;
 /** Share of the flare by the exit azimuth in degrees: the front locks stay beside the face. */
 const FLARE_WEIGHT_CURVE: Curve = [
   [52, 0],
@@ -139,9 +140,11 @@ function displaceFallPoint(
   );
   const flareMm = drape.flareMm * Math.tanh(dropMm / FLARE_DROP_MM);
   const amplitudeMm = evaluateCurve(shape.waveAmplitudeMm, y);
-  const phaseRad = drape.wavePhaseRad + (2 * Math.PI * dropMm) / shape.wavePeriodMm;
-  target.x += shape.side * (outwardMm + flareMm + amplitudeMm * Math.sin(phaseRad));
-  target.z += forwardMm + amplitudeMm * Math.cos(phaseRad);
+  const phaseRad = (2 * Math.PI * dropMm) / shape.wavePeriodMm;
+  target.x +=
+    shape.side * (outwardMm + flareMm + amplitudeMm * Math.sin(drape.wavePhaseRad + phaseRad));
+  // In depth, all locks of a side wave together, so that none passes through another.
+  target.z += forwardMm + DEPTH_WAVE_SHARE * amplitudeMm * Math.cos(phaseRad + shape.side);
 }
 
 /** Rounds the corners that the piecewise-linear profiles leave in the xyz triples `points`. */
@@ -171,7 +174,7 @@ export function createDrapeTracer(
         setArcPoint(point, drape, side, distanceMm, arcLengthMm);
       } else {
         point.set(0, -1, 0).lerp(gravity, dropMm / (dropMm + GRAVITY_ONSET_MM));
-        point.x += side * DRIFT_SLOPE * deviation.turn;
+        point.x += side * MAX_DRIFT_SLOPE * Math.tanh(deviation.turn);
         displaceFallPoint(point.multiplyScalar(dropMm).add(exitPoint), drape, shape, dropMm);
       }
       point.toArray(points, index * 3);

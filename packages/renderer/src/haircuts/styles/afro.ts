@@ -19,11 +19,12 @@ const SCALP: Section = {
   card: {
     widthMm: 8,
     hairCount: 8,
-    opacity: 0.26,
+    opacity: 0.22,
     rootSpreadMm: 6,
-    thinning: 0.15,
+    thinning: 0.2,
     driftMm: 1.2,
     coilRadiusMm: 1.1,
+    disorder: 0.7,
   },
   tone: [
     [0, 0.5],
@@ -132,6 +133,6 @@ export const AFRO: HaircutStyle = {
   scalpOpacity: 0.95,
   keepsOwnHairline: true,
   hasBacking: true,
-  gloss: 0.22,
+  gloss: 0.16,
   contactShadowStrength: 0.25,
 };

@@ -19,7 +19,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 56,
       sagDeg: 6,
       volumeMm: 13,
-      tipYMm: -97,
+      tipYMm: -103,
       outwardMm: [
         [-102, -19],
         [-90, -11],
@@ -39,7 +39,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 66,
       sagDeg: 5,
       volumeMm: 18,
-      tipYMm: -98,
+      tipYMm: -104,
       outwardMm: [
         [-102, -19],
         [-90, -9],
@@ -59,7 +59,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 92,
       sagDeg: 3,
       volumeMm: 19,
-      tipYMm: -94,
+      tipYMm: -98,
       outwardMm: [
         [-100, -22],
         [-88, -10],
@@ -79,7 +79,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 150,
       sagDeg: 0,
       volumeMm: 14,
-      tipYMm: -92,
+      tipYMm: -94,
       outwardMm: [
         [-100, -4],
         [-30, 5],
@@ -149,9 +149,9 @@ const FRINGE: Section = {
     reachSigma: 0.15,
     heightSigma: 0.16,
     cutYMm: [
-      [0, 48],
-      [35, 47],
-      [52, 43],
+      [0, 47],
+      [35, 48],
+      [52, 45],
       [64, 28],
       [74, 0],
     ],
@@ -209,7 +209,7 @@ export const BOB_WITH_FRINGE: HaircutStyle = {
     { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
     FRINGE,
   ],
-  seed: 5,
+  seed: 6,
   coverage: { coversEars: true, coversForehead: true, coversShoulders: false },
   fade: [
     [0, 1],

@@ -66,6 +66,7 @@ const COILY_SCALP: Section = {
     thinning: 0.3,
     driftMm: 0.5,
     coilRadiusMm: 0.55,
+    disorder: 0.7,
   },
   shape: { ...SHAPE, turnSigmaDeg: 70 },
 };
@@ -83,7 +84,7 @@ export const BUZZ_CUT: HaircutStyle = {
   scalpOpacity: 0.24,
   hairlineSoftness: 1.2,
   isClipped: true,
-  coilyVariant: { sections: [COILY_SCALP], gloss: 0.6, scalpOpacity: 0.36, hairlineSoftness: 0.7 },
+  coilyVariant: { sections: [COILY_SCALP], gloss: 0.35, scalpOpacity: 0.36, hairlineSoftness: 0.7 },
   gloss: 1.6,
   contactShadowStrength: 0.04,
 };

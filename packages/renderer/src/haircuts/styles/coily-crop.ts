@@ -20,6 +20,7 @@ export const COILY_SIDES: Section = {
     thinning: 0.4,
     driftMm: 0.5,
     coilRadiusMm: 0.6,
+    disorder: 0.7,
   },
   tone: [
     [0, 0.75],
@@ -90,6 +91,7 @@ export const COILY_TOP: Section = {
     thinning: 0.2,
     driftMm: 1,
     coilRadiusMm: 0.9,
+    disorder: 0.7,
   },
   tone: [
     [0, 0.6],

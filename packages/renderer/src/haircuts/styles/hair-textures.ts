@@ -35,39 +35,49 @@ const WAVY: HairTexture = {
 };
 
 const CURLY: HairTexture = {
-  minCurliness: 0.42,
+  minCurliness: 0.6,
   curlLevelIndex: 1,
   curls: { draped: { radiusMm: 6.5, periodMm: 42 }, combed: { radiusMm: 4.5, periodMm: 30 } },
   minAttraction: 0.8,
   segmentGain: 3,
   guideGain: 0.52,
   volumeGain: 1.3,
-  glossGain: 0.55,
+  glossGain: 0.45,
   flareMm: 3,
-  shrinkageMm: 7,
+  shrinkageMm: 4,
   card: { widthMm: 5.5, opacity: 0.32, driftMm: 1.4 },
+};
+
+const LOOSELY_CURLED: HairTexture = {
+  ...CURLY,
+  minCurliness: 0.42,
+  curls: { draped: { radiusMm: 7.5, periodMm: 62 }, combed: { radiusMm: 5, periodMm: 44 } },
+  segmentGain: 2.2,
+  guideGain: 0.65,
+  volumeGain: 1.2,
+  shrinkageMm: 3,
 };
 
 const COILY: HairTexture = {
   minCurliness: 0.8,
   curlLevelIndex: 1,
-  curls: { draped: { radiusMm: 3, periodMm: 26 }, combed: { radiusMm: 2.5, periodMm: 22 } },
-  minAttraction: 0.7,
-  segmentGain: 1.8,
+  curls: { draped: { radiusMm: 3, periodMm: 24 }, combed: { radiusMm: 2.5, periodMm: 22 } },
+  minAttraction: 0.6,
+  segmentGain: 2,
   guideGain: 0.52,
-  volumeGain: 1.7,
-  glossGain: 0.45,
+  volumeGain: 1.9,
+  glossGain: 0.28,
   flareMm: 4,
   shrinkageMm: 10,
-  card: { widthMm: 10, hairCount: 12, opacity: 0.28, coilRadiusMm: 1.3 },
+  card: { widthMm: 9, hairCount: 9, opacity: 0.28, coilRadiusMm: 1.3, disorder: 0.25 },
 };
 
-const TEXTURES = [WAVY, CURLY, COILY];
+const TEXTURES = [WAVY, LOOSELY_CURLED, CURLY, COILY];
 const FLAT_WAVE_CURLINESS = 0.1;
 /** Hair in a section with fewer segments is too short to curl. */
 const MIN_CURLED_SEGMENT_COUNT = 6;
-/** Share of `volumeGain` that applies to combed hair, which already stands off the scalp. */
-const COMBED_VOLUME_EXPONENT = 0.3;
+/** Reduces `volumeGain` and `guideGain` for combed hair, which has few layers. */
+const COMBED_GAIN_EXPONENT = 0.3;
 
 function offsetCurve(curve: Curve, offset: number): Curve {
   return curve.map(([x, y]) => [x, y + offset]);
@@ -87,7 +97,7 @@ function inflateDrape(shape: DrapedShape, { volumeGain, flareMm }: HairTexture):
 }
 
 function inflateComb(shape: CombedShape, { volumeGain, shrinkageMm }: HairTexture): CombedShape {
-  const gain = volumeGain ** COMBED_VOLUME_EXPONENT;
+  const gain = volumeGain ** COMBED_GAIN_EXPONENT;
   return {
     ...shape,
     cutYMm: shape.cutYMm && offsetCurve(shape.cutYMm, shrinkageMm),
@@ -103,6 +113,7 @@ function curlSection(section: Section, texture: HairTexture, strength: number): 
   const { shape, levels, segmentCount, card } = section;
   if (segmentCount < MIN_CURLED_SEGMENT_COUNT || card.coilRadiusMm || section.isFiller)
     return section;
+  const guideGain = texture.guideGain ** (shape.kind === "combed" ? COMBED_GAIN_EXPONENT : 1);
   const { radiusMm, periodMm } = texture.curls[shape.kind];
   return {
     ...section,
@@ -111,9 +122,7 @@ function curlSection(section: Section, texture: HairTexture, strength: number): 
     card: { ...card, ...texture.card },
     levels: levels.map((level, index) => ({
       ...level,
-      guideCount: Math.round(
-        level.guideCount * (index === levels.length - 1 ? texture.guideGain : 1),
-      ),
+      guideCount: Math.round(level.guideCount * (index === levels.length - 1 ? guideGain : 1)),
       attraction:
         index > texture.curlLevelIndex
           ? Math.max(level.attraction, texture.minAttraction)
@@ -130,7 +139,7 @@ export function applyHairTexture(style: HaircutStyle, curliness: number): Haircu
   if (!texture) return style;
   if (texture === COILY && style.coilyVariant) return { ...style, ...style.coilyVariant };
   // Waves deepen gradually, so that a small error in `curliness` changes little.
-  const strength = smoothstep(FLAT_WAVE_CURLINESS, CURLY.minCurliness, curliness);
+  const strength = smoothstep(FLAT_WAVE_CURLINESS, LOOSELY_CURLED.minCurliness, curliness);
   return {
     ...style,
     gloss: style.gloss * texture.glossGain,

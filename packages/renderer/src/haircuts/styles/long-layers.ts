@@ -7,8 +7,8 @@ const RIGHT_SHAPE: DrapedShape = {
   rootLiftMm: 12,
   flareMm: 15,
   waveAmplitudeMm: [
-    [-160, 9],
-    [-60, 4.5],
+    [-160, 12],
+    [-60, 6],
     [0, 1],
     [45, 0],
   ],
@@ -21,7 +21,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 51,
       sagDeg: 5,
       volumeMm: 12,
-      tipYMm: -125,
+      tipYMm: -115,
       outwardMm: [
         [-140, -14],
         [-100, -6],
@@ -70,7 +70,7 @@ const RIGHT_SHAPE: DrapedShape = {
         [45, 0],
       ],
       forwardMm: [
-        [-220, 60],
+        [-250, 66],
         [-110, 26],
         [-30, 4],
         [45, 0],
@@ -117,11 +117,11 @@ const RIGHT_SIDE: Section = {
   partingSide: 1,
   segmentCount: 30,
   vellusLengthMm: 12,
-  flyaways: { count: 700, lengthMm: 24 },
+  flyaways: { count: 500, lengthMm: 22 },
   levels: [
-    { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 5, toneSigma: 0.16 },
-    { guideCount: 90, attraction: 0.4, variation: 0.45, frizzMm: 2.4, toneSigma: 0.12 },
-    { guideCount: 310, attraction: 0.55, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
+    { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 6, toneSigma: 0.17 },
+    { guideCount: 90, attraction: 0.4, variation: 0.42, frizzMm: 2.4, toneSigma: 0.13 },
+    { guideCount: 310, attraction: 0.5, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
   ],
   card: { widthMm: 6.5, hairCount: 11, opacity: 0.32, rootSpreadMm: 5, thinning: 0.3, driftMm: 1 },
   tone: [
@@ -146,7 +146,7 @@ export const LONG_LAYERS: HaircutStyle = {
     { ...LEFT_NAPE, shape: LEFT_SHAPE },
     { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
   ],
-  seed: 1,
+  seed: 3,
   coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
   fade: [
     [0, 1],

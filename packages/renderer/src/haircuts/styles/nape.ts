@@ -4,7 +4,7 @@ import type { Section } from "../haircut-style";
 export const RIGHT_NAPE: Omit<Section, "shape"> = {
   bounds: [
     { normal: [1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 18 },
+    { normal: [0, 0, -1], offsetMm: 36 },
     { normal: [0, -1, 0], offsetMm: -45 },
   ],
   segmentCount: 14,
@@ -25,7 +25,7 @@ export const LEFT_NAPE: Omit<Section, "shape"> = {
   ...RIGHT_NAPE,
   bounds: [
     { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 18 },
+    { normal: [0, 0, -1], offsetMm: 36 },
     { normal: [0, -1, 0], offsetMm: -45 },
   ],
 };

@@ -22,9 +22,9 @@ const TOP: Section = {
   shape: {
     kind: "combed",
     isMirrored: false,
-    turnSigmaDeg: 15,
+    turnSigmaDeg: 18,
     reachSigma: 0.19,
-    heightSigma: 0.24,
+    heightSigma: 0.2,
     cutYMm: [
       [0, 83],
       [45, 82],
@@ -55,8 +55,8 @@ const TOP: Section = {
         azimuthDeg: 0,
         elevationDeg: 90,
         reachMm: 38,
-        archHeightMm: 13,
-        tipHeightMm: 13,
+        archHeightMm: 11,
+        tipHeightMm: 10,
         rootLean: 0.5,
         rootDirection: [0, 0, 1],
         tipDirection: [0.4, 0, 1],
@@ -85,7 +85,7 @@ const TOP: Section = {
         azimuthDeg: 90,
         elevationDeg: 55,
         reachMm: 32,
-        archHeightMm: 12,
+        archHeightMm: 14,
         tipHeightMm: 11,
         rootLean: 0.5,
         rootDirection: [0.3, -0.2, 1],
@@ -95,7 +95,7 @@ const TOP: Section = {
         azimuthDeg: -90,
         elevationDeg: 55,
         reachMm: 32,
-        archHeightMm: 12,
+        archHeightMm: 14,
         tipHeightMm: 11,
         rootLean: 0.5,
         rootDirection: [-0.2, -0.2, 1],
@@ -182,7 +182,7 @@ const SIDES: Section = {
 /** Choppy locks of 3 to 5 cm, combed forward into a short fringe, over faded sides. */
 export const TEXTURED_CROP: HaircutStyle = {
   sections: [TOP, SIDES],
-  seed: 5,
+  seed: 2,
   coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
   fade: [
     [10, 0.5],
@@ -192,7 +192,7 @@ export const TEXTURED_CROP: HaircutStyle = {
   scalpOpacity: 0.8,
   hasBacking: true,
   hairlineSoftness: 0.75,
-  coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.28 },
+  coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.18 },
   gloss: 0.8,
   contactShadowStrength: 0.2,
 };

@@ -10,16 +10,18 @@ export interface Segment {
   readonly greyAmount?: number;
 }
 
-/** Returns one strand per segment, for a head whose millimetres are pixels. */
+/** A head whose millimetres are pixels. */
+export const UNIT_HEAD = {
+  imagePoints: [],
+  points: [],
+  headToImage: new Matrix4(),
+  imageToHead: new Matrix4(),
+  pixelsPerMm: 1,
+};
+
+/** Returns one strand per segment, on `UNIT_HEAD`. */
 export function createSegments(segments: readonly Segment[]) {
-  const identity = new Matrix4();
-  const strands = new StrandBuffer({
-    imagePoints: [],
-    points: [],
-    headToImage: identity,
-    imageToHead: identity,
-    pixelsPerMm: 1,
-  });
+  const strands = new StrandBuffer(UNIT_HEAD);
   for (const { start, end, width, greyAmount = 0 } of segments) {
     strands.beginStrand(greyAmount, 0);
     strands.addVertex(...start, width, 1, 1, 1);

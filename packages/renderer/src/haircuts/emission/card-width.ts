@@ -1,0 +1,79 @@
+/** Narrows and thins hair cards where their flat shape or a hard edge would show. */
+import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
+import { measureSegmentMm, type Guide } from "../guides/guide";
+import type { Section } from "../haircut-style";
+import { getFollicleDensity, getPartingCover } from "../scalp/roots";
+import type { Emitter } from "./emitter";
+import { sampleHairMass } from "./hair-mass";
+
+/** Width by the root's cosine to the camera: a lock on the outline is seen edge-on. */
+const RIM_WIDTH_CURVE: Curve = [
+  [0.05, 0.6],
+  [0.5, 1],
+];
+/** Width by the card's cosine to the camera: seen end-on, a wide card would be a crossbar. */
+const END_ON_WIDTH_CURVE: Curve = [
+  [0.75, 1],
+  [0.97, 0.55],
+];
+/** By a share of `HairMass`: light from behind shines through the hairs on the outline. */
+const OUTLINE_THICKNESS_CURVE: Curve = [
+  [0.55, 0.28],
+  [0.82, 0.42],
+  [0.98, 1],
+];
+/** Relative thickness of the hairs at the very hairline. */
+const HAIRLINE_THICKNESS = 0.1;
+const THICKENING_DISTANCE_MM = 30;
+
+function getViewCosine({ cameraDirection }: Emitter, points: Float32Array, index: number): number {
+  const offset = 3 * Math.max(1, index);
+  const depthMm =
+    (points[offset] - points[offset - 3]) * cameraDirection.x +
+    (points[offset + 1] - points[offset - 2]) * cameraDirection.y +
+    (points[offset + 2] - points[offset - 1]) * cameraDirection.z;
+  return Math.abs(depthMm) / (measureSegmentMm(points, offset) || 1);
+}
+
+/** Returns the multiplier of the whole card's width and of its amount of hair. */
+export function getRimScale(
+  { cameraDirection }: Emitter,
+  { card, shape }: Section,
+  { root }: Guide,
+): number {
+  if (card.coilRadiusMm || shape.kind === "draped") return 1;
+  return evaluateCurve(RIM_WIDTH_CURVE, root.dot(cameraDirection));
+}
+
+/** Returns the multiplier of the card's width at its point `index`. */
+export function getEndOnScale(
+  emitter: Emitter,
+  { card }: Section,
+  { points }: Guide,
+  index: number,
+): number {
+  if (card.coilRadiusMm) return 1;
+  return evaluateCurve(END_ON_WIDTH_CURVE, getViewCosine(emitter, points, index));
+}
+
+/** Returns the relative thickness of the card's hairs at its point `index`. */
+export function getOutlineThickness(
+  { mass }: Emitter,
+  { card, shape, isFiller }: Section,
+  { points }: Guide,
+  index: number,
+): number {
+  if (card.coilRadiusMm) return 1;
+  const share = shape.kind === "draped" && !isFiller ? mass.hairShare : mass.filledShare;
+  return evaluateCurve(OUTLINE_THICKNESS_CURVE, sampleHairMass(mass, share, points, index * 3));
+}
+
+/** Returns the relative thickness of the hairs at the root: lower at the hairline and the parting. */
+export function getRootThickness({ hairline, partingXMm }: Emitter, { root }: Guide): number {
+  const cover = getFollicleDensity(hairline, root) * getPartingCover(root, partingXMm);
+  return lerp(HAIRLINE_THICKNESS, 1, cover ** 2);
+}
+
+export function getShaftThickness(rootThickness: number, distanceMm: number): number {
+  return Math.min(1, rootThickness + distanceMm / THICKENING_DISTANCE_MM);
+}
