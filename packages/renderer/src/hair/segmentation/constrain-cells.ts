@@ -8,8 +8,8 @@ import { isOnCrown, isOnEye, ZONES } from "./zones";
 const MIN_FACE_HAIR_PROBABILITY = 0.7;
 /** Over head-space y: how far a beard extends beyond the face mesh. */
 const BEARD_DEPTH_CURVE_MM: Curve = [
-  [-80, 16],
-  [-50, 4],
+  [-75, 17],
+  [-58, 3],
   [-10, 2],
   [0, 0],
 ];

@@ -1,6 +1,6 @@
 /**
  * Evidence from an earlier classification (auto-context, Tu 2008): what each class looks like in this
- * photo, and what lies above and below a cell, since hair hangs from hair.
+ * photo, and what lies around a cell, since hair hangs from hair.
  */
 import { smoothstep } from "../../math/scalar";
 import type { Cell, CellGraph } from "./cell-graph";
@@ -22,8 +22,8 @@ const PRIOR_BORDER_LENGTH = 0.1;
 const BESIDE_JAW_Y_MM = { min: -100, max: -30 };
 const FULL_BESIDE_JAW_AREA_MM2 = 2500;
 
-/** Returns a function that averages values over the cells above (`direction` 1) or below (-1). */
-function createPropagation({ cells, borders }: CellGraph, direction: 1 | -1) {
+/** Returns a function that averages values over the cells that lie ahead in `getPositionMm`. */
+function createPropagation({ cells, borders }: CellGraph, getPositionMm: (cell: Cell) => number) {
   const sources = new Int32Array(borders.length);
   const targets = new Int32Array(borders.length);
   const weights = new Float32Array(borders.length);
@@ -31,11 +31,12 @@ function createPropagation({ cells, borders }: CellGraph, direction: 1 | -1) {
   borders.forEach(({ first, second, length }, index) => {
     const offsetX = cells[first].x - cells[second].x;
     const offsetY = cells[first].y - cells[second].y;
-    const isFirstSource = direction * offsetY > 0;
+    const advance = getPositionMm(cells[first]) - getPositionMm(cells[second]);
+    const isFirstSource = advance > 0;
     sources[index] = isFirstSource ? first : second;
     targets[index] = isFirstSource ? second : first;
     weights[index] =
-      (length * offsetY * offsetY) / (offsetX * offsetX + offsetY * offsetY + Number.EPSILON);
+      (length * advance * advance) / (offsetX * offsetX + offsetY * offsetY + Number.EPSILON);
     weightSums[targets[index]] += weights[index];
   });
   const shares = weights.map((weight, index) => weight / weightSums[targets[index]]);
@@ -66,8 +67,9 @@ function measureHairBesideJaw(cells: readonly Cell[], hair: Float32Array, side: 
 
 /** Returns a function that derives the cues from a classification of `graph`. */
 export function prepareContextCues(graph: CellGraph, measureResemblance: MeasureResemblance) {
-  const averageAbove = createPropagation(graph, 1);
-  const averageBelow = createPropagation(graph, -1);
+  const averageAbove = createPropagation(graph, ({ y }) => y);
+  const averageBelow = createPropagation(graph, ({ y }) => -y);
+  const averageOutward = createPropagation(graph, ({ x }) => Math.abs(x));
   return ({ hair, skin, clothing }: ClassProbabilities) => {
     // Squaring favours the cells whose class is certain.
     const [likeHair, likeSkin, likeClothing] = [hair, skin, clothing].map((probabilities) =>
@@ -75,6 +77,7 @@ export function prepareContextCues(graph: CellGraph, measureResemblance: Measure
     );
     const [hairAbove, skinAbove] = [hair, skin].map(averageAbove);
     const [hairBelow, skinBelow] = [hair, skin].map(averageBelow);
+    const [hairOutward, skinOutward] = [hair, skin].map(averageOutward);
     const [left, right] = [-1, 1].map((side) => measureHairBesideJaw(graph.cells, hair, side));
     return {
       likeHair: (_, index) => likeHair[index],
@@ -84,6 +87,8 @@ export function prepareContextCues(graph: CellGraph, measureResemblance: Measure
       skinAbove: (_, index) => skinAbove[index],
       hairBelow: (_, index) => hairBelow[index],
       skinBelow: (_, index) => skinBelow[index],
+      hairOutward: (_, index) => hairOutward[index],
+      skinOutward: (_, index) => skinOutward[index],
       hairBesideJaw: (cell) => (cell.x < 0 ? left : right) * ZONES.belowEars(cell),
     } satisfies Record<string, Cue>;
   };

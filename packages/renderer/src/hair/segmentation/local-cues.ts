@@ -16,6 +16,7 @@ const TEXTURE_NOISE_FLOOR = 0.04;
 /** Redness plus yellowness from which a colour is as warm as brown hair or skin. */
 const WARM_CHROMA = 0.12;
 const MAX_CHROMA_DEFICIT = 0.2;
+const CHROMA_TOLERANCE = 0.05;
 const HUE_TOLERANCE = 0.025;
 /** Added to the skin's chroma, so that a greyscale photo has a skin hue too. */
 const CHROMA_OFFSET = 0.02;
@@ -54,6 +55,8 @@ export function createLocalCues(
   const [hueSine, hueCosine] = [Math.sin(skinHueRad), Math.cos(skinHueRad)];
   const crownResemblance = measureResemblance(cells.map(ZONES.crown));
   const faceResemblance = measureResemblance(cells.map(ZONES.lowerFace));
+  const getDarkness = ({ color }: Cell) => Math.max(0, cheek.logLuminance - color.logLuminance);
+  const getContrastExcess = ({ strands }: Cell) => strands.logContrast - crown.logContrast;
   return {
     ...ZONES,
     beard: ({ y, faceDistanceMm }) =>
@@ -62,7 +65,7 @@ export function createLocalCues(
         : 0,
     likeCrown: (_, index) => crownResemblance[index],
     likeFace: (_, index) => faceResemblance[index],
-    darkerThanCheeks: ({ color }) => Math.max(0, cheek.logLuminance - color.logLuminance),
+    darkerThanCheeks: getDarkness,
     warm: ({ color }) => smoothstep(0, WARM_CHROMA, color.redness + color.yellowness),
     coolerThanHead: ({ color }) =>
       clamp((minRedness - color.redness) / MAX_CHROMA_DEFICIT) +
@@ -71,9 +74,16 @@ export function createLocalCues(
       Math.log(
         1 + Math.abs(color.redness * hueSine - color.yellowness * hueCosine) / HUE_TOLERANCE,
       ),
+    offCrownChroma: ({ color }) =>
+      Math.log(
+        1 +
+          Math.hypot(color.redness - crown.redness, color.yellowness - crown.yellowness) /
+            CHROMA_TOLERANCE,
+      ),
     rougherThanCheeks: (cell) => getLogTexture(cell) - cheek.logTexture,
     textureUnlikeCrown: (cell) => Math.abs(getLogTexture(cell) - crown.logTexture),
-    contrastOverCrown: ({ strands }) => strands.logContrast - crown.logContrast,
+    contrastOverCrown: getContrastExcess,
+    darkContrast: (cell) => getDarkness(cell) * getContrastExcess(cell),
     parallelStrands: ({ strands }) => strands.coherence,
     hangingStrands: (cell) => cell.strands.verticality * ZONES.torso(cell),
   } satisfies Record<string, Cue>;
