@@ -14,6 +14,7 @@ export interface Ear {
   readonly restPoint: Vector3;
   /** False if hair, a head covering or the face itself hides the ear. */
   readonly isVisible: boolean;
+  readonly isUnderFairHair: boolean;
 }
 
 interface Probe {
@@ -85,14 +86,19 @@ function findTopY(skinShares: readonly number[]): number {
 }
 
 /** Returns the column of `ROOT_PROBE` at which the shaded side of the head meets the lit helix. */
-function findRootX({ photo }: Scene, camera: FrameCamera, top: Vector3): number {
+function findRootX({ photo, skinColor }: Scene, camera: FrameCamera, top: Vector3): number {
   const { columnsMm, rowsMm } = ROOT_PROBE;
-  const readRed = (x: number): number =>
-    computeMean(rowsMm.map((y) => readProbeColor(photo, camera, top, x, y)[0]));
+  const testSkin = createSkinTest(skinColor);
+  const readSkinBrightness = (x: number): number =>
+    computeMean(
+      rowsMm
+        .map((y) => readProbeColor(photo, camera, top, x, y))
+        .map((color) => color[0] * testSkin(...color)),
+    );
   const scores = columnsMm.map(
     (x) =>
-      readRed(x + ROOT_EDGE_RADIUS_MM) -
-      readRed(x - ROOT_EDGE_RADIUS_MM) -
+      readSkinBrightness(x + ROOT_EDGE_RADIUS_MM) -
+      readSkinBrightness(x - ROOT_EDGE_RADIUS_MM) -
       ROOT_COST_PER_SQUARE_MM * x * x,
   );
   return columnsMm[scores.indexOf(Math.max(...scores))] - ROOT_EDGE_RADIUS_MM;
@@ -104,12 +110,12 @@ function locateEar(scene: Scene, camera: FrameCamera, temple: Vector3): Ear {
   top.y += findTopY(measureSkinRows(scene, camera, top, TOP_PROBE));
   const measureShare = (probe: Probe): number =>
     computeMean(measureSkinRows(scene, camera, top, probe));
+  const isUnderFairHair = measureShare(ABOVE_PROBE) > MAX_SKIN_SHARE_ABOVE;
   const isVisible =
-    Math.max(...BODY_PROBES.map(measureShare)) > MIN_VISIBLE_SKIN_SHARE &&
-    measureShare(ABOVE_PROBE) < MAX_SKIN_SHARE_ABOVE;
+    Math.max(...BODY_PROBES.map(measureShare)) > MIN_VISIBLE_SKIN_SHARE && !isUnderFairHair;
   const outwardMm = isVisible ? findRootX(scene, camera, top) : -HIDDEN_EAR_INSET_MM;
   const offset = new Vector3(sign * outwardMm, -HELIX_HEIGHT_MM, 0);
-  return { restPoint: top.add(offset), isVisible };
+  return { restPoint: top.add(offset), isVisible, isUnderFairHair };
 }
 
 /** Returns the left and the right ear. `facePoints` is in frame space. */

@@ -42,9 +42,9 @@ const METAL_SHEEN_RADIANCE = 1.3;
 const METAL_SHEEN_COSINE = 0.9;
 const METAL_ROOM_GAIN = 0.6;
 /** Light from the room that reaches the sides of a wire, more of it from above. */
-const METAL_AMBIENT_RADIANCE = { below: 0.005, above: 0.14 };
-/** The flat side of a temple mirrors the room beside the head. */
-const TEMPLE_AMBIENT_RADIANCE = { below: 0.22, above: 0.7 };
+const METAL_AMBIENT_RADIANCE = { below: 0.015, above: 0.2 };
+/** The edges of a temple mirror the ceiling and the body, which keeps it visible on dark hair. */
+const TEMPLE_AMBIENT_RADIANCE = { side: 0.08, edge: 0.6 };
 /** The sides of a wire mirror the gap behind it, after a second bounce that deepens their colour. */
 const METAL_FACE_GAIN = 0.16;
 const METAL_SIDE_NORMAL_Z = { room: 0.88, face: 0.62 };
@@ -107,6 +107,15 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
   };
 }
 
+function getMetalAmbient({ position, normal, glint }: SurfaceSample): number {
+  if (position.z < TEMPLE_START_Z_MM) {
+    const { side, edge } = TEMPLE_AMBIENT_RADIANCE;
+    return lerp(side, edge, normal.y * normal.y) * Math.exp(METAL_GLINT_EXPONENT * glint);
+  }
+  const { below, above } = METAL_AMBIENT_RADIANCE;
+  return lerp(below, above, smoothstep(0.5, -1, normal.y)) * Math.exp(glint);
+}
+
 function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {
   const { lighting, background } = context;
   const keyDirection = lighting.lights[0].direction;
@@ -118,9 +127,7 @@ function createMetalShader({ reflectance }: MetalMaterial, context: ShadingConte
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     const mirror = METAL_ROOM_GAIN * sample.mirroredRadiance;
-    const { below, above } =
-      sample.position.z < TEMPLE_START_Z_MM ? TEMPLE_AMBIENT_RADIANCE : METAL_AMBIENT_RADIANCE;
-    const ambient = lerp(below, above, smoothstep(0.5, -1, normal.y)) * Math.exp(sample.glint);
+    const ambient = getMetalAmbient(sample);
     const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfway));
     const room =
       Math.min(MAX_METAL_RADIANCE, mirror + METAL_SHEEN_RADIANCE * sheen * sheen) *

@@ -32,7 +32,7 @@ const MAX_SUPERSAMPLING = 6;
 const FROSTED = {
   edgeInWire: { opacity: 0.55, glow: 0.1 },
   edgeInAcetate: { opacity: 0.55, glow: 0.8 },
-  bareEdge: { opacity: 0.85, glow: 1.2 },
+  bareEdge: { opacity: 0.75, glow: 1.15 },
   nosePad: { opacity: 0.4, glow: 0.55 },
 };
 

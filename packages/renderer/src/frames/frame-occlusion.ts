@@ -83,7 +83,7 @@ export function createVisibilityTest(
       (1 - lockOpacity);
     if (isFront) return veil ? visibility * (1 - veil(position)) : visibility;
 
-    const { restPoint, isVisible } = ears[side];
+    const { restPoint, isVisible, isUnderFairHair } = ears[side];
     const skinWeight = testSkin(red[index], green[index], blue[index]);
     const isOverMesh = headDepth.data[index] > FAR_DEPTH;
     const templeVisibility =
@@ -95,6 +95,7 @@ export function createVisibilityTest(
     // A temple lies on short hair, but passes under whatever covers the ear.
     if (isVisible) return templeVisibility;
     const coveredWeight = smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, position.z);
-    return templeVisibility * lerp(1, isOverMesh ? skinWeight : 0, coveredWeight);
+    const bareness = isUnderFairHair && !isOverMesh ? 0 : skinWeight;
+    return templeVisibility * lerp(1, bareness, coveredWeight);
   };
 }

@@ -26,7 +26,7 @@ export interface FramePart {
 
 const LENS_RING_SCALES = [1, 0.5, 0.001];
 const LENS_HALF_THICKNESS_MM = 0.7;
-const LENS_EDGE_HALF_WIDTH_MM = 0.6;
+const LENS_EDGE_HALF_WIDTH_MM = 0.5;
 
 const PATCH_CYCLES_PER_MM = 0.085;
 const FLECK_CYCLES_PER_MM = 0.3;

@@ -26,8 +26,8 @@ const GLARE = {
   curvaturePerMm: 0.012,
 };
 
-const EDGE_TRANSMITTANCE = 0.25;
-const EDGE_GLOW_EDGES = { none: -0.3, full: 0.6 };
+const EDGE_TRANSMITTANCE = 0.3;
+const EDGE_GLOW_EDGES = { none: -0.3, full: 0.7 };
 /** An edge is narrower than a pixel, so a strong dependence on its normal would alias. */
 const EDGE_NORMAL_WEIGHT = 0.2;
 const EDGE_GLOW_HEIGHT_MM = 90;

@@ -81,13 +81,13 @@ function traceRims(glasses: Glasses): Band[] {
   const outwardMm = traceRimExtents(glasses, outwardRays, MAX_EXTENT_MM);
   const inwardMm = traceRimExtents(glasses, inwardRays, MAX_INWARD_EXTENT_MM);
   // A rim is narrowest on the cheek, which is also where its border is clearest.
-  const { rimProfile } = glasses;
+  const { rimProfile, hasClearRims } = glasses;
+  // Either edge of a clear rim may have been traced.
+  const lowerExtentMm = Math.max(rimProfile.outwardMm, hasClearRims ? rimProfile.inwardMm : 0);
+  const upperExtentMm = UPPER_PER_LOWER_EXTENT * lowerExtentMm;
   return outwardRays.map((rays, side) => {
     const extentsMm = outwardMm[side].map((extentMm, index) =>
-      Math.max(
-        extentMm,
-        rimProfile.outwardMm * lerp(1, UPPER_PER_LOWER_EXTENT, clamp(rays[index].direction.y)),
-      ),
+      Math.max(extentMm, lerp(rimProfile.outwardMm, upperExtentMm, clamp(rays[index].direction.y))),
     );
     const inner = getBorder(
       inwardRays[side],

@@ -79,7 +79,7 @@ export function uniteMasks(first: Plane, { data: second }: Plane): Plane {
 }
 
 /** Beside a dark frame, bright pixels are skin, an ear or the backdrop, and are kept. */
-function createEndPieceMask({ view, lenses }: Glasses, rims: readonly Band[]): Plane {
+export function createEndPieceMask({ view, lenses }: Glasses, rims: readonly Band[]): Plane {
   const { data: luminances } = view.luminance;
   const rimMask = fillBands(view, rims).data;
   const rimLuminance = computeQuantile(
