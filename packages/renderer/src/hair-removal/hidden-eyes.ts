@@ -15,7 +15,7 @@ const UNDER_EYE_INDICES = [
 ];
 const MIN_UNDER_EYE_BRIGHTNESS = 0.68;
 /** Fractions of the eye's contour. */
-const MAX_CONTACT = { overDarkSkin: 0.6, overLitSkin: 0.78 };
+const MAX_CONTACT = { overDarkSkin: 0.6, overLitSkin: 0.72 };
 
 export function countHiddenEyes(
   { head }: Viewport,

@@ -8,6 +8,8 @@ import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 const MIN_BARE_HAIRLINE_Y_MM = 100;
 /** The front of the head gives way to its side over these distances from the midline. */
 const FRONT_X_MM = [25, 50] as const;
+/** Toward the chin, the jaw's own shade outweighs that of the hair. */
+const JAW_Y_MM = [-65, -20] as const;
 
 /** Returns 1 under hanging hair and 0 beside a bare hairline. */
 export function computeOverhang(subject: Subject, { brows }: VisibleFeatures): Plane {
@@ -19,10 +21,12 @@ export function computeOverhang(subject: Subject, { brows }: VisibleFeatures): P
   const overhang = createPlane(bust);
   for (let index = 0; index < overhang.data.length; index++) {
     const x = bust.faceX[index];
-    overhang.data[index] = Math.max(
-      lerp(left, right, smoothstep(-FRONT_X_MM[0], FRONT_X_MM[0], x)),
-      front * smoothstep(FRONT_X_MM[1], FRONT_X_MM[0], Math.abs(x)),
-    );
+    overhang.data[index] =
+      smoothstep(JAW_Y_MM[0], JAW_Y_MM[1], bust.faceY[index]) *
+      Math.max(
+        lerp(left, right, smoothstep(-FRONT_X_MM[0], FRONT_X_MM[0], x)),
+        front * smoothstep(FRONT_X_MM[1], FRONT_X_MM[0], Math.abs(x)),
+      );
   }
   return overhang;
 }

@@ -38,11 +38,11 @@ const MAX_CHEEK_INSET_MM = 26;
 /** Flatter lines are wrinkles, unless hair sweeps across the forehead, or an eyebrow's edge. */
 const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
 const MAX_STRAND_DISTANCE_MM = 21;
-/** Over head-space y: lines nearer to the midline are the folds of the nose and the mouth. */
-const FOLD_HALF_WIDTH_CURVE_MM: Curve = [
-  [-38, 52],
-  [-15, 40],
-  [5, 34],
+/** Over head-space y: further from the hair, lines and shade belong to the cheek and the jaw. */
+const CHEEK_REACH_CURVE_MM: Curve = [
+  [-60, 6],
+  [-30, 12],
+  [-5, 22],
 ];
 /** This close to its outline, the face mesh may enclose background. */
 const LANDMARK_ERROR_MM = 3;
@@ -64,10 +64,6 @@ const OUTLINE = { opaqueHeadValue: 0.2, neighborDivisor: 2.5 };
 
 function detectFringe({ hairlineYMm, isBald }: Subject, { brows }: VisibleFeatures): boolean {
   return !isBald && (hairlineYMm === undefined || brows.some(isUnderFringe));
-}
-
-function isOnOuterCheek({ faceX, faceY }: Bust, index: number): boolean {
-  return Math.abs(faceX[index]) > evaluateCurve(FOLD_HALF_WIDTH_CURVE_MM, faceY[index]);
 }
 
 /** Whether the pixel is known to need new skin, without looking at its neighbours. */
@@ -112,7 +108,9 @@ function createGrowthTest(
     );
     const isStrand = model.strandAnglesDeg.data[index] > minAngleDeg;
     if (isStrand && isUpperFace && isOverhung) return true;
-    if (isStrand && isBesideLocks && isOnOuterCheek(bust, index)) return true;
+    if (!isUpperFace && hairDistanceMm.data[index] > evaluateCurve(CHEEK_REACH_CURVE_MM, yMm))
+      return false;
+    if (isStrand && isBesideLocks) return true;
 
     const isOuterFace = insetMm < MAX_CHEEK_INSET_MM && (isBesideLocks || yMm > FRINGE_MIN_Y_MM);
     if (!isUpperFace && !isOuterFace) return false;

@@ -24,7 +24,7 @@ export interface VisibleFeatures {
   readonly brows: readonly (readonly ObservedSection[])[];
   /** The fraction of each eye's contour that hair touches. */
   readonly eyeContacts: readonly number[];
-  /** Distance to the parts of the eyes and eyebrows that stay; exact up to `FEATURE_REACH_MM`. */
+  /** Distance to the features that stay; exact up to `FEATURE_REACH_MM`. */
   readonly distanceMm: Plane;
   /** 1 on and around the hidden sections, whose scraps of eyebrow are erased with the hair. */
   readonly hiddenBrowMask: Plane;
@@ -34,6 +34,10 @@ export interface VisibleFeatures {
 const EYE_CONTOURS = [
   [133, 173, 157, 158, 159, 160, 161, 246, 33, 7, 163, 144, 145, 153, 154, 155],
   [362, 398, 384, 385, 386, 387, 388, 466, 263, 249, 390, 373, 374, 380, 381, 382],
+];
+/** Around the nose, the folds beside it and the lips, which always stay. */
+const NOSE_AND_MOUTH_INDICES = [
+  195, 126, 203, 206, 216, 57, 43, 106, 182, 18, 406, 335, 273, 287, 436, 426, 423, 355,
 ];
 const FEATURE_REACH_MM = 8;
 /** Lashes and make-up end within these distances of the eye's contour. */
@@ -187,10 +191,15 @@ export function findVisibleFeatures(subject: Subject, model: SkinModel): Visible
       ...visible.slice(-1).map((section) => getEdge(section, -BROW_BOTTOM_MM)),
     ];
   });
+  const noseAndMouth = NOSE_AND_MOUTH_INDICES.map((index) => bust.head.points[index]);
   return {
     brows,
     eyeContacts: eyes.map(({ contact }) => contact),
-    distanceMm: computePolygonDistanceMm(bust, [...orbits, ...eyes.map(({ outline }) => outline)]),
+    distanceMm: computePolygonDistanceMm(bust, [
+      noseAndMouth,
+      ...orbits,
+      ...eyes.map(({ outline }) => outline),
+    ]),
     hiddenBrowMask: createHiddenBrowMask(bust, brows),
   };
 }
