@@ -52,14 +52,14 @@ export const NATURAL_GROWTH = { zones: NATURAL_ZONES, necklineMm: 30 };
 export const BEARD_STYLES: Record<BeardLookId, BeardStyle> = {
   "beard-light-stubble": {
     zones: NATURAL_ZONES,
-    strandsPerCm2: 66,
-    lengthMm: { moustache: 1.6, cheeks: 1.4, chin: 1.6 },
+    strandsPerCm2: 68,
+    lengthMm: { moustache: 1.9, cheeks: 2.1, chin: 2.3 },
     necklineMm: 36,
   },
   "beard-heavy-stubble": {
     zones: [...MOUTH_ZONES, { outline: NATURAL_CHEEKS, density: 1, featherMm: 5 }],
     strandsPerCm2: 62,
-    lengthMm: { moustache: 4, cheeks: 4, chin: 4.5 },
+    lengthMm: { moustache: 4.3, cheeks: 4.6, chin: 5 },
     necklineMm: 28,
   },
   "beard-moustache": {

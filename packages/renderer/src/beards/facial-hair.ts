@@ -29,7 +29,7 @@ interface WindowStatistics {
 const CHEEKBONE_WINDOW: SampleWindow = { uMm: [24, 58], vMm: [-14, 4] };
 const UPPER_LIP_WINDOW: SampleWindow = { uMm: [4, 20], vMm: [-31, -25] };
 const CHIN_WINDOW: SampleWindow = { uMm: [0, 25], vMm: [-90, -74] };
-const JAW_WINDOW: SampleWindow = { uMm: [46, 72], vMm: [-62, -42] };
+const JAW_WINDOW: SampleWindow = { uMm: [50, 74], vMm: [-66, -46] };
 
 /** The edge of whatever borders or covers the skin is as rough as hair. */
 const MIN_SKIN_INSET_MM = 5;
@@ -84,7 +84,7 @@ const BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM: Curve = [
   [2.1, 0.125],
 ];
 /** Hair on the chin makes hair in the other zones this much more plausible. */
-const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.7 };
+const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.9 };
 const LONE_MOUSTACHE_EVIDENCE_GAIN = 0.65;
 /** Shadow and lipstick make the upper lip redder than the cheekbones, which hair does not. */
 const LIP_REDNESS_EXCESS_RANGE = [0.2, 0.05] as const;

@@ -20,7 +20,7 @@ const OUTSIDE_MOUTH_RANGE = [0.5, 0] as const;
 
 /** Returns 1 on the lips and teeth, except on the top `upperLipInset` (0 to 1) of the upper lip. */
 export function renderMouthMask(viewport: Viewport, upperLipInset: number): Plane {
-  const { imagePoints, pixelsPerMm } = viewport.head;
+  const { imagePoints } = viewport.head;
   const upperEdge = UPPER_LIP_OUTER_INDICES.map((outerIndex, position) =>
     imagePoints[outerIndex]
       .clone()
