@@ -41,7 +41,8 @@ const NOSE_AND_MOUTH_INDICES = [
 ];
 const FEATURE_REACH_MM = 8;
 /** Lashes and make-up end within these distances of the eye's contour. */
-const EYE_RAY_MM = createRange(1, 11, 1);
+const EYE_RAYS_MM = { inner: createRange(1, 7, 1), outer: createRange(1, 11, 1) };
+const MAX_INNER_NORMAL_X = -0.4;
 /** What stays around the eye where hair touches it. */
 const LASH_MARGIN_MM = { upper: 0.8, lower: 2.5 };
 const BROW_RAY_MM = createRange(3, 9, 1);
@@ -116,10 +117,11 @@ function observeEye(
     const [previous, , next] = getNeighbors(contour, index);
     return new Vector3(sign * (previous.y - next.y), sign * (next.x - previous.x), 0).normalize();
   });
-  const hitsMm = contour.map(
-    (point, index) =>
-      castRay(point, normals[index], EYE_RAY_MM) ?? (isNearHair ? undefined : EYE_RAY_MM.at(-1)),
-  );
+  const hitsMm = contour.map((point, index) => {
+    const isInner = sign * normals[index].x < MAX_INNER_NORMAL_X;
+    const stepsMm = isInner ? EYE_RAYS_MM.inner : EYE_RAYS_MM.outer;
+    return castRay(point, normals[index], stepsMm) ?? (isNearHair ? undefined : stepsMm.at(-1));
+  });
   const marginsMm = hitsMm.map(
     (hitMm, index) => hitMm ?? LASH_MARGIN_MM[index < contour.length / 2 ? "upper" : "lower"],
   );
