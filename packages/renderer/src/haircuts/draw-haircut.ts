@@ -35,6 +35,11 @@ const CAST_SHADOW_CURVE: Curve = [
 ];
 /** Light that has passed through hair is warm. */
 const SHADOW_ABSORPTION: Rgb = [0.9, 1.02, 1.1];
+/** By the skin's luminance: a camera compresses the tones of a high-key photo. */
+const SHADOW_GAIN_CURVE: Curve = [
+  [0.68, 1],
+  [0.88, 0.6],
+];
 /** The cards' textures already have fine noise. */
 const GRAIN_SHARE = 0.6;
 /** Relative brightness of the underlay, by the hair's luminance. */
@@ -68,6 +73,7 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   }
   const colorReference = style.isClipped ? undefined : traits.colorReference;
   const gloss = style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity);
+  const shadowGain = evaluateCurve(SHADOW_GAIN_CURVE, getLuminance(scene.skinColor));
   drawStrands(scene, hair.viewport, hair.strands, {
     occluder: hair.occluder,
     ...createHairMaterial({ ...hairColor, pigment }, scene.lighting, gloss),
@@ -79,7 +85,7 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
     volumeSlant: VOLUME_SLANT,
     shadowCellMm: SHADOW_CELL_MM,
     castShadowStrength: evaluateCurve(CAST_SHADOW_CURVE, overheadIntensity),
-    shadowAbsorption: SHADOW_ABSORPTION,
+    shadowAbsorption: scaleRgb(SHADOW_ABSORPTION, shadowGain),
     touchesTorso: style.coverage.coversShoulders,
     grainShare: GRAIN_SHARE,
     speckleGain: 0,

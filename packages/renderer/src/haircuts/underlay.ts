@@ -17,7 +17,7 @@ import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
 const MAX_PIXELS_PER_MM = 0.75;
 /** A dense underlay begins further behind the hairline, where the hair hides its edge. */
-const SETBACK_EXPONENT = 3.5;
+const SETBACK_EXPONENT = 6;
 const SCALP_EDGE_SIGMA_PX = 0.55;
 /** The underlay fades out between these heights, where the skull passes behind the cheeks. */
 const LOWER_EDGE_Y_MM = { min: 10, max: 32 };

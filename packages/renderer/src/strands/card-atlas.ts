@@ -56,6 +56,9 @@ const GLINT_AMPLITUDE = 0.2;
 const COIL_GLINT_GAIN = 1.6;
 /** Above 1, most hairs end near the tip. */
 const THINNING_EXPONENT = 1.4;
+/** Coiled hairs gather in tufts along their lock, which bend and catch the light together. */
+const TUFT_PERIOD_MM = 9;
+const TUFT_GLINT_GAIN = 2.2;
 const TAPER_LENGTH_MM = 6;
 /** Straight hairs gather toward the tip of their lock: by this share, over this length. */
 const TIP_CONVERGENCE = 0.45;
@@ -101,7 +104,7 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   const centerMm = (HAIR_SPREAD * (pattern.widthMm - 2 * radiusMm) * (random() + random() - 1)) / 2;
   const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
   const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
-  const streak = sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
+  const streak = radiusMm > 0 ? 0 : sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
   const tone = Math.exp(texture.toneSigma * (sampleNormal(random) + STREAK_GAIN * streak));
   const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
   const convergenceStartMm = Math.max(0, lengthMm - CONVERGENCE_LENGTH_MM);
@@ -115,7 +118,9 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
       const turnCount = coilSeed + distanceMm / (COIL_PERIOD_RADII * radiusMm);
       const phaseRad =
         2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * sampleWave(coilSeed, turnCount / 3);
-      xMm += radiusMm * Math.sin(phaseRad);
+      const tuftCount = distanceMm / TUFT_PERIOD_MM;
+      xMm += radiusMm * (Math.sin(phaseRad) + sampleWave(1 - canvas.streakSeed, tuftCount));
+      glint += TUFT_GLINT_GAIN * sampleWave(canvas.streakSeed, tuftCount);
       y += COIL_OBLIQUITY * radiusMm * rowsPerMm * Math.cos(phaseRad);
       glint += COIL_GLINT_GAIN * Math.cos(phaseRad);
     } else {

@@ -16,7 +16,7 @@ import {
 } from "../../image/plane";
 import { resamplePlane, resizePlane } from "../../image/resample";
 import { subsamplePlane } from "../../image/subsample";
-import { clamp } from "../../math/scalar";
+import { clamp, smoothstep } from "../../math/scalar";
 import { createRegionViewport, type Viewport } from "../../scene/viewport";
 import type { Head } from "../../scene/head";
 import { findInteriorPoints, type ColorReference } from "./color-reference";
@@ -29,6 +29,9 @@ const BLACK_OFFSET = 0.03;
 /** Limits of the logarithm of a cell's ratio, which bound the harm of a hair clip or a wrong mask. */
 const LUMINANCE_LOG_RATIO_RANGE = { min: -0.6, max: 0.42 };
 const MAX_CHROMA_LOG_RATIO = 0.18;
+const WARM_RED_PER_GREEN = { min: 1.05, max: 1.14 };
+/** The reference's red per green, relative to that of the new hair. */
+const RELATIVE_RED_RANGE = { min: 0.88, max: 0.96 };
 /** From broad to fine. A scale has half of its effect where the overlap is `halfWeight`. */
 const SCALES = [
   { sigmaMm: 50, halfWeight: 0.03 },
@@ -40,6 +43,22 @@ const DETAIL_SIGMA_MM = 3;
 const DETAIL_GAIN_RANGE = { min: 1, max: 1.6 };
 /** A strand is brightened by at most this factor. */
 const MAX_DETAIL_FACTOR = 1.2;
+
+function getRedPerGreen({ channels: [red, green] }: Image, index: number): number {
+  return (red.data[index] + BLACK_OFFSET) / (green.data[index] + BLACK_OFFSET);
+}
+
+/** Returns 0 where `own` lacks the warmth of `drawn`, and so probably shows background or sheen. */
+function computeHueWeight(own: Image, drawn: Image): Plane {
+  return generatePlane(own, (index) => {
+    const redPerGreen = getRedPerGreen(own, index);
+    const relativeRed = redPerGreen / getRedPerGreen(drawn, index);
+    return Math.max(
+      smoothstep(WARM_RED_PER_GREEN.min, WARM_RED_PER_GREEN.max, redPerGreen),
+      smoothstep(RELATIVE_RED_RANGE.min, RELATIVE_RED_RANGE.max, relativeRed),
+    );
+  });
+}
 
 function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: number): Image {
   const ratios = createImage(own);
@@ -139,7 +158,8 @@ export function transferColor(
   const own = mapChannels(reference.image, (channel) =>
     resamplePlane(channel, reference.grid, cells),
   );
-  const overlap = multiplyPlanes(resamplePlane(reference.weight, reference.grid, cells), alpha);
+  const ownWeight = resamplePlane(reference.weight, reference.grid, cells);
+  const overlap = multiplyPlanes(multiplyPlanes(ownWeight, computeHueWeight(own, drawn)), alpha);
   const cellsPerMm = cells.head.pixelsPerMm;
   const gains = mapChannels(computeLogRatios(own, drawn, overlap, reference.fullness), (logRatio) =>
     interpolateGain(logRatio, overlap, cellsPerMm),

@@ -23,7 +23,7 @@ const OUTLINE_THICKNESS_CURVE: Curve = [
   [0.98, 1],
 ];
 /** Relative thickness of the hairs at the very hairline. */
-const HAIRLINE_THICKNESS = 0.1;
+const HAIRLINE_THICKNESS = { straight: 0.1, coiled: 0.3 };
 const THICKENING_DISTANCE_MM = 30;
 
 function getViewCosine({ cameraDirection }: Emitter, points: Float32Array, index: number): number {
@@ -69,9 +69,13 @@ export function getOutlineThickness(
 }
 
 /** Returns the relative thickness of the hairs at the root: lower at the hairline and the parting. */
-export function getRootThickness({ hairline, partingXMm }: Emitter, { root }: Guide): number {
+export function getRootThickness(
+  { hairline, partingXMm }: Emitter,
+  { card }: Section,
+  { root }: Guide,
+): number {
   const cover = getFollicleDensity(hairline, root) * getPartingCover(root, partingXMm);
-  return lerp(HAIRLINE_THICKNESS, 1, cover ** 2);
+  return lerp(HAIRLINE_THICKNESS[card.coilRadiusMm ? "coiled" : "straight"], 1, cover ** 2);
 }
 
 export function getShaftThickness(rootThickness: number, distanceMm: number): number {

@@ -95,7 +95,7 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
   const widthMm = card.widthMm * getRimScale(emitter, section, guide);
   const signedWidthMm = random() < 0.5 ? -widthMm : widthMm;
   const coverageMm = card.opacity * widthMm * evaluateCurve(emitter.fade, points[1]);
-  const rootThickness = getRootThickness(emitter, guide);
+  const rootThickness = getRootThickness(emitter, section, guide);
   const cardTone = Math.exp(Math.sqrt(toneContrast) * guide.logTone);
   const cardGloss = cardTone * Math.exp(CARD_GLOSS_SIGMA * sampleNormal(random));
   const highlightShift =

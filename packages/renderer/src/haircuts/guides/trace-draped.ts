@@ -15,7 +15,7 @@ const LIFT_DISTANCE_MM = 12;
 const INNER_LAYER_HEIGHT = 0.15;
 /** Its own weight flattens the hair by this share where it bends over the side of the skull. */
 const RIDGE_COMPRESSION = 0.3;
-const MAX_HEIGHT_DEVIATION = 0.45;
+const MAX_HEIGHT_DEVIATION = 0.34;
 /** Share of the sag by the share of the arc. It ends flat, so that the arc joins the fall smoothly. */
 const SAG_PROFILE: Curve = [
   [0, 0],

@@ -37,7 +37,7 @@ const PARTING_WIDTH_CURVE: Curve = [
 const OPEN_PARTING_Z = 0.6;
 const CLOSED_PARTING_Z = -0.15;
 /** Where a parting is closed, its two sides interleave over this width. */
-const CROWN_OVERLAP_MM = 30;
+const CROWN_OVERLAP_MM = 46;
 const CANDIDATE_COUNT = 32768;
 /** Increments of the R2 sequence (Roberts 2018). */
 const R2_STEPS = [0.7548776662466927, 0.5698402909980532];

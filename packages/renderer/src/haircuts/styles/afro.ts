@@ -3,7 +3,7 @@ import type { HaircutStyle, Section } from "../haircut-style";
 const SCALP: Section = {
   bounds: [],
   segmentCount: 7,
-  vellusLengthMm: 5,
+  vellusLengthMm: 7,
   flyaways: { count: 400, lengthMm: 8 },
   levels: [
     { guideCount: 110, attraction: 0, variation: 0.6, frizzMm: 2, toneSigma: 0.08 },
@@ -11,7 +11,7 @@ const SCALP: Section = {
       guideCount: 1200,
       attraction: 0.05,
       variation: 0.9,
-      frizzMm: 3,
+      frizzMm: 2,
       toneSigma: 0.1,
       curl: { radiusMm: 2.4, periodMm: 22 },
     },
@@ -27,7 +27,7 @@ const SCALP: Section = {
     disorder: 0.7,
   },
   tone: [
-    [0, 0.5],
+    [0, 0.62],
     [40, 0.7],
   ],
   shape: {
@@ -35,7 +35,7 @@ const SCALP: Section = {
     isMirrored: true,
     turnSigmaDeg: 70,
     reachSigma: 0.3,
-    heightSigma: 0.035,
+    heightSigma: 0.026,
     points: [
       {
         azimuthDeg: 0,
@@ -130,7 +130,7 @@ export const AFRO: HaircutStyle = {
     [5, 0.5],
     [40, 1],
   ],
-  scalpOpacity: 0.95,
+  scalpOpacity: 0.88,
   keepsOwnHairline: true,
   hasBacking: true,
   gloss: 0.16,

@@ -66,7 +66,7 @@ const COILY: HairTexture = {
   segmentGain: 2,
   guideGain: 0.52,
   volumeGain: 1.9,
-  glossGain: 0.28,
+  glossGain: 0.17,
   flareMm: 4,
   shrinkageMm: 10,
   card: { widthMm: 9, hairCount: 9, opacity: 0.28, coilRadiusMm: 1.3, disorder: 0.25 },

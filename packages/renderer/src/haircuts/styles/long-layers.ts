@@ -119,7 +119,7 @@ const RIGHT_SIDE: Section = {
   vellusLengthMm: 12,
   flyaways: { count: 500, lengthMm: 22 },
   levels: [
-    { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 6, toneSigma: 0.17 },
+    { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 4.5, toneSigma: 0.17 },
     { guideCount: 90, attraction: 0.4, variation: 0.42, frizzMm: 2.4, toneSigma: 0.13 },
     { guideCount: 310, attraction: 0.5, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
   ],
