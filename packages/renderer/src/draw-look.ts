@@ -3,13 +3,11 @@ import { renderBeard } from "./beards/render-beard";
 import { renderFrame } from "./frames/render-frame";
 import { eraseGlasses } from "./glasses/erase-glasses";
 import { renderHaircut } from "./haircuts/render-haircut";
-import { desaturatePhoto } from "./image/compositor";
-import { isGreyscalePhoto } from "./image/photo";
+import { clonePhoto } from "./image/photo";
+import { detectToning, toneChangedPixels } from "./scene/monochrome";
 import type { Scene } from "./scene/scene";
 
-/** Draws the look into `scene.photo`. Throws `RenderError` if the result would not look right. */
-export async function drawLook(scene: Scene, lookId: LookId, finishId?: FinishId): Promise<void> {
-  const isGreyscale = isGreyscalePhoto(scene.photo);
+async function drawInColor(scene: Scene, lookId: LookId, finishId?: FinishId): Promise<void> {
   if (isFrameLookId(lookId)) {
     eraseGlasses(scene);
     renderFrame(scene, lookId, finishId);
@@ -18,6 +16,14 @@ export async function drawLook(scene: Scene, lookId: LookId, finishId?: FinishId
   } else {
     await renderHaircut(scene, lookId);
   }
-  // A coloured frame would be the only colour in the picture.
-  if (isGreyscale) desaturatePhoto(scene.photo);
+}
+
+/** Draws the look into `scene.photo`. Throws `RenderError` if the result would not look right. */
+export async function drawLook(scene: Scene, lookId: LookId, finishId?: FinishId): Promise<void> {
+  const toning = detectToning(scene);
+  if (!toning) return drawInColor(scene, lookId, finishId);
+
+  const original = clonePhoto(scene.photo);
+  await drawInColor(scene, lookId, finishId);
+  toneChangedPixels(scene.photo, original, toning);
 }

@@ -1,6 +1,6 @@
-/** Every write to the photo. Inputs on a grid coarser than the photo are magnified bilinearly. */
+/** Draws layers and shadows into the photo. Inputs on a coarser grid are magnified bilinearly. */
 import { createRandom, sampleNormal } from "../math/random";
-import { computeLuminance, scaleRgb, type Rgb } from "./color";
+import { scaleRgb, type Rgb } from "./color";
 import { mapChannels, type Image } from "./image";
 import { BYTES_PER_PIXEL, type Photo } from "./photo";
 import { multiplyPlanes, type Plane } from "./plane";
@@ -102,15 +102,5 @@ export function compositeShadow(
       data[offset + 1] *= 1 - weight * green;
       data[offset + 2] *= 1 - weight * blue;
     }
-  }
-}
-
-/** Replaces each colour of `photo` with its luminance. */
-export function desaturatePhoto({ data }: Photo): void {
-  for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
-    const luminance = computeLuminance(data[offset], data[offset + 1], data[offset + 2]);
-    data[offset] = luminance;
-    data[offset + 1] = luminance;
-    data[offset + 2] = luminance;
   }
 }

@@ -3,14 +3,12 @@ import { createImage, type Image } from "./image";
 import { getPixelIndex, type Size } from "./plane";
 import type { Grid, Region } from "./resample";
 
-/** The decoded photo: 8-bit sRGB in RGBA order. Only the compositor writes to it. */
+/** The decoded photo: 8-bit sRGB in RGBA order. */
 export interface Photo extends Size {
   readonly data: Uint8ClampedArray;
 }
 
 export const BYTES_PER_PIXEL = 4;
-/** Colour conversion leaves up to this many 8-bit levels between the components of a grey pixel. */
-const MAX_GREY_DIFFERENCE = 3;
 
 /** Returns the colour of the pixel that contains (x, y), or of the nearest pixel on the border. */
 export function readPhotoColor(photo: Photo, x: number, y: number): Rgb {
@@ -21,15 +19,6 @@ export function readPhotoColor(photo: Photo, x: number, y: number): Rgb {
 /** Like `readPhotoColor`, for the channel that has the least noise. */
 export function readPhotoGreen(photo: Photo, x: number, y: number): number {
   return photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
-}
-
-export function isGreyscalePhoto({ data }: Photo): boolean {
-  for (let offset = 0; offset < data.length; offset += BYTES_PER_PIXEL) {
-    const green = data[offset + 1];
-    const difference = Math.max(Math.abs(data[offset] - green), Math.abs(data[offset + 2] - green));
-    if (difference > MAX_GREY_DIFFERENCE) return false;
-  }
-  return true;
 }
 
 export function clonePhoto({ width, height, data }: Photo): Photo {
