@@ -2,6 +2,7 @@
  * Tells objects behind the person from a plain wall, by connected components of detail. Detail
  * that never leaves the person's vicinity is a flyaway, a shadow or the stub of a hidden letter.
  */
+import type { Bust } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { selectConnected } from "../image/flood-fill";
@@ -9,7 +10,8 @@ import { mapChannels, type Image } from "../image/image";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { fillPlane } from "../inpainting/smooth-fill";
-import { smoothstep } from "../math/scalar";
+import { clamp, smoothstep } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
 import type { Subject } from "./subject";
@@ -37,27 +39,41 @@ const DETAIL_RADIUS_PX = 2;
 const MIN_DETAIL_CONTRAST = 0.006;
 const MIN_RELATIVE_DETAIL_CONTRAST = 0.012;
 const MAX_DETAIL = 5;
+/** In a noisy photo, the least visible contrast is a multiple of a low quantile of all contrasts. */
+const NOISE = { sampleStride: 11, quantile: 0.3, gain: 6, maxContrast: 3 };
 const DETAIL_SIGMA_PX = 1;
 const MIN_OBJECT_DETAIL = 0.3;
-/** Summed colour differences across two pixels: of a soft edge, and of more than any flyaway. */
-const EDGE_CONTRAST = { soft: 0.09, strong: 0.5 };
+/** The summed colour difference across two pixels of a soft edge. */
+const MIN_EDGE_CONTRAST = 0.09;
+/** Nearer to the person than this, faint detail is a flyaway even if it touches an object. */
+const HALO = { widthMm: 20, maxContrast: 0.25 };
+/** An object that the image cuts off has this much detail around it, unlike a single strand. */
+const CUT_OBJECT = { minDistanceMm: 34, sigmaPx: 4, minDensity: 0.6 };
 /** Nearer to the person than this, detail is the person's own outline. */
 const MIN_OBJECT_DISTANCE_MM = 9;
 /** Plainness rises over this distance from an object. */
 const OBJECT_DISTANCE_MM = [4, 24] as const;
 
-function findDetail({ width, height, data }: Plane): Plane {
-  const detail = createPlane({ width, height });
+function findDetail({ image, personMask }: Bust): Plane {
+  const { width, height, data } = image.channels[1];
+  const detail = createPlane(image);
   const rowStride = DETAIL_RADIUS_PX * width;
+  const samples: number[] = [];
   for (let row = DETAIL_RADIUS_PX; row < height - DETAIL_RADIUS_PX; row++) {
     for (let column = DETAIL_RADIUS_PX; column < width - DETAIL_RADIUS_PX; column++) {
       const index = row * width + column;
       const rowSum = data[index - DETAIL_RADIUS_PX] + data[index + DETAIL_RADIUS_PX];
       const mean = (rowSum + data[index - rowStride] + data[index + rowStride]) / 4;
-      const contrast =
+      detail.data[index] =
         Math.abs(data[index] - mean) / (MIN_DETAIL_CONTRAST + MIN_RELATIVE_DETAIL_CONTRAST * mean);
-      if (contrast > 1) detail.data[index] = Math.min(contrast, MAX_DETAIL);
+      if (index % NOISE.sampleStride === 0 && personMask.data[index] < 0.5)
+        samples.push(detail.data[index]);
     }
+  }
+  const unit = clamp(NOISE.gain * computeQuantile(samples, NOISE.quantile), 1, NOISE.maxContrast);
+  for (let index = 0; index < data.length; index++) {
+    const contrast = detail.data[index] / unit;
+    detail.data[index] = contrast > 1 ? Math.min(contrast, MAX_DETAIL) : 0;
   }
   return detail;
 }
@@ -78,7 +94,7 @@ function measureEdgeContrast(
   return contrast;
 }
 
-/** Returns 1 on detail that leaves the margin, or that leaves the image with a strong edge. */
+/** Returns 1 on detail that leaves the margin, or the image. */
 function findObjects(
   image: Image,
   detail: Plane,
@@ -89,19 +105,17 @@ function findObjects(
   const isOutside = (index: number) => distancesMm[index] > MIN_OBJECT_DISTANCE_MM;
   const outerDetail = generatePlane(image, (index) => (isOutside(index) ? detail.data[index] : 0));
   const density = blurPlane(outerDetail, DETAIL_SIGMA_PX).data;
-  const contrasts = generatePlane(image, (index, column, row) =>
-    isOutside(index) ? measureEdgeContrast(image, column, row) : 0,
-  ).data;
-  const candidates = generatePlane(image, (index) =>
-    Number(
-      isOutside(index) &&
-        (density[index] > MIN_OBJECT_DETAIL || contrasts[index] > EDGE_CONTRAST.soft),
-    ),
-  );
+  const candidates = generatePlane(image, (index, column, row) => {
+    if (!isOutside(index)) return 0;
+    const contrast = measureEdgeContrast(image, column, row);
+    if (distancesMm[index] < HALO.widthMm) return Number(contrast > HALO.maxContrast);
+    return Number(density[index] > MIN_OBJECT_DETAIL || contrast > MIN_EDGE_CONTRAST);
+  });
+  const wideDensity = blurPlane(candidates, CUT_OBJECT.sigmaPx).data;
   return selectConnected(candidates, (index) => {
     const isOnBorder = index < width || (index + 1) % width < 2;
-    if (!isOnBorder) return distancesMm[index] > marginMm;
-    return distancesMm[index] > marginMm / 2 || contrasts[index] > EDGE_CONTRAST.strong;
+    const isCut = isOnBorder && wideDensity[index] > CUT_OBJECT.minDensity;
+    return distancesMm[index] > (isCut ? CUT_OBJECT.minDistanceMm : marginMm);
   });
 }
 
@@ -115,7 +129,7 @@ export function analyzeBackdrop(scene: Scene, subject: Subject): Backdrop {
   );
   const personDistanceMm = computeDistanceMm(resizePlane(person, viewport), pixelsPerMm);
   const image = mapChannels(bust.image, (channel) => resizePlane(channel, viewport));
-  const detail = resizePlane(findDetail(bust.image.channels[1]), viewport);
+  const detail = resizePlane(findDetail(bust), viewport);
   const objects = findObjects(image, detail, personDistanceMm.data, marginsMm.flyaways);
   const objectDistancesMm = computeDistanceMm(objects, pixelsPerMm).data;
   const plainness = fillPlane(

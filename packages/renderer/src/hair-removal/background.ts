@@ -2,16 +2,14 @@
  * The background behind the hair. A plain wall is interpolated at low resolution over a wide
  * margin, which also removes flyaways. Clutter gets a narrow margin and patch synthesis.
  */
-import { OUTLINE_Z_MM, type Bust } from "../hair/bust";
-import { getRelativeNoiseSigma } from "../hair/color-model";
+import { OUTLINE_Z_MM } from "../hair/bust";
 import { blurPlane } from "../image/blur";
-import { mapChannels } from "../image/image";
+import { mapChannels, type Image } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { fillTextured } from "../inpainting/texture-fill";
-import { createRandom, sampleNormal } from "../math/random";
 import { lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { computeCoronalCoordinates } from "../scene/head";
@@ -19,12 +17,13 @@ import type { Scene } from "../scene/scene";
 import { analyzeBackdrop, type Backdrop } from "./backdrop";
 import { detectEarring } from "./earrings";
 import { measureAreaMm2, type Subject } from "./subject";
+import { createWallGrain } from "./wall-grain";
 
 export interface Background extends Fill {
   /** A tile of the wall's noise, as relative deviations. */
   readonly grain: Plane;
-  /** The area in which clutter is synthesized and stays visible. */
-  readonly synthesizedAreaMm2: number;
+  /** The area of the invented edges that stay visible. */
+  readonly edgeAreaMm2: number;
   /** The area of real background from which the fill is taken. */
   readonly sourceAreaMm2: number;
 }
@@ -43,14 +42,9 @@ const MAX_SOURCE_DETAIL = 0.02;
 const LOBE_FADE_MM = 8;
 /** Objects colour the wall only if none of it is visible. */
 const MIN_OBJECT_WEIGHT = 0.001;
+const MAX_WALL_DEVIATION = 0.2;
+const MEDIAN_SAMPLE_STRIDE = 5;
 const PLAINNESS = { synthesized: 0.4, interpolated: 0.8 };
-
-const GRAIN_SAMPLE_STRIDE = 7;
-const GRAIN_QUANTILE = 0.3;
-/** Dithers a smooth gradient, which would show bands in 8 bits. */
-const MIN_GRAIN_SIGMA = 0.005;
-const grainRandom = createRandom(4);
-const UNIT_GRAIN = generatePlane({ width: 96, height: 96 }, () => sampleNormal(grainRandom));
 
 function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: Backdrop): Plane {
   const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
@@ -105,17 +99,25 @@ function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
   });
 }
 
-function createGrain(bust: Bust, known: Plane): Plane {
-  const texture = resizePlane(bust.texture, known).data;
-  const energies: number[] = [];
-  for (let index = 0; index < texture.length; index += GRAIN_SAMPLE_STRIDE) {
-    if (known.data[index] > 0) energies.push(texture[index]);
-  }
-  const sigma = Math.max(
-    MIN_GRAIN_SIGMA,
-    getRelativeNoiseSigma(computeQuantile(energies, GRAIN_QUANTILE)),
+/** Interpolates the wall. An odd colour in the replaced margin is a shadow or part of a logo. */
+function fillWall(backdrop: Backdrop, known: Plane): Image {
+  const { image, plainness } = backdrop;
+  const medians = image.channels.map(({ data }) =>
+    computeQuantile(
+      data.filter((_, index) => index % MEDIAN_SAMPLE_STRIDE === 0 && known.data[index] > 0),
+      0.5,
+    ),
   );
-  return generatePlane(UNIT_GRAIN, (index) => sigma * UNIT_GRAIN.data[index]);
+  const weights = generatePlane(backdrop, (index) => {
+    if (known.data[index] === 0) return 0;
+    const isOutlier =
+      known.data[index] < 1 &&
+      image.channels.some(
+        ({ data }, channel) => Math.abs(data[index] - medians[channel]) > MAX_WALL_DEVIATION,
+      );
+    return known.data[index] * Math.max(MIN_OBJECT_WEIGHT, isOutlier ? 0 : plainness.data[index]);
+  });
+  return fillSmooth(image, weights);
 }
 
 /** `isHidden` selects the pixels of the bust that the person or the new hair will hide. */
@@ -128,25 +130,19 @@ export function reconstructBackground(
   const backdrop = analyzeBackdrop(scene, subject);
   const alpha = computeAlpha(subject, backdrop);
   const known = findKnownPixels(backdrop, alpha);
-  const grain = createGrain(bust, known);
+  const grain = createWallGrain(scene, backdrop, known);
   const sourceAreaMm2 = measureAreaMm2(
     backdrop,
     generatePlane(backdrop, (index) => Math.ceil(known.data[index])),
   );
-  const wall = fillSmooth(
-    backdrop.image,
-    generatePlane(
-      backdrop,
-      (index) => known.data[index] * Math.max(MIN_OBJECT_WEIGHT, backdrop.plainness.data[index]),
-    ),
-  );
+  const wall = fillWall(backdrop, known);
   const clutter = generatePlane(backdrop, (index) =>
     alpha.data[index] > 0
       ? smoothstep(PLAINNESS.interpolated, PLAINNESS.synthesized, backdrop.plainness.data[index])
       : 0,
   );
   if (!clutter.data.includes(1)) {
-    return { grid: backdrop, image: wall, alpha, grain, sourceAreaMm2, synthesizedAreaMm2: 0 };
+    return { grid: backdrop, image: wall, alpha, grain, sourceAreaMm2, edgeAreaMm2: 0 };
   }
 
   const hole = generatePlane(backdrop, (index) => Number(known.data[index] === 0));
@@ -155,19 +151,17 @@ export function reconstructBackground(
   const target = generatePlane(bust, (index) =>
     Number(fineClutter[index] > 0 && fineKnown.data[index] === 0 && !isHidden(index)),
   );
-  const image = mapChannels(
-    fillTextured(bust.image, fineKnown, target).image,
-    ({ data }, channelIndex) => {
-      const smooth = resizePlane(wall.channels[channelIndex], bust).data;
-      return generatePlane(bust, (index) => lerp(smooth[index], data[index], fineClutter[index]));
-    },
-  );
+  const textured = fillTextured(bust.image, fineKnown, target);
+  const image = mapChannels(textured.image, ({ data }, channelIndex) => {
+    const smooth = resizePlane(wall.channels[channelIndex], bust).data;
+    return generatePlane(bust, (index) => lerp(smooth[index], data[index], fineClutter[index]));
+  });
   return {
     grid: bust,
     image,
     alpha: resizePlane(alpha, bust),
     grain,
     sourceAreaMm2,
-    synthesizedAreaMm2: measureAreaMm2(bust, target),
+    edgeAreaMm2: measureAreaMm2(bust, textured.edges),
   };
 }

@@ -34,9 +34,9 @@ export interface Body extends BodyShape {
 
 const REFERENCE_X_MM = 100;
 const JAW_CORNER_INDICES = [172, 397];
-const NECK_WIDTH_PER_JAW_WIDTH = 0.88;
-const AVERAGE_SHOULDER_Y_MM = -143;
-const MIN_CHIN_CLEARANCE_MM = 40;
+const NECK_WIDTH_PER_JAW_WIDTH = 0.91;
+const AVERAGE_SHOULDER_Y_MM = -134;
+const MIN_CHIN_CLEARANCE_MM = 29;
 const AVERAGE_SHAPE = {
   neckCenterXMm: 0,
 
@@ -121,7 +121,7 @@ function traceSide(shape: BodyShape, side: Side): Vector2[] {
   return [new Vector2(shoulder[0].x, TOP_Y_MM), ...shoulder, new Vector2(armX, BOTTOM_Y_MM)];
 }
 
-export function measureJawHalfWidthMm({ points }: Head): number {
+function measureJawHalfWidthMm({ points }: Head): number {
   const [left, right] = JAW_CORNER_INDICES.map((index) => points[index].x);
   return (right - left) / 2;
 }

@@ -1,8 +1,10 @@
 /** The garment under the hair: its own fabric, with the shading of a hem, folds and a shoulder. */
 import { blurPlane } from "../image/blur";
+import type { Rgb } from "../image/color";
+import { createImage } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
 import type { Fill } from "../inpainting/fill";
-import { fillTextured, type TexturedFill } from "../inpainting/texture-fill";
+import { createPlainFill, fillTextured, type TexturedFill } from "../inpainting/texture-fill";
 import { sampleNoise2D } from "../math/noise";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { getShoulderY, type Body } from "./body-outline";
@@ -11,11 +13,15 @@ import { measureAreaMm2 } from "./subject";
 import type { TorsoLayout } from "./torso-layout";
 
 export interface Garment extends Fill, TexturedFill {
-  readonly hiddenAreaMm2: number;
-  readonly sourceAreaMm2: number;
+  /** Whether the photo shows enough fabric to copy. If not, the garment is plain and dark. */
+  readonly hasSource: boolean;
 }
 
 const SOURCE = { minInsetMm: 2, minProbability: 0.6, maxAlpha: 0.5 };
+/** Relative to the hidden area. */
+const MIN_SOURCE_FRACTION = 0.04;
+/** A garment that cannot be told from the hair is usually dark. */
+const DEFAULT_FABRIC_COLOR: Rgb = [0.11, 0.11, 0.125];
 /** The fill extends this far over the skin, which must mask it. */
 const OVERSHOOT_MM = 3;
 /** Brightness over the distance from the garment's edge: a rolled edge, a band and its seam. */
@@ -68,7 +74,11 @@ export function reconstructGarment(layout: TorsoLayout): Garment {
   const target = generatePlane(bust, (index) =>
     alpha.data[index] > 0 ? 1 - source.data[index] : 0,
   );
-  const fill = fillTextured(bust.image, source, target);
+  const hasSource =
+    measureAreaMm2(bust, source) >= MIN_SOURCE_FRACTION * measureAreaMm2(bust, target);
+  const fill = hasSource
+    ? fillTextured(bust.image, source, target)
+    : createPlainFill(createImage(bust, DEFAULT_FABRIC_COLOR));
   const { x, y } = computeBodyCoordinates(bust);
   const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
   const { channels } = fill.image;
@@ -89,8 +99,7 @@ export function reconstructGarment(layout: TorsoLayout): Garment {
   return {
     grid: bust,
     alpha,
-    hiddenAreaMm2: measureAreaMm2(bust, target),
-    sourceAreaMm2: measureAreaMm2(bust, source),
+    hasSource,
     ...fill,
   };
 }

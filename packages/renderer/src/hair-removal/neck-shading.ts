@@ -17,11 +17,11 @@ const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
 const MAX_SIDE_CONTRAST = 0.25;
 
 /** Heights are above the notch between the collarbones, which lies this far below the shoulders. */
-const NOTCH_DEPTH_MM = 32;
+const NOTCH_DEPTH_MM = 46;
 /** The long muscles form a column that narrows toward the notch. */
-const COLUMN = { bottomRadiusMm: 20, heightMm: 75, darkening: 0.2, hollowWidthMm: 26 };
+const COLUMN = { bottomRadiusMm: 20, heightMm: 80, darkening: 0.24, hollowWidthMm: 26 };
 const NOTCH = { radiusXMm: 11, radiusYMm: 15, heightMm: 8, darkening: 0.07 };
-const COLLARBONE = { slope: 0.1, radiusMm: 7, gain: 0.05, hollowMm: 12, darkening: 0.08 };
+const COLLARBONE = { slope: 0.18, radiusMm: 8, gain: 0.03, hollowMm: 13, darkening: 0.07 };
 const COLLARBONE_ENDS_MM = { inner: [8, 28], outer: [150, 70] } as const;
 const RIM = { sigmaMm: 6, darkening: 0.24 };
 

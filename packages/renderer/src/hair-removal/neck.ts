@@ -2,6 +2,7 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
+import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane, blurWeighted } from "../image/blur";
 import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
@@ -11,6 +12,7 @@ import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { lerp, smoothstep } from "../math/scalar";
+import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { computeNeckShadow } from "./neck-shading";
 import type { TorsoLayout } from "./torso-layout";
@@ -21,21 +23,21 @@ interface Skin extends Fill {
 }
 
 /** Light that bounces between jaw and neck makes their shadows red, and more so on pale skin. */
-const SHADOW_ABSORPTION = { saturated: [0.93, 1, 1.04], pale: [0.76, 1, 1.16] } as const;
+const SHADOW_ABSORPTION = { saturated: [0.93, 1, 1.04], pale: [0.72, 1, 1.13] } as const;
 const BLUE_PER_RED = { saturated: 0.55, pale: 0.88 };
 /** A lit neck relative to the lit face. */
-const NECK_BRIGHTNESS = 0.9;
+const NECK_BRIGHTNESS = 0.95;
+const LOWER_FACE_INDICES = [205, 425, 216, 436, 204, 424, 199];
+const FACE_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 4, stepMm: 2 };
 /** Visible skin decides the tone from this area on, unless it is much darker than the face. */
 const FULL_TONE_AREA_MM2 = 1500;
-const TONE_BRIGHTNESS = { shaded: 0.6, lit: 0.95 };
-const SHADED_TONE_CONFIDENCE = 0.3;
+const TONE_BRIGHTNESS = { shaded: 0.7, lit: 1.05 };
 const TONE_SAMPLE_STRIDE = 3;
 /** Arms have their own light. */
 const MAX_TONE_X_MM = 110;
 
 /** Hair shades the skin where this much of the surroundings is hair on the body. */
 const SHADING_DENSITY = [0.02, 0.14] as const;
-const SHADING_SIGMA_MM = 18;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */
@@ -50,30 +52,33 @@ const CONTACT_SHADOW = { widthMm: 5, darkening: 0.2 };
 const MOTTLE = { periodMm: 15, amplitude: 0.012 };
 
 /** Returns the colour of lit skin on the body. */
-function measureTone({ skinColor }: Scene, { subject: { bust } }: TorsoLayout, skin: Plane): Rgb {
+function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Plane): Rgb {
   const colors: Rgb[] = [];
   for (let index = 0; index < skin.data.length; index += TONE_SAMPLE_STRIDE) {
     if (skin.data[index] < 0.5 || Math.abs(bust.x[index]) > MAX_TONE_X_MM) continue;
     colors.push(getPixel(bust.image, index));
   }
   const measured = computeTrimmedMean(colors, 0.5, 0.9);
-  const expected = scaleRgb(skinColor, NECK_BRIGHTNESS);
+  const face = computeTrimmedMean(
+    readLandmarkColors(scene, LOWER_FACE_INDICES, FACE_PATCH),
+    0.25,
+    0.75,
+  );
+  const expected = scaleRgb(face, NECK_BRIGHTNESS);
   const areaMm2 = (colors.length * TONE_SAMPLE_STRIDE) / bust.head.pixelsPerMm ** 2;
   const confidence =
     smoothstep(0, FULL_TONE_AREA_MM2, areaMm2) *
-    lerp(
-      SHADED_TONE_CONFIDENCE,
-      1,
-      smoothstep(TONE_BRIGHTNESS.shaded, TONE_BRIGHTNESS.lit, measured[1] / expected[1]),
-    );
+    smoothstep(TONE_BRIGHTNESS.shaded, TONE_BRIGHTNESS.lit, measured[1] / expected[1]);
   return lerpRgb(expected, measured, confidence);
 }
 
 /** Returns the weight of the wide band. */
-function computeShade({ subject, hole, alpha }: TorsoLayout): Float32Array {
-  const density = blurPlane(hole, SHADING_SIGMA_MM * subject.bust.head.pixelsPerMm).data;
-  return generatePlane(hole, (index) =>
-    Math.max(alpha.data[index], smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], density[index])),
+function computeShade({ hairDensity, alpha }: TorsoLayout): Float32Array {
+  return generatePlane(alpha, (index) =>
+    Math.max(
+      alpha.data[index],
+      smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], hairDensity.data[index]),
+    ),
   ).data;
 }
 

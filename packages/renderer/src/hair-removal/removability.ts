@@ -1,26 +1,55 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
 import type { PhotoErrorCode } from "@facewise/contract";
 import { MathUtils } from "three";
+import { generatePlane } from "../image/plane";
 import { RenderError } from "../render-error";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
-import type { Torso } from "./torso";
+import { measureAreaMm2, type Subject } from "./subject";
+import type { TorsoAreas } from "./torso-areas";
 
 /** Beyond this yaw, the templates of the ears and the neck no longer fit. */
 const MAX_YAW_DEG = 20;
 /** A photo that is cropped below this point shows too little of a haircut. */
 const HAIRLINE_MM = { y: 95, z: 40 };
 
-const MAX_CLUTTER_AREA_MM2 = 30_000;
+/** Skin in this region beside the head is a raised hand or arm, which removal would cut off. */
+const BESIDE_HEAD_MM = { minX: 102, minY: -60, maxHairDistance: 40 };
+const MAX_HAND_AREA_MM2 = 900;
+
 /** With less of it in view, what the background looks like is unknown. */
 const MIN_BACKGROUND_AREA_MM2 = 500;
-/** Over a larger area the neckline is a guess, and hair on the chest is mistaken for clothes. */
-const MAX_TORSO_AREA_MM2 = 2300;
+const MAX_BACKGROUND_EDGE_AREA_MM2 = 3500;
+
+const MAX_AMBIGUOUS_AREA_MM2 = 6000;
+const MAX_SKIN_AREA_MM2 = 22_000;
+/** Clothes that are mistaken for hair must never be replaced with skin. */
+const MAX_BARE_CHEST_AREA_MM2 = 2500;
+const MAX_FABRIC_EDGE_AREA_MM2 = 2200;
+const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
+const MAX_SEAM_AREA_MM2 = 200;
 
 function assertAtMost(code: PhotoErrorCode, name: string, value: number, max: number): void {
   if (value <= max) return;
   throw new RenderError(code, `${name}=${Math.round(value)}; expected at most ${max}`);
+}
+
+function assertAtLeast(code: PhotoErrorCode, name: string, value: number, min: number): void {
+  if (value >= min) return;
+  throw new RenderError(code, `${name}=${Math.round(value)}; expected at least ${min}`);
+}
+
+function measureHandAreaMm2({ bust, skinMask, hairDistanceMm }: Subject): number {
+  const hand = generatePlane(bust, (index) =>
+    Number(
+      skinMask.data[index] > 0.5 &&
+        bust.y[index] > BESIDE_HEAD_MM.minY &&
+        Math.abs(bust.x[index]) > BESIDE_HEAD_MM.minX &&
+        hairDistanceMm.data[index] < BESIDE_HEAD_MM.maxHairDistance,
+    ),
+  );
+  return measureAreaMm2(bust, hand);
 }
 
 /** Throws `RenderError` with `head_turned` or `head_cropped`. */
@@ -31,25 +60,29 @@ export function assertHeadInView({ head }: Scene): void {
   assertAtMost("head_cropped", "croppedForeheadMm", Math.ceil(-hairline.y / head.pixelsPerMm), 0);
 }
 
-/** Throws `RenderError` with the code of the first limit that is exceeded. */
-export function assertRemovable(
-  hiddenEyeCount: number,
-  background: Background,
-  visibleTorso: Torso | undefined,
-): void {
-  const torsoAreaMm2 = visibleTorso?.areaMm2 ?? 0;
+/** Throws `RenderError` with `face_covered` for hair over an eye or a hand in the hair. */
+export function assertFaceUncovered(subject: Subject, hiddenEyeCount: number): void {
   assertAtMost("face_covered", "hiddenEyeCount", hiddenEyeCount, 0);
-  assertAtMost(
-    "background_cluttered",
-    "clutterAreaMm2",
-    background.synthesizedAreaMm2,
-    MAX_CLUTTER_AREA_MM2,
-  );
-  if (background.sourceAreaMm2 < MIN_BACKGROUND_AREA_MM2) {
-    throw new RenderError(
-      "head_cropped",
-      `backgroundAreaMm2=${Math.round(background.sourceAreaMm2)}; expected at least ${MIN_BACKGROUND_AREA_MM2}`,
-    );
-  }
-  assertAtMost("hair_not_removable", "torsoAreaMm2", torsoAreaMm2, MAX_TORSO_AREA_MM2);
+  assertAtMost("face_covered", "handAreaMm2", measureHandAreaMm2(subject), MAX_HAND_AREA_MM2);
+}
+
+/** Throws `RenderError` with `head_cropped` or `background_cluttered`. */
+export function assertBackgroundPlausible({
+  sourceAreaMm2,
+  edgeAreaMm2,
+}: Pick<Background, "sourceAreaMm2" | "edgeAreaMm2">): void {
+  assertAtLeast("head_cropped", "backgroundAreaMm2", sourceAreaMm2, MIN_BACKGROUND_AREA_MM2);
+  assertAtMost("background_cluttered", "edgeAreaMm2", edgeAreaMm2, MAX_BACKGROUND_EDGE_AREA_MM2);
+}
+
+/** Throws `RenderError` with `hair_not_removable`. */
+export function assertTorsoPlausible(areas: TorsoAreas): void {
+  const assertArea = (name: keyof TorsoAreas, maxMm2: number) =>
+    assertAtMost("hair_not_removable", name, areas[name], maxMm2);
+  assertArea("ambiguousAreaMm2", MAX_AMBIGUOUS_AREA_MM2);
+  assertArea("skinAreaMm2", MAX_SKIN_AREA_MM2);
+  assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
+  assertArea("fabricEdgeAreaMm2", MAX_FABRIC_EDGE_AREA_MM2);
+  assertArea("unseenFabricAreaMm2", MAX_UNSEEN_FABRIC_AREA_MM2);
+  assertArea("seamAreaMm2", MAX_SEAM_AREA_MM2);
 }

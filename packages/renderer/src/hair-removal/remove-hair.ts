@@ -19,7 +19,12 @@ import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
 import { computeMatte } from "./matte";
 import { reconstructHead } from "./reconstruct-head";
-import { assertHeadInView, assertRemovable } from "./removability";
+import {
+  assertBackgroundPlausible,
+  assertFaceUncovered,
+  assertHeadInView,
+  assertTorsoPlausible,
+} from "./removability";
 import { createSubject, type Subject } from "./subject";
 import { reconstructTorso } from "./torso";
 
@@ -50,6 +55,9 @@ const SHORT_HAIRCUT_BOUNDS_MM: BoundsMm = {
 /** The region in which hair that covers the ears is opaque: a column with a round top. */
 const HANGING_HAIR_MM = { halfWidth: 95, crownCenterY: 45, bobY: -70 };
 
+/** The region of the torso on which hair that covers the shoulders lies. */
+const LOCKS_MM = { minX: 50, maxX: 125, minY: -210 };
+
 function extendToShortHaircut(scene: Scene, backgroundRegion: Region): Region {
   const { region } = createViewport(scene, SHORT_HAIRCUT_BOUNDS_MM);
   const corners = [region, backgroundRegion].flatMap(({ left, top, width, height }) => [
@@ -68,6 +76,11 @@ function isBehindHaircut(
   const crownOffsetMm = Math.max(0, yMm - HANGING_HAIR_MM.crownCenterY);
   if (Math.hypot(xMm, crownOffsetMm) > HANGING_HAIR_MM.halfWidth) return false;
   return coversShoulders || yMm > HANGING_HAIR_MM.bobY;
+}
+
+function isBehindLocks(xMm: number, yMm: number): boolean {
+  const distanceMm = Math.abs(xMm);
+  return distanceMm > LOCKS_MM.minX && distanceMm < LOCKS_MM.maxX && yMm > LOCKS_MM.minY;
 }
 
 function createSilhouette(
@@ -102,10 +115,16 @@ export function removeHair(
       silhouette.data[index] > OPAQUE_MASK_VALUE ||
       isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
-  const torso = reconstructTorso(scene, subject);
+  const torso = reconstructTorso(
+    scene,
+    subject,
+    (x, y) => coverage.coversShoulders && isBehindLocks(x, y),
+  );
 
   const head = reconstructHead(scene, subject, coverage);
-  assertRemovable(head.hiddenEyeCount, background, coverage.coversShoulders ? undefined : torso);
+  assertFaceUncovered(subject, head.hiddenEyeCount);
+  if (torso) assertTorsoPlausible(torso.areas);
+  assertBackgroundPlausible(background);
 
   const backgroundRegion = getFillRegion(photo, background);
   const region = coverage.coversEars

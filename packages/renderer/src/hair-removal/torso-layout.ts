@@ -4,22 +4,23 @@ import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { generatePlane, type Plane } from "../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { CHIN_INDEX } from "../scene/face-mesh";
 import { MIN_MASK_VALUE } from "./anatomy";
 import type { Body } from "./body-outline";
+import { includeHairTips } from "./hair-tips";
 import { computeGarmentInsetMm } from "./neckline";
 import type { Subject } from "./subject";
-import { findWisps } from "./wisps";
 
 /** Planes lie on the grid of `subject.bust`. */
 export interface TorsoLayout {
   readonly subject: Subject;
   readonly body: Body;
-  /** The torso with a small overshoot, which the background trims. */
-  readonly extent: Plane;
   /** 1 on the torso, away from its outline and from the head. */
   readonly interior: Plane;
   /** 1 where hair hides the torso. */
   readonly hole: Plane;
+  /** The fraction of the surroundings that is hair on the torso. */
+  readonly hairDensity: Plane;
   /** 1 in the interior, away from the hole. */
   readonly visible: Plane;
   /** Opacity of the reconstruction: the hole with a soft margin. */
@@ -33,7 +34,8 @@ const THROAT_MM = { halfWidth: 32, minY: -135 };
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 export const GAP_DISTANCE_MM = 10;
 export const MIN_HOLE_BODY_VALUE = 0.3;
-const DENSITY_SIGMA_MM = 8;
+const DENSITY_SIGMA_MM = 18;
+const MARGIN_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
 const MARGIN_CURVE_MM: Curve = [
   [0.02, 5],
@@ -44,10 +46,13 @@ const BODY_EDGE = { transparent: MIN_MASK_VALUE, opaque: 0.2 };
 const HEAD_EDGE = { transparent: 0.85, opaque: 0.5 };
 const INTERIOR = { minBodyValue: 0.9, maxHeadValue: 0.1 };
 const MIN_VISIBLE_DISTANCE_MM = 3;
+/** Nearer to hair, its shadow and its wisps confuse skin with fabric. */
+const TRUSTED_DISTANCE_MM = 12;
+const JAW_SHADOW_LENGTH_MM = 35;
 
-function findHole(subject: Subject): Plane {
+function findHairOnBody(subject: Subject): Plane {
   const { bust, skinMask, clothingMask, bodyMask, headMask } = subject;
-  const wisps = findWisps(subject).data;
+
   return generatePlane(bust, (index) => {
     if (bodyMask.data[index] < MIN_HOLE_BODY_VALUE || headMask.data[index] > 0.5) return 0;
     if (!subject.hasLongHair[getSideIndex(bust, index)]) return 0;
@@ -57,39 +62,59 @@ function findHole(subject: Subject): Plane {
     const distanceMm = subject.hairDistanceMm.data[index];
     const isGap =
       distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
-    return distanceMm === 0 || isGap ? 1 : wisps[index];
+    return Number(distanceMm === 0 || isGap);
+  });
+}
+
+function computeAlpha(
+  { bust, bodyMask, headMask }: Subject,
+  hole: Plane,
+  holeDistanceMm: Plane,
+): Plane {
+  const density = blurPlane(hole, MARGIN_SIGMA_MM * bust.head.pixelsPerMm).data;
+  return generatePlane(bust, (index) => {
+    if (bodyMask.data[index] < BODY_EDGE.transparent) return 0;
+    const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
+    return (
+      smoothstep(marginMm, marginMm / 2, holeDistanceMm.data[index]) *
+      smoothstep(BODY_EDGE.transparent, BODY_EDGE.opaque, bodyMask.data[index]) *
+      smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, headMask.data[index])
+    );
   });
 }
 
 export function createTorsoLayout(subject: Subject, body: Body): TorsoLayout {
-  const { bust, bodyMask, headMask } = subject;
-  const { pixelsPerMm } = bust.head;
-  const hole = findHole(subject);
-  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm).data;
-  const density = blurPlane(hole, DENSITY_SIGMA_MM * pixelsPerMm).data;
-  const extent = generatePlane(
-    bust,
-    (index) =>
-      smoothstep(BODY_EDGE.transparent, BODY_EDGE.opaque, bodyMask.data[index]) *
-      smoothstep(HEAD_EDGE.transparent, HEAD_EDGE.opaque, headMask.data[index]),
-  );
-  const alpha = generatePlane(bust, (index) => {
-    if (extent.data[index] === 0) return 0;
-    const marginMm = evaluateCurve(MARGIN_CURVE_MM, density[index]);
-    return extent.data[index] * smoothstep(marginMm, marginMm / 2, holeDistanceMm[index]);
-  });
+  const { bust, bodyMask, headMask, hairDistanceMm } = subject;
+  const { pixelsPerMm, points } = bust.head;
   const interior = generatePlane(bust, (index) =>
     Number(
       bodyMask.data[index] > INTERIOR.minBodyValue && headMask.data[index] < INTERIOR.maxHeadValue,
     ),
   );
-  const visible = generatePlane(bust, (index) =>
-    holeDistanceMm[index] > MIN_VISIBLE_DISTANCE_MM ? interior.data[index] : 0,
-  );
-  const trusted = generatePlane(
+  const confidence = generatePlane(
     bust,
-    (index) => visible.data[index] * (1 - 0.8 * alpha.data[index]),
+    (index) =>
+      interior.data[index] * smoothstep(0, TRUSTED_DISTANCE_MM, hairDistanceMm.data[index]),
   );
-  const garmentInsetMm = computeGarmentInsetMm(subject, body, trusted);
-  return { subject, body, extent, interior, hole, visible, alpha, garmentInsetMm };
+  const garmentInsetMm = computeGarmentInsetMm(subject, body, confidence);
+
+  const hair = findHairOnBody(subject);
+  const hairDensity = blurPlane(hair, DENSITY_SIGMA_MM * pixelsPerMm);
+  const isInView = (index: number) => interior.data[index] > hair.data[index];
+  const isOnFabric = (index: number) =>
+    isInView(index) && garmentInsetMm.data[index] > MIN_VISIBLE_DISTANCE_MM;
+  const isOnChest = (index: number) =>
+    isInView(index) &&
+    garmentInsetMm.data[index] < -MIN_VISIBLE_DISTANCE_MM &&
+    bust.y[index] < points[CHIN_INDEX].y - JAW_SHADOW_LENGTH_MM;
+  const hole = [isOnFabric, isOnChest].reduce(
+    (mask, isOnSurface) => includeHairTips(bust.image, mask, hairDensity, isOnSurface),
+    hair,
+  );
+  const holeDistanceMm = computeDistanceMm(hole, pixelsPerMm);
+  const visible = generatePlane(bust, (index) =>
+    holeDistanceMm.data[index] > MIN_VISIBLE_DISTANCE_MM ? interior.data[index] : 0,
+  );
+  const alpha = computeAlpha(subject, hole, holeDistanceMm);
+  return { subject, body, interior, hole, hairDensity, visible, alpha, garmentInsetMm };
 }

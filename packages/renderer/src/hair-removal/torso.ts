@@ -10,11 +10,12 @@ import { reconstructGarment } from "./garment";
 import { getEdgeHalfWidthPx } from "./matte";
 import { reconstructSkin } from "./neck";
 import { cropSubject, measureAreaMm2, type Subject } from "./subject";
+import { measureTorsoAreas, type TorsoAreas } from "./torso-areas";
 import { createTorsoLayout, GAP_DISTANCE_MM, MIN_HOLE_BODY_VALUE } from "./torso-layout";
+import { eraseWisps } from "./wisps";
 
 export interface Torso {
-  /** The area of the body that hair hid. */
-  readonly areaMm2: number;
+  readonly areas: TorsoAreas;
   /** Draws into `scene.photo`, which must be unedited. */
   readonly drawTorso: (skinTexture: Plane) => void;
 }
@@ -45,7 +46,11 @@ function createEdgeMatte(
 }
 
 /** Returns undefined if no hair has to be removed from the body. */
-export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
+export function reconstructTorso(
+  scene: Scene,
+  person: Subject,
+  isBehindHaircut: (xMm: number, yMm: number) => boolean,
+): Torso | undefined {
   if (!person.body) return undefined;
   const nearHair = generatePlane(person.bust, (index) =>
     person.hairDistanceMm.data[index] < GAP_DISTANCE_MM
@@ -59,13 +64,14 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);
   return {
-    areaMm2: measureAreaMm2(subject.bust, layout.hole),
+    areas: measureTorsoAreas(layout, skin, garment, isBehindHaircut),
     drawTorso: (skinTexture) => {
       const { photo, head } = scene;
       const edgeMm = getEdgeHalfWidthPx(scene) / head.pixelsPerMm;
       const overSkin = createEdgeMatte(scene, skin, layout.garmentInsetMm, [edgeMm, 2 * edgeMm]);
       const overGarment = createEdgeMatte(scene, garment, layout.garmentInsetMm, [edgeMm, -edgeMm]);
       const weave = readFineTexture(photo, subject.bust, garment, overGarment.region);
+      compositeFill(photo, eraseWisps(subject), skinTexture);
       compositeLayer(photo, skin.grid, skin.relighting);
       compositeFill(photo, skin, skinTexture, overSkin);
       compositeFill(photo, garment, weave, overGarment);

@@ -2,16 +2,22 @@
 import { blurPlane } from "../image/blur";
 import { selectConnected } from "../image/flood-fill";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import type { Fill } from "../inpainting/fill";
+import { fillSmooth } from "../inpainting/smooth-fill";
 import { computeQuantile } from "../math/statistics";
 import { OPAQUE_MASK_VALUE } from "./anatomy";
 import type { Subject } from "./subject";
 
 const RIDGE_RADIUS_PX = 2;
 const JAW_SHADOW_SIGMA_MM = 5;
+/** Nearer wisps are replaced together with the hair. */
+const MIN_HAIR_DISTANCE_MM = 4;
 const MAX_HAIR_DISTANCE_MM = 90;
 /** How far a wisp differs from both its sides: at least, and relative to the fabric's pattern. */
 const MIN_CONTRAST = 0.025;
 const MIN_CONTRAST_PER_PATTERN = 5;
+/** A wisp covers only part of a pixel, unlike a strap. */
+const MAX_COVERAGE = 0.6;
 const PATTERN_QUANTILE = 0.8;
 /** A blur bridges the gaps along a wisp. */
 const BRIDGE = { sigmaPx: 1, gain: 6 };
@@ -29,7 +35,8 @@ function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: 
       const before = data[index - stride];
       const after = data[index + stride];
       const surround = (before + after) / 2;
-      const towardHair = Math.sign(hairColor.highlight[1] - surround) * (data[index] - surround);
+      const towardHair = Math.sign(hairColor.pigment[1] - surround) * (data[index] - surround);
+      if (towardHair > MAX_COVERAGE * Math.abs(hairColor.pigment[1] - surround)) continue;
       const contrast = Math.max(towardHair - Math.abs(before - after), Number.EPSILON);
       ridges.data[index] = Math.max(ridges.data[index], contrast);
     }
@@ -38,7 +45,7 @@ function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: 
 }
 
 /** Returns 1 on the thin lines that are connected to the hair. */
-export function findWisps(subject: Subject): Plane {
+function findWisps(subject: Subject): Plane {
   const { bust, clothingMask, hairDistanceMm } = subject;
   const ridges = measureRidges(subject).data;
   const pattern = ridges.filter(
@@ -58,4 +65,23 @@ export function findWisps(subject: Subject): Plane {
     lines,
     selectConnected(bridged, (index) => hairDistanceMm.data[index] === 0),
   );
+}
+
+/** Returns a fill that interpolates across each wisp, whatever surface it lies on. */
+export function eraseWisps(subject: Subject): Fill {
+  const { bust, bodyMask, hairDistanceMm } = subject;
+  const nearWisp = blurPlane(findWisps(subject), BRIDGE.sigmaPx).data;
+  const alpha = generatePlane(bust, (index) =>
+    hairDistanceMm.data[index] > MIN_HAIR_DISTANCE_MM
+      ? Math.min(1, BRIDGE.gain * nearWisp[index])
+      : 0,
+  );
+  const known = generatePlane(bust, (index) =>
+    Number(BRIDGE.gain * nearWisp[index] < 1 && bodyMask.data[index] > 0.5),
+  );
+  return {
+    grid: bust,
+    image: alpha.data.includes(1) ? fillSmooth(bust.image, known) : bust.image,
+    alpha,
+  };
 }

@@ -4,6 +4,7 @@ import { mapChannels, type Image } from "../image/image";
 import { clonePlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { createRandom, type Random } from "../math/random";
+import { fillDominantColors } from "./dominant-color";
 import { fillSmooth } from "./smooth-fill";
 
 const PATCH_RADIUS_PX = 2;
@@ -21,8 +22,8 @@ const SYNTHESIZED_WEIGHT = 0.25;
 const TAP_STRIDE = 2;
 const MIN_COARSE_KNOWN_FRACTION = 0.7;
 const PEEL_CANDIDATE_COUNT = 100;
-/** Unfilled pixels pull weakly toward the median colour, so that a logo does not multiply. */
-const MEDIAN_COLOR_WEIGHT = 0.08;
+/** Unfilled pixels pull toward the dominant colour, so that a logo on a wall does not multiply. */
+const DOMINANT_COLOR_WEIGHT = 0.2;
 const UNMATCHED = -1;
 
 interface Level {
@@ -143,10 +144,6 @@ function votePatches({ image, known, targetIndices, matches, patchOffsets }: Lev
   }
 }
 
-function findMedianIndex({ channels: [, { data }] }: Image, indices: readonly number[]): number {
-  return indices.toSorted((first, second) => data[first] - data[second])[indices.length >> 1];
-}
-
 /**
  * Fills the target inward from its edge, matching mainly pixels that are known or already filled.
  * This continues edges, whereas a smooth first estimate attracts patches of a mean colour.
@@ -155,11 +152,13 @@ function peelInward(level: Level, known: Plane, random: Random): void {
   const { image, weights, matches, isSource, sourceIndices, patchOffsets } = level;
   const depthsPx = computeDistanceMm(known, 1).data;
   weights.set(known.data);
-  const medianIndex = findMedianIndex(image, sourceIndices);
+  const dominant = fillDominantColors(image, known);
   for (const index of level.targetIndices) {
     if (known.data[index] > 0) continue;
-    for (const { data } of image.channels) data[index] = data[medianIndex];
-    weights[index] = MEDIAN_COLOR_WEIGHT;
+    image.channels.forEach(
+      ({ data }, channel) => (data[index] = dominant.channels[channel].data[index]),
+    );
+    weights[index] = DOMINANT_COLOR_WEIGHT;
   }
   for (const target of level.targetIndices.toSorted(
     (first, second) => depthsPx[first] - depthsPx[second],

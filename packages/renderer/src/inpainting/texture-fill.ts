@@ -24,23 +24,43 @@ export interface TexturedFill {
   readonly image: Image;
   /** Per pixel, the index of the pixel whose texture it has, or `NO_SOURCE`. */
   readonly sourceIndices: Int32Array;
+  /** 1 on the filled pixels that lie on an invented edge. */
+  readonly edges: Plane;
 }
 
 /** Texture is what a blur of this size removes, up to a multiple of its typical amplitude. */
-const TEXTURE_SIGMA_PX = 4;
+const TEXTURE_SIGMA_PX = 5;
 const MAX_RELATIVE_AMPLITUDE = 4;
 /** Where the local amplitude exceeds this multiple, there is a seam, a button or a letter. */
 const MAX_SOURCE_RELATIVE_AMPLITUDE = 1.6;
 const AMPLITUDE_SIGMA_PX = 2.5;
+/** Summed over both axes and all channels. */
+const MIN_EDGE_CONTRAST = 0.1;
 const BLACK_OFFSET = 0.02;
+
+function findEdges({ width, channels }: Image, target: Plane): Plane {
+  const edges = createPlane(target);
+  for (let index = width; index < target.data.length; index++) {
+    if (target.data[index] * target.data[index - 1] * target.data[index - width] === 0) continue;
+    let contrast = 0;
+    for (const { data } of channels) {
+      contrast +=
+        Math.abs(data[index] - data[index - 1]) + Math.abs(data[index] - data[index - width]);
+    }
+    if (contrast > MIN_EDGE_CONTRAST) edges.data[index] = 1;
+  }
+  return edges;
+}
+
+/** Returns `image` as a fill without texture or edges. */
+export function createPlainFill(image: Image): TexturedFill {
+  const sourceIndices = new Int32Array(image.width * image.height).fill(NO_SOURCE);
+  return { image, sourceIndices, edges: createPlane(image) };
+}
 
 /** Fills the pixels where `target` is 1 from those where `known` is 1. */
 export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
-  if (!target.data.includes(1))
-    return {
-      image: mapChannels(image, clonePlane),
-      sourceIndices: new Int32Array(target.data.length).fill(NO_SOURCE),
-    };
+  if (!target.data.includes(1)) return createPlainFill(mapChannels(image, clonePlane));
   const deviations = mapChannels(image, (channel) => {
     const { data } = blurWeighted(channel, known, TEXTURE_SIGMA_PX);
     return generatePlane(image, (index) => known.data[index] * (channel.data[index] - data[index]));
@@ -74,6 +94,7 @@ export function fillTextured(image: Image, known: Plane, target: Plane): Texture
       ),
     ),
     sourceIndices: quilt.sourceIndices,
+    edges: findEdges(guide, target),
   };
 }
 

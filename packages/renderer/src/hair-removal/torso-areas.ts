@@ -1,0 +1,73 @@
+/** Measures how much of a rebuilt torso is invented, and how badly it joins the photo. */
+import type { Fill } from "../inpainting/fill";
+import { computeBodyCoordinates } from "./body-space";
+import type { Garment } from "./garment";
+import type { TorsoLayout } from "./torso-layout";
+
+/** Areas that the new haircut leaves in view. */
+export interface TorsoAreas {
+  /** Where hair and clothes may have been mistaken for each other. */
+  readonly ambiguousAreaMm2: number;
+  /** Invented skin. */
+  readonly skinAreaMm2: number;
+  /** Invented skin where nearly any garment would cover the chest. */
+  readonly bareChestAreaMm2: number;
+  /** Invented edges between the colours of the garment. */
+  readonly fabricEdgeAreaMm2: number;
+  /** Invented fabric, if the photo shows none. */
+  readonly unseenFabricAreaMm2: number;
+  /** Where the fill fades into a different colour: left-over hair, or a cut collar or necklace. */
+  readonly seamAreaMm2: number;
+}
+
+/** Relative to the neck's axis and to `Body.shoulderYMm`. */
+const CHEST_MM = { minX: 45, maxX: 140, maxY: -105 };
+const SEAM = { minAlpha: 0.05, maxAlpha: 0.8, minContrast: 0.5 };
+
+export function measureTorsoAreas(
+  { subject, body, hole, alpha, interior, garmentInsetMm }: TorsoLayout,
+  skin: Fill,
+  garment: Garment,
+  isBehindHaircut: (xMm: number, yMm: number) => boolean,
+): TorsoAreas {
+  const { bust } = subject;
+  const { x, y } = computeBodyCoordinates(bust);
+  const filledIndices: number[] = [];
+  for (let index = 0; index < x.length; index++) {
+    if (alpha.data[index] > SEAM.minAlpha) filledIndices.push(index);
+  }
+  const exposedIndices = filledIndices.filter(
+    (index) => !isBehindHaircut(bust.x[index], bust.y[index]),
+  );
+  const measureExposedMm2 = (isCounted: (index: number) => boolean) =>
+    exposedIndices.filter(isCounted).length / bust.head.pixelsPerMm ** 2;
+
+  const isFabric = (index: number) => garmentInsetMm.data[index] > 0;
+  const isNewSkin = (index: number) => hole.data[index] > 0 && !isFabric(index);
+  const isOnChest = (index: number) => {
+    const distanceMm = Math.abs(x[index] - body.neckCenterXMm);
+    return (
+      distanceMm > CHEST_MM.minX &&
+      distanceMm < CHEST_MM.maxX &&
+      y[index] - body.shoulderYMm < CHEST_MM.maxY
+    );
+  };
+  const isOnSeam = (index: number) => {
+    if (alpha.data[index] > SEAM.maxAlpha || interior.data[index] === 0) return false;
+    const contrast = (isFabric(index) ? garment : skin).image.channels.reduce(
+      (sum, { data }, channel) =>
+        sum + Math.abs(data[index] - bust.image.channels[channel].data[index]),
+      0,
+    );
+    return contrast > SEAM.minContrast;
+  };
+  return {
+    ambiguousAreaMm2:
+      (subject.ambiguousAreaMm2 * exposedIndices.length) / Math.max(1, filledIndices.length),
+    skinAreaMm2: measureExposedMm2(isNewSkin),
+    bareChestAreaMm2: measureExposedMm2((index) => isNewSkin(index) && isOnChest(index)),
+    fabricEdgeAreaMm2: measureExposedMm2((index) => garment.edges.data[index] > 0),
+    unseenFabricAreaMm2: garment.hasSource ? 0 : measureExposedMm2(isFabric),
+    seamAreaMm2: measureExposedMm2(isOnSeam),
+  };
+}
