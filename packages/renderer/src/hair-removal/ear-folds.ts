@@ -80,7 +80,7 @@ const REDNESS_FOLDS: Record<string, Fold> = {
   lobe: { across: [0.3, 0.55, 0.66], up: [0.03, 0.1, 0.26], radiiMm: [5, 5], value: 0.55 },
 };
 const REDNESS_ABSORPTION: Rgb = [-0.04, 0.09, 0.08];
-const SHADE_EXPONENTS: Rgb = [0.86, 1.06, 1.16];
+const SHADE_EXPONENTS: Rgb = [0.98, 1.2, 1.32];
 
 const REFERENCE_SIZE_MM = { width: 15, height: 58 };
 const MARGIN_MM = 4;

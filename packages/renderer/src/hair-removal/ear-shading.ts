@@ -47,12 +47,13 @@ function readCheekTone(skin: Scalp, { side, rootXMm, rootSlope }: Ear): Rgb {
 }
 
 function renderFolds(scene: Scene, view: EarView, tone: Rgb, skinTexture: Plane): Image {
-  const { viewport, across, up, coverage } = view;
+  const { viewport, across, up, coverage, insetMm } = view;
   const { left, top } = viewport.region;
   const periodPx = MOTTLE.periodMm * viewport.head.pixelsPerMm;
   const image = mapChannels(createImage(viewport), (folds, channelIndex) => {
     for (let index = 0; index < across.length; index++) {
-      folds.data[index] = sampleEarFolds(channelIndex, across[index], up[index]);
+      if (insetMm[index] > -EAR_MARGIN_MM)
+        folds.data[index] = sampleEarFolds(channelIndex, across[index], up[index]);
     }
     return blurPlane(folds, scene.blurSigmaPx);
   });

@@ -18,6 +18,12 @@ const MIN_CONTRAST = 0.05;
 const MIN_COHERENCE = 0.55;
 const BLACK_OFFSET = 20;
 const MAX_Y_MM = 115;
+/** Hair that begins lower than this hangs over its roots. */
+const MIN_BARE_HAIRLINE_Y_MM = 100;
+
+export function hasLowHairline({ hairlineYMm = 0, isBald }: Subject): boolean {
+  return hairlineYMm < MIN_BARE_HAIRLINE_Y_MM && !isBald;
+}
 
 /** Returns the squared gradient as a double-angle vector, and that vector's length. */
 function measureGradients({ photo, head }: Scene, { bust, headMask }: Subject): Plane[] {
@@ -64,6 +70,7 @@ function measureGradients({ photo, head }: Scene, { bust, headMask }: Subject): 
 /** Returns the angle in degrees between each strand and the line through the eyes; 0 off strands. */
 export function findStrandAngles(scene: Scene, subject: Subject): Plane {
   const { bust } = subject;
+  if (!hasLowHairline(subject) && !subject.hasLongHair.includes(true)) return createPlane(bust);
   const [cosine, sine, energy] = measureGradients(scene, subject).map(
     (plane) => blurPlane(plane, WINDOW_SIGMA_MM * bust.head.pixelsPerMm).data,
   );

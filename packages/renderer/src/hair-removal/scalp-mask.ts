@@ -33,7 +33,7 @@ const FOREHEAD_MIN_Y_MM = 38;
 const FRINGE_MIN_Y_MM = 14;
 const MIN_PERSON_PROBABILITY = 0.9;
 /** A highlight on a bare scalp would show as a white band under the new hairline. */
-const GLARE = { minYMm: 88, minBrightness: 1.12 };
+const GLARE = { minYMm: 88, minBrightness: 1.16 };
 const MAX_CHEEK_INSET_MM = 26;
 /** Flatter lines are wrinkles, unless hair sweeps across the forehead, or an eyebrow's edge. */
 const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
@@ -89,15 +89,13 @@ function createGrowthTest(
   overhang: Plane,
 ) {
   const { bust, skinMask, hairDistanceMm, hasLongHair, hasBeard } = subject;
-  const minYsMm = features.brows.map((sections) =>
-    isUnderFringe(sections) ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM,
-  );
+  const isBrowCrossed = features.brows.map(isUnderFringe);
   const hasFringe = detectFringe(subject, features);
   return (index: number) => {
     const sideIndex = getSideIndex(bust, index);
     const yMm = bust.faceY[index];
     const insetMm = model.insetMm.data[index];
-    const isUpperFace = yMm > minYsMm[sideIndex];
+    const isUpperFace = yMm > (isBrowCrossed[sideIndex] ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM);
     const isBesideLocks = hasLongHair[sideIndex] && !hasBeard;
     const isOverhung = overhang.data[index] > 0.5;
     const isSweptOver =
@@ -116,7 +114,8 @@ function createGrowthTest(
     if (!isUpperFace && !isOuterFace) return false;
     const limits = isUpperFace ? GROWTH.upperFace : GROWTH.outerFace;
     const { distanceMm, maxBrightness } = isOverhung ? limits.overhung : limits.bare;
-    if (hairDistanceMm.data[index] > distanceMm) return false;
+    const isUnlimited = isUpperFace && isBrowCrossed[sideIndex];
+    if (!isUnlimited && hairDistanceMm.data[index] > distanceMm) return false;
     const isGap = skinMask.data[index] < 0.5 || insetMm < LANDMARK_ERROR_MM;
     return isGap || isStrand || model.brightness.data[index] < maxBrightness;
   };

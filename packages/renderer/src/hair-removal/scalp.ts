@@ -4,14 +4,14 @@
  * ratio lifts the hair's shadow off the real skin, and the second fills the hole.
  */
 import type { Bust } from "../hair/bust";
-import { blurPlane } from "../image/blur";
+import { createRgb, getLuminance, scaleRgb } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { createImage, mapChannels, type Image } from "../image/image";
 import { clonePlane, createPlane, getPixelIndex, multiplyPlanes, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
+import { fitCoarseMembrane } from "../inpainting/coarse-membrane";
 import type { Fill } from "../inpainting/fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeMean } from "../math/statistics";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
@@ -53,7 +53,6 @@ const FOREHEAD_CENTER_INDEX = 151;
 const FOREHEAD_PATCH: Patch = { halfWidthMm: 36, halfHeightMm: 10, stepMm: 1.5 };
 const MIN_ANCHOR_DISTANCE_MM = 14;
 const SIGMA_MM = { observed: 2.3, lit: 4.8 };
-const COARSE_SIGMA_PX = 0.7;
 /** The ratio of lit to observed albedo above which skin is in shadow. */
 const SHADOW_RATIO = [0.98, 1.04] as const;
 /** A highlight at the edge of the hole fades out over this distance inside it. */
@@ -102,33 +101,25 @@ function findSources(
  */
 function anchorForehead(bust: Bust, model: SkinModel, skinDistanceMm: Plane, known: Plane): Image {
   const albedo = mapChannels(model.albedo, clonePlane);
+  // The brightest skin is glossy and mostly on the nose, so the hue is that of the whole face.
+  const hue = createRgb(
+    (index) => computeMean(multiplyPlanes(albedo.channels[index], known).data) + Number.EPSILON,
+  );
+  const color = scaleRgb(hue, getLuminance(model.litAlbedo) / getLuminance(hue));
   const center = bust.head.imagePoints[FOREHEAD_CENTER_INDEX];
   for (const { x, y } of getPatchPositions(bust.head, center, FOREHEAD_PATCH)) {
     const index = getPixelIndex(bust, x, y);
     if (skinDistanceMm.data[index] < MIN_ANCHOR_DISTANCE_MM) continue;
     known.data[index] = 1;
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
-      albedo.channels[channelIndex].data[index] = model.litAlbedo[channelIndex];
+      albedo.channels[channelIndex].data[index] = color[channelIndex];
     }
   }
   return albedo;
 }
 
-/** Returns a blurred membrane through `known`, solved with pixels of the size of the blur. */
 function interpolateAlbedo(albedo: Image, known: Plane, sigmaPx: number): Float32Array[] {
-  const stepPx = Math.max(1, sigmaPx / COARSE_SIGMA_PX);
-  const size = { width: Math.ceil(known.width / stepPx), height: Math.ceil(known.height / stepPx) };
-  const weights = resizePlane(known, size);
-  const coarse = mapChannels(albedo, (channel) => {
-    const mean = resizePlane(multiplyPlanes(channel, known), size);
-    for (let index = 0; index < mean.data.length; index++) {
-      mean.data[index] /= weights.data[index] + Number.EPSILON;
-    }
-    return mean;
-  });
-  return fillSmooth(coarse, weights).channels.map(
-    (channel) => resizePlane(blurPlane(channel, COARSE_SIGMA_PX), known).data,
-  );
+  return fitCoarseMembrane(albedo, known, sigmaPx).channels.map(({ data }) => data);
 }
 
 export function reconstructScalp(
@@ -159,9 +150,11 @@ export function reconstructScalp(
   const image = createImage(bust);
   const gain = createImage(bust, [1, 1, 1]);
   for (let index = 0; index < alpha.data.length; index++) {
+    if (headMask.data[index] === 0) continue;
     const ratio = lit[1][index] / (observed[1][index] + Number.EPSILON);
     const litWeight = Math.max(
-      smoothstep(1, UMBRA_FRACTION, getShadowPosition(hole, index)) *
+      overhang.data[index] *
+        smoothstep(1, UMBRA_FRACTION, getShadowPosition(hole, index)) *
         smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio),
       smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]),
     );

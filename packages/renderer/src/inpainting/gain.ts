@@ -5,15 +5,20 @@ import type { Grid } from "../image/resample";
 import { lerp } from "../math/scalar";
 import { interpolateRow, mapColumns } from "./fill";
 
-/** Multiplies each sRGB component of `photo` by the same channel of `gain`, given on `grid`. */
+/**
+ * Multiplies each sRGB component of `photo` by the same channel of `gain`, given on `grid`.
+ * Pixels whose green gain is 1 are skipped.
+ */
 export function applyGain(photo: Photo, grid: Grid, gain: Image): void {
   const { region } = grid;
   const { data } = photo;
   const columns = mapColumns(grid, region);
-  const rows = gain.channels.map(() => new Float32Array(grid.width + 1));
-  const [red, green, blue] = rows;
+  const [red, green, blue] = gain.channels.map(() => new Float32Array(grid.width + 1));
   for (let row = region.top; row < region.top + region.height; row++) {
-    gain.channels.forEach((channel, index) => interpolateRow(channel, grid, row, rows[index]));
+    interpolateRow(gain.channels[1], grid, row, green);
+    if (green.every((factor) => factor === 1)) continue;
+    interpolateRow(gain.channels[0], grid, row, red);
+    interpolateRow(gain.channels[2], grid, row, blue);
     for (let column = 0; column < columns.length; column++) {
       const first = columns[column] | 0;
       if (green[first] === 1 && green[first + 1] === 1) continue;
