@@ -35,8 +35,8 @@ const CURLINESS_CURVE: Curve = [
 ];
 /** Over the hair's area in mm²: short hair turns with the skull and the comb, and shows no curl. */
 const CURL_WEIGHT_CURVE: Curve = [
-  [5000, 0],
-  [9500, 1],
+  [6000, 0],
+  [12_000, 1],
 ];
 /** Over the correlation between neighbours. */
 const COIL_WEIGHT_CURVE: Curve = [

@@ -14,6 +14,7 @@ import {
   getRelativeSaturation,
   getSaturation,
   getWhite,
+  getYellowExcess,
   limitLuminance,
 } from "./relative-color";
 
@@ -45,6 +46,11 @@ const NEUTRALITY_CURVE: Curve = [
   [0.57, 1],
   [0.7, 0],
 ];
+/** Over `getYellowExcess`: platinum and ash blond are as pale as grey, but yellower than the scalp. */
+const BLONDNESS_CURVE: Curve = [
+  [0.015, 0],
+  [0.04, 1],
+];
 /** Over luminance relative to white: the grey fraction of neutral hair. */
 const GREY_FRACTION_CURVE: Curve = [
   [0.25, 0],
@@ -69,6 +75,8 @@ const PIGMENT_RANK_CURVE: Curve = [
   [0.2, 0.38],
   [0.4, 0.6],
 ];
+/** Hair that is brighter than this multiple of its own shadows is glossy and not grey. */
+const MAX_MATTE_PER_SHADOW = 2;
 const RANK_HALF_RANGE = 0.2;
 /** Over relative saturation: sunlight bleaches the top of fair hair, but not of black hair. */
 const MAX_PIGMENT_PER_SIDE_CURVE: Curve = [
@@ -97,7 +105,8 @@ const HIGHLIGHT_GAIN = 1.5;
 
 function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
   const neutrality = evaluateCurve(NEUTRALITY_CURVE, getRelativeSaturation(scene, color));
-  return neutrality * evaluateCurve(curve, getDehazedLuminance(scene, color));
+  const blondness = evaluateCurve(BLONDNESS_CURVE, getYellowExcess(scene, color));
+  return neutrality * (1 - blondness) * evaluateCurve(curve, getDehazedLuminance(scene, color));
 }
 
 function readBrowPigment(scene: Scene): Rgb {
@@ -138,6 +147,15 @@ function estimateSideGreyFraction(scene: Scene, samples: readonly HairSample[]):
   return estimateGreyFraction(scene, color, STUBBLE_GREY_FRACTION_CURVE);
 }
 
+/** Skin lightens both the eyebrows and the hair at the sides, so the darker one is the purer. */
+function readRemainingPigment(scene: Scene, samples: readonly HairSample[]): Rgb {
+  const brow = readBrowPigment(scene);
+  const colors = readSideColors(scene, samples);
+  if (colors.length < MIN_SAMPLE_COUNT) return brow;
+  const side = desaturateColor(scene, computeTrimmedMean(colors, 0.1, 0.5), SPARSE_DESATURATION);
+  return getLuminance(side) < getLuminance(brow) ? side : brow;
+}
+
 /** For a bald, shaved or covered head: from the eyebrows, the chin and what `samples` remain. */
 export function inferHairColor(
   scene: Scene,
@@ -157,7 +175,7 @@ export function inferHairColor(
     SCALP_GREY_PER_BEARD_GREY * beardGreyFraction,
   );
   const greyFraction = evaluateCurve(GREY_EVIDENCE_CURVE, evidence);
-  const pigment = desaturateColor(scene, readBrowPigment(scene), greyFraction);
+  const pigment = desaturateColor(scene, readRemainingPigment(scene, samples), greyFraction);
   const grey = scaleRgb(getWhite(scene), GREY_LUMINANCE);
   const highlight = lerpRgb(scaleRgb(pigment, HIGHLIGHT_GAIN), getWhite(scene), greyFraction);
   return { pigment, grey, greyFraction, highlight };
@@ -177,7 +195,10 @@ export function measureHairColor(
   const matteColor = limitLuminance(
     computeTrimmedMean(allColors, 0.3, 0.8),
     0,
-    getLuminance(median),
+    Math.min(
+      getLuminance(median),
+      MAX_MATTE_PER_SHADOW * getLuminance(computeTrimmedMean(allColors, 0.05, 0.25)),
+    ),
   );
   const greyFraction = estimateGreyFraction(scene, matteColor, GREY_FRACTION_CURVE);
   const pigmentRank = lerp(

@@ -9,10 +9,12 @@ import type { StrandField } from "./strand-field";
 
 const COLUMNS_MM = createRange(-66, 66, 3);
 /** Heights above the hairline at which the strands are read. */
-const BAND_HEIGHTS_MM = createRange(0, 20, 1.5);
+const BAND_HEIGHTS_MM = createRange(3, 22, 1.25);
 const MAX_PARTING_X_MM = 55;
 /** A fringe also fans out from a point, but it hides the forehead up to this height. */
-const MIN_PARTING_Y_MM = 72;
+const MIN_PARTING_Y_MM = 80;
+/** Hair that is combed upward slants the other way, and its hairline has no apex at the parting. */
+const APEX_TOLERANCE_MM = 6;
 /** The mean slant away from the parting, where 1 is that of parallel strands at 45°. */
 const MIN_MEAN_SLANT = 0.13;
 
@@ -43,6 +45,11 @@ export function findPartingX(
   );
   const bestScore = Math.max(...scores);
   const xMm = candidates[scores.indexOf(bestScore)];
-  const isForeheadBare = findHairlineY(bust, hairMask, xMm) > MIN_PARTING_Y_MM;
-  return bestScore > MIN_MEAN_SLANT && isForeheadBare ? xMm : undefined;
+  const findApexY = (columnsMm: number[]) =>
+    Math.max(...columnsMm.map((columnMm) => findHairlineY(bust, hairMask, columnMm)));
+  const yMm = findApexY(
+    candidates.filter((columnMm) => Math.abs(columnMm - xMm) <= APEX_TOLERANCE_MM),
+  );
+  const isAtApex = yMm > Math.max(MIN_PARTING_Y_MM, findApexY(candidates) - APEX_TOLERANCE_MM);
+  return bestScore > MIN_MEAN_SLANT && isAtApex ? xMm : undefined;
 }

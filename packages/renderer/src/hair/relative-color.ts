@@ -9,6 +9,7 @@ const WARMTH_SHARES = { red: 0.4, blue: 0.6 };
 /** Added to the divisor of the saturation, which bounds its noise in shadows. */
 const SHADOW_OFFSET = 0.03;
 const MIN_SKIN_SATURATION = 0.1;
+const SCALP_YELLOWNESS_PER_REDNESS = 0.6;
 /** The sRGB black level of a photo with full contrast. Any excess is haze, as from a backlight. */
 const MAX_CLEAR_BLACK_LEVEL = 0.08;
 /** A higher black level means that the head has no dark part, as with white hair and closed eyes. */
@@ -44,6 +45,16 @@ export function getSaturation([red, , blue]: Rgb): number {
 /** Returns the red-blue saturation of `color` as a fraction of the skin's; negative for blue. */
 export function getRelativeSaturation({ skinColor }: Scene, color: Rgb): number {
   return getSaturation(color) / Math.max(MIN_SKIN_SATURATION, getSaturation(skinColor));
+}
+
+/** Returns the white-balanced green minus blue of `color`, per green, beyond that of a scalp tint. */
+export function getYellowExcess(scene: Scene, color: Rgb): number {
+  const white = getWhite(scene);
+  const [red, green, blue] = color.map(
+    (value, channelIndex) => value / (white[channelIndex] + Number.EPSILON),
+  );
+  const scalpYellowness = SCALP_YELLOWNESS_PER_REDNESS * Math.abs(red - green);
+  return (green - blue - scalpYellowness) / (green + SHADOW_OFFSET);
 }
 
 export function desaturateColor(scene: Scene, color: Rgb, fraction: number): Rgb {

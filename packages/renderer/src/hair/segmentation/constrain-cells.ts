@@ -13,22 +13,23 @@ const BEARD_DEPTH_CURVE_MM: Curve = [
   [-10, 2],
   [0, 0],
 ];
-/** Hair that is tied behind the head shows within this distance of the face. */
-const MAX_NAPE_DISTANCE_MM = 25;
+/** From the face. Further out, the nape zone can hold a raised shoulder. */
+const MAX_NAPE_DISTANCE_MM = 45;
 const MIN_LINK_PROBABILITY = 0.2;
 /** Locks that are thinner than a cell reach this far beyond the attached cells. */
 const WISP_REACH_CELL_COUNT = 2;
 
 function isFacial(cell: Cell, hair: number, hasBeard: boolean): boolean {
-  if (cell.lowerFaceFraction > 0.5 && (hair < MIN_FACE_HAIR_PROBABILITY || isOnEye(cell)))
-    return true;
+  const isOnBrow = cell.lowerFaceFraction > 0 && cell.faceDistanceMm === 0;
+  const isOnFace = cell.lowerFaceFraction > 0.5 || (isOnBrow && hair < MIN_LINK_PROBABILITY);
+  if (isOnFace && (hair < MIN_FACE_HAIR_PROBABILITY || isOnEye(cell))) return true;
   const isInBeard = hasBeard && cell.faceDistanceMm < evaluateCurve(BEARD_DEPTH_CURVE_MM, cell.y);
   return isInBeard && hair > MIN_LINK_PROBABILITY;
 }
 
+/** Hair grows on the crown, and hair that is tied behind the head shows again at the nape. */
 function isRoot(cell: Cell): boolean {
-  const isAtNape = cell.lowerFaceFraction < 0.5 && cell.faceDistanceMm < MAX_NAPE_DISTANCE_MM;
-  return isOnCrown(cell) || (isAtNape && ZONES.throat(cell) < 0.5);
+  return isOnCrown(cell) || (ZONES.nape(cell) > 0 && cell.faceDistanceMm < MAX_NAPE_DISTANCE_MM);
 }
 
 /** Returns 1 for each cell that a chain of hair cells joins to the head. */
@@ -75,7 +76,7 @@ export function constrainCells(
   const reach = dilateCells(graph, findAttachedCells(graph, hair));
   graph.cells.forEach((cell, index) => {
     if (reach[index] || isRoot(cell)) return;
-    const otherClass = cell.faceDistanceMm < MAX_NAPE_DISTANCE_MM ? skin : clothing;
+    const otherClass = ZONES.nearFace(cell) > 0 ? skin : clothing;
     otherClass[index] += hair[index];
     hair[index] = 0;
   });

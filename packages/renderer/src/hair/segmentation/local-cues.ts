@@ -16,6 +16,9 @@ const TEXTURE_NOISE_FLOOR = 0.04;
 /** Redness plus yellowness from which a colour is as warm as brown hair or skin. */
 const WARM_CHROMA = 0.12;
 const MAX_CHROMA_DEFICIT = 0.2;
+/** `[zero, full]`: bleached ends are unlike the crown, and differ from skin by this chroma only. */
+const BLOND_YELLOW_SHIFT = [0.05, 0.09] as const;
+const HANGING_VERTICALITY = [0.1, 0.35] as const;
 const CHROMA_TOLERANCE = 0.05;
 const HUE_TOLERANCE = 0.025;
 /** Added to the skin's chroma, so that a greyscale photo has a skin hue too. */
@@ -55,6 +58,8 @@ export function createLocalCues(
   const [hueSine, hueCosine] = [Math.sin(skinHueRad), Math.cos(skinHueRad)];
   const crownResemblance = measureResemblance(cells.map(ZONES.crown));
   const faceResemblance = measureResemblance(cells.map(ZONES.lowerFace));
+  const getYellowShift = ({ color }: Cell) =>
+    color.yellowness * hueCosine - color.redness * hueSine;
   const getDarkness = ({ color }: Cell) => Math.max(0, cheek.logLuminance - color.logLuminance);
   const getContrastExcess = ({ strands }: Cell) => strands.logContrast - crown.logContrast;
   return {
@@ -70,10 +75,14 @@ export function createLocalCues(
     coolerThanHead: ({ color }) =>
       clamp((minRedness - color.redness) / MAX_CHROMA_DEFICIT) +
       clamp((minYellowness - color.yellowness) / MAX_CHROMA_DEFICIT),
-    offSkinHue: ({ color }) =>
-      Math.log(
-        1 + Math.abs(color.redness * hueSine - color.yellowness * hueCosine) / HUE_TOLERANCE,
-      ),
+    offSkinHue: (cell) => Math.log(1 + Math.abs(getYellowShift(cell)) / HUE_TOLERANCE),
+    blondAtNape: (cell) =>
+      cell.color.redness < minRedness
+        ? 0
+        : ZONES.nape(cell) *
+          smoothstep(...BLOND_YELLOW_SHIFT, getYellowShift(cell)) *
+          smoothstep(...HANGING_VERTICALITY, cell.strands.verticality) *
+          clamp(cell.strands.logContrast - cheek.logContrast),
     offCrownChroma: ({ color }) =>
       Math.log(
         1 +

@@ -32,7 +32,7 @@ const LATTICE_SPACING_MM = 4.5;
 const PRIOR_SIGMA_MM = 6;
 /** The weight of a pixel's own cell against the blurred prior. */
 const OWN_CELL_WEIGHT = 0.5;
-const MIN_SAMPLE_PROBABILITY = 0.7;
+const MIN_SAMPLE_PROBABILITY = 0.9;
 
 const PERSON_SIGMA_MM = 4;
 /** Values of the blurred person mask. */
@@ -42,8 +42,8 @@ const HAIR_RAMP = { zero: 0, full: 0.5 };
 const BODY_RAMP = { zero: 0.25, full: 0.7 };
 const BACKGROUND_RAMP = { zero: 1, full: 0.4 };
 const BACKGROUND_PRIOR = 2;
-/** Likelihood of a colour that is absent from a model's samples. */
-const MIN_LIKELIHOOD = { person: 2e-5, background: 4e-6 };
+/** Likelihood of a colour that is absent from a model's samples. Skin varies least. */
+const MIN_LIKELIHOOD = { hair: 3e-5, skin: 8e-6, clothing: 1e-5, background: 4e-6 };
 
 const SMOOTHING_SIGMA_MM = 4;
 const SMOOTHING_SIGMA_COLOR = 0.2;
@@ -80,29 +80,39 @@ export function refineMasks(
   const lattice = createLattice(bust);
   const bins = computeFeatureBins(bust.image, bust.texture, skinColor);
   const person = blurPlane(bust.personMask, PERSON_SIGMA_MM * pixelsPerMm).data;
-  const learnClass = (cellValues: Float32Array) => {
+  const learnClass = (name: keyof ClassProbabilities) => {
+    const cellValues = probabilities[name];
     const plane = sampleCells(lattice, labels, cellValues);
     const samples = lattice.indices.filter(
       (index, node) =>
         plane.data[node] > MIN_SAMPLE_PROBABILITY && person[index] > PERSON_LEVELS.minPersonSample,
     );
     const nearby = resizePlane(blurPlane(plane, PRIOR_SIGMA_MM / LATTICE_SPACING_MM), bust).data;
-    return { cellValues, nearby, model: buildColorModel(bins, samples) };
+    return {
+      cellValues,
+      nearby,
+      minLikelihood: MIN_LIKELIHOOD[name],
+      model: buildColorModel(bins, samples),
+    };
   };
-  const hair = learnClass(probabilities.hair);
-  const skin = learnClass(probabilities.skin);
-  const clothing = learnClass(probabilities.clothing);
+  const hair = learnClass("hair");
+  const skin = learnClass("skin");
+  const clothing = learnClass("clothing");
   const backgroundModel = buildColorModel(
     bins,
     lattice.indices.filter((index) => person[index] < PERSON_LEVELS.maxBackgroundSample),
   );
 
-  const scorePixel = ({ cellValues, nearby, model }: typeof hair, index: number, scale: number) => {
+  const scorePixel = (
+    { cellValues, nearby, model, minLikelihood }: typeof hair,
+    index: number,
+    scale: number,
+  ) => {
     const label = labels[index];
     const nearbyPrior = Math.max(0, nearby[index]) * scale;
     const prior =
       label === NO_SUPERPIXEL ? nearbyPrior : lerp(nearbyPrior, cellValues[label], OWN_CELL_WEIGHT);
-    return prior * (model[bins[index]] + MIN_LIKELIHOOD.person);
+    return prior * (model[bins[index]] + minLikelihood);
   };
   const hairMask = createPlane(bust);
   const skinMask = createPlane(bust);

@@ -5,8 +5,9 @@ import type { Cell } from "./cell-graph";
 export type MeasureResemblance = (sampleWeights: ArrayLike<number>) => Float32Array;
 
 const BANDWIDTHS = { logLuminance: 0.6, chroma: 0.1, logContrast: 1.4, coherence: 1 };
-/** The density is estimated from this many cells, spread evenly over the person. */
-const REFERENCE_COUNT = 180;
+/** The density is estimated from this share of the cells, spread evenly over the person. */
+const REFERENCE_FRACTION = 0.19;
+const MAX_REFERENCE_COUNT = 260;
 /** Nearer references are left out, or a mislabelled patch would confirm itself. */
 const MIN_REFERENCE_DISTANCE_MM = 30;
 const MIN_DENSITY = 0.004;
@@ -33,7 +34,7 @@ export function computeSimilarity(first: Cell, second: Cell): number {
 }
 
 export function createResemblanceMeasure(cells: readonly Cell[]): MeasureResemblance {
-  const count = Math.min(REFERENCE_COUNT, cells.length);
+  const count = Math.ceil(Math.min(MAX_REFERENCE_COUNT, cells.length * REFERENCE_FRACTION));
   const references = Int32Array.from({ length: count }, (_, rank) => (rank * cells.length) / count);
   const kernel = new Float32Array(cells.length * count);
   cells.forEach((cell, index) => {

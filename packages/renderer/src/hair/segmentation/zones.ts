@@ -11,9 +11,9 @@ interface Ellipse {
 
 const EAR_MM: Ellipse = { centerX: 83, centerY: 6, radiusX: 17, radiusY: 36 };
 const FOREHEAD_MM: Ellipse = { centerX: 0, centerY: 45, radiusX: 73, radiusY: 70 };
-const EYE_MM: Ellipse = { centerX: 33, centerY: 27, radiusX: 24, radiusY: 13 };
+const EYE_MM: Ellipse = { centerX: 28, centerY: 27, radiusX: 31, radiusY: 14 };
 const NECK_MM: Ellipse = { centerX: 0, centerY: -100, radiusX: 54, radiusY: 130 };
-const NAPE_MM: Ellipse = { centerX: 78, centerY: -72, radiusX: 32, radiusY: 48 };
+const NAPE_MM: Ellipse = { centerX: 74, centerY: -85, radiusX: 32, radiusY: 60 };
 const THROAT_MM: Ellipse = { centerX: 0, centerY: -95, radiusX: 48, radiusY: 45 };
 /** The soft edge of an ellipse, in squared fractions of its radii. */
 const ELLIPSE_EDGE = { outer: 1.45, inner: 0.7 };
@@ -23,7 +23,6 @@ const BELOW_EARS_Y_MM = [10, -70] as const;
 const TORSO_Y_MM = [-50, -150] as const;
 const CHEST_Y_MM = [-150, -300] as const;
 const STERNUM_X_MM = [70, 20] as const;
-const ARM_X_MM = [100, 180] as const;
 const NEAR_FACE_MM = [20, 0] as const;
 
 /** The crown's depth, as a fraction of the way from the ears to the forehead. */
@@ -72,5 +71,4 @@ export const ZONES = {
   torso: ({ y }) => smoothstep(TORSO_Y_MM[0], TORSO_Y_MM[1], y),
   chest: ({ y }) => smoothstep(CHEST_Y_MM[0], CHEST_Y_MM[1], y),
   sternum: ({ x, y }) => smoothstep(...STERNUM_X_MM, Math.abs(x)) * smoothstep(...TORSO_Y_MM, y),
-  arm: ({ x }) => smoothstep(ARM_X_MM[0], ARM_X_MM[1], Math.abs(x)),
 } satisfies Record<string, (cell: Cell) => number>;
