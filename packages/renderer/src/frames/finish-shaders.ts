@@ -84,7 +84,8 @@ function createAcetateShader(material: AcetateMaterial, context: ShadingContext)
     );
     const room = lerp(radiance, Math.min(radiance, END_PIECE_MAX_RADIANCE), endPieceWeight);
     const faceWeight = getFaceWeight(sample);
-    const patchWeight = Math.max(0, sample.patchWeight) ** patchSparseness;
+    const patchWeight =
+      patchSparseness === 1 ? sample.patchWeight : Math.abs(sample.patchWeight) ** patchSparseness;
     // A ray that enters at the bevel travels farther through the pigment.
     const pathGain =
       lerp(BEVEL_TRANSMITTANCE, 1, smoothstep(ROOM_NORMAL_Z, 1, sample.normal.z)) *
@@ -113,7 +114,7 @@ function getMetalAmbient({ position, normal, glint }: SurfaceSample): number {
     return lerp(side, edge, normal.y * normal.y) * Math.exp(METAL_GLINT_EXPONENT * glint);
   }
   const { below, above } = METAL_AMBIENT_RADIANCE;
-  return lerp(below, above, smoothstep(0.5, -1, normal.y)) * Math.exp(glint);
+  return lerp(below, above, smoothstep(0.5, -1, normal.y)) * (1 + glint);
 }
 
 function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {

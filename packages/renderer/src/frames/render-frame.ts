@@ -1,7 +1,6 @@
 import { FRAME_FINISH_IDS, type FinishId, type FrameLookId } from "@facewise/contract";
 import { Vector3 } from "three";
 import { findUpperFaceCover } from "../hair/upper-face-cover";
-import { blurLayer } from "../image/blur";
 import { createRgb, scaleRgb, type Rgb } from "../image/color";
 import { compositeColor, compositeLayer, compositeShadow, type Layer } from "../image/compositor";
 import { createImage, type Image } from "../image/image";
@@ -25,6 +24,7 @@ import { hasFringe } from "./fringe";
 import { createHairVeil } from "./hair-veil";
 import { assertEyesVisible } from "./hidden-eye";
 import { drawSideLocks, findSideLocks } from "./side-locks";
+import { blurSparseLayer } from "./sparse-blur";
 
 interface Appearance {
   readonly style: FrameStyle;
@@ -148,5 +148,5 @@ export function renderFrame(
   const shadowOpacity = FINISH_MATERIALS[finishId].kind === "crystal" ? CRYSTAL_SHADOW_OPACITY : 1;
   compositeShadow(photo, soft.grid, shadow, scaleRgb(SHADOW_ABSORPTION, shadowOpacity));
   compositeColor(photo, soft.grid, computeMeanColor(lenses), lenses.alpha);
-  compositeLayer(photo, sharp.grid, blurLayer(body, scene.blurSigmaPx), scene.grainSigma);
+  compositeLayer(photo, sharp.grid, blurSparseLayer(body, scene.blurSigmaPx), scene.grainSigma);
 }

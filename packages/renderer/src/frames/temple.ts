@@ -6,7 +6,7 @@ import { getFrontDepth } from "./front-surface";
 import { interpolatePath, sweepProfile, Y_AXIS, type ProfileRadii } from "./sweep";
 import { END_PIECE_DEPTH_MM } from "./wire-parts";
 
-const SEGMENT_COUNT = 40;
+const SEGMENT_COUNT = 28;
 const ACETATE_HINGE_DEPTH_MM = 1.5;
 /** Share of its outward travel that the temple has made halfway to the ear. */
 const BOW_FRACTION = 0.55;

@@ -33,11 +33,11 @@ const PATH: PathConstraints = {
 const EVIDENCE_QUANTILE = 0.25;
 const MIN_BAR_SEPARATION_MM = 3;
 const MIN_BRIDGE_EVIDENCE = 0.14;
-const MIN_SECOND_BAR_EVIDENCE = 0.36;
+const MIN_SECOND_BAR_EVIDENCE = 0.28;
 /** A translucent bridge shows as two faint bars, one along each of its edges. */
 const MAX_BRIDGE_HEIGHT_MM = 9;
 
-/** Returns no bar, one that may be a bridge, or both bars of a double bridge, the stronger first. */
+/** Returns the bars that may belong to a single or double bridge, the strongest first. */
 export function findBars(scene: Scene): Bar[] {
   const view = createTracingView(scene, BOUNDS_MM);
   const luminance = sampleStrip(view, view.fineLuminance, STRIP);
@@ -61,8 +61,9 @@ export function findBars(scene: Scene): Bar[] {
 
   const bridge = extractBar();
   if (bridge.evidence < MIN_BRIDGE_EVIDENCE) return [];
-  const secondBar = extractBar();
-  const isFarEdge = Math.abs(secondBar.yMm - bridge.yMm) < MAX_BRIDGE_HEIGHT_MM;
-  const minEvidence = isFarEdge ? MIN_BRIDGE_EVIDENCE : MIN_SECOND_BAR_EVIDENCE;
-  return secondBar.evidence < minEvidence ? [bridge] : [bridge, secondBar];
+  const otherBars = [extractBar(), extractBar()].filter(({ yMm, evidence }) => {
+    const isFarEdge = Math.abs(yMm - bridge.yMm) < MAX_BRIDGE_HEIGHT_MM;
+    return evidence >= (isFarEdge ? MIN_BRIDGE_EVIDENCE : MIN_SECOND_BAR_EVIDENCE);
+  });
+  return [bridge, ...otherBars];
 }

@@ -2,6 +2,7 @@
  * Frequency separation: a smooth fill gives each pixel its colour, and the most similar intact
  * patch nearby gives it the fine detail of pores, hair or grain.
  */
+import { MathUtils } from "three";
 import { blurWeighted } from "../image/blur";
 import { computeLuminance } from "../image/color";
 import type { Image } from "../image/image";
@@ -28,10 +29,10 @@ const MAX_DEVIATION = { skin: 0.08, hair: 0.3 };
 const SKIN_DEVIATION_QUANTILE = 0.7;
 const MAX_HAIR_SKIN_WEIGHT = 0.1;
 const BLACK_OFFSET = 0.02;
-const SOURCE_OFFSETS_MM: readonly Point[] = [6, 9, 13, 18, 25].flatMap((radiusMm) =>
-  createRange(0, 11, 1).map((step) => ({
-    x: radiusMm * Math.sin((step * Math.PI) / 6),
-    y: radiusMm * Math.cos((step * Math.PI) / 6),
+const SOURCE_OFFSETS_MM: readonly Point[] = [7, 11, 16, 24].flatMap((radiusMm) =>
+  createRange(0, 315, 45).map((angleDeg) => ({
+    x: radiusMm * Math.sin(MathUtils.degToRad(angleDeg)),
+    y: radiusMm * Math.cos(MathUtils.degToRad(angleDeg)),
   })),
 );
 /** The points at which two cells are compared, as fractions of their size. */
@@ -86,7 +87,11 @@ function findSourceOffsetMm(
 }
 
 /** Returns a function that reads the relative detail at a pixel of the unedited view's region. */
-function createDetailReader(photo: Photo, view: FrontView, hole: Plane) {
+function createDetailReader(
+  photo: Photo,
+  view: FrontView,
+  hole: Plane,
+): (column: number, row: number) => number {
   const { width, height, region, head } = view.viewport;
   const intact = generatePlane(hole, (index) => 1 - hole.data[index]);
   const means = blurWeighted(view.luminance, intact, DETAIL_SIGMA_MM * head.pixelsPerMm);

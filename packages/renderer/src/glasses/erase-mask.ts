@@ -1,3 +1,4 @@
+/** The order of the steps that rebuild the face behind a frame. */
 import { hasFringe } from "../frames/fringe";
 import { computeDistanceMm } from "../image/distance";
 import type { Plane } from "../image/plane";
@@ -7,8 +8,9 @@ import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
 import { subtractFringe, traceFaceRegion } from "./face-outline";
 import { featherDistance } from "./feature-masks";
-import { findRefractedBackdrop, uniteMasks } from "./frame-mask";
+import { uniteMasks } from "./frame-mask";
 import { redrawEyebrows } from "./hidden-eyebrows";
+import { findRefractedBackdrop } from "./lens-refraction";
 import { createShadowZone } from "./shadow-zone";
 
 const HOLE_MARGIN_MM = 0.5;
@@ -34,7 +36,7 @@ export function eraseMask(scene: Scene, glasses: Glasses, mask: Plane, lensMask:
   const frame = createHole(scene, glasses, distanceMm);
   const outline = traceFaceRegion(glasses, [frame, lensMask, features.brows].reduce(uniteMasks));
   const face = hasFringe(scene) ? subtractFringe(scene, glasses, outline, frame) : outline;
-  const erased = uniteMasks(mask, findRefractedBackdrop(glasses, mask, lensMask, outline));
+  const erased = uniteMasks(mask, findRefractedBackdrop(glasses, mask, lensMask, face));
   const hole = createHole(scene, glasses, computeDistanceMm(erased, pixelsPerMm));
   const alpha = uniteMasks(hole, createShadowZone(glasses, distanceMm, face));
   const fill = fillBehindFrame(glasses, alpha, face, scene.lighting);

@@ -1,7 +1,7 @@
 /** Rasterizes the traced parts of a person's glasses. */
 import { Vector2, Vector3 } from "three";
 import { getLuminance } from "../image/color";
-import { computeDistanceMm, computeInsetMm } from "../image/distance";
+import { computeDistanceMm } from "../image/distance";
 import { clonePlane, createPlane, generatePlane, type Plane, type Point } from "../image/plane";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
@@ -28,11 +28,6 @@ const END_PIECE_WIDTH_BY_RIM_WIDTH_MM: Curve = [
 const MAX_DARK_FRAME_LUMINANCE = 0.55;
 /** A part that is presumed rather than traced does not justify erasing the corner of an eye. */
 const MIN_PRESUMED_EYE_DISTANCE_MM = 4;
-const EYELID_WIDTH_MM = 7;
-/** Distance from the outline of the face within which a lens shows what lies beside the face. */
-const MAX_REFRACTION_MM = 20;
-/** The shaded edge of the face, which a lens displaces with the backdrop. */
-const LIMB_WIDTH_MM = 5;
 
 function createNosePadBand(view: FrontView, { points }: LensOutline): Band {
   const { minY, maxY, maxX, towardNose, towardEye } = NOSE_PAD_MM;
@@ -118,32 +113,5 @@ export function createLensMask({ view, lenses }: Glasses): Plane {
   return fillBands(
     view,
     lenses.map(({ points }) => [points, []]),
-  );
-}
-
-/** Marks the hair or backdrop that a lens refracts into `skinRegion`. */
-export function findRefractedBackdrop(
-  { view, features }: Glasses,
-  frame: Plane,
-  lensMask: Plane,
-  skinRegion: Plane,
-): Plane {
-  const { eyeDistanceMm, brows, skinResemblance } = features;
-  const insetsMm = computeInsetMm(skinRegion, view.viewport.head.pixelsPerMm).data;
-  const isCandidate = (index: number): boolean =>
-    lensMask.data[index] > 0 &&
-    brows.data[index] < 0.5 &&
-    eyeDistanceMm.data[index] > EYELID_WIDTH_MM &&
-    insetsMm[index] > 0 &&
-    insetsMm[index] < MAX_REFRACTION_MM;
-  const backdrop = generatePlane(lensMask, (index) =>
-    Number(
-      insetsMm[index] === 0 ||
-        (isCandidate(index) && frame.data[index] === 0 && skinResemblance.data[index] < 0.5),
-    ),
-  );
-  const distancesMm = computeDistanceMm(backdrop, view.viewport.head.pixelsPerMm).data;
-  return generatePlane(lensMask, (index) =>
-    Number(distancesMm[index] < LIMB_WIDTH_MM && isCandidate(index)),
   );
 }

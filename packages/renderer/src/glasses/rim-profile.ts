@@ -26,10 +26,12 @@ const HAIR_CONTRAST_RANGE = [0.18, 0.4] as const;
 const STRONG_RIM_QUANTILE = 0.8;
 /** Creases and shadows are weaker than this share of the contrast of the rims. */
 const EDGE_PER_RIM_CONTRAST = 0.6;
+/** A crease runs along only a part of the rim. */
+const CONTINUITY_QUANTILE = 0.33;
 const CLUTTER_QUANTILE = 0.15;
 /** Excess over the clutter of the cross-section: relative to that of its peak, and absolute. */
 const BORDER_CONTRAST_FRACTION = 0.2;
-const MIN_BORDER_CONTRAST = 0.025;
+const MIN_BORDER_CONTRAST = 0.02;
 
 /** Returns, for each ray of `lens`, the contrast at each of `OFFSETS_MM`. */
 function measureContrasts(view: TracingView, lens: LensOutline, side: number): number[][] {
@@ -57,17 +59,17 @@ export function measureRimProfile(view: TracingView, lenses: readonly LensOutlin
       ),
     );
   const cheekContrasts = contrastsBySide.flatMap(selectLowerArc);
-  const medians = OFFSETS_MM.map((_, column) =>
+  const section = OFFSETS_MM.map((_, column) =>
     computeQuantile(
       cheekContrasts.map((contrasts) => contrasts[column]),
-      0.5,
+      CONTINUITY_QUANTILE,
     ),
   );
-  const clutter = computeQuantile(medians, CLUTTER_QUANTILE);
+  const clutter = computeQuantile(section, CLUTTER_QUANTILE);
   const threshold =
     clutter +
-    Math.max(MIN_BORDER_CONTRAST, BORDER_CONTRAST_FRACTION * (Math.max(...medians) - clutter));
-  const edgeOffsetsMm = OFFSETS_MM.filter((_, column) => medians[column] > threshold);
+    Math.max(MIN_BORDER_CONTRAST, BORDER_CONTRAST_FRACTION * (Math.max(...section) - clutter));
+  const edgeOffsetsMm = OFFSETS_MM.filter((_, column) => section[column] > threshold);
   return {
     skinEdgeContrast: clamp(
       EDGE_PER_RIM_CONTRAST * computeQuantile(peaks, 0.5),

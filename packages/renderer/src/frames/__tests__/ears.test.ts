@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 import { paintRectangle } from "../../../test/painting";
 import { findChangedPixels } from "../../../test/pixels";
 import { cloneScene, createScene } from "../../../test/scenes";
+import type { Rgb } from "../../image/color";
 import { projectToImage } from "../../scene/head";
 import { renderFrame } from "../render-frame";
 
@@ -9,9 +10,9 @@ const EAR_Z_MM = -45;
 const scene = await createScene();
 
 /** Paints cloth over the right side of the head, and an ear up to `earTopYMm` if it is given. */
-function findTemplePixels(earTopYMm?) {
+function findTemplePixels(earTopYMm?, coverColor: Rgb = [0.5, 0.6, 0.9]) {
   const before = cloneScene(scene);
-  paintRectangle(before, { x: [70, 130], y: [-40, 90], z: EAR_Z_MM }, [0.5, 0.6, 0.9]);
+  paintRectangle(before, { x: [70, 130], y: [-40, 90], z: EAR_Z_MM }, coverColor);
   if (earTopYMm)
     paintRectangle(before, { x: [70, 100], y: [-30, earTopYMm], z: EAR_Z_MM }, scene.skinColor);
   const after = cloneScene(before);
@@ -32,4 +33,10 @@ it.each([6, 32])("leads the temple to an ear whose top is at y=%i mm", (earTopYM
 
 it("leads the temple under a head covering", () => {
   expect(findTemplePixels().length).toBeLessThan(findTemplePixels(18).length / 2);
+});
+
+it("leads the temple under hair of the colour of skin", () => {
+  const pixelCount = findTemplePixels(undefined, scene.skinColor).length;
+
+  expect(pixelCount).toBeLessThan(findTemplePixels(18).length / 2);
 });

@@ -10,7 +10,7 @@ import {
   openScenePhoto,
 } from "../../../test/scenes";
 import { renderFrame } from "../../frames/render-frame";
-import { getLuminance } from "../../image/color";
+import { getLuminance, scaleRgb } from "../../image/color";
 import { compositeImage } from "../../image/compositor";
 import { BYTES_PER_PIXEL, readPhotoColor } from "../../image/photo";
 import { createPlane, getPixelIndex } from "../../image/plane";
@@ -21,7 +21,7 @@ import {
   OUTER_EYE_CORNER_INDICES,
   UPPER_EYELID_INDICES,
 } from "../../scene/face-mesh";
-import { getMidpoint, transformHead } from "../../scene/head";
+import { getMidpoint, projectToImage, transformHead } from "../../scene/head";
 import { readColors } from "../../scene/patches";
 import { copyGlasses } from "../copy-glasses";
 import { assertEyesUncovered } from "../covered-eyes";
@@ -104,6 +104,41 @@ it.each([
   const wearer = await createWearer(lookId, finishId);
 
   expect(measureRemainingShare(wearer, minContrast)).toBeLessThan(0.15);
+});
+
+it("detects rimless glasses on a small face", async () => {
+  const wearer = cloneScene(bareFace);
+  renderFrame(wearer, "frame-rimless");
+
+  const small = await createScene(openScenePhoto(wearer).resize(400).blur(0.5));
+
+  expect(detectGlasses(small)).toBeDefined();
+});
+
+it("does not take a crease across the nose for glasses", () => {
+  const scene = cloneScene(bareFace);
+  paintRectangle(scene, { x: [-9, 9], y: [32, 33.5], z: 58 }, scaleRgb(scene.skinColor, 0.8));
+
+  expect(detectGlasses(scene)?.bars).toBeUndefined();
+});
+
+it.each([
+  [
+    "a backdrop that a lens refracts into the face",
+    { x: [-66, -59], y: [10, 24], z: 55 },
+    [0.2, 0.4, 0.9],
+  ],
+  ["the shadow of a rim", { x: [-48, -28], y: [-7, -4], z: 55 }, [0.5, 0.4, 0.3]],
+] as const)("replaces %s with skin", (_, bounds, color) => {
+  const scene = cloneScene(bareFace);
+  const center = projectToImage(scene.head, computeMean(bounds.x), computeMean(bounds.y), bounds.z);
+  paintRectangle(scene, bounds, color);
+  renderFrame(scene, "frame-square", "black");
+
+  eraseGlasses(scene);
+
+  const [expectedRed] = measureMeanColor(bareFace, center, 1);
+  expect(measureMeanColor(scene, center, 1)[0]).toBeGreaterThan(0.82 * expectedRed);
 });
 
 it("refuses sunglasses", async () => {
