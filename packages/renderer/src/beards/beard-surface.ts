@@ -44,7 +44,7 @@ const NECK_STRIP_ORIGIN_MM = new Vector3(0, 5, 0);
 /** Behind this depth the cheek turns away from the camera, and depth adds to `u`. */
 const CHEEK_FRONT_Z_MM = 20;
 const U_PER_DEPTH = 0.5;
-const CHART_PIXELS_PER_MM = 0.68;
+const CHART_PIXELS_PER_MM = 0.63;
 const MAX_BEARD_DROP_MM = 45;
 const REGION_MARGIN_MM = 18;
 

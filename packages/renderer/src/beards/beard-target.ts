@@ -35,8 +35,8 @@ const PERSON_MASK_RANGE = [0.9, 1] as const;
 const HAIR_COVER_X_RANGE_MM = [28, 40] as const;
 const CHIN_Z_MM = 30;
 /** The beard overlaps the edge of scalp hair, or a bright line of skin would remain between them. */
-const SKIN_MARGIN_SIGMA_MM = 1.3;
-const SKIN_MARGIN_RANGE = [0.08, 0.32] as const;
+const SKIN_MARGIN_SIGMA_MM = 1.7;
+const SKIN_MARGIN_RANGE = [0.06, 0.22] as const;
 
 /** The person's own hair takes the place of this share of the strands. */
 const RETAINED_HAIR_THINNING = 0.7;
@@ -52,7 +52,7 @@ function estimateIllumination(scene: Scene, face: LowerFace): Plane {
 
 function createWriteMask(face: LowerFace, hair: HairAnalysis): Plane {
   const { chart, skinMask } = face;
-  const hairMask = resamplePlane(hair.hairMask, hair.bust, chart.viewport).data;
+  const hairMask = face.scalpHairMask.data;
   const coveringMask = resamplePlane(hair.coveringMask, hair.bust, chart.viewport).data;
   const xMm = computeCoronalCoordinates(chart.viewport.head, chart.viewport, CHIN_Z_MM).x.data;
   const nearSkin = blurPlane(skinMask, SKIN_MARGIN_SIGMA_MM * chart.viewport.head.pixelsPerMm).data;

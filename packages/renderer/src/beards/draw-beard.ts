@@ -27,7 +27,7 @@ const MAX_PIXELS_PER_MM = 3.6;
 /** Fewer and wider strands keep their contrast in a small or soft photo, at equal coverage. */
 const STRAND_WIDTH_BY_BLUR_SIGMA_MM: Curve = [
   [0.13, 0.125],
-  [0.23, 0.18],
+  [0.23, 0.2],
   [0.5, 0.22],
 ];
 const NOMINAL_STRAND_WIDTH_MM = 0.22;

@@ -26,6 +26,7 @@ export interface LowerFace {
   /** Saturation toward red: about 1 on skin, lit or not, and 0 on grey hair or a white collar. */
   readonly redness: Plane;
   readonly personMask: Plane;
+  readonly scalpHairMask: Plane;
   /** 1 on and near scalp hair, which may continue in front of the jaw. */
   readonly hairVicinity: Plane;
   readonly mouthMask: Plane;
@@ -43,6 +44,8 @@ export interface LowerFace {
 const SHADOW_OFFSET = 0.05;
 /** Skin outside this range is in coloured light, which shifts grey hair along with it. */
 const NEUTRAL_LIGHT_SKIN_CHROMA = { min: 0.17, max: 0.3 };
+/** Unless scalp hair hangs loose, hair below this chart height belongs to a beard. */
+const MIN_SHORT_HAIR_V_MM = -5;
 const HAIR_VICINITY_SIGMA_MM = 6;
 const SHARP_BLUR_SIGMA_PX = 0.6;
 const HAIR_VICINITY_RANGE = [0.05, 0.25] as const;
@@ -59,15 +62,25 @@ function computeRedness(image: Image, skinColor: Rgb): Plane {
   });
 }
 
-function computeHairVicinity({ hairMask, bust }: HairAnalysis, { viewport }: BeardChart): Plane {
-  const { data } = blurPlane(hairMask, HAIR_VICINITY_SIGMA_MM * bust.head.pixelsPerMm);
-  return resamplePlane(
-    generatePlane(bust, (index) =>
-      smoothstep(HAIR_VICINITY_RANGE[0], HAIR_VICINITY_RANGE[1], data[index]),
-    ),
-    bust,
-    viewport,
-  );
+function readScalpHair(
+  { hairMask, bust, hasLooseHair }: HairAnalysis,
+  { viewport, v }: BeardChart,
+): Plane {
+  const mask = resamplePlane(hairMask, bust, viewport);
+  if (hasLooseHair.includes(true)) return mask;
+  for (let index = 0; index < mask.data.length; index++) {
+    if (v.data[index] < MIN_SHORT_HAIR_V_MM) mask.data[index] = 0;
+  }
+  return mask;
+}
+
+function computeHairVicinity(scalpHairMask: Plane, pixelsPerMm: number): Plane {
+  const vicinity = blurPlane(scalpHairMask, HAIR_VICINITY_SIGMA_MM * pixelsPerMm);
+  const { data } = vicinity;
+  for (let index = 0; index < data.length; index++) {
+    data[index] = smoothstep(HAIR_VICINITY_RANGE[0], HAIR_VICINITY_RANGE[1], data[index]);
+  }
+  return vicinity;
 }
 
 /** Call it before the photo is edited. */
@@ -75,6 +88,7 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
   const chart = renderBeardChart(scene);
   const { pixelsPerMm } = chart.viewport.head;
   const image = readImage(scene.photo, chart.viewport);
+  const scalpHairMask = readScalpHair(hair, chart);
   const face = {
     chart,
     image,
@@ -82,7 +96,8 @@ export async function readLowerFace(scene: Scene, hair: HairAnalysis): Promise<L
     texture: measureTexture(scene, chart.viewport),
     sharpness: Math.min(1, SHARP_BLUR_SIGMA_PX / scene.blurSigmaPx) ** 2,
     personMask: await scene.readPersonMask(chart.viewport),
-    hairVicinity: computeHairVicinity(hair, chart),
+    scalpHairMask,
+    hairVicinity: computeHairVicinity(scalpHairMask, pixelsPerMm),
     mouthMask: renderMouthMask(chart.viewport, 0),
     outlineDistanceMm: computeSignedDistanceMm(createFaceMask(chart.viewport), pixelsPerMm),
   };

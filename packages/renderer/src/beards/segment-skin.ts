@@ -55,7 +55,6 @@ function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: 
   const { viewport, u } = face.chart;
   const red = face.image.channels[0].data;
   const skin = resamplePlane(hair.skinMask, hair.bust, viewport).data;
-  const lockMask = resamplePlane(hair.hairMask, hair.bust, viewport).data;
   for (let index = 0; index < skin.length; index++) {
     const distanceMm = face.outlineDistanceMm.data[index];
     const redness = face.redness.data[index];
@@ -66,7 +65,7 @@ function refineCoarseSkin(face: UnsegmentedFace, hair: HairAnalysis, skinColor: 
       redness < MAX_SKIN_REDNESS;
     const isNearFace = !hair.isCovered && distanceMm < THROAT.maxDistanceMm;
     const isThroat = isNearFace && Math.abs(u.data[index]) < THROAT.maxUMm;
-    const isLock = lockMask[index] > 0.5 && Math.abs(u.data[index]) > MIN_LOCK_U_MM;
+    const isLock = face.scalpHairMask.data[index] > 0.5 && Math.abs(u.data[index]) > MIN_LOCK_U_MM;
     if (isLock) skin[index] = 0;
     else if (isThroat && distanceMm < BEARD_REACH_MM && brightness < MAX_SHADOW_BRIGHTNESS)
       skin[index] = face.personMask.data[index];

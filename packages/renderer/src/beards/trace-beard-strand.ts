@@ -21,14 +21,14 @@ const WAVY = {
   scatterSlope: 0.55,
   coilRadiusMm: 0.7,
   coilPeriodMm: 12,
-  segmentMm: 2.3,
+  segmentMm: 2.6,
 };
 const COILY = {
   liftSlope: 0.9,
   scatterSlope: 0.75,
   coilRadiusMm: 1,
   coilPeriodMm: 3.4,
-  segmentMm: 0.8,
+  segmentMm: 0.88,
 };
 
 /** The length at the sparse edge of a zone, and of the shortest strand, as fractions. */
