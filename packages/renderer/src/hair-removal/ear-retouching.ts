@@ -10,6 +10,7 @@ import { computeMean } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { Ear } from "./ear-outline";
 import { createEarView, EAR_EDGE_MM, type EarView } from "./ear-view";
+import { findEarringStub } from "./earrings";
 import type { Subject } from "./subject";
 
 const MAX_PIXELS_PER_MM = 0.75;
@@ -56,6 +57,10 @@ function inpaintHair(scene: Scene, subject: Subject, view: EarView, skinTexture:
     remnants.data[index] =
       smoothstep(REMNANT_DENSITY[0], REMNANT_DENSITY[1], density[index]) *
       smoothstep(REMNANT_BRIGHTNESS[0], REMNANT_BRIGHTNESS[1], red[index] / meanRed);
+  }
+  if (subject.hasLongHair.includes(true)) {
+    const stub = findEarringStub(view, image, scene.skinColor).data;
+    for (let index = 0; index < stub.length; index++) remnants.data[index] += stub[index];
   }
   const alpha = blurPlane(remnants, SPREAD.sigmaMm * pixelsPerMm);
   for (let index = 0; index < red.length; index++) {

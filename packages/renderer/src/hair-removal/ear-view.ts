@@ -10,7 +10,7 @@ import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Ear } from "./ear-outline";
 import { getEarAcross } from "./ear-template";
-import { projectOutline } from "./outline-fitting";
+import { projectOutline, SIDES } from "./outline-fitting";
 import type { Subject } from "./subject";
 
 export interface EarView {
@@ -29,7 +29,8 @@ export interface EarView {
 export const EAR_MARGIN_MM = 5;
 /** Nearer to its outline, an ear is mixed with what lies behind it. */
 export const EAR_EDGE_MM = 1.5;
-const OVERSHOOT_MM = [3, 1.5] as const;
+const OVERSHOOT_MM = 2.25;
+const FEATHER_MM = 0.75;
 /** Values of the head mask: the cheek hides the ear's root, and merges softly with the lobe. */
 const HEAD_EDGE = { opaque: 0.36, transparent: 0.72, lobeTransparent: 0.92 };
 const LOBE_HEIGHT_FRACTION = 0.3;
@@ -52,13 +53,16 @@ export function createEarView(
   const across = new Float32Array(insetMm.length);
   const up = new Float32Array(insetMm.length);
   const coverage = createPlane(viewport);
+  // Beside short hair, the new background ends above the lobe.
+  const isLobeTrimmed = subject.hasLongHair[SIDES.indexOf(ear.side)];
   for (let index = 0; index < insetMm.length; index++) {
     across[index] = getEarAcross(ear, ear.side * x.data[index], y.data[index]);
     up[index] = (y.data[index] - ear.bottomYMm) / (ear.topYMm - ear.bottomYMm);
     const lobe = smoothstep(LOBE_HEIGHT_FRACTION, 0, up[index]);
     const transparent = lerp(HEAD_EDGE.transparent, HEAD_EDGE.lobeTransparent, lobe);
+    const overshootMm = OVERSHOOT_MM * (isLobeTrimmed ? 1 : 1 - lobe);
     coverage.data[index] =
-      smoothstep(OVERSHOOT_MM[0], OVERSHOOT_MM[1], -insetMm[index]) *
+      smoothstep(-FEATHER_MM, FEATHER_MM, insetMm[index] + overshootMm) *
       smoothstep(transparent, HEAD_EDGE.opaque, headMask[index]);
   }
   return { ear, viewport, across, up, insetMm, headMask, coverage };

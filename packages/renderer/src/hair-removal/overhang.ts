@@ -8,7 +8,7 @@ import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 /** The front of the head gives way to its side over these distances from the midline. */
 const FRONT_X_MM = [25, 50] as const;
 /** Toward the chin, the jaw's own shade outweighs that of the hair. */
-const JAW_Y_MM = [-65, -20] as const;
+const JAW_Y_MM = [-95, -55] as const;
 
 /** Returns 1 under hanging hair and 0 beside a bare hairline. */
 export function computeOverhang(subject: Subject, { brows }: VisibleFeatures): Plane {

@@ -117,7 +117,8 @@ function createGrowthTest(
     const isUnlimited = isUpperFace && isBrowCrossed[sideIndex];
     if (!isUnlimited && hairDistanceMm.data[index] > distanceMm) return false;
     const isGap = skinMask.data[index] < 0.5 || insetMm < LANDMARK_ERROR_MM;
-    return isGap || isStrand || model.brightness.data[index] < maxBrightness;
+    const isBlond = isOverhung && model.blondMask.data[index] === 1;
+    return isGap || isStrand || isBlond || model.brightness.data[index] < maxBrightness;
   };
 }
 
@@ -171,15 +172,19 @@ export function computeScalpAlpha(
   features: VisibleFeatures,
   holeDistanceMm: Plane,
 ): Plane {
-  const { bust, headMask, bodyMask, earMask, hairMask } = subject;
+  const { bust, headMask, bodyMask, earMask, hairMask, hasLongHair, ears } = subject;
   const featherCurve = FEATHER_CURVES_MM[detectFringe(subject, features) ? "fringe" : "hairline"];
   const alpha = createPlane(bust);
   for (let index = 0; index < alpha.data.length; index++) {
     if (headMask.data[index] < MIN_MASK_VALUE) continue;
     const featherMm = evaluateCurve(featherCurve, bust.y[index]);
     if (holeDistanceMm.data[index] > featherMm) continue;
-    // The fill overshoots an outline that the background trims, but not one on the neck or an ear.
+    // The fill overshoots only an outline that the background trims: not one on the neck or an ear,
+    // nor the jaw below short hair.
+    const sideIndex = getSideIndex(bust, index);
+    const isUntrimmed = !hasLongHair[sideIndex] && bust.y[index] < ears[sideIndex].bottomYMm;
     const neighbor = Math.max(
+      Number(isUntrimmed),
       bodyMask.data[index],
       earMask.data[index] * (1 - hairMask.data[index]),
     );

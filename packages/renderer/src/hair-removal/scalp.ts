@@ -31,10 +31,16 @@ export interface Scalp extends Fill {
 
 /** How far beyond the hole the hair shades the skin. */
 const SHADOW_REACH_MM = { bare: 8, overhung: 18 };
-/** Within this fraction of its reach, the shadow is removed completely. */
-const UMBRA_FRACTION = 0.25;
+/** The shadow's removal fades from none to complete over these fractions of the reach. */
+const LIFT_FRACTIONS = [1.5, 0.55] as const;
+/** Over head-space y: the divisor of the distance over which brightness is lifted. */
+const CHEEK_SHORTENING_CURVE: Curve = [
+  [0, 1.8],
+  [35, 1],
+];
 /** Skin beyond this fraction of the reach counts as lit. */
 const LIT_FRACTION = 0.7;
+const MIN_GAIN_EXCESS = 0.008;
 const MAX_GAIN = 1.7;
 /** The share of the gain over the distance from a feature, whose highlights would clip. */
 const FEATURE_GAIN_CURVE: Curve = [
@@ -47,6 +53,8 @@ const MIN_LIT_BRIGHTNESS_CURVE: Curve = [
   [1, 0.92],
   [1.8, 0.6],
 ];
+/** Bare skin varies this much more in blue. A greater loss is the orange cast of hair. */
+const BLUE_TOLERANCE = 0.1;
 /** Brighter skin is a specular highlight. */
 const MAX_LIT_BRIGHTNESS = 1.45;
 const FOREHEAD_CENTER_INDEX = 151;
@@ -70,6 +78,10 @@ function getShadowPosition({ distanceMm, overhang }: Hole, index: number): numbe
   return distanceMm.data[index] / reachMm;
 }
 
+function getLiftWeight(shadowPosition: number): number {
+  return smoothstep(LIFT_FRACTIONS[0], LIFT_FRACTIONS[1], shadowPosition);
+}
+
 function findSources(
   { headMask }: Subject,
   model: SkinModel,
@@ -77,6 +89,7 @@ function findSources(
   hole: Hole,
 ) {
   const brightness = model.brightness.data;
+  const blue = model.albedo.channels[2].data;
   const visible = createPlane(headMask);
   const lit = createPlane(headMask);
   for (let index = 0; index < brightness.length; index++) {
@@ -90,7 +103,9 @@ function findSources(
     const position = getShadowPosition(hole, index);
     if (position < LIT_FRACTION || brightness[index] > MAX_LIT_BRIGHTNESS) continue;
     const minBrightness = evaluateCurve(MIN_LIT_BRIGHTNESS_CURVE, position);
-    if (brightness[index] > hole.overhang.data[index] * minBrightness) lit.data[index] = 1;
+    const blueBrightness = blue[index] / (model.litAlbedo[2] + Number.EPSILON) + BLUE_TOLERANCE;
+    if (Math.min(brightness[index], blueBrightness) > hole.overhang.data[index] * minBrightness)
+      lit.data[index] = 1;
   }
   return { visible, lit };
 }
@@ -142,30 +157,37 @@ export function reconstructScalp(
     sources.visible,
     SIGMA_MM.observed * pixelsPerMm,
   );
+  // Where hair is near all skin, the membrane would have no source and be black.
+  const litSkin = sources.lit.data.includes(1) ? sources.lit : clonePlane(sources.visible);
   const skinDistanceMm = computeDistanceMm(sources.visible, pixelsPerMm);
-  const litAlbedo = anchorForehead(bust, model, skinDistanceMm, sources.lit);
-  const lit = interpolateAlbedo(litAlbedo, sources.lit, SIGMA_MM.lit * pixelsPerMm);
+  const litAlbedo = anchorForehead(bust, model, skinDistanceMm, litSkin);
+  const lit = interpolateAlbedo(litAlbedo, litSkin, SIGMA_MM.lit * pixelsPerMm);
 
   const alpha = computeScalpAlpha(subject, features, hole.distanceMm);
   const image = createImage(bust);
   const gain = createImage(bust, [1, 1, 1]);
   for (let index = 0; index < alpha.data.length; index++) {
     if (headMask.data[index] === 0) continue;
-    const ratio = lit[1][index] / (observed[1][index] + Number.EPSILON);
-    const litWeight = Math.max(
-      overhang.data[index] *
-        smoothstep(1, UMBRA_FRACTION, getShadowPosition(hole, index)) *
-        smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio),
-      smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]),
-    );
+    const greenRatio = lit[1][index] / (observed[1][index] + Number.EPSILON);
+    // Light that has passed through hair lacks blue most of all.
+    const ratio = Math.max(greenRatio, lit[2][index] / (observed[2][index] + Number.EPSILON));
+    const shadow = overhang.data[index] * smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio);
+    const depth = smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]);
+    const position = getShadowPosition(hole, index);
+    const litWeight = Math.max(depth, shadow * getLiftWeight(position));
+    // A cheek's own hollow must stay, so there only the hue is corrected over the whole reach.
+    const cheekPosition = position * evaluateCurve(CHEEK_SHORTENING_CURVE, bust.faceY[index]);
+    const brightnessWeight = Math.max(depth, shadow * getLiftWeight(cheekPosition));
+    const dimming =
+      lerp(1, greenRatio, brightnessWeight) / (lerp(1, greenRatio, litWeight) + Number.EPSILON);
     const gainWeight =
-      litWeight > 0 && alpha.data[index] < 1
+      litWeight * (ratio - 1) > MIN_GAIN_EXCESS && alpha.data[index] < 1
         ? smoothstep(0.5, 1, headMask.data[index]) *
           evaluateCurve(FEATURE_GAIN_CURVE, features.distanceMm.data[index])
         : 0;
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const current = observed[channelIndex][index] + Number.EPSILON;
-      const albedo = lerp(current, lit[channelIndex][index], litWeight);
+      const albedo = dimming * lerp(current, lit[channelIndex][index], litWeight);
       const shading = model.shading.channels[channelIndex].data[index];
       image.channels[channelIndex].data[index] = albedo * shading;
       if (gainWeight === 0) continue;

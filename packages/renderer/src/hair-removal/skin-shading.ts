@@ -14,6 +14,7 @@ import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from 
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { findBlondPixels } from "./blond-hair";
 import { findStrandAngles } from "./face-strands";
 import type { Subject } from "./subject";
 
@@ -30,6 +31,8 @@ export interface SkinModel {
   readonly insetMm: Plane;
   /** See `findStrandAngles`. */
   readonly strandAnglesDeg: Plane;
+  /** See `findBlondPixels`. */
+  readonly blondMask: Plane;
 }
 
 /** Brightness over the position from the middle of the face (0) to its outline (1). */
@@ -207,5 +210,6 @@ export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
     brightness,
     insetMm,
     strandAnglesDeg: findStrandAngles(scene, subject),
+    blondMask: findBlondPixels(bust.image, scene.skinColor, subject.hairColor.highlight),
   };
 }

@@ -3,12 +3,13 @@
  * bare skin, the feature ends there; where it meets none, hair touches the feature.
  */
 import { Vector3 } from "three";
+import { fillLandmarkPolygon } from "../hair/face-regions";
 import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import { computePolygonInsetMm } from "../image/polygon-distance";
 import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
 import { clamp, createRange } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
-import { drawPolygon, fillPolygon } from "../raster/polygon";
+import { drawPolygon } from "../raster/polygon";
 import type { Viewport } from "../scene/viewport";
 import type { SkinModel } from "./skin-shading";
 import type { Subject } from "./subject";
@@ -54,6 +55,9 @@ const HIDDEN_SECTION_MM = { halfLength: 4, halfHeight: 6 };
 const MIN_VISIBLE_SECTION_COUNT = 6;
 /** Hair beside the temple may hide this many sections without coming near the eye. */
 const TAIL_SECTION_COUNT = 2;
+const MAX_BLOND_DISTANCE_MM = 12;
+/** Between the eyebrows, where the tips of a fringe gather. */
+const GLABELLA_INDICES = [107, 336, 285, 417, 168, 193, 55];
 const BARE_SKIN = {
   minBrightness: 0.72,
   maxHairProbability: 0.6,
@@ -64,14 +68,19 @@ const BARE_SKIN = {
 type RayCaster = (origin: Vector3, direction: Vector3, stepsMm: number[]) => number | undefined;
 
 /** The caster returns the first of `stepsMm` at which a head-space ray meets bare skin. */
-function createRayCaster({ bust, hairMask, isBald }: Subject, model: SkinModel): RayCaster {
+function createRayCaster(
+  { bust, hairMask, hairDistanceMm, isBald }: Subject,
+  model: SkinModel,
+): RayCaster {
   const point = new Vector3();
   const isBare = (origin: Vector3, direction: Vector3, stepMm: number) => {
     point.copy(origin).addScaledVector(direction, stepMm).applyMatrix4(bust.head.headToImage);
+    const index = getPixelIndex(bust, point.x, point.y);
+    if (model.blondMask.data[index] === 1 && hairDistanceMm.data[index] < MAX_BLOND_DISTANCE_MM)
+      return false;
     return (
       samplePlane(model.brightness, point.x, point.y) > BARE_SKIN.minBrightness &&
-      model.strandAnglesDeg.data[getPixelIndex(bust, point.x, point.y)] <
-        BARE_SKIN.maxStrandAngleDeg &&
+      model.strandAnglesDeg.data[index] < BARE_SKIN.maxStrandAngleDeg &&
       (isBald || samplePlane(hairMask, point.x, point.y) < BARE_SKIN.maxHairProbability)
     );
   };
@@ -155,7 +164,10 @@ function computePolygonDistanceMm(viewport: Viewport, polygons: readonly Vector3
 }
 
 function createHiddenBrowMask(viewport: Viewport, brows: readonly ObservedSection[][]): Plane {
-  const mask = createPlane(viewport);
+  const isGlabellaHidden = brows.some(([head]) => head.isHidden);
+  const mask = isGlabellaHidden
+    ? fillLandmarkPolygon(viewport, GLABELLA_INDICES)
+    : createPlane(viewport);
   for (const { center, tangent, normal, isHidden } of brows.flat()) {
     if (!isHidden) continue;
     const corners = [

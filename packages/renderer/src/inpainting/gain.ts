@@ -5,6 +5,13 @@ import type { Grid } from "../image/resample";
 import { lerp } from "../math/scalar";
 import { interpolateRow, mapColumns } from "./fill";
 
+function isNeutral(factors: Float32Array): boolean {
+  for (let index = 0; index < factors.length; index++) {
+    if (factors[index] !== 1) return false;
+  }
+  return true;
+}
+
 /**
  * Multiplies each sRGB component of `photo` by the same channel of `gain`, given on `grid`.
  * Pixels whose green gain is 1 are skipped.
@@ -16,7 +23,7 @@ export function applyGain(photo: Photo, grid: Grid, gain: Image): void {
   const [red, green, blue] = gain.channels.map(() => new Float32Array(grid.width + 1));
   for (let row = region.top; row < region.top + region.height; row++) {
     interpolateRow(gain.channels[1], grid, row, green);
-    if (green.every((factor) => factor === 1)) continue;
+    if (isNeutral(green)) continue;
     interpolateRow(gain.channels[0], grid, row, red);
     interpolateRow(gain.channels[2], grid, row, blue);
     for (let column = 0; column < columns.length; column++) {
