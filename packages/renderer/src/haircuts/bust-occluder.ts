@@ -30,7 +30,7 @@ const SIDEBURN_DEPTH_MM = 10;
 const CHEST_SLOPE = 0.3;
 /** Hanging hair fades in over the edge of the jaw and the neck, which lies in its shade. */
 const SHADED_EDGE_SIGMA_MM = 3.5;
-const SHADED_EDGE_PIXELS_PER_MM = 1;
+const SHADED_EDGE_PIXELS_PER_MM = 0.8;
 const SHADED_EDGE_RANGE = { min: 0.45, max: 0.8 };
 
 /** Returns the person's silhouette on the grid `target`. */
@@ -49,10 +49,11 @@ function createSilhouette(
   }
   const coarse = createRegionViewport(scene.head, target.region, SHADED_EDGE_PIXELS_PER_MM);
   const sigmaPx = SHADED_EDGE_SIGMA_MM * coarse.head.pixelsPerMm;
-  const { data } = blurPlane(resamplePlane(silhouette, viewport, coarse), sigmaPx);
-  const eroded = generatePlane(coarse, (index) =>
-    smoothstep(SHADED_EDGE_RANGE.min, SHADED_EDGE_RANGE.max, data[index]),
-  );
+  const eroded = blurPlane(resamplePlane(silhouette, viewport, coarse), sigmaPx);
+  const { data } = eroded;
+  for (let index = 0; index < data.length; index++) {
+    data[index] = smoothstep(SHADED_EDGE_RANGE.min, SHADED_EDGE_RANGE.max, data[index]);
+  }
   return resamplePlane(eroded, coarse, target);
 }
 
@@ -91,8 +92,10 @@ function fadeMargins(
     region.top + region.height < photo.height,
   );
   for (let row = 0; row < height; row++) {
+    const rowWeight = rowWeights[row];
     for (let column = 0; column < width; column++) {
-      data[row * width + column] *= rowWeights[row] * columnWeights[column];
+      const weight = rowWeight * columnWeights[column];
+      if (weight < 1) data[row * width + column] *= weight;
     }
   }
 }

@@ -16,7 +16,7 @@ const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
 const SHEEN_OPACITY = 0.11;
 /** Black hair beneath the skin darkens it and absorbs the red light that would scatter back. */
-const FOLLICLE_DARKENING = 0.08;
+const FOLLICLE_DARKENING = 0.24;
 const FOLLICLE_DESATURATION = 0.4;
 
 export function paintClippedScalp(
@@ -30,7 +30,7 @@ export function paintClippedScalp(
   const darkness = clamp(1 - hairLuminance / getLuminance(scene.skinColor));
   const absorption = createRgb((channelIndex) => {
     const saturation = 1 - Math.min(...scene.skinColor) / (scene.skinColor[channelIndex] || 1);
-    return darkness * (FOLLICLE_DARKENING + FOLLICLE_DESATURATION * saturation);
+    return darkness ** 2 * (FOLLICLE_DARKENING * darkness + FOLLICLE_DESATURATION * saturation);
   });
   compositeShadow(scene.photo, viewport, density, absorption);
 

@@ -17,7 +17,7 @@ import { emitFlyaways, emitVellus } from "./emission/emit-single-hairs";
 import { createHairMass, type HairMass } from "./emission/hair-mass";
 import { growGuides } from "./guides/grow-guides";
 import type { Guide } from "./guides/guide";
-import { getBleachShare } from "./color/hair-material";
+import { hasGreyHair } from "./color/hair-material";
 import type { HaircutStyle } from "./haircut-style";
 import { getCameraDirection } from "./scalp/scalp-plane";
 import { VisibilityGrid } from "./emission/visibility-grid";
@@ -30,7 +30,7 @@ export interface GrownHair {
   readonly mass: HairMass;
 }
 
-const MAX_PIXELS_PER_MM = 2.6;
+const MAX_PIXELS_PER_MM = 2.4;
 /** Holds a typical haircut, so that the buffer is not copied as it grows. */
 const VERTEX_CAPACITY = 50_000;
 /** Hairs taper and end early, so a card hides this share of its nominal coverage. */
@@ -99,7 +99,7 @@ export function growStrands(
     partingXMm: style.parting?.xMm,
     fade: style.fade,
     greyFraction: hairColor.greyFraction,
-    bleachShare: getBleachShare(hairColor),
+    isGreying: hasGreyHair(hairColor),
     toneContrast: evaluateCurve(TONE_CONTRAST_CURVE, getLuminance(hairColor.pigment)),
   };
   style.sections.forEach((section, index) => {

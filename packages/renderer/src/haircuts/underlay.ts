@@ -15,10 +15,10 @@ import type { Hairline } from "./scalp/hairline";
 import { getFollicleDensity, getPartingCover } from "./scalp/roots";
 import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
-const MAX_PIXELS_PER_MM = 0.75;
+const MAX_PIXELS_PER_MM = 0.6;
 /** A dense underlay begins further behind the hairline, where the hair hides its edge. */
 const SETBACK_EXPONENT = 6;
-const SCALP_EDGE_SIGMA_PX = 0.55;
+const SCALP_EDGE_SIGMA_PX = 0.5;
 /** The underlay fades out between these heights, where the skull passes behind the cheeks. */
 const LOWER_EDGE_Y_MM = { min: 10, max: 32 };
 

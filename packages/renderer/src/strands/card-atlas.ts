@@ -59,9 +59,9 @@ const THINNING_EXPONENT = 1.4;
 /** Coiled hairs gather in tufts along their lock, which bend and catch the light together. */
 const TUFT_PERIOD_MM = 9;
 const TUFT_GLINT_GAIN = 2.2;
-const TAPER_LENGTH_MM = 6;
+const TAPER_LENGTH_MM = 4;
 /** Straight hairs gather toward the tip of their lock: by this share, over this length. */
-const TIP_CONVERGENCE = 0.45;
+const TIP_CONVERGENCE = 0.55;
 const CONVERGENCE_LENGTH_MM = 35;
 
 const ROW_STRIDE = ATLAS_COLUMN_COUNT * TEXEL_LAYOUT.stride;

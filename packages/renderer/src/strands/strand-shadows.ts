@@ -28,7 +28,8 @@ export interface ShadowOptions {
   readonly touchesTorso?: boolean;
 }
 
-const SHADOW_PIXELS_PER_MM = 0.5;
+const MAX_PIXELS_PER_MM = 0.5;
+const MAX_PIXELS_PER_CELL = 1.1;
 const SHADOW_EXTINCTION = 0.8;
 const MIN_UMBRA_SIGMA_MM = 2;
 const PENUMBRA_SIGMA_CELLS = 2.4;
@@ -81,8 +82,12 @@ export function computeStrandShadow(
   lights: readonly ShadowedLight[],
   options: ShadowOptions,
 ): Plane {
-  const scale = Math.min(1, SHADOW_PIXELS_PER_MM / head.pixelsPerMm);
-  const pixelsPerMm = scale * head.pixelsPerMm;
+  const pixelsPerMm = Math.min(
+    head.pixelsPerMm,
+    MAX_PIXELS_PER_MM,
+    MAX_PIXELS_PER_CELL / options.shadowCellMm,
+  );
+  const scale = pixelsPerMm / head.pixelsPerMm;
   const size = {
     width: Math.ceil(coverage.width * scale) | 0,
     height: Math.ceil(coverage.height * scale) | 0,

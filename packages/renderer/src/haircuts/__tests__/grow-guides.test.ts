@@ -3,6 +3,7 @@ import { describe, expect, it } from "vitest";
 import { computeMean } from "../../math/statistics";
 import { growGuides } from "../guides/grow-guides";
 import type { Guide } from "../guides/guide";
+import { limitOutline } from "../guides/outline-limit";
 import type { HaircutStyle } from "../haircut-style";
 import { AVERAGE_HAIRLINE } from "../scalp/hairline";
 import { applyHairTexture } from "../styles/hair-textures";
@@ -44,6 +45,19 @@ describe("applyHairTexture", () => {
     const { sections } = applyHairTexture(style, 1);
 
     expect(sections.filter(({ card, isFiller }) => !card.coilRadiusMm && !isFiller)).toEqual([]);
+  });
+});
+
+describe("limitOutline", () => {
+  it("draws a detached lock back toward the others", () => {
+    const guides = growFirstSection(LONG_LAYERS);
+    const { points } = guides[0];
+    const middleOffset = 3 * Math.floor(points.length / 6);
+    points[middleOffset] = -200;
+
+    limitOutline(guides, -1);
+
+    expect(points[middleOffset]).toBeGreaterThan(-160);
   });
 });
 

@@ -3,7 +3,7 @@ import type { HairAnalysis } from "../../hair/analyze-hair";
 import { blurPlane } from "../../image/blur";
 import type { Image } from "../../image/image";
 import { readPhotoGreen } from "../../image/photo";
-import { generatePlane, type Plane, type Point } from "../../image/plane";
+import type { Plane, Point } from "../../image/plane";
 import type { Grid } from "../../image/resample";
 import { smoothstep } from "../../math/scalar";
 import type { Scene } from "../../scene/scene";
@@ -47,10 +47,12 @@ export function createColorReference(
   { photo, head }: Scene,
   { bust, hairMask }: HairAnalysis,
 ): ColorReference {
-  const { data } = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm);
-  const weight = generatePlane(bust, (index) =>
-    smoothstep(INTERIOR_RANGE.min, INTERIOR_RANGE.max, data[index]),
-  );
+  const weight = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm);
+  let areaPx = 0;
+  for (let index = 0; index < weight.data.length; index++) {
+    weight.data[index] = smoothstep(INTERIOR_RANGE.min, INTERIOR_RANGE.max, weight.data[index]);
+    areaPx += weight.data[index];
+  }
   const { left, top, width } = bust.region;
   const scale = width / bust.width;
   const points = findInteriorPoints(weight, bust.head.pixelsPerMm).map(({ x, y }) => ({
@@ -62,7 +64,7 @@ export function createColorReference(
     points,
     head.pixelsPerMm,
   );
-  const areaMm2 = weight.data.reduce((sum, value) => sum + value) / bust.head.pixelsPerMm ** 2;
+  const areaMm2 = areaPx / bust.head.pixelsPerMm ** 2;
   return {
     grid: bust,
     image: bust.image,

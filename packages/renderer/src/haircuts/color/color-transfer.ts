@@ -4,9 +4,15 @@
  * An unsharp mask then gives its strands the same contrast.
  */
 import { blurPlane, blurWeighted } from "../../image/blur";
-import { computeLuminance } from "../../image/color";
+import { computeLuminance, getLuminance, type Rgb } from "../../image/color";
 import type { Layer } from "../../image/compositor";
-import { computeLuminancePlane, createImage, mapChannels, type Image } from "../../image/image";
+import {
+  computeLuminancePlane,
+  createImage,
+  getPixel,
+  mapChannels,
+  type Image,
+} from "../../image/image";
 import {
   createPlane,
   generatePlane,
@@ -16,7 +22,7 @@ import {
 } from "../../image/plane";
 import { resamplePlane, resizePlane } from "../../image/resample";
 import { subsamplePlane } from "../../image/subsample";
-import { clamp, smoothstep } from "../../math/scalar";
+import { clamp, evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import { createRegionViewport, type Viewport } from "../../scene/viewport";
 import type { Head } from "../../scene/head";
 import { findInteriorPoints, type ColorReference } from "./color-reference";
@@ -28,7 +34,14 @@ const TAP_COUNT = 3;
 const BLACK_OFFSET = 0.03;
 /** Limits of the logarithm of a cell's ratio, which bound the harm of a hair clip or a wrong mask. */
 const LUMINANCE_LOG_RATIO_RANGE = { min: -0.6, max: 0.42 };
-const MAX_CHROMA_LOG_RATIO = 0.18;
+/** By the new hair's luminance: a slight shift already turns fair hair grey, pink or green. */
+const MAX_CHROMA_LOG_RATIO_CURVE: Curve = [
+  [0.15, 0.18],
+  [0.4, 0.05],
+];
+/** A shift toward gold is natural in any hair. This is its direction, and its limit along that. */
+const WARM_LOG_RATIOS: Rgb = [0.5, -0.07, -1];
+const MAX_WARMTH = 0.16;
 const WARM_RED_PER_GREEN = { min: 1.05, max: 1.14 };
 /** The reference's red per green, relative to that of the new hair. */
 const RELATIVE_RED_RANGE = { min: 0.88, max: 0.96 };
@@ -40,7 +53,7 @@ const SCALES = [
 /** The gains are so smooth that blocks of pixels can share them. */
 const BLOCK_SIZE_PX = 4;
 const DETAIL_SIGMA_MM = 3;
-const DETAIL_GAIN_RANGE = { min: 1, max: 1.6 };
+const DETAIL_GAIN_RANGE = { min: 0.93, max: 1.6 };
 /** A strand is brightened by at most this factor. */
 const MAX_DETAIL_FACTOR = 1.2;
 
@@ -70,11 +83,25 @@ function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: nu
       ),
     );
     const luminance = computeLuminance(logRatios[0], logRatios[1], logRatios[2]);
+    const warmth = clamp(
+      (logRatios[0] - logRatios[2]) / (WARM_LOG_RATIOS[0] - WARM_LOG_RATIOS[2]),
+      0,
+      MAX_WARMTH,
+    );
+    const maxChroma = evaluateCurve(
+      MAX_CHROMA_LOG_RATIO_CURVE,
+      getLuminance(getPixel(drawn, index)),
+    );
+    const limitedLuminance = clamp(
+      luminance,
+      LUMINANCE_LOG_RATIO_RANGE.min,
+      LUMINANCE_LOG_RATIO_RANGE.max,
+    );
     logRatios.forEach((logRatio, channelIndex) => {
+      const warmShift = warmth * WARM_LOG_RATIOS[channelIndex];
+      const chroma = warmShift + clamp(logRatio - luminance - warmShift, -maxChroma, maxChroma);
       ratios.channels[channelIndex].data[index] =
-        Math.sqrt(fullness) *
-          clamp(luminance, LUMINANCE_LOG_RATIO_RANGE.min, LUMINANCE_LOG_RATIO_RANGE.max) +
-        fullness * clamp(logRatio - luminance, -MAX_CHROMA_LOG_RATIO, MAX_CHROMA_LOG_RATIO);
+        Math.sqrt(fullness) * limitedLuminance + fullness * chroma;
     });
   });
   return ratios;

@@ -8,18 +8,21 @@ import {
   scaleRgb,
   type Rgb,
 } from "../../image/color";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import { clamp, evaluateCurve, lerp, type Curve } from "../../math/scalar";
 import type { Lighting } from "../../scene/lighting";
 import type { HairMaterial } from "../../strands/colorize-strands";
 
 /** Multiplier of the pigment's chroma, by its chroma per luminance. */
 const SATURATION_CURVE: Curve = [
   [0.3, 1.1],
-  [0.7, 0.95],
+  [0.7, 0.88],
 ];
-/** Multipliers of the pigment at the roots and in fully bleached ends, which are also warmer. */
+/** Multipliers of the pigment at the roots and in fully bleached ends. */
 const ROOT_GAINS: Rgb = [0.8, 0.8, 0.84];
 const BLEACHED_GAINS: Rgb = [1.36, 1.34, 1.3];
+/** Bleaching moves any hue by this share toward gold, which is given at unit luminance. */
+const GOLD_SHARE = 0.4;
+const GOLD_HUE: Rgb = [1.15, 0.98, 0.75];
 /** By the mean luminance relative to white: black hair hardly bleaches. */
 const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
@@ -34,12 +37,15 @@ const GLOSS_CURVE: Curve = [
   [0.25, 1],
   [0.6, 0.5],
 ];
-/** The measured highlight is mostly the light's own colour, which over a wide area looks like grey hair. */
-const LIT_PIGMENT_SHARE = 0.4;
+/** By the same: the highlight of dark hair has the light's colour, which over a wide area looks grey. */
+const LIT_PIGMENT_SHARE_CURVE: Curve = [
+  [0.25, 0.55],
+  [0.45, 0.15],
+];
 /** Discounts the hue of a nearly black pigment, which is mostly noise. */
 const BLACK_OFFSET = 0.05;
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
-const FULL_GREY_FRACTION = 0.15;
+const MIN_GREY_FRACTION = 0.1;
 
 /** Compensates for the rendered sheen, which dulls a muted colour and intensifies a vivid one. */
 function correctSaturation(pigment: Rgb): Rgb {
@@ -49,9 +55,9 @@ function correctSaturation(pigment: Rgb): Rgb {
   return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
 }
 
-/** Returns 1 if the material's `greyColor` is that of bleached hair, and 0 if it is that of grey hair. */
-export function getBleachShare({ greyFraction }: HairColor): number {
-  return smoothstep(FULL_GREY_FRACTION, 0, greyFraction);
+/** Whether the material's `greyColor` is that of grey hair; otherwise it is that of bleached hair. */
+export function hasGreyHair({ greyFraction }: HairColor): boolean {
+  return greyFraction >= MIN_GREY_FRACTION;
 }
 
 export function createHairMaterial(
@@ -62,20 +68,25 @@ export function createHairMaterial(
   const pigment = correctSaturation(hairColor.pigment);
   const white = encodeSrgb(getLuminance(whiteLevel));
   const lightness = getLuminance(lerpRgb(pigment, hairColor.grey, hairColor.greyFraction)) / white;
-  const bleachShare = getBleachShare(hairColor);
+  const isGreying = hasGreyHair(hairColor);
   const weight = evaluateCurve(BLEACH_WEIGHT_CURVE, lightness);
   const [root, bleached] = [ROOT_GAINS, BLEACHED_GAINS].map((gains) =>
     createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
   );
+  const gold = scaleRgb(GOLD_HUE, getLuminance(bleached));
   const litPigment = scaleRgb(
     pigment,
     getLuminance(hairColor.highlight) / (getLuminance(pigment) + BLACK_OFFSET),
   );
   return {
-    pigmentColor: lerpRgb(pigment, root, bleachShare),
-    greyColor: lerpRgb(hairColor.grey, bleached, bleachShare),
+    pigmentColor: isGreying ? pigment : root,
+    greyColor: isGreying ? hairColor.grey : lerpRgb(bleached, gold, GOLD_SHARE * weight),
     scattering: evaluateCurve(SCATTERING_CURVE, lightness),
     gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
-    litColor: lerpRgb(hairColor.highlight, litPigment, LIT_PIGMENT_SHARE),
+    litColor: lerpRgb(
+      hairColor.highlight,
+      litPigment,
+      evaluateCurve(LIT_PIGMENT_SHARE_CURVE, lightness),
+    ),
   };
 }

@@ -27,7 +27,7 @@ const COILED_BEND_GAIN = 5;
 const CURVATURE_PERSISTENCE = 0.8;
 
 /** Along the whole hairline; a section takes those within its bounds. */
-const VELLUS_COUNT = 2400;
+const VELLUS_COUNT = 2000;
 const MAX_BEARING_DEG = 118;
 const POLAR_OFFSET_DEG = 1.5;
 const POLAR_SIGMA_DEG = 2.6;

@@ -19,8 +19,8 @@ export interface Emitter {
   readonly partingXMm: number | undefined;
   readonly fade: Curve;
   readonly greyFraction: number;
-  /** See `getBleachShare`. */
-  readonly bleachShare: number;
+  /** Whether the lighter hairs are grey instead of bleached. */
+  readonly isGreying: boolean;
   /** Exponent on every variation of the reflectance. */
   readonly toneContrast: number;
   readonly random: Random;
@@ -41,20 +41,21 @@ const LOCK_BLEACH_GAIN = 1.5;
 
 /** Returns the share of the hairs of `guide` that are grey or bleached at `distanceMm` from the root. */
 export function getGreyAmount(
-  { greyFraction, bleachShare }: Emitter,
+  { greyFraction, isGreying }: Emitter,
   { root, logTone }: Guide,
   distanceMm: number,
 ): number {
+  if (!isGreying) {
+    return clamp(evaluateCurve(BLEACH_CURVE, distanceMm) * (1 + LOCK_BLEACH_GAIN * logTone));
+  }
   const bias = TEMPLE_GREY_GAIN * (Math.abs(root.x) - 0.5) + LOCK_GREY_GAIN * logTone;
-  const grey = greyFraction + bias * greyFraction * (1 - greyFraction);
-  const bleach = evaluateCurve(BLEACH_CURVE, distanceMm) * (1 + LOCK_BLEACH_GAIN * logTone);
-  return clamp(lerp(grey, bleach, bleachShare));
+  return clamp(greyFraction + bias * greyFraction * (1 - greyFraction));
 }
 
 /** Like `getGreyAmount`, for one line. */
 export function sampleGreyAmount(emitter: Emitter, guide: Guide, distanceMm = 0): number {
   const probability = getGreyAmount(emitter, guide, distanceMm);
-  const contrast = GREY_CONTRAST * (1 - emitter.bleachShare);
+  const contrast = emitter.isGreying ? GREY_CONTRAST : 0;
   return lerp(probability, Number(emitter.random() < probability), contrast);
 }
 

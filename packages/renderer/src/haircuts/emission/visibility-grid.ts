@@ -15,6 +15,8 @@ const FRONT_Z_MM = 110;
 const OPAQUE_LAYER_COUNT = 3;
 /** So is one this far behind the person, or outside the photo. */
 const HIDDEN_DISTANCE_MM = 12;
+/** A cell beside one with fewer layers than this lies on the outline. */
+const OUTLINE_LAYER_COUNT = 1;
 const OPAQUE_OCCLUDER_ALPHA = 0.99;
 
 const point = new Vector3();
@@ -51,6 +53,7 @@ export class VisibilityGrid {
       for (const { points } of guides) this.addRibbon(points, widthMm);
     }
     this.accumulateSlices();
+    this.clearOutlineCells();
   }
 
   /** Whether the head-space point at `offset` in `points` can contribute to the picture. */
@@ -95,6 +98,16 @@ export class VisibilityGrid {
         if (voxelIndex >= 0) this.layerCounts[voxelIndex] += widthMm / CELL_MM;
       }
       distancePx -= lengthPx;
+    }
+  }
+
+  /** A card whose axis is hidden can still reach past the outline, so nothing is culled there. */
+  private clearOutlineCells(): void {
+    const { data } = this.totalLayerCounts;
+    for (let index = 1; index < data.length - 1; index++) {
+      if (data[index] < OPAQUE_LAYER_COUNT) continue;
+      if (Math.min(data[index - 1], data[index + 1]) >= OUTLINE_LAYER_COUNT) continue;
+      this.layerCounts.fill(0, index * SLICE_COUNT, (index + 1) * SLICE_COUNT);
     }
   }
 

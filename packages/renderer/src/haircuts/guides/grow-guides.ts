@@ -19,6 +19,7 @@ import {
   isWithinSection,
   sampleRoots,
 } from "../scalp/roots";
+import { limitOutline } from "./outline-limit";
 import { createCombTracer } from "./trace-combed";
 import { createDrapeTracer } from "./trace-draped";
 
@@ -144,6 +145,7 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
       const logTone = (parent?.logTone ?? 0) + level.toneSigma * sampleNormal(random);
       return { root, deviation, tracedPoints, points, lengthMm: measureLengthMm(points), logTone };
     });
+    if (isFinestLevel && shape.kind === "draped") limitOutline(parents, shape.side);
     return parents;
   });
 }

@@ -133,11 +133,18 @@ const FRINGE: Section = {
   vellusLengthMm: 0,
   flyaways: { count: 120, lengthMm: 16 },
   levels: [
-    { guideCount: 14, attraction: 0, variation: 0.8, frizzMm: 2.5, toneSigma: 0.12 },
-    { guideCount: 60, attraction: 0.25, variation: 0.6, frizzMm: 1, toneSigma: 0.1 },
-    { guideCount: 310, attraction: 0.6, variation: 0.3, frizzMm: 0.5, toneSigma: 0.05 },
+    { guideCount: 14, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.12 },
+    { guideCount: 48, attraction: 0.25, variation: 0.75, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 270, attraction: 0.75, variation: 0.45, frizzMm: 0.5, toneSigma: 0.05 },
   ],
-  card: { widthMm: 5, hairCount: 8, opacity: 0.26, rootSpreadMm: 8, thinning: 0.32, driftMm: 0.7 },
+  card: {
+    widthMm: 4.5,
+    hairCount: 6,
+    opacity: 0.29,
+    rootSpreadMm: 8,
+    thinning: 0.22,
+    driftMm: 0.6,
+  },
   tone: [
     [0, 0.7],
     [50, 0.9],

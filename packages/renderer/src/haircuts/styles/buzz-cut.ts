@@ -46,9 +46,9 @@ const SCALP: Section = {
   vellusLengthMm: 3,
   levels: [
     { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.08 },
-    { guideCount: 2600, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 2400, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
   ],
-  card: { widthMm: 4.5, hairCount: 9, opacity: 0.27, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
+  card: { widthMm: 4.5, hairCount: 8, opacity: 0.33, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
   tone: [
     [0, 1],
     [6, 1],
