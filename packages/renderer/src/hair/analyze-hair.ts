@@ -28,6 +28,8 @@ export interface HairAnalysis extends Segmentation {
   readonly isCovered: boolean;
   /** Whether the scalp shows on top of the head. The sides may still have hair. */
   readonly isBald: boolean;
+  /** Whether the hair on top is so sparse that the scalp tints it; `hairColor` is free of that tint. */
+  readonly isThin: boolean;
   /** Head-space y of the hairline's middle; undefined if it is bald or hidden by a fringe. */
   readonly hairlineYMm: number | undefined;
   /** Head-space x of the parting at the hairline; undefined if none shows. */
@@ -54,8 +56,9 @@ export async function analyzeHair(
   const strands = measureStrandField(scene, bust, bust.personMask);
   const segmentation = segmentHair(bust, strands, scene.skinColor);
   const { hairMask, clothingMask } = segmentation;
-  if (resolution === "fine" && isHairCutOff(scene, bust, hairMask))
+  if (resolution === "fine" && isHairCutOff(scene, bust, hairMask)) {
     return analyzeHair(scene, "extended");
+  }
   const samples = findHairSamples(scene, bust, hairMask);
   const crown = {
     samples,
@@ -87,6 +90,7 @@ export async function analyzeHair(
       : createPlane(bust),
     isCovered,
     isBald,
+    isThin,
     hairlineYMm: isHairVisible && hairlineYMm >= MIN_HAIRLINE_Y_MM ? hairlineYMm : undefined,
     partingXMm: isHairVisible ? findPartingX(bust, strands, hairMask) : undefined,
     curliness: isCovered ? 0 : curliness,

@@ -1,6 +1,7 @@
 import type { Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { samplePlane, type Plane } from "../image/plane";
+import { readThumbnail } from "../image/thumbnail";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type Viewport } from "../scene/viewport";
@@ -20,6 +21,7 @@ const RESOLUTIONS = {
   fine: { pixelsPerMm: 0.6, boundsMm: { x: [-195, 195], y: [-300, 235], z: OUTLINE_PLANE } },
   extended: { pixelsPerMm: 0.6, boundsMm: { x: [-240, 240], y: [-440, 235], z: OUTLINE_PLANE } },
 } as const;
+const COARSE_SAMPLES_PER_AXIS = 3;
 
 export type Resolution = keyof typeof RESOLUTIONS;
 
@@ -43,7 +45,10 @@ export async function readBust(scene: Scene, resolution: Resolution): Promise<Bu
   const forehead = computeCoronalCoordinates(viewport.head, viewport, FOREHEAD_Z_MM);
   // A leading spread would give each bust its own hidden class, which deoptimizes all pixel loops.
   return {
-    image: readImage(scene.photo, viewport),
+    image:
+      resolution === "coarse"
+        ? readThumbnail(scene.photo, viewport, COARSE_SAMPLES_PER_AXIS)
+        : readImage(scene.photo, viewport),
     texture: measureTexture(scene, viewport),
     personMask: await scene.readPersonMask(viewport),
     x: outline.x.data,

@@ -30,13 +30,18 @@ const CURLINESS_CURVE: Curve = [
   [0.25, 0.7],
   [0.43, 0.52],
   [0.5, 0.35],
-  [0.63, 0.2],
-  [0.76, 0],
+  [0.66, 0.2],
+  [0.78, 0],
 ];
 /** Over the hair's area in mm²: short hair turns with the skull and the comb, and shows no curl. */
 const CURL_WEIGHT_CURVE: Curve = [
-  [6000, 0],
-  [12_000, 1],
+  [5000, 0],
+  [9500, 1],
+];
+/** Over the correlation between neighbours, which is low within a true curl. */
+const MAX_CURLINESS_CURVE: Curve = [
+  [0.12, 0.7],
+  [0.17, 0.28],
 ];
 /** Over the correlation between neighbours. */
 const COIL_WEIGHT_CURVE: Curve = [
@@ -102,8 +107,11 @@ export function measureCurliness(scene: Scene, bust: Bust, mask: Plane): number 
     evaluateCurve(CURLINESS_CURVE, correlateDirections(grid, LOCK_STEP_COUNT) / nearCorrelation) *
     evaluateCurve(CURL_WEIGHT_CURVE, gradients.length * SPACING_MM ** 2);
   return (
-    lerp(curliness, 1, evaluateCurve(COIL_WEIGHT_CURVE, nearCorrelation)) *
-    evaluateCurve(VISIBILITY_CURVE, computeMean(gradients))
+    lerp(
+      Math.min(curliness, evaluateCurve(MAX_CURLINESS_CURVE, nearCorrelation)),
+      1,
+      evaluateCurve(COIL_WEIGHT_CURVE, nearCorrelation),
+    ) * evaluateCurve(VISIBILITY_CURVE, computeMean(gradients))
   );
 }
 

@@ -2,10 +2,10 @@
 import type { Rgb } from "../image/color";
 import { createRange } from "../math/scalar";
 import { sampleOutlinePlane, type Bust } from "./bust";
+import { detectBeard } from "./segmentation/beard";
 import { buildCellGraph, type Cell } from "./segmentation/cell-graph";
 import { classifyCells } from "./segmentation/classify-cells";
 import { constrainCells } from "./segmentation/constrain-cells";
-import { detectBeard } from "./segmentation/local-cues";
 import { refineMasks, type Masks } from "./segmentation/refine-masks";
 import type { StrandField } from "./strand-field";
 
@@ -27,6 +27,12 @@ const NECK_GAP_X_MM = 95;
 const NECK_GAP_ROWS_MM = createRange(-110, -50, 5);
 const CHEST_MAX_Y_MM = -135;
 const MIN_CHEST_HAIR_AREA_MM2 = 600;
+/** Hair seldom lies here, so what is taken for hair here is doubtful at any probability. */
+const STERNUM_MM = { maxY: -190, halfWidth: 30 };
+
+function isOnSternum({ x, y }: Cell): boolean {
+  return y < STERNUM_MM.maxY && Math.abs(x) < STERNUM_MM.halfWidth;
+}
 
 function isBesideEar({ y, faceDistanceMm }: Cell): boolean {
   const { minY, maxY, minFaceDistance, maxFaceDistance } = BESIDE_EAR_MM;
@@ -49,9 +55,10 @@ function sumAreaMm2(cells: readonly Cell[], getShare: (cell: Cell, index: number
 export function segmentHair(bust: Bust, strands: StrandField, skinColor: Rgb): Segmentation {
   const graph = buildCellGraph(bust, strands);
   const { cells } = graph;
-  const hasBeard = detectBeard(cells);
+  const beard = detectBeard(cells);
+  const hasBeard = beard !== "none";
   const probabilities = classifyCells(graph, hasBeard);
-  constrainCells(graph, probabilities, hasBeard);
+  constrainCells(graph, probabilities, beard);
   const { hair, clothing } = probabilities;
   const measureHairAreasMm2 = (isInZone: (cell: Cell) => boolean) =>
     SIDES.map((side) =>
@@ -73,7 +80,9 @@ export function segmentHair(bust: Bust, strands: StrandField, skinColor: Rgb): S
         chestAreasMm2[sideIndex] > MIN_CHEST_HAIR_AREA_MM2 ||
         (looseAreasMm2[sideIndex] > MIN_LOOSE_HAIR_AREA_MM2 && !hasNeckGap(bust, side)),
     ),
-    ambiguousAreaMm2: sumAreaMm2(cells, (_, index) => Math.min(hair[index], clothing[index])),
+    ambiguousAreaMm2: sumAreaMm2(cells, (cell, index) =>
+      isOnSternum(cell) ? hair[index] : Math.min(hair[index], clothing[index]),
+    ),
     ...refineMasks(bust, graph.superpixels, probabilities, skinColor),
   };
 }

@@ -1,8 +1,9 @@
 /** Person segmentation of the head and shoulders with the selfie segmenter. */
 import type { RunModel } from "@facewise/face";
-import { readImage, type Photo } from "../image/photo";
+import type { Photo } from "../image/photo";
 import type { Plane } from "../image/plane";
 import { resizePlane, type Grid } from "../image/resample";
+import { readThumbnail } from "../image/thumbnail";
 import type { Head } from "./head";
 import { createViewport, type BoundsMm } from "./viewport";
 
@@ -12,6 +13,7 @@ export interface PersonMask {
 }
 
 const INPUT_SIZE = { width: 256, height: 256 };
+const SAMPLES_PER_AXIS = 2;
 const BUST_BOUNDS_MM: BoundsMm = { x: [-300, 300], y: [-440, 240], z: [-30, -30] };
 
 export async function segmentPerson(
@@ -21,11 +23,12 @@ export async function segmentPerson(
 ): Promise<PersonMask> {
   const { region } = createViewport({ photo, head }, BUST_BOUNDS_MM);
   const { width, height } = INPUT_SIZE;
-  const image = readImage(photo, {
+  const grid = {
     width: Math.min(width, region.width),
     height: Math.min(height, region.height),
     region,
-  });
+  };
+  const image = readThumbnail(photo, grid, SAMPLES_PER_AXIS);
   const input = new Float32Array(width * height * 3);
   image.channels.forEach((channel, channelIndex) => {
     const { data } = resizePlane(channel, INPUT_SIZE);

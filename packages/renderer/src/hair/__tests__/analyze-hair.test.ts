@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createScene, openGlassesAndCapPhoto } from "../../../test/scenes";
-import { getLuminance, type Rgb } from "../../image/color";
+import { getLuminance, lerpRgb, type Rgb } from "../../image/color";
 import { analyzeHair } from "../analyze-hair";
 import { sampleOutlinePlane } from "../bust";
 import {
@@ -9,22 +9,27 @@ import {
   createPortrait,
   createShortHair,
   isInEllipse,
+  isOnShirt,
   paintCoils,
   paintFringe,
   paintHat,
+  paintStrands,
   SKIN,
   type Painter,
 } from "./portraits";
 
 const WHITE: Rgb = [0.78, 0.77, 0.75];
 const HAZY_BLACK: Rgb = [0.3, 0.3, 0.3];
+const PLATINUM: Rgb = [0.82, 0.8, 0.7];
 const BLOND: Rgb = [0.7, 0.58, 0.38];
 
 const analyzePortrait = (...layers: Painter[]) => analyzeHair(createPortrait(layers));
+const shortHair = await analyzePortrait(createShortHair());
+const longHair = await analyzePortrait(createLongHair());
 
 describe("masks", () => {
-  it("separates long hair from the face, the shirt and the wall", async () => {
-    const { bust, hairMask } = await analyzePortrait(createLongHair());
+  it("separates long hair from the face, the shirt and the wall", () => {
+    const { bust, hairMask } = longHair;
     const isHair = (x: number, y: number) => sampleOutlinePlane(bust, hairMask, x, y) > 0.5;
 
     expect({
@@ -36,8 +41,39 @@ describe("masks", () => {
     }).toEqual({ crown: true, shoulder: true, forehead: false, shirt: false, wall: false });
   });
 
-  it("measures the hairline to within 6 mm", async () => {
-    const { hairlineYMm } = await analyzePortrait(createShortHair());
+  it("follows hair that lightens down the chest to the edge of the photo", async () => {
+    const paintEnds: Painter = (x, y) =>
+      y < -100 &&
+      Math.abs(Math.abs(x) - 82) < 33 &&
+      paintStrands(lerpRgb(BROWN, BLOND, (y + 100) / -200), x, y);
+
+    const { bust, hairMask } = await analyzePortrait(paintEnds, createLongHair());
+
+    expect(sampleOutlinePlane(bust, hairMask, 82, -230)).toBeGreaterThan(0.5);
+  });
+
+  it("finds a ponytail beside the neck but not a strap of the same colour", async () => {
+    const paintPonytail: Painter = (x, y) =>
+      isInEllipse(x - 68, y + 85, 14, 45) && paintStrands(BROWN, x, y);
+    const paintStrap: Painter = (x, y) =>
+      Math.abs(x + 125) < 10 && isOnShirt(x, y) && paintStrands(BROWN, x, y);
+
+    const { bust, hairMask } = await analyzePortrait(paintPonytail, paintStrap, createShortHair());
+
+    expect(sampleOutlinePlane(bust, hairMask, 70, -90)).toBeGreaterThan(0.5);
+    expect(sampleOutlinePlane(bust, hairMask, -125, -170)).toBeLessThan(0.1);
+  });
+
+  it("reports more ambiguous area on a shirt that looks like the hair", async () => {
+    const paintShirt: Painter = (x, y) => isOnShirt(x, y) && paintStrands(BROWN, x, y);
+
+    const { ambiguousAreaMm2 } = await analyzePortrait(createLongHair(), paintShirt);
+
+    expect(ambiguousAreaMm2).toBeGreaterThan(2 * longHair.ambiguousAreaMm2);
+  });
+
+  it("measures the hairline to within 6 mm", () => {
+    const { hairlineYMm } = shortHair;
 
     expect(Math.abs(Number(hairlineYMm) - 104)).toBeLessThan(6);
   });
@@ -51,6 +87,7 @@ describe("colour", () => {
   it.each([
     ["brown", BROWN],
     ["blond", BLOND],
+    ["platinum", PLATINUM],
   ])("measures %s hair without grey", async (_, expected) => {
     const { hairColor } = await analyzePortrait(createShortHair(expected));
 
@@ -92,8 +129,18 @@ describe("colour", () => {
 });
 
 describe("curliness", () => {
-  it("is low for parallel strands", async () => {
-    expect((await analyzePortrait(createShortHair())).curliness).toBeLessThan(0.2);
+  it("is low for parallel strands", () => {
+    expect(shortHair.curliness).toBeLessThan(0.2);
+  });
+
+  it("is intermediate for curls", async () => {
+    const paintCurls = (color: Rgb, x: number, y: number) =>
+      paintStrands(color, x + 5 * Math.sin(y / 5), y);
+
+    const { curliness } = await analyzePortrait(createShortHair(BLOND, paintCurls));
+
+    expect(curliness).toBeGreaterThan(0.2);
+    expect(curliness).toBeLessThan(0.8);
   });
 
   it("is high for coils", async () => {
@@ -103,12 +150,29 @@ describe("curliness", () => {
   });
 });
 
+describe("partingXMm", () => {
+  it("is where the strands fall to both sides", async () => {
+    const paintParted = (color: Rgb, x: number, y: number) =>
+      paintStrands(color, y + Math.abs(x + 24), x);
+
+    const { partingXMm } = await analyzePortrait(createShortHair(BROWN, paintParted));
+
+    expect(Math.abs(Number(partingXMm) + 24)).toBeLessThanOrEqual(3);
+  });
+
+  it("is undefined for hair that is combed straight back", () => {
+    expect(shortHair.partingXMm).toBeUndefined();
+  });
+});
+
 describe("isCovered", () => {
+  const paintBeanie: Painter = (x, y) => paintHat(x, y) && paintStrands(BROWN, x, y);
   const paintScarf: Painter = (x, y) =>
     isInEllipse(x, y, 105, 155) && !isInEllipse(x, y - 3, 70, 97) && BROWN;
 
   it.each([
     ["a hat", true, [paintHat]],
+    ["a ribbed hat in a hair colour", true, [paintBeanie]],
     ["a headscarf in a hair colour", true, [paintScarf]],
     ["a blunt fringe", false, [paintFringe, createLongHair()]],
     ["hair dyed blue", false, [createLongHair([0.15, 0.25, 0.6])]],

@@ -2,13 +2,11 @@
 import { clamp, smoothstep } from "../../math/scalar";
 import { averageCells, type Cell } from "./cell-graph";
 import type { MeasureResemblance } from "./resemblance";
-import { isOnCheek, isOnChin, isOnCrown, ZONES } from "./zones";
+import { isOnCheek, isOnCrown, ZONES } from "./zones";
 
 /** Returns the strength of one kind of evidence at the cell with `index`. */
 export type Cue = (cell: Cell, index: number) => number;
 
-/** A beard has this much more texture energy than the cheeks. */
-const MIN_BEARD_TEXTURE_EXCESS = 0.13;
 /** `[zero, full]` of the zone that a beard can cover. */
 const BEARD_DISTANCE_MM = [20, 8] as const;
 const BEARD_Y_MM = [20, -10] as const;
@@ -36,13 +34,6 @@ function summarizeCells(cells: readonly Cell[]) {
 
 function getLogTexture({ texture }: Cell): number {
   return Math.log(texture + TEXTURE_NOISE_FLOOR);
-}
-
-export function detectBeard(cells: readonly Cell[]): boolean {
-  const [chinTexture, cheekTexture] = [isOnChin, isOnCheek].map((isInZone) =>
-    averageCells(cells.filter(isInZone), ({ texture }) => texture),
-  );
-  return chinTexture - cheekTexture > MIN_BEARD_TEXTURE_EXCESS;
 }
 
 export function createLocalCues(
