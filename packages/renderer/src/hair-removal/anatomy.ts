@@ -74,25 +74,33 @@ function createHeadMask({ bust }: HairAnalysis): Plane {
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 
+/** Returns the coverage of each pixel by the fitted outline. */
+function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
+  // At 1 pixel per millimetre, distances are in pixels.
+  const { data } = computePolygonInsetMm(bust, projectBodyPoints(bust.head, body.outline), 1, 0.5);
+  for (let index = 0; index < data.length; index++) data[index] += 0.5;
+  return data;
+}
+
 function createBodyMask(
   analysis: HairAnalysis,
   { ears, body, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
-  const { pixelsPerMm } = bust.head;
-  const outline = projectBodyPoints(bust.head, body?.outline ?? []);
-  const insetMm = computePolygonInsetMm(bust, outline, pixelsPerMm, 0.5 / pixelsPerMm).data;
-  const mask = generatePlane(bust, (index) => {
-    if (bust.y[index] > ears[getSideIndex(bust, index)].bottomYMm + LOBE_OVERLAP_MM) return 0;
+  const fitted = body && rasterizeBody(analysis, body);
+  const mask = createPlane(bust);
+  for (let index = 0; index < mask.data.length; index++) {
+    const sideIndex = getSideIndex(bust, index);
+    if (bust.y[index] > ears[sideIndex].bottomYMm + LOBE_OVERLAP_MM) continue;
     const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
-    const observed = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
-    if (!hasLongHair[getSideIndex(bust, index)]) return observed;
+    mask.data[index] = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
+    if (!fitted || !hasLongHair[sideIndex]) continue;
     const fittedWeight = Math.max(
       smoothstep(OUTLINE_BLEND_MM[0], OUTLINE_BLEND_MM[1], hairDistanceMm.data[index]),
       smoothstep(FITTED_JAW_Y_MM[0], FITTED_JAW_Y_MM[1], bust.y[index]),
     );
-    return lerp(observed, 0.5 + insetMm[index] * pixelsPerMm, fittedWeight);
-  });
+    mask.data[index] = lerp(mask.data[index], fitted[index], fittedWeight);
+  }
   return blurPlane(mask, MASK_SIGMA_PX);
 }
 

@@ -10,7 +10,7 @@ import { resizePlane } from "../image/resample";
 import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { fillTextured } from "../inpainting/texture-fill";
-import { lerp, smoothstep } from "../math/scalar";
+import { createRange, lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
@@ -43,7 +43,7 @@ const LOBE_FADE_MM = 8;
 /** Objects colour the wall only if none of it is visible. */
 const MIN_OBJECT_WEIGHT = 0.001;
 const MAX_WALL_DEVIATION = 0.2;
-const MEDIAN_SAMPLE_STRIDE = 5;
+const MEDIAN_SAMPLE_STRIDE = 13;
 const PLAINNESS = { synthesized: 0.4, interpolated: 0.8 };
 
 function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: Backdrop): Plane {
@@ -102,9 +102,12 @@ function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
 /** Interpolates the wall. An odd colour in the replaced margin is a shadow or part of a logo. */
 function fillWall(backdrop: Backdrop, known: Plane): Image {
   const { image, plainness } = backdrop;
+  const sampleIndices = createRange(0, known.data.length - 1, MEDIAN_SAMPLE_STRIDE).filter(
+    (index) => known.data[index] > 0,
+  );
   const medians = image.channels.map(({ data }) =>
     computeQuantile(
-      data.filter((_, index) => index % MEDIAN_SAMPLE_STRIDE === 0 && known.data[index] > 0),
+      sampleIndices.map((index) => data[index]),
       0.5,
     ),
   );

@@ -4,8 +4,7 @@
  */
 import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { blurPlane } from "../image/blur";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, type Plane } from "../image/plane";
 import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
 import { CHIN_INDEX } from "../scene/face-mesh";
 import type { Head } from "../scene/head";
@@ -52,9 +51,9 @@ const DELTOID_MM = { width: 60, height: 90 };
 const STEP_MM = 3;
 const TOP_Y_MM = -10;
 /** Below any viewport. */
-const BOTTOM_Y_MM = -700;
+const BOTTOM_Y_MM = -560;
 const COLUMNS_MM = createRange(-240, 240, STEP_MM);
-const ROWS_MM = createRange(-290, -44, STEP_MM);
+const ROWS_MM = createRange(-260, -44, STEP_MM);
 const CANDIDATES: Record<keyof BodyShape, number[]> = {
   shoulderYMm: createRange(-185, -70, 3),
   tilt: createRange(-0.4, 0.4, 0.025),
@@ -77,9 +76,6 @@ const PRIOR_WEIGHTS: BodyShape = {
 /** Hair may hide any shoulder, but hair beside the neck rarely hides a neck wider than the jaw. */
 const HAIR_EVIDENCE = { onBody: -0.02, besideNeck: -0.5 };
 const BESIDE_NECK = { xPerJawRadius: [0.86, 1.1], yMm: [-115, -90] } as const;
-/** What seems to be body among this much hair may be a highlight or a shadow of the hair. */
-const ENCLOSING_DENSITY = [0.35, 0.8] as const;
-const DENSITY_SIGMA_MM = 10;
 
 function computeFillet(fillet: typeof DELTOID_MM, distanceMm: number): number {
   const remainder = 1 - Math.sqrt(clamp(distanceMm / fillet.width));
@@ -131,19 +127,19 @@ function computeEvidence(analysis: HairAnalysis, headMask: Plane): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const { xPerJawRadius, yMm } = BESIDE_NECK;
   const jawRadiusMm = measureJawHalfWidthMm(bust.head);
-  const density = blurPlane(hairMask, DENSITY_SIGMA_MM * bust.head.pixelsPerMm).data;
-  return generatePlane(bust, (index) => {
+  const evidence = createPlane(bust);
+  for (let index = 0; index < evidence.data.length; index++) {
+    if (bust.y[index] > 0) continue;
     const body = skinMask.data[index] + clothingMask.data[index];
     const hair = hairMask.data[index];
+    const background = 1 - body - hair;
     const besideNeck =
       smoothstep(xPerJawRadius[0], xPerJawRadius[1], Math.abs(bust.x[index]) / jawRadiusMm) *
       smoothstep(yMm[0], yMm[1], bust.y[index]);
-    const evidence =
-      body * smoothstep(ENCLOSING_DENSITY[1], ENCLOSING_DENSITY[0], density[index]) +
-      hair * lerp(HAIR_EVIDENCE.onBody, HAIR_EVIDENCE.besideNeck, besideNeck) -
-      (1 - body - hair);
-    return evidence * (1 - headMask.data[index]);
-  });
+    const hairEvidence = lerp(HAIR_EVIDENCE.onBody, HAIR_EVIDENCE.besideNeck, besideNeck);
+    evidence.data[index] = (body + hair * hairEvidence - background) * (1 - headMask.data[index]);
+  }
+  return evidence;
 }
 
 function fitShape(head: Head, sampleEvidence: BodySampler): BodyShape {

@@ -8,6 +8,7 @@ import { computeQuantile } from "../math/statistics";
 import { CHEEK_INDICES, CHIN_INDEX } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { OPAQUE_MASK_VALUE } from "./anatomy";
 import type { Body } from "./body-outline";
 import { computeBodyCoordinates, createBodySampler, getBodyLandmark } from "./body-space";
 import type { Subject } from "./subject";
@@ -100,13 +101,13 @@ export function computeNeckShadow(
   body: Body,
   litGreen: number,
 ): Plane {
-  const { bust, bodyMask } = subject;
+  const { bust, bodyMask, headMask } = subject;
   const { x, y } = computeBodyCoordinates(bust);
   const sideContrast = measureSideContrast(scene);
   const jawShadow = castJawShadow(subject, litGreen).data;
   const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {
-    if (bodyMask.data[index] === 0) return 0;
+    if (bodyMask.data[index] === 0 || headMask.data[index] > OPAQUE_MASK_VALUE) return 0;
     const offsetMm = x[index] - body.neckCenterXMm;
     const heightMm = y[index] - body.tilt * offsetMm - body.shoulderYMm + NOTCH_DEPTH_MM;
     const brightness =

@@ -3,17 +3,18 @@
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
 import { readLandmarkColors } from "../hair/hair-samples";
-import { blurPlane, blurWeighted } from "../image/blur";
 import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
-import { getPixel, mapChannels, type Image } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import { createImage, getPixel, mapChannels, type Image } from "../image/image";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { blurWeightedImage } from "../image/weighted-blur";
 import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { lerp, smoothstep } from "../math/scalar";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { MIN_MASK_VALUE } from "./anatomy";
 import { computeNeckShadow } from "./neck-shading";
 import type { TorsoLayout } from "./torso-layout";
 
@@ -101,7 +102,7 @@ function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): I
   );
   const image = fillSmooth(albedo, weights);
   for (let index = 0; index < shadow.length; index++) {
-    if (subject.bodyMask.data[index] === 0) continue;
+    if (subject.bodyMask.data[index] < MIN_MASK_VALUE / 2) continue;
     const contact = smoothstep(-CONTACT_SHADOW.widthMm, 1, garmentInsetMm.data[index]);
     const mottle =
       alpha.data[index] > 0
@@ -122,32 +123,32 @@ function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): I
 /** Returns the layer that replaces the low band of the photo with `image`, by `shade`. */
 function createRelighting(layout: TorsoLayout, image: Image, shade: Float32Array): Layer {
   const { subject, garmentInsetMm, visible } = layout;
-  const { bust } = subject;
-  const bare = generatePlane(bust, (index) =>
-    smoothstep(0, -MIN_SOURCE_DISTANCE_MM, garmentInsetMm.data[index]),
-  ).data;
-  const samples = generatePlane(bust, (index) => (bare[index] < 1 ? 0 : visible.data[index]));
-  const sigmaPx = BAND_SIGMA_MM * bust.head.pixelsPerMm;
-  const support = blurPlane(samples, sigmaPx).data;
-  const weights = generatePlane(
-    bust,
-    (index) =>
+  const { bust, headMask, bodyMask } = subject;
+  const samples = generatePlane(bust, (index) =>
+    garmentInsetMm.data[index] < -MIN_SOURCE_DISTANCE_MM ? visible.data[index] : 0,
+  );
+  const { mean, support } = blurWeightedImage(
+    bust.image,
+    samples,
+    BAND_SIGMA_MM * bust.head.pixelsPerMm,
+  );
+  const layer = { color: createImage(bust), alpha: createPlane(bust) };
+  for (let index = 0; index < shade.length; index++) {
+    if (shade[index] === 0 || support.data[index] < MIN_BAND_SUPPORT) continue;
+    const weight =
       shade[index] *
-      bare[index] *
-      smoothstep(MIN_BAND_SUPPORT, 0.5, support[index]) *
-      smoothstep(0.5, 0, subject.headMask.data[index]) *
-      smoothstep(0.5, 1, subject.bodyMask.data[index]),
-  ).data;
-  return {
-    alpha: generatePlane(bust, (index) => DETAIL_LOSS * weights[index]),
-    color: mapChannels(image, ({ data }, channel) => {
-      const lowBand = blurWeighted(bust.image.channels[channel], samples, sigmaPx).data;
-      return generatePlane(
-        bust,
-        (index) => weights[index] * (data[index] - (1 - DETAIL_LOSS) * lowBand[index]),
-      );
-    }),
-  };
+      smoothstep(0, -MIN_SOURCE_DISTANCE_MM, garmentInsetMm.data[index]) *
+      smoothstep(MIN_BAND_SUPPORT, 0.5, support.data[index]) *
+      smoothstep(0.5, 1, bodyMask.data[index] - headMask.data[index]);
+    layer.alpha.data[index] = DETAIL_LOSS * weight;
+    for (let channel = 0; channel < 3; channel++) {
+      layer.color.channels[channel].data[index] =
+        weight *
+        (image.channels[channel].data[index] -
+          (1 - DETAIL_LOSS) * mean.channels[channel].data[index]);
+    }
+  }
+  return layer;
 }
 
 /** The fill extends under the garment, which must mask it. */

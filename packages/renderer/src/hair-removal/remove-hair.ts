@@ -2,7 +2,7 @@
 import { Box3, Vector3 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { OUTLINE_Z_MM } from "../hair/bust";
-import { generatePlane, type Plane } from "../image/plane";
+import { createPlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
 import { compositeFill, getFillRegion } from "../inpainting/fill";
 import { createSkinTexture } from "../inpainting/skin-texture";
@@ -33,7 +33,7 @@ export interface HaircutCoverage {
   /** Hair hangs over both ears, down to the chin or further. */
   readonly coversEars: boolean;
   /** A fringe reaches the eyebrows. */
-  readonly coversForehead: boolean;
+  readonly coversForehead?: boolean;
   /** Hair fills the space beside the neck and lies on the shoulders. */
   readonly coversShoulders: boolean;
 }
@@ -83,13 +83,22 @@ function isBehindLocks(xMm: number, yMm: number): boolean {
   return distanceMm > LOCKS_MM.minX && distanceMm < LOCKS_MM.maxX && yMm > LOCKS_MM.minY;
 }
 
-function createSilhouette(
-  { headMask, earMask, bodyMask }: Subject,
-  { coversEars }: HaircutCoverage,
-): Plane {
-  return generatePlane(headMask, (index) =>
-    Math.max(headMask.data[index], coversEars ? 0 : earMask.data[index], bodyMask.data[index]),
-  );
+function createSilhouette(subject: Subject, { coversEars }: HaircutCoverage): Plane {
+  const { bust, headMask, earMask, bodyMask, hairMask, skinMask, clothingMask } = subject;
+  const silhouette = createPlane(bust);
+  for (let index = 0; index < silhouette.data.length; index++) {
+    const fitted = Math.max(
+      headMask.data[index],
+      coversEars ? 0 : earMask.data[index],
+      bodyMask.data[index],
+    );
+    // Hanging hair also covers background that the face mesh encloses beside the jaw.
+    const isTrimmed =
+      coversEars && bust.y[index] < 0 && headMask.data[index] > bodyMask.data[index];
+    const observed = hairMask.data[index] + skinMask.data[index] + clothingMask.data[index];
+    silhouette.data[index] = isTrimmed ? Math.min(fitted, observed) : fitted;
+  }
+  return silhouette;
 }
 
 /**

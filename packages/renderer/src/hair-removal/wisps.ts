@@ -9,37 +9,40 @@ import { OPAQUE_MASK_VALUE } from "./anatomy";
 import type { Subject } from "./subject";
 
 const RIDGE_RADIUS_PX = 2;
-const JAW_SHADOW_SIGMA_MM = 5;
+const JAW_SHADOW_LENGTH_MM = 14;
 /** Nearer wisps are replaced together with the hair. */
 const MIN_HAIR_DISTANCE_MM = 4;
-const MAX_HAIR_DISTANCE_MM = 90;
 /** How far a wisp differs from both its sides: at least, and relative to the fabric's pattern. */
 const MIN_CONTRAST = 0.025;
 const MIN_CONTRAST_PER_PATTERN = 5;
 /** A wisp covers only part of a pixel, unlike a strap. */
 const MAX_COVERAGE = 0.6;
+const SAMPLE_STRIDE = 5;
 const PATTERN_QUANTILE = 0.8;
 /** A blur bridges the gaps along a wisp. */
 const BRIDGE = { sigmaPx: 1, gain: 6 };
 
 /** Returns by how much each pixel is nearer to the hair's colour than its two equal sides. */
 function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: Subject): Plane {
-  const nearHead = blurPlane(headMask, JAW_SHADOW_SIGMA_MM * bust.head.pixelsPerMm).data;
   const { width, data } = bust.image.channels[1];
+  const hairGreen = hairColor.pigment[1];
+  const shadowStride = Math.round(JAW_SHADOW_LENGTH_MM * bust.head.pixelsPerMm) * width;
   const ridges = createPlane(bust);
-  const strides = [1, width - 1, width + 1].map((stride) => stride * RIDGE_RADIUS_PX);
-  for (let index = strides[2]; index < data.length - strides[2]; index++) {
-    if (bodyMask.data[index] - nearHead[index] < OPAQUE_MASK_VALUE) continue;
-    if (hairDistanceMm.data[index] > MAX_HAIR_DISTANCE_MM) continue;
-    for (const stride of strides) {
-      const before = data[index - stride];
-      const after = data[index + stride];
+  const strides = Int32Array.of(1, width - 1, width + 1).map((stride) => stride * RIDGE_RADIUS_PX);
+  for (let index = Math.max(shadowStride, strides[2]); index < data.length - strides[2]; index++) {
+    if (bodyMask.data[index] - headMask.data[index - shadowStride] < OPAQUE_MASK_VALUE) continue;
+    if (hairDistanceMm.data[index] === 0) continue;
+    let maxContrast = Number.EPSILON;
+    for (let direction = 0; direction < strides.length; direction++) {
+      const before = data[index - strides[direction]];
+      const after = data[index + strides[direction]];
       const surround = (before + after) / 2;
-      const towardHair = Math.sign(hairColor.pigment[1] - surround) * (data[index] - surround);
-      if (towardHair > MAX_COVERAGE * Math.abs(hairColor.pigment[1] - surround)) continue;
-      const contrast = Math.max(towardHair - Math.abs(before - after), Number.EPSILON);
-      ridges.data[index] = Math.max(ridges.data[index], contrast);
+      const towardHair = hairGreen > surround ? data[index] - surround : surround - data[index];
+      const contrast = towardHair - Math.abs(before - after);
+      if (contrast > maxContrast && towardHair < MAX_COVERAGE * Math.abs(hairGreen - surround))
+        maxContrast = contrast;
     }
+    ridges.data[index] = maxContrast;
   }
   return ridges;
 }
@@ -48,9 +51,10 @@ function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: 
 function findWisps(subject: Subject): Plane {
   const { bust, clothingMask, hairDistanceMm } = subject;
   const ridges = measureRidges(subject).data;
-  const pattern = ridges.filter(
-    (contrast, index) => contrast > 0 && clothingMask.data[index] > 0.5,
-  );
+  const pattern: number[] = [];
+  for (let index = 0; index < ridges.length; index += SAMPLE_STRIDE) {
+    if (ridges[index] > 0 && clothingMask.data[index] > 0.5) pattern.push(ridges[index]);
+  }
   const minFabricContrast = Math.max(
     MIN_CONTRAST,
     MIN_CONTRAST_PER_PATTERN * computeQuantile(pattern, PATTERN_QUANTILE),

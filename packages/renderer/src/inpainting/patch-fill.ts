@@ -12,7 +12,7 @@ const MAX_LEVEL_COUNT = 3;
 const MIN_LEVEL_SIZE_PX = 24;
 const MIN_SOURCE_COUNT = 60;
 /** From the finest level to the coarsest. */
-const ITERATION_COUNTS = [2, 3, 5];
+const ITERATION_COUNTS = [2, 3, 3];
 const SEARCH_RADII_PX = [16, 5, 1.5];
 /** Cost per squared pixel of displacement at the finest level: nearby patches share the light. */
 const DISPLACEMENT_COST = 2e-6;

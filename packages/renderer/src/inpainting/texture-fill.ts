@@ -4,6 +4,7 @@
  */
 import { blurWeighted } from "../image/blur";
 import { getLuminance } from "../image/color";
+import { computeDistanceMm } from "../image/distance";
 import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
 import { readPhotoColor, type Photo } from "../image/photo";
 import {
@@ -15,10 +16,12 @@ import {
   type Plane,
 } from "../image/plane";
 import type { Grid, Region } from "../image/resample";
+import { blurWeightedImage } from "../image/weighted-blur";
 import { clamp } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
+import { computeMean, computeQuantile } from "../math/statistics";
 import { fillPatches } from "./patch-fill";
 import { NO_SOURCE, quiltTexture } from "./quilting";
+import { fillSmooth } from "./smooth-fill";
 
 export interface TexturedFill {
   readonly image: Image;
@@ -30,12 +33,15 @@ export interface TexturedFill {
 
 /** Texture is what a blur of this size removes, up to a multiple of its typical amplitude. */
 const TEXTURE_SIGMA_PX = 5;
-const MAX_RELATIVE_AMPLITUDE = 4;
+const MAX_RELATIVE_AMPLITUDE = 4.5;
 /** Where the local amplitude exceeds this multiple, there is a seam, a button or a letter. */
 const MAX_SOURCE_RELATIVE_AMPLITUDE = 1.6;
 const AMPLITUDE_SIGMA_PX = 2.5;
 /** Summed over both axes and all channels. */
 const MIN_EDGE_CONTRAST = 0.1;
+const BORDER_WIDTH_PX = 6;
+const MAX_PLAIN_EDGE_FRACTION = 0.03;
+const SAMPLE_STRIDE = 5;
 const BLACK_OFFSET = 0.02;
 
 function findEdges({ width, channels }: Image, target: Plane): Plane {
@@ -58,41 +64,63 @@ export function createPlainFill(image: Image): TexturedFill {
   return { image, sourceIndices, edges: createPlane(image) };
 }
 
-/** Fills the pixels where `target` is 1 from those where `known` is 1. */
-export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
-  if (!target.data.includes(1)) return createPlainFill(mapChannels(image, clonePlane));
-  const deviations = mapChannels(image, (channel) => {
-    const { data } = blurWeighted(channel, known, TEXTURE_SIGMA_PX);
-    return generatePlane(image, (index) => known.data[index] * (channel.data[index] - data[index]));
+/** Splits the known pixels into structure and texture, and marks those whose texture is typical. */
+function decomposeImage(image: Image, known: Plane) {
+  const texture = blurWeightedImage(image, known, TEXTURE_SIGMA_PX).mean;
+  const magnitudes = createPlane(image);
+  texture.channels.forEach(({ data }, channel) => {
+    const values = image.channels[channel].data;
+    for (let index = 0; index < data.length; index++) {
+      data[index] = known.data[index] * (values[index] - data[index]);
+      magnitudes.data[index] += Math.abs(data[index]) / 3;
+    }
   });
-  const [red, green, blue] = deviations.channels.map(({ data }) => data);
-  const magnitudes = generatePlane(image, (index) =>
-    Math.max(Math.abs(red[index]), Math.abs(green[index]), Math.abs(blue[index])),
-  );
   const amplitudes = blurWeighted(magnitudes, known, AMPLITUDE_SIGMA_PX).data;
-  const typicalAmplitude = computeQuantile(
-    amplitudes.filter((_, index) => known.data[index] > 0),
-    0.5,
-  );
+  const samples: number[] = [];
+  for (let index = 0; index < amplitudes.length; index += SAMPLE_STRIDE) {
+    if (known.data[index] > 0) samples.push(amplitudes[index]);
+  }
+  const typicalAmplitude = computeQuantile(samples, 0.5);
   const limit = MAX_RELATIVE_AMPLITUDE * typicalAmplitude;
-  const texture = mapChannels(deviations, ({ data }) =>
-    generatePlane(image, (index) => clamp(data[index], -limit, limit)),
-  );
-  const structure = mapChannels(image, ({ data }, channelIndex) =>
-    generatePlane(image, (index) => data[index] - texture.channels[channelIndex].data[index]),
-  );
+  const structure = mapChannels(image, clonePlane);
+  texture.channels.forEach(({ data }, channel) => {
+    const values = structure.channels[channel].data;
+    for (let index = 0; index < data.length; index++) {
+      data[index] = clamp(data[index], -limit, limit);
+      values[index] -= data[index];
+    }
+  });
   const source = generatePlane(image, (index) =>
     amplitudes[index] <= MAX_SOURCE_RELATIVE_AMPLITUDE * typicalAmplitude ? known.data[index] : 0,
   );
-  const guide = fillPatches(structure, known, target);
+  return { structure, texture, source };
+}
+
+/** A membrane suffices unless an edge runs into the target. */
+function fillStructure(structure: Image, known: Plane, target: Plane): Image {
+  // At 1 pixel per millimetre, distances are in pixels.
+  const distancesPx = computeDistanceMm(target, 1).data;
+  const border = generatePlane(known, (index) =>
+    distancesPx[index] < BORDER_WIDTH_PX ? known.data[index] : 0,
+  );
+  const isPlain =
+    computeMean(findEdges(structure, border).data) <=
+    MAX_PLAIN_EDGE_FRACTION * computeMean(border.data);
+  return isPlain ? fillSmooth(structure, known) : fillPatches(structure, known, target);
+}
+
+/** Fills the pixels where `target` is 1 from those where `known` is 1. */
+export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
+  if (!target.data.includes(1)) return createPlainFill(mapChannels(image, clonePlane));
+  const { structure, texture, source } = decomposeImage(image, known);
+  const guide = fillStructure(structure, known, target);
   const quilt = quiltTexture({ texture, guide, known, source, target });
+  quilt.texture.channels.forEach(({ data }, channel) => {
+    const values = guide.channels[channel].data;
+    for (let index = 0; index < data.length; index++) data[index] += values[index];
+  });
   return {
-    image: mapChannels(guide, ({ data }, channelIndex) =>
-      generatePlane(
-        image,
-        (index) => data[index] + quilt.texture.channels[channelIndex].data[index],
-      ),
-    ),
+    image: quilt.texture,
     sourceIndices: quilt.sourceIndices,
     edges: findEdges(guide, target),
   };
