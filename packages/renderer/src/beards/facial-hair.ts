@@ -88,7 +88,7 @@ const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.9 };
 const LONE_MOUSTACHE_EVIDENCE_GAIN = 0.65;
 /** Shadow and lipstick make the upper lip redder than the cheekbones, which hair does not. */
 const LIP_REDNESS_EXCESS_RANGE = [0.2, 0.05] as const;
-const MIN_CONFIDENCE = 0.25;
+const MIN_CONFIDENCE = 0.45;
 const COLOR_EVIDENCE_GAIN = 2;
 
 function measureWindow(

@@ -32,7 +32,7 @@ const TRIM_BY_JAW_GAP_MM: Curve = [
   [10, 0],
 ];
 /** Closes the gaps that the skin mask has in a mottled beard. */
-const GAP_SIGMA_MM = 1.8;
+const GAP_SIGMA_MM = 2.6;
 const OUTLINE_SIGMA_MM = 4.5;
 const TAPER_RANGE = [0.5, 0.95] as const;
 /** The surroundings continue this far under the new outline, which is antialiased over them. */
