@@ -40,7 +40,7 @@ const AMPLITUDE_SIGMA_PX = 2.5;
 /** Summed over both axes and all channels. */
 const MIN_EDGE_CONTRAST = 0.1;
 const BORDER_WIDTH_PX = 6;
-const MAX_PLAIN_EDGE_FRACTION = 0.03;
+const MAX_PLAIN_EDGE_FRACTION = 0.008;
 const SAMPLE_STRIDE = 5;
 const BLACK_OFFSET = 0.02;
 
