@@ -35,7 +35,7 @@ const BODY_PROBES: readonly Probe[] = [
 const ABOVE_PROBE: Probe = { columnsMm: createRange(8, 16, 4), rowsMm: createRange(6, 18, 3) };
 const ROOT_PROBE: Probe = { columnsMm: createRange(0, 10, 1), rowsMm: createRange(-8, -2, 2) };
 const ROOT_EDGE_RADIUS_MM = 1.5;
-const ROOT_COST_PER_SQUARE_MM = 0.0008;
+const ROOT_COST_PER_SQUARE_MM = 0.002;
 const COMPARED_ROW_COUNT = 10;
 const DEVIATION_COST_PER_SQUARE_MM = 0.0018;
 /** The helix rises this far above the point where the ear joins the head. */

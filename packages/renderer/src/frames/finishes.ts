@@ -42,9 +42,9 @@ export const FINISH_MATERIALS: Readonly<Record<FinishId, FinishMaterial>> = {
     translucency: 0.15,
   },
   clear: { kind: "crystal", transmittance: [0.9, 0.91, 0.93] },
-  navy: { kind: "acetate", albedo: [0.005, 0.017, 0.058], translucency: 0.3 },
-  burgundy: { kind: "acetate", albedo: [0.075, 0.003, 0.01], translucency: 0.4 },
+  navy: { kind: "acetate", albedo: [0.006, 0.021, 0.075], translucency: 0.2 },
+  burgundy: { kind: "acetate", albedo: [0.125, 0.004, 0.015], translucency: 0.25 },
   gold: { kind: "metal", reflectance: [1, 0.65, 0.32] },
   silver: { kind: "metal", reflectance: [0.7, 0.71, 0.73] },
-  gunmetal: { kind: "metal", reflectance: [0.16, 0.16, 0.17] },
+  gunmetal: { kind: "metal", reflectance: [0.26, 0.26, 0.28] },
 };

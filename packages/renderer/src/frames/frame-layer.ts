@@ -31,8 +31,8 @@ const MAX_SUPERSAMPLING = 6;
 /** The groove of a wire rim shades the edge of its lens, whereas acetate leaves the bevel lit. */
 const FROSTED = {
   edgeInWire: { opacity: 0.55, glow: 0.1 },
-  edgeInAcetate: { opacity: 0.55, glow: 0.8 },
-  bareEdge: { opacity: 0.75, glow: 1.15 },
+  edgeInAcetate: { opacity: 0.55, glow: 0.65 },
+  bareEdge: { opacity: 0.85, glow: 1.25 },
   nosePad: { opacity: 0.4, glow: 0.55 },
 };
 

@@ -1,7 +1,7 @@
 /** What hides parts of a frame: the head, the ears, hair and head coverings. */
 import type { Vector3 } from "three";
 import type { Image } from "../image/image";
-import { getPixelIndex, type Plane, type Size } from "../image/plane";
+import type { Plane, Size } from "../image/plane";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { createMesh, FAR_DEPTH, rasterizeMesh } from "../raster/triangles";
 import { FACE_CONTOUR_INDICES, FACE_TRIANGLES } from "../scene/face-mesh";
@@ -24,7 +24,7 @@ const FRONT_TOLERANCE_MM_BY_YAW_SINE: Curve = [
 const MIN_FAR_SIDE_SINE = 0.14;
 /** A temple disappears over this range of z, relative to the ear. */
 const EAR_FADE_MM = { visible: 5, hidden: -4 };
-const TEMPLE_Z_MM = { start: -14, underCover: -24 };
+const TEMPLE_Z_MM = { start: -14, underCover: -24, hairline: -60 };
 
 /** Rasterizes the face mesh with its contour extruded to the rear. `facePoints` is in frame space. */
 export function renderHeadDepth(
@@ -95,7 +95,11 @@ export function createVisibilityTest(
     // A temple lies on short hair, but passes under whatever covers the ear.
     if (isVisible) return templeVisibility;
     const coveredWeight = smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, position.z);
-    const bareness = isUnderFairHair && !isOverMesh ? 0 : skinWeight;
+    const bareness = isUnderFairHair
+      ? skinWeight *
+        smoothstep(TEMPLE_Z_MM.hairline, TEMPLE_Z_MM.underCover, position.z) *
+        Number(isOverMesh)
+      : skinWeight;
     return templeVisibility * lerp(1, bareness, coveredWeight);
   };
 }

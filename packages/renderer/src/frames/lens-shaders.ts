@@ -27,11 +27,11 @@ const GLARE = {
 };
 
 const EDGE_TRANSMITTANCE = 0.3;
-const EDGE_GLOW_EDGES = { none: -0.3, full: 0.7 };
+const EDGE_GLOW_EDGES = { none: -0.36, full: 0.7 };
 /** An edge is narrower than a pixel, so a strong dependence on its normal would alias. */
 const EDGE_NORMAL_WEIGHT = 0.2;
 const EDGE_GLOW_HEIGHT_MM = 90;
-const EDGE_REFLECTANCE = 0.07;
+const EDGE_REFLECTANCE = 0.04;
 /** A ray near the silhouette crosses more material than one that meets it head on. */
 const FACING_OPACITY_GAIN = 0.7;
 

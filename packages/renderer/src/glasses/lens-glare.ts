@@ -33,6 +33,8 @@ const LUMINANCE = { lashes: 0.25, glare: 0.45 };
 const MIN_CERTAIN_ATTENUATION = 0.22;
 const VICINITY_SIGMA_MM = 5;
 const FULL_VICINITY_SHARE = 0.06;
+/** The white of the eye extends a little beyond the landmarks of its lids. */
+const EYE_DISTANCE_MM = { eye: 1.5, skin: 3.5 };
 const MIN_FACE_INSET_MM = 8;
 const SMOOTHING_SIGMA_MM = 0.45;
 const MIN_MEAN_ATTENUATION = 0.001;
@@ -40,13 +42,17 @@ const MIN_DIVISOR = 1e-3;
 
 /** An eye with its lids. The step is under one pixel of the view, so that none is skipped. */
 const EYE_PATCH: Patch = { halfWidthMm: 21, halfHeightMm: 11, stepMm: 0.75 };
-const MIN_EYELID_ATTENUATION = 0.05;
+const MIN_EYELID_ATTENUATION = 0.02;
 /** A blue or green iris has the highest natural ratio, and fills over a third of the opening. */
 const IRIS_RATIO_QUANTILE = 0.8;
 
 function getRatio({ image }: FrontView, channelIndex: number, index: number): number {
   const red = image.channels[0].data[index];
   return (image.channels[channelIndex].data[index] + MIN_DIVISOR) / (red + MIN_DIVISOR);
+}
+
+function getSkinWeight(eyeDistanceMm: number): number {
+  return smoothstep(EYE_DISTANCE_MM.eye, EYE_DISTANCE_MM.skin, eyeDistanceMm);
 }
 
 function getSkinRatio({ skinColor }: FrontView, channelIndex: number): number {
@@ -69,7 +75,7 @@ function findSkinGlare({ view, features }: Glasses, lensMask: Plane, channelInde
     glare.data[index] =
       getAttenuation(getRatio(view, channelIndex, index), skinRatio) *
       smoothstep(LUMINANCE.lashes, LUMINANCE.glare, view.luminance.data[index] / skinLuminance) *
-      clamp(features.eyeDistanceMm.data[index]);
+      getSkinWeight(features.eyeDistanceMm.data[index]);
   }
   return glare;
 }
@@ -126,7 +132,7 @@ function addEyeGlare(
     if (computeMean(indices.map((index) => skinGlare.data[index])) < MIN_EYELID_ATTENUATION)
       continue;
     for (const index of indices) {
-      const naturalRatio = lerp(irisRatio, skinRatio, clamp(eyeDistancesMm[index]));
+      const naturalRatio = lerp(irisRatio, skinRatio, getSkinWeight(eyeDistancesMm[index]));
       glare.data[index] = getAttenuation(getRatio(view, channelIndex, index), naturalRatio);
     }
   }

@@ -24,6 +24,8 @@ const CHEEK_MAX_Y_MM = 12;
 const CHEEK_HALF_WIDTH_MM = 58;
 const BROW_MARGIN_MM = 10;
 const MAX_COVER_BRIGHTNESS = 0.8;
+/** Tips that curl away from the light are darker than any sample of the crown. */
+const MAX_SHADED_TIP_BRIGHTNESS = 0.25;
 const MAX_COVER_SKIN_LIKELIHOOD = 3e-4;
 /** A colour is skin unless the crown has this many times more of it than the cheeks. */
 const SKIN_PRIOR = 2;
@@ -86,6 +88,8 @@ export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
   const crownModel = buildColorModel(bins, crownIndices);
   const posterior = generatePlane(viewport, (index) => {
     const crown = crownModel[bins[index]];
+    const brightness = image.channels[1].data[index] / scene.skinColor[1];
+    if (brightness < MAX_SHADED_TIP_BRIGHTNESS) return 1;
     return crown / (crown + SKIN_PRIOR * skinModel[bins[index]] + MIN_SKIN_LIKELIHOOD);
   });
   const cover = createEdgeAwareBlur(image, SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_COLOR)(posterior);

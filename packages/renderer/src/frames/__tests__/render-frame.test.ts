@@ -2,13 +2,13 @@ import { FRAME_FINISH_IDS, FRAME_LOOK_IDS } from "@facewise/contract";
 import { Box2, MathUtils, Vector2 } from "three";
 import { describe, expect, it } from "vitest";
 import { paintRectangle, scaleColors } from "../../../test/painting";
-import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
+import { findChangedPixels } from "../../../test/pixels";
 import { cloneScene, createScene, openScenePhoto } from "../../../test/scenes";
 import { computeTrimmedMean, getLuminance } from "../../image/color";
 import { readPhotoColor } from "../../image/photo";
 import { computeMean } from "../../math/statistics";
 import { INNER_EYE_CORNER_INDICES, OUTER_EYE_CORNER_INDICES } from "../../scene/face-mesh";
-import { getMidpoint, projectToImage } from "../../scene/head";
+import { getMidpoint } from "../../scene/head";
 import { getEyePositions, readColors } from "../../scene/patches";
 import { renderFrame } from "../render-frame";
 
@@ -193,8 +193,8 @@ describe("finishes", () => {
   it.each(["frame-rimless", "frame-oversized", "frame-round"] as const)(
     "%s is visible on dark skin",
     (lookId) => {
-      const darkSkin = cloneScene(scene);
-      paintRectangle(darkSkin, { x: [-100, 100], y: [-40, 80], z: 40 }, [0.22, 0.15, 0.12]);
+      const darkSkin = { ...cloneScene(scene), skinColor: [0.22, 0.15, 0.12] as const };
+      paintRectangle(darkSkin, { x: [-100, 100], y: [-40, 80], z: 40 }, darkSkin.skinColor);
 
       const visiblePixels = findChangedPixels(
         darkSkin.photo,
