@@ -33,10 +33,10 @@ export interface Scalp extends Fill {
 const SHADOW_REACH_MM = { bare: 8, overhung: 18 };
 /** The shadow's removal fades from none to complete over these fractions of the reach. */
 const LIFT_FRACTIONS = [1.5, 0.55] as const;
-/** Over head-space y: the divisor of the distance over which brightness is lifted. */
-const CHEEK_SHORTENING_CURVE: Curve = [
-  [0, 1.8],
-  [35, 1],
+/** Over head-space y. Part of the shade on a cheek is its own hollow, which must stay. */
+const LIFT_CURVE: Curve = [
+  [-10, 0.55],
+  [30, 1],
 ];
 /** Skin beyond this fraction of the reach counts as lit. */
 const LIT_FRACTION = 0.7;
@@ -44,8 +44,8 @@ const MIN_GAIN_EXCESS = 0.008;
 const MAX_GAIN = 1.7;
 /** The share of the gain over the distance from a feature, whose highlights would clip. */
 const FEATURE_GAIN_CURVE: Curve = [
-  [0, 0.5],
-  [5, 1],
+  [0, 0.35],
+  [7, 1],
 ];
 const MIN_SOURCE = { headValue: 0.95, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
 /** Over the fraction of the reach: dark skin near overhanging hair is probably in its shadow. */
@@ -76,10 +76,6 @@ interface Hole {
 function getShadowPosition({ distanceMm, overhang }: Hole, index: number): number {
   const reachMm = lerp(SHADOW_REACH_MM.bare, SHADOW_REACH_MM.overhung, overhang.data[index]);
   return distanceMm.data[index] / reachMm;
-}
-
-function getLiftWeight(shadowPosition: number): number {
-  return smoothstep(LIFT_FRACTIONS[0], LIFT_FRACTIONS[1], shadowPosition);
 }
 
 function findSources(
@@ -173,13 +169,13 @@ export function reconstructScalp(
     const ratio = Math.max(greenRatio, lit[2][index] / (observed[2][index] + Number.EPSILON));
     const shadow = overhang.data[index] * smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio);
     const depth = smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]);
-    const position = getShadowPosition(hole, index);
-    const litWeight = Math.max(depth, shadow * getLiftWeight(position));
-    // A cheek's own hollow must stay, so there only the hue is corrected over the whole reach.
-    const cheekPosition = position * evaluateCurve(CHEEK_SHORTENING_CURVE, bust.faceY[index]);
-    const brightnessWeight = Math.max(depth, shadow * getLiftWeight(cheekPosition));
-    const dimming =
-      lerp(1, greenRatio, brightnessWeight) / (lerp(1, greenRatio, litWeight) + Number.EPSILON);
+    const proximity = smoothstep(
+      LIFT_FRACTIONS[0],
+      LIFT_FRACTIONS[1],
+      getShadowPosition(hole, index),
+    );
+    const litWeight =
+      Math.max(depth, shadow * proximity) * evaluateCurve(LIFT_CURVE, bust.faceY[index]);
     const gainWeight =
       litWeight * (ratio - 1) > MIN_GAIN_EXCESS && alpha.data[index] < 1
         ? smoothstep(0.5, 1, headMask.data[index]) *
@@ -187,7 +183,7 @@ export function reconstructScalp(
         : 0;
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const current = observed[channelIndex][index] + Number.EPSILON;
-      const albedo = dimming * lerp(current, lit[channelIndex][index], litWeight);
+      const albedo = lerp(current, lit[channelIndex][index], litWeight);
       const shading = model.shading.channels[channelIndex].data[index];
       image.channels[channelIndex].data[index] = albedo * shading;
       if (gainWeight === 0) continue;
