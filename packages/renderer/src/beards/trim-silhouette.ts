@@ -20,7 +20,12 @@ export interface TrimmedSilhouette {
 }
 
 /** Single hairs stick out of the skin mask by up to this distance. */
-const STRAY_HAIR_MM = { thinBeard: 1.2, thickBeard: 3, fade: 2 };
+const STRAY_HAIR_MM = { thinBeard: 1.2, fade: 2 };
+/** The band around a thick beard narrows toward the collar, whose shape it would change. */
+const THICK_STRAY_HAIR_BY_V_MM: Curve = [
+  [-56, 3],
+  [-44, 6.5],
+];
 const BEARD_MASK_RANGE = [0.15, 0.6] as const;
 /** Farther from the jaw, the outline is that of the neck or a collar. */
 const JAW_DISTANCE_RANGE_MM = [17, 11] as const;
@@ -98,13 +103,14 @@ export function trimSilhouette(
     bearded,
     viewport.head.pixelsPerMm,
   );
-  const strayMm = lerp(STRAY_HAIR_MM.thinBeard, STRAY_HAIR_MM.thickBeard, beard.opacity);
-  const weight = generatePlane(
-    viewport,
-    (index) =>
+  const weight = generatePlane(viewport, (index) => {
+    const thickStrayMm = evaluateCurve(THICK_STRAY_HAIR_BY_V_MM, face.chart.v.data[index]);
+    const strayMm = lerp(STRAY_HAIR_MM.thinBeard, thickStrayMm, beard.opacity);
+    return (
       bearded.data[index] *
-      smoothstep(strayMm + STRAY_HAIR_MM.fade, strayMm, skinDistanceMm.data[index]),
-  );
+      smoothstep(strayMm + STRAY_HAIR_MM.fade, strayMm, skinDistanceMm.data[index])
+    );
+  });
   const known = generatePlane(viewport, (index) =>
     Number(weight.data[index] < 0.5 && skinDistanceMm.data[index] > 2 * OVERLAP_MM),
   );
