@@ -35,7 +35,7 @@ const bareFace = await createScene(openBareFacePhoto(640));
 function createWearer(lookId, finishId?) {
   const wearer = cloneScene(bareFace);
   renderFrame(wearer, lookId, finishId);
-  return createScene(openScenePhoto(wearer));
+  return wearer;
 }
 
 /** Draws black glasses on `scene`, displaced by `downMm`. */
@@ -100,15 +100,14 @@ it.each([
   ["frame-browline", "black", 70],
   ["frame-square", "clear", 30],
   ["frame-rimless", "silver", 30],
-])("erases %s in %s", async (lookId, finishId, minContrast) => {
-  const wearer = await createWearer(lookId, finishId);
+])("erases %s in %s", (lookId, finishId, minContrast) => {
+  const wearer = createWearer(lookId, finishId);
 
   expect(measureRemainingShare(wearer, minContrast)).toBeLessThan(0.15);
 });
 
 it("detects rimless glasses on a small face", async () => {
-  const wearer = cloneScene(bareFace);
-  renderFrame(wearer, "frame-rimless");
+  const wearer = createWearer("frame-rimless");
 
   const small = await createScene(openScenePhoto(wearer).resize(400).blur(0.5));
 
@@ -141,8 +140,8 @@ it.each([
   expect(measureMeanColor(scene, center, 1)[0]).toBeGreaterThan(0.82 * expectedRed);
 });
 
-it("refuses sunglasses", async () => {
-  const scene = await createWearer("frame-wayfarer");
+it("refuses sunglasses", () => {
+  const scene = createWearer("frame-wayfarer");
   paintRectangle(scene, { x: [-66, -14], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
   paintRectangle(scene, { x: [14, 66], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
 
@@ -209,8 +208,8 @@ it("removes green glare from an eye", () => {
   expect(green / red).toBeLessThan(1.15);
 });
 
-it("copies glasses so that they survive an edit of the face", async () => {
-  const wearer = await createWearer("frame-rectangle");
+it("copies glasses so that they survive an edit of the face", () => {
+  const wearer = createWearer("frame-rectangle");
   const framePixelCount = findChangedPixels(bareFace.photo, wearer.photo, 70).length;
   const edited = cloneScene(bareFace);
 
