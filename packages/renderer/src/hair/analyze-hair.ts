@@ -67,11 +67,9 @@ export async function analyzeHair(
   };
   const crownYMm = measureCrownY(bust);
   const hairlineYMm = computeQuantile(crown.edgeYsMm, HAIRLINE_QUANTILE);
-  const isThin =
-    crownYMm < MAX_BARE_CROWN_Y_MM &&
-    hairlineYMm > RECEDED_HAIRLINE_Y_MM &&
-    !segmentation.hasLooseHair.includes(true);
-  const isBald = detectBaldness(scene, crownYMm, samples);
+  const isShort = !segmentation.hasLooseHair.includes(true);
+  const isThin = crownYMm < MAX_BARE_CROWN_Y_MM && hairlineYMm > RECEDED_HAIRLINE_Y_MM && isShort;
+  const isBald = isShort && detectBaldness(scene, crownYMm, samples);
   const isCovered = !isBald && detectHeadCovering(scene, crown);
   const isHairVisible = !isBald && !isCovered;
   const hairColor = isHairVisible

@@ -12,6 +12,8 @@ import { measureStrandPattern } from "./strand-pattern";
 export const MAX_BARE_CROWN_Y_MM = 145;
 
 const MIN_HAIR_SAMPLE_COUNT = 25;
+/** The shine on a bare scalp is taken for hair, but only above this height. */
+const SIDES_MAX_Y_MM = 95;
 const TOP_PATCH: Patch = { halfWidthMm: 32, halfHeightMm: 7, stepMm: 3.5 };
 /** From the top of the silhouette to the centre of `TOP_PATCH`. */
 const TOP_DEPTH_MM = 17;
@@ -30,6 +32,7 @@ export function detectBaldness(
 ): boolean {
   if (samples.length < MIN_HAIR_SAMPLE_COUNT) return true;
   if (crownYMm >= MAX_BARE_CROWN_Y_MM) return false;
+  if (samples.filter(({ yMm }) => yMm < SIDES_MAX_Y_MM).length < MIN_HAIR_SAMPLE_COUNT) return true;
   const center = projectToImage(scene.head, 0, crownYMm - TOP_DEPTH_MM, OUTLINE_Z_MM);
   const positions = getPatchPositions(scene.head, center, TOP_PATCH);
   const color = computeTrimmedMean(readColors(scene.photo, positions), 0.3, 0.7);

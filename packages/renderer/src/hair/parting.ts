@@ -10,11 +10,16 @@ import type { StrandField } from "./strand-field";
 const COLUMNS_MM = createRange(-66, 66, 3);
 /** Heights above the hairline at which the strands are read. */
 const BAND_HEIGHTS_MM = createRange(3, 22, 1.25);
-const MAX_PARTING_X_MM = 55;
+const MAX_PARTING_X_MM = 43;
 /** A fringe also fans out from a point, but it hides the forehead up to this height. */
 const MIN_PARTING_Y_MM = 80;
-/** Hair that is combed upward slants the other way, and its hairline has no apex at the parting. */
-const APEX_TOLERANCE_MM = 6;
+const SEARCH_OFFSETS_MM = createRange(-6, 6, 3);
+const MAX_CENTER_X_MM = 12;
+/**
+ * Hair falls from a side parting across the forehead, which lowers the opposite hairline. Without
+ * that drop it is combed upward, and its slant points to the wrong side.
+ */
+const MIN_SWEEP_DROP_MM = 8;
 /** The mean slant away from the parting, where 1 is that of parallel strands at 45°. */
 const MIN_MEAN_SLANT = 0.13;
 
@@ -45,11 +50,12 @@ export function findPartingX(
   );
   const bestScore = Math.max(...scores);
   const xMm = candidates[scores.indexOf(bestScore)];
-  const findApexY = (columnsMm: number[]) =>
-    Math.max(...columnsMm.map((columnMm) => findHairlineY(bust, hairMask, columnMm)));
-  const yMm = findApexY(
-    candidates.filter((columnMm) => Math.abs(columnMm - xMm) <= APEX_TOLERANCE_MM),
-  );
-  const isAtApex = yMm > Math.max(MIN_PARTING_Y_MM, findApexY(candidates) - APEX_TOLERANCE_MM);
-  return bestScore > MIN_MEAN_SLANT && isAtApex ? xMm : undefined;
+  const findHighestY = (centerXMm: number) =>
+    Math.max(
+      ...SEARCH_OFFSETS_MM.map((offsetMm) => findHairlineY(bust, hairMask, centerXMm + offsetMm)),
+    );
+  const yMm = findHighestY(xMm);
+  const isSwept = yMm - findHighestY(-xMm) >= MIN_SWEEP_DROP_MM;
+  const isParted = yMm > MIN_PARTING_Y_MM && (Math.abs(xMm) <= MAX_CENTER_X_MM || isSwept);
+  return bestScore > MIN_MEAN_SLANT && isParted ? xMm : undefined;
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createScene, openGlassesAndCapPhoto } from "../../../test/scenes";
 import { getLuminance, lerpRgb, type Rgb } from "../../image/color";
+import { createPlane, type Size } from "../../image/plane";
 import { analyzeHair } from "../analyze-hair";
 import { sampleOutlinePlane } from "../bust";
 import {
@@ -70,6 +71,17 @@ describe("masks", () => {
     const { ambiguousAreaMm2 } = await analyzePortrait(createLongHair(), paintShirt);
 
     expect(ambiguousAreaMm2).toBeGreaterThan(2 * longHair.ambiguousAreaMm2);
+  });
+
+  it("gives empty masks if the person mask is empty", async () => {
+    const scene = {
+      ...createPortrait([]),
+      readPersonMask: (grid: Size) => Promise.resolve(createPlane(grid)),
+    };
+
+    const { hairMask } = await analyzeHair(scene, "coarse");
+
+    expect(hairMask.data.every((value) => value === 0)).toBe(true);
   });
 
   it("measures the hairline to within 6 mm", () => {

@@ -2,13 +2,12 @@
  * Classifies cells as hair, skin or clothing with a Gaussian conditional random field: weighted cues
  * give log-odds, which diffuse between neighbours that look alike.
  */
-import { CELL_SIZE_MM, type Cell, type CellGraph } from "./cell-graph";
+import type { Cell, CellGraph } from "./cell-graph";
 import { prepareContextCues, type ClassProbabilities } from "./context-cues";
 import { CONTEXT_WEIGHTS, INITIAL_WEIGHTS, type CueWeights } from "./cue-weights";
+import { createDiffusion, type Diffuse } from "./diffusion";
 import { createLocalCues, type Cue } from "./local-cues";
-import { computeSimilarity, createResemblanceMeasure } from "./resemblance";
-
-type Diffuse = (values: Float32Array) => Float32Array;
+import { createResemblanceMeasure } from "./resemblance";
 
 /** Per cell, against skin. */
 interface LogOdds {
@@ -16,35 +15,7 @@ interface LogOdds {
   readonly clothing: Float32Array;
 }
 
-const DIFFUSION_STEP_COUNT = 6;
 const CONTEXT_PASS_COUNT = 2;
-
-/** Returns Jacobi iterations that pull each value toward its own and those of similar neighbours. */
-export function createDiffusion({ cells, borders }: CellGraph): Diffuse {
-  const ownWeights = Float32Array.from(cells, ({ areaMm2 }) => areaMm2 / CELL_SIZE_MM ** 2);
-  const weightSums = ownWeights.slice();
-  const links = borders.map(({ first, second, length }) => {
-    const weight = length * computeSimilarity(cells[first], cells[second]);
-    weightSums[first] += weight;
-    weightSums[second] += weight;
-    return { first, second, weight };
-  });
-  return (values) => {
-    const current = values.slice();
-    const sums = new Float32Array(values.length);
-    for (let step = 0; step < DIFFUSION_STEP_COUNT; step++) {
-      sums.fill(0);
-      for (const { first, second, weight } of links) {
-        sums[first] += weight * current[second];
-        sums[second] += weight * current[first];
-      }
-      for (let index = 0; index < values.length; index++) {
-        current[index] = (sums[index] + ownWeights[index] * values[index]) / weightSums[index];
-      }
-    }
-    return current;
-  };
-}
 
 /** Adds the evidence of `cues` to each of `logOdds`, with the weights at the same index. */
 function addCues<Name extends string>(

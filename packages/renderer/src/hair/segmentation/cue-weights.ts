@@ -1,6 +1,7 @@
 /**
  * What one unit of each cue adds to the log-odds of hair and of clothing against skin. The values are
- * a ridge-regularized logistic regression on model-labelled masks of 218 portraits.
+ * a ridge-regularized logistic regression on model-labelled masks of 218 portraits and recoloured
+ * copies of them. A change to a cue or to `Cell` needs a new fit.
  */
 import type { ContextCueName } from "./context-cues";
 import type { LocalCueName } from "./local-cues";
