@@ -45,7 +45,7 @@ function isOnNapeOutline({ x, y, faceDistanceMm }: Cell, cells: readonly Cell[])
   if (y > NAPE_MM.maxY || faceDistanceMm === 0 || faceDistanceMm > NAPE_MM.maxFaceDistance) {
     return false;
   }
-  const side = Math.sign(x);
+  const side = x < 0 ? -1 : 1;
   return !cells.some(
     (other) =>
       other.y < y + CELL_SIZE_MM / 2 &&
