@@ -41,7 +41,11 @@ export function detectEarring(map: DetailMap, { side, bottomYMm }: Ear): boolean
 }
 
 /** Returns 1 on what is not skin and runs from the lobe's edge onto the lobe. A stud does not. */
-export function findEarringStub({ up, insetMm }: EarView, image: Image, skinColor: Rgb): Plane {
+export function findEarringStub(
+  { up, insetMm }: Pick<EarView, "up" | "insetMm">,
+  image: Image,
+  skinColor: Rgb,
+): Plane {
   const testSkin = createSkinTest(skinColor);
   const foreign = generatePlane(image, (index) => {
     if (up[index] > LOBE_HEIGHT_FRACTION || insetMm[index] < 0) return 0;

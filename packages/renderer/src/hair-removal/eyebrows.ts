@@ -12,7 +12,7 @@ import {
 } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import { generatePlane } from "../image/plane";
-import { AVERAGE_BROW, drawEyebrow, type BrowShape } from "../inpainting/eyebrow";
+import { drawEyebrow, type BrowShape } from "../inpainting/eyebrow";
 import type { Fill } from "../inpainting/fill";
 import { clamp, createRange, smoothstep } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
@@ -28,7 +28,7 @@ interface BrowStyle extends BrowShape {
 
 /** Under a fringe, the landmarks arch the eyebrows too much. */
 const HIDDEN_BROW = { offsetMm: 0.3, archMm: -0.8 };
-const BEARDED_THICKNESS_MM = 7.5;
+const HIDDEN_THICKNESS_MM = { bearded: 8.5, shortHair: 7.5, longHair: 6 };
 /** The luminance of an unseen eyebrow's hairs: relative to the hair, and its range over the skin. */
 const LUMINANCE_PER_HAIR = 0.8;
 const LUMINANCE_PER_SKIN = [0.22, 0.44] as const;
@@ -47,15 +47,19 @@ const MIN_THICKNESS_MM = 4;
 /** The opacity of a drawn eyebrow's densest part. */
 const CORE_OPACITY = 0.72;
 
-function inferBrowStyle({ skinColor }: Scene, { hairColor, hasBeard }: Subject): BrowStyle {
+function inferBrowStyle(
+  { skinColor }: Scene,
+  { hairColor, hasBeard, hasLongHair }: Subject,
+): BrowStyle {
   const hairLuminance = getLuminance(hairColor.pigment) + Number.EPSILON;
   const ratio = (LUMINANCE_PER_HAIR * hairLuminance) / getLuminance(skinColor);
   const darkening = clamp(ratio, ...LUMINANCE_PER_SKIN);
   const brown = createRgb((index) => skinColor[index] * darkening ** PIGMENT_EXPONENTS[index]);
   const hairHue = scaleRgb(hairColor.pigment, getLuminance(brown) / hairLuminance);
+  const hairKind = hasLongHair.includes(true) ? "longHair" : "shortHair";
   return {
     ...HIDDEN_BROW,
-    thicknessMm: hasBeard ? BEARDED_THICKNESS_MM : AVERAGE_BROW.thicknessMm,
+    thicknessMm: HIDDEN_THICKNESS_MM[hasBeard ? "bearded" : hairKind],
     color: lerpRgb(brown, hairHue, HAIR_HUE_WEIGHT),
   };
 }

@@ -18,15 +18,13 @@ const MIN_CONTRAST = 0.05;
 const MIN_COHERENCE = 0.55;
 const BLACK_OFFSET = 20;
 const MAX_Y_MM = 115;
-/** Hair that begins lower than this hangs over its roots. */
-const MIN_BARE_HAIRLINE_Y_MM = 100;
-
-export function hasLowHairline({ hairlineYMm = 0, isBald }: Subject): boolean {
-  return hairlineYMm < MIN_BARE_HAIRLINE_Y_MM && !isBald;
-}
+const MAX_HAIR_DISTANCE_MM = 32;
 
 /** Returns the squared gradient as a double-angle vector, and that vector's length. */
-function measureGradients({ photo, head }: Scene, { bust, headMask }: Subject): Plane[] {
+function measureGradients(
+  { photo, head }: Scene,
+  { bust, headMask, hairDistanceMm }: Subject,
+): Plane[] {
   const planes = [createPlane(bust), createPlane(bust), createPlane(bust)];
   const [cosine, sine, energy] = planes.map(({ data }) => data);
   const { data } = photo;
@@ -42,6 +40,7 @@ function measureGradients({ photo, head }: Scene, { bust, headMask }: Subject): 
     for (let column = 1; column < bust.width - 1; column++) {
       const index = row * bust.width + column;
       if (headMask.data[index] < 0.5 || bust.faceY[index] > MAX_Y_MM) continue;
+      if (hairDistanceMm.data[index] > MAX_HAIR_DISTANCE_MM) continue;
       const photoX = region.left + ((column + 0.5) * region.width) / bust.width;
       const x = clamp(photoX, tapPx, photo.width - 1 - tapPx) | 0;
       const green = (y * photo.width + x) * BYTES_PER_PIXEL + 1;
@@ -70,7 +69,6 @@ function measureGradients({ photo, head }: Scene, { bust, headMask }: Subject): 
 /** Returns the angle in degrees between each strand and the line through the eyes; 0 off strands. */
 export function findStrandAngles(scene: Scene, subject: Subject): Plane {
   const { bust } = subject;
-  if (!hasLowHairline(subject) && !subject.hasLongHair.includes(true)) return createPlane(bust);
   const [cosine, sine, energy] = measureGradients(scene, subject).map(
     (plane) => blurPlane(plane, WINDOW_SIGMA_MM * bust.head.pixelsPerMm).data,
   );

@@ -1,10 +1,11 @@
 /** Tells hair that hangs over the face, and shades it, from hair that grows away from it. */
 import { createPlane, type Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
-import { hasLowHairline } from "./face-strands";
 import type { Subject } from "./subject";
 import { isUnderFringe, type VisibleFeatures } from "./visible-features";
 
+/** Hair that begins lower than this hangs over its roots. */
+const MIN_BARE_HAIRLINE_Y_MM = 100;
 /** The front of the head gives way to its side over these distances from the midline. */
 const FRONT_X_MM = [25, 50] as const;
 /** Toward the chin, the jaw's own shade outweighs that of the hair. */
@@ -12,11 +13,11 @@ const JAW_Y_MM = [-95, -55] as const;
 
 /** Returns 1 under hanging hair and 0 beside a bare hairline. */
 export function computeOverhang(subject: Subject, { brows }: VisibleFeatures): Plane {
-  const { bust, hasLongHair } = subject;
+  const { bust, hairlineYMm = 0, hasLongHair, isBald } = subject;
   const [left, right] = brows.map((sections, sideIndex) =>
     Number(hasLongHair[sideIndex] || isUnderFringe(sections)),
   );
-  const front = Number(hasLowHairline(subject));
+  const front = Number(hairlineYMm < MIN_BARE_HAIRLINE_Y_MM && !isBald);
   const overhang = createPlane(bust);
   for (let index = 0; index < overhang.data.length; index++) {
     const x = bust.faceX[index];

@@ -23,7 +23,7 @@ interface HeadReconstruction {
   readonly hiddenEyeCount: number;
   /**
    * Draws the head into `scene.photo`, after the torso and before the background, and refines
-   * `matte` in place along the outline of a rebuilt ear.
+   * `matte` in place on and around the ears.
    */
   readonly drawHead: (skinTexture: Plane, matte: Matte) => void;
 }

@@ -37,6 +37,7 @@ const GLARE = { minYMm: 88, minBrightness: 1.16 };
 const MAX_CHEEK_INSET_MM = 26;
 /** Flatter lines are wrinkles, unless hair sweeps across the forehead, or an eyebrow's edge. */
 const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
+const MAX_HAIRLINE_WISP_MM = 15;
 const MAX_STRAND_DISTANCE_MM = 21;
 /** Over head-space y: further from the hair, lines and shade belong to the cheek and the jaw. */
 const CHEEK_REACH_CURVE_MM: Curve = [
@@ -96,7 +97,7 @@ function createGrowthTest(
     const yMm = bust.faceY[index];
     const insetMm = model.insetMm.data[index];
     const isUpperFace = yMm > (isBrowCrossed[sideIndex] ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM);
-    const isBesideLocks = hasLongHair[sideIndex] && !hasBeard;
+    const isBesideLocks = (hasLongHair[sideIndex] || isBrowCrossed[sideIndex]) && !hasBeard;
     const isOverhung = overhang.data[index] > 0.5;
     const isSweptOver =
       hasFringe || (isOverhung && hairDistanceMm.data[index] < MAX_STRAND_DISTANCE_MM);
@@ -105,7 +106,10 @@ function createGrowthTest(
       features.distanceMm.data[index] < FEATURE_EDGE_MM ? MIN_STRAND_ANGLE_DEG.featureEdge : 0,
     );
     const isStrand = model.strandAnglesDeg.data[index] > minAngleDeg;
-    if (isStrand && isUpperFace && isOverhung) return true;
+    const isNearHairline = hairDistanceMm.data[index] < MAX_HAIRLINE_WISP_MM;
+    if (isStrand && isUpperFace && (isOverhung || isNearHairline)) return true;
+    const isRim = insetMm < LANDMARK_ERROR_MM;
+    if (isRim && isBesideLocks && skinMask.data[index] < 0.5) return true;
     if (!isUpperFace && hairDistanceMm.data[index] > evaluateCurve(CHEEK_REACH_CURVE_MM, yMm))
       return false;
     if (isStrand && isBesideLocks) return true;
@@ -116,7 +120,7 @@ function createGrowthTest(
     const { distanceMm, maxBrightness } = isOverhung ? limits.overhung : limits.bare;
     const isUnlimited = isUpperFace && isBrowCrossed[sideIndex];
     if (!isUnlimited && hairDistanceMm.data[index] > distanceMm) return false;
-    const isGap = skinMask.data[index] < 0.5 || insetMm < LANDMARK_ERROR_MM;
+    const isGap = skinMask.data[index] < 0.5 || isRim;
     const isBlond = isOverhung && model.blondMask.data[index] === 1;
     return isGap || isStrand || isBlond || model.brightness.data[index] < maxBrightness;
   };

@@ -47,7 +47,7 @@ const FEATURE_GAIN_CURVE: Curve = [
   [0, 0.35],
   [7, 1],
 ];
-const MIN_SOURCE = { headValue: 0.95, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
+const MIN_SOURCE = { insetMm: 3.5, holeDistanceMm: 2, featureDistanceMm: 3, brightness: 0.5 };
 /** Over the fraction of the reach: dark skin near overhanging hair is probably in its shadow. */
 const MIN_LIT_BRIGHTNESS_CURVE: Curve = [
   [1, 0.92],
@@ -90,7 +90,7 @@ function findSources(
   const lit = createPlane(headMask);
   for (let index = 0; index < brightness.length; index++) {
     const isVisible =
-      headMask.data[index] > MIN_SOURCE.headValue &&
+      model.insetMm.data[index] > MIN_SOURCE.insetMm &&
       hole.distanceMm.data[index] > MIN_SOURCE.holeDistanceMm &&
       features.distanceMm.data[index] > MIN_SOURCE.featureDistanceMm &&
       brightness[index] > MIN_SOURCE.brightness;
@@ -133,20 +133,10 @@ function interpolateAlbedo(albedo: Image, known: Plane, sigmaPx: number): Float3
   return fitCoarseMembrane(albedo, known, sigmaPx).channels.map(({ data }) => data);
 }
 
-export function reconstructScalp(
-  scene: Scene,
-  subject: Subject,
-  model: SkinModel,
-  features: VisibleFeatures,
-): Scalp {
-  const { bust, headMask } = subject;
+/** Returns the channels of both membranes, and the distance to the skin that they run through. */
+function fitMembranes(subject: Subject, model: SkinModel, features: VisibleFeatures, hole: Hole) {
+  const { bust } = subject;
   const { pixelsPerMm } = bust.head;
-  const overhang = computeOverhang(subject, features);
-  const holeMask = findScalpHole(subject, model, features, overhang);
-  const hole = {
-    distanceMm: computeDistanceMm(holeMask, pixelsPerMm),
-    overhang,
-  };
   const sources = findSources(subject, model, features, hole);
   const observed = interpolateAlbedo(
     model.albedo,
@@ -159,6 +149,20 @@ export function reconstructScalp(
   const litAlbedo = anchorForehead(bust, model, skinDistanceMm, litSkin);
   const lit = interpolateAlbedo(litAlbedo, litSkin, SIGMA_MM.lit * pixelsPerMm);
 
+  return { observed, lit, skinDistanceMm };
+}
+
+export function reconstructScalp(
+  scene: Scene,
+  subject: Subject,
+  model: SkinModel,
+  features: VisibleFeatures,
+): Scalp {
+  const { bust, headMask } = subject;
+  const overhang = computeOverhang(subject, features);
+  const holeMask = findScalpHole(subject, model, features, overhang);
+  const hole = { distanceMm: computeDistanceMm(holeMask, bust.head.pixelsPerMm), overhang };
+  const { observed, lit, skinDistanceMm } = fitMembranes(subject, model, features, hole);
   const alpha = computeScalpAlpha(subject, features, hole.distanceMm);
   const image = createImage(bust);
   const gain = createImage(bust, [1, 1, 1]);

@@ -55,6 +55,7 @@ const HIDDEN_SECTION_MM = { halfLength: 4, halfHeight: 6 };
 const MIN_VISIBLE_SECTION_COUNT = 6;
 /** Hair beside the temple may hide this many sections without coming near the eye. */
 const TAIL_SECTION_COUNT = 2;
+const MIN_TAIL_CLEARANCE_MM = 9;
 const MAX_BLOND_DISTANCE_MM = 12;
 /** Between the eyebrows, where the tips of a fringe gather. */
 const GLABELLA_INDICES = [107, 336, 285, 417, 168, 193, 55];
@@ -92,9 +93,20 @@ function createRayCaster(
     );
 }
 
-function observeBrow({ head }: Viewport, sideIndex: number, castRay: RayCaster): ObservedSection[] {
+function observeBrow(
+  { bust: { head }, hairDistanceMm }: Subject,
+  sideIndex: number,
+  castRay: RayCaster,
+): ObservedSection[] {
   const sections = getBrowSections(head, sideIndex, BROW_SECTION_COUNT);
-  const topsMm = sections.map(({ center, normal }) => castRay(center, normal, BROW_RAY_MM));
+  const topsMm = sections.map(({ center, normal }, index) => {
+    const { x, y } = center.clone().applyMatrix4(head.headToImage);
+    // A temple can be too dark for bare skin without any hair on it.
+    const isClearTail =
+      index >= sections.length - TAIL_SECTION_COUNT &&
+      samplePlane(hairDistanceMm, x, y) > MIN_TAIL_CLEARANCE_MM;
+    return castRay(center, normal, BROW_RAY_MM) ?? (isClearTail ? BROW_RAY_MM[0] : undefined);
+  });
   const isVisible = topsMm.map((topMm) => topMm !== undefined);
   // Only a long run of visible sections stays, and it must begin near the head of the eyebrow.
   const start = isVisible.indexOf(true);
@@ -189,7 +201,7 @@ function createHiddenBrowMask(viewport: Viewport, brows: readonly ObservedSectio
 export function findVisibleFeatures(subject: Subject, model: SkinModel): VisibleFeatures {
   const { bust } = subject;
   const castRay = createRayCaster(subject, model);
-  const brows = EYE_CONTOURS.map((_, sideIndex) => observeBrow(bust, sideIndex, castRay));
+  const brows = EYE_CONTOURS.map((_, sideIndex) => observeBrow(subject, sideIndex, castRay));
   const eyes = brows.map((sections, sideIndex) =>
     observeEye(bust, sideIndex, castRay, isUnderFringe(sections)),
   );
