@@ -14,10 +14,10 @@ const MAX_PIXELS_PER_MM = 0.35;
 /** The highlight falls to 1/e at about 17 degrees from its centre. */
 const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
-const SHEEN_OPACITY = 0.11;
+const SHEEN_OPACITY = 0.08;
 /** Black hair beneath the skin darkens it and absorbs the red light that would scatter back. */
 const FOLLICLE_DARKENING = 0.24;
-const FOLLICLE_DESATURATION = 0.4;
+const FOLLICLE_DESATURATION = 0.28;
 
 export function paintClippedScalp(
   scene: Scene,

@@ -34,7 +34,7 @@ const CAST_SHADOW_CURVE: Curve = [
   [2, 0.52],
 ];
 /** Light that has passed through hair is warm. */
-const SHADOW_ABSORPTION: Rgb = [0.9, 1.02, 1.1];
+const SHADOW_ABSORPTION: Rgb = [0.92, 1.01, 1.07];
 /** By the skin's luminance: a camera compresses the tones of a high-key photo. */
 const SHADOW_GAIN_CURVE: Curve = [
   [0.68, 1],

@@ -24,7 +24,7 @@ export interface CardPattern {
   readonly coilRadiusMm?: number;
 }
 
-export interface TextureRequest {
+interface TextureRequest {
   readonly pattern: CardPattern;
   readonly lengthMm: number;
   /** Standard deviation of the logarithm of a hair's reflectance. */

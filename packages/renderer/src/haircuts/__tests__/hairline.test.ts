@@ -10,6 +10,8 @@ import {
   setFromPolar,
   type Hairline,
 } from "../scalp/hairline";
+import { copyKeptHair } from "../scalp/own-hairline";
+import { BUZZ_CUT } from "../styles/buzz-cut";
 import { EMPTY_MASKS, MANNEQUIN } from "./fixtures";
 
 /** Fits the hairline to a mask that has hair above `lowestYMm`. */
@@ -46,5 +48,23 @@ describe("fitHairline", () => {
 
   it("does not lower the middle of the hairline to a fringe", () => {
     expect(getMiddleYMm(fitToHairAbove(55))).toBeGreaterThan(100);
+  });
+});
+
+describe("copyKeptHair", () => {
+  function copyUnderBuzzCut(hasBeard: boolean) {
+    const { viewport: bust, silhouette: hairMask } = EMPTY_MASKS;
+    const analysis = { bust, hairMask, hairlineYMm: undefined, hasBeard, hasLooseHair: [] };
+    return copyKeptHair(MANNEQUIN.scene, analysis, AVERAGE_HAIRLINE, BUZZ_CUT);
+  }
+
+  it("keeps the sideburns of a beard", () => {
+    const [{ alpha }] = copyUnderBuzzCut(true);
+
+    expect(Math.max(...alpha.data)).toBeGreaterThan(0.9);
+  });
+
+  it("keeps no sideburns without a beard", () => {
+    expect(copyUnderBuzzCut(false)).toEqual([]);
   });
 });

@@ -4,15 +4,9 @@
  * An unsharp mask then gives its strands the same contrast.
  */
 import { blurPlane, blurWeighted } from "../../image/blur";
-import { computeLuminance, getLuminance, type Rgb } from "../../image/color";
+import { computeLuminance } from "../../image/color";
 import type { Layer } from "../../image/compositor";
-import {
-  computeLuminancePlane,
-  createImage,
-  getPixel,
-  mapChannels,
-  type Image,
-} from "../../image/image";
+import { computeLuminancePlane, createImage, mapChannels, type Image } from "../../image/image";
 import {
   createPlane,
   generatePlane,
@@ -22,90 +16,28 @@ import {
 } from "../../image/plane";
 import { resamplePlane, resizePlane } from "../../image/resample";
 import { subsamplePlane } from "../../image/subsample";
-import { clamp, evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { clamp } from "../../math/scalar";
 import { createRegionViewport, type Viewport } from "../../scene/viewport";
 import type { Head } from "../../scene/head";
+import { computeHueWeight, computeLogRatios } from "./color-ratios";
 import { findInteriorPoints, type ColorReference } from "./color-reference";
 import { measureStrandContrast } from "./strand-contrast";
 
 const CELLS_PER_MM = 0.18;
 const TAP_COUNT = 3;
-/** Added to both colours of a ratio, so that noise in black hair has no effect. */
+/** Keeps the unsharp mask from amplifying the noise in black hair. */
 const BLACK_OFFSET = 0.03;
-/** Limits of the logarithm of a cell's ratio, which bound the harm of a hair clip or a wrong mask. */
-const LUMINANCE_LOG_RATIO_RANGE = { min: -0.6, max: 0.42 };
-/** By the new hair's luminance: a slight shift already turns fair hair grey, pink or green. */
-const MAX_CHROMA_LOG_RATIO_CURVE: Curve = [
-  [0.15, 0.18],
-  [0.4, 0.05],
-];
-/** A shift toward gold is natural in any hair. This is its direction, and its limit along that. */
-const WARM_LOG_RATIOS: Rgb = [0.5, -0.07, -1];
-const MAX_WARMTH = 0.16;
-const WARM_RED_PER_GREEN = { min: 1.05, max: 1.14 };
-/** The reference's red per green, relative to that of the new hair. */
-const RELATIVE_RED_RANGE = { min: 0.88, max: 0.96 };
 /** From broad to fine. A scale has half of its effect where the overlap is `halfWeight`. */
 const SCALES = [
   { sigmaMm: 50, halfWeight: 0.03 },
   { sigmaMm: 10, halfWeight: 0.4 },
 ];
 /** The gains are so smooth that blocks of pixels can share them. */
-const BLOCK_SIZE_PX = 4;
+const BLOCKS_PER_CELL = 3;
 const DETAIL_SIGMA_MM = 3;
 const DETAIL_GAIN_RANGE = { min: 0.93, max: 1.6 };
 /** A strand is brightened by at most this factor. */
 const MAX_DETAIL_FACTOR = 1.2;
-
-function getRedPerGreen({ channels: [red, green] }: Image, index: number): number {
-  return (red.data[index] + BLACK_OFFSET) / (green.data[index] + BLACK_OFFSET);
-}
-
-/** Returns 0 where `own` lacks the warmth of `drawn`, and so probably shows background or sheen. */
-function computeHueWeight(own: Image, drawn: Image): Plane {
-  return generatePlane(own, (index) => {
-    const redPerGreen = getRedPerGreen(own, index);
-    const relativeRed = redPerGreen / getRedPerGreen(drawn, index);
-    return Math.max(
-      smoothstep(WARM_RED_PER_GREEN.min, WARM_RED_PER_GREEN.max, redPerGreen),
-      smoothstep(RELATIVE_RED_RANGE.min, RELATIVE_RED_RANGE.max, relativeRed),
-    );
-  });
-}
-
-function computeLogRatios(own: Image, drawn: Image, overlap: Plane, fullness: number): Image {
-  const ratios = createImage(own);
-  overlap.data.forEach((weight, index) => {
-    if (weight === 0) return;
-    const logRatios = own.channels.map(({ data }, channelIndex) =>
-      Math.log(
-        (data[index] + BLACK_OFFSET) / (drawn.channels[channelIndex].data[index] + BLACK_OFFSET),
-      ),
-    );
-    const luminance = computeLuminance(logRatios[0], logRatios[1], logRatios[2]);
-    const warmth = clamp(
-      (logRatios[0] - logRatios[2]) / (WARM_LOG_RATIOS[0] - WARM_LOG_RATIOS[2]),
-      0,
-      MAX_WARMTH,
-    );
-    const maxChroma = evaluateCurve(
-      MAX_CHROMA_LOG_RATIO_CURVE,
-      getLuminance(getPixel(drawn, index)),
-    );
-    const limitedLuminance = clamp(
-      luminance,
-      LUMINANCE_LOG_RATIO_RANGE.min,
-      LUMINANCE_LOG_RATIO_RANGE.max,
-    );
-    logRatios.forEach((logRatio, channelIndex) => {
-      const warmShift = warmth * WARM_LOG_RATIOS[channelIndex];
-      const chroma = warmShift + clamp(logRatio - luminance - warmShift, -maxChroma, maxChroma);
-      ratios.channels[channelIndex].data[index] =
-        Math.sqrt(fullness) * limitedLuminance + fullness * chroma;
-    });
-  });
-  return ratios;
-}
 
 /** Normalized convolution at each scale; the gain tends to 1 far from any overlap. */
 function interpolateGain(logRatio: Plane, overlap: Plane, cellsPerMm: number): Plane {
@@ -143,19 +75,20 @@ function computeDetailGain(
 function applyGains(layer: Layer, gains: Image, meanLuminance: Plane, detailGain: number): void {
   const { width, height, data: opacities } = layer.alpha;
   const [red, green, blue] = layer.color.channels.map(({ data }) => data);
+  const blockSizePx = Math.ceil(width / (gains.width * BLOCKS_PER_CELL));
   const blocks = {
-    width: Math.ceil(width / BLOCK_SIZE_PX) | 0,
-    height: Math.ceil(height / BLOCK_SIZE_PX) | 0,
+    width: Math.ceil(width / blockSizePx) | 0,
+    height: Math.ceil(height / blockSizePx) | 0,
   };
   const [redGains, greenGains, blueGains, means] = [...gains.channels, meanLuminance].map(
     (plane) => resizePlane(plane, blocks).data,
   );
   for (let row = 0; row < height; row++) {
-    const blockOffset = ((row / BLOCK_SIZE_PX) | 0) * blocks.width;
+    const blockOffset = ((row / blockSizePx) | 0) * blocks.width;
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
       if (opacities[index] === 0) continue;
-      const block = blockOffset + ((column / BLOCK_SIZE_PX) | 0);
+      const block = blockOffset + ((column / blockSizePx) | 0);
       const luminance = computeLuminance(red[index], green[index], blue[index]);
       const mean = means[block] * opacities[index];
       const sum = luminance + mean + BLACK_OFFSET;

@@ -37,11 +37,13 @@ const GLOSS_CURVE: Curve = [
   [0.25, 1],
   [0.6, 0.5],
 ];
-/** By the same: the highlight of dark hair has the light's colour, which over a wide area looks grey. */
-const LIT_PIGMENT_SHARE_CURVE: Curve = [
-  [0.25, 0.55],
-  [0.45, 0.15],
+/** By the same: a measured highlight is tinted by the light or the background, and can look grey. */
+const MEASURED_HIGHLIGHT_SHARE_CURVE: Curve = [
+  [0.2, 0.35],
+  [0.4, 0.1],
 ];
+/** Lit hair is paler: its chroma grows with this power of its luminance. */
+const LIT_CHROMA_EXPONENT = 0.45;
 /** Discounts the hue of a nearly black pigment, which is mostly noise. */
 const BLACK_OFFSET = 0.05;
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
@@ -53,6 +55,16 @@ function correctSaturation(pigment: Rgb): Rgb {
   const chroma = Math.max(...pigment) - Math.min(...pigment);
   const saturation = evaluateCurve(SATURATION_CURVE, chroma / (luminance + Number.EPSILON));
   return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
+}
+
+function getLitColor(pigment: Rgb, highlight: Rgb, lightness: number): Rgb {
+  const luminance = getLuminance(pigment);
+  const litLuminance = getLuminance(highlight);
+  const chromaGain = (litLuminance / (luminance + BLACK_OFFSET)) ** LIT_CHROMA_EXPONENT;
+  const litPigment = createRgb((channelIndex) =>
+    clamp(litLuminance + chromaGain * (pigment[channelIndex] - luminance)),
+  );
+  return lerpRgb(litPigment, highlight, evaluateCurve(MEASURED_HIGHLIGHT_SHARE_CURVE, lightness));
 }
 
 /** Whether the material's `greyColor` is that of grey hair; otherwise it is that of bleached hair. */
@@ -74,19 +86,11 @@ export function createHairMaterial(
     createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
   );
   const gold = scaleRgb(GOLD_HUE, getLuminance(bleached));
-  const litPigment = scaleRgb(
-    pigment,
-    getLuminance(hairColor.highlight) / (getLuminance(pigment) + BLACK_OFFSET),
-  );
   return {
     pigmentColor: isGreying ? pigment : root,
     greyColor: isGreying ? hairColor.grey : lerpRgb(bleached, gold, GOLD_SHARE * weight),
     scattering: evaluateCurve(SCATTERING_CURVE, lightness),
     gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
-    litColor: lerpRgb(
-      hairColor.highlight,
-      litPigment,
-      evaluateCurve(LIT_PIGMENT_SHARE_CURVE, lightness),
-    ),
+    litColor: getLitColor(pigment, hairColor.highlight, lightness),
   };
 }

@@ -1,4 +1,4 @@
-/** Carries the photographed hairline, with its fine hairs and shading, over to the new haircut. */
+/** Carries the photographed hairline and sideburns, with their fine hairs, over to the new haircut. */
 import type { HairAnalysis } from "../../hair/analyze-hair";
 import type { Fill } from "../../inpainting/fill";
 import { blurPlane } from "../../image/blur";
@@ -6,11 +6,15 @@ import { readImage } from "../../image/photo";
 import { resamplePlane } from "../../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import type { Scene } from "../../scene/scene";
-import { createViewport, type BoundsMm } from "../../scene/viewport";
+import { createViewport, type BoundsMm, type Viewport } from "../../scene/viewport";
 import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 import { getPartingCover } from "./roots";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
+
+type OwnHair = Pick<HairAnalysis, "hairMask" | "hairlineYMm" | "hasBeard" | "hasLooseHair"> & {
+  readonly bust: Viewport;
+};
 
 const STRIP_BOUNDS_MM: BoundsMm = { x: [-84, 84], y: [-10, 130], z: [-30, 55] };
 const MAX_PIXELS_PER_MM = 3;
@@ -47,7 +51,7 @@ const SIDEBURN_DEPTH_OPACITY: Curve = [
 
 function copyHairlineStrip(
   scene: Scene,
-  { bust, hairMask }: HairAnalysis,
+  { bust, hairMask }: OwnHair,
   hairline: Hairline,
   style: HaircutStyle,
 ): Fill {
@@ -96,12 +100,14 @@ function copySideburns(scene: Scene): Fill {
 /** Returns the parts of the person's own hair that `style` keeps. Call it before the hair is removed. */
 export function copyKeptHair(
   scene: Scene,
-  analysis: HairAnalysis,
+  analysis: OwnHair,
   hairline: Hairline,
   style: HaircutStyle,
 ): Fill[] {
   const copies: Fill[] = [];
-  if (style.keepsOwnHairline && analysis.hairlineYMm !== undefined) {
+  // Loose hair shades its hairline, which a haircut that bares the ears would not.
+  const isShaded = analysis.hasLooseHair.includes(true) && !style.coverage.coversEars;
+  if (style.keepsOwnHairline && !isShaded && analysis.hairlineYMm !== undefined) {
     copies.push(copyHairlineStrip(scene, analysis, hairline, style));
   }
   if (analysis.hasBeard && !style.coverage.coversEars) copies.push(copySideburns(scene));

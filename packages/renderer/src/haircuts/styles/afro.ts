@@ -125,7 +125,7 @@ const SCALP: Section = {
 export const AFRO: HaircutStyle = {
   sections: [SCALP],
   seed: 1,
-  coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
+  coverage: { coversEars: false, coversShoulders: false },
   fade: [
     [5, 0.5],
     [40, 1],

@@ -217,7 +217,7 @@ export const BOB_WITH_FRINGE: HaircutStyle = {
     FRINGE,
   ],
   seed: 6,
-  coverage: { coversEars: true, coversForehead: true, coversShoulders: false },
+  coverage: { coversEars: true, coversShoulders: false },
   fade: [
     [0, 1],
     [100, 1],

@@ -75,7 +75,7 @@ const COILY_SCALP: Section = {
 export const BUZZ_CUT: HaircutStyle = {
   sections: [SCALP],
   seed: 1,
-  coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
+  coverage: { coversEars: false, coversShoulders: false },
   fade: [
     [10, 0.4],
     [50, 0.65],

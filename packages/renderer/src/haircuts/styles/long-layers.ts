@@ -147,7 +147,7 @@ export const LONG_LAYERS: HaircutStyle = {
     { ...RIGHT_NAPE, shape: RIGHT_SHAPE },
   ],
   seed: 3,
-  coverage: { coversEars: true, coversForehead: false, coversShoulders: true },
+  coverage: { coversEars: true, coversShoulders: true },
   fade: [
     [0, 1],
     [100, 1],

@@ -207,7 +207,7 @@ const SIDES: Section = {
 export const SIDE_PART_QUIFF: HaircutStyle = {
   sections: [TOP, PARTED_SIDE, SIDES],
   seed: 6,
-  coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
+  coverage: { coversEars: false, coversShoulders: false },
   fade: [
     [5, 0.5],
     [40, 0.76],

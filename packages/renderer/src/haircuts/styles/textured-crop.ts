@@ -183,7 +183,7 @@ const SIDES: Section = {
 export const TEXTURED_CROP: HaircutStyle = {
   sections: [TOP, SIDES],
   seed: 2,
-  coverage: { coversEars: false, coversForehead: false, coversShoulders: false },
+  coverage: { coversEars: false, coversShoulders: false },
   fade: [
     [10, 0.5],
     [40, 0.7],
