@@ -17,7 +17,7 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   const traits = measureHairTraits(scene, analysis);
   const keptHair = copyKeptHair(scene, analysis, traits.hairline, style);
   const glasses = copyGlasses(scene);
-  const masks = removeHair(scene, analysis, style.coverage);
+  const masks = await removeHair(scene, analysis, style.coverage);
   for (const copy of [...keptHair, glasses]) {
     if (copy) compositeImage(scene.photo, copy.grid, copy.image, copy.alpha);
   }

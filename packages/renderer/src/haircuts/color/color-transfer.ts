@@ -6,7 +6,7 @@
 import { blurPlane, blurWeighted } from "../../image/blur";
 import { computeLuminance } from "../../image/color";
 import type { Layer } from "../../image/compositor";
-import { computeLuminancePlane, createImage, mapChannels, type Image } from "../../image/image";
+import { computeLuminancePlane, mapChannels, type Image } from "../../image/image";
 import {
   createPlane,
   generatePlane,
