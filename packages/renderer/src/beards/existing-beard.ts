@@ -166,6 +166,6 @@ export function findExistingBeard(
     jawDistanceMm,
     sheen: shading.sheen,
     skinTexture,
-    ...measureBeard(face, mask, bareSkin),
+    ...measureBeard(face, mask, bareSkin, skinTexture),
   };
 }

@@ -83,6 +83,13 @@ const BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM: Curve = [
   [1.5, 0.23],
   [2.1, 0.125],
 ];
+/** A rough chin under a smooth upper lip is more likely uneven skin than a beard. */
+const CHIN_GAIN_BY_LIP_EVIDENCE: Curve = [
+  [0.4, 0.65],
+  [0.95, 1],
+  [1.25, 1],
+  [1.5, 1.25],
+];
 /** Hair on the chin makes hair in the other zones this much more plausible. */
 const BEARDED_EVIDENCE_GAIN = { upperLip: 2, jaw: 1.9 };
 const LONE_MOUSTACHE_EVIDENCE_GAIN = 0.65;
@@ -152,13 +159,15 @@ export function findFacialHairZones(
   const bareExcess =
     Math.sqrt(face.sharpness) *
     evaluateCurve(BARE_TEXTURE_EXCESS_BY_PIXELS_PER_MM, photoPixelsPerMm);
-  const computeConfidence = (statistics: WindowStatistics, priorGain: number) => {
+  const computeEvidence = (statistics: WindowStatistics) => {
     // Colour only amplifies the texture: a shadow is dark too, but no rougher than lit skin.
     const gain = 1 + COLOR_EVIDENCE_GAIN * computeColorEvidence(statistics, reference);
-    const excess = gain * (statistics.texture - reference.texture);
-    return smoothstep(...TEXTURE_EXCESS_RANGE, (priorGain * excess) / bareExcess);
+    return (gain * (statistics.texture - reference.texture)) / bareExcess;
   };
-  const chin = computeConfidence(chinStatistics, 1);
+  const computeConfidence = (statistics: WindowStatistics, priorGain: number) =>
+    smoothstep(...TEXTURE_EXCESS_RANGE, priorGain * computeEvidence(statistics));
+  const chinGain = evaluateCurve(CHIN_GAIN_BY_LIP_EVIDENCE, computeEvidence(lipStatistics));
+  const chin = computeConfidence(chinStatistics, chinGain);
   const litJawStatistics = { ...jawStatistics, luminance: jawLuminance };
   // Beside a bearded chin, colour suffices: a small photo blurs the hair on the jaw.
   const jaw =

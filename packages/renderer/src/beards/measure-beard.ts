@@ -2,7 +2,7 @@
 import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
 import { getPixel, type Image } from "../image/image";
 import type { Plane } from "../image/plane";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { LowerFace } from "./lower-face";
 
@@ -39,6 +39,8 @@ const GREY_QUANTILES = [0.5, 0.95] as const;
 const THROAT = { maxUMm: 22, minDistanceMm: 18, maxDistanceMm: 34 };
 const MIN_HAIR_TEXTURE = 0.35;
 const MIN_HANGING_HAIR_TEXTURE = 0.2;
+/** Sheen and noise are rough too, so hair must lie this far from the skin's texture toward 1. */
+const MIN_TEXTURE_EXCESS_FRACTION = 0.28;
 const COLOR_TOLERANCE_BY_LUMINANCE: Curve = [
   [0.1, 0.09],
   [0.7, 0.2],
@@ -50,7 +52,9 @@ const MIN_HANGING_BEARD_OPACITY = 0.6;
 function measureHiddenThroat(
   { chart, image, texture, sharpness, outlineDistanceMm }: LowerFace,
   hairColor: Rgb,
+  skinTexture: number,
 ): number {
+  const minTexture = Math.max(MIN_HANGING_HAIR_TEXTURE * sharpness, skinTexture);
   const tolerance = evaluateCurve(COLOR_TOLERANCE_BY_LUMINANCE, getLuminance(hairColor));
   const matches: number[] = [];
   outlineDistanceMm.data.forEach((distanceMm, index) => {
@@ -63,14 +67,21 @@ function measureHiddenThroat(
     const hasHairColor = image.channels.every(
       ({ data }, channelIndex) => Math.abs(data[index] - hairColor[channelIndex]) < tolerance,
     );
-    matches.push(
-      Number(hasHairColor && texture.data[index] > MIN_HANGING_HAIR_TEXTURE * sharpness),
-    );
+    matches.push(Number(hasHairColor && texture.data[index] > minTexture));
   });
   return computeMean(matches);
 }
 
-export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): BeardMeasurements {
+export function measureBeard(
+  face: LowerFace,
+  mask: Plane,
+  bareSkin: Image,
+  skinTexture: number,
+): BeardMeasurements {
+  const minTexture = Math.max(
+    MIN_HAIR_TEXTURE * face.sharpness,
+    lerp(skinTexture, 1, MIN_TEXTURE_EXCESS_FRACTION * face.sharpness),
+  );
   const darkColors: Rgb[] = [];
   const greyColors: Rgb[] = [];
   let sampleCount = 1;
@@ -84,7 +95,7 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
     const color = getPixel(face.image, index);
     const skin = getPixel(bareSkin, index);
     const luminanceRatio = getLuminance(color) / getLuminance(skin);
-    const isRough = face.texture.data[index] > MIN_HAIR_TEXTURE * face.sharpness;
+    const isRough = face.texture.data[index] > minTexture;
     const isNeutral =
       face.redness.data[index] < (isRough ? MAX_GREY_REDNESS : MIN_SHAVED_SKIN_REDNESS);
     if (luminanceRatio < (isRough ? MAX_DARK_LUMINANCE_RATIO : MIN_SHADOW_LUMINANCE_RATIO))
@@ -111,7 +122,7 @@ export function measureBeard(face: LowerFace, mask: Plane, bareSkin: Image): Bea
     hidesNeck:
       opacity > MIN_HANGING_BEARD_OPACITY &&
       mainColor !== undefined &&
-      measureHiddenThroat(face, mainColor) > MIN_HIDDEN_THROAT_SHARE,
+      measureHiddenThroat(face, mainColor, skinTexture) > MIN_HIDDEN_THROAT_SHARE,
     pigmentColor,
     greyColor,
   };

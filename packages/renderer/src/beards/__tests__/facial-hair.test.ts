@@ -47,6 +47,10 @@ describe("findFacialHairZones", () => {
     expect(zones !== undefined).toBe(hasHair);
   });
 
+  it("classifies a rough chin under a smooth upper lip as dark skin with sheen", () => {
+    expect(findZones([0.32, 0.21, 0.27, 0.17], [0.43, 0.46, 0.6, 0.33])).toBeUndefined();
+  });
+
   it("classifies a dark jaw beside a bright chin as shadow", () => {
     expect(measureJawConfidence(0.6)).toBeCloseTo(0);
   });
