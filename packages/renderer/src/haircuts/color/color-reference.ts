@@ -25,6 +25,7 @@ const EDGE_SIGMA_MM = 3;
 const INTERIOR_RANGE = { min: 0.8, max: 0.95 };
 const SPARSE_AREA_MM2 = 2000;
 const FULL_AREA_MM2 = 8000;
+const MAX_THIN_FULLNESS = 0.2;
 const SAMPLE_STEP_MM = 5;
 const MIN_SAMPLE_WEIGHT = 0.9;
 const MIN_SAMPLE_COUNT = 30;
@@ -45,7 +46,7 @@ export function findInteriorPoints({ width, height, data }: Plane, pixelsPerMm: 
 /** `scene.photo` must be unedited. */
 export function createColorReference(
   { photo, head }: Scene,
-  { bust, hairMask }: HairAnalysis,
+  { bust, hairMask, isThin }: HairAnalysis,
 ): ColorReference {
   const weight = blurPlane(hairMask, EDGE_SIGMA_MM * bust.head.pixelsPerMm);
   let areaPx = 0;
@@ -69,7 +70,10 @@ export function createColorReference(
     grid: bust,
     image: bust.image,
     weight,
-    fullness: smoothstep(SPARSE_AREA_MM2, FULL_AREA_MM2, areaMm2),
+    fullness: Math.min(
+      smoothstep(SPARSE_AREA_MM2, FULL_AREA_MM2, areaMm2),
+      isThin ? MAX_THIN_FULLNESS : 1,
+    ),
     contrast: points.length < MIN_SAMPLE_COUNT ? undefined : contrast,
   };
 }
