@@ -43,7 +43,7 @@ export const STEP_MM = 0.5;
 export const LUMINANCE_OFFSET = 0.1;
 
 const PROFILE_SHIFTS_MM = [-2, -1, 0, 1, 2];
-const PIXELS_PER_MM = 0.9;
+const PIXELS_PER_MM = 0.8;
 const FINE_PIXELS_PER_MM = 1.7;
 
 function readLuminance({ width: photoWidth, data }: Photo, region: Region): Plane {

@@ -1,4 +1,5 @@
 /** The skin on which a frame casts its shadow and its lenses focus light: just below each part. */
+import { Vector2 } from "three";
 import { blurPlane } from "../image/blur";
 import { generatePlane, samplePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
@@ -22,6 +23,7 @@ export function createShadowZone(
   const { imagePoints, headToImage, pixelsPerMm } = view.viewport.head;
   const [, , , , upX, upY] = headToImage.elements;
   const wings = NOSE_WING_INDICES.map((index) => imagePoints[index]);
+  const pixel = new Vector2();
   const faceShares = blurPlane(face, OUTLINE_SIGMA_MM * pixelsPerMm).data;
   return generatePlane(face, (index, column, row) => {
     if (face.data[index] === 0) return 0;
@@ -35,7 +37,8 @@ export function createShadowZone(
       distanceMm = Math.min(distanceMm, sampleMm);
     }
     if (distanceMm >= FRAME_DISTANCE_MM.none) return 0;
-    const wingDistancePx = Math.min(...wings.map(({ x, y }) => Math.hypot(x - column, y - row)));
+    pixel.set(column, row);
+    const wingDistancePx = Math.min(pixel.distanceTo(wings[0]), pixel.distanceTo(wings[1]));
     return (
       smoothstep(FRAME_DISTANCE_MM.none, FRAME_DISTANCE_MM.full, distanceMm) *
       smoothstep(EYE_DISTANCE_MM.none, EYE_DISTANCE_MM.full, features.eyeDistanceMm.data[index]) *
