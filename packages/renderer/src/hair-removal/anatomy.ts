@@ -108,8 +108,10 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const { bust, hairMask, isBald } = analysis;
   const headMask = createHeadMask(analysis);
   const ears = fitEars(analysis, headMask);
-  const hasLongHair = ears.map((ear) => !isBald && detectLongHair(analysis, headMask, ear));
-  const body = hasLongHair.includes(true) ? fitBody(analysis, headMask) : undefined;
+  const isLong = !isBald && ears.some((ear) => detectLongHair(analysis, headMask, ear));
+  // Hair that hangs on one side leaves wisps on the other.
+  const hasLongHair = [isLong, isLong];
+  const body = isLong ? fitBody(analysis, headMask) : undefined;
   const removedHair = generatePlane(bust, (index) => {
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);

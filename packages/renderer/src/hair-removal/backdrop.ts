@@ -7,7 +7,7 @@ import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { selectConnected } from "../image/flood-fill";
 import { mapChannels, type Image } from "../image/image";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { clonePlane, createPlane, generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { fillPlane } from "../inpainting/smooth-fill";
 import { clamp, smoothstep } from "../math/scalar";
@@ -40,7 +40,7 @@ const MIN_DETAIL_CONTRAST = 0.006;
 const MIN_RELATIVE_DETAIL_CONTRAST = 0.012;
 const MAX_DETAIL = 5;
 /** In a noisy photo, the least visible contrast is a multiple of a low quantile of all contrasts. */
-const NOISE = { sampleStride: 11, quantile: 0.3, gain: 6, maxContrast: 3 };
+const NOISE = { sampleStride: 11, quantile: 0.3, gain: 7, maxContrast: 4 };
 const DETAIL_SIGMA_PX = 1;
 const MIN_OBJECT_DETAIL = 0.3;
 /** The summed colour difference across two pixels of a soft edge. */
@@ -52,7 +52,7 @@ const CUT_OBJECT = { minDistanceMm: 34, sigmaPx: 4, minDensity: 0.6 };
 /** Nearer to the person than this, detail is the person's own outline. */
 const MIN_OBJECT_DISTANCE_MM = 9;
 /** Plainness rises over this distance from an object. */
-const OBJECT_DISTANCE_MM = [4, 24] as const;
+const OBJECT_DISTANCE_MM = [6, 32] as const;
 
 function findDetail({ image, personMask }: Bust): Plane {
   const { width, height, data } = image.channels[1];
@@ -78,7 +78,8 @@ function findDetail({ image, personMask }: Bust): Plane {
   return detail;
 }
 
-function measureEdgeContrast(
+/** Returns the colour difference across a pixel, summed over the channels. */
+export function measureEdgeContrast(
   { width, height, channels }: Image,
   column: number,
   row: number,
@@ -124,9 +125,13 @@ export function analyzeBackdrop(scene: Scene, subject: Subject): Backdrop {
   const viewport = createRegionViewport(scene.head, bust.region, PIXELS_PER_MM);
   const { pixelsPerMm } = viewport.head;
   const marginsMm = hasLongHair.includes(true) ? MARGINS_MM.longHair : MARGINS_MM.shortHair;
-  const person = generatePlane(bust, (index) =>
-    Math.min(1, bust.personMask.data[index] + hairMask.data[index] + headMask.data[index]),
-  );
+  const person = clonePlane(bust.personMask);
+  for (let index = 0; index < person.data.length; index++) {
+    person.data[index] = Math.min(
+      1,
+      person.data[index] + hairMask.data[index] + headMask.data[index],
+    );
+  }
   const personDistanceMm = computeDistanceMm(resizePlane(person, viewport), pixelsPerMm);
   const image = mapChannels(bust.image, (channel) => resizePlane(channel, viewport));
   const detail = resizePlane(findDetail(bust), viewport);

@@ -1,103 +1,40 @@
-/**
- * The background behind the hair. A plain wall is interpolated at low resolution over a wide
- * margin, which also removes flyaways. Clutter gets a narrow margin and patch synthesis.
- */
-import { OUTLINE_Z_MM } from "../hair/bust";
-import { blurPlane } from "../image/blur";
+/** The background behind the hair: a membrane for a plain wall, and a textured fill for clutter. */
+import type { Bust } from "../hair/bust";
+import { computeDistanceMm } from "../image/distance";
 import { mapChannels, type Image } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import type { Fill } from "../inpainting/fill";
+import { fillPatches } from "../inpainting/patch-fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { fillTextured } from "../inpainting/texture-fill";
 import { createRange, lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
-import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { analyzeBackdrop, type Backdrop } from "./backdrop";
-import { detectEarring } from "./earrings";
+import { OPAQUE_MASK_VALUE } from "./anatomy";
+import { analyzeBackdrop, measureEdgeContrast, type Backdrop } from "./backdrop";
+import { computeMarginAlpha, findKnownPixels } from "./background-margin";
 import { measureAreaMm2, type Subject } from "./subject";
 import { createWallGrain } from "./wall-grain";
 
 export interface Background extends Fill {
   /** A tile of the wall's noise, as relative deviations. */
   readonly grain: Plane;
-  /** The area of the invented edges that stay visible. */
-  readonly edgeAreaMm2: number;
+  /** Whether more edges run behind the hair than can be continued. If so, the fill is coarse. */
+  readonly needsDefocus: boolean;
   /** The area of real background from which the fill is taken. */
   readonly sourceAreaMm2: number;
 }
 
-/** The margin is opaque up to this fraction of its width, and then fades. */
-const OPAQUE_FRACTION = 0.7;
-const FLYAWAY_SIGMA_PX = 3;
-const FLYAWAY_DETAIL = [0.005, 0.04] as const;
-const FLYAWAY_MARGIN_MM = 4;
-const FLYAWAY_REACH_MM = [140, 110] as const;
-/** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
-const PLAIN_KNOWN_WEIGHT = 0.08;
-/** Detail near the hair is a flyaway, so it is no source of the fill. */
-const NEAR_DETAIL_SIGMA_PX = 0.7;
-const MAX_SOURCE_DETAIL = 0.02;
-const LOBE_FADE_MM = 8;
 /** Objects colour the wall only if none of it is visible. */
 const MIN_OBJECT_WEIGHT = 0.001;
 const MAX_WALL_DEVIATION = 0.2;
 const MEDIAN_SAMPLE_STRIDE = 13;
 const PLAINNESS = { synthesized: 0.4, interpolated: 0.8 };
-
-function computeAlpha({ ears, hasLongHair, hairDistanceMm }: Subject, backdrop: Backdrop): Plane {
-  const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
-  const isAnyLong = hasLongHair.includes(true);
-  const { marginsMm } = backdrop;
-  const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
-  const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
-  const outerDetail = generatePlane(backdrop, (index) =>
-    backdrop.personDistanceMm.data[index] > marginsMm.cluttered
-      ? backdrop.detail.data[index] * backdrop.plainness.data[index]
-      : 0,
-  );
-  const flyawayDetail = blurPlane(outerDetail, FLYAWAY_SIGMA_PX).data;
-  const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
-  return generatePlane(backdrop, (index) => {
-    const plainness = backdrop.plainness.data[index];
-    const distanceMm = backdrop.personDistanceMm.data[index];
-    const marginMm = lerp(marginsMm.cluttered, marginsMm.plain, plainness);
-    const nearFlyaway =
-      distanceMm < marginsMm.flyaways
-        ? plainness * smoothstep(FLYAWAY_DETAIL[0], FLYAWAY_DETAIL[1], flyawayDetail[index])
-        : 0;
-    const opacity = Math.max(
-      nearFlyaway,
-      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm),
-    );
-    if (opacity === 0) return 0;
-    const sideIndex = x.data[index] > 0 ? 1 : 0;
-    const aboveLobe = smoothstep(
-      -LOBE_FADE_MM,
-      0,
-      y.data[index] - ears[sideIndex].bottomYMm - lobeOffsetMm,
-    );
-    const nearLongHair = hasLongHair[sideIndex]
-      ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - marginsMm.cluttered)
-      : 0;
-    const flyaways =
-      (hasEarrings ? 0 : plainness) *
-      smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
-      smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
-    return opacity * Math.max(aboveLobe, nearLongHair, flyaways);
-  });
-}
-
-function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
-  const nearDetail = blurPlane(backdrop.detail, NEAR_DETAIL_SIGMA_PX).data;
-  return generatePlane(backdrop, (index) => {
-    if (backdrop.personDistanceMm.data[index] < OPAQUE_FRACTION * backdrop.marginsMm.cluttered)
-      return 0;
-    if (backdrop.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
-    return nearDetail[index] > MAX_SOURCE_DETAIL ? 0 : PLAIN_KNOWN_WEIGHT;
-  });
-}
+/** Edges of this contrast within this reach of the hole must be continued into it. */
+const CUT_EDGES = { minContrast: 0.3, reachMm: 14, maxAreaMm2: 120 };
+/** Any edge can be continued across the narrow band that this much hair hid. */
+const MAX_NARROW_HOLE_AREA_MM2 = 2500;
 
 /** Interpolates the wall. An odd colour in the replaced margin is a shadow or part of a logo. */
 function fillWall(backdrop: Backdrop, known: Plane): Image {
@@ -123,6 +60,57 @@ function fillWall(backdrop: Backdrop, known: Plane): Image {
   return fillSmooth(image, weights);
 }
 
+/** `hole` is 1 where clutter must be invented and stays in view. */
+function canContinueClutter(
+  { hairMask }: Subject,
+  backdrop: Backdrop,
+  known: Plane,
+  hole: Plane,
+): boolean {
+  const hairAreaMm2 = measureAreaMm2(
+    backdrop,
+    multiplyPlanes(resizePlane(hairMask, backdrop), hole),
+  );
+  const distancesMm = computeDistanceMm(hole, backdrop.head.pixelsPerMm).data;
+  const cutEdges = generatePlane(backdrop, (index, column, row) =>
+    Number(
+      known.data[index] === 1 &&
+        distancesMm[index] < CUT_EDGES.reachMm &&
+        measureEdgeContrast(backdrop.image, column, row) > CUT_EDGES.minContrast,
+    ),
+  );
+  return (
+    hairAreaMm2 < MAX_NARROW_HOLE_AREA_MM2 ||
+    measureAreaMm2(backdrop, cutEdges) < CUT_EDGES.maxAreaMm2
+  );
+}
+
+/** Extends `alpha` over all background but a narrow rim, which keeps the body's real outline. */
+function extendToSilhouette({ bodyMask }: Subject, alpha: Plane): Plane {
+  const { data } = resizePlane(bodyMask, alpha);
+  return generatePlane(alpha, (index) =>
+    Math.max(alpha.data[index], smoothstep(0.5, 0, data[index])),
+  );
+}
+
+/** Blends from `wall` to a textured fill by `clutter`. The result lies on the grid of `bust`. */
+function fillClutter(bust: Bust, wall: Image, clutter: Plane, source: Plane, hole: Plane): Image {
+  const [weights, fineSource, fineHole] = [clutter, source, hole].map(
+    (plane) => resizePlane(plane, bust).data,
+  );
+  const known = generatePlane(bust, (index) => Number(fineSource[index] > 0.5));
+  const target = generatePlane(bust, (index) =>
+    Number(fineHole[index] > 0 && known.data[index] === 0),
+  );
+  return mapChannels(fillTextured(bust.image, known, target).image, (channel, channelIndex) => {
+    const smooth = resizePlane(wall.channels[channelIndex], bust).data;
+    const { data } = channel;
+    for (let index = 0; index < data.length; index++)
+      data[index] = lerp(smooth[index], data[index], weights[index]);
+    return channel;
+  });
+}
+
 /** `isHidden` selects the pixels of the bust that the person or the new hair will hide. */
 export function reconstructBackground(
   scene: Scene,
@@ -131,13 +119,11 @@ export function reconstructBackground(
 ): Background {
   const { bust } = subject;
   const backdrop = analyzeBackdrop(scene, subject);
-  const alpha = computeAlpha(subject, backdrop);
+  const alpha = computeMarginAlpha(subject, backdrop);
   const known = findKnownPixels(backdrop, alpha);
-  const grain = createWallGrain(scene, backdrop, known);
-  const sourceAreaMm2 = measureAreaMm2(
-    backdrop,
-    generatePlane(backdrop, (index) => Math.ceil(known.data[index])),
-  );
+  const source = generatePlane(backdrop, (index) => Math.ceil(known.data[index]));
+  const sourceAreaMm2 = measureAreaMm2(backdrop, source);
+  const grain = createWallGrain(scene, backdrop, multiplyPlanes(source, backdrop.plainness));
   const wall = fillWall(backdrop, known);
   const clutter = generatePlane(backdrop, (index) =>
     alpha.data[index] > 0
@@ -145,26 +131,36 @@ export function reconstructBackground(
       : 0,
   );
   if (!clutter.data.includes(1)) {
-    return { grid: backdrop, image: wall, alpha, grain, sourceAreaMm2, edgeAreaMm2: 0 };
+    return { grid: backdrop, image: wall, alpha, grain, sourceAreaMm2, needsDefocus: false };
   }
 
-  const hole = generatePlane(backdrop, (index) => Number(known.data[index] === 0));
-  const [fineHole, fineClutter] = [hole, clutter].map((plane) => resizePlane(plane, bust).data);
-  const fineKnown = generatePlane(bust, (index) => Number(fineHole[index] < 0.5));
-  const target = generatePlane(bust, (index) =>
-    Number(fineClutter[index] > 0 && fineKnown.data[index] === 0 && !isHidden(index)),
+  const hidden = resizePlane(
+    generatePlane(bust, (index) => Number(isHidden(index))),
+    backdrop,
+  ).data;
+  const hole = generatePlane(backdrop, (index) =>
+    Number(
+      clutter.data[index] > 0 && source.data[index] === 0 && hidden[index] < OPAQUE_MASK_VALUE,
+    ),
   );
-  const textured = fillTextured(bust.image, fineKnown, target);
-  const image = mapChannels(textured.image, ({ data }, channelIndex) => {
-    const smooth = resizePlane(wall.channels[channelIndex], bust).data;
-    return generatePlane(bust, (index) => lerp(smooth[index], data[index], fineClutter[index]));
-  });
+  if (!canContinueClutter(subject, backdrop, known, hole)) {
+    const image = fillPatches(backdrop.image, source, hole);
+    return {
+      grid: backdrop,
+      image,
+      alpha: extendToSilhouette(subject, alpha),
+      grain,
+      sourceAreaMm2,
+      needsDefocus: true,
+    };
+  }
+  const image = fillClutter(bust, wall, clutter, source, hole);
   return {
     grid: bust,
     image,
     alpha: resizePlane(alpha, bust),
     grain,
     sourceAreaMm2,
-    edgeAreaMm2: measureAreaMm2(bust, textured.edges),
+    needsDefocus: false,
   };
 }

@@ -77,12 +77,16 @@ const PRIOR_WEIGHTS: BodyShape = {
 const HAIR_EVIDENCE = { onBody: -0.02, besideNeck: -0.5 };
 const BESIDE_NECK = { xPerJawRadius: [0.86, 1.1], yMm: [-115, -90] } as const;
 
+/** What passes for skin outside these limits is fair hair, an earring or a shadow on the wall. */
+const MAX_NECK = { xPerJawRadius: 1.2, minYMm: -85 };
+
 function computeFillet(fillet: typeof DELTOID_MM, distanceMm: number): number {
   const remainder = 1 - Math.sqrt(clamp(distanceMm / fillet.width));
   return fillet.height * remainder * remainder;
 }
 
-function getWidthMm(shape: BodyShape, side: number): number {
+/** Returns the width on the side that has the sign of `side`. */
+export function getWidthMm(shape: BodyShape, side: number): number {
   return side < 0 ? shape.leftWidthMm : shape.rightWidthMm;
 }
 
@@ -130,12 +134,13 @@ function computeEvidence(analysis: HairAnalysis, headMask: Plane): Plane {
   const evidence = createPlane(bust);
   for (let index = 0; index < evidence.data.length; index++) {
     if (bust.y[index] > 0) continue;
-    const body = skinMask.data[index] + clothingMask.data[index];
-    const hair = hairMask.data[index];
+    const relativeX = Math.abs(bust.x[index]) / jawRadiusMm;
+    const aboveShoulder = smoothstep(yMm[0], yMm[1], bust.y[index]);
+    const isTooWide = relativeX > MAX_NECK.xPerJawRadius && bust.y[index] > MAX_NECK.minYMm;
+    const body = (isTooWide ? 0 : skinMask.data[index]) + clothingMask.data[index];
+    const hair = (isTooWide ? skinMask.data[index] : 0) + hairMask.data[index];
     const background = 1 - body - hair;
-    const besideNeck =
-      smoothstep(xPerJawRadius[0], xPerJawRadius[1], Math.abs(bust.x[index]) / jawRadiusMm) *
-      smoothstep(yMm[0], yMm[1], bust.y[index]);
+    const besideNeck = aboveShoulder * smoothstep(xPerJawRadius[0], xPerJawRadius[1], relativeX);
     const hairEvidence = lerp(HAIR_EVIDENCE.onBody, HAIR_EVIDENCE.besideNeck, besideNeck);
     evidence.data[index] = (body + hair * hairEvidence - background) * (1 - headMask.data[index]);
   }

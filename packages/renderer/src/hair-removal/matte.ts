@@ -97,6 +97,7 @@ export function computeMatte(source: MatteSource, region: Region): Matte {
     interpolateRow(silhouette, bust, region.top + row, values);
     for (let column = 0; column < columns.length; column++) {
       const first = columns[column] | 0;
+      if (values[first] + values[first + 1] < MIN_EDGE_VALUE) continue;
       const value = lerp(values[first], values[first + 1], columns[column] - first);
       if (value < MIN_EDGE_VALUE) continue;
       alpha.data[row * columns.length + column] =

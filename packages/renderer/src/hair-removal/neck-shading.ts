@@ -9,7 +9,7 @@ import { CHEEK_INDICES, CHIN_INDEX } from "../scene/face-mesh";
 import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { OPAQUE_MASK_VALUE } from "./anatomy";
-import type { Body } from "./body-outline";
+import { getShoulderY, getWidthMm, type Body } from "./body-outline";
 import { computeBodyCoordinates, createBodySampler, getBodyLandmark } from "./body-space";
 import type { Subject } from "./subject";
 
@@ -24,6 +24,8 @@ const COLUMN = { bottomRadiusMm: 20, heightMm: 80, darkening: 0.24, hollowWidthM
 const NOTCH = { radiusXMm: 11, radiusYMm: 15, heightMm: 8, darkening: 0.07 };
 const COLLARBONE = { slope: 0.18, radiusMm: 8, gain: 0.03, hollowMm: 13, darkening: 0.07 };
 const COLLARBONE_ENDS_MM = { inner: [8, 28], outer: [150, 70] } as const;
+const SHOULDER_TOP = { depthMm: 20, gain: 0.09 };
+const ARM = { widthMm: 62, rimMm: 16, creaseMm: 13, armpitYMm: [-60, -170], darkening: 0.2 };
 const RIM = { sigmaMm: 6, darkening: 0.24 };
 
 const THROAT_COLUMNS_MM = createRange(-16, 16, 4);
@@ -94,6 +96,21 @@ function sampleRelief({ neckRadiusMm }: Body, distanceMm: number, heightMm: numb
   return COLUMN.darkening * column * rise + NOTCH.darkening * notch + collarbone;
 }
 
+/** Returns the darkening of a bare shoulder, whose top faces the light, and of its arm. */
+function sampleShoulder(body: Body, offsetMm: number, yMm: number): number {
+  const insetMm = getWidthMm(body, offsetMm) - Math.abs(offsetMm);
+  const belowArmpit = smoothstep(ARM.armpitYMm[0], ARM.armpitYMm[1], yMm - body.shoulderYMm);
+  const top =
+    smoothstep(body.neckRadiusMm, 2 * body.neckRadiusMm, Math.abs(offsetMm)) *
+    sampleBell(getShoulderY(body, offsetMm) - yMm - SHOULDER_TOP.depthMm, SHOULDER_TOP.depthMm);
+  return (
+    ARM.darkening *
+      (sampleBell(insetMm, ARM.rimMm) +
+        belowArmpit * sampleBell(insetMm - ARM.widthMm, ARM.creaseMm)) -
+    SHOULDER_TOP.gain * top
+  );
+}
+
 /** Returns the fraction by which each pixel is darker than lit skin, whose green is `litGreen`. */
 export function computeNeckShadow(
   scene: Scene,
@@ -112,6 +129,7 @@ export function computeNeckShadow(
     const heightMm = y[index] - body.tilt * offsetMm - body.shoulderYMm + NOTCH_DEPTH_MM;
     const brightness =
       (1 - sampleRelief(body, Math.abs(offsetMm), heightMm)) *
+      (1 - sampleShoulder(body, offsetMm, y[index])) *
       (1 - Math.max(jawShadow[index], RIM.darkening * (1 - interior[index]))) *
       (1 + sideContrast * clamp(offsetMm / body.neckRadiusMm, -1, 1));
     return 1 - brightness;

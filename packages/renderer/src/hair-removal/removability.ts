@@ -1,12 +1,12 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
 import type { PhotoErrorCode } from "@facewise/contract";
 import { MathUtils } from "three";
-import { generatePlane } from "../image/plane";
+import type { Plane } from "../image/plane";
 import { RenderError } from "../render-error";
 import { projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
-import { measureAreaMm2, type Subject } from "./subject";
+import type { Subject } from "./subject";
 import type { TorsoAreas } from "./torso-areas";
 
 /** Beyond this yaw, the templates of the ears and the neck no longer fit. */
@@ -20,7 +20,8 @@ const MAX_HAND_AREA_MM2 = 900;
 
 /** With less of it in view, what the background looks like is unknown. */
 const MIN_BACKGROUND_AREA_MM2 = 500;
-const MAX_BACKGROUND_EDGE_AREA_MM2 = 3500;
+/** What passes for clothes beside the head is another person, a chair or a cushion. */
+const MAX_OBJECT_AREA_MM2 = 3000;
 
 const MAX_AMBIGUOUS_AREA_MM2 = 6000;
 const MAX_SKIN_AREA_MM2 = 22_000;
@@ -29,6 +30,9 @@ const MAX_BARE_CHEST_AREA_MM2 = 2500;
 const MAX_FABRIC_EDGE_AREA_MM2 = 2200;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
 const MAX_SEAM_AREA_MM2 = 200;
+
+/** Hair that lies on the shoulders hides the neckline and most seams. */
+const COVERED_SHOULDERS_TOLERANCE = 1.7;
 
 function assertAtMost(code: PhotoErrorCode, name: string, value: number, max: number): void {
   if (value <= max) return;
@@ -40,16 +44,15 @@ function assertAtLeast(code: PhotoErrorCode, name: string, value: number, min: n
   throw new RenderError(code, `${name}=${Math.round(value)}; expected at least ${min}`);
 }
 
-function measureHandAreaMm2({ bust, skinMask, hairDistanceMm }: Subject): number {
-  const hand = generatePlane(bust, (index) =>
-    Number(
-      skinMask.data[index] > 0.5 &&
-        bust.y[index] > BESIDE_HEAD_MM.minY &&
-        Math.abs(bust.x[index]) > BESIDE_HEAD_MM.minX &&
-        hairDistanceMm.data[index] < BESIDE_HEAD_MM.maxHairDistance,
-    ),
-  );
-  return measureAreaMm2(bust, hand);
+/** Returns the area of `mask` that touches the hair beside the head. */
+function measureBesideHeadMm2({ bust, hairDistanceMm }: Subject, { data }: Plane): number {
+  const { minX, minY, maxHairDistance } = BESIDE_HEAD_MM;
+  let pixelCount = 0;
+  for (let index = 0; index < data.length; index++) {
+    if (data[index] < 0.5 || bust.y[index] < minY || Math.abs(bust.x[index]) < minX) continue;
+    if (hairDistanceMm.data[index] < maxHairDistance) pixelCount++;
+  }
+  return pixelCount / bust.head.pixelsPerMm ** 2;
 }
 
 /** Throws `RenderError` with `head_turned` or `head_cropped`. */
@@ -63,26 +66,30 @@ export function assertHeadInView({ head }: Scene): void {
 /** Throws `RenderError` with `face_covered` for hair over an eye or a hand in the hair. */
 export function assertFaceUncovered(subject: Subject, hiddenEyeCount: number): void {
   assertAtMost("face_covered", "hiddenEyeCount", hiddenEyeCount, 0);
-  assertAtMost("face_covered", "handAreaMm2", measureHandAreaMm2(subject), MAX_HAND_AREA_MM2);
+  assertAtMost(
+    "face_covered",
+    "handAreaMm2",
+    measureBesideHeadMm2(subject, subject.skinMask),
+    MAX_HAND_AREA_MM2,
+  );
 }
 
 /** Throws `RenderError` with `head_cropped` or `background_cluttered`. */
-export function assertBackgroundPlausible({
-  sourceAreaMm2,
-  edgeAreaMm2,
-}: Pick<Background, "sourceAreaMm2" | "edgeAreaMm2">): void {
+export function assertBackgroundPlausible(subject: Subject, { sourceAreaMm2 }: Background): void {
   assertAtLeast("head_cropped", "backgroundAreaMm2", sourceAreaMm2, MIN_BACKGROUND_AREA_MM2);
-  assertAtMost("background_cluttered", "edgeAreaMm2", edgeAreaMm2, MAX_BACKGROUND_EDGE_AREA_MM2);
+  const objectAreaMm2 = measureBesideHeadMm2(subject, subject.clothingMask);
+  assertAtMost("background_cluttered", "objectAreaMm2", objectAreaMm2, MAX_OBJECT_AREA_MM2);
 }
 
 /** Throws `RenderError` with `hair_not_removable`. */
-export function assertTorsoPlausible(areas: TorsoAreas): void {
+export function assertTorsoPlausible(areas: TorsoAreas, coversShoulders: boolean): void {
+  const tolerance = coversShoulders ? COVERED_SHOULDERS_TOLERANCE : 1;
   const assertArea = (name: keyof TorsoAreas, maxMm2: number) =>
     assertAtMost("hair_not_removable", name, areas[name], maxMm2);
-  assertArea("ambiguousAreaMm2", MAX_AMBIGUOUS_AREA_MM2);
-  assertArea("skinAreaMm2", MAX_SKIN_AREA_MM2);
+  assertArea("ambiguousAreaMm2", tolerance * MAX_AMBIGUOUS_AREA_MM2);
+  assertArea("skinAreaMm2", tolerance * MAX_SKIN_AREA_MM2);
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
-  assertArea("fabricEdgeAreaMm2", MAX_FABRIC_EDGE_AREA_MM2);
-  assertArea("unseenFabricAreaMm2", MAX_UNSEEN_FABRIC_AREA_MM2);
-  assertArea("seamAreaMm2", MAX_SEAM_AREA_MM2);
+  assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
+  assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
+  assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);
 }

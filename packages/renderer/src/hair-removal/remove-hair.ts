@@ -17,6 +17,7 @@ import {
 } from "../scene/viewport";
 import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background";
+import { defocusBackground } from "./defocus";
 import { computeMatte } from "./matte";
 import { reconstructHead } from "./reconstruct-head";
 import {
@@ -55,9 +56,6 @@ const SHORT_HAIRCUT_BOUNDS_MM: BoundsMm = {
 /** The region in which hair that covers the ears is opaque: a column with a round top. */
 const HANGING_HAIR_MM = { halfWidth: 95, crownCenterY: 45, bobY: -70 };
 
-/** The region of the torso on which hair that covers the shoulders lies. */
-const LOCKS_MM = { minX: 50, maxX: 125, minY: -210 };
-
 function extendToShortHaircut(scene: Scene, backgroundRegion: Region): Region {
   const { region } = createViewport(scene, SHORT_HAIRCUT_BOUNDS_MM);
   const corners = [region, backgroundRegion].flatMap(({ left, top, width, height }) => [
@@ -76,11 +74,6 @@ function isBehindHaircut(
   const crownOffsetMm = Math.max(0, yMm - HANGING_HAIR_MM.crownCenterY);
   if (Math.hypot(xMm, crownOffsetMm) > HANGING_HAIR_MM.halfWidth) return false;
   return coversShoulders || yMm > HANGING_HAIR_MM.bobY;
-}
-
-function isBehindLocks(xMm: number, yMm: number): boolean {
-  const distanceMm = Math.abs(xMm);
-  return distanceMm > LOCKS_MM.minX && distanceMm < LOCKS_MM.maxX && yMm > LOCKS_MM.minY;
 }
 
 function createSilhouette(subject: Subject, { coversEars }: HaircutCoverage): Plane {
@@ -105,11 +98,11 @@ function createSilhouette(subject: Subject, { coversEars }: HaircutCoverage): Pl
  * Edits `scene.photo` in place to show a bald person. Throws `RenderError`, before any edit, if a
  * covering hides the hair or if too much of the picture would have to be invented.
  */
-export function removeHair(
+export async function removeHair(
   scene: Scene,
   analysis: HairAnalysis,
   coverage: HaircutCoverage,
-): BaldSilhouette {
+): Promise<BaldSilhouette> {
   if (analysis.isCovered)
     throw new RenderError("head_covered", "isCovered=true; expected visible hair or a bare scalp");
   assertHeadInView(scene);
@@ -124,16 +117,12 @@ export function removeHair(
       silhouette.data[index] > OPAQUE_MASK_VALUE ||
       isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
-  const torso = reconstructTorso(
-    scene,
-    subject,
-    (x, y) => coverage.coversShoulders && isBehindLocks(x, y),
-  );
+  const torso = reconstructTorso(scene, subject);
 
   const head = reconstructHead(scene, subject, coverage);
   assertFaceUncovered(subject, head.hiddenEyeCount);
-  if (torso) assertTorsoPlausible(torso.areas);
-  assertBackgroundPlausible(background);
+  if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
+  assertBackgroundPlausible(subject, background);
 
   const backgroundRegion = getFillRegion(photo, background);
   const region = coverage.coversEars
@@ -142,9 +131,14 @@ export function removeHair(
   const matte = computeMatte({ photo, blurSigmaPx, silhouette, ...subject }, region);
   const skinTexture = createSkinTexture(scene);
 
+  const defocused = background.needsDefocus
+    ? await defocusBackground(scene, background)
+    : undefined;
+
+  if (defocused) compositeFill(photo, defocused.surroundings, background.grain);
   torso?.drawTorso(skinTexture);
   head.drawHead(skinTexture, matte);
-  compositeFill(photo, background, background.grain, matte);
+  compositeFill(photo, defocused?.behindHair ?? background, background.grain, matte);
   // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.
   if (coverage.coversEars) return { viewport: bust, silhouette };
   return { viewport: createRegionViewport(scene.head, region), silhouette: matte.alpha };

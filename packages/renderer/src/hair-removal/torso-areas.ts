@@ -4,7 +4,6 @@ import { computeBodyCoordinates } from "./body-space";
 import type { Garment } from "./garment";
 import type { TorsoLayout } from "./torso-layout";
 
-/** Areas that the new haircut leaves in view. */
 export interface TorsoAreas {
   /** Where hair and clothes may have been mistaken for each other. */
   readonly ambiguousAreaMm2: number;
@@ -28,7 +27,6 @@ export function measureTorsoAreas(
   { subject, body, hole, alpha, interior, garmentInsetMm }: TorsoLayout,
   skin: Fill,
   garment: Garment,
-  isBehindHaircut: (xMm: number, yMm: number) => boolean,
 ): TorsoAreas {
   const { bust } = subject;
   const { x, y } = computeBodyCoordinates(bust);
@@ -36,11 +34,8 @@ export function measureTorsoAreas(
   for (let index = 0; index < x.length; index++) {
     if (alpha.data[index] > SEAM.minAlpha) filledIndices.push(index);
   }
-  const exposedIndices = filledIndices.filter(
-    (index) => !isBehindHaircut(bust.x[index], bust.y[index]),
-  );
-  const measureExposedMm2 = (isCounted: (index: number) => boolean) =>
-    exposedIndices.filter(isCounted).length / bust.head.pixelsPerMm ** 2;
+  const measureFilledMm2 = (isCounted: (index: number) => boolean) =>
+    filledIndices.filter(isCounted).length / bust.head.pixelsPerMm ** 2;
 
   const isFabric = (index: number) => garmentInsetMm.data[index] > 0;
   const isNewSkin = (index: number) => hole.data[index] > 0 && !isFabric(index);
@@ -62,12 +57,11 @@ export function measureTorsoAreas(
     return contrast > SEAM.minContrast;
   };
   return {
-    ambiguousAreaMm2:
-      (subject.ambiguousAreaMm2 * exposedIndices.length) / Math.max(1, filledIndices.length),
-    skinAreaMm2: measureExposedMm2(isNewSkin),
-    bareChestAreaMm2: measureExposedMm2((index) => isNewSkin(index) && isOnChest(index)),
-    fabricEdgeAreaMm2: measureExposedMm2((index) => garment.edges.data[index] > 0),
-    unseenFabricAreaMm2: garment.hasSource ? 0 : measureExposedMm2(isFabric),
-    seamAreaMm2: measureExposedMm2(isOnSeam),
+    ambiguousAreaMm2: subject.ambiguousAreaMm2,
+    skinAreaMm2: measureFilledMm2(isNewSkin),
+    bareChestAreaMm2: measureFilledMm2((index) => isNewSkin(index) && isOnChest(index)),
+    fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
+    unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),
+    seamAreaMm2: measureFilledMm2(isOnSeam),
   };
 }

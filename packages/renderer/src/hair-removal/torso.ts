@@ -46,11 +46,7 @@ function createEdgeMatte(
 }
 
 /** Returns undefined if no hair has to be removed from the body. */
-export function reconstructTorso(
-  scene: Scene,
-  person: Subject,
-  isBehindHaircut: (xMm: number, yMm: number) => boolean,
-): Torso | undefined {
+export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
   if (!person.body) return undefined;
   const nearHair = generatePlane(person.bust, (index) =>
     person.hairDistanceMm.data[index] < GAP_DISTANCE_MM
@@ -64,7 +60,7 @@ export function reconstructTorso(
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);
   return {
-    areas: measureTorsoAreas(layout, skin, garment, isBehindHaircut),
+    areas: measureTorsoAreas(layout, skin, garment),
     drawTorso: (skinTexture) => {
       const { photo, head } = scene;
       const edgeMm = getEdgeHalfWidthPx(scene) / head.pixelsPerMm;

@@ -8,7 +8,7 @@ import { clamp, evaluateCurve, type Curve } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 
-const SAMPLE_STRIDE = 7;
+const SAMPLE_STRIDE = 23;
 const RADII_PX = { fine: 1, coarse: 4 };
 /** Residuals above this quantile are edges. */
 const MAX_QUANTILE = 0.7;
@@ -26,7 +26,7 @@ const BLUR_CURVE_PX: Curve = [
 ];
 const BLACK_OFFSET = 0.03;
 const random = createRandom(4);
-const WHITE_NOISE = generatePlane({ width: 160, height: 160 }, () => sampleNormal(random));
+const WHITE_NOISE = generatePlane({ width: 112, height: 112 }, () => sampleNormal(random));
 
 function measureResidual(photo: Photo, positions: readonly Point[], radiusPx: number): number {
   const residuals = positions.map(({ x, y }) => {
@@ -38,7 +38,7 @@ function measureResidual(photo: Photo, positions: readonly Point[], radiusPx: nu
   return computeMean(residuals.filter((residual) => residual <= maxResidual));
 }
 
-/** Returns a tile of relative deviations. `wall`, on `grid`, is positive where the wall shows. */
+/** Returns a tile of relative deviations. `wall`, on `grid`, is 1 where a plain wall shows. */
 export function createWallGrain(
   { photo, grainSigma }: Scene,
   { region, width, height }: Grid,
@@ -46,7 +46,7 @@ export function createWallGrain(
 ): Plane {
   const positions: Point[] = [];
   for (let index = 0; index < wall.data.length; index += SAMPLE_STRIDE) {
-    if (wall.data[index] === 0) continue;
+    if (wall.data[index] < 0.5) continue;
     positions.push({
       x: region.left + ((index % width) * region.width) / width,
       y: region.top + (Math.floor(index / width) * region.height) / height,

@@ -22,6 +22,7 @@ import { computeMean, computeQuantile } from "../math/statistics";
 import { fillPatches } from "./patch-fill";
 import { NO_SOURCE, quiltTexture } from "./quilting";
 import { fillSmooth } from "./smooth-fill";
+import { fillTwoTone } from "./two-tone-fill";
 
 export interface TexturedFill {
   readonly image: Image;
@@ -40,7 +41,8 @@ const AMPLITUDE_SIGMA_PX = 2.5;
 /** Summed over both axes and all channels. */
 const MIN_EDGE_CONTRAST = 0.1;
 const BORDER_WIDTH_PX = 6;
-const MAX_PLAIN_EDGE_FRACTION = 0.008;
+/** A membrane suffices unless an edge runs into the target. */
+const MAX_PLAIN_EDGE_PIXEL_COUNT = 6;
 const SAMPLE_STRIDE = 5;
 const BLACK_OFFSET = 0.02;
 
@@ -96,17 +98,16 @@ function decomposeImage(image: Image, known: Plane) {
   return { structure, texture, source };
 }
 
-/** A membrane suffices unless an edge runs into the target. */
+/** Picks the simplest method that can continue what surrounds the target. */
 function fillStructure(structure: Image, known: Plane, target: Plane): Image {
   // At 1 pixel per millimetre, distances are in pixels.
   const distancesPx = computeDistanceMm(target, 1).data;
   const border = generatePlane(known, (index) =>
     distancesPx[index] < BORDER_WIDTH_PX ? known.data[index] : 0,
   );
-  const isPlain =
-    computeMean(findEdges(structure, border).data) <=
-    MAX_PLAIN_EDGE_FRACTION * computeMean(border.data);
-  return isPlain ? fillSmooth(structure, known) : fillPatches(structure, known, target);
+  const edgePixelCount = computeMean(findEdges(structure, border).data) * border.data.length;
+  if (edgePixelCount <= MAX_PLAIN_EDGE_PIXEL_COUNT) return fillSmooth(structure, known);
+  return fillTwoTone(structure, known, border) ?? fillPatches(structure, known, target);
 }
 
 /** Fills the pixels where `target` is 1 from those where `known` is 1. */

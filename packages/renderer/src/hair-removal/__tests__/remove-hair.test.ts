@@ -32,7 +32,7 @@ const LONG_CUT = { coversEars: true, coversForehead: false, coversShoulders: tru
 
 async function createBaldScene(original: Scene, coverage = SHORT_CUT) {
   const scene = cloneScene(original);
-  return { ...scene, occluder: removeHair(scene, await analyzeHair(scene), coverage) };
+  return { ...scene, occluder: await removeHair(scene, await analyzeHair(scene), coverage) };
 }
 
 function readColor(scene: Scene, x: number, y: number) {

@@ -1,0 +1,84 @@
+/**
+ * The part of the background that is replaced: a wide margin around the hair on a plain wall, which
+ * also removes flyaways, and a narrow one among objects.
+ */
+import { OUTLINE_Z_MM } from "../hair/bust";
+import { blurPlane } from "../image/blur";
+import { generatePlane, type Plane } from "../image/plane";
+import { resizePlane } from "../image/resample";
+import { lerp, smoothstep } from "../math/scalar";
+import { computeCoronalCoordinates } from "../scene/head";
+import type { Backdrop } from "./backdrop";
+import { detectEarring } from "./earrings";
+import type { Subject } from "./subject";
+
+/** The margin is opaque up to this fraction of its width, and then fades. */
+const OPAQUE_FRACTION = 0.7;
+const FLYAWAY_SIGMA_PX = 3;
+const FLYAWAY_DETAIL = [0.005, 0.04] as const;
+const FLYAWAY_MARGIN_MM = 4;
+const FLYAWAY_REACH_MM = [140, 110] as const;
+/** On a plain wall, known pixels are soft constraints of this weight, which smooths them. */
+const PLAIN_KNOWN_WEIGHT = 0.08;
+/** Detail near the hair is a flyaway, so it is no source of the fill. */
+const NEAR_DETAIL_SIGMA_PX = 0.7;
+const MAX_SOURCE_DETAIL = 0.02;
+const LOBE_FADE_MM = 8;
+
+/** Returns the opacity of the new background, on the grid of `backdrop`. */
+export function computeMarginAlpha(
+  { ears, hasLongHair, hairDistanceMm }: Subject,
+  backdrop: Backdrop,
+): Plane {
+  const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
+  const isAnyLong = hasLongHair.includes(true);
+  const { marginsMm } = backdrop;
+  const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
+  const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
+  const outerDetail = generatePlane(backdrop, (index) =>
+    backdrop.personDistanceMm.data[index] > marginsMm.cluttered
+      ? backdrop.detail.data[index] * backdrop.plainness.data[index]
+      : 0,
+  );
+  const flyawayDetail = blurPlane(outerDetail, FLYAWAY_SIGMA_PX).data;
+  const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
+  return generatePlane(backdrop, (index) => {
+    const plainness = backdrop.plainness.data[index];
+    const distanceMm = backdrop.personDistanceMm.data[index];
+    const marginMm = lerp(marginsMm.cluttered, marginsMm.plain, plainness);
+    const nearFlyaway =
+      distanceMm < marginsMm.flyaways
+        ? plainness * smoothstep(FLYAWAY_DETAIL[0], FLYAWAY_DETAIL[1], flyawayDetail[index])
+        : 0;
+    const opacity = Math.max(
+      nearFlyaway,
+      smoothstep(marginMm, OPAQUE_FRACTION * marginMm, distanceMm),
+    );
+    if (opacity === 0) return 0;
+    const sideIndex = x.data[index] > 0 ? 1 : 0;
+    const aboveLobe = smoothstep(
+      -LOBE_FADE_MM,
+      0,
+      y.data[index] - ears[sideIndex].bottomYMm - lobeOffsetMm,
+    );
+    const nearLongHair = hasLongHair[sideIndex]
+      ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - marginsMm.cluttered)
+      : 0;
+    const flyaways =
+      (hasEarrings ? 0 : smoothstep(0.5, 1, plainness)) *
+      smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
+      smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
+    return opacity * Math.max(aboveLobe, nearLongHair, flyaways);
+  });
+}
+
+/** Returns the weight of each pixel as a source: 1 if it stays, and less if it is replaced. */
+export function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
+  const nearDetail = blurPlane(backdrop.detail, NEAR_DETAIL_SIGMA_PX).data;
+  return generatePlane(backdrop, (index) => {
+    if (backdrop.personDistanceMm.data[index] < OPAQUE_FRACTION * backdrop.marginsMm.cluttered)
+      return 0;
+    if (backdrop.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
+    return nearDetail[index] > MAX_SOURCE_DETAIL ? 0 : PLAIN_KNOWN_WEIGHT;
+  });
+}
