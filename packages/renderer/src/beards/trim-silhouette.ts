@@ -4,10 +4,10 @@
  */
 import { blurPlane } from "../image/blur";
 import { compositeImage } from "../image/compositor";
+import { computeSignedDistanceMm } from "../image/distance";
 import { fillByMedian } from "../image/median-fill";
 import type { Photo } from "../image/photo";
 import { generatePlane, type Plane } from "../image/plane";
-import { computeSignedDistanceMm } from "../image/signed-distance";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { ExistingBeard } from "./existing-beard";
 import type { LowerFace } from "./lower-face";

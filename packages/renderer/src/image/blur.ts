@@ -4,7 +4,7 @@ import { mapChannels } from "./image";
 import { clonePlane, generatePlane, multiplyPlanes, type Plane } from "./plane";
 
 /** Up to this variance, one pass of three taps is already bell-shaped. */
-const MAX_SINGLE_PASS_VARIANCE = 0.55;
+export const MAX_SINGLE_PASS_VARIANCE = 0.55;
 const MIN_WEIGHT_SUM = 1e-4;
 
 /** `2 * radius + 1` taps of `innerWeight`, and one tap of `outerWeight` at each end. */

@@ -30,8 +30,8 @@ function propagateDistance({ width, height, data }: Plane, direction: 1 | -1): v
   }
 }
 
-/** Returns the distance in millimetres to the nearest pixel at which `mask` exceeds 0.5. */
-export function computeDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
+/** Returns the distance in pixels to the nearest pixel at which `mask` exceeds 0.5. */
+export function computeDistancePx(mask: Plane): Plane {
   const distance = createPlane(mask);
   const { data } = distance;
   for (let index = 0; index < data.length; index++) {
@@ -39,12 +39,35 @@ export function computeDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
   }
   propagateDistance(distance, 1);
   propagateDistance(distance, -1);
+  return distance;
+}
+
+/** Returns the distance in pixels to the nearest pixel at which `mask` is below 0.5. */
+export function computeInsetPx(mask: Plane): Plane {
+  return computeDistancePx(generatePlane(mask, (index) => 1 - mask.data[index]));
+}
+
+/** Converts `distance` from pixels in place, and returns it. */
+function convertToMm(distance: Plane, pixelsPerMm: number): Plane {
+  const { data } = distance;
   for (let index = 0; index < data.length; index++) data[index] /= pixelsPerMm;
   return distance;
 }
 
-/** Returns the distance in millimetres to the nearest pixel at which `mask` is below 0.5. */
+/** Like `computeDistancePx`, in millimetres. */
+export function computeDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
+  return convertToMm(computeDistancePx(mask), pixelsPerMm);
+}
+
+/** Like `computeInsetPx`, in millimetres. */
 export function computeInsetMm(mask: Plane, pixelsPerMm: number): Plane {
-  const outside = generatePlane(mask, (index) => 1 - mask.data[index]);
-  return computeDistanceMm(outside, pixelsPerMm);
+  return convertToMm(computeInsetPx(mask), pixelsPerMm);
+}
+
+/** Returns the distance in millimetres from the edge of `mask`; negative where it exceeds 0.5. */
+export function computeSignedDistanceMm(mask: Plane, pixelsPerMm: number): Plane {
+  const distance = computeDistanceMm(mask, pixelsPerMm);
+  const inset = computeInsetMm(mask, pixelsPerMm).data;
+  for (let index = 0; index < inset.length; index++) distance.data[index] -= inset[index];
+  return distance;
 }

@@ -1,3 +1,4 @@
+import { lerp } from "../math/scalar";
 import { computeLuminance, type Rgb } from "./color";
 import { createPlane, type Plane, type Size } from "./plane";
 
@@ -34,4 +35,27 @@ export function computeLuminancePlane(image: Image): Plane {
     luminance.data[index] = computeLuminance(red[index], green[index], blue[index]);
   }
   return luminance;
+}
+
+/** Moves each pixel of `target` toward `source` by its weight, in place. */
+export function blendInto(target: Image, source: Image, { data: weights }: Plane): void {
+  for (const [channelIndex, { data }] of target.channels.entries()) {
+    const sourceData = source.channels[channelIndex].data;
+    for (let index = 0; index < weights.length; index++) {
+      if (weights[index] > 0) data[index] = lerp(data[index], sourceData[index], weights[index]);
+    }
+  }
+}
+
+/** Returns the squared Euclidean distance in sRGB between a pixel of `first` and one of `second`. */
+export function computeSquaredColorDistance(
+  first: Image,
+  firstIndex: number,
+  second: Image,
+  secondIndex: number,
+): number {
+  const red = first.channels[0].data[firstIndex] - second.channels[0].data[secondIndex];
+  const green = first.channels[1].data[firstIndex] - second.channels[1].data[secondIndex];
+  const blue = first.channels[2].data[firstIndex] - second.channels[2].data[secondIndex];
+  return red * red + green * green + blue * blue;
 }

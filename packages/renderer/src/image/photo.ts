@@ -21,6 +21,15 @@ export function readPhotoGreen(photo: Photo, x: number, y: number): number {
   return photo.data[getPixelIndex(photo, x, y) * BYTES_PER_PIXEL + 1] / 255;
 }
 
+/** Returns the mean green of the four pixels `radiusPx` to the left, right, top and bottom of (x, y). */
+export function readSurroundingGreen(photo: Photo, x: number, y: number, radiusPx: number): number {
+  const horizontalSum =
+    readPhotoGreen(photo, x - radiusPx, y) + readPhotoGreen(photo, x + radiusPx, y);
+  const verticalSum =
+    readPhotoGreen(photo, x, y - radiusPx) + readPhotoGreen(photo, x, y + radiusPx);
+  return (horizontalSum + verticalSum) / 4;
+}
+
 export function clonePhoto({ width, height, data }: Photo): Photo {
   return { width, height, data: data.slice() };
 }

@@ -72,3 +72,12 @@ export function multiplyPlanes(first: Plane, { data: factors }: Plane): Plane {
   for (let index = 0; index < length; index++) data[index] *= factors[index];
   return product;
 }
+
+/** Returns the larger of the two values at each pixel. */
+export function uniteMasks(first: Plane, { data: second }: Plane): Plane {
+  const union = clonePlane(first);
+  for (let index = 0; index < second.length; index++) {
+    if (second[index] > union.data[index]) union.data[index] = second[index];
+  }
+  return union;
+}

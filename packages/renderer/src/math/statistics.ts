@@ -10,3 +10,12 @@ export function computeMean(values: ArrayLike<number>): number {
   for (let index = 0; index < values.length; index++) sum += values[index];
   return values.length === 0 ? 0 : sum / values.length;
 }
+
+/** Returns the index of the first occurrence of the largest value, or 0 if `values` is empty. */
+export function findMaxIndex(values: ArrayLike<number>): number {
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index++) {
+    if (values[index] > values[maxIndex]) maxIndex = index;
+  }
+  return maxIndex;
+}

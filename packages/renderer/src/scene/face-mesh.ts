@@ -32,6 +32,12 @@ export const UPPER_EYELID_INDICES = [159, 386] as const;
 export const LOWER_EYELID_INDICES = [145, 374] as const;
 export const CHEEK_INDICES = [50, 280] as const;
 
+/** `[left, right]`: from the inner corner along the upper eyelid, and back along the lower one. */
+export const EYE_CONTOURS: readonly (readonly number[])[] = [
+  [133, 173, 157, 158, 159, 160, 161, 246, 33, 7, 163, 144, 145, 153, 154, 155],
+  [362, 398, 384, 385, 386, 387, 388, 466, 263, 249, 390, 373, 374, 380, 381, 382],
+];
+
 /** From the right upper temple around the chin to the left upper temple. */
 export const JAW_CONTOUR_INDICES: readonly number[] = [
   ...RIGHT_CONTOUR_INDICES.slice(RIGHT_CONTOUR_INDICES.indexOf(UPPER_TEMPLE_INDICES[1])),

@@ -5,13 +5,14 @@
  * z out of the face. Every head is scaled to it, so the temples are at (±77, 24, -20), the eyes at
  * y = 27 and the chin near y = -94. Image space is in pixels: x right, y down, z toward the camera.
  */
-import { Matrix4, Vector3 } from "three";
+import { MathUtils, Matrix4, Vector3 } from "three";
 import { createPlane, type Plane, type Size } from "../image/plane";
 import { lerp } from "../math/scalar";
 import {
   CANONICAL_POINTS,
   CHIN_INDEX,
   FOREHEAD_TOP_INDEX,
+  INNER_EYE_CORNER_INDICES,
   OUTER_EYE_CORNER_INDICES,
   TEMPLE_INDICES,
 } from "./face-mesh";
@@ -82,6 +83,25 @@ export function transformHead(head: Head, transform: Matrix4): Head {
 /** Returns the image-space position of the head-space point (x, y, z). */
 export function projectToImage(head: Head, x: number, y: number, z: number): Vector3 {
   return new Vector3(x, y, z).applyMatrix4(head.headToImage);
+}
+
+/** Returns the image-space midpoint of the corners of the left (0) or right (1) eye. */
+export function getEyeCenter({ imagePoints }: Head, sideIndex: number): Vector3 {
+  return getMidpoint(imagePoints, [
+    OUTER_EYE_CORNER_INDICES[sideIndex],
+    INNER_EYE_CORNER_INDICES[sideIndex],
+  ]);
+}
+
+/** The yaw is positive if the side of the head on the image's right is nearer to the camera. */
+export function getYawDeg({ headToImage, pixelsPerMm }: Head): number {
+  const [, , rightZ] = headToImage.elements;
+  return MathUtils.radToDeg(Math.asin(rightZ / pixelsPerMm));
+}
+
+/** Returns the head-space unit vector toward the camera. */
+export function getCameraDirection({ imageToHead }: Head): Vector3 {
+  return new Vector3(0, 0, 1).transformDirection(imageToHead);
 }
 
 /** Returns the head-space x and y at which each pixel intersects the coronal plane `z = zMm`. */

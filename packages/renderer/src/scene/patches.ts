@@ -35,3 +35,14 @@ export function getEyePositions(head: Head, patch: Patch): Point[] {
 export function readColors(photo: Photo, positions: readonly Point[]): Rgb[] {
   return positions.map(({ x, y }) => readPhotoColor(photo, x, y));
 }
+
+/** Returns the colours of `patch` around each of `landmarkIndices`. */
+export function readLandmarkColors(
+  { photo, head }: { readonly photo: Photo; readonly head: Head },
+  landmarkIndices: readonly number[],
+  patch: Patch,
+): Rgb[] {
+  return landmarkIndices.flatMap((index) =>
+    readColors(photo, getPatchPositions(head, head.imagePoints[index], patch)),
+  );
+}

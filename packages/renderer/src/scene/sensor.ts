@@ -1,5 +1,5 @@
 /** Sharpness and noise of the photo, which a rendered layer must share. */
-import { readPhotoGreen, type Photo } from "../image/photo";
+import { readPhotoGreen, readSurroundingGreen, type Photo } from "../image/photo";
 import { clamp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { CHEEK_INDICES } from "./face-mesh";
@@ -17,6 +17,7 @@ const ANATOMICAL_BLUR_PX = 0.42;
 const MIN_BLUR_SIGMA_PX = 0.45;
 const MAX_BLUR_SIGMA_PX = 1.6;
 
+const GRAIN_RADIUS_PX = 2;
 /** The remainder of the residual is skin texture. */
 const GRAIN_PER_RESIDUAL = 0.7;
 const MIN_GRAIN_SIGMA = 0.002;
@@ -46,11 +47,9 @@ export function estimateBlurSigma(photo: Photo, head: Head): number {
 export function estimateGrainSigma(photo: Photo, head: Head): number {
   const residuals = CHEEK_INDICES.flatMap((index) =>
     getPatchPositions(head, head.imagePoints[index], CHEEK_PATCH),
-  ).map(({ x, y }) => {
-    const horizontalSum = readPhotoGreen(photo, x - 2, y) + readPhotoGreen(photo, x + 2, y);
-    const verticalSum = readPhotoGreen(photo, x, y - 2) + readPhotoGreen(photo, x, y + 2);
-    return Math.abs(readPhotoGreen(photo, x, y) - (horizontalSum + verticalSum) / 4);
-  });
+  ).map(({ x, y }) =>
+    Math.abs(readPhotoGreen(photo, x, y) - readSurroundingGreen(photo, x, y, GRAIN_RADIUS_PX)),
+  );
   return clamp(
     GRAIN_PER_RESIDUAL * computeQuantile(residuals, 0.5),
     MIN_GRAIN_SIGMA,

@@ -1,8 +1,8 @@
 import { expect, it } from "vitest";
-import { computeDistanceMm } from "../distance";
+import { computeDistanceMm, computeSignedDistanceMm } from "../distance";
 import { createEdgeAwareBlur } from "../edge-aware-blur";
 import { selectConnected } from "../flood-fill";
-import { generatePlane, samplePlane } from "../plane";
+import { generatePlane, samplePlane, uniteMasks } from "../plane";
 
 const SIZE = { width: 20, height: 20 };
 
@@ -12,6 +12,19 @@ it("computeDistanceMm is within 5% of the Euclidean distance", () => {
   const distanceMm = samplePlane(computeDistanceMm(corner, 2), 12.5, 16.5);
 
   expect(Math.abs(distanceMm - 10)).toBeLessThan(0.5);
+});
+
+it("computeSignedDistanceMm is negative inside the mask and positive outside it", () => {
+  const leftHalf = generatePlane({ width: 4, height: 1 }, (index) => Number(index < 2));
+
+  expect([...computeSignedDistanceMm(leftHalf, 1).data].map(Math.round)).toEqual([-2, -1, 1, 2]);
+});
+
+it("uniteMasks keeps the larger value of each pixel", () => {
+  const rising = generatePlane({ width: 3, height: 1 }, (index) => index / 2);
+  const falling = generatePlane(rising, (index) => 1 - index / 2);
+
+  expect([...uniteMasks(rising, falling).data]).toEqual([1, 0.5, 1]);
 });
 
 it("selectConnected does not wrap from the end of a row to the start of the next", () => {
