@@ -9,7 +9,7 @@ import { drawStroke } from "../image/strokes";
 interface Fold {
   readonly across: readonly number[];
   readonly up: readonly number[];
-  /** To the right of the path (outside or below), and to its left. A short one is an occluding edge. */
+  /** Outside or below the path, and on its other side. A short radius is an occluding edge. */
   readonly radiiMm: readonly [number, number];
   readonly value: number;
 }

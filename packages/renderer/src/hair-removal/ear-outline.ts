@@ -21,7 +21,7 @@ import {
 export interface Ear extends EarShape {
   readonly side: Side;
   readonly outline: readonly Vector2[];
-  /** Hair hides the ear above this height: `Infinity` if it is bare, `-Infinity` if wholly hidden. */
+  /** Hair hides the ear above this height: `Infinity` if bare, `-Infinity` if wholly hidden. */
   readonly hiddenAboveYMm: number;
   /** The share of the ear that hair covers. */
   readonly hairFraction: number;

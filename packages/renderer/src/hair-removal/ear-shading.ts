@@ -2,7 +2,6 @@
  * Draws a hidden ear as the mirror image of the visible one, or else as the folds of an average ear
  * in the tone of the cheek.
  */
-
 import { sampleOutlinePlane } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { createRgb, type Rgb } from "../image/color";
@@ -24,7 +23,6 @@ import { retouchEar } from "./ear-retouching";
 import { getEarPoint } from "./ear-template";
 import { createEarView, EAR_EDGE_MM, EAR_MARGIN_MM, type EarView } from "./ear-view";
 import { getEdgeHalfWidthPx } from "./matte";
-import { projectOutline } from "./outline-fitting";
 import type { Scalp } from "./scalp";
 import type { Subject } from "./subject";
 
@@ -95,7 +93,7 @@ function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp):
   });
 }
 
-/** Replaces the matte around a rebuilt ear, where it follows a coarse mask, with the exact outline. */
+/** Replaces the coarse matte around a rebuilt ear with its exact outline. */
 function trimMatte(scene: Scene, subject: Subject, view: EarView, { region, alpha }: Matte): void {
   const { viewport, insetMm, headMask } = view;
   const body = resamplePlane(subject.bodyMask, subject.bust, viewport).data;

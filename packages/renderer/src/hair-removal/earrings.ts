@@ -1,6 +1,6 @@
 /**
- * Pendant earrings, which the person mask misses. Their contrast with a plain wall reveals them; among
- * long hair they are erased with it, and so must be their end on the lobe.
+ * Pendant earrings, which the person mask misses. Their contrast with a plain wall reveals them;
+ * among long hair they are erased with it, and so must be their end on the lobe.
  */
 import { sampleOutlinePlane } from "../hair/bust";
 import type { Rgb } from "../image/color";

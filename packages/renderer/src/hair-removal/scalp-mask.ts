@@ -8,6 +8,7 @@ import { selectConnected } from "../image/flood-fill";
 import { createPlane, type Plane } from "../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { MIN_MASK_VALUE } from "./anatomy";
+import { canGrowHole, FEATURE_EDGE_MM, FOREHEAD_MIN_Y_MM, STRAND_REACH_MM } from "./hole-growth";
 import type { SkinModel } from "./skin-shading";
 import type { Subject } from "./subject";
 import { isUnderFringe, type VisibleFeatures } from "./visible-features";
@@ -26,38 +27,9 @@ const FEATHER_CURVES_MM: Record<"hairline" | "fringe", Curve> = {
 /** The fill fades in over these distances from an eye or an eyebrow. */
 const FEATURE_FEATHER_MM = [0, 3] as const;
 const MIN_FEATURE_DISTANCE_MM = 1.5;
-/** Nearer to a feature, what looks like hair may be make-up or the feature itself. */
-const FEATURE_EDGE_MM = 5;
-const FOREHEAD_MIN_Y_MM = 38;
-/** A fringe or a lock that crosses an eyebrow can reach down to this height. */
-const FRINGE_MIN_Y_MM = 14;
 const MIN_PERSON_PROBABILITY = 0.9;
 /** A highlight on a bare scalp would show as a white band under the new hairline. */
 const GLARE = { minYMm: 88, minBrightness: 1.16 };
-const MAX_CHEEK_INSET_MM = 26;
-/** Flatter lines are wrinkles, unless hair sweeps across the forehead, or an eyebrow's edge. */
-const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
-const MAX_HAIRLINE_WISP_MM = 15;
-const MAX_STRAND_DISTANCE_MM = 21;
-/** Over head-space y: further from the hair, lines and shade belong to the cheek and the jaw. */
-const CHEEK_REACH_CURVE_MM: Curve = [
-  [-60, 6],
-  [-30, 12],
-  [-5, 22],
-];
-/** This close to its outline, the face mesh may enclose background. */
-const LANDMARK_ERROR_MM = 3;
-/** How far from the hair mask the hole grows, and below which brightness. */
-const GROWTH = {
-  upperFace: {
-    bare: { distanceMm: 7, maxBrightness: 0.75 },
-    overhung: { distanceMm: 30, maxBrightness: 0.72 },
-  },
-  outerFace: {
-    bare: { distanceMm: 10, maxBrightness: 0.5 },
-    overhung: { distanceMm: 24, maxBrightness: 0.62 },
-  },
-};
 /** Skin between locks that are less than twice this far apart is replaced with them. */
 const GAP_RADIUS_MM = 13;
 /** The fill is opaque where the head mask, less its neighbour's over the divisor, has this value. */
@@ -82,50 +54,6 @@ function isSeed(
   return !isBald && (hairDistanceMm.data[index] === 0 || features.hiddenBrowMask.data[index] === 1);
 }
 
-/** The test tells whether the hole may grow over a pixel. */
-function createGrowthTest(
-  subject: Subject,
-  model: SkinModel,
-  features: VisibleFeatures,
-  overhang: Plane,
-) {
-  const { bust, skinMask, hairDistanceMm, hasLongHair, hasBeard } = subject;
-  const isBrowCrossed = features.brows.map(isUnderFringe);
-  const hasFringe = detectFringe(subject, features);
-  return (index: number) => {
-    const sideIndex = getSideIndex(bust, index);
-    const yMm = bust.faceY[index];
-    const insetMm = model.insetMm.data[index];
-    const isUpperFace = yMm > (isBrowCrossed[sideIndex] ? FRINGE_MIN_Y_MM : FOREHEAD_MIN_Y_MM);
-    const isBesideLocks = (hasLongHair[sideIndex] || isBrowCrossed[sideIndex]) && !hasBeard;
-    const isOverhung = overhang.data[index] > 0.5;
-    const isSweptOver =
-      hasFringe || (isOverhung && hairDistanceMm.data[index] < MAX_STRAND_DISTANCE_MM);
-    const minAngleDeg = Math.max(
-      isSweptOver && yMm > FOREHEAD_MIN_Y_MM ? 0 : MIN_STRAND_ANGLE_DEG.skin,
-      features.distanceMm.data[index] < FEATURE_EDGE_MM ? MIN_STRAND_ANGLE_DEG.featureEdge : 0,
-    );
-    const isStrand = model.strandAnglesDeg.data[index] > minAngleDeg;
-    const isNearHairline = hairDistanceMm.data[index] < MAX_HAIRLINE_WISP_MM;
-    if (isStrand && isUpperFace && (isOverhung || isNearHairline)) return true;
-    const isRim = insetMm < LANDMARK_ERROR_MM;
-    if (isRim && isBesideLocks && skinMask.data[index] < 0.5) return true;
-    if (!isUpperFace && hairDistanceMm.data[index] > evaluateCurve(CHEEK_REACH_CURVE_MM, yMm))
-      return false;
-    if (isStrand && isBesideLocks) return true;
-
-    const isOuterFace = insetMm < MAX_CHEEK_INSET_MM && (isBesideLocks || yMm > FRINGE_MIN_Y_MM);
-    if (!isUpperFace && !isOuterFace) return false;
-    const limits = isUpperFace ? GROWTH.upperFace : GROWTH.outerFace;
-    const { distanceMm, maxBrightness } = isOverhung ? limits.overhung : limits.bare;
-    const isUnlimited = isUpperFace && isBrowCrossed[sideIndex];
-    if (!isUnlimited && hairDistanceMm.data[index] > distanceMm) return false;
-    const isGap = skinMask.data[index] < 0.5 || isRim;
-    const isBlond = isOverhung && model.blondMask.data[index] === 1;
-    return isGap || isStrand || isBlond || model.brightness.data[index] < maxBrightness;
-  };
-}
-
 /** Adds the gaps in a fringe to `hole`, by a morphological closing of the forehead. */
 function closeGaps(hole: Plane, { head, faceY }: Bust, features: VisibleFeatures): void {
   const openSkin = computeDistanceMm(hole, head.pixelsPerMm);
@@ -148,18 +76,25 @@ export function findScalpHole(
 ): Plane {
   const { bust, headMask, isBald } = subject;
   const featureDistancesMm = features.distanceMm.data;
-  const canGrow = createGrowthTest(subject, model, features, overhang);
+  const context = {
+    subject,
+    model,
+    featureDistanceMm: features.distanceMm,
+    overhang,
+    hasFringe: detectFringe(subject, features),
+    isBrowCrossed: features.brows.map(isUnderFringe),
+  };
   const candidates = createPlane(bust);
   for (let index = 0; index < featureDistancesMm.length; index++) {
     if (headMask.data[index] < MIN_MASK_VALUE) continue;
     if (featureDistancesMm[index] < MIN_FEATURE_DISTANCE_MM) continue;
-    if (isSeed(subject, model, features, index) || (!isBald && canGrow(index)))
+    if (isSeed(subject, model, features, index) || (!isBald && canGrowHole(context, index)))
       candidates.data[index] = 1;
   }
   // A thin strand is detected in pieces, which need not touch the hair.
   const isLooseStrand = (index: number) =>
     model.strandAnglesDeg.data[index] > 0 &&
-    subject.hairDistanceMm.data[index] < MAX_STRAND_DISTANCE_MM;
+    subject.hairDistanceMm.data[index] < STRAND_REACH_MM.overhung;
   const hole = selectConnected(
     candidates,
     (index) =>

@@ -27,7 +27,7 @@ export interface VisibleFeatures {
   readonly eyeContacts: readonly number[];
   /** Distance to the features that stay; exact up to `FEATURE_REACH_MM`. */
   readonly distanceMm: Plane;
-  /** 1 on and around the hidden sections, whose scraps of eyebrow are erased with the hair. */
+  /** 1 around the hidden sections and between hidden eyebrows: all of it is erased. */
   readonly hiddenBrowMask: Plane;
 }
 
