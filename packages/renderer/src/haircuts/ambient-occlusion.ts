@@ -25,7 +25,7 @@ const MIN_EXPOSURE_CURVE: Curve = [
 ];
 
 export function applyAmbientOcclusion(
-  { strands, viewport }: GrownHair,
+  { strands, viewport }: Pick<GrownHair, "strands" | "viewport">,
   hairLuminance: number,
 ): void {
   const { vertices, vertexCount } = strands;

@@ -1,13 +1,15 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
+import type { HairColor } from "../hair/hair-color";
 import { getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
-import { drawStrands } from "../strands/draw-strands";
+import { drawStrands, type StrandOptions } from "../strands/draw-strands";
 import { applyAmbientOcclusion } from "./ambient-occlusion";
-import { AVERAGE_TRAITS, type BaldPerson } from "./bald-person";
+import { AVERAGE_TRAITS, type BaldPerson, type HairTraits } from "./bald-person";
 import { transferColor } from "./color/color-transfer";
-import { growStrands } from "./grow-strands";
+import { growStrands, type GrownHair } from "./grow-strands";
+import type { HaircutStyle } from "./haircut-style";
 import { createHairMaterial } from "./color/hair-material";
 import { fitExcessToPhoto } from "./guides/crown-fit";
 import { createOverheadLight } from "./overhead-light";
@@ -48,36 +50,58 @@ const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
   [0.7, 0.9],
 ];
 
-/** Draws the haircut into `scene.photo`, which shows `person` without hair. */
-export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
-  const traits = { ...AVERAGE_TRAITS, ...person };
-  const { hairColor, overheadIntensity } = traits;
-  const style = moveParting(
-    applyHairTexture(HAIRCUT_STYLES[lookId], traits.curliness),
-    traits.partingXMm,
-  );
-  const hairline = { ...traits.hairline, softness: style.hairlineSoftness ?? 1 };
-  const skullExcessMm = fitExcessToPhoto(scene.head, style, traits.skullExcessMm);
-  const hair = growStrands(scene, style, { ...traits, hairline, skullExcessMm });
+/** A style, and the person whom it has been adapted to. */
+interface Haircut {
+  readonly style: HaircutStyle;
+  readonly traits: BaldPerson & HairTraits;
+}
 
-  const pigment = scaleRgb(hairColor.pigment, style.isClipped ? CLIPPED_BRIGHTNESS : 1);
-  const meanColor = lerpRgb(pigment, hairColor.grey, hairColor.greyFraction);
+function getMeanColor({ pigment, grey, greyFraction }: HairColor): Rgb {
+  return lerpRgb(pigment, grey, greyFraction);
+}
+
+function adaptHaircut({ head }: Scene, lookId: HaircutLookId, person: BaldPerson): Haircut {
+  const own = { ...AVERAGE_TRAITS, ...person };
+  const style = moveParting(
+    applyHairTexture(HAIRCUT_STYLES[lookId], own.curliness),
+    own.partingXMm,
+  );
+  const pigment = scaleRgb(own.hairColor.pigment, style.isClipped ? CLIPPED_BRIGHTNESS : 1);
+  const traits = {
+    ...own,
+    hairline: { ...own.hairline, softness: style.hairlineSoftness ?? 1 },
+    hairColor: { ...own.hairColor, pigment },
+    colorReference: style.isClipped ? undefined : own.colorReference,
+    skullExcessMm: fitExcessToPhoto(head, style, own.skullExcessMm),
+  };
+  return { style, traits };
+}
+
+function paintScalp(scene: Scene, { style, traits }: Haircut, hair: GrownHair): void {
+  const { hairline, hairColor, overheadIntensity } = traits;
+  const meanColor = getMeanColor(hairColor);
   const luminance = getLuminance(meanColor);
   const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
-  applyAmbientOcclusion(hair, luminance);
   paintUnderlay(scene, hair, style, hairline, underlayColor);
   if (style.parting) paintPartingLine(scene, hairline, style.parting.xMm);
-  const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);
   if (style.isClipped) {
+    const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);
     paintClippedScalp(scene, hairline, [scene.lighting.lights[0], overheadLight], luminance);
   }
-  const colorReference = style.isClipped ? undefined : traits.colorReference;
+}
+
+function createStrandOptions(
+  scene: Scene,
+  { style, traits }: Haircut,
+  hair: GrownHair,
+): StrandOptions {
+  const { hairColor, colorReference, overheadIntensity } = traits;
   const gloss = style.gloss * evaluateCurve(GLOSS_CURVE, overheadIntensity);
   const shadowGain = evaluateCurve(SHADOW_GAIN_CURVE, getLuminance(scene.skinColor));
-  drawStrands(scene, hair.viewport, hair.strands, {
+  return {
     occluder: hair.occluder,
-    ...createHairMaterial({ ...hairColor, pigment }, scene.lighting, gloss),
-    extraLights: [overheadLight],
+    ...createHairMaterial(hairColor, scene.lighting, gloss),
+    extraLights: [createOverheadLight(scene.lighting, overheadIntensity)],
     adjustColor:
       colorReference &&
       ((layer) => transferColor(layer, hair.viewport, scene.head, colorReference)),
@@ -85,10 +109,19 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
     volumeSlant: VOLUME_SLANT,
     shadowCellMm: SHADOW_CELL_MM,
     castShadowStrength: evaluateCurve(CAST_SHADOW_CURVE, overheadIntensity),
+    contactShadowStrength: style.contactShadowStrength,
     shadowAbsorption: scaleRgb(SHADOW_ABSORPTION, shadowGain),
     touchesTorso: style.coverage.coversShoulders,
     grainShare: GRAIN_SHARE,
     speckleGain: 0,
-    contactShadowStrength: style.contactShadowStrength,
-  });
+  };
+}
+
+/** Draws the haircut into `scene.photo`, which shows `person` without hair. */
+export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
+  const haircut = adaptHaircut(scene, lookId, person);
+  const hair = growStrands(scene, haircut.style, haircut.traits);
+  applyAmbientOcclusion(hair, getLuminance(getMeanColor(haircut.traits.hairColor)));
+  paintScalp(scene, haircut, hair);
+  drawStrands(scene, hair.viewport, hair.strands, createStrandOptions(scene, haircut, hair));
 }

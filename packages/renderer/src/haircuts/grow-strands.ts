@@ -1,4 +1,5 @@
 /** Turns a style into strands: guides first, then every kind of strand that follows them. */
+import { LEFT_BROW_TOP_INDEX, RIGHT_BROW_TOP_INDEX } from "@facewise/face";
 import { Box3, Vector3 } from "three";
 import { getLuminance } from "../image/color";
 import { createRandom } from "../math/random";
@@ -35,7 +36,7 @@ const MAX_PIXELS_PER_MM = 2.4;
 const VERTEX_CAPACITY = 50_000;
 /** Hairs taper and end early, so a card hides this share of its nominal coverage. */
 const CARD_COVERAGE_FRACTION = 0.9;
-const BROW_TOP_INDICES = [105, 334];
+const BROW_TOP_INDICES = [LEFT_BROW_TOP_INDEX, RIGHT_BROW_TOP_INDEX];
 /** Every level of every section has its own random sequence. */
 const SEEDS_PER_SECTION = 10;
 const SEEDS_PER_STYLE = 100;

@@ -12,6 +12,10 @@ import type { HairLight } from "../strands/shade-strands";
 /** Relative to the key light. */
 export const AVERAGE_OVERHEAD_INTENSITY = 1;
 const OVERHEAD_SPECULAR_GAIN = 2.2;
+/** The light leans sideways by this share of the key light's x. */
+const KEY_LEAN_SHARE = 0.5;
+/** Must not be 0, because `createOpacityMap` takes no vertical direction. */
+const BACKWARD_LEAN = 0.05;
 
 const MIN_SIDE_Y_MM = 30;
 const MAX_SIDE_Y_MM = 100;
@@ -26,7 +30,10 @@ const INTENSITY_CURVE: Curve = [
 ];
 
 /** Returns the intensity of the overhead light, from the sheen in the `interior` of the own hair. */
-export function estimateOverheadIntensity(bust: Bust, { data: interior }: Plane): number {
+export function estimateOverheadIntensity(
+  bust: Pick<Bust, "image" | "y">,
+  { data: interior }: Plane,
+): number {
   const top: number[] = [];
   const sides: number[] = [];
   for (let index = 0; index < interior.length; index++) {
@@ -41,6 +48,10 @@ export function estimateOverheadIntensity(bust: Bust, { data: interior }: Plane)
 }
 
 export function createOverheadLight({ lights }: Lighting, overheadIntensity: number): HairLight {
-  const direction = new Vector3(lights[0].direction.x / 2, -1, -0.05).normalize();
+  const direction = new Vector3(
+    KEY_LEAN_SHARE * lights[0].direction.x,
+    -1,
+    -BACKWARD_LEAN,
+  ).normalize();
   return { direction, intensity: overheadIntensity, specularGain: OVERHEAD_SPECULAR_GAIN };
 }

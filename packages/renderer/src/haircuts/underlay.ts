@@ -12,7 +12,8 @@ import type { HairMass } from "./emission/hair-mass";
 import type { GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
-import { getFollicleDensity, getPartingCover } from "./scalp/roots";
+import { getPartingCover } from "./scalp/parting";
+import { getFollicleDensity } from "./scalp/roots";
 import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
 
 const MAX_PIXELS_PER_MM = 0.6;

@@ -47,6 +47,11 @@ const COIL_PERIOD_RADII = 3.4;
 /** A helix seen obliquely also swings along its axis, by this share of its radius. */
 const COIL_OBLIQUITY = 0.7;
 const COIL_PHASE_NOISE_RAD = 2.5;
+const TURNS_PER_NOISE_WAVE = 3;
+/** Multipliers of `coilRadiusMm` between hairs. */
+const COIL_SIZE_RANGE = { min: 0.6, max: 1.3 };
+/** A coil also runs sideways, so it needs more than one sample per row. */
+const COILED_ROW_STEP = 0.5;
 /** Neighbouring hairs share a part of their reflectance, in units of `toneSigma`. */
 const STREAK_GAIN = 1.8;
 const STREAK_PERIOD_MM = 4;
@@ -75,6 +80,10 @@ interface Canvas {
   readonly streakSeed: number;
 }
 
+export function isCoiled({ coilRadiusMm = 0 }: CardPattern): boolean {
+  return coilRadiusMm > 0;
+}
+
 function splatSample(
   { texels, rowCount, columnRadius, rowRadius }: Canvas,
   x: number,
@@ -96,38 +105,49 @@ function splatSample(
   }
 }
 
+/** Returns the displacement and the added glint of a coiled hair at `distanceMm` along its lock. */
+function sampleCoil(radiusMm: number, distanceMm: number, hairSeed: number, lockSeed: number) {
+  const turnCount = hairSeed + distanceMm / (COIL_PERIOD_RADII * radiusMm);
+  const phaseNoise = sampleWave(hairSeed, turnCount / TURNS_PER_NOISE_WAVE);
+  const phaseRad = 2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * phaseNoise;
+  const tuftCount = distanceMm / TUFT_PERIOD_MM;
+  return {
+    acrossMm: radiusMm * (Math.sin(phaseRad) + sampleWave(1 - lockSeed, tuftCount)),
+    alongMm: COIL_OBLIQUITY * radiusMm * Math.cos(phaseRad),
+    glint: TUFT_GLINT_GAIN * sampleWave(lockSeed, tuftCount) + COIL_GLINT_GAIN * Math.cos(phaseRad),
+  };
+}
+
+function getLockWidthScale(distanceMm: number, lengthMm: number): number {
+  const startMm = Math.max(0, lengthMm - CONVERGENCE_LENGTH_MM);
+  return 1 - TIP_CONVERGENCE * smoothstep(startMm, startMm + CONVERGENCE_LENGTH_MM, distanceMm);
+}
+
 function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   const { pattern, lengthMm, rowCount } = texture;
   const rowsPerMm = rowCount / lengthMm;
   const columnsPerMm = ATLAS_COLUMN_COUNT / pattern.widthMm;
-  const radiusMm = (pattern.coilRadiusMm ?? 0) * lerp(0.6, 1.3, random());
+  const radiusMm =
+    (pattern.coilRadiusMm ?? 0) * lerp(COIL_SIZE_RANGE.min, COIL_SIZE_RANGE.max, random());
   const centerMm = (HAIR_SPREAD * (pattern.widthMm - 2 * radiusMm) * (random() + random() - 1)) / 2;
   const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
   const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
   const streak = radiusMm > 0 ? 0 : sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
   const tone = Math.exp(texture.toneSigma * (sampleNormal(random) + STREAK_GAIN * streak));
   const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
-  const convergenceStartMm = Math.max(0, lengthMm - CONVERGENCE_LENGTH_MM);
-  const rowStep = radiusMm > 0 ? 0.5 : 1;
+  const rowStep = radiusMm > 0 ? COILED_ROW_STEP : 1;
   for (let row = startRow; row < endRow; row += rowStep) {
     const distanceMm = row / rowsPerMm;
     let xMm = centerMm + pattern.driftMm * sampleWave(driftSeed, distanceMm / DRIFT_PERIOD_MM);
     let y = row;
     let glint = sampleWave(glintSeed, distanceMm / GLINT_PERIOD_MM);
     if (radiusMm > 0) {
-      const turnCount = coilSeed + distanceMm / (COIL_PERIOD_RADII * radiusMm);
-      const phaseRad =
-        2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * sampleWave(coilSeed, turnCount / 3);
-      const tuftCount = distanceMm / TUFT_PERIOD_MM;
-      xMm += radiusMm * (Math.sin(phaseRad) + sampleWave(1 - canvas.streakSeed, tuftCount));
-      glint += TUFT_GLINT_GAIN * sampleWave(canvas.streakSeed, tuftCount);
-      y += COIL_OBLIQUITY * radiusMm * rowsPerMm * Math.cos(phaseRad);
-      glint += COIL_GLINT_GAIN * Math.cos(phaseRad);
+      const coil = sampleCoil(radiusMm, distanceMm, coilSeed, canvas.streakSeed);
+      xMm += coil.acrossMm;
+      y += coil.alongMm * rowsPerMm;
+      glint += coil.glint;
     } else {
-      xMm *=
-        1 -
-        TIP_CONVERGENCE *
-          smoothstep(convergenceStartMm, convergenceStartMm + CONVERGENCE_LENGTH_MM, distanceMm);
+      xMm *= getLockWidthScale(distanceMm, lengthMm);
     }
     const taper = Math.min(1, (endRow - row) / (TAPER_LENGTH_MM * rowsPerMm));
     const weight = (rowStep * taper * ATLAS_COLUMN_COUNT) / pattern.hairCount;
@@ -144,7 +164,7 @@ export class CardAtlas {
   constructor(private readonly pixelsPerMm: number) {}
 
   addTexture({ pattern, lengthMm, toneSigma }: TextureRequest, random: Random): CardTexture {
-    const rowsPerPx = pattern.coilRadiusMm ? COILED_ROWS_PER_PX : STRAIGHT_ROWS_PER_PX;
+    const rowsPerPx = isCoiled(pattern) ? COILED_ROWS_PER_PX : STRAIGHT_ROWS_PER_PX;
     const rowCount = Math.max(MIN_ROW_COUNT, Math.ceil(lengthMm * this.pixelsPerMm * rowsPerPx));
     const texture = { pattern, lengthMm, toneSigma, firstRow: this.rowCount, rowCount };
     const texels = this.appendRows(rowCount);

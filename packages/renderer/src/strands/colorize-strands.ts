@@ -13,7 +13,7 @@ import { SHADING_LAYOUT } from "./shade-strands";
 export interface HairMaterial {
   /** Median sRGB colour of the pigmented strands in the result. */
   readonly pigmentColor: Rgb;
-  /** Median sRGB colour of the grey strands in the result. */
+  /** Median sRGB colour of the lighter strands, which are grey or bleached, in the result. */
   readonly greyColor: Rgb;
   /** Multiplier of the highlight; 1 for straight, untreated hair. */
   readonly gloss: number;

@@ -16,7 +16,7 @@ import { shadeStrands, type HairLight } from "./shade-strands";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 import { computeStrandShadow, type ShadowOptions } from "./strand-shadows";
 
-interface StrandOptions extends HairMaterial, ShadowOptions {
+export interface StrandOptions extends HairMaterial, ShadowOptions {
   readonly occluder: Occluder;
   /** Lights besides the scene's. They reach only the hair, so they cast no shadow on the skin. */
   readonly extraLights?: readonly HairLight[];

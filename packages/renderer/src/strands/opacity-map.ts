@@ -71,7 +71,7 @@ function accumulateLayers(opacities: Float32Array): void {
   }
 }
 
-/** `direction` points toward the light in image space. */
+/** `direction` points toward the light in image space, and must not be parallel to the y axis. */
 export function createOpacityMap(
   { values, cellSizePx }: CoverageSamples,
   direction: Vector3,

@@ -108,10 +108,11 @@ function drawTriangle(
       const offset = Math.imul(pixelIndex, SHADING_STRIDE);
       const alpha = pixels[offset + ALPHA];
       let weight = (LIMIT_ALPHA - alpha) * (opacity * density < 1 ? opacity * density : 1);
-      const sinkDepth = occluderDepths[pixelIndex] - baseDepth - depthDelta * v;
-      if (sinkDepth > 0) {
+      const penetrationDepth = occluderDepths[pixelIndex] - baseDepth - depthDelta * v;
+      if (penetrationDepth > 0) {
         // A hard depth test would cut a straight edge where the card enters the head.
-        weight *= 1 - occluderAlphas[pixelIndex] * Math.min(1, sinkDepth / target.depthBiasPx);
+        weight *=
+          1 - occluderAlphas[pixelIndex] * Math.min(1, penetrationDepth / target.depthBiasPx);
       }
       const reflectance = texels[texel + REFLECTANCE];
       const reflected = weight * reflectance;

@@ -40,7 +40,7 @@ export class StrandBuffer {
   }
 
   /**
-   * Makes the next vertex a root. `greyAmount` is 0 for a pigmented strand and 1 for a grey one.
+   * Makes the next vertex a root. `greyAmount` is 1 for a grey or bleached strand, otherwise 0.
    * `highlightShift` moves the specular band along the strand, as a cosine of about ±0.1.
    */
   beginStrand(greyAmount: number, highlightShift: number): void {

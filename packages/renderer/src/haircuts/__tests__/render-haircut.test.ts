@@ -1,4 +1,5 @@
 import type { HaircutLookId } from "@facewise/contract";
+import { LOWER_LIP_INNER_INDEX, UPPER_LIP_INNER_INDEX } from "@facewise/face";
 import { beforeAll, describe, expect, it } from "vitest";
 import { measureMeanColor } from "../../../test/pixels";
 import { cloneScene, createScene, openBareFacePhoto } from "../../../test/scenes";
@@ -20,8 +21,7 @@ const PHOTO_SIZE_PX = 300;
 const FEATURE_INDEX_PAIRS = [
   [UPPER_EYELID_INDICES[0], LOWER_EYELID_INDICES[0]],
   [UPPER_EYELID_INDICES[1], LOWER_EYELID_INDICES[1]],
-  // The inner edges of the upper and the lower lip.
-  [13, 14],
+  [UPPER_LIP_INNER_INDEX, LOWER_LIP_INNER_INDEX],
 ] as const;
 
 let original: Scene;

@@ -37,7 +37,7 @@ const GLOSS_CURVE: Curve = [
   [0.25, 1],
   [0.6, 0.5],
 ];
-/** By the same: a measured highlight is tinted by the light or the background, and can look grey. */
+/** By the mean luminance relative to white. Light and background can tint a highlight grey. */
 const MEASURED_HIGHLIGHT_SHARE_CURVE: Curve = [
   [0.2, 0.35],
   [0.4, 0.1],

@@ -1,8 +1,10 @@
 /** Narrows and thins hair cards where their flat shape or a hard edge would show. */
 import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
+import { isCoiled } from "../../strands/card-atlas";
 import { measureSegmentMm, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
-import { getFollicleDensity, getPartingCover } from "../scalp/roots";
+import { getPartingCover } from "../scalp/parting";
+import { getFollicleDensity } from "../scalp/roots";
 import type { Emitter } from "./emitter";
 import { sampleHairMass } from "./hair-mass";
 
@@ -41,7 +43,7 @@ export function getRimScale(
   { card, shape }: Section,
   { root }: Guide,
 ): number {
-  if (card.coilRadiusMm || shape.kind === "draped") return 1;
+  if (isCoiled(card) || shape.kind === "draped") return 1;
   return evaluateCurve(RIM_WIDTH_CURVE, root.dot(cameraDirection));
 }
 
@@ -52,7 +54,7 @@ export function getEndOnScale(
   { points }: Guide,
   index: number,
 ): number {
-  if (card.coilRadiusMm) return 1;
+  if (isCoiled(card)) return 1;
   return evaluateCurve(END_ON_WIDTH_CURVE, getViewCosine(emitter, points, index));
 }
 
@@ -63,7 +65,7 @@ export function getOutlineThickness(
   { points }: Guide,
   index: number,
 ): number {
-  if (card.coilRadiusMm) return 1;
+  if (isCoiled(card)) return 1;
   const share = shape.kind === "draped" && !isFiller ? mass.hairShare : mass.filledShare;
   return evaluateCurve(OUTLINE_THICKNESS_CURVE, sampleHairMass(mass, share, points, index * 3));
 }
@@ -75,7 +77,7 @@ export function getRootThickness(
   { root }: Guide,
 ): number {
   const cover = getFollicleDensity(hairline, root) * getPartingCover(root, partingXMm);
-  return lerp(HAIRLINE_THICKNESS[card.coilRadiusMm ? "coiled" : "straight"], 1, cover ** 2);
+  return lerp(HAIRLINE_THICKNESS[isCoiled(card) ? "coiled" : "straight"], 1, cover ** 2);
 }
 
 export function getShaftThickness(rootThickness: number, distanceMm: number): number {

@@ -2,7 +2,7 @@
 import { sampleNormal } from "../../math/random";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import { computeMean } from "../../math/statistics";
-import type { CardTexture } from "../../strands/card-atlas";
+import { isCoiled, type CardTexture } from "../../strands/card-atlas";
 import { sampleWave } from "../../strands/wave-noise";
 import {
   getEndOnScale,
@@ -12,7 +12,7 @@ import {
   getShaftThickness,
 } from "./card-width";
 import { emitStubble } from "./emit-stubble";
-import { getGreyAmount, type Emitter } from "./emitter";
+import { getLightHairShare, type Emitter } from "./emitter";
 import { measureSegmentMm, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 
@@ -45,8 +45,6 @@ const SHADE_FRONT_MM = { inner: -25, outer: 25 };
 const MOTTLE_AMPLITUDE = 0.12;
 const MOTTLE_PERIOD_MM = 90;
 
-const isEmitted: boolean[] = [];
-
 /** Hair between the jaw, the neck and the outer hair receives little ambient light. */
 function getExposure(x: number, y: number, z: number): number {
   const openness = Math.max(
@@ -58,17 +56,17 @@ function getExposure(x: number, y: number, z: number): number {
   return lerp(SHADE_EXPOSURE, 1, openness);
 }
 
-/** Fills `isEmitted`: a point is emitted if it or a neighbour is visible. */
-function markEmittedPoints({ visibility }: Emitter, { points }: Guide): void {
+/** Returns whether each point is emitted, which it is if it or a neighbour is visible. */
+function findEmittedPoints({ visibility }: Emitter, { points }: Guide): boolean[] {
   const pointCount = points.length / 3;
-  isEmitted.length = pointCount;
-  isEmitted.fill(false);
+  const isEmitted = new Array<boolean>(pointCount).fill(false);
   for (let index = 0; index < pointCount; index++) {
     if (!visibility.isPointVisible(points, index * 3)) continue;
     isEmitted[Math.max(0, index - 1)] = true;
     isEmitted[index] = true;
     isEmitted[Math.min(pointCount - 1, index + 1)] = true;
   }
+  return isEmitted;
 }
 
 /** Returns textures at even ranks of the guides' lengths, so that no card stretches its texture much. */
@@ -89,6 +87,8 @@ function createTextures(
 }
 
 function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: CardTexture): void {
+  const isEmitted = findEmittedPoints(emitter, guide);
+  if (!isEmitted.includes(true)) return;
   const { strands, toneContrast, random } = emitter;
   const { card, segmentCount } = section;
   const { points } = guide;
@@ -115,7 +115,7 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
     const mottle = 1 + MOTTLE_AMPLITUDE * sampleWave(mottleSeed, distanceMm / MOTTLE_PERIOD_MM);
     const tone = cardTone * mottle * evaluateCurve(section.tone, distanceMm) ** toneContrast;
     const gloss = cardGloss * evaluateCurve(GLOSS_CURVE, distanceMm);
-    strands.setGreyAmount(getGreyAmount(emitter, guide, distanceMm));
+    strands.setGreyAmount(getLightHairShare(emitter, guide, distanceMm));
     strands.addVertex(x, y, z, coverageMm * thickness, tone, getExposure(x, y, z), gloss);
     const atlasRow = texture.firstRow + ((texture.rowCount - 0.5) * distanceMm) / guide.lengthMm;
     const widthScale = getEndOnScale(emitter, section, guide, index);
@@ -124,7 +124,7 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
 }
 
 export function emitCards(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
-  const minLengthMm = MIN_CARD_LENGTH_MM[section.card.coilRadiusMm ? "coiled" : "straight"];
+  const minLengthMm = MIN_CARD_LENGTH_MM[isCoiled(section.card) ? "coiled" : "straight"];
   const cardGuides: Guide[] = [];
   for (const guide of guides) {
     if (guide.lengthMm >= minLengthMm) cardGuides.push(guide);
@@ -134,8 +134,6 @@ export function emitCards(emitter: Emitter, section: Section, guides: readonly G
   const sortedGuides = cardGuides.sort((first, second) => first.lengthMm - second.lengthMm);
   const textures = createTextures(emitter, section, sortedGuides);
   sortedGuides.forEach((guide, rank) => {
-    markEmittedPoints(emitter, guide);
-    if (!isEmitted.includes(true)) return;
     emitCard(
       emitter,
       section,

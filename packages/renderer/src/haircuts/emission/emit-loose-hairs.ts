@@ -2,7 +2,8 @@
 import { Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
 import { lerp } from "../../math/scalar";
-import { sampleGreyAmount, setOutwardDirection, type Emitter } from "./emitter";
+import { isCoiled } from "../../strands/card-atlas";
+import { sampleLightHairShare, setOutwardDirection, type Emitter } from "./emitter";
 import { applyFrizz } from "../guides/frizz";
 import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
@@ -29,7 +30,7 @@ function emitLooseHair(emitter: Emitter, guide: Guide): void {
   const points = guide.points.slice();
   const driftMm = MAX_DRIFT * Math.sqrt(guide.lengthMm) * lerp(MIN_DRIFT_SHARE, 1, random() ** 2);
   const tone = TONE * Math.exp(TONE_SIGMA * sampleNormal(random));
-  const greyAmount = sampleGreyAmount(emitter, guide, guide.lengthMm / 2);
+  const greyAmount = sampleLightHairShare(emitter, guide, guide.lengthMm / 2);
   const extent = lerp(MIN_EXTENT, 1, random());
   applyFrizz(points, driftMm, BENDS_PER_SQRT_MM * Math.sqrt(guide.lengthMm), random);
   strands.beginStrand(greyAmount, 0);
@@ -60,7 +61,7 @@ export function emitLooseHairs(
   { card, isFiller }: Section,
   guides: readonly Guide[],
 ): void {
-  if (card.coilRadiusMm || isFiller) return;
+  if (isCoiled(card) || isFiller) return;
   for (const guide of guides.slice(0, HAIRS_PER_GUIDE * guides.length)) {
     if (guide.lengthMm >= MIN_LENGTH_MM) emitLooseHair(emitter, guide);
   }

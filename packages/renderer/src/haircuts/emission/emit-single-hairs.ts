@@ -1,9 +1,15 @@
-/** Hairs outside the bundles: vellus hairs soften the hairline, and flyaways break the silhouette. */
-import { MathUtils, Vector3 } from "three";
+/** Hairs outside the cards: vellus hairs soften the hairline, and flyaways break the silhouette. */
+import { MathUtils, Ray, Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
 import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
+import { isCoiled } from "../../strands/card-atlas";
 import { getSkullPoint } from "../../scene/skull";
-import { sampleGreyAmount, setOutwardDirection, setRandomOffset, type Emitter } from "./emitter";
+import {
+  sampleLightHairShare,
+  setOutwardDirection,
+  setRandomOffset,
+  type Emitter,
+} from "./emitter";
 import { sampleHairMass } from "./hair-mass";
 import { findNearestGuide, type Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
@@ -50,20 +56,20 @@ const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 1.9 };
 /** Largest slope at which a flyaway leaves its guide. */
 const FLYAWAY_LIFT = 0.5;
 
-const position = new Vector3();
-const step = new Vector3();
 const curvature = new Vector3();
 const offset = new Vector3();
 
-/** Adds the vertices of a hair that starts at `position` in the direction `step`, and bends at random. */
+/** Adds the vertices of a hair that starts along `ray` and bends at random. Overwrites `ray`. */
 function addHairVertices(
   { strands, toneContrast, random }: Emitter,
   section: Section,
   kind: HairKind,
+  ray: Ray,
   lengthMm: number,
   widthMm: number,
 ): void {
-  const bendRad = kind.bendRad * (section.card.coilRadiusMm ? COILED_BEND_GAIN : 1);
+  const { origin: position, direction: step } = ray;
+  const bendRad = kind.bendRad * (isCoiled(section.card) ? COILED_BEND_GAIN : 1);
   const tone = kind.tone ** toneContrast;
   curvature.set(0, 0, 0);
   step.normalize();
@@ -80,6 +86,8 @@ function addHairVertices(
 export function emitVellus(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
   const { strands, hairline, fade, random } = emitter;
   const root = new Vector3();
+  const ray = new Ray();
+  const { origin: position, direction: step } = ray;
   for (let index = 0; index < VELLUS_COUNT; index++) {
     const bearingDeg = MAX_BEARING_DEG * (2 * random() - 1);
     const polarDeg =
@@ -101,8 +109,8 @@ export function emitVellus(emitter: Emitter, section: Section, guides: readonly 
       section.vellusLengthMm * lerp(FIRST_VELLUS_LENGTH, 1, density) * (0.5 + random());
     const widthMm =
       lerp(MIN_VELLUS_WIDTH_MM, MAX_VELLUS_WIDTH_MM, density) * evaluateCurve(fade, position.y);
-    strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
-    addHairVertices(emitter, section, VELLUS, lengthMm, widthMm);
+    strands.beginStrand(sampleLightHairShare(emitter, guide), 0);
+    addHairVertices(emitter, section, VELLUS, ray, lengthMm, widthMm);
   }
 }
 
@@ -111,6 +119,8 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
   const { strands, mass, visibility, random } = emitter;
   const { flyaways, segmentCount } = section;
   if (!flyaways || guides.length === 0) return;
+  const ray = new Ray();
+  const { origin: position, direction: step } = ray;
   for (let index = 0; index < flyaways.count * CANDIDATES_PER_FLYAWAY; index++) {
     const guide = guides[index % guides.length];
     const pointIndex = Math.floor(random() ** FLYAWAY_ROOT_BIAS * segmentCount);
@@ -124,11 +134,12 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
       .sub(position)
       .normalize()
       .add(offset);
-    strands.beginStrand(sampleGreyAmount(emitter, guide, guide.lengthMm), 0);
+    strands.beginStrand(sampleLightHairShare(emitter, guide, guide.lengthMm), 0);
     addHairVertices(
       emitter,
       section,
       FLYAWAY,
+      ray,
       flyaways.lengthMm *
         lerp(FLYAWAY_LENGTH_RANGE.min, FLYAWAY_LENGTH_RANGE.max, random() * random()),
       FLYAWAY_WIDTH_MM,

@@ -2,7 +2,7 @@
 import { Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
 import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
-import { sampleGreyAmount, setRandomOffset, type Emitter } from "./emitter";
+import { sampleLightHairShare, setRandomOffset, type Emitter } from "./emitter";
 import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 import { getFollicleDensity } from "../scalp/roots";
@@ -43,7 +43,7 @@ export function emitStubble(emitter: Emitter, section: Section, guide: Guide): v
     setRandomOffset(end, TIP_SCATTER * lengthMm, random).add(axis);
     end.multiplyScalar(1 - card.thinning * random() ** 2).add(start);
     const tone = guideTone * Math.exp(TONE_SIGMA * sampleNormal(random));
-    strands.beginStrand(sampleGreyAmount(emitter, guide), 0);
+    strands.beginStrand(sampleLightHairShare(emitter, guide), 0);
     strands.addVertex(start.x, start.y, start.z, widthMm, tone, 1, tone);
     strands.addVertex(end.x, end.y, end.z, widthMm, tone, 1, tone);
   }

@@ -40,7 +40,7 @@ const BLEACH_CURVE: Curve = [
 const LOCK_BLEACH_GAIN = 1.5;
 
 /** Returns the share of the hairs of `guide` that are grey or bleached at `distanceMm` from the root. */
-export function getGreyAmount(
+export function getLightHairShare(
   { greyFraction, isGreying }: Emitter,
   { root, logTone }: Guide,
   distanceMm: number,
@@ -52,9 +52,9 @@ export function getGreyAmount(
   return clamp(greyFraction + bias * greyFraction * (1 - greyFraction));
 }
 
-/** Like `getGreyAmount`, for one line. */
-export function sampleGreyAmount(emitter: Emitter, guide: Guide, distanceMm = 0): number {
-  const probability = getGreyAmount(emitter, guide, distanceMm);
+/** Like `getLightHairShare`, for one line. */
+export function sampleLightHairShare(emitter: Emitter, guide: Guide, distanceMm = 0): number {
+  const probability = getLightHairShare(emitter, guide, distanceMm);
   const contrast = emitter.isGreying ? GREY_CONTRAST : 0;
   return lerp(probability, Number(emitter.random() < probability), contrast);
 }

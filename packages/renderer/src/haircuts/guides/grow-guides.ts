@@ -13,12 +13,8 @@ import {
 } from "./guide";
 import type { ClumpLevel, Section } from "../haircut-style";
 import { AVERAGE_HAIRLINE, getHairlineDistanceMm } from "../scalp/hairline";
-import {
-  getFollicleDensity,
-  getPartingDistanceMm,
-  isWithinSection,
-  sampleRoots,
-} from "../scalp/roots";
+import { getPartingDistanceMm } from "../scalp/parting";
+import { getFollicleDensity, isWithinSection, sampleRoots } from "../scalp/roots";
 import { limitOutline } from "./outline-limit";
 import { createCombTracer } from "./trace-combed";
 import { createDrapeTracer } from "./trace-draped";

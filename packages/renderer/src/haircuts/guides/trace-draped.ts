@@ -8,7 +8,8 @@ import type { Deviation, GrowthContext } from "./guide";
 import type { DrapedShape, FallProfile } from "../haircut-style";
 import { setFromPolar } from "../scalp/hairline";
 
-const SCALP_RADIUS_MM = 95;
+/** Mean distance of the arc, which runs above the scalp, from the skull's centre. */
+const ARC_RADIUS_MM = 95;
 /** Distance over which a strand rises from its root to the root lift. */
 const LIFT_DISTANCE_MM = 12;
 /** Height of the hair that grows above the ears, relative to the hair from the parting. */
@@ -162,7 +163,7 @@ export function createDrapeTracer(
   return (points: Float32Array, root: Vector3, deviation: Deviation): void => {
     const drape = planDrape(shape, root, deviation, skullExcessMm);
     setFromPolar(exitPoint, (side * Math.PI) / 2, drape.exitPolarRad);
-    const arcLengthMm = LIFT_DISTANCE_MM + SCALP_RADIUS_MM * root.angleTo(exitPoint);
+    const arcLengthMm = LIFT_DISTANCE_MM + ARC_RADIUS_MM * root.angleTo(exitPoint);
     setArcPoint(exitPoint, drape, side, arcLengthMm, arcLengthMm);
     const tipYMm = chinOffsetMm + lerp(drape.front.tipYMm, drape.back.tipYMm, drape.blend);
     const lengthMm = arcLengthMm + exitPoint.y - tipYMm + shape.tipSigmaMm * deviation.length;

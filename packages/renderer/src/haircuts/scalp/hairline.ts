@@ -45,7 +45,7 @@ const ROUNDED_OFFSET_DEG: Curve = [
   [64, -2.5],
   [80, 0],
 ];
-/** The same for a bald head, on which a mature hairline with receded corners is the believable one. */
+/** Offsets from the average, by bearing, of the mature hairline that a bald head gets. */
 const MATURE_OFFSET_DEG: Curve = [
   [0, 2],
   [20, 3.5],

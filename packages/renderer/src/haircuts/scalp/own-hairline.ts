@@ -9,7 +9,7 @@ import type { Scene } from "../../scene/scene";
 import { createViewport, type BoundsMm, type Viewport } from "../../scene/viewport";
 import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
-import { getPartingCover } from "./roots";
+import { getPartingCover } from "./parting";
 import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
 
 type OwnHair = Pick<HairAnalysis, "hairMask" | "hairlineYMm" | "hasBeard" | "hasLooseHair"> & {

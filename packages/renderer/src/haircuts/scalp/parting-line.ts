@@ -6,7 +6,8 @@ import { clamp } from "../../math/scalar";
 import type { Scene } from "../../scene/scene";
 import { createViewport } from "../../scene/viewport";
 import type { Hairline } from "./hairline";
-import { getFollicleDensity, getPartingCover } from "./roots";
+import { getPartingCover } from "./parting";
+import { getFollicleDensity } from "./roots";
 import { generateScalpPlane } from "./scalp-plane";
 
 const MAX_PIXELS_PER_MM = 1.5;

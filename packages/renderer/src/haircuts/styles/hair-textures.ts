@@ -1,5 +1,6 @@
 /** Adapts a haircut, which is described for straight hair, to wavy, curly or coily hair. */
 import { smoothstep, type Curve } from "../../math/scalar";
+import { isCoiled } from "../../strands/card-atlas";
 import type { CombedShape, Curl, DrapedShape, HaircutStyle, Section } from "../haircut-style";
 
 interface HairTexture {
@@ -111,8 +112,7 @@ function inflateComb(shape: CombedShape, { volumeGain, shrinkageMm }: HairTextur
 
 function curlSection(section: Section, texture: HairTexture, strength: number): Section {
   const { shape, levels, segmentCount, card } = section;
-  if (segmentCount < MIN_CURLED_SEGMENT_COUNT || card.coilRadiusMm || section.isFiller)
-    return section;
+  if (segmentCount < MIN_CURLED_SEGMENT_COUNT || isCoiled(card) || section.isFiller) return section;
   const guideGain = texture.guideGain ** (shape.kind === "combed" ? COMBED_GAIN_EXPONENT : 1);
   const { radiusMm, periodMm } = texture.curls[shape.kind];
   return {

@@ -1,5 +1,6 @@
 /** Wide strands that close the shaded space behind the neck of a draped haircut at little cost. */
 import type { Section } from "../haircut-style";
+import { mirrorBounds } from "./parting";
 
 export const RIGHT_NAPE: Omit<Section, "shape"> = {
   bounds: [
@@ -23,9 +24,5 @@ export const RIGHT_NAPE: Omit<Section, "shape"> = {
 
 export const LEFT_NAPE: Omit<Section, "shape"> = {
   ...RIGHT_NAPE,
-  bounds: [
-    { normal: [-1, 0, 0], offsetMm: 0 },
-    { normal: [0, 0, -1], offsetMm: 36 },
-    { normal: [0, -1, 0], offsetMm: -45 },
-  ],
+  bounds: mirrorBounds(RIGHT_NAPE.bounds),
 };

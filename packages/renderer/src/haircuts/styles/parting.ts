@@ -20,10 +20,14 @@ function mirrorShape(shape: Section["shape"]): Section["shape"] {
   };
 }
 
+export function mirrorBounds(bounds: Section["bounds"]): Section["bounds"] {
+  return bounds.map((bound) => ({ ...bound, normal: mirrorDirection(bound.normal) }));
+}
+
 function mirrorSection(section: Section): Section {
   return {
     ...section,
-    bounds: section.bounds.map((bound) => ({ ...bound, normal: mirrorDirection(bound.normal) })),
+    bounds: mirrorBounds(section.bounds),
     partingSide: section.partingSide && (section.partingSide === 1 ? -1 : 1),
     shape: mirrorShape(section.shape),
   };
