@@ -43,6 +43,7 @@ const METAL_SHEEN_COSINE = 0.9;
 const METAL_ROOM_GAIN = 0.6;
 /** Light from the room that reaches the sides of a wire, more of it from above. */
 const METAL_AMBIENT_RADIANCE = { below: 0.015, above: 0.2 };
+const AMBIENT_NORMAL_Y = { below: 0.5, above: -1 };
 /** The edges of a temple mirror the ceiling and the body, which keeps it visible on dark hair. */
 const TEMPLE_AMBIENT_RADIANCE = { side: 0.08, edge: 0.6 };
 /** The sides of a wire mirror the gap behind it, after a second bounce that deepens their colour. */
@@ -114,7 +115,10 @@ function getMetalAmbient({ position, normal, glint }: SurfaceSample): number {
     return lerp(side, edge, normal.y * normal.y) * Math.exp(METAL_GLINT_EXPONENT * glint);
   }
   const { below, above } = METAL_AMBIENT_RADIANCE;
-  return lerp(below, above, smoothstep(0.5, -1, normal.y)) * (1 + glint);
+  return (
+    lerp(below, above, smoothstep(AMBIENT_NORMAL_Y.below, AMBIENT_NORMAL_Y.above, normal.y)) *
+    (1 + glint)
+  );
 }
 
 function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {

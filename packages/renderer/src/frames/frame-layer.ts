@@ -14,7 +14,7 @@ import type { FrameStyle } from "./frame-styles";
 import { createFrostedShader, createLensShader } from "./lens-shaders";
 import type { Shader } from "./shading";
 
-export interface FrameLayerOptions extends Pick<FramePass, "parts" | "camera" | "getVisibility"> {
+interface FrameLayerOptions extends Pick<FramePass, "parts" | "camera" | "getVisibility"> {
   readonly style: FrameStyle;
   readonly finishId: FinishId;
   readonly lighting: Lighting;

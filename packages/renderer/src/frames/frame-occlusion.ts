@@ -10,7 +10,7 @@ import { createSkinTest } from "../scene/skin-resemblance";
 import type { Ear } from "./ears";
 import type { FrameCamera } from "./frame-camera";
 import type { FramePass } from "./frame-pass";
-import type { HairVeil } from "./hair-veil";
+import type { HairOcclusion } from "./hair-occlusion";
 
 const REAR_OF_HEAD_Z_MM = -150;
 /** The mesh's depth is approximate, so a part fades out only this far behind it. */
@@ -51,11 +51,24 @@ export function renderHeadDepth(
 export interface Occluders {
   /** Opacity of a fringe or a head covering. */
   readonly cover: Plane;
-  readonly veil: HairVeil | undefined;
+  readonly getHairOpacity: HairOcclusion | undefined;
   /** Opacity of the hair beside the eyes that hides every part. */
   readonly sideLocks: Plane | undefined;
   readonly headDepth: Plane;
   readonly ears: readonly Ear[];
+}
+
+/** A temple lies on short hair, but passes under whatever covers the ear. */
+function getSideHairTransmittance(
+  ear: Ear,
+  zMm: number,
+  skinWeight: number,
+  isOverMesh: boolean,
+): number {
+  if (ear.isVisible) return 1;
+  const faceWeight = isOverMesh ? smoothstep(TEMPLE_Z_MM.hairline, TEMPLE_Z_MM.underCover, zMm) : 0;
+  const bareness = ear.isUnderFairHair ? skinWeight * faceWeight : skinWeight;
+  return lerp(1, bareness, smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, zMm));
 }
 
 export function createVisibilityTest(
@@ -64,42 +77,34 @@ export function createVisibilityTest(
   background: Image,
   { orientation, pixelsPerMm }: FrameCamera,
 ): FramePass["getVisibility"] {
-  const { cover, veil, sideLocks, headDepth, ears } = occluders;
+  const { cover, getHairOpacity, sideLocks, headDepth, ears } = occluders;
   const [red, green, blue] = background.channels.map((channel) => channel.data);
   const testSkin = createSkinTest(scene.skinColor);
   // Element 2 is the depth that frame space gains toward the right.
   const farSideSines = [orientation.elements[2], -orientation.elements[2]];
   const frontToleranceMm = evaluateCurve(FRONT_TOLERANCE_MM_BY_YAW_SINE, Math.max(...farSideSines));
-  return (sample, depthPx) => {
-    const { column, row, position } = sample;
-    const index = row * headDepth.width + column;
-    const clearanceMm = (depthPx - headDepth.data[index]) / pixelsPerMm;
-    const side = position.x < 0 ? 0 : 1;
-    const lockOpacity = sideLocks ? sideLocks.data[index] : 0;
-    const isFront = position.z > TEMPLE_Z_MM.start;
-    const toleranceMm = isFront ? frontToleranceMm : 0;
-    const visibility =
-      smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm + toleranceMm) *
-      (1 - lockOpacity);
-    if (isFront) return veil ? visibility * (1 - veil(position)) : visibility;
 
-    const { restPoint, isVisible, isUnderFairHair } = ears[side];
+  function getTempleVisibility({ x, z }: Vector3, index: number): number {
+    const side = x < 0 ? 0 : 1;
     const skinWeight = testSkin(red[index], green[index], blue[index]);
     const isOverMesh = headDepth.data[index] > FAR_DEPTH;
-    const templeVisibility =
-      visibility *
-      (1 - cover.data[index]) *
-      smoothstep(EAR_FADE_MM.hidden, EAR_FADE_MM.visible, position.z - restPoint.z);
-    if (farSideSines[side] > MIN_FAR_SIDE_SINE)
-      return isOverMesh ? 0 : templeVisibility * (1 - skinWeight);
-    // A temple lies on short hair, but passes under whatever covers the ear.
-    if (isVisible) return templeVisibility;
-    const coveredWeight = smoothstep(TEMPLE_Z_MM.start, TEMPLE_Z_MM.underCover, position.z);
-    const bareness = isUnderFairHair
-      ? skinWeight *
-        smoothstep(TEMPLE_Z_MM.hairline, TEMPLE_Z_MM.underCover, position.z) *
-        Number(isOverMesh)
-      : skinWeight;
-    return templeVisibility * lerp(1, bareness, coveredWeight);
+    const earFade = smoothstep(EAR_FADE_MM.hidden, EAR_FADE_MM.visible, z - ears[side].restPoint.z);
+    const visibility = earFade * (1 - cover.data[index]);
+    if (farSideSines[side] > MIN_FAR_SIDE_SINE) {
+      return isOverMesh ? 0 : visibility * (1 - skinWeight);
+    }
+    return visibility * getSideHairTransmittance(ears[side], z, skinWeight, isOverMesh);
+  }
+
+  return ({ column, row, position }, depthPx) => {
+    const index = row * headDepth.width + column;
+    const isFront = position.z > TEMPLE_Z_MM.start;
+    const clearanceMm =
+      (depthPx - headDepth.data[index]) / pixelsPerMm + (isFront ? frontToleranceMm : 0);
+    const lockOpacity = sideLocks ? sideLocks.data[index] : 0;
+    const visibility =
+      smoothstep(HIDDEN_DEPTH_MM.hidden, HIDDEN_DEPTH_MM.visible, clearanceMm) * (1 - lockOpacity);
+    if (!isFront) return visibility * getTempleVisibility(position, index);
+    return getHairOpacity ? visibility * (1 - getHairOpacity(position)) : visibility;
   };
 }

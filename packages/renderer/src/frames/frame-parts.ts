@@ -56,15 +56,15 @@ function computeGlint(x: number, y: number): number {
   return lerp(glint, sparkle, SPARKLE_WEIGHT);
 }
 
-/** Returns the part on the given `side` (-1 or 1) from `geometry`, which has x >= 0. */
-function createPart(surface: Surface, geometry: BufferGeometry, side: number): FramePart {
+/** Returns the part whose x has the given `sign` from `geometry`, which has x >= 0. */
+function createPart(surface: Surface, geometry: BufferGeometry, sign: number): FramePart {
   const positions = new Float32Array(geometry.attributes.position.array);
   const normals = new Float32Array(geometry.attributes.normal.array);
   const patchWeights = new Float32Array(positions.length / 3);
   const glints = new Float32Array(patchWeights.length);
   for (let vertex = 0; vertex < glints.length; vertex++) {
-    positions[vertex * 3] *= side;
-    normals[vertex * 3] *= side;
+    positions[vertex * 3] *= sign;
+    normals[vertex * 3] *= sign;
     const x = positions[vertex * 3];
     const y = positions[vertex * 3 + 1];
     const z = positions[vertex * 3 + 2];
@@ -112,7 +112,7 @@ function buildFront(style: FrameStyle): FramePart[] {
 
 const frontByStyle = new WeakMap<FrameStyle, FramePart[]>();
 
-export interface Frame {
+interface Frame {
   /** Drawn in a pass of their own, because the body shows through them. */
   readonly lenses: readonly FramePart[];
   readonly body: readonly FramePart[];

@@ -13,9 +13,12 @@ import { buildFrame, computeImageBounds } from "./frame-parts";
 import { FRAME_STYLES } from "./frame-styles";
 
 const EARS_MM = [new Vector3(-66, 8, -100), new Vector3(66, 8, -100)];
+const VIEW_ANGLES_RAD = { pitch: 0.16, yaw: -0.38 };
 const ORIENTATION = new Matrix4()
   .makeScale(1, -1, 1)
-  .multiply(new Matrix4().makeRotationFromEuler(new Euler(0.16, -0.38, 0)));
+  .multiply(
+    new Matrix4().makeRotationFromEuler(new Euler(VIEW_ANGLES_RAD.pitch, VIEW_ANGLES_RAD.yaw, 0)),
+  );
 /** The picture's width; one scale for all styles keeps their sizes comparable. */
 const FIELD_WIDTH_MM = 170;
 const STUDIO_LIGHTING: Lighting = {

@@ -5,7 +5,7 @@ import { RenderError } from "../render-error";
 import { INNER_EYE_CORNER_INDICES, OUTER_EYE_CORNER_INDICES } from "../scene/face-mesh";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { isForeheadCovered } from "./fringe";
+import { isForeheadCovered } from "../hair/forehead-cover";
 
 const EYE_PATCH: Patch = { halfWidthMm: 10.5, halfHeightMm: 4.5, stepMm: 1.5 };
 /** An eye in the shade of a side light keeps more. */

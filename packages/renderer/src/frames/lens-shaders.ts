@@ -36,10 +36,10 @@ const EDGE_REFLECTANCE = 0.04;
 const FACING_OPACITY_GAIN = 0.7;
 
 export function createLensShader({ lighting }: ShadingContext): Shader {
-  const side = lighting.lights[0].direction.x < 0 ? -1 : 1;
+  const sign = lighting.lights[0].direction.x < 0 ? -1 : 1;
   return ({ position: { x, y } }, output) => {
     const lensX = x - Math.sign(x) * GLARE.lensCenterXMm;
-    const glareX = lensX * side - GLARE.offsetXMm + GLARE.curvaturePerMm * y * y;
+    const glareX = lensX * sign - GLARE.offsetXMm + GLARE.curvaturePerMm * y * y;
     const glare =
       smoothstep(0, GLARE.softnessMm, GLARE.halfWidthMm - Math.abs(glareX)) *
       smoothstep(0, GLARE.softnessMm, GLARE.halfHeightMm - Math.abs(y - GLARE.centerYMm));

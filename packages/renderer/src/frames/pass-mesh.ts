@@ -10,7 +10,7 @@ import type { SurfaceSample } from "./shading";
 /** Per vertex: normal (3), position (3), patch weight and glint. */
 const ATTRIBUTE_COUNT = 8;
 
-export interface PassMesh extends Mesh {
+interface PassMesh extends Mesh {
   readonly attributes: Float32Array;
   readonly partIndices: Uint8Array;
 }

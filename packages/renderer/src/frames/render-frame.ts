@@ -20,8 +20,8 @@ import { createVisibilityTest, renderHeadDepth, type Occluders } from "./frame-o
 import { buildFrame, computeImageBounds, type FramePart } from "./frame-parts";
 import { renderFrameShadow } from "./frame-shadow";
 import { FRAME_STYLES, type FrameStyle } from "./frame-styles";
-import { hasFringe } from "./fringe";
-import { createHairVeil } from "./hair-veil";
+import { hasFringe } from "../hair/forehead-cover";
+import { createHairOcclusion } from "./hair-occlusion";
 import { assertEyesVisible } from "./hidden-eye";
 import { drawSideLocks, findSideLocks } from "./side-locks";
 import { blurSparseLayer } from "./sparse-blur";
@@ -68,14 +68,14 @@ function createTargets(
     SOFT_PIXELS_PER_MM,
   );
   const fringe = hasFringe(scene) ? findUpperFaceCover(scene, softGrid) : undefined;
-  const veil = fringe && createHairVeil(scene, photoCamera, softGrid, fringe);
+  const getHairOpacity = fringe && createHairOcclusion(scene, photoCamera, softGrid, fringe);
   const locks = findSideLocks(scene, photoCamera, facePoints);
   const lockSigmaMm = fringe ? LOCK_SIGMA_MM.inFringe : LOCK_SIGMA_MM.onSkin;
   return [sharpGrid, softGrid].map((grid) => {
     const camera = transformCamera(photoCamera, getPhotoToGrid(grid));
     const occluders = {
       cover: fringe ? resamplePlane(fringe, softGrid, grid) : createPlane(grid),
-      veil,
+      getHairOpacity,
       sideLocks:
         locks.length > 0 ? drawSideLocks(grid, locks, lockSigmaMm * camera.pixelsPerMm) : undefined,
       headDepth: renderHeadDepth(grid, facePoints, camera),

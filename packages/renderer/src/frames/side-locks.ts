@@ -3,7 +3,7 @@
  * the lock is recognized by its inner edge: a sharp, continuous end of the skin inside the face.
  */
 import { Vector3 } from "three";
-import { findSmoothPath, readPathValues, type PathConstraints } from "../glasses/smooth-path";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 import { createFaceMask } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import { readPhotoColor } from "../image/photo";

@@ -15,6 +15,7 @@ import {
 /** Distance from the front to the hinge of a metal temple. */
 export const END_PIECE_DEPTH_MM = 7;
 
+const SEGMENT_COUNT = 12;
 const RIM_HALF_DEPTH_MM = 1.1;
 const BAR_HALF_DEPTH_MM = 0.9;
 const END_PIECE_RADII_MM = [1.4, 0.8] as const;
@@ -50,7 +51,11 @@ function moveToPadAnchor(geometry: BufferGeometry, lens: readonly Vector2[]): Bu
 }
 
 function buildPadMount(lens: readonly Vector2[]): BufferGeometry[] {
-  const arm = sweepProfile(interpolatePath(PAD_ARM_PATH_MM, 10), X_AXIS, () => PAD_ARM_RADII_MM);
+  const arm = sweepProfile(
+    interpolatePath(PAD_ARM_PATH_MM, SEGMENT_COUNT),
+    X_AXIS,
+    () => PAD_ARM_RADII_MM,
+  );
   const core = createEllipsoid(PAD_CORE_RADII_MM).applyMatrix4(PAD_TRANSFORM);
   return [moveToPadAnchor(arm, lens), moveToPadAnchor(core, lens)];
 }
@@ -63,7 +68,7 @@ function buildEndPiece(startX: number, { x, y }: Point): BufferGeometry[] {
     [x, y, -END_PIECE_DEPTH_MM],
   ];
   return [
-    sweepProfile(interpolatePath(controlPoints, 12), Y_AXIS, () => END_PIECE_RADII_MM),
+    sweepProfile(interpolatePath(controlPoints, SEGMENT_COUNT), Y_AXIS, () => END_PIECE_RADII_MM),
     createEllipsoid(HINGE_RADII_MM).translate(x, y, -END_PIECE_DEPTH_MM),
   ];
 }

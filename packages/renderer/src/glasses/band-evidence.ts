@@ -1,6 +1,6 @@
 /** Evidence for a part of a frame across a ray: two sharp edges of opposite sign. */
 import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { LUMINANCE_OFFSET, STEP_MM } from "./front-view";
+import { LUMINANCE_OFFSET, toColumnCount } from "./front-view";
 
 const MAX_DARK_WIDTH_MM = 10;
 /** Only wire is brighter than skin; a wider bright band is skin between two dark features. */
@@ -43,7 +43,7 @@ export function computeBandEvidence(
   const evidence = createPlane(stripLuminance);
   for (let index = 0; index < data.length; index++) {
     const isDark = data[index] < 0;
-    const maxWidth = (isDark ? MAX_DARK_WIDTH_MM : maxBrightWidthMm) / STEP_MM;
+    const maxWidth = toColumnCount(isDark ? MAX_DARK_WIDTH_MM : maxBrightWidthMm);
     const lastIndex = index + Math.min(maxWidth, width - 1 - (index % width));
     const nearEdge = Math.abs(data[index]);
     let farEdge = isDark ? SINGLE_EDGE_WEIGHT * nearEdge : 0;
@@ -60,7 +60,7 @@ export function computeBandEvidence(
 /** Returns, in [0, 1), the evidence for a faint, thin line. Steps and wide bands give none. */
 export function computeLineEvidence(stripLuminance: Plane): Plane {
   const { width, data } = stripLuminance;
-  const radius = LINE_RADIUS_MM / STEP_MM;
+  const radius = toColumnCount(LINE_RADIUS_MM);
   return generatePlane(stripLuminance, (index, column) => {
     if (column < radius || column >= width - radius) return 0;
     const before = data[index] - data[index - radius];

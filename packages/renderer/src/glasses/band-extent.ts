@@ -7,7 +7,7 @@ import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
 import type { Glasses } from "./detect-glasses";
 import { LUMINANCE_OFFSET, sampleProfiles, sampleStrip, STEP_MM, type Ray } from "./front-view";
-import { findSmoothPath } from "./smooth-path";
+import { findSmoothPath } from "../image/smooth-path";
 
 /** Hair may overlap the face mesh this far. */
 const HAIR_INSET_MM = 8;

@@ -5,8 +5,14 @@ import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
 import { computeBandEvidence } from "./band-evidence";
-import { createTracingView, createVerticalRays, sampleStrip, STEP_MM } from "./front-view";
-import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+import {
+  createTracingView,
+  createVerticalRays,
+  sampleStrip,
+  STEP_MM,
+  toColumnCount,
+} from "./front-view";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 
 export interface Bar {
   /** Frame-space y of the lower edge on the midline. */
@@ -47,7 +53,7 @@ export function findBars(scene: Scene): Bar[] {
   function extractBar(): Bar {
     const columns = findSmoothPath(evidence, PATH);
     const values = readPathValues(evidence, columns);
-    const radius = MIN_BAR_SEPARATION_MM / STEP_MM;
+    const radius = toColumnCount(MIN_BAR_SEPARATION_MM);
     columns.forEach((column, row) => {
       evidence.data
         .subarray(row * width, (row + 1) * width)

@@ -4,18 +4,25 @@
  */
 import { MathUtils } from "three";
 import { blurWeighted } from "../image/blur";
-import { computeLuminance } from "../image/color";
 import type { Image } from "../image/image";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
-import { generatePlane, getPixelIndex, samplePlane, type Plane, type Point } from "../image/plane";
+import {
+  clonePlane,
+  createPlane,
+  generatePlane,
+  getPixelIndex,
+  type Plane,
+  type Point,
+} from "../image/plane";
 import type { Region } from "../image/resample";
+import { createRowMagnifier } from "../image/row-magnifier";
 import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { FaceFill } from "./face-fill";
 import type { FrontView } from "./front-view";
 
 /** The planes cover the view. */
-export interface Retouch extends FaceFill {
+interface Retouch extends FaceFill {
   /** Opacity of the fill. */
   readonly alpha: Plane;
   /** Share of the detail that is replaced too. A pixel under a shadow keeps its own. */
@@ -86,29 +93,21 @@ function findSourceOffsetMm(
   return bestOffset;
 }
 
-/** Returns a function that reads the relative detail at a pixel of the unedited view's region. */
-function createDetailReader(
-  photo: Photo,
-  view: FrontView,
-  hole: Plane,
-): (column: number, row: number) => number {
-  const { width, height, region, head } = view.viewport;
+/** Returns each pixel's relative deviation from the intact pixels around it, at photo resolution. */
+function measureDetail({ viewport, luminance, photoLuminance }: FrontView, hole: Plane): Plane {
   const intact = generatePlane(hole, (index) => 1 - hole.data[index]);
-  const means = blurWeighted(view.luminance, intact, DETAIL_SIGMA_MM * head.pixelsPerMm);
-  const rowSize = photo.width * BYTES_PER_PIXEL;
-  const data = new Uint8Array(
-    photo.data.subarray(region.top * rowSize, (region.top + region.height) * rowSize),
-  );
-  return (column: number, row: number): number => {
-    const offset = row * rowSize + (region.left + column) * BYTES_PER_PIXEL;
-    const luminance = computeLuminance(data[offset], data[offset + 1], data[offset + 2]) / 255;
-    const mean = samplePlane(
-      means,
-      ((column + 0.5) * width) / region.width,
-      ((row + 0.5) * height) / region.height,
-    );
-    return (luminance - mean) / (mean + BLACK_OFFSET);
-  };
+  const means = blurWeighted(luminance, intact, DETAIL_SIGMA_MM * viewport.head.pixelsPerMm);
+  const readMeans = createRowMagnifier(means, photoLuminance);
+  const detail = clonePlane(photoLuminance);
+  const { width, height, data } = detail;
+  for (let row = 0; row < height; row++) {
+    const rowMeans = readMeans(row);
+    for (let column = 0; column < width; column++) {
+      const index = row * width + column;
+      data[index] = (data[index] - rowMeans[column]) / (rowMeans[column] + BLACK_OFFSET);
+    }
+  }
+  return detail;
 }
 
 /** Returns square cells that tile `region`, relative to its corner. */
@@ -123,58 +122,91 @@ function createCells(region: Region, size: number): Region[] {
   );
 }
 
-export function compositeRetouch(photo: Photo, view: FrontView, retouch: Retouch): void {
+/** Returns the offset in photo pixels to the source of the detail of `cell`, if it needs one. */
+function findSourceShift(view: FrontView, retouch: Retouch, cell: Region): Point | undefined {
   const { width, height, region, head } = view.viewport;
-  const scaleX = width / region.width;
-  const scaleY = height / region.height;
-  const pixelsPerMm = head.pixelsPerMm / scaleX;
-  const readDetail = createDetailReader(photo, view, retouch.hole);
-  const cells = createCells(region, Math.ceil(CELL_SIZE_MM * pixelsPerMm));
-  const skinDeviations = cells
-    .filter(({ left, top }) => {
-      const index = getPixelIndex(retouch.alpha, left * scaleX, top * scaleY);
-      return retouch.alpha.data[index] === 0 && retouch.skinWeight.data[index] > 0.5;
-    })
-    .map(({ left, top }) => Math.abs(readDetail(left, top)));
-  const skinLimit = Math.min(
-    MAX_DEVIATION.skin,
-    computeQuantile(skinDeviations, SKIN_DEVIATION_QUANTILE),
-  );
+  const probes = PROBES.map(({ x, y }) => ({
+    x: ((cell.left + x * cell.width) * width) / region.width,
+    y: ((cell.top + y * cell.height) * height) / region.height,
+  }));
+  const { hole } = retouch;
+  if (probes.every(({ x, y }) => hole.data[getPixelIndex(hole, x, y)] === 0)) return undefined;
+  const offsetMm = findSourceOffsetMm(view, retouch, probes);
+  if (!offsetMm) return undefined;
+  const pixelsPerMm = (head.pixelsPerMm * region.width) / width;
+  return { x: Math.round(offsetMm.x * pixelsPerMm), y: Math.round(offsetMm.y * pixelsPerMm) };
+}
 
-  function compositePixel(column: number, row: number, shift: Point | undefined): void {
-    const x = (column + 0.5) * scaleX;
-    const y = (row + 0.5) * scaleY;
-    const opacity = samplePlane(retouch.alpha, x, y);
-    if (opacity === 0) return;
-    const hairWeight = smoothstep(MAX_HAIR_SKIN_WEIGHT, 0, samplePlane(retouch.skinWeight, x, y));
-    const limit = lerp(skinLimit, MAX_DEVIATION.hair, hairWeight);
-    const ownDetail = clamp(readDetail(column, row), -limit, limit);
-    const copiedDetail = shift
-      ? clamp(readDetail(column + shift.x, row + shift.y), -limit, limit)
-      : 0;
-    const gain = 255 * (1 + lerp(ownDetail, copiedDetail, samplePlane(retouch.hole, x, y)));
-    const offset = ((region.top + row) * photo.width + region.left + column) * BYTES_PER_PIXEL;
-    for (let channel = 0; channel < 3; channel++) {
-      const value = gain * samplePlane(retouch.image.channels[channel], x, y);
-      photo.data[offset + channel] = lerp(photo.data[offset + channel], value, opacity);
+/** Returns the deviation that most of the intact skin stays within. */
+function measureSkinDeviation(
+  detail: Plane,
+  { alpha, skinWeight }: Retouch,
+  cells: readonly Region[],
+): number {
+  const deviations = cells
+    .filter(({ left, top }) => {
+      const index = getPixelIndex(
+        alpha,
+        (left * alpha.width) / detail.width,
+        (top * alpha.height) / detail.height,
+      );
+      return alpha.data[index] === 0 && skinWeight.data[index] > 0.5;
+    })
+    .map(({ left, top }) => Math.abs(detail.data[top * detail.width + left]));
+  return Math.min(MAX_DEVIATION.skin, computeQuantile(deviations, SKIN_DEVIATION_QUANTILE));
+}
+
+function copyDetail(
+  view: FrontView,
+  retouch: Retouch,
+  detail: Plane,
+  cells: readonly Region[],
+): Plane {
+  const copied = createPlane(detail);
+  for (const cell of cells) {
+    const shift = findSourceShift(view, retouch, cell);
+    if (!shift) continue;
+    for (let row = cell.top; row < cell.top + cell.height; row++) {
+      const start = (row + shift.y) * detail.width + cell.left + shift.x;
+      copied.data.set(
+        detail.data.subarray(start, start + cell.width),
+        row * detail.width + cell.left,
+      );
     }
   }
+  return copied;
+}
 
-  for (const cell of cells) {
-    const probes = PROBES.map(({ x, y }) => ({
-      x: (cell.left + x * cell.width) * scaleX,
-      y: (cell.top + y * cell.height) * scaleY,
-    }));
-    if (probes.every(({ x, y }) => samplePlane(retouch.alpha, x, y) === 0)) continue;
-    const offsetMm = findSourceOffsetMm(view, retouch, probes);
-    const shift = offsetMm && {
-      x: Math.round(offsetMm.x * pixelsPerMm),
-      y: Math.round(offsetMm.y * pixelsPerMm),
-    };
-    for (let row = cell.top; row < cell.top + cell.height; row++) {
-      for (let column = cell.left; column < cell.left + cell.width; column++) {
-        compositePixel(column, row, shift);
-      }
+export function compositeRetouch(photo: Photo, view: FrontView, retouch: Retouch): void {
+  const { width, region, head } = view.viewport;
+  const cells = createCells(
+    region,
+    Math.ceil((CELL_SIZE_MM * head.pixelsPerMm * region.width) / width),
+  );
+  const own = measureDetail(view, retouch.hole);
+  const copied = copyDetail(view, retouch, own, cells);
+  const skinLimit = measureSkinDeviation(own, retouch, cells);
+  const rowReaders = [
+    ...retouch.image.channels,
+    retouch.alpha,
+    retouch.hole,
+    retouch.skinWeight,
+  ].map((plane) => createRowMagnifier(plane, region));
+  const { data } = photo;
+  for (let row = 0; row < region.height; row++) {
+    const [red, green, blue, alpha, hole, skinWeight] = rowReaders.map((readRow) => readRow(row));
+    for (let column = 0; column < region.width; column++) {
+      if (alpha[column] === 0) continue;
+      const index = row * region.width + column;
+      const hairWeight = smoothstep(MAX_HAIR_SKIN_WEIGHT, 0, skinWeight[column]);
+      const limit = lerp(skinLimit, MAX_DEVIATION.hair, hairWeight);
+      const ownDetail = clamp(own.data[index], -limit, limit);
+      const copiedDetail = clamp(copied.data[index], -limit, limit);
+      const gain = 255 * (1 + lerp(ownDetail, copiedDetail, hole[column]));
+      const offset = ((region.top + row) * photo.width + region.left + column) * BYTES_PER_PIXEL;
+      data[offset] = lerp(data[offset], gain * red[column], alpha[column]);
+      data[offset + 1] = lerp(data[offset + 1], gain * green[column], alpha[column]);
+      data[offset + 2] = lerp(data[offset + 2], gain * blue[column], alpha[column]);
     }
   }
 }

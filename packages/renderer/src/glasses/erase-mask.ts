@@ -1,5 +1,5 @@
 /** The order of the steps that rebuild the face behind a frame. */
-import { hasFringe } from "../frames/fringe";
+import { hasFringe } from "../hair/forehead-cover";
 import { computeDistanceMm } from "../image/distance";
 import type { Plane } from "../image/plane";
 import type { Scene } from "../scene/scene";

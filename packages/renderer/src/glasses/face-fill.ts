@@ -40,6 +40,7 @@ const MIN_EYE_DISTANCE_MM = 2.2;
 const MAX_KNOWN_OPACITY = 0.3;
 /** Deep shade does not resemble skin, but must still darken the fill beside it. */
 const MIN_SKIN_WEIGHT = 0.1;
+const FACE_SHARE = { inside: 0.99, outside: 0.01 };
 const OUTLINE_SIGMA_MM = 1.3;
 
 const MAX_LINE_LENGTH_MM = 75;
@@ -132,7 +133,9 @@ export function fillBehindFrame(
   blendInto(image, fillSmooth(view.image, known.brows), browWeight);
 
   const faceWeights = blurPlane(face, OUTLINE_SIGMA_MM * view.viewport.head.pixelsPerMm).data;
-  const outside = generatePlane(hole, (index) => smoothstep(0.99, 0.01, faceWeights[index]));
+  const outside = generatePlane(hole, (index) =>
+    smoothstep(FACE_SHARE.inside, FACE_SHARE.outside, faceWeights[index]),
+  );
   blendInto(
     image,
     fillSurroundings(glasses, known.surroundings, multiplyPlanes(outside, hole)),

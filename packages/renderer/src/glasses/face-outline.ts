@@ -10,8 +10,15 @@ import { createRange, lerp, smoothstep } from "../math/scalar";
 import { fillPolygon } from "../raster/polygon";
 import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
-import { getRayPoint, projectFrontPoint, sampleStrip, STEP_MM, type Ray } from "./front-view";
-import { findSmoothPath, type PathConstraints } from "./smooth-path";
+import {
+  getRayPoint,
+  projectFrontPoint,
+  sampleStrip,
+  STEP_MM,
+  toColumnCount,
+  type Ray,
+} from "./front-view";
+import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
 
 /** In frame space. */
 const ROWS_Y_MM = createRange(-48, 42, 3);
@@ -57,7 +64,7 @@ function scoreInsets({ view, features }: Glasses, rays: readonly Ray[], hidden: 
   const eyeDistancesMm = sample(features.eyeDistanceMm).data;
   const skin = sample(features.skinResemblance).data;
   const { width, height, data: hiddenShares } = sample(hidden);
-  const radius = EDGE_RADIUS_MM / STEP_MM;
+  const radius = toColumnCount(EDGE_RADIUS_MM);
   const scores = createPlane({ width, height }, -Infinity);
   for (let row = 0; row < height; row++) {
     let enclosedCost = 0;

@@ -10,8 +10,8 @@ const FACET_SIGMA_MM = 1.8;
 /** Changes of log sRGB brightness. */
 const SHADING_GAIN_RANGE = [0.12, 0.35] as const;
 /** Skin darkens toward its outline, where it turns away or passes under hair. */
-const LIMB_SHADE = 0.45;
-const LIMB_SIGMA_MM = 4;
+const SILHOUETTE_SHADE = 0.45;
+const SILHOUETTE_SIGMA_MM = 4;
 const EYELID_SHADE = 0.3;
 const UPPER_EYELID_WIDTH_MM = 10;
 const LOWER_EYELID_WIDTH_MM = 4.5;
@@ -72,12 +72,15 @@ export function computeFaceRelief(
   const { view, features } = glasses;
   const shading = computeKeyShading(glasses, lighting);
   const gain = fitShadingGain(view.luminance, shading, knownSkin);
-  const skinShares = blurPlane(skinRegion, LIMB_SIGMA_MM * view.viewport.head.pixelsPerMm).data;
+  const skinShares = blurPlane(
+    skinRegion,
+    SILHOUETTE_SIGMA_MM * view.viewport.head.pixelsPerMm,
+  ).data;
   return generatePlane(
     shading,
     (index) =>
       gain * shading.data[index] -
-      LIMB_SHADE * (1 - skinShares[index]) -
+      SILHOUETTE_SHADE * (1 - skinShares[index]) -
       EYELID_SHADE * getEyelidWeight(features.eyeDistanceMm, index),
   );
 }

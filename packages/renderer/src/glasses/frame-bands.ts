@@ -14,7 +14,7 @@ import {
   type Ray,
 } from "./front-view";
 import { createOutwardRays } from "./lens-outlines";
-import { findSmoothPath, type PathConstraints } from "./smooth-path";
+import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
 import { traceTempleLines } from "./temple-lines";
 
 /** The two borders of a band in frame space, point for point. */

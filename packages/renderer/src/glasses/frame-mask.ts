@@ -10,7 +10,8 @@ import type { Glasses } from "./detect-glasses";
 import { traceFrameBands, type Band } from "./frame-bands";
 import { projectFrontPoint, unprojectToFront, type FrontView } from "./front-view";
 import { selectUpperArc, type LensOutline } from "./lens-outlines";
-import { findRemnants, findSlivers } from "./remnants";
+import { findRemnants } from "./remnants";
+import { findThinLines } from "./thin-lines";
 
 /** Pads are translucent and hard to trace, so their usual position beside each rim is masked. */
 const NOSE_PAD_MM = { minY: -15, maxY: 5, maxX: 22, towardNose: 4.5, towardEye: 3 };
@@ -104,7 +105,7 @@ export function createFrameMask(glasses: Glasses): Plane {
       : Math.max(observed[index], presumed[index]),
   );
   const distanceMm = computeDistanceMm(traced, view.viewport.head.pixelsPerMm);
-  return [traced, findRemnants(glasses, distanceMm), findSlivers(glasses, distanceMm)].reduce(
+  return [traced, findRemnants(glasses, distanceMm), findThinLines(glasses, distanceMm)].reduce(
     uniteMasks,
   );
 }

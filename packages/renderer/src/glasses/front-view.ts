@@ -15,6 +15,8 @@ export interface TracingView {
   readonly frameToImage: Matrix4;
   /** The region of `viewport` at a higher resolution, which resolves wire. */
   readonly fineLuminance: Plane;
+  /** The same region at the resolution of the photo. */
+  readonly photoLuminance: Plane;
 }
 
 /** Adds the colours, at the resolution of `viewport`. */
@@ -62,16 +64,26 @@ function readLuminance({ width: photoWidth, data }: Photo, region: Region): Plan
 
 export function createTracingView(scene: Scene, bounds: BoundsMm): TracingView {
   const viewport = createViewport(scene, bounds, PIXELS_PER_MM);
+  const photoLuminance = readLuminance(scene.photo, viewport.region);
   const fineLuminance = resizePlane(
-    readLuminance(scene.photo, viewport.region),
+    photoLuminance,
     createViewport(scene, bounds, FINE_PIXELS_PER_MM),
   );
-  return { viewport, frameToImage: fitFrameCamera(viewport.head).frameToImage, fineLuminance };
+  return {
+    viewport,
+    frameToImage: fitFrameCamera(viewport.head).frameToImage,
+    fineLuminance,
+    photoLuminance,
+  };
 }
 
 export function createFrontView(scene: Scene, view: TracingView): FrontView {
   const image = readImage(scene.photo, view.viewport);
   return { ...view, image, luminance: computeLuminancePlane(image), skinColor: scene.skinColor };
+}
+
+export function toColumnCount(lengthMm: number): number {
+  return Math.round(lengthMm / STEP_MM);
 }
 
 /** Returns upward rays from the line y = 0, so that an offset equals a frame-space y. */

@@ -20,7 +20,7 @@ import {
   type Ray,
   type TracingView,
 } from "./front-view";
-import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 
 export interface LensOutline {
   /** The inner edge of the rim in frame space: from the temple side, over the top, to the nose. */
@@ -65,7 +65,9 @@ const PATH: PathConstraints = {
 
 /** No lens reaches nearer to the midline, or farther from it. */
 const LENS_X_RANGE_MM = [3, 70] as const;
-const EYE_PENALTY = 0.3;
+/** Relative to the ellipse around the eye. */
+const EYE_SQUARED_RADII = { inside: 0.6, outside: 1.2 };
+const EXCLUSION_PENALTY = 0.3;
 const MIRROR_OFFSETS_X_MM = createRange(-5, 5, 0.5);
 const MIRROR_OFFSETS_Y_MM = createRange(-1.5, 1.5, 0.5);
 const ASYMMETRY_COST_PER_SQUARE_MM = 0.02;
@@ -115,14 +117,18 @@ function computeRimEvidence(view: TracingView, brows: Plane, side: number, model
   return generatePlane(evidence, (index, column, row) => {
     const { x, y } = getPolarPoint(side, column, row);
     const outwardX = side === 0 ? -x : x;
-    if (outwardX < LENS_X_RANGE_MM[0] || outwardX > LENS_X_RANGE_MM[1]) return -EYE_PENALTY;
+    if (outwardX < LENS_X_RANGE_MM[0] || outwardX > LENS_X_RANGE_MM[1]) return -EXCLUSION_PENALTY;
     const eyeX = (x - (inner.x + outer.x) / 2) / halfWidth;
     const eyeY = (y - (upper.y + lower.y) / 2) / halfHeight;
-    const weight = smoothstep(0.6, 1.2, eyeX * eyeX + eyeY * eyeY);
+    const weight = smoothstep(
+      EYE_SQUARED_RADII.inside,
+      EYE_SQUARED_RADII.outside,
+      eyeX * eyeX + eyeY * eyeY,
+    );
     return (
       weight *
-        (evidence.data[index] * (1 - model.browDiscount * browWeights[index]) + EYE_PENALTY) -
-      EYE_PENALTY
+        (evidence.data[index] * (1 - model.browDiscount * browWeights[index]) + EXCLUSION_PENALTY) -
+      EXCLUSION_PENALTY
     );
   });
 }

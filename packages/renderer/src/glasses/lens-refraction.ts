@@ -7,7 +7,7 @@ const EYELID_WIDTH_MM = 7;
 /** Distance from the outline of the face within which a lens shows what lies beside the face. */
 const MAX_REFRACTION_MM = 20;
 /** The shaded edge of the face, which a lens displaces with the backdrop. */
-const LIMB_WIDTH_MM = 5;
+const SILHOUETTE_WIDTH_MM = 5;
 
 /** Marks the hair or backdrop that a lens refracts into `skinRegion`. */
 export function findRefractedBackdrop(
@@ -32,6 +32,6 @@ export function findRefractedBackdrop(
   );
   const distancesMm = computeDistanceMm(backdrop, view.viewport.head.pixelsPerMm).data;
   return generatePlane(lensMask, (index) =>
-    Number(distancesMm[index] < LIMB_WIDTH_MM && isCandidate(index)),
+    Number(distancesMm[index] < SILHOUETTE_WIDTH_MM && isCandidate(index)),
   );
 }

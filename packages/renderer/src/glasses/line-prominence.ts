@@ -4,7 +4,7 @@
  */
 import { computeQuantile } from "../math/statistics";
 import type { Bar } from "./bridge";
-import { sampleProfiles, STEP_MM, type Ray, type TracingView } from "./front-view";
+import { sampleProfiles, toColumnCount, type Ray, type TracingView } from "./front-view";
 import { createOutwardRays, selectLowerArc, type LensOutline } from "./lens-outlines";
 
 /** Distances from the origin of a ray within which the line and the clutter are measured. */
@@ -29,7 +29,7 @@ const UP = { x: 0, y: 1 };
 
 /** Returns the absolute second difference of `profile`, which peaks on a dark or bright line. */
 function computeRidgeResponses(profile: Float32Array): Float32Array {
-  const radius = RIDGE_RADIUS_MM / STEP_MM;
+  const radius = toColumnCount(RIDGE_RADIUS_MM);
   return profile
     .subarray(radius, -radius)
     .map((center, index) => Math.abs(center - (profile[index] + profile[index + 2 * radius]) / 2));
@@ -39,7 +39,7 @@ function measureProminences(view: TracingView, rays: readonly Ray[], search: Lin
   const { lineRadiusMm, clutterRadiusMm, noiseFloor } = search;
   const strip = { rays, minOffsetMm: -clutterRadiusMm, maxOffsetMm: clutterRadiusMm };
   const { width, data } = sampleProfiles(view, strip);
-  const margin = (clutterRadiusMm - RIDGE_RADIUS_MM - lineRadiusMm) / STEP_MM;
+  const margin = toColumnCount(clutterRadiusMm - RIDGE_RADIUS_MM - lineRadiusMm);
   return rays.map((_, row) => {
     const responses = computeRidgeResponses(data.subarray(row * width, (row + 1) * width));
     const peak = Math.max(...responses.subarray(margin, -margin));

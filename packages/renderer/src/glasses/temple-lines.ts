@@ -14,7 +14,7 @@ import {
   type Ray,
   type Strip,
 } from "./front-view";
-import { findSmoothPath, readPathValues, type PathConstraints } from "./smooth-path";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 
 interface TempleLine {
   readonly columns: readonly number[];

@@ -173,12 +173,9 @@ it("refuses a photo in which a second pair of rims remains after erasing", () =>
   expect(() => eraseGlasses(scene)).toThrow(matchRefusal("rimEvidence"));
 });
 
-it.each([
-  ["erases a rim on the outer corner of an eye", OUTER_EYE_CORNER_INDICES[1], false],
-  ["keeps the lashes even under the mask", UPPER_EYELID_INDICES[1], true],
-])("%s", (_, landmarkIndex, isKept) => {
-  const scene = cloneScene(bareFace);
-  renderFrame(scene, "frame-wayfarer");
+/** Masks one blue pixel at a landmark, and returns how much bluer than red it is after erasing. */
+function measureBluenessAfterErasing(landmarkIndex) {
+  const scene = createWearer("frame-wayfarer");
   const glasses = detectGlasses(scene);
   const { viewport } = glasses.view;
   const mask = createPlane(viewport);
@@ -190,7 +187,15 @@ it.each([
   eraseMask(scene, glasses, mask, createLensMask(glasses));
 
   const [red, , blue] = readPhotoColor(scene.photo, x, y);
-  expect(blue > red).toBe(isKept);
+  return blue - red;
+}
+
+it("erases a rim on the outer corner of an eye", () => {
+  expect(measureBluenessAfterErasing(OUTER_EYE_CORNER_INDICES[1])).toBeLessThan(0);
+});
+
+it("keeps the lashes even under the mask", () => {
+  expect(measureBluenessAfterErasing(UPPER_EYELID_INDICES[1])).toBeGreaterThan(0);
 });
 
 it("removes green glare from an eye", () => {

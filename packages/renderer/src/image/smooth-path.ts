@@ -1,5 +1,5 @@
 /** Second-order Viterbi search for a smooth path down the rows of a score plane. */
-import type { Plane } from "../image/plane";
+import type { Plane } from "./plane";
 
 export interface PathConstraints {
   /** Largest change of column from one row to the next. */

@@ -1,5 +1,5 @@
 /** A quick test for hair or cloth low on the forehead, which spares most photos a segmentation. */
-import { UPPER_BROW_INDICES } from "../hair/face-regions";
+import { UPPER_BROW_INDICES } from "./face-regions";
 import { getLuminance } from "../image/color";
 import { readPhotoColor } from "../image/photo";
 import { computeMean } from "../math/statistics";

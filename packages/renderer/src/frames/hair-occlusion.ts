@@ -14,7 +14,7 @@ import { getPhotoToGrid, type Viewport } from "../scene/viewport";
 import type { FrameCamera } from "./frame-camera";
 
 /** Returns the opacity of the hair in front of a frame-space point. */
-export type HairVeil = (position: Vector3) => number;
+export type HairOcclusion = (position: Vector3) => number;
 
 const DENSITY_BY_DEPTH_MM: Curve = [
   [0, 0],
@@ -97,12 +97,12 @@ function measureRidge({ photo, head }: Scene, center: Vector3, direction: Vector
 }
 
 /** `cover` is the opacity of the hair on `viewport`, and `camera` projects to the photo. */
-export function createHairVeil(
+export function createHairOcclusion(
   scene: Scene,
   camera: FrameCamera,
   viewport: Viewport,
   cover: Plane,
-): HairVeil {
+): HairOcclusion {
   const { pixelsPerMm } = viewport.head;
   const depthMm = computeInsetMm(blurPlane(cover, COVER_SIGMA_MM * pixelsPerMm), pixelsPerMm);
   const slopes = measureStrandSlopes(scene, viewport, depthMm);
