@@ -75,7 +75,9 @@ const PRIOR_WEIGHTS: BodyShape = {
 };
 /** Hair may hide any shoulder, but hair beside the neck rarely hides a neck wider than the jaw. */
 const HAIR_EVIDENCE = { onBody: -0.02, besideNeck: -0.5 };
-const BESIDE_NECK = { xPerJawRadius: [0.86, 1.1], yMm: [-115, -90] } as const;
+const ABOVE_SHOULDER_Y_MM = [-115, -90] as const;
+/** In radii of the jaw. Hair that does not reach the chest lies behind even a slim neck. */
+const BESIDE_NECK_X = { onChest: [0.86, 1.1], behind: [0.62, 0.85] } as const;
 
 /** What passes for skin outside these limits is fair hair, an earring or a shadow on the wall. */
 const MAX_NECK = { xPerJawRadius: 1.2, minYMm: -85 };
@@ -129,18 +131,18 @@ function measureJawHalfWidthMm({ points }: Head): number {
 /** Returns 1 on the body, -1 on the background and about 0 where hair or the head hides both. */
 function computeEvidence(analysis: HairAnalysis, headMask: Plane): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
-  const { xPerJawRadius, yMm } = BESIDE_NECK;
+  const [innerX, outerX] = analysis.mayCoverChest.includes(true) ? BESIDE_NECK_X.onChest : BESIDE_NECK_X.behind;
   const jawRadiusMm = measureJawHalfWidthMm(bust.head);
   const evidence = createPlane(bust);
   for (let index = 0; index < evidence.data.length; index++) {
     if (bust.y[index] > 0) continue;
     const relativeX = Math.abs(bust.x[index]) / jawRadiusMm;
-    const aboveShoulder = smoothstep(yMm[0], yMm[1], bust.y[index]);
+    const aboveShoulder = smoothstep(ABOVE_SHOULDER_Y_MM[0], ABOVE_SHOULDER_Y_MM[1], bust.y[index]);
     const isTooWide = relativeX > MAX_NECK.xPerJawRadius && bust.y[index] > MAX_NECK.minYMm;
     const body = (isTooWide ? 0 : skinMask.data[index]) + clothingMask.data[index];
     const hair = (isTooWide ? skinMask.data[index] : 0) + hairMask.data[index];
     const background = 1 - body - hair;
-    const besideNeck = aboveShoulder * smoothstep(xPerJawRadius[0], xPerJawRadius[1], relativeX);
+    const besideNeck = aboveShoulder * smoothstep(innerX, outerX, relativeX);
     const hairEvidence = lerp(HAIR_EVIDENCE.onBody, HAIR_EVIDENCE.besideNeck, besideNeck);
     evidence.data[index] = (body + hair * hairEvidence - background) * (1 - headMask.data[index]);
   }

@@ -15,7 +15,7 @@ import type { Subject } from "./subject";
 
 const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
 /** The side light is that of the cheeks, and levels off beyond the neck. */
-const MAX_SIDE_CONTRAST = 0.25;
+const MAX_SIDE_CONTRAST = 0.13;
 
 /** Heights are above the notch between the collarbones, which lies this far below the shoulders. */
 const NOTCH_DEPTH_MM = 46;

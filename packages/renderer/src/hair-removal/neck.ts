@@ -47,7 +47,7 @@ const DETAIL_LOSS = 0.25;
 /** Known pixels are soft constraints, so that a necklace or a strand leaves no streak. */
 const SOURCE_WEIGHT = 0.3;
 /** Far from known pixels, the albedo returns to the tone. */
-const TONE_WEIGHT = 0.0004;
+const TONE_WEIGHT = 0.0002;
 const MIN_SOURCE_DISTANCE_MM = 3;
 const CONTACT_SHADOW = { widthMm: 5, darkening: 0.2 };
 const MOTTLE = { periodMm: 15, amplitude: 0.012 };

@@ -135,7 +135,7 @@ function fitBarePolygons(body: Body, evidence: SkinEvidence): (readonly Point[])
  */
 export function computeGarmentInsetMm(subject: Subject, body: Body, confidence: Plane): Plane {
   const { bust } = subject;
-  const skinInsetsMm = fitBarePolygons(body, collectSkinEvidence(subject, confidence))
+  const skinInsetsMm = fitBarePolygons(body, collectSkinEvidence(subject, body, confidence))
     .map((polygon) => projectBodyPoints(bust.head, polygon))
     .map((polygon) => computePolygonInsetMm(bust, polygon, bust.head.pixelsPerMm, MAX_INSET_MM));
   return generatePlane(bust, (index) => {

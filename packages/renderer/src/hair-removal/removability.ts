@@ -1,6 +1,7 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
 import type { PhotoErrorCode } from "@facewise/contract";
 import { MathUtils } from "three";
+import { cropPlane } from "../image/crop";
 import type { Plane } from "../image/plane";
 import { RenderError } from "../render-error";
 import { projectToImage } from "../scene/head";
@@ -23,11 +24,13 @@ const MIN_BACKGROUND_AREA_MM2 = 500;
 /** What passes for clothes beside the head is another person, a chair or a cushion. */
 const MAX_OBJECT_AREA_MM2 = 3000;
 
-const MAX_AMBIGUOUS_AREA_MM2 = 6000;
+const MAX_BORDER_HAIR_MM = 30;
+const MAX_AMBIGUOUS_AREA_MM2 = 8000;
 const MAX_SKIN_AREA_MM2 = 22_000;
 /** Clothes that are mistaken for hair must never be replaced with skin. */
 const MAX_BARE_CHEST_AREA_MM2 = 2500;
-const MAX_FABRIC_EDGE_AREA_MM2 = 2200;
+const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 3000;
+const MAX_FABRIC_EDGE_AREA_MM2 = 2500;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
 const MAX_SEAM_AREA_MM2 = 200;
 
@@ -81,6 +84,20 @@ export function assertBackgroundPlausible(subject: Subject, { sourceAreaMm2 }: B
   assertAtMost("background_cluttered", "objectAreaMm2", objectAreaMm2, MAX_OBJECT_AREA_MM2);
 }
 
+/** Throws `RenderError` with `hair_not_removable` if hair continues in the photo beyond the bust. */
+export function assertHairInView({ photo }: Scene, { bust, hairMask }: Subject): void {
+  const { width, height, region } = bust;
+  const borders = [
+    region.left > 0 && { left: 0, top: 0, width: 1, height },
+    region.left + region.width < photo.width && { left: width - 1, top: 0, width: 1, height },
+    region.top > 0 && { left: 0, top: 0, width, height: 1 },
+    region.top + region.height < photo.height && { left: 0, top: height - 1, width, height: 1 },
+  ].filter((border) => border !== false);
+  const crossing = borders.flatMap((border) => [...cropPlane(hairMask, border).data]).filter((value) => value > 0.5);
+  const lengthMm = crossing.length / bust.head.pixelsPerMm;
+  assertAtMost("hair_not_removable", "borderHairMm", lengthMm, MAX_BORDER_HAIR_MM);
+}
+
 /** Throws `RenderError` with `hair_not_removable`. */
 export function assertTorsoPlausible(areas: TorsoAreas, coversShoulders: boolean): void {
   const tolerance = coversShoulders ? COVERED_SHOULDERS_TOLERANCE : 1;
@@ -89,7 +106,8 @@ export function assertTorsoPlausible(areas: TorsoAreas, coversShoulders: boolean
   assertArea("ambiguousAreaMm2", tolerance * MAX_AMBIGUOUS_AREA_MM2);
   assertArea("skinAreaMm2", tolerance * MAX_SKIN_AREA_MM2);
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
-  assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
+  assertArea("ambiguousSkinAreaMm2", MAX_AMBIGUOUS_SKIN_AREA_MM2);
+assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
   assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
   assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);
 }

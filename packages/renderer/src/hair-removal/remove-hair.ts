@@ -23,7 +23,7 @@ import { reconstructHead } from "./reconstruct-head";
 import {
   assertBackgroundPlausible,
   assertFaceUncovered,
-  assertHeadInView,
+  assertHairInView, assertHeadInView,
   assertTorsoPlausible,
 } from "./removability";
 import { createSubject, type Subject } from "./subject";
@@ -121,7 +121,8 @@ export async function removeHair(
 
   const head = reconstructHead(scene, subject, coverage);
   assertFaceUncovered(subject, head.hiddenEyeCount);
-  if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
+  assertHairInView(scene, subject);
+if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
   assertBackgroundPlausible(subject, background);
 
   const backgroundRegion = getFillRegion(photo, background);
@@ -136,8 +137,9 @@ export async function removeHair(
     : undefined;
 
   if (defocused) compositeFill(photo, defocused.surroundings, background.grain);
-  torso?.drawTorso(skinTexture);
   head.drawHead(skinTexture, matte);
+// The torso and the background both trim the head's fill.
+torso?.drawTorso(skinTexture);
   compositeFill(photo, defocused?.behindHair ?? background, background.grain, matte);
   // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.
   if (coverage.coversEars) return { viewport: bust, silhouette };

@@ -1,6 +1,7 @@
 /** Where the body is seen to be bare or clothed, with row sums that score an outline quickly. */
 import { generatePlane, type Plane, type Point } from "../image/plane";
-import { clamp, createRange } from "../math/scalar";
+import { clamp, createRange, lerp } from "../math/scalar";
+import type { Body } from "./body-outline";
 import { createBodySampler, type BodySampler } from "./body-space";
 import type { Subject } from "./subject";
 
@@ -24,12 +25,18 @@ export const ROWS_MM = createRange(-460, -60, STEP_MM);
 /** A body-space coordinate beyond any viewport. */
 export const FAR_MM = 700;
 
+/** A hidden neck is likelier to be bare than clothed, from this height above the shoulders. */
+const NECK = { minHeightMm: 26, prior: 0.3 };
+
 /** `confidence` is 1 where the body is in plain view. */
-export function collectSkinEvidence(subject: Subject, confidence: Plane): SkinEvidence {
-  const { bust, skinMask, clothingMask } = subject;
+export function collectSkinEvidence(subject: Subject, body: Body, confidence: Plane): SkinEvidence {
+  const { bust, skinMask, clothingMask, bodyMask } = subject;
   const evidence = generatePlane(
     bust,
-    (index) => confidence.data[index] * (skinMask.data[index] - clothingMask.data[index]),
+    (index) => {
+const isOnNeck = bust.y[index] > body.shoulderYMm + NECK.minHeightMm;
+const prior = isOnNeck ? NECK.prior * bodyMask.data[index] : 0;
+return lerp(prior, skinMask.data[index] - clothingMask.data[index], confidence.data[index]);}
   );
   const sampleEvidence = createBodySampler(bust, evidence);
   const columnCount = COLUMNS_MM.length;

@@ -11,7 +11,9 @@ export interface TorsoAreas {
   readonly skinAreaMm2: number;
   /** Invented skin where nearly any garment would cover the chest. */
   readonly bareChestAreaMm2: number;
-  /** Invented edges between the colours of the garment. */
+  /** Invented skin on the shoulders, as far as the hair there may have been clothes. */
+readonly ambiguousSkinAreaMm2: number;
+/** Invented edges between the colours of the garment. */
   readonly fabricEdgeAreaMm2: number;
   /** Invented fabric, if the photo shows none. */
   readonly unseenFabricAreaMm2: number;
@@ -21,6 +23,7 @@ export interface TorsoAreas {
 
 /** Relative to the neck's axis and to `Body.shoulderYMm`. */
 const CHEST_MM = { minX: 45, maxX: 140, maxY: -105 };
+const MIN_SHOULDER_X_MM = 85;
 const SEAM = { minAlpha: 0.05, maxAlpha: 0.8, minContrast: 0.5 };
 
 export function measureTorsoAreas(
@@ -60,7 +63,8 @@ export function measureTorsoAreas(
     ambiguousAreaMm2: subject.ambiguousAreaMm2,
     skinAreaMm2: measureFilledMm2(isNewSkin),
     bareChestAreaMm2: measureFilledMm2((index) => isNewSkin(index) && isOnChest(index)),
-    fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
+    ambiguousSkinAreaMm2: Math.min(subject.ambiguousAreaMm2, measureFilledMm2((index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM)),
+fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
     unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),
     seamAreaMm2: measureFilledMm2(isOnSeam),
   };

@@ -43,7 +43,7 @@ const MARGIN_CURVE_MM: Curve = [
 ];
 /** The fill fades out at these values of the body mask and of the head mask. */
 const BODY_EDGE = { transparent: MIN_MASK_VALUE, opaque: 0.2 };
-const HEAD_EDGE = { transparent: 0.85, opaque: 0.5 };
+const HEAD_EDGE = { transparent: 1, opaque: 0.8 };
 const INTERIOR = { minBodyValue: 0.9, maxHeadValue: 0.1 };
 const MIN_VISIBLE_DISTANCE_MM = 3;
 /** Nearer to hair, its shadow and its wisps confuse skin with fabric. */

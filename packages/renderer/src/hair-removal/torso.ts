@@ -16,7 +16,7 @@ import { eraseWisps } from "./wisps";
 
 export interface Torso {
   readonly areas: TorsoAreas;
-  /** Draws into `scene.photo`, which must be unedited. */
+  /** Draws into `scene.photo`, whose torso must be unedited. */
   readonly drawTorso: (skinTexture: Plane) => void;
 }
 
@@ -26,22 +26,19 @@ const SOURCE_MARGIN_CURVE_MM: Curve = [
   [6000, 80],
 ];
 
-/** Returns a matte over `fill` that rises from 0 to 1 between two values of `insetMm`. */
-function createEdgeMatte(
-  { photo }: Scene,
-  fill: Fill,
-  insetMm: Plane,
-  [zeroMm, oneMm]: readonly [number, number],
-): Matte {
-  const region = getFillRegion(photo, fill);
-  const alpha = resamplePlane(insetMm, fill.grid, {
-    width: region.width,
-    height: region.height,
-    region,
-  });
+/** Half the true distance, which makes the jaw softer than a hem. */
+const JAW_MM_PER_MASK_VALUE = 2.8;
+/** Skin continues this far under the garment, so that no hair shows between them. */
+const SKIN_OVERLAP_MM = 2;
+
+/** Returns the matte over `fill` of what lies in front of it, where `getInsetMm` is positive. */
+function createEdgeMatte(scene: Scene, fill: Fill, getInsetMm: (index: number) => number): Matte {
+  const region = getFillRegion(scene.photo, fill);
+  const halfWidthMm = getEdgeHalfWidthPx(scene) / scene.head.pixelsPerMm;
+  const grid = { width: region.width, height: region.height, region };
+  const alpha = resamplePlane(generatePlane(fill.grid, getInsetMm), fill.grid, grid);
   const { data } = alpha;
-  for (let index = 0; index < data.length; index++)
-    data[index] = smoothstep(zeroMm, oneMm, data[index]);
+  for (let index = 0; index < data.length; index++) data[index] = smoothstep(-halfWidthMm, halfWidthMm, data[index]);
   return { region, alpha };
 }
 
@@ -62,10 +59,11 @@ export function reconstructTorso(scene: Scene, person: Subject): Torso | undefin
   return {
     areas: measureTorsoAreas(layout, skin, garment),
     drawTorso: (skinTexture) => {
-      const { photo, head } = scene;
-      const edgeMm = getEdgeHalfWidthPx(scene) / head.pixelsPerMm;
-      const overSkin = createEdgeMatte(scene, skin, layout.garmentInsetMm, [edgeMm, 2 * edgeMm]);
-      const overGarment = createEdgeMatte(scene, garment, layout.garmentInsetMm, [edgeMm, -edgeMm]);
+const { photo } = scene;
+const garmentInsetsMm = layout.garmentInsetMm.data;
+const getJawInsetMm = (index: number) => JAW_MM_PER_MASK_VALUE * (subject.headMask.data[index] - 0.5);
+const overSkin = createEdgeMatte(scene, skin, (index) => Math.max(getJawInsetMm(index), garmentInsetsMm[index] - SKIN_OVERLAP_MM));
+const overGarment = createEdgeMatte(scene, garment, (index) => Math.max(getJawInsetMm(index), -garmentInsetsMm[index]));
       const weave = readFineTexture(photo, subject.bust, garment, overGarment.region);
       compositeFill(photo, eraseWisps(subject), skinTexture);
       compositeLayer(photo, skin.grid, skin.relighting);
