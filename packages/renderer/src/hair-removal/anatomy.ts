@@ -7,13 +7,10 @@ import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { computePolygonInsetMm } from "../image/polygon-distance";
 import { lerp, smoothstep } from "../math/scalar";
 import { drawPolygon } from "../raster/polygon";
-import { FAR_DEPTH } from "../raster/triangles";
-import { transformHead } from "../scene/head";
-import { renderFaceDepth, renderSkullDepth } from "../scene/head-depth";
-import { createViewport, getPhotoToGrid, type BoundsMm } from "../scene/viewport";
 import { fitBody, type Body } from "./body-outline";
 import { projectBodyPoints } from "./body-space";
 import { fitEars, type Ear } from "./ear-outline";
+import { rasterizeHead } from "./head-mask";
 import { detectLongHair } from "./long-hair";
 import { projectOutline } from "./outline-fitting";
 
@@ -37,10 +34,6 @@ export const MASK_SIGMA_PX = 1.2;
 export const MIN_MASK_VALUE = 0.01;
 /** A smoothed mask is opaque above this value. */
 export const OPAQUE_MASK_VALUE = 0.99;
-/** Below this height the skull lies behind the face and the neck. */
-const MIN_SKULL_Y_MM = 10;
-const HEAD_BOUNDS_MM: BoundsMm = { x: [-95, 95], y: [-130, 145], z: [-60, 50] };
-const SUPERSAMPLING = 2;
 const LOBE_OVERLAP_MM = 2;
 /** Hair below this height joins a beard as its sideburn, and stays. */
 const SIDEBURN_Y_MM = 8;
@@ -50,29 +43,6 @@ const PERSON_PROBABILITY = { outside: 0.3, inside: 0.7 };
 /** The fitted outline replaces the observed one within this distance of hair, and at the jaw. */
 const FITTED_JAW_Y_MM = [-90, -65] as const;
 const OUTLINE_BLEND_MM = [22, 10] as const;
-
-function createHeadMask({ bust }: HairAnalysis): Plane {
-  // The bust's pixels serve as the photo of a supersampled viewport around the head.
-  const { region } = createViewport({ photo: bust, head: bust.head }, HEAD_BOUNDS_MM);
-  const grid = {
-    width: region.width * SUPERSAMPLING,
-    height: region.height * SUPERSAMPLING,
-    region,
-  };
-  const viewport = { head: transformHead(bust.head, getPhotoToGrid(grid)), ...grid };
-  const [face, skull] = [renderFaceDepth(viewport), renderSkullDepth(viewport)];
-  const mask = createPlane(bust);
-  for (let row = 0; row < grid.height; row++) {
-    const rowStart = (region.top + Math.floor(row / SUPERSAMPLING)) * bust.width + region.left;
-    for (let column = 0; column < grid.width; column++) {
-      const index = rowStart + Math.floor(column / SUPERSAMPLING);
-      const sample = row * grid.width + column;
-      const isSkull = skull.data[sample] > FAR_DEPTH && bust.y[index] > MIN_SKULL_Y_MM;
-      if (isSkull || face.data[sample] > FAR_DEPTH) mask.data[index] += 1 / SUPERSAMPLING ** 2;
-    }
-  }
-  return blurPlane(mask, MASK_SIGMA_PX);
-}
 
 /** Returns the coverage of each pixel by the fitted outline. */
 function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
@@ -84,7 +54,7 @@ function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
 
 function createBodyMask(
   analysis: HairAnalysis,
-  { ears, body, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
+  { ears, body, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const fitted = body && rasterizeBody(analysis, body);
@@ -94,7 +64,7 @@ function createBodyMask(
     if (bust.y[index] > ears[sideIndex].bottomYMm + LOBE_OVERLAP_MM) continue;
     const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
     mask.data[index] = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
-    if (!fitted || !hasLongHair[sideIndex]) continue;
+    if (!fitted) continue;
     const fittedWeight = Math.max(
       smoothstep(OUTLINE_BLEND_MM[0], OUTLINE_BLEND_MM[1], hairDistanceMm.data[index]),
       smoothstep(FITTED_JAW_Y_MM[0], FITTED_JAW_Y_MM[1], bust.y[index]),
@@ -106,7 +76,7 @@ function createBodyMask(
 
 export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const { bust, hairMask, isBald } = analysis;
-  const headMask = createHeadMask(analysis);
+  const headMask = blurPlane(rasterizeHead(bust), MASK_SIGMA_PX);
   const ears = fitEars(analysis, headMask);
   const isLong = !isBald && ears.some((ear) => detectLongHair(analysis, headMask, ear));
   // Hair that hangs on one side leaves wisps on the other.

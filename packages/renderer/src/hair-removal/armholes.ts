@@ -1,10 +1,11 @@
 /** The bare arms of a sleeveless garment: two mirrored curves from the shoulder to the armpit. */
 import { Vector2 } from "three";
+import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
 import { createRange, lerp, smoothstep } from "../math/scalar";
 import { fitContour } from "./active-contour";
 import type { Body } from "./body-outline";
-import { computePriorCost, maximizeScore, SIDES, type Side } from "./outline-fitting";
-import { FAR_MM, ROWS_MM, type BareRegion, type SkinEvidence } from "./skin-evidence";
+import { SIDES, type Side } from "./outline-fitting";
+import { FAR_MM, EVIDENCE_ROWS_MM, type BareRegion, type SkinEvidence } from "./skin-evidence";
 
 interface Armholes {
   /** Distances from the garment's axis, on the shoulder and at the armpit. */
@@ -39,7 +40,7 @@ function getArmholeX(body: Body, armholes: Armholes, side: Side, yMm: number): n
 /** The armholes begin at least `minTopXMm` from the neck's axis. */
 export function fitBareArms(body: Body, evidence: SkinEvidence, minTopXMm: number): BareRegion[] {
   const measureSkinMm2 = (armholes: Armholes, side: Side) =>
-    ROWS_MM.reduce((sum, y, row) => {
+    EVIDENCE_ROWS_MM.reduce((sum, y, row) => {
       const x = getArmholeX(body, armholes, side, y);
       return (
         sum + side * (evidence.integrateRow(row, side * FAR_MM) - evidence.integrateRow(row, x))
@@ -55,7 +56,7 @@ export function fitBareArms(body: Body, evidence: SkinEvidence, minTopXMm: numbe
   if (SIDES.every((side) => measureSkinMm2(armholes, side) < MIN_BARE_ARM_AREA_MM2)) return [];
   return SIDES.filter((side) => measureSkinMm2(armholes, side) > -MIN_BARE_ARM_AREA_MM2).map(
     (side) => {
-      const rowsMm = side > 0 ? ROWS_MM.toReversed() : ROWS_MM;
+      const rowsMm = side > 0 ? EVIDENCE_ROWS_MM.toReversed() : EVIDENCE_ROWS_MM;
       const template = rowsMm.map((y) => new Vector2(getArmholeX(body, armholes, side, y), y));
       const corners = [-side, side].map((end) => new Vector2(side * FAR_MM, end * FAR_MM));
       return {

@@ -60,7 +60,7 @@ function fillWall(backdrop: Backdrop, known: Plane): Image {
   return fillSmooth(image, weights);
 }
 
-/** `hole` is 1 where clutter must be invented and stays in view. */
+/** `hole` is 1 where clutter must be synthesized and stays in view. */
 function canContinueClutter(
   { hairMask }: Subject,
   backdrop: Backdrop,
@@ -102,13 +102,16 @@ function fillClutter(bust: Bust, wall: Image, clutter: Plane, source: Plane, hol
   const target = generatePlane(bust, (index) =>
     Number(fineHole[index] > 0 && known.data[index] === 0),
   );
-  return mapChannels(fillTextured(bust.image, known, target).image, (channel, channelIndex) => {
-    const smooth = resizePlane(wall.channels[channelIndex], bust).data;
-    const { data } = channel;
-    for (let index = 0; index < data.length; index++)
-      data[index] = lerp(smooth[index], data[index], weights[index]);
-    return channel;
-  });
+  return mapChannels(
+    fillTextured(bust.image, known, target, { isInFocus: false }).image,
+    (channel, channelIndex) => {
+      const smooth = resizePlane(wall.channels[channelIndex], bust).data;
+      const { data } = channel;
+      for (let index = 0; index < data.length; index++)
+        data[index] = lerp(smooth[index], data[index], weights[index]);
+      return channel;
+    },
+  );
 }
 
 /** `isHidden` selects the pixels of the bust that the person or the new hair will hide. */

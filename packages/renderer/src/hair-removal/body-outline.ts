@@ -2,17 +2,19 @@
  * Fits the outline of the neck and both shoulders in body space. Priors tie the sides together, so
  * a hidden shoulder mirrors a visible one.
  */
+import { LEFT_JAW_CORNER_INDEX, RIGHT_JAW_CORNER_INDEX } from "@facewise/face";
 import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { createPlane, type Plane } from "../image/plane";
+import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
 import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
 import { CHIN_INDEX } from "../scene/face-mesh";
 import type { Head } from "../scene/head";
 import { fitContour } from "./active-contour";
 import { createBodySampler, getBodyLandmark, type BodySampler } from "./body-space";
-import { computePriorCost, maximizeScore, SIDES, type Side } from "./outline-fitting";
+import { SIDES, type Side } from "./outline-fitting";
 
-export interface BodyShape {
+interface BodyShape {
   readonly neckCenterXMm: number;
   readonly neckRadiusMm: number;
   /** Mean height of the shoulders at `REFERENCE_X_MM` from the neck's axis. */
@@ -32,7 +34,7 @@ export interface Body extends BodyShape {
 }
 
 const REFERENCE_X_MM = 100;
-const JAW_CORNER_INDICES = [172, 397];
+const JAW_CORNER_INDICES = [LEFT_JAW_CORNER_INDEX, RIGHT_JAW_CORNER_INDEX];
 const NECK_WIDTH_PER_JAW_WIDTH = 0.91;
 const AVERAGE_SHOULDER_Y_MM = -134;
 const MIN_CHIN_CLEARANCE_MM = 29;
@@ -54,6 +56,7 @@ const TOP_Y_MM = -10;
 const BOTTOM_Y_MM = -560;
 const COLUMNS_MM = createRange(-240, 240, STEP_MM);
 const ROWS_MM = createRange(-260, -44, STEP_MM);
+const SEGMENT_COUNT = 32;
 const CANDIDATES: Record<keyof BodyShape, number[]> = {
   shoulderYMm: createRange(-185, -70, 3),
   tilt: createRange(-0.4, 0.4, 0.025),
@@ -114,7 +117,7 @@ function getOutlineY(shape: BodyShape, xMm: number): number {
 /** Returns one side from the top of the neck to the bottom of the arm. */
 function traceSide(shape: BodyShape, side: Side): Vector2[] {
   // The spacing is densest at both ends, where the fillets are steep.
-  const shoulder = createRange(0, 1, 1 / 32)
+  const shoulder = createRange(0, 1, 1 / SEGMENT_COUNT)
     .map((fraction) =>
       lerp(shape.neckRadiusMm, getWidthMm(shape, side), smoothstep(0, 1, fraction)),
     )
@@ -125,13 +128,15 @@ function traceSide(shape: BodyShape, side: Side): Vector2[] {
 
 function measureJawHalfWidthMm({ points }: Head): number {
   const [left, right] = JAW_CORNER_INDICES.map((index) => points[index].x);
-  return (right - left) / 2;
+  return Math.abs(right - left) / 2;
 }
 
 /** Returns 1 on the body, -1 on the background and about 0 where hair or the head hides both. */
 function computeEvidence(analysis: HairAnalysis, headMask: Plane): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
-  const [innerX, outerX] = analysis.mayCoverChest.includes(true) ? BESIDE_NECK_X.onChest : BESIDE_NECK_X.behind;
+  const [innerX, outerX] = analysis.mayCoverChest.includes(true)
+    ? BESIDE_NECK_X.onChest
+    : BESIDE_NECK_X.behind;
   const jawRadiusMm = measureJawHalfWidthMm(bust.head);
   const evidence = createPlane(bust);
   for (let index = 0; index < evidence.data.length; index++) {

@@ -7,6 +7,7 @@ import { generatePlane, type Plane } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
 
 const SAMPLE_STRIDE = 7;
+const TYPICAL_QUANTILES = [0.3, 0.7] as const;
 /** Densities of hair: tips lie above the first, and the reference colour below the second. */
 const MIN_TIP_DENSITY = 0.05;
 const MAX_CLEAN_DENSITY = 0.2;
@@ -34,8 +35,9 @@ export function includeHairTips(
     image,
     (index) => density.data[index] < MAX_CLEAN_DENSITY && isOnSurface(index),
   );
+  if (cleanColors.length === 0) return hole;
   const [surface, hair] = [cleanColors, collectColors(image, (index) => hole.data[index] > 0)].map(
-    (colors) => new Vector3(...computeTrimmedMean(colors, 0.3, 0.7)),
+    (colors) => new Vector3(...computeTrimmedMean(colors, ...TYPICAL_QUANTILES)),
   );
   const axis = hair
     .clone()
@@ -45,7 +47,7 @@ export function includeHairTips(
   const measureTint = (color: Rgb) => offset.fromArray(color).sub(surface).dot(axis);
   const minTint = Math.max(
     TINT.min,
-    PATTERN.gain * computeQuantile(cleanColors.map(measureTint), PATTERN.quantile, 1),
+    PATTERN.gain * computeQuantile(cleanColors.map(measureTint), PATTERN.quantile),
   );
   const tinted = generatePlane(image, (index) => {
     if (hole.data[index] > 0) return 1;

@@ -3,7 +3,7 @@
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
 import { readLandmarkColors } from "../hair/hair-samples";
-import { computeTrimmedMean, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
 import { createImage, getPixel, mapChannels, type Image } from "../image/image";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
@@ -33,6 +33,10 @@ const FACE_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 4, stepMm: 2 };
 /** Visible skin decides the tone from this area on, unless it is much darker than the face. */
 const FULL_TONE_AREA_MM2 = 1500;
 const TONE_BRIGHTNESS = { shaded: 0.7, lit: 1.05 };
+const FACE_QUANTILES = [0.25, 0.75] as const;
+const LIT_QUANTILES = [0.5, 0.9] as const;
+/** Components of the tone are divisors. */
+const MIN_TONE = 0.01;
 const TONE_SAMPLE_STRIDE = 3;
 /** Arms have their own light. */
 const MAX_TONE_X_MM = 110;
@@ -59,13 +63,12 @@ function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Pla
     if (skin.data[index] < 0.5 || Math.abs(bust.x[index]) > MAX_TONE_X_MM) continue;
     colors.push(getPixel(bust.image, index));
   }
-  const measured = computeTrimmedMean(colors, 0.5, 0.9);
+  const measured = computeTrimmedMean(colors, ...LIT_QUANTILES);
   const face = computeTrimmedMean(
     readLandmarkColors(scene, LOWER_FACE_INDICES, FACE_PATCH),
-    0.25,
-    0.75,
+    ...FACE_QUANTILES,
   );
-  const expected = scaleRgb(face, NECK_BRIGHTNESS);
+  const expected = createRgb((channel) => Math.max(MIN_TONE, NECK_BRIGHTNESS * face[channel]));
   const areaMm2 = (colors.length * TONE_SAMPLE_STRIDE) / bust.head.pixelsPerMm ** 2;
   const confidence =
     smoothstep(0, FULL_TONE_AREA_MM2, areaMm2) *
@@ -87,7 +90,11 @@ function computeShade({ hairDensity, alpha }: TorsoLayout): Float32Array {
 function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): Image {
   const { subject, body, garmentInsetMm, alpha } = layout;
   const { bust } = subject;
-  const paleness = smoothstep(BLUE_PER_RED.saturated, BLUE_PER_RED.pale, tone[2] / tone[0]);
+  const paleness = smoothstep(
+    BLUE_PER_RED.saturated,
+    BLUE_PER_RED.pale,
+    tone[2] / Math.max(MIN_TONE, tone[0]),
+  );
   const absorption = lerpRgb(SHADOW_ABSORPTION.saturated, SHADOW_ABSORPTION.pale, paleness);
   const shadow = computeNeckShadow(scene, subject, body, tone[1]).data;
   const weights = generatePlane(bust, (index) =>

@@ -5,13 +5,15 @@
 import { Vector2 } from "three";
 import { generatePlane, type Plane, type Point } from "../image/plane";
 import { computePolygonInsetMm } from "../image/polygon-distance";
+import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
 import { clamp, createRange } from "../math/scalar";
+import { findMaxIndex } from "../math/statistics";
 import { fitContour } from "./active-contour";
 import { fitBareArms } from "./armholes";
 import { getShoulderY, type Body } from "./body-outline";
 import { projectBodyPoints } from "./body-space";
-import { computePriorCost, maximizeScore, SIDES, type Side } from "./outline-fitting";
-import { collectSkinEvidence, FAR_MM, ROWS_MM, type SkinEvidence } from "./skin-evidence";
+import { SIDES, type Side } from "./outline-fitting";
+import { collectSkinEvidence, FAR_MM, EVIDENCE_ROWS_MM, type SkinEvidence } from "./skin-evidence";
 import type { Subject } from "./subject";
 
 interface Neckline {
@@ -36,6 +38,7 @@ const INITIAL_NECKLINES: Neckline[] = [
   ...[-30, 0, 30].map((skewMm) => ({ gapMm: 8, depthMm: 30, exponent: 1, skewMm })),
   { gapMm: 30, depthMm: 160, exponent: 1.2, skewMm: 0 },
 ];
+const SEGMENT_COUNT = 32;
 const CANDIDATES: Record<keyof Neckline, number[]> = {
   depthMm: [...createRange(-50, 120, 5), ...createRange(130, 330, 10)],
   gapMm: createRange(0, 92, 4),
@@ -77,8 +80,12 @@ function measureSkinMm2(body: Body, neckline: Neckline, { integrateRow }: SkinEv
   const getOpening = createOpening(body, neckline);
   const bottomYMm = body.shoulderYMm - neckline.depthMm;
   let areaMm2 = 0;
-  for (let row = ROWS_MM.length - 1; row >= 0 && ROWS_MM[row] > bottomYMm; row--) {
-    const y = ROWS_MM[row];
+  for (
+    let row = EVIDENCE_ROWS_MM.length - 1;
+    row >= 0 && EVIDENCE_ROWS_MM[row] > bottomYMm;
+    row--
+  ) {
+    const y = EVIDENCE_ROWS_MM[row];
     areaMm2 += integrateRow(row, getOpening(1, y)) - integrateRow(row, getOpening(-1, y));
   }
   return areaMm2;
@@ -86,8 +93,8 @@ function measureSkinMm2(body: Body, neckline: Neckline, { integrateRow }: SkinEv
 
 function selectBest(necklines: readonly Neckline[], computeScore: (neckline: Neckline) => number) {
   const scores = necklines.map(computeScore);
-  const score = Math.max(...scores);
-  return { neckline: necklines[scores.indexOf(score)], score };
+  const bestIndex = findMaxIndex(scores);
+  return { neckline: necklines[bestIndex], score: scores[bestIndex] };
 }
 
 /** Returns the polygon of the bare neck and chest. */
@@ -99,7 +106,9 @@ function traceOpening(body: Body, neckline: Neckline, { sampleEvidence }: SkinEv
   );
   const heightMm = Math.max(MIN_HEIGHT_MM, neckBaseYMm - bottomYMm);
   // The spacing is densest at the bottom, where a round neckline is level.
-  const rowsMm = createRange(0, 1, 1 / 32).map((fraction) => bottomYMm + heightMm * fraction ** 3);
+  const rowsMm = createRange(0, 1, 1 / SEGMENT_COUNT).map(
+    (fraction) => bottomYMm + heightMm * fraction ** 3,
+  );
   const [left, right] = SIDES.map((side) => rowsMm.map((y) => new Vector2(getOpening(side, y), y)));
   const contour = fitContour([...left.reverse(), ...right.slice(1)], sampleEvidence);
   return [new Vector2(-FAR_MM, FAR_MM), ...contour, new Vector2(FAR_MM, FAR_MM)];

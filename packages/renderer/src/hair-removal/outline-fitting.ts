@@ -6,6 +6,8 @@ import { createRange } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import type { Viewport } from "../scene/viewport";
 
+export { maximizeScore } from "../math/coordinate-ascent";
+
 /** The sign of head-space x. Outlines are fitted per side, with x measured away from the midline. */
 export type Side = -1 | 1;
 export const SIDES = [-1, 1] as const;
@@ -13,7 +15,6 @@ export const SIDES = [-1, 1] as const;
 /** Returns a mask's value at a point of one side, in millimetres. */
 export type SideSampler = (xMm: number, yMm: number) => number;
 
-const ASCENT_ROUND_COUNT = 3;
 const EDGE_HALF_WIDTH_MM = 2;
 /** The least edge strength that moves a point, and the weight of a point that stays. */
 const TEMPLATE_WEIGHT = 0.15;
@@ -28,41 +29,6 @@ export function projectOutline(
   side: Side,
 ) {
   return outline.map(({ x, y }) => projectToImage(head, side * x, y, OUTLINE_Z_MM));
-}
-
-/** Returns the weighted sum of the squared deviations of `parameters` from `expected`. */
-export function computePriorCost<Name extends string>(
-  parameters: Record<Name, number>,
-  expected: Record<Name, number>,
-  weights: Record<Name, number>,
-): number {
-  let cost = 0;
-  for (const name in weights) cost += weights[name] * (parameters[name] - expected[name]) ** 2;
-  return cost;
-}
-
-/** Returns a local maximum of `computeScore`, varying one parameter at a time over `candidates`. */
-export function maximizeScore<Name extends string>(
-  initial: Record<Name, number>,
-  candidates: Record<Name, readonly number[]>,
-  computeScore: (parameters: Record<Name, number>) => number,
-): Record<Name, number> {
-  let best = initial;
-  let bestScore = computeScore(best);
-  for (let round = 0; round < ASCENT_ROUND_COUNT; round++) {
-    const previous = best;
-    for (const name in candidates) {
-      for (const value of candidates[name]) {
-        const parameters = { ...best, [name]: value };
-        const score = computeScore(parameters);
-        if (score <= bestScore) continue;
-        best = parameters;
-        bestScore = score;
-      }
-    }
-    if (best === previous) break;
-  }
-  return best;
 }
 
 /** Moves a counter-clockwise `outline` along its normals to where `sampleInterior` falls off. */

@@ -1,10 +1,9 @@
 /** The limits beyond which a reconstruction no longer looks like the photo. */
 import type { PhotoErrorCode } from "@facewise/contract";
-import { MathUtils } from "three";
 import { cropPlane } from "../image/crop";
 import type { Plane } from "../image/plane";
 import { RenderError } from "../render-error";
-import { projectToImage } from "../scene/head";
+import { getYawDeg, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background";
 import type { Subject } from "./subject";
@@ -60,8 +59,7 @@ function measureBesideHeadMm2({ bust, hairDistanceMm }: Subject, { data }: Plane
 
 /** Throws `RenderError` with `head_turned` or `head_cropped`. */
 export function assertHeadInView({ head }: Scene): void {
-  const yawRad = Math.asin(head.headToImage.elements[2] / head.pixelsPerMm);
-  assertAtMost("head_turned", "yawDeg", Math.abs(yawRad) * MathUtils.RAD2DEG, MAX_YAW_DEG);
+  assertAtMost("head_turned", "yawDeg", Math.abs(getYawDeg(head)), MAX_YAW_DEG);
   const hairline = projectToImage(head, 0, HAIRLINE_MM.y, HAIRLINE_MM.z);
   assertAtMost("head_cropped", "croppedForeheadMm", Math.ceil(-hairline.y / head.pixelsPerMm), 0);
 }
@@ -93,7 +91,9 @@ export function assertHairInView({ photo }: Scene, { bust, hairMask }: Subject):
     region.top > 0 && { left: 0, top: 0, width, height: 1 },
     region.top + region.height < photo.height && { left: 0, top: height - 1, width, height: 1 },
   ].filter((border) => border !== false);
-  const crossing = borders.flatMap((border) => [...cropPlane(hairMask, border).data]).filter((value) => value > 0.5);
+  const crossing = borders
+    .flatMap((border) => [...cropPlane(hairMask, border).data])
+    .filter((value) => value > 0.5);
   const lengthMm = crossing.length / bust.head.pixelsPerMm;
   assertAtMost("hair_not_removable", "borderHairMm", lengthMm, MAX_BORDER_HAIR_MM);
 }
@@ -107,7 +107,7 @@ export function assertTorsoPlausible(areas: TorsoAreas, coversShoulders: boolean
   assertArea("skinAreaMm2", tolerance * MAX_SKIN_AREA_MM2);
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
   assertArea("ambiguousSkinAreaMm2", MAX_AMBIGUOUS_SKIN_AREA_MM2);
-assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
+  assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
   assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
   assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);
 }

@@ -23,7 +23,8 @@ import { reconstructHead } from "./reconstruct-head";
 import {
   assertBackgroundPlausible,
   assertFaceUncovered,
-  assertHairInView, assertHeadInView,
+  assertHairInView,
+  assertHeadInView,
   assertTorsoPlausible,
 } from "./removability";
 import { createSubject, type Subject } from "./subject";
@@ -33,8 +34,6 @@ import { reconstructTorso } from "./torso";
 export interface HaircutCoverage {
   /** Hair hangs over both ears, down to the chin or further. */
   readonly coversEars: boolean;
-  /** A fringe reaches the eyebrows. */
-  readonly coversForehead?: boolean;
   /** Hair fills the space beside the neck and lies on the shoulders. */
   readonly coversShoulders: boolean;
 }
@@ -96,7 +95,7 @@ function createSilhouette(subject: Subject, { coversEars }: HaircutCoverage): Pl
 
 /**
  * Edits `scene.photo` in place to show a bald person. Throws `RenderError`, before any edit, if a
- * covering hides the hair or if too much of the picture would have to be invented.
+ * covering hides the hair or if too much of the picture would have to be synthesized.
  */
 export async function removeHair(
   scene: Scene,
@@ -109,6 +108,12 @@ export async function removeHair(
   const { photo, blurSigmaPx } = scene;
   const subject = createSubject(analysis, fitAnatomy(analysis));
   const { bust } = subject;
+
+  const head = reconstructHead(scene, subject, coverage);
+  assertFaceUncovered(subject, head.hiddenEyeCount);
+  assertHairInView(scene, subject);
+  const torso = reconstructTorso(scene, subject);
+  if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(
     scene,
@@ -117,12 +122,6 @@ export async function removeHair(
       silhouette.data[index] > OPAQUE_MASK_VALUE ||
       isBehindHaircut(coverage, bust.x[index], bust.y[index]),
   );
-  const torso = reconstructTorso(scene, subject);
-
-  const head = reconstructHead(scene, subject, coverage);
-  assertFaceUncovered(subject, head.hiddenEyeCount);
-  assertHairInView(scene, subject);
-if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
   assertBackgroundPlausible(subject, background);
 
   const backgroundRegion = getFillRegion(photo, background);
@@ -138,8 +137,8 @@ if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
 
   if (defocused) compositeFill(photo, defocused.surroundings, background.grain);
   head.drawHead(skinTexture, matte);
-// The torso and the background both trim the head's fill.
-torso?.drawTorso(skinTexture);
+  // The torso and the background both trim the head's fill.
+  torso?.drawTorso(skinTexture);
   compositeFill(photo, defocused?.behindHair ?? background, background.grain, matte);
   // Hanging hair fades in over a blurred silhouette, for which the coarse one suffices.
   if (coverage.coversEars) return { viewport: bust, silhouette };

@@ -8,7 +8,7 @@ import type { Subject } from "./subject";
 export interface SkinEvidence {
   /** Returns 1 on skin, -1 on fabric and 0 where neither is visible. */
   readonly sampleEvidence: BodySampler;
-  /** Returns the evidence, in square millimetres, left of `xMm` in a row of `ROWS_MM`. */
+  /** Returns the evidence, in square millimetres, left of `xMm` in a row of `EVIDENCE_ROWS_MM`. */
   readonly integrateRow: (rowIndex: number, xMm: number) => number;
 }
 
@@ -21,7 +21,7 @@ export interface BareRegion {
 
 const STEP_MM = 4;
 const COLUMNS_MM = createRange(-260, 260, STEP_MM);
-export const ROWS_MM = createRange(-460, -60, STEP_MM);
+export const EVIDENCE_ROWS_MM = createRange(-460, -60, STEP_MM);
 /** A body-space coordinate beyond any viewport. */
 export const FAR_MM = 700;
 
@@ -31,20 +31,18 @@ const NECK = { minHeightMm: 26, prior: 0.3 };
 /** `confidence` is 1 where the body is in plain view. */
 export function collectSkinEvidence(subject: Subject, body: Body, confidence: Plane): SkinEvidence {
   const { bust, skinMask, clothingMask, bodyMask } = subject;
-  const evidence = generatePlane(
-    bust,
-    (index) => {
-const isOnNeck = bust.y[index] > body.shoulderYMm + NECK.minHeightMm;
-const prior = isOnNeck ? NECK.prior * bodyMask.data[index] : 0;
-return lerp(prior, skinMask.data[index] - clothingMask.data[index], confidence.data[index]);}
-  );
+  const evidence = generatePlane(bust, (index) => {
+    const isOnNeck = bust.y[index] > body.shoulderYMm + NECK.minHeightMm;
+    const prior = isOnNeck ? NECK.prior * bodyMask.data[index] : 0;
+    return lerp(prior, skinMask.data[index] - clothingMask.data[index], confidence.data[index]);
+  });
   const sampleEvidence = createBodySampler(bust, evidence);
   const columnCount = COLUMNS_MM.length;
-  const sums = new Float32Array(ROWS_MM.length * columnCount);
-  for (let row = 0; row < ROWS_MM.length; row++) {
+  const sums = new Float32Array(EVIDENCE_ROWS_MM.length * columnCount);
+  for (let row = 0; row < EVIDENCE_ROWS_MM.length; row++) {
     let sum = 0;
     for (let column = 0; column < columnCount; column++) {
-      sum += sampleEvidence(COLUMNS_MM[column] - STEP_MM / 2, ROWS_MM[row]);
+      sum += sampleEvidence(COLUMNS_MM[column] - STEP_MM / 2, EVIDENCE_ROWS_MM[row]);
       sums[row * columnCount + column] = sum * STEP_MM ** 2;
     }
   }

@@ -43,8 +43,8 @@ export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Su
       region: {
         left: bust.region.left + Math.round(window.left * scaleX),
         top: bust.region.top + Math.round(window.top * scaleY),
-        width: Math.round(window.width * scaleX),
-        height: Math.round(window.height * scaleY),
+        width: Math.round((window.left + window.width) * scaleX) - Math.round(window.left * scaleX),
+        height: Math.round((window.top + window.height) * scaleY) - Math.round(window.top * scaleY),
       },
       head: transformHead(bust.head, new Matrix4().makeTranslation(-window.left, -window.top, 0)),
       image: mapChannels(bust.image, crop),

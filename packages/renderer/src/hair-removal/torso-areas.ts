@@ -1,4 +1,4 @@
-/** Measures how much of a rebuilt torso is invented, and how badly it joins the photo. */
+/** Measures how much of a rebuilt torso is synthesized, and how badly it joins the photo. */
 import type { Fill } from "../inpainting/fill";
 import { computeBodyCoordinates } from "./body-space";
 import type { Garment } from "./garment";
@@ -7,15 +7,15 @@ import type { TorsoLayout } from "./torso-layout";
 export interface TorsoAreas {
   /** Where hair and clothes may have been mistaken for each other. */
   readonly ambiguousAreaMm2: number;
-  /** Invented skin. */
+  /** Synthesized skin. */
   readonly skinAreaMm2: number;
-  /** Invented skin where nearly any garment would cover the chest. */
+  /** Synthesized skin where nearly any garment would cover the chest. */
   readonly bareChestAreaMm2: number;
-  /** Invented skin on the shoulders, as far as the hair there may have been clothes. */
-readonly ambiguousSkinAreaMm2: number;
-/** Invented edges between the colours of the garment. */
+  /** Synthesized skin on the shoulders, as far as the hair there may have been clothes. */
+  readonly ambiguousSkinAreaMm2: number;
+  /** Synthesized edges between the colours of the garment. */
   readonly fabricEdgeAreaMm2: number;
-  /** Invented fabric, if the photo shows none. */
+  /** Synthesized fabric, if the photo shows none. */
   readonly unseenFabricAreaMm2: number;
   /** Where the fill fades into a different colour: left-over hair, or a cut collar or necklace. */
   readonly seamAreaMm2: number;
@@ -63,8 +63,13 @@ export function measureTorsoAreas(
     ambiguousAreaMm2: subject.ambiguousAreaMm2,
     skinAreaMm2: measureFilledMm2(isNewSkin),
     bareChestAreaMm2: measureFilledMm2((index) => isNewSkin(index) && isOnChest(index)),
-    ambiguousSkinAreaMm2: Math.min(subject.ambiguousAreaMm2, measureFilledMm2((index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM)),
-fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
+    ambiguousSkinAreaMm2: Math.min(
+      subject.ambiguousAreaMm2,
+      measureFilledMm2(
+        (index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM,
+      ),
+    ),
+    fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
     unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),
     seamAreaMm2: measureFilledMm2(isOnSeam),
   };

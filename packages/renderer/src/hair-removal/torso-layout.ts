@@ -1,5 +1,4 @@
 /** Divides the torso into what is visible and what is replaced, and into skin and garment. */
-import { getSideIndex } from "../hair/bust";
 import { blurPlane } from "../image/blur";
 import { computeDistanceMm } from "../image/distance";
 import { generatePlane, type Plane } from "../image/plane";
@@ -55,7 +54,6 @@ function findHairOnBody(subject: Subject): Plane {
 
   return generatePlane(bust, (index) => {
     if (bodyMask.data[index] < MIN_HOLE_BODY_VALUE || headMask.data[index] > 0.5) return 0;
-    if (!subject.hasLongHair[getSideIndex(bust, index)]) return 0;
     const isThroat =
       Math.abs(bust.faceX[index]) < THROAT_MM.halfWidth && bust.y[index] > THROAT_MM.minY;
     if (subject.hasBeard && isThroat) return 0;

@@ -3,7 +3,7 @@ import { compositeLayer } from "../image/compositor";
 import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { compositeFill, getFillRegion, type Fill, type Matte } from "../inpainting/fill";
-import { readFineTexture } from "../inpainting/texture-fill";
+import { readFineTexture } from "../inpainting/fine-texture";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { reconstructGarment } from "./garment";
@@ -12,9 +12,9 @@ import { reconstructSkin } from "./neck";
 import { cropSubject, measureAreaMm2, type Subject } from "./subject";
 import { measureTorsoAreas, type TorsoAreas } from "./torso-areas";
 import { createTorsoLayout, GAP_DISTANCE_MM, MIN_HOLE_BODY_VALUE } from "./torso-layout";
-import { eraseWisps } from "./wisps";
+import { createWispFill } from "./wisps";
 
-export interface Torso {
+interface Torso {
   readonly areas: TorsoAreas;
   /** Draws into `scene.photo`, whose torso must be unedited. */
   readonly drawTorso: (skinTexture: Plane) => void;
@@ -26,10 +26,15 @@ const SOURCE_MARGIN_CURVE_MM: Curve = [
   [6000, 80],
 ];
 
-/** Half the true distance, which makes the jaw softer than a hem. */
-const JAW_MM_PER_MASK_VALUE = 2.8;
+/** Less than the true distance, which makes the jaw softer than a hem. */
+const JAW_MM_PER_LOGIT = 0.8;
+const MIN_ODDS = 1e-4;
 /** Skin continues this far under the garment, so that no hair shows between them. */
 const SKIN_OVERLAP_MM = 2;
+
+function convertMaskToInsetMm(value: number): number {
+  return JAW_MM_PER_LOGIT * Math.log((value + MIN_ODDS) / (1 - value + MIN_ODDS));
+}
 
 /** Returns the matte over `fill` of what lies in front of it, where `getInsetMm` is positive. */
 function createEdgeMatte(scene: Scene, fill: Fill, getInsetMm: (index: number) => number): Matte {
@@ -38,37 +43,45 @@ function createEdgeMatte(scene: Scene, fill: Fill, getInsetMm: (index: number) =
   const grid = { width: region.width, height: region.height, region };
   const alpha = resamplePlane(generatePlane(fill.grid, getInsetMm), fill.grid, grid);
   const { data } = alpha;
-  for (let index = 0; index < data.length; index++) data[index] = smoothstep(-halfWidthMm, halfWidthMm, data[index]);
+  for (let index = 0; index < data.length; index++)
+    data[index] = smoothstep(-halfWidthMm, halfWidthMm, data[index]);
   return { region, alpha };
 }
 
 /** Returns undefined if no hair has to be removed from the body. */
-export function reconstructTorso(scene: Scene, person: Subject): Torso | undefined {
-  if (!person.body) return undefined;
-  const nearHair = generatePlane(person.bust, (index) =>
-    person.hairDistanceMm.data[index] < GAP_DISTANCE_MM
-      ? person.bodyMask.data[index] * (1 - person.headMask.data[index])
+export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | undefined {
+  if (!fullSubject.body) return undefined;
+  const nearHair = generatePlane(fullSubject.bust, (index) =>
+    fullSubject.hairDistanceMm.data[index] < GAP_DISTANCE_MM
+      ? fullSubject.bodyMask.data[index] * (1 - fullSubject.headMask.data[index])
       : 0,
   );
   if (nearHair.data.every((value) => value < MIN_HOLE_BODY_VALUE)) return undefined;
-  const marginMm = evaluateCurve(SOURCE_MARGIN_CURVE_MM, measureAreaMm2(person.bust, nearHair));
-  const subject = cropSubject(person, nearHair, marginMm);
-  const layout = createTorsoLayout(subject, person.body);
+  const marginMm = evaluateCurve(
+    SOURCE_MARGIN_CURVE_MM,
+    measureAreaMm2(fullSubject.bust, nearHair),
+  );
+  const subject = cropSubject(fullSubject, nearHair, marginMm);
+  const layout = createTorsoLayout(subject, fullSubject.body);
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);
   return {
     areas: measureTorsoAreas(layout, skin, garment),
     drawTorso: (skinTexture) => {
-const { photo } = scene;
-const garmentInsetsMm = layout.garmentInsetMm.data;
-const getJawInsetMm = (index: number) => JAW_MM_PER_MASK_VALUE * (subject.headMask.data[index] - 0.5);
-const overSkin = createEdgeMatte(scene, skin, (index) => Math.max(getJawInsetMm(index), garmentInsetsMm[index] - SKIN_OVERLAP_MM));
-const overGarment = createEdgeMatte(scene, garment, (index) => Math.max(getJawInsetMm(index), -garmentInsetsMm[index]));
-      const weave = readFineTexture(photo, subject.bust, garment, overGarment.region);
-      compositeFill(photo, eraseWisps(subject), skinTexture);
+      const { photo } = scene;
+      const garmentInsetsMm = layout.garmentInsetMm.data;
+      const getJawInsetMm = (index: number) => convertMaskToInsetMm(subject.headMask.data[index]);
+      const overSkin = createEdgeMatte(scene, skin, (index) =>
+        Math.max(getJawInsetMm(index), garmentInsetsMm[index] - SKIN_OVERLAP_MM),
+      );
+      const overGarment = createEdgeMatte(scene, garment, (index) =>
+        Math.max(getJawInsetMm(index), -garmentInsetsMm[index]),
+      );
+      const fabricTexture = readFineTexture(photo, subject.bust, garment, overGarment.region);
+      compositeFill(photo, createWispFill(subject), skinTexture);
       compositeLayer(photo, skin.grid, skin.relighting);
       compositeFill(photo, skin, skinTexture, overSkin);
-      compositeFill(photo, garment, weave, overGarment);
+      compositeFill(photo, garment, fabricTexture, overGarment);
     },
   };
 }

@@ -25,8 +25,9 @@ const BLUR_CURVE_PX: Curve = [
   [1, 0.1],
 ];
 const BLACK_OFFSET = 0.03;
+const TILE_SIZE = { width: 112, height: 112 };
 const random = createRandom(4);
-const WHITE_NOISE = generatePlane({ width: 112, height: 112 }, () => sampleNormal(random));
+const WHITE_NOISE = generatePlane(TILE_SIZE, () => sampleNormal(random));
 
 function measureResidual(photo: Photo, positions: readonly Point[], radiusPx: number): number {
   const residuals = positions.map(({ x, y }) => {

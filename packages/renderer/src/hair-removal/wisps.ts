@@ -9,7 +9,8 @@ import { OPAQUE_MASK_VALUE } from "./anatomy";
 import type { Subject } from "./subject";
 
 const RIDGE_RADIUS_PX = 2;
-const JAW_SHADOW_LENGTH_MM = 14;
+/** The edge of the jaw's shadow would pass for a wisp. */
+const MIN_JAW_DISTANCE_MM = 14;
 /** Nearer wisps are replaced together with the hair. */
 const MIN_HAIR_DISTANCE_MM = 4;
 /** How far a wisp differs from both its sides: at least, and relative to the fabric's pattern. */
@@ -26,7 +27,7 @@ const BRIDGE = { sigmaPx: 1, gain: 6 };
 function measureRidges({ bust, bodyMask, headMask, hairDistanceMm, hairColor }: Subject): Plane {
   const { width, data } = bust.image.channels[1];
   const hairGreen = hairColor.pigment[1];
-  const shadowStride = Math.round(JAW_SHADOW_LENGTH_MM * bust.head.pixelsPerMm) * width;
+  const shadowStride = Math.round(MIN_JAW_DISTANCE_MM * bust.head.pixelsPerMm) * width;
   const ridges = createPlane(bust);
   const strides = Int32Array.of(1, width - 1, width + 1).map((stride) => stride * RIDGE_RADIUS_PX);
   for (let index = Math.max(shadowStride, strides[2]); index < data.length - strides[2]; index++) {
@@ -72,7 +73,7 @@ function findWisps(subject: Subject): Plane {
 }
 
 /** Returns a fill that interpolates across each wisp, whatever surface it lies on. */
-export function eraseWisps(subject: Subject): Fill {
+export function createWispFill(subject: Subject): Fill {
   const { bust, bodyMask, hairDistanceMm } = subject;
   const nearWisp = blurPlane(findWisps(subject), BRIDGE.sigmaPx).data;
   const alpha = generatePlane(bust, (index) =>

@@ -2,8 +2,8 @@
  * Image quilting (Efros and Freeman 2001) with round, feathered patches. It works inward from the
  * edge of the hole, and picks each patch to agree with what already surrounds it.
  */
-import { computeDistanceMm, computeInsetMm } from "../image/distance";
-import { mapChannels, type Image } from "../image/image";
+import { computeDistancePx, computeInsetPx } from "../image/distance";
+import { computeSquaredColorDistance, mapChannels, type Image } from "../image/image";
 import { clonePlane, type Plane } from "../image/plane";
 import { createRandom } from "../math/random";
 
@@ -34,6 +34,7 @@ export const NO_SOURCE = -1;
 const PATCH_RADIUS_PX = 13;
 const FEATHER_PX = 3;
 const CANDIDATE_COUNT = 80;
+const CENTER_STRIDE = 3;
 const TAP_RADIUS_PX = 8;
 const TAP_STRIDE_PX = 2;
 /** A pixel with less weight than this becomes the centre of a further patch. */
@@ -42,13 +43,6 @@ const MIN_COVERED_WEIGHT = 0.08;
 const GUIDE_WEIGHT = 0.3;
 /** A tap outside the source costs as much as this many taps that disagree by chance. */
 const MISSING_TAP_PENALTY = 2;
-
-function measureColorDistance({ channels }: Image, first: number, second: number): number {
-  const red = channels[0].data[first] - channels[0].data[second];
-  const green = channels[1].data[first] - channels[1].data[second];
-  const blue = channels[2].data[first] - channels[2].data[second];
-  return red * red + green * green + blue * blue;
-}
 
 /** Returns the cost of copying from `offset`, or any value of at least `maxCost` beyond that. */
 function computeCost(
@@ -59,18 +53,23 @@ function computeCost(
   maxCost: number,
 ) {
   const { texture, guide, weightSums, sourceInsetPx } = canvas;
-  const guideCost = GUIDE_WEIGHT * measureColorDistance(guide, center, center + offset);
+  const guideCost =
+    GUIDE_WEIGHT * computeSquaredColorDistance(guide, center, guide, center + offset);
+  const centerColumn = center % texture.width;
+  const sourceColumn = (center + offset) % texture.width;
+  const isInside = (index: number, column: number) =>
+    index >= 0 && index < weightSums.length && column >= 0 && column < texture.width;
   let cost = 0;
   for (let row = -TAP_RADIUS_PX; row <= TAP_RADIUS_PX && cost < maxCost; row += TAP_STRIDE_PX) {
     for (let column = -TAP_RADIUS_PX; column <= TAP_RADIUS_PX; column += TAP_STRIDE_PX) {
       const index = center + row * texture.width + column;
       const source = index + offset;
       cost += guideCost;
-      if (index < 0 || index >= weightSums.length) continue;
-      if (source < 0 || source >= weightSums.length || sourceInsetPx[source] === 0) {
+      if (!isInside(index, centerColumn + column)) continue;
+      if (!isInside(source, sourceColumn + column) || sourceInsetPx[source] === 0) {
         cost += MISSING_TAP_PENALTY * variance;
       } else if (weightSums[index] > MIN_COVERED_WEIGHT) {
-        cost += measureColorDistance(texture, index, source);
+        cost += computeSquaredColorDistance(texture, index, texture, source);
       }
     }
   }
@@ -107,9 +106,8 @@ function pastePatch(canvas: Canvas, center: number, offset: number): void {
 
 export function quiltTexture(input: QuiltInput): Quilt {
   const { guide, known, source, target } = input;
-  // At 1 pixel per millimetre, distances are in pixels.
-  const sourceInsetPx = computeInsetMm(source, 1).data;
-  const depthsPx = computeDistanceMm(known, 1).data;
+  const sourceInsetPx = computeInsetPx(source).data;
+  const depthsPx = computeDistancePx(known).data;
   const texture = mapChannels(input.texture, clonePlane);
   const sourceIndices = new Int32Array(depthsPx.length).fill(NO_SOURCE);
   const weightSums = known.data.slice();
@@ -128,22 +126,24 @@ export function quiltTexture(input: QuiltInput): Quilt {
   for (let index = 0; index < depthsPx.length; index++) {
     if (known.data[index] > 0) sourceIndices[index] = index;
     if (sourceInsetPx[index] > FEATHER_PX / 2) candidates.push(index);
-    if (target.data[index] > 0 && index % 3 === 0) centers.push(index);
+    if (target.data[index] > 0 && index % CENTER_STRIDE === 0) centers.push(index);
   }
   if (candidates.length === 0) return { texture, sourceIndices };
 
   const random = createRandom(1);
-  const drawCandidate = () => candidates[Math.floor(random() * candidates.length)];
+  const sampleCandidate = () => candidates[Math.floor(random() * candidates.length)];
   let variance = 0;
   for (let count = 0; count < CANDIDATE_COUNT; count++) {
-    variance += measureColorDistance(texture, drawCandidate(), drawCandidate()) / CANDIDATE_COUNT;
+    variance +=
+      computeSquaredColorDistance(texture, sampleCandidate(), texture, sampleCandidate()) /
+      CANDIDATE_COUNT;
   }
   for (const center of centers.sort((first, second) => depthsPx[first] - depthsPx[second])) {
     if (weightSums[center] > MIN_COVERED_WEIGHT) continue;
     let bestOffset = 0;
     let bestCost = Infinity;
     for (let count = 0; count < CANDIDATE_COUNT; count++) {
-      const offset = drawCandidate() - center;
+      const offset = sampleCandidate() - center;
       const cost = computeCost(canvas, center, offset, variance, bestCost);
       if (cost >= bestCost) continue;
       bestCost = cost;

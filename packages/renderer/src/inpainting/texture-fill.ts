@@ -3,19 +3,9 @@
  * edges but averages any pattern away, so the pattern is separated first and quilted.
  */
 import { blurWeighted } from "../image/blur";
-import { getLuminance } from "../image/color";
-import { computeDistanceMm } from "../image/distance";
-import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
-import { readPhotoColor, type Photo } from "../image/photo";
-import {
-  clonePlane,
-  createPlane,
-  generatePlane,
-  getPixelIndex,
-  samplePlane,
-  type Plane,
-} from "../image/plane";
-import type { Grid, Region } from "../image/resample";
+import { computeDistancePx } from "../image/distance";
+import { mapChannels, type Image } from "../image/image";
+import { clonePlane, createPlane, generatePlane, type Plane } from "../image/plane";
 import { blurWeightedImage } from "../image/weighted-blur";
 import { clamp } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
@@ -28,7 +18,7 @@ export interface TexturedFill {
   readonly image: Image;
   /** Per pixel, the index of the pixel whose texture it has, or `NO_SOURCE`. */
   readonly sourceIndices: Int32Array;
-  /** 1 on the filled pixels that lie on an invented edge. */
+  /** 1 on the filled pixels that lie on a synthesized edge. */
   readonly edges: Plane;
 }
 
@@ -44,7 +34,6 @@ const BORDER_WIDTH_PX = 6;
 /** A membrane suffices unless an edge runs into the target. */
 const MAX_PLAIN_EDGE_PIXEL_COUNT = 6;
 const SAMPLE_STRIDE = 5;
-const BLACK_OFFSET = 0.02;
 
 function findEdges({ width, channels }: Image, target: Plane): Plane {
   const edges = createPlane(target);
@@ -99,22 +88,27 @@ function decomposeImage(image: Image, known: Plane) {
 }
 
 /** Picks the simplest method that can continue what surrounds the target. */
-function fillStructure(structure: Image, known: Plane, target: Plane): Image {
-  // At 1 pixel per millimetre, distances are in pixels.
-  const distancesPx = computeDistanceMm(target, 1).data;
+function fillStructure(structure: Image, known: Plane, target: Plane, isInFocus: boolean): Image {
+  const distancesPx = computeDistancePx(target).data;
   const border = generatePlane(known, (index) =>
     distancesPx[index] < BORDER_WIDTH_PX ? known.data[index] : 0,
   );
   const edgePixelCount = computeMean(findEdges(structure, border).data) * border.data.length;
   if (edgePixelCount <= MAX_PLAIN_EDGE_PIXEL_COUNT) return fillSmooth(structure, known);
-  return fillTwoTone(structure, known, border) ?? fillPatches(structure, known, target);
+  const twoTone = isInFocus ? fillTwoTone(structure, known, border) : undefined;
+  return twoTone ?? fillPatches(structure, known, target);
 }
 
 /** Fills the pixels where `target` is 1 from those where `known` is 1. */
-export function fillTextured(image: Image, known: Plane, target: Plane): TexturedFill {
+export function fillTextured(
+  image: Image,
+  known: Plane,
+  target: Plane,
+  { isInFocus = true } = {},
+): TexturedFill {
   if (!target.data.includes(1)) return createPlainFill(mapChannels(image, clonePlane));
   const { structure, texture, source } = decomposeImage(image, known);
-  const guide = fillStructure(structure, known, target);
+  const guide = fillStructure(structure, known, target, isInFocus);
   const quilt = quiltTexture({ texture, guide, known, source, target });
   quilt.texture.channels.forEach(({ data }, channel) => {
     const values = guide.channels[channel].data;
@@ -125,38 +119,4 @@ export function fillTextured(image: Image, known: Plane, target: Plane): Texture
     sourceIndices: quilt.sourceIndices,
     edges: findEdges(guide, target),
   };
-}
-
-/**
- * Returns, for each pixel of `region`, the relative deviation that is too fine for the grid of
- * `fill`. `original` is the unedited `photo` on that grid.
- */
-export function readFineTexture(
-  photo: Photo,
-  original: Grid & { readonly image: Image },
-  { sourceIndices }: TexturedFill,
-  region: Region,
-): Plane {
-  const { width } = original;
-  const { left, top } = original.region;
-  const scaleX = width / original.region.width;
-  const scaleY = original.height / original.region.height;
-  const luminance = computeLuminancePlane(original.image);
-  const texture = createPlane(region);
-  for (let row = 0; row < region.height; row++) {
-    const y = region.top + row + 0.5 - top;
-    for (let column = 0; column < region.width; column++) {
-      const x = region.left + column + 0.5 - left;
-      const index = getPixelIndex(original, x * scaleX, y * scaleY);
-      const source = sourceIndices[index];
-      if (source === NO_SOURCE) continue;
-      const columnShift = (source % width) - (index % width);
-      const sourceX = x + Math.round(columnShift / scaleX);
-      const sourceY = y + Math.round((source - index - columnShift) / width / scaleY);
-      const mean = samplePlane(luminance, sourceX * scaleX, sourceY * scaleY);
-      const value = getLuminance(readPhotoColor(photo, left + sourceX, top + sourceY));
-      texture.data[row * region.width + column] = (value - mean) / (mean + BLACK_OFFSET);
-    }
-  }
-  return texture;
 }

@@ -10,9 +10,9 @@ import { computeQuantile } from "../math/statistics";
 import { fillPlane, fillSmooth } from "./smooth-fill";
 
 const EXTREME_QUANTILE = 0.06;
-const MIN_CONTRAST = 0.42;
+const MIN_CONTRAST = 0.35;
 /** At most this fraction of the pixels lies in the middle third between the two tones. */
-const MAX_MIDTONE_FRACTION = 0.1;
+const MAX_MIDTONE_FRACTION = 0.14;
 const BOUNDARY_SIGMA_PX = 2.5;
 /** Values of the blurred light region between which the boundary is antialiased. */
 const BOUNDARY_EDGE = [0.4, 0.6] as const;

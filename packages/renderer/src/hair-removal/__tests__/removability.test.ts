@@ -5,7 +5,7 @@ const TYPICAL_TORSO = {
   ambiguousAreaMm2: 1500,
   skinAreaMm2: 5000,
   bareChestAreaMm2: 0,
-ambiguousSkinAreaMm2: 0,
+  ambiguousSkinAreaMm2: 0,
   fabricEdgeAreaMm2: 0,
   unseenFabricAreaMm2: 0,
   seamAreaMm2: 20,

@@ -27,8 +27,8 @@ import type { Scene } from "../../scene/scene";
 import { assertHeadInView } from "../removability";
 import { removeHair } from "../remove-hair";
 
-const SHORT_CUT = { coversEars: false, coversForehead: false, coversShoulders: false };
-const LONG_CUT = { coversEars: true, coversForehead: false, coversShoulders: true };
+const SHORT_CUT = { coversEars: false, coversShoulders: false };
+const LONG_CUT = { coversEars: true, coversShoulders: true };
 
 async function createBaldScene(original: Scene, coverage = SHORT_CUT) {
   const scene = cloneScene(original);
