@@ -1,14 +1,7 @@
 /** The colour and texture of a person's beard, from their hair and from any beard that they have. */
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { HairColor } from "../hair/hair-color";
-import {
-  computeLuminance,
-  encodeSrgb,
-  getLuminance,
-  lerpRgb,
-  scaleRgb,
-  type Rgb,
-} from "../image/color";
+import { COLOR_EPSILON, computeLuminance, encodeSrgb, getLuminance, getLuminanceRatio, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardMeasurements } from "./measure-beard";
@@ -69,12 +62,8 @@ const MAX_CHROMA_GAIN_BY_LUMINANCE: Curve = [
   [0.35, 2.2],
 ];
 
-function getLuminanceRatio(color: Rgb, skinColor: Rgb): number {
-  return (getLuminance(color) + 1e-3) / (getLuminance(skinColor) + 1e-3);
-}
-
 function getSaturation(color: Rgb): number {
-  return (color[0] - color[2]) / (getLuminance(color) + 1e-3);
+  return (color[0] - color[2]) / (getLuminance(color) + COLOR_EPSILON);
 }
 
 /** Returns a natural colour with the luminance of `pigment`, which may be ashen or dyed. */
@@ -96,7 +85,7 @@ function shiftTowardMelanin(
   );
   const chroma = Math.max(red - blue, warmChroma);
   const [scalpRed, scalpGreen, scalpBlue] = scalpPigment;
-  const scalpHue = (scalpGreen - scalpBlue) / Math.max(1e-3, scalpRed - scalpBlue);
+  const scalpHue = (scalpGreen - scalpBlue) / Math.max(COLOR_EPSILON, scalpRed - scalpBlue);
   const hue = clamp(scalpHue, MELANIN_HUE.min, MELANIN_HUE.max);
   const base = Math.max(0, luminance - computeLuminance(chroma, hue * chroma, 0));
   return [base + chroma, base + hue * chroma, base];
@@ -119,7 +108,7 @@ function adaptGreyToSkin(grey: Rgb, skinColor: Rgb): Rgb {
   const minLuminance = Math.min(MAX_GREY_LUMINANCE, MIN_GREY_SKIN_RATIO * getLuminance(skinColor));
   return scaleRgb(
     addSkinBounce(grey, skinColor),
-    Math.max(1, minLuminance / (getLuminance(grey) + 1e-3)),
+    Math.max(1, minLuminance / (getLuminance(grey) + COLOR_EPSILON)),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { blurPlane } from "../image/blur";
-import { getLuminance } from "../image/color";
+import { COLOR_EPSILON, getLuminance } from "../image/color";
 import { computeLuminancePlane } from "../image/image";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
@@ -38,13 +38,13 @@ const CHIN_Z_MM = 30;
 const SKIN_MARGIN_SIGMA_MM = 1.7;
 const SKIN_MARGIN_RANGE = [0.06, 0.22] as const;
 
-/** The person's own hair takes the place of this share of the strands. */
+/** The person's own hair replaces this share of the strands. */
 const RETAINED_HAIR_THINNING = 0.7;
 
 /** The brightness of the skin carries the photo's own shading and cast shadows over to the beard. */
 function estimateIllumination(scene: Scene, face: LowerFace): Plane {
   const luminance = createSkinBlur(face, ILLUMINATION_SIGMA_MM)(computeLuminancePlane(face.image));
-  const skinLuminance = getLuminance(scene.skinColor) + 1e-3;
+  const skinLuminance = getLuminance(scene.skinColor) + COLOR_EPSILON;
   return generatePlane(luminance, (index) =>
     clamp((luminance.data[index] / skinLuminance) ** 2, MIN_ILLUMINATION, MAX_ILLUMINATION),
   );

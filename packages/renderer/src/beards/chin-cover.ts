@@ -46,19 +46,18 @@ function isOnChin({ chart, outlineDistanceMm }: FacePlanes, index: number): bool
   );
 }
 
+function isOnUpperLip({ chart }: FacePlanes, index: number): boolean {
+  const v = chart.v.data[index];
+  return v > UPPER_LIP.minV && v < UPPER_LIP.maxV && Math.abs(chart.u.data[index]) < UPPER_LIP.maxU;
+}
+
 function coversOnlyChin(face: FacePlanes, { data }: Plane): boolean {
   const chinValues: number[] = [];
   const lipValues: number[] = [];
   for (let index = 0; index < data.length; index++) {
-    const v = face.chart.v.data[index];
     if (face.outlineDistanceMm.data[index] > 0) continue;
     if (isOnChin(face, index)) chinValues.push(data[index]);
-    if (
-      v > UPPER_LIP.minV &&
-      v < UPPER_LIP.maxV &&
-      Math.abs(face.chart.u.data[index]) < UPPER_LIP.maxU
-    )
-      lipValues.push(data[index]);
+    if (isOnUpperLip(face, index)) lipValues.push(data[index]);
   }
   return (
     computeMean(chinValues) > MIN_COVERED_CHIN_SHARE &&

@@ -1,6 +1,6 @@
 /** The extent of an existing beard, from its texture and its difference from the expected skin. */
 import { blurWeighted } from "../image/blur";
-import { computeLuminance } from "../image/color";
+import { COLOR_EPSILON, computeLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
 import type { Image } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
@@ -45,12 +45,12 @@ const EXTRAPOLATION_SIGMA_MM = 4.5;
 const NEAR_HAIR_RANGE = [0.05, 0.5] as const;
 const NEGLIGIBLE_MASK_VALUE = 0.02;
 
-function getRedness({ channels: [red, green, blue] }: Image, index: number): number {
+function getRedExcess({ channels: [red, green, blue] }: Image, index: number): number {
   return red.data[index] - computeLuminance(red.data[index], green.data[index], blue.data[index]);
 }
 
 function getRednessRatio({ image }: LowerFace, expectedSkin: Image, index: number): number {
-  return getRedness(image, index) / Math.max(1e-3, getRedness(expectedSkin, index));
+  return getRedExcess(image, index) / Math.max(COLOR_EPSILON, getRedExcess(expectedSkin, index));
 }
 
 /** The outline of an earlobe is as rough as hair, and lies within the margin around a beard. */
@@ -92,7 +92,7 @@ function computeHairEvidence(
     if (zones.data[index] < NEGLIGIBLE_MASK_VALUE) return 0;
     const textureExcess = (face.texture.data[index] - skinTexture) / face.sharpness;
     const rednessRatio = getRednessRatio(face, expectedSkin, index);
-    const luminanceRatio = green[index] / Math.max(1e-3, expectedGreen[index]);
+    const luminanceRatio = green[index] / Math.max(COLOR_EPSILON, expectedGreen[index]);
     const discoloration = Math.max(
       smoothstep(REDNESS_RATIO_RANGE[0], REDNESS_RATIO_RANGE[1], rednessRatio),
       smoothstep(LUMINANCE_RATIO_RANGE[0], LUMINANCE_RATIO_RANGE[1], luminanceRatio),

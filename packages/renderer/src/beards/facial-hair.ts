@@ -1,10 +1,10 @@
 /** Detection of existing facial hair: zones that are rougher or much darker than the cheekbones. */
+import { COLOR_EPSILON } from "../image/color";
 import { computeLuminancePlane } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
+import type { Plane } from "../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
-import type { ZoneOutline } from "./beard-zones";
-import { createDensityMap, sampleDensity } from "./density-map";
+import { renderZoneConfidences, type ZoneConfidences } from "./facial-hair-extent";
 import type { LowerFace } from "./lower-face";
 
 interface FacePlanes extends Pick<
@@ -26,6 +26,13 @@ interface WindowStatistics {
   readonly texture: number;
 }
 
+interface FacialHairZones {
+  /** Per pixel, the confidence that its zone has facial hair. */
+  readonly zones: Plane;
+  /** Texture energy of the bare cheekbones. */
+  readonly skinTexture: number;
+}
+
 const CHEEKBONE_WINDOW: SampleWindow = { uMm: [24, 58], vMm: [-14, 4] };
 const UPPER_LIP_WINDOW: SampleWindow = { uMm: [4, 20], vMm: [-31, -25] };
 const CHIN_WINDOW: SampleWindow = { uMm: [0, 25], vMm: [-90, -74] };
@@ -33,44 +40,6 @@ const JAW_WINDOW: SampleWindow = { uMm: [50, 74], vMm: [-66, -46] };
 
 /** The edge of whatever borders or covers the skin is as rough as hair. */
 const MIN_SKIN_INSET_MM = 5;
-
-/** The farthest that hair found in each window may extend. */
-const UPPER_LIP_EXTENT: ZoneOutline = [
-  [-9, -19],
-  [6, -18.5],
-  [15, -15],
-  [24, -16],
-  [35, -26],
-  [42, -40],
-  [40, -56],
-  [-9, -46],
-];
-const CHIN_EXTENT: ZoneOutline = [
-  [-9, -36],
-  [41, -34],
-  [48, -55],
-  [50, -110],
-  [-9, -110],
-];
-const JAW_EXTENT: ZoneOutline = [
-  [26, -24],
-  [42, -18],
-  [56, -9],
-  [69, 1],
-  [80, 2],
-  [115, -4],
-  [115, -110],
-  [26, -110],
-];
-const EXTENT_FEATHER_MM = 1.5;
-/** How far hair may extend beyond the outline of the face: down the neck, but not onto the ears. */
-const REACH_BY_V_MM: Curve = [
-  [-75, 55],
-  [-45, 30],
-  [-28, 23],
-  [-15, 15],
-  [0, 9],
-];
 
 /** Each range runs from bare skin to certain hair. */
 const TEXTURE_EXCESS_RANGE = [0.95, 1.2] as const;
@@ -127,7 +96,7 @@ function measureWindow(
 function computeColorEvidence(statistics: WindowStatistics, reference: WindowStatistics): number {
   const darkness = smoothstep(
     ...LUMINANCE_RATIO_RANGE,
-    statistics.luminance / (reference.luminance + 1e-3),
+    statistics.luminance / (reference.luminance + COLOR_EPSILON),
   );
   const greyness =
     smoothstep(...GREY_LUMINANCE_RANGE, statistics.luminance) *
@@ -135,20 +104,7 @@ function computeColorEvidence(statistics: WindowStatistics, reference: WindowSta
   return Math.max(darkness, greyness);
 }
 
-interface FacialHairZones {
-  /** Per pixel, the confidence that its zone has facial hair. */
-  readonly zones: Plane;
-  /** Texture energy of the bare cheekbones. */
-  readonly skinTexture: number;
-}
-
-/** Returns undefined for a shaved face. */
-export function findFacialHairZones(
-  face: FacePlanes,
-  photoPixelsPerMm: number,
-): FacialHairZones | undefined {
-  const luminance = computeLuminancePlane(face.image);
-  const reference = measureWindow(face, luminance, CHEEKBONE_WINDOW);
+function measureZoneConfidences(face: FacePlanes, luminance: Plane, reference: WindowStatistics, photoPixelsPerMm: number): ZoneConfidences {
   const [lipStatistics, chinStatistics, jawStatistics] = [
     UPPER_LIP_WINDOW,
     CHIN_WINDOW,
@@ -166,6 +122,7 @@ export function findFacialHairZones(
   };
   const computeConfidence = (statistics: WindowStatistics, priorGain: number) =>
     smoothstep(...TEXTURE_EXCESS_RANGE, priorGain * computeEvidence(statistics));
+
   const chinGain = evaluateCurve(CHIN_GAIN_BY_LIP_EVIDENCE, computeEvidence(lipStatistics));
   const chin = computeConfidence(chinStatistics, chinGain);
   const litJawStatistics = { ...jawStatistics, luminance: jawLuminance };
@@ -180,27 +137,21 @@ export function findFacialHairZones(
   const loneMoustache =
     computeConfidence(lipStatistics, LONE_MOUSTACHE_EVIDENCE_GAIN) *
     smoothstep(...LIP_REDNESS_EXCESS_RANGE, lipStatistics.redness - reference.redness);
-  const moustache = Math.max(
+  const upperLip = Math.max(
     loneMoustache,
     chin * computeConfidence(lipStatistics, BEARDED_EVIDENCE_GAIN.upperLip),
   );
-  if (Math.max(moustache, chin) < MIN_CONFIDENCE) return undefined;
-  const zones = [
-    { outline: UPPER_LIP_EXTENT, density: moustache },
-    { outline: CHIN_EXTENT, density: chin },
-    { outline: JAW_EXTENT, density: jaw },
-  ].map((zone) => ({ ...zone, featherMm: EXTENT_FEATHER_MM }));
-  const map = createDensityMap({ zones, necklineMm: 0 });
-  const { u, v } = face.chart;
-  const confidence = generatePlane(
-    u,
-    (index) =>
-      sampleDensity(map, u.data[index], v.data[index], 0) *
-      smoothstep(
-        1,
-        0.6,
-        face.outlineDistanceMm.data[index] / evaluateCurve(REACH_BY_V_MM, v.data[index]),
-      ),
-  );
-  return { zones: confidence, skinTexture: reference.texture };
+  return { upperLip, chin, jaw };
+}
+
+/** Returns undefined for a shaved face. */
+export function findFacialHairZones(face: FacePlanes, photoPixelsPerMm: number): FacialHairZones | undefined {
+  const luminance = computeLuminancePlane(face.image);
+  const cheekbones = measureWindow(face, luminance, CHEEKBONE_WINDOW);
+  const confidences = measureZoneConfidences(face, luminance, cheekbones, photoPixelsPerMm);
+  if (Math.max(confidences.upperLip, confidences.chin) < MIN_CONFIDENCE) return undefined;
+  return {
+    zones: renderZoneConfidences(face.chart, face.outlineDistanceMm, confidences),
+    skinTexture: cheekbones.texture,
+  };
 }

@@ -4,6 +4,7 @@ import { getPixelIndex } from "../image/plane";
 import { sampleNoise2D } from "../math/noise";
 import type { Random } from "../math/random";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { getCameraDirection } from "../scene/head";
 import type { BeardTarget } from "./beard-target";
 import { sampleDensity, type DensityMap } from "./density-map";
 import { getMoustacheWeight } from "./growth-field";
@@ -24,6 +25,7 @@ export interface Follicle {
 
 /** Limits the strands per projected area, which prevents a dark outline where the mesh is edge-on. */
 const MAX_FORESHORTENING = 1.6;
+const MM2_PER_CM2 = 100;
 const MIN_DENSITY = 0.002;
 /** Growth is densest around the mouth. */
 const DENSITY_BY_U: Curve = [
@@ -57,11 +59,45 @@ function interpolateTriangle(
     .addScaledVector(c, weightC);
 }
 
-function touchesDensity(chartTriangle: Triangle, map: DensityMap): boolean {
+function hasDensity(chartTriangle: Triangle, map: DensityMap): boolean {
   const { a, b, c } = chartTriangle;
   return [a, b, c, chartTriangle.getMidpoint(new Vector3())].some(
     ({ x, y, z }) => sampleDensity(map, x, y, z) > MIN_DENSITY,
   );
+}
+
+function measureVisibleAreaCm2(triangle: Triangle, cameraDirection: Vector3): number {
+  const cosine = Math.abs(triangle.getNormal(new Vector3()).dot(cameraDirection));
+  return (triangle.getArea() / MM2_PER_CM2) * Math.min(1, MAX_FORESHORTENING * cosine);
+}
+
+function getMoustacheGain(chartTriangle: Triangle): number {
+  const { x: u, y: v } = chartTriangle.getMidpoint(new Vector3());
+  return lerp(1, MOUSTACHE_DENSITY_GAIN, getMoustacheWeight({ u, v }));
+}
+
+function sampleWarpedDensity(map: DensityMap, u: number, v: number, jawDistanceMm: number): number {
+  const { amplitudeMm, frequencyPerMm } = EDGE_WARP;
+  const warpMm = amplitudeMm * sampleNoise2D(v * frequencyPerMm, u * frequencyPerMm);
+  const verticalWarpMm = warpMm * evaluateCurve(VERTICAL_WARP_BY_U, Math.abs(u));
+  return sampleDensity(map, u + warpMm, v + verticalWarpMm, jawDistanceMm);
+}
+
+function getGrowthProbability(density: number, u: number, v: number): number {
+  const noise = sampleNoise2D(u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
+  return density * (1 + PATCH_AMPLITUDE * noise) * evaluateCurve(DENSITY_BY_U, Math.abs(u));
+}
+
+/** Calls `visitSample` with the barycentric weights of `count` evenly spread points of a triangle. */
+function forEachTriangleSample(count: number, random: Random, visitSample: (weightB: number, weightC: number) => void): void {
+  let first = random();
+  let second = random();
+  for (let index = 0; index < count; index++) {
+    first = (first + R2_STEPS[0]) % 1;
+    second = (second + R2_STEPS[1]) % 1;
+    const weightC = Math.sqrt(first) * second;
+    visitSample(Math.sqrt(first) - weightC, weightC);
+  }
 }
 
 export function scatterFollicles(
@@ -72,53 +108,27 @@ export function scatterFollicles(
 ): Follicle[] {
   const { points, chartPoints, triangles } = chart.surface;
   const { head } = chart.viewport;
-  const viewDirection = new Vector3(0, 0, 1).transformDirection(head.imageToHead);
+  const cameraDirection = getCameraDirection(head);
   const upperLip = traceUpperLip(points);
   const follicles: Follicle[] = [];
-  const scratch = new Vector3();
+  const chartPoint = new Vector3();
+  const imagePoint = new Vector3();
   for (let offset = 0; offset < triangles.length; offset += 3) {
     const [a, b, c] = triangles.slice(offset, offset + 3);
     const chartTriangle = new Triangle(chartPoints[a], chartPoints[b], chartPoints[c]);
-    if (!touchesDensity(chartTriangle, map)) continue;
+    if (!hasDensity(chartTriangle, map)) continue;
     const triangle = new Triangle(points[a], points[b], points[c]);
-    const facing = Math.abs(triangle.getNormal(scratch).dot(viewDirection));
-    const areaCm2 = (triangle.getArea() / 100) * Math.min(1, MAX_FORESHORTENING * facing);
-    const center = chartTriangle.getMidpoint(scratch);
-    const gain = lerp(1, MOUSTACHE_DENSITY_GAIN, getMoustacheWeight({ u: center.x, v: center.y }));
-    const sampleCount = Math.floor(areaCm2 * strandsPerCm2 * gain + random());
-    let first = random();
-    let second = random();
-    for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-      first = (first + R2_STEPS[0]) % 1;
-      second = (second + R2_STEPS[1]) % 1;
-      const weightC = Math.sqrt(first) * second;
-      const weightB = Math.sqrt(first) - weightC;
-      const {
-        x: u,
-        y: v,
-        z: jawDistanceMm,
-      } = interpolateTriangle(chartTriangle, weightB, weightC, scratch);
-      const warpMm =
-        EDGE_WARP.amplitudeMm *
-        sampleNoise2D(v * EDGE_WARP.frequencyPerMm, u * EDGE_WARP.frequencyPerMm);
-      const density = sampleDensity(
-        map,
-        u + warpMm,
-        v + warpMm * evaluateCurve(VERTICAL_WARP_BY_U, Math.abs(u)),
-        jawDistanceMm,
-      );
-      if (density < MIN_DENSITY) continue;
-      const patchiness =
-        1 + PATCH_AMPLITUDE * sampleNoise2D(u * PATCH_FREQUENCY_PER_MM, v * PATCH_FREQUENCY_PER_MM);
+    const areaCm2 = measureVisibleAreaCm2(triangle, cameraDirection);
+    const expectedCount = areaCm2 * strandsPerCm2 * getMoustacheGain(chartTriangle);
+    forEachTriangleSample(Math.floor(expectedCount + random()), random, (weightB, weightC) => {
+      interpolateTriangle(chartTriangle, weightB, weightC, chartPoint);
+      const { x: u, y: v, z: jawDistanceMm } = chartPoint;
+      const density = sampleWarpedDensity(map, u, v, jawDistanceMm);
+      if (density < MIN_DENSITY) return;
       const root = interpolateTriangle(triangle, weightB, weightC, new Vector3());
-      const { x, y } = scratch.copy(root).applyMatrix4(head.headToImage);
-      const pixelIndex = getPixelIndex(growthMask, x, y);
-      const probability =
-        density *
-        patchiness *
-        evaluateCurve(DENSITY_BY_U, Math.abs(u)) *
-        growthMask.data[pixelIndex];
-      if (random() >= probability) continue;
+      imagePoint.copy(root).applyMatrix4(head.headToImage);
+      const pixelIndex = getPixelIndex(growthMask, imagePoint.x, imagePoint.y);
+      if (random() >= getGrowthProbability(density, u, v) * growthMask.data[pixelIndex]) return;
       follicles.push({
         root,
         u,
@@ -128,7 +138,7 @@ export function scatterFollicles(
         density,
         illumination: illumination.data[pixelIndex],
       });
-    }
+    });
   }
   return follicles;
 }

@@ -1,12 +1,12 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { measureTexture } from "../hair/color-model";
 import { createFaceMask } from "../hair/face-regions";
-import { blurPlane } from "../image/blur";
+import { blurPlane, createWeightedBlur } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
 import { computeInsetMm, computeSignedDistanceMm } from "../image/distance";
 import { computeLuminancePlane, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
 import type { Scene } from "../scene/scene";
@@ -46,8 +46,10 @@ const NEUTRAL_LIGHT_SKIN_CHROMA = { min: 0.17, max: 0.3 };
 /** Unless scalp hair hangs loose, hair below this chart height belongs to a beard. */
 const MIN_SHORT_HAIR_V_MM = -5;
 const HAIR_VICINITY_SIGMA_MM = 6;
-const SHARP_BLUR_SIGMA_PX = 0.6;
 const HAIR_VICINITY_RANGE = [0.05, 0.25] as const;
+const SHARP_BLUR_SIGMA_PX = 0.6;
+/** Keeps the skin's blur defined far from any skin. */
+const MIN_BLUR_WEIGHT = 1e-3;
 
 function computeRedness(image: Image, skinColor: Rgb): Plane {
   const red = image.channels[0].data;
@@ -114,13 +116,7 @@ export function createSkinBlur(
   const sigmaPx = sigmaMm * chart.viewport.head.pixelsPerMm;
   const weights = createPlane(skinMask);
   for (let index = 0; index < weights.data.length; index++) {
-    weights.data[index] = skinMask.data[index] * (1 - mouthMask.data[index]) + 1e-3;
+    weights.data[index] = skinMask.data[index] * (1 - mouthMask.data[index]) + MIN_BLUR_WEIGHT;
   }
-  const weightSums = blurPlane(weights, sigmaPx).data;
-  return (plane) => {
-    const blurred = blurPlane(multiplyPlanes(plane, weights), sigmaPx);
-    for (let index = 0; index < weightSums.length; index++)
-      blurred.data[index] /= weightSums[index];
-    return blurred;
-  };
+  return createWeightedBlur(weights, sigmaPx);
 }

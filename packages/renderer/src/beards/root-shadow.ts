@@ -1,5 +1,5 @@
 /** The tint of the skin under a beard: roots below its surface, and fine hair that no strand draws. */
-import { createRgb, getLuminance, scaleRgb, type Rgb } from "../image/color";
+import { COLOR_EPSILON, createRgb, getLuminance, scaleRgb, type Rgb } from "../image/color";
 import { compositeShadow } from "../image/compositor";
 import { createPlane, type Plane } from "../image/plane";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
@@ -26,10 +26,10 @@ const WEIGHT_BY_LENGTH_MM: Curve = [
 function getRootAbsorption({ pigmentColor, greyFraction }: BeardAppearance, skinColor: Rgb): Rgb {
   const darkness = smoothstep(
     ...DARK_PIGMENT_SKIN_RATIO_RANGE,
-    getLuminance(pigmentColor) / (getLuminance(skinColor) + 1e-3),
+    getLuminance(pigmentColor) / (getLuminance(skinColor) + COLOR_EPSILON),
   );
   const absorption = createRgb((channelIndex) => {
-    const transmittance = clamp(pigmentColor[channelIndex] / (skinColor[channelIndex] + 1e-3));
+    const transmittance = clamp(pigmentColor[channelIndex] / (skinColor[channelIndex] + COLOR_EPSILON));
     return lerp(
       FAIR_HAIR_FILTER_WEIGHT * (1 - transmittance),
       DARK_ROOT_ABSORPTION[channelIndex],

@@ -117,7 +117,7 @@ export function shaveBeard(
     if (style.lengthMm.chin >= MIN_COVERING_LENGTH_MM) return beard.mask;
     throw new RenderError(
       "beard_not_removable",
-      `The existing beard hides the neck, and lengthMm.chin=${style.lengthMm.chin} does not cover it`,
+      `hidesNeck=true and lengthMm.chin=${style.lengthMm.chin}; expected at least ${MIN_COVERING_LENGTH_MM}`,
     );
   }
   const chartViewport = face.chart.viewport;

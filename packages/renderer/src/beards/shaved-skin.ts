@@ -4,7 +4,7 @@
  */
 import { getRelativeNoiseSigma } from "../hair/color-model";
 import { blurPlane } from "../image/blur";
-import type { Rgb } from "../image/color";
+import { COLOR_EPSILON, type Rgb } from "../image/color";
 import { computeLuminancePlane, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
@@ -22,6 +22,8 @@ import type { ExistingBeard } from "./existing-beard";
 import { createSkinBlur, type LowerFace } from "./lower-face";
 
 const DETAIL_SIGMA_MM = 1;
+/** Added to a deviation that is a divisor, since clipped highlights have none. */
+const MIN_DEVIATION = 1e-4;
 /** Pores break up the sheen, so their contrast, relative to the cheekbones', follows it. */
 const PORE_CONTRAST = { matte: 1, glossy: 2 };
 const MAX_PORE_GAIN = 3;
@@ -59,7 +61,7 @@ function separateDetail(
   const photoScale = viewport.region.width / width;
   const pores = createSkinTexture(scene);
   const poreSigma = Math.sqrt(computeMean(multiplyPlanes(pores, pores).data));
-  const poreGain = Math.min(MAX_PORE_GAIN, getRelativeNoiseSigma(skinTexture) / (poreSigma + 1e-4));
+  const poreGain = Math.min(MAX_PORE_GAIN, getRelativeNoiseSigma(skinTexture) / (poreSigma + MIN_DEVIATION));
   const luminance = computeLuminancePlane(readImage(scene.photo, viewport));
   const mean = blurPlane(luminance, DETAIL_SIGMA_MM * viewport.head.pixelsPerMm).data;
   const deviation = createPlane(viewport);
@@ -73,15 +75,12 @@ function separateDetail(
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
       const difference = luminance.data[index] - mean[index];
-      const trace = difference / (mean[index] + Math.abs(difference) / traceContrast + 1e-3);
+      const trace = difference / (mean[index] + Math.abs(difference) / traceContrast + COLOR_EPSILON);
       deviation.data[index] = Math.abs(difference);
-      detail.data[index] =
-        1 +
-        poreGain *
-          lerp(PORE_CONTRAST.matte, PORE_CONTRAST.glossy, sheen.data[index]) *
-          (sampleSkinTexture(pores, (column * photoScale) | 0, (row * photoScale) | 0) - 1) +
-        trace +
-        dotContrast * (dotProbability - Number(random() < dotProbability));
+      const poreContrast = poreGain * lerp(PORE_CONTRAST.matte, PORE_CONTRAST.glossy, sheen.data[index]);
+      const pore = sampleSkinTexture(pores, (column * photoScale) | 0, (row * photoScale) | 0) - 1;
+      const cutHair = dotContrast * (dotProbability - Number(random() < dotProbability));
+      detail.data[index] = 1 + poreContrast * pore + trace + cutHair;
     }
   }
   return { deviation, detail };
@@ -100,11 +99,11 @@ function recoverShading(face: LowerFace, beard: ExistingBeard, deviation: Plane)
   return generatePlane(deviation, (index) => {
     // Hair shifts the brightness in proportion to the contrast that it adds.
     const deviationCount = clamp(
-      meanError.data[index] / (meanDeviation.data[index] + 1e-4),
+      meanError.data[index] / (meanDeviation.data[index] + MIN_DEVIATION),
       -MAX_DEVIATION_COUNT,
       MAX_DEVIATION_COUNT,
     );
-    const level = expected[index] + 1e-3;
+    const level = expected[index] + COLOR_EPSILON;
     const residual = (localError.data[index] - deviationCount * localDeviation.data[index]) / level;
     // Light hair cannot darken the skin, so what is darker than expected is a real shadow.
     if (beard.isLighterThanSkin)

@@ -2,7 +2,7 @@
 import { LEFT_MOUTH_CORNER_INDEX, RIGHT_MOUTH_CORNER_INDEX } from "@facewise/face";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import { sampleNoise2D } from "../math/noise";
-import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, evaluateGaussian, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { BeardChart } from "./beard-surface";
 
 /** Gaussian bumps and hollows on both halves of the chart. Heights are `[at rest, smiling]`. */
@@ -72,10 +72,6 @@ const UNEVENNESS = [
   { frequencyPerMm: 0.055, heightMm: 0.26 },
   { frequencyPerMm: 0.16, heightMm: 0.06 },
 ];
-
-function evaluateGaussian(offset: number, sigma: number): number {
-  return Math.exp(-((offset / sigma) ** 2) / 2);
-}
 
 function computeHeightMm(u: number, v: number, expressionIndex: number): number {
   let heightMm = 0;

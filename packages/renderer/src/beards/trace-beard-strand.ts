@@ -13,6 +13,21 @@ import {
   getSkinNormal,
 } from "./growth-field";
 
+interface Strand {
+  readonly follicle: Follicle;
+  readonly lengthMm: number;
+  /** 0 for a wavy strand and 1 for a coily one. */
+  readonly coilWeight: number;
+  readonly moustacheWeight: number;
+}
+
+/** At fraction `t` of a strand, its offset from the root is `t * lengthMm * direction + t² * bend`. */
+interface Arc {
+  readonly skinNormal: Vector3;
+  readonly direction: Vector3;
+  readonly bend: Vector3;
+}
+
 export const MAX_POINT_COUNT = 20;
 
 /** A person's beard lies between these two textures. Slopes are relative to the growth direction. */
@@ -65,11 +80,11 @@ const BEND_SLOPE = 0.4;
 /** A shared noise field displaces the tips, so neighbouring strands converge into clumps. */
 const CLUMP_FREQUENCY_PER_MM = { across: 0.12, along: 0.05 };
 const CLUMP_SLOPE = 0.2;
+const COILY_CLUMP_GAIN = 1.5;
 const MAX_CLUMP_OFFSET_MM = 3.5;
 
-const normal = new Vector3();
-const direction = new Vector3();
-const bend = new Vector3();
+// Reused for every strand.
+const scratchArc: Arc = { skinNormal: new Vector3(), direction: new Vector3(), bend: new Vector3() };
 const point = new Vector3();
 
 function addJitter(vector: Vector3, amplitude: number, random: Random): Vector3 {
@@ -77,6 +92,74 @@ function addJitter(vector: Vector3, amplitude: number, random: Random): Vector3 
   vector.y += amplitude * (2 * random() - 1);
   vector.z += amplitude * (2 * random() - 1);
   return vector;
+}
+
+function createStrand(follicle: Follicle, style: BeardStyle, beardCoilWeight: number, random: Random): Strand {
+  const moustacheWeight = getMoustacheWeight(follicle);
+  const coilWeight = beardCoilWeight * lerp(1, MOUSTACHE_COIL_SCALE, moustacheWeight);
+  const growthLengthMm = getGrowthLengthMm(follicle, style);
+  const lengthMm =
+    lerp(growthLengthMm, evaluateCurve(COILED_LENGTH_MM, growthLengthMm), coilWeight) *
+    lerp(EDGE_LENGTH_SCALE, 1, Math.sqrt(follicle.density)) *
+    lerp(MIN_LENGTH_SCALE, MAX_LENGTH_SCALE, random());
+  return { follicle, lengthMm, coilWeight, moustacheWeight };
+}
+
+/** Sets the arc to the growth direction, lifted off the skin, bent by gravity and scattered. */
+function setArc({ skinNormal, direction, bend }: Arc, strand: Strand, random: Random): void {
+  const { follicle, lengthMm, coilWeight, moustacheWeight } = strand;
+  const trimScale = evaluateCurve(TRIM_SCALE_BY_U, Math.abs(follicle.u)) * evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
+  const scatterScale =
+    trimScale *
+    lerp(1, MOUSTACHE_SCATTER_SCALE, moustacheWeight) *
+    (random() < STRAY_PROBABILITY ? STRAY_SCATTER_SCALE : 1);
+  const liftSlope = trimScale * lerp(WAVY.liftSlope, COILY.liftSlope, coilWeight);
+  const scatterSlope = scatterScale * lerp(WAVY.scatterSlope, COILY.scatterSlope, coilWeight);
+
+  getSkinNormal(follicle, skinNormal);
+  getGrowthDirection(follicle, skinNormal, direction).addScaledVector(skinNormal, liftSlope);
+  addJitter(direction, scatterSlope, random).normalize();
+
+  addJitter(bend.set(0, -DROOP_PER_MM * lengthMm, 0), scatterScale * BEND_SLOPE, random);
+  bend.addScaledVector(skinNormal, -INWARD_BEND_SLOPE);
+  bend.addScaledVector(direction, -bend.dot(direction)).multiplyScalar(lengthMm);
+}
+
+function bendTowardClump({ skinNormal, bend }: Arc, { follicle, lengthMm, coilWeight }: Strand): void {
+  const { u, v } = follicle;
+  const across = u * CLUMP_FREQUENCY_PER_MM.across;
+  const along = v * lerp(CLUMP_FREQUENCY_PER_MM.along, CLUMP_FREQUENCY_PER_MM.across, coilWeight);
+  const offsetMm =
+    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) *
+    Math.min(MAX_CLUMP_OFFSET_MM, CLUMP_SLOPE * lengthMm * (1 + COILY_CLUMP_GAIN * coilWeight));
+  bend.x += offsetMm * sampleNoise2D(across, along);
+  bend.addScaledVector(skinNormal, offsetMm * sampleNoise2D(across, -along));
+}
+
+/** Writes xyz triples along the arc to `points` and returns their count. */
+function sampleArc({ direction, bend }: Arc, strand: Strand, points: Float32Array): number {
+  const { follicle, lengthMm, coilWeight } = strand;
+  const segmentMm = lerp(WAVY.segmentMm, COILY.segmentMm, coilWeight);
+  const segmentCount = clamp(Math.ceil(lengthMm / segmentMm), 1, MAX_POINT_COUNT - 1);
+  for (let index = 0; index <= segmentCount; index++) {
+    const fraction = index / segmentCount;
+    point
+      .copy(follicle.root)
+      .addScaledVector(direction, lengthMm * fraction)
+      .addScaledVector(bend, fraction * fraction);
+    points[index * 3] = point.x;
+    points[index * 3 + 1] = point.y;
+    points[index * 3 + 2] = point.z;
+  }
+  return segmentCount + 1;
+}
+
+function applyRandomCoil(points: Float32Array, pointCount: number, coilWeight: number, random: Random): void {
+  const sizeScale = 1 + COIL_SIZE_SIGMA * sampleNormal(random);
+  const radiusMm = sizeScale * lerp(WAVY.coilRadiusMm, COILY.coilRadiusMm, coilWeight);
+  const periodMm = sizeScale * lerp(WAVY.coilPeriodMm, COILY.coilPeriodMm, coilWeight);
+  const handedness = random() < 0.5 ? 1 : -1;
+  applyCoil(points, pointCount, radiusMm, handedness * periodMm, 2 * Math.PI * random());
 }
 
 /**
@@ -90,63 +173,10 @@ export function traceBeardStrand(
   random: Random,
   points: Float32Array,
 ): number {
-  const { root, u, v, density } = follicle;
-  const moustacheWeight = getMoustacheWeight(follicle);
-  const weight = coilWeight * lerp(1, MOUSTACHE_COIL_SCALE, moustacheWeight);
-  const growthLengthMm = getGrowthLengthMm(follicle, style);
-  const lengthMm =
-    lerp(growthLengthMm, evaluateCurve(COILED_LENGTH_MM, growthLengthMm), weight) *
-    lerp(EDGE_LENGTH_SCALE, 1, Math.sqrt(density)) *
-    lerp(MIN_LENGTH_SCALE, MAX_LENGTH_SCALE, random());
-
-  const trimScale =
-    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) * evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
-  const scatterScale =
-    trimScale *
-    lerp(1, MOUSTACHE_SCATTER_SCALE, moustacheWeight) *
-    (random() < STRAY_PROBABILITY ? STRAY_SCATTER_SCALE : 1);
-  getGrowthDirection(follicle, getSkinNormal(follicle, normal), direction);
-  direction.addScaledVector(normal, trimScale * lerp(WAVY.liftSlope, COILY.liftSlope, weight));
-  addJitter(
-    direction,
-    scatterScale * lerp(WAVY.scatterSlope, COILY.scatterSlope, weight),
-    random,
-  ).normalize();
-
-  addJitter(bend.set(0, -DROOP_PER_MM * lengthMm, 0), scatterScale * BEND_SLOPE, random);
-  bend.addScaledVector(normal, -INWARD_BEND_SLOPE);
-  bend.addScaledVector(direction, -bend.dot(direction)).multiplyScalar(lengthMm);
-  const across = u * CLUMP_FREQUENCY_PER_MM.across;
-  const along = v * lerp(CLUMP_FREQUENCY_PER_MM.along, CLUMP_FREQUENCY_PER_MM.across, weight);
-  const clumpOffsetMm =
-    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(u)) *
-    Math.min(MAX_CLUMP_OFFSET_MM, CLUMP_SLOPE * lengthMm * (1 + 1.5 * weight));
-  bend.x += clumpOffsetMm * sampleNoise2D(across, along);
-  bend.addScaledVector(normal, clumpOffsetMm * sampleNoise2D(across, -along));
-
-  const segmentMm = lerp(WAVY.segmentMm, COILY.segmentMm, weight);
-  const segmentCount = clamp(Math.ceil(lengthMm / segmentMm), 1, MAX_POINT_COUNT - 1);
-  for (let index = 0; index <= segmentCount; index++) {
-    const fraction = index / segmentCount;
-    point
-      .copy(root)
-      .addScaledVector(direction, lengthMm * fraction)
-      .addScaledVector(bend, fraction * fraction);
-    points[index * 3] = point.x;
-    points[index * 3 + 1] = point.y;
-    points[index * 3 + 2] = point.z;
-  }
-  if (segmentCount > 1) {
-    const sizeScale = 1 + COIL_SIZE_SIGMA * sampleNormal(random);
-    const radiusMm = sizeScale * lerp(WAVY.coilRadiusMm, COILY.coilRadiusMm, weight);
-    const periodMm = sizeScale * lerp(WAVY.coilPeriodMm, COILY.coilPeriodMm, weight);
-    applyCoil(
-      points,
-      segmentCount + 1,
-      radiusMm,
-      random() < 0.5 ? periodMm : -periodMm,
-      2 * Math.PI * random(),
-    );
-  }
-  return segmentCount + 1;
+  const strand = createStrand(follicle, style, coilWeight, random);
+  setArc(scratchArc, strand, random);
+  bendTowardClump(scratchArc, strand);
+  const pointCount = sampleArc(scratchArc, strand, points);
+  if (pointCount > 2) applyRandomCoil(points, pointCount, strand.coilWeight, random);
+  return pointCount;
 }

@@ -1,7 +1,7 @@
 /** Gaussian blur, approximated by an extended box filter (Gwosdek et al. 2011). */
 import type { Layer } from "./compositor";
 import { mapChannels } from "./image";
-import { clonePlane, generatePlane, multiplyPlanes, type Plane } from "./plane";
+import { clonePlane, multiplyPlanes, type Plane } from "./plane";
 
 /** Up to this variance, one pass of three taps is already bell-shaped. */
 export const MAX_SINGLE_PASS_VARIANCE = 0.55;
@@ -94,9 +94,23 @@ export function blurLayer({ color, alpha }: Layer, sigmaPx: number): Layer {
   };
 }
 
-/** Normalized convolution: each pixel contributes to the blur in proportion to its weight. */
-export function blurWeighted(plane: Plane, weights: Plane, sigmaPx: number): Plane {
-  const sums = blurPlane(multiplyPlanes(plane, weights), sigmaPx).data;
+/**
+ * Normalized convolution: each pixel contributes to the blur in proportion to its weight. All calls
+ * of the result share one blur of `weights`. Far from any weight, its output tends to 0.
+ */
+export function createWeightedBlur(weights: Plane, sigmaPx: number): (plane: Plane) => Plane {
   const weightSums = blurPlane(weights, sigmaPx).data;
-  return generatePlane(plane, (index) => sums[index] / Math.max(weightSums[index], MIN_WEIGHT_SUM));
+  return (plane) => {
+    const output = blurPlane(multiplyPlanes(plane, weights), sigmaPx);
+    const { data } = output;
+    for (let index = 0; index < data.length; index++) {
+      data[index] /= Math.max(weightSums[index], MIN_WEIGHT_SUM);
+    }
+    return output;
+  };
+}
+
+/** Like `createWeightedBlur`, for one plane. */
+export function blurWeighted(plane: Plane, weights: Plane, sigmaPx: number): Plane {
+  return createWeightedBlur(weights, sigmaPx)(plane);
 }

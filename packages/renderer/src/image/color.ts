@@ -3,6 +3,9 @@ import { clamp, lerp } from "../math/scalar";
 /** Components are in [0, 1]. They are sRGB-encoded unless a name or comment says linear. */
 export type Rgb = readonly [red: number, green: number, blue: number];
 
+/** A quarter of an 8-bit level. As the least divisor, it keeps a ratio of colours finite on black. */
+export const COLOR_EPSILON = 1e-3;
+
 export function createRgb(getComponent: (channelIndex: number) => number): Rgb {
   return [getComponent(0), getComponent(1), getComponent(2)];
 }
@@ -21,6 +24,10 @@ export function computeLuminance(red: number, green: number, blue: number): numb
 
 export function getLuminance(color: Rgb): number {
   return computeLuminance(color[0], color[1], color[2]);
+}
+
+export function getLuminanceRatio(color: Rgb, reference: Rgb): number {
+  return (getLuminance(color) + COLOR_EPSILON) / (getLuminance(reference) + COLOR_EPSILON);
 }
 
 const TABLE_INTERVAL_COUNT = 4096;

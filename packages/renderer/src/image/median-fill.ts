@@ -2,7 +2,7 @@
  * Onion-peel inpainting with a median: each pixel copies the known neighbour of median luminance,
  * so edges that run into a narrow hole stay sharp.
  */
-import { computeDistanceMm } from "./distance";
+import { computeDistancePx } from "./distance";
 import { computeLuminancePlane, mapChannels, type Image } from "./image";
 import { clonePlane, getPixelIndex, type Plane } from "./plane";
 
@@ -25,7 +25,7 @@ function findKnownNeighbors(known: Plane, index: number): number[] {
 export function fillByMedian(image: Image, known: Plane, hole: Plane): Image {
   const filled = mapChannels(image, clonePlane);
   const luminance = computeLuminancePlane(image).data;
-  const distance = computeDistanceMm(known, 1).data;
+  const distance = computeDistancePx(known).data;
   const holeIndices: number[] = [];
   for (let index = 0; index < distance.length; index++) {
     if (hole.data[index] > 0 && distance[index] > 0) holeIndices.push(index);

@@ -1,6 +1,6 @@
 /** Eyelids, nostrils and lips, which the face mesh is too coarse to define. Units are millimetres. */
-import { clamp, smoothstep } from "../math/scalar";
-import { createSpline, evaluateGaussian, sumBumps, type Bump } from "./relief";
+import { clamp, evaluateGaussian, smoothstep } from "../math/scalar";
+import { createSpline, sumBumps, type Bump } from "./relief";
 
 const SOFT_FORMS: readonly Bump[] = Object.values({
   eyeball: { x: 32, y: 27, sigmaX: 9, sigmaY: 7, height: 3.6 },

@@ -3,8 +3,8 @@ import { Vector3 } from "three";
 import type { BustMasks } from "../haircuts/bust-occluder";
 import type { Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
-import { mapChannels } from "../image/image";
-import { BYTES_PER_PIXEL } from "../image/photo";
+import { mapChannels, type Image } from "../image/image";
+import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import { createPlane, generatePlane, type Size } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { FAR_DEPTH } from "../raster/triangles";
@@ -65,6 +65,14 @@ function createFramedViewport(
   return { ...size, region, head: fitHead(imagePoints) };
 }
 
+function convertToPhoto(image: Image, viewport: Viewport): Photo {
+  const { width, height } = viewport;
+  const data = new Uint8ClampedArray(width * height * BYTES_PER_PIXEL).fill(255);
+  const photo = { width, height, data };
+  compositeImage(photo, viewport, image, createPlane(viewport, 1));
+  return photo;
+}
+
 export function createMannequin(framing: MannequinFraming): Mannequin {
   const fine = createFramedViewport(
     framing,
@@ -80,19 +88,8 @@ export function createMannequin(framing: MannequinFraming): Mannequin {
   );
 
   const viewport = createFramedViewport(framing, 1, 0);
-  const { width, height } = viewport;
-  const photo = {
-    width,
-    height,
-    data: new Uint8ClampedArray(width * height * BYTES_PER_PIXEL).fill(255),
-  };
   const image = shadeClay(depth, fine.head.pixelsPerMm, BACKGROUND_COLOR);
-  compositeImage(
-    photo,
-    viewport,
-    mapChannels(image, (channel) => resamplePlane(channel, fine, viewport)),
-    createPlane(viewport, 1),
-  );
+  const photo = convertToPhoto(mapChannels(image, (channel) => resamplePlane(channel, fine, viewport)), viewport);
 
   const createMask = (part: Float32Array) =>
     resamplePlane(

@@ -1,6 +1,6 @@
 /** Building blocks of the mannequin's height field, in head-space millimetres. */
 import { SplineCurve, Vector2 } from "three";
-import { clamp, createRange, evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { clamp, createRange, evaluateCurve, evaluateGaussian, lerp, type Curve } from "../math/scalar";
 
 /** A Gaussian bump, or a hollow if `height` is negative. */
 export interface Bump {
@@ -12,10 +12,6 @@ export interface Bump {
 }
 
 const SPLINE_SAMPLE_COUNT = 512;
-
-export function evaluateGaussian(offset: number, sigma: number): number {
-  return Math.exp((-offset * offset) / (2 * sigma * sigma));
-}
 
 /** Returns the summed height of `bumps` and their mirror images at (x, y). */
 export function sumBumps(bumps: readonly Bump[], x: number, y: number): number {

@@ -1,7 +1,7 @@
 /** Neck and shoulders: a smooth union of two solids, blended by their squared half thickness. */
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { evaluateCurve, evaluateGaussian, smoothstep, type Curve } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
-import { computeSmoothMax, createSpline, evaluateGaussian, sumBumps, type Bump } from "./relief";
+import { computeSmoothMax, createSpline, sumBumps, type Bump } from "./relief";
 
 const AXIS_Z_MM = -46;
 const NECK_RADIUS_MM = 49;

@@ -1,7 +1,6 @@
 /** An ear as a tilted oval plate with a rim, an inner ridge and a bowl. Units are millimetres. */
-import { smoothstep } from "../math/scalar";
+import { evaluateGaussian, smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
-import { evaluateGaussian } from "./relief";
 
 const CENTER = { x: 79.5, y: 7, z: -32 };
 const HALF_WIDTH = 11.5;

@@ -16,6 +16,11 @@ export function smoothstep(zeroEdge: number, oneEdge: number, value: number): nu
   return fraction * fraction * (3 - 2 * fraction);
 }
 
+/** The unnormalized Gaussian function, which is 1 at `offset` 0. */
+export function evaluateGaussian(offset: number, sigma: number): number {
+  return Math.exp((-offset * offset) / (2 * sigma * sigma));
+}
+
 /** Returns the value of `curve` at `x`; it is constant beyond its first and last point. */
 export function evaluateCurve(curve: Curve, x: number): number {
   let index = 1;

@@ -4,6 +4,7 @@ import { createPlane, type Plane, type Size } from "../image/plane";
 
 /** Depth of a pixel that no triangle covers. Larger depths are nearer to the camera. */
 export const FAR_DEPTH = -1e5;
+const NO_TRIANGLE = -1;
 
 export interface Mesh {
   /** x and y in pixels, and depth, per vertex. */
@@ -84,7 +85,7 @@ function drawTriangle({ mesh, depth, triangleOffsets }: Fragments, triangleOffse
 /** Finds the nearest triangle of `mesh` at each pixel centre. */
 export function rasterizeMesh(size: Size, mesh: Mesh): Fragments {
   const depth = createPlane(size, FAR_DEPTH);
-  const fragments = { mesh, depth, triangleOffsets: new Int32Array(depth.data.length).fill(-1) };
+  const fragments = { mesh, depth, triangleOffsets: new Int32Array(depth.data.length).fill(NO_TRIANGLE) };
   for (let offset = 0; offset < mesh.indices.length; offset += 3) drawTriangle(fragments, offset);
   return fragments;
 }
@@ -125,7 +126,7 @@ export function interpolateVertexValues(
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
       const offset = triangleOffsets[row * width + column];
-      if (offset < 0) continue;
+      if (offset === NO_TRIANGLE) continue;
       computeBarycentricWeights(mesh, offset, column + 0.5, row + 0.5, weights);
       data[row * width + column] =
         weights[0] * values[mesh.indices[offset]] +

@@ -30,6 +30,8 @@ export interface Lighting {
 }
 
 const SKIN_PATCH: Patch = { halfWidthMm: 2, halfHeightMm: 2, stepMm: 2 };
+/** Luminance ranks within a patch that leave out freckles, hairs and glints. */
+const SKIN_PATCH_QUANTILES = [0.25, 0.75] as const;
 const SCLERA_PATCH: Patch = { halfWidthMm: 12, halfHeightMm: 2, stepMm: 0.8 };
 const EYE_PATCH: Patch = { halfWidthMm: 12, halfHeightMm: 6, stepMm: 1.2 };
 const HEAD_PATCH: Patch = { halfWidthMm: 90, halfHeightMm: 108, stepMm: 8 };
@@ -67,7 +69,7 @@ function decodeColor(color: Rgb): Rgb {
 export function readSkinSamples(photo: Photo, head: Head): Rgb[] {
   return BARE_SKIN_INDICES.map((index) => {
     const positions = getPatchPositions(head, head.imagePoints[index], SKIN_PATCH);
-    return computeTrimmedMean(readColors(photo, positions), 0.25, 0.75);
+    return computeTrimmedMean(readColors(photo, positions), ...SKIN_PATCH_QUANTILES);
   });
 }
 

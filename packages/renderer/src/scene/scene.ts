@@ -25,6 +25,9 @@ export interface Scene {
   readonly readPersonMask: (grid: Grid) => Promise<Plane>;
 }
 
+/** Luminance ranks of the skin samples that are neither in shadow nor in a highlight. */
+const LIT_SKIN_QUANTILES = [0.3, 0.8] as const;
+
 export function estimateScene(
   photo: Photo,
   landmarks: readonly PixelPoint[],
@@ -37,7 +40,7 @@ export function estimateScene(
     photo,
     head,
     lighting: estimateLighting(photo, head, skinSamples),
-    skinColor: computeTrimmedMean(skinSamples, 0.3, 0.8),
+    skinColor: computeTrimmedMean(skinSamples, ...LIT_SKIN_QUANTILES),
     blurSigmaPx: estimateBlurSigma(photo, head),
     grainSigma: estimateGrainSigma(photo, head),
     readPersonMask: async (targetGrid) => {
