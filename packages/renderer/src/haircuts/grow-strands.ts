@@ -6,6 +6,7 @@ import { createRandom } from "../math/random";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import { CANONICAL_POINTS, CHIN_INDEX } from "../scene/face-mesh";
+import { getCameraDirection } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Occluder } from "../strands/rasterize-strands";
@@ -20,7 +21,6 @@ import { growGuides } from "./guides/grow-guides";
 import type { Guide } from "./guides/guide";
 import { hasGreyHair } from "./color/hair-material";
 import type { HaircutStyle } from "./haircut-style";
-import { getCameraDirection } from "./scalp/scalp-plane";
 import { VisibilityGrid } from "./emission/visibility-grid";
 
 /** `strands` and `occluder` are in the pixels of `viewport`, which encloses the hair. */

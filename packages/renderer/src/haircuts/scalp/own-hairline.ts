@@ -5,12 +5,13 @@ import { blurPlane } from "../../image/blur";
 import { readImage } from "../../image/photo";
 import { resamplePlane } from "../../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { getCameraDirection } from "../../scene/head";
 import type { Scene } from "../../scene/scene";
 import { createViewport, type BoundsMm, type Viewport } from "../../scene/viewport";
 import type { HaircutStyle } from "../haircut-style";
 import { getHairlineDistanceMm, type Hairline } from "./hairline";
 import { getPartingCover } from "./parting";
-import { generateScalpPlane, getCameraDirection, SCALP_BOUNDS_MM } from "./scalp-plane";
+import { generateScalpPlane, SCALP_BOUNDS_MM } from "./scalp-plane";
 
 type OwnHair = Pick<HairAnalysis, "hairMask" | "hairlineYMm" | "hasBeard" | "hasLooseHair"> & {
   readonly bust: Viewport;

@@ -1,7 +1,7 @@
 import { Vector3 } from "three";
 import { generatePlane, type Plane } from "../../image/plane";
 import { FAR_DEPTH } from "../../raster/triangles";
-import type { Head } from "../../scene/head";
+import { getCameraDirection } from "../../scene/head";
 import { renderSkullDepth } from "../../scene/head-depth";
 import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
 import type { BoundsMm, Viewport } from "../../scene/viewport";
@@ -10,11 +10,6 @@ export const SCALP_BOUNDS_MM: BoundsMm = { x: [-94, 94], y: [-10, 145], z: [-130
 
 /** Below the front edge of the skull mesh, its depth map shows the inside of the back. */
 const MIN_FACING_COSINE = -0.2;
-
-/** Returns the head-space unit vector toward the camera. */
-export function getCameraDirection(head: Head): Vector3 {
-  return new Vector3(0, 0, 1).transformDirection(head.imageToHead);
-}
 
 /** Calls `getValue` with the root and head-space point of each pixel of the skull; the others are 0. */
 export function generateScalpPlane(
