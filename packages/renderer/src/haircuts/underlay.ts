@@ -6,6 +6,7 @@ import { generatePlane, type Plane } from "../image/plane";
 import { resizePlane } from "../image/resample";
 import { subsamplePlane } from "../image/subsample";
 import { clamp, evaluateCurve, lerp, smoothstep } from "../math/scalar";
+import { getCameraDirection } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, type Viewport } from "../scene/viewport";
 import type { HairMass } from "./emission/hair-mass";
@@ -14,7 +15,7 @@ import type { HaircutStyle } from "./haircut-style";
 import type { Hairline } from "./scalp/hairline";
 import { getPartingCover } from "./scalp/parting";
 import { getFollicleDensity } from "./scalp/roots";
-import { generateScalpPlane, getCameraDirection } from "./scalp/scalp-plane";
+import { generateScalpPlane } from "./scalp/scalp-plane";
 
 const MAX_PIXELS_PER_MM = 0.6;
 /** A dense underlay begins further behind the hairline, where the hair hides its edge. */
