@@ -1,7 +1,16 @@
 /** The colour and texture of a person's beard, from their hair and from any beard that they have. */
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { HairColor } from "../hair/hair-color";
-import { COLOR_EPSILON, computeLuminance, encodeSrgb, getLuminance, getLuminanceRatio, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import {
+  COLOR_EPSILON,
+  computeLuminance,
+  encodeSrgb,
+  getLuminance,
+  getLuminanceRatio,
+  lerpRgb,
+  scaleRgb,
+  type Rgb,
+} from "../image/color";
 import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BeardMeasurements } from "./measure-beard";

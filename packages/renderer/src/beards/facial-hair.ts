@@ -104,7 +104,12 @@ function computeColorEvidence(statistics: WindowStatistics, reference: WindowSta
   return Math.max(darkness, greyness);
 }
 
-function measureZoneConfidences(face: FacePlanes, luminance: Plane, reference: WindowStatistics, photoPixelsPerMm: number): ZoneConfidences {
+function measureZoneConfidences(
+  face: FacePlanes,
+  luminance: Plane,
+  reference: WindowStatistics,
+  photoPixelsPerMm: number,
+): ZoneConfidences {
   const [lipStatistics, chinStatistics, jawStatistics] = [
     UPPER_LIP_WINDOW,
     CHIN_WINDOW,
@@ -145,7 +150,10 @@ function measureZoneConfidences(face: FacePlanes, luminance: Plane, reference: W
 }
 
 /** Returns undefined for a shaved face. */
-export function findFacialHairZones(face: FacePlanes, photoPixelsPerMm: number): FacialHairZones | undefined {
+export function findFacialHairZones(
+  face: FacePlanes,
+  photoPixelsPerMm: number,
+): FacialHairZones | undefined {
   const luminance = computeLuminancePlane(face.image);
   const cheekbones = measureWindow(face, luminance, CHEEKBONE_WINDOW);
   const confidences = measureZoneConfidences(face, luminance, cheekbones, photoPixelsPerMm);

@@ -89,7 +89,11 @@ function getGrowthProbability(density: number, u: number, v: number): number {
 }
 
 /** Calls `visitSample` with the barycentric weights of `count` evenly spread points of a triangle. */
-function forEachTriangleSample(count: number, random: Random, visitSample: (weightB: number, weightC: number) => void): void {
+function forEachTriangleSample(
+  count: number,
+  random: Random,
+  visitSample: (weightB: number, weightC: number) => void,
+): void {
   let first = random();
   let second = random();
   for (let index = 0; index < count; index++) {

@@ -29,7 +29,9 @@ function getRootAbsorption({ pigmentColor, greyFraction }: BeardAppearance, skin
     getLuminance(pigmentColor) / (getLuminance(skinColor) + COLOR_EPSILON),
   );
   const absorption = createRgb((channelIndex) => {
-    const transmittance = clamp(pigmentColor[channelIndex] / (skinColor[channelIndex] + COLOR_EPSILON));
+    const transmittance = clamp(
+      pigmentColor[channelIndex] / (skinColor[channelIndex] + COLOR_EPSILON),
+    );
     return lerp(
       FAIR_HAIR_FILTER_WEIGHT * (1 - transmittance),
       DARK_ROOT_ABSORPTION[channelIndex],

@@ -61,7 +61,10 @@ function separateDetail(
   const photoScale = viewport.region.width / width;
   const pores = createSkinTexture(scene);
   const poreSigma = Math.sqrt(computeMean(multiplyPlanes(pores, pores).data));
-  const poreGain = Math.min(MAX_PORE_GAIN, getRelativeNoiseSigma(skinTexture) / (poreSigma + MIN_DEVIATION));
+  const poreGain = Math.min(
+    MAX_PORE_GAIN,
+    getRelativeNoiseSigma(skinTexture) / (poreSigma + MIN_DEVIATION),
+  );
   const luminance = computeLuminancePlane(readImage(scene.photo, viewport));
   const mean = blurPlane(luminance, DETAIL_SIGMA_MM * viewport.head.pixelsPerMm).data;
   const deviation = createPlane(viewport);
@@ -75,9 +78,11 @@ function separateDetail(
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
       const difference = luminance.data[index] - mean[index];
-      const trace = difference / (mean[index] + Math.abs(difference) / traceContrast + COLOR_EPSILON);
+      const trace =
+        difference / (mean[index] + Math.abs(difference) / traceContrast + COLOR_EPSILON);
       deviation.data[index] = Math.abs(difference);
-      const poreContrast = poreGain * lerp(PORE_CONTRAST.matte, PORE_CONTRAST.glossy, sheen.data[index]);
+      const poreContrast =
+        poreGain * lerp(PORE_CONTRAST.matte, PORE_CONTRAST.glossy, sheen.data[index]);
       const pore = sampleSkinTexture(pores, (column * photoScale) | 0, (row * photoScale) | 0) - 1;
       const cutHair = dotContrast * (dotProbability - Number(random() < dotProbability));
       detail.data[index] = 1 + poreContrast * pore + trace + cutHair;

@@ -84,7 +84,11 @@ const COILY_CLUMP_GAIN = 1.5;
 const MAX_CLUMP_OFFSET_MM = 3.5;
 
 // Reused for every strand.
-const scratchArc: Arc = { skinNormal: new Vector3(), direction: new Vector3(), bend: new Vector3() };
+const scratchArc: Arc = {
+  skinNormal: new Vector3(),
+  direction: new Vector3(),
+  bend: new Vector3(),
+};
 const point = new Vector3();
 
 function addJitter(vector: Vector3, amplitude: number, random: Random): Vector3 {
@@ -94,7 +98,12 @@ function addJitter(vector: Vector3, amplitude: number, random: Random): Vector3 
   return vector;
 }
 
-function createStrand(follicle: Follicle, style: BeardStyle, beardCoilWeight: number, random: Random): Strand {
+function createStrand(
+  follicle: Follicle,
+  style: BeardStyle,
+  beardCoilWeight: number,
+  random: Random,
+): Strand {
   const moustacheWeight = getMoustacheWeight(follicle);
   const coilWeight = beardCoilWeight * lerp(1, MOUSTACHE_COIL_SCALE, moustacheWeight);
   const growthLengthMm = getGrowthLengthMm(follicle, style);
@@ -108,7 +117,9 @@ function createStrand(follicle: Follicle, style: BeardStyle, beardCoilWeight: nu
 /** Sets the arc to the growth direction, lifted off the skin, bent by gravity and scattered. */
 function setArc({ skinNormal, direction, bend }: Arc, strand: Strand, random: Random): void {
   const { follicle, lengthMm, coilWeight, moustacheWeight } = strand;
-  const trimScale = evaluateCurve(TRIM_SCALE_BY_U, Math.abs(follicle.u)) * evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
+  const trimScale =
+    evaluateCurve(TRIM_SCALE_BY_U, Math.abs(follicle.u)) *
+    evaluateCurve(TRIM_SCALE_BY_LENGTH_MM, lengthMm);
   const scatterScale =
     trimScale *
     lerp(1, MOUSTACHE_SCATTER_SCALE, moustacheWeight) *
@@ -125,7 +136,10 @@ function setArc({ skinNormal, direction, bend }: Arc, strand: Strand, random: Ra
   bend.addScaledVector(direction, -bend.dot(direction)).multiplyScalar(lengthMm);
 }
 
-function bendTowardClump({ skinNormal, bend }: Arc, { follicle, lengthMm, coilWeight }: Strand): void {
+function bendTowardClump(
+  { skinNormal, bend }: Arc,
+  { follicle, lengthMm, coilWeight }: Strand,
+): void {
   const { u, v } = follicle;
   const across = u * CLUMP_FREQUENCY_PER_MM.across;
   const along = v * lerp(CLUMP_FREQUENCY_PER_MM.along, CLUMP_FREQUENCY_PER_MM.across, coilWeight);
@@ -154,7 +168,12 @@ function sampleArc({ direction, bend }: Arc, strand: Strand, points: Float32Arra
   return segmentCount + 1;
 }
 
-function applyRandomCoil(points: Float32Array, pointCount: number, coilWeight: number, random: Random): void {
+function applyRandomCoil(
+  points: Float32Array,
+  pointCount: number,
+  coilWeight: number,
+  random: Random,
+): void {
   const sizeScale = 1 + COIL_SIZE_SIGMA * sampleNormal(random);
   const radiusMm = sizeScale * lerp(WAVY.coilRadiusMm, COILY.coilRadiusMm, coilWeight);
   const periodMm = sizeScale * lerp(WAVY.coilPeriodMm, COILY.coilPeriodMm, coilWeight);

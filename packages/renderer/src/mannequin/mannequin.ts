@@ -89,7 +89,10 @@ export function createMannequin(framing: MannequinFraming): Mannequin {
 
   const viewport = createFramedViewport(framing, 1, 0);
   const image = shadeClay(depth, fine.head.pixelsPerMm, BACKGROUND_COLOR);
-  const photo = convertToPhoto(mapChannels(image, (channel) => resamplePlane(channel, fine, viewport)), viewport);
+  const photo = convertToPhoto(
+    mapChannels(image, (channel) => resamplePlane(channel, fine, viewport)),
+    viewport,
+  );
 
   const createMask = (part: Float32Array) =>
     resamplePlane(

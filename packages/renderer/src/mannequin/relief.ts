@@ -1,6 +1,13 @@
 /** Building blocks of the mannequin's height field, in head-space millimetres. */
 import { SplineCurve, Vector2 } from "three";
-import { clamp, createRange, evaluateCurve, evaluateGaussian, lerp, type Curve } from "../math/scalar";
+import {
+  clamp,
+  createRange,
+  evaluateCurve,
+  evaluateGaussian,
+  lerp,
+  type Curve,
+} from "../math/scalar";
 
 /** A Gaussian bump, or a hollow if `height` is negative. */
 export interface Bump {

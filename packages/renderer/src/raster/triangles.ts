@@ -85,7 +85,11 @@ function drawTriangle({ mesh, depth, triangleOffsets }: Fragments, triangleOffse
 /** Finds the nearest triangle of `mesh` at each pixel centre. */
 export function rasterizeMesh(size: Size, mesh: Mesh): Fragments {
   const depth = createPlane(size, FAR_DEPTH);
-  const fragments = { mesh, depth, triangleOffsets: new Int32Array(depth.data.length).fill(NO_TRIANGLE) };
+  const fragments = {
+    mesh,
+    depth,
+    triangleOffsets: new Int32Array(depth.data.length).fill(NO_TRIANGLE),
+  };
   for (let offset = 0; offset < mesh.indices.length; offset += 3) drawTriangle(fragments, offset);
   return fragments;
 }
