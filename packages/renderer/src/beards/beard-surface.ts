@@ -11,8 +11,12 @@ import type { Region } from "../image/resample";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { createMesh, interpolateVertexValues, rasterizeMesh } from "../raster/triangles";
 import { CANONICAL_POINTS, FACE_TRIANGLES, JAW_CONTOUR_INDICES } from "../scene/face-mesh";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import {
+  createRegionViewport,
+  getEnclosingRegion,
+  type SceneGeometry,
+  type Viewport,
+} from "../scene/viewport";
 
 export interface BeardSurface {
   /** Head-space positions. The first 468 are the landmarks. */
@@ -78,7 +82,7 @@ function createBeardSurface(facePoints: readonly Vector3[]): BeardSurface {
   return { points, chartPoints, triangles };
 }
 
-function findBeardRegion({ head, photo }: Scene): Region {
+function findBeardRegion({ head, photo }: SceneGeometry): Region {
   const jawPoints = JAW_CONTOUR_INDICES.map((index) => head.points[index]);
   const tipPoints = jawPoints.map((point) => point.clone().setY(point.y - MAX_BEARD_DROP_MM));
   const imagePoints = [...jawPoints, ...tipPoints].map((point) =>
@@ -111,7 +115,7 @@ function extendRows(plane: Plane): Plane {
   return plane;
 }
 
-export function renderBeardChart(scene: Scene): BeardChart {
+export function renderBeardChart(scene: SceneGeometry): BeardChart {
   const surface = createBeardSurface(scene.head.points);
   const viewport = createRegionViewport(scene.head, findBeardRegion(scene), CHART_PIXELS_PER_MM);
   const fragments = rasterizeSurface(surface, viewport);

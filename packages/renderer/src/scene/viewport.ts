@@ -10,6 +10,12 @@ export interface Viewport extends Grid {
   readonly head: Head;
 }
 
+/** The part of a `Scene` that determines its viewports. */
+export interface SceneGeometry {
+  readonly photo: Size;
+  readonly head: Head;
+}
+
 type Interval = readonly [min: number, max: number];
 
 /** A head-space box. */
@@ -50,7 +56,7 @@ export function createRegionViewport(
 
 /** Covers the projection of `bounds`, clipped to the photo. */
 export function createViewport(
-  { photo, head }: { readonly photo: Size; readonly head: Head },
+  { photo, head }: SceneGeometry,
   { x, y, z }: BoundsMm,
   maxPixelsPerMm = Infinity,
 ): Viewport {

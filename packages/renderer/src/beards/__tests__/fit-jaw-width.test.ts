@@ -1,15 +1,17 @@
+import { Vector3 } from "three";
 import { describe, expect, it } from "vitest";
-import { createScene } from "../../../test/scenes";
 import { createPlane } from "../../image/plane";
 import { fillPolygon } from "../../raster/polygon";
-import { JAW_CONTOUR_INDICES } from "../../scene/face-mesh";
-import { projectToImage } from "../../scene/head";
+import { CANONICAL_POINTS, JAW_CONTOUR_INDICES } from "../../scene/face-mesh";
+import { fitHead, projectToImage } from "../../scene/head";
 import { renderBeardChart } from "../beard-surface";
 import { fitJawWidth } from "../fit-jaw-width";
 
 const JAW_ANGLE_INDICES = [58, 288];
+const PHOTO_SIZE = { width: 300, height: 300 };
 
-const chart = renderBeardChart(await createScene());
+const head = fitHead(CANONICAL_POINTS.map(({ x, y, z }) => new Vector3(150 + x, 100 - y, z)));
+const chart = renderBeardChart({ photo: PHOTO_SIZE, head });
 const { surface, viewport } = chart;
 
 describe("fitJawWidth", () => {

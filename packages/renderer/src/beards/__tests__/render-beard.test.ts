@@ -1,7 +1,8 @@
 import { BEARD_LOOK_IDS } from "@facewise/contract";
 import { describe, expect, it } from "vitest";
+import { scaleColors } from "../../../test/painting";
 import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
-import { createScene, openBareFacePhoto } from "../../../test/scenes";
+import { createScene, openBareFacePhoto, openScenePhoto } from "../../../test/scenes";
 import { readPhotoColor } from "../../image/photo";
 import { getPixelIndex } from "../../image/plane";
 import { fillPolygon } from "../../raster/polygon";
@@ -18,22 +19,29 @@ import {
 
 /** The teeth and the inner half of the lower lip. */
 const MOUTH_INDICES = [80, 81, 82, 13, 312, 311, 310, 319, 403, 316, 15, 86, 179, 89];
+const PHOTO_SIZE_PX = 300;
+/** The beard fades out within this distance of the edge of what covers it. */
+const FADE_WIDTH_PX = 2;
 
-const scene = await createScene();
+const scene = await createScene(openBareFacePhoto(PHOTO_SIZE_PX));
 const results: Record<string, Scene> = {};
 for (const lookId of BEARD_LOOK_IDS) results[lookId] = await renderOnCopy(scene, lookId);
 
 function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly number[]) {
   return findChangedPixels(before.photo, after.photo, 4).filter(({ x, y }) =>
-    // The beard fades out within this margin of the edge of the shape.
-    [-4, 4].every((offsetX) =>
-      [-4, 4].every((offsetY) =>
+    [-FADE_WIDTH_PX, FADE_WIDTH_PX].every((offsetX) =>
+      [-FADE_WIDTH_PX, FADE_WIDTH_PX].every((offsetY) =>
         readPhotoColor(before.photo, x + offsetX, y + offsetY).every(
           (component, index) => Math.round(component * 255) === color[index],
         ),
       ),
     ),
   ).length;
+}
+
+function measureRedPerBlue(result: Scene) {
+  const [red, , blue] = measureMeanColor(result, result.head.imagePoints[CHIN_INDEX]);
+  return red / blue;
 }
 
 describe.each(BEARD_LOOK_IDS)("renderBeard with %s", (lookId) => {
@@ -97,7 +105,7 @@ describe("renderBeard", () => {
   });
 
   it("draws a darker beard in a darker photo", async () => {
-    const darkScene = await createScene(openBareFacePhoto().linear(0.5, 0));
+    const darkScene = await createScene(scaleColors(scene, [0.5, 0.5, 0.5]));
 
     const normal = results["beard-full-beard"];
     const dark = await renderOnCopy(darkScene, "beard-full-beard");
@@ -108,18 +116,13 @@ describe("renderBeard", () => {
   });
 
   it("draws a warmer beard in a warmer photo", async () => {
-    const warmScene = await createScene(
-      openBareFacePhoto().removeAlpha().linear([1, 0.9, 0.7], [0, 0, 0]),
-    );
-    const measureWarmth = async (source: Scene) => {
-      const [red, , blue] = measureMeanColor(
-        await renderOnCopy(source, "beard-full-beard"),
-        source.head.imagePoints[CHIN_INDEX],
-      );
-      return red / blue;
-    };
+    const warmScene = await createScene(scaleColors(scene, [1, 0.9, 0.7]));
 
-    expect(await measureWarmth(warmScene)).toBeGreaterThan(1.1 * (await measureWarmth(scene)));
+    const warm = await renderOnCopy(warmScene, "beard-full-beard");
+
+    expect(measureRedPerBlue(warm)).toBeGreaterThan(
+      1.1 * measureRedPerBlue(results["beard-full-beard"]),
+    );
   });
 
   it("keeps light stubble visible on dark skin", async () => {
@@ -137,7 +140,7 @@ describe("renderBeard", () => {
   it("renders a face whose chin is outside the photo", async () => {
     const height = Math.round(scene.head.imagePoints[CHIN_FRONT_INDEX].y);
     const croppedScene = await createScene(
-      openBareFacePhoto().extract({ left: 170, top: 0, width: 340, height }),
+      openScenePhoto(scene).extract({ left: 100, top: 0, width: 200, height }),
     );
 
     const result = await renderOnCopy(croppedScene, "beard-full-beard");

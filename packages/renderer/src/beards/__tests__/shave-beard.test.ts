@@ -19,7 +19,10 @@ const LONG_STYLE = {
   necklineMm: 120,
 };
 
-const shavedScene = await createScene(openBareFacePhoto(720));
+/** Only the head and neck, at a resolution that shows the texture of hair. */
+const shavedScene = await createScene(
+  openBareFacePhoto(720).extract({ left: 160, top: 0, width: 400, height: 600 }),
+);
 
 function createBeardedScene(style: BeardStyle, greyFraction = 0) {
   const scene = cloneScene(shavedScene);
@@ -54,10 +57,15 @@ describe("a moustache on a person with a short beard", async () => {
   });
 
   it("gives the chin the texture of skin", () => {
-    const roughness = measureRoughness(result, CHIN_FRONT_INDEX);
+    expect(measureRoughness(result, CHIN_FRONT_INDEX)).toBeGreaterThan(
+      0.5 * measureRoughness(shavedScene, CHIN_FRONT_INDEX),
+    );
+  });
 
-    expect(roughness).toBeGreaterThan(0.5 * measureRoughness(shavedScene, CHIN_FRONT_INDEX));
-    expect(roughness).toBeLessThan(0.75 * measureRoughness(beardedScene, CHIN_FRONT_INDEX));
+  it("removes the texture of the beard from the chin", () => {
+    expect(measureRoughness(result, CHIN_FRONT_INDEX)).toBeLessThan(
+      0.75 * measureRoughness(beardedScene, CHIN_FRONT_INDEX),
+    );
   });
 });
 
