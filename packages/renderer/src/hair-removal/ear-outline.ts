@@ -2,12 +2,12 @@
  * Fits the ear template to the skin beside the face, and decides whether each ear can stay. Where
  * hair hides an ear, the other ear and the head's yaw decide its shape.
  */
-import { MathUtils, Vector2 } from "three";
+import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Plane } from "../image/plane";
 import { clamp, createRange, evaluateCurve, lerp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
-import type { Head } from "../scene/head";
+import { getYawDeg, type Head } from "../scene/head";
 import { EAR_PROFILE, getEarPoint, UNIT_EAR_OUTLINE, type EarShape } from "./ear-template";
 import {
   createSideSampler,
@@ -21,8 +21,6 @@ import {
 export interface Ear extends EarShape {
   readonly side: Side;
   readonly outline: readonly Vector2[];
-  /** Hair hides the ear above this height: `Infinity` if bare, `-Infinity` if wholly hidden. */
-  readonly hiddenAboveYMm: number;
   /** The share of the ear that hair covers. */
   readonly hairFraction: number;
   /** Whether the whole ear is replaced. Otherwise only the hair on it is retouched. */
@@ -71,9 +69,7 @@ const PROBE_COLUMNS = [0.52, 0.68, 0.84];
 const MAX_BARE_HAIR_FRACTION = 0.45;
 /** An ear is bare unless its top rows exceed `MAX_BARE_HAIR_FRACTION` by this sum. */
 const MIN_HAIR_EXCESS = 0.6;
-/** An ear that is bare over less than this fraction of its height is wholly hidden. */
-const MIN_BARE_FRACTION = 0.35;
-/** With more hair on it, a retouched ear would be a patchwork. Loose hair also shades it. */
+/** With more hair on it, the retouching of an ear would show. Loose hair also shades it. */
 const MAX_KEPT_HAIR_FRACTION = { shortHair: 0.2, looseHair: 0.1 };
 const UNSEEN_EXCESS_MM = [-1.5, 3] as const;
 const MAX_UNSEEN_HEIGHT_MM = 57;
@@ -120,7 +116,7 @@ function fitSize({ spanScores }: Evidence, expected: EarSize, positionPrior: num
 }
 
 function getExpectedWidthMm(head: Head, sideIndex: number, excessMm = 0): number {
-  const yawDeg = MathUtils.radToDeg(Math.asin(head.headToImage.elements[2] / head.pixelsPerMm));
+  const yawDeg = getYawDeg(head);
   const widthMm = WIDTH_MM.average + SIDES[sideIndex] * WIDTH_MM.perYawDeg * yawDeg + excessMm;
   return clamp(widthMm, WIDTH_MM.min, WIDTH_MM.maxExpected);
 }
@@ -151,21 +147,13 @@ function measureHairFractions(shape: EarShape, sampleHair: SideSampler): number[
   });
 }
 
-/** Returns the height that best separates hair above from skin below. */
-function findHiddenHeight(shape: EarShape, hairFractions: readonly number[]): number {
-  let bareFraction = 1;
+function isTopHidden(hairFractions: readonly number[]): boolean {
   let excess = 0;
-  let maxExcess = MIN_HAIR_EXCESS;
-  for (const [row, up] of PROBE_ROWS.entries()) {
-    excess += hairFractions[row] - MAX_BARE_HAIR_FRACTION;
-    if (excess <= maxExcess) continue;
-    maxExcess = excess;
-    bareFraction = up;
+  for (const fraction of hairFractions) {
+    excess += fraction - MAX_BARE_HAIR_FRACTION;
+    if (excess > MIN_HAIR_EXCESS) return true;
   }
-  if (bareFraction === 1) return Infinity;
-  return bareFraction < MIN_BARE_FRACTION
-    ? -Infinity
-    : lerp(shape.bottomYMm, shape.topYMm, bareFraction);
+  return false;
 }
 
 /** Hair has no edge to fit, and pale hair passes for skin, so an unseen ear keeps a usual size. */
@@ -185,9 +173,8 @@ export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
     const { sampleSkin, sampleHair } = evidence[sideIndex];
     const hairFractions = measureHairFractions(fitted, sampleHair);
     const hairFraction = computeMean(hairFractions);
-    const hiddenAboveYMm = findHiddenHeight(fitted, hairFractions);
     const isRebuilt = hairFraction > maxHairFraction;
-    const isUnseen = isRebuilt && (hasLooseHair || hiddenAboveYMm < Infinity);
+    const isUnseen = isRebuilt && (hasLooseHair || isTopHidden(hairFractions));
     const shape = isUnseen ? limitSize(fitted, getExpectedWidthMm(head, sideIndex)) : fitted;
     const template = UNIT_EAR_OUTLINE.map(({ x, y }) => getEarPoint(shape, x, y));
     const rim = isRebuilt
@@ -197,6 +184,6 @@ export function fitEars(analysis: HairAnalysis, headMask: Plane): Ear[] {
       ({ x, y }) => new Vector2(x - ROOT_OVERLAP_MM, y),
     );
     const outline = [...rim, ...roots];
-    return { side: SIDES[sideIndex], hiddenAboveYMm, hairFraction, isRebuilt, outline, ...shape };
+    return { side: SIDES[sideIndex], hairFraction, isRebuilt, outline, ...shape };
   });
 }

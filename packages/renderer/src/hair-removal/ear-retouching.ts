@@ -1,7 +1,7 @@
 /** Inpaints the hair on an ear that stays with a membrane through the ear's own skin. */
 import { blurPlane } from "../image/blur";
 import { readImage } from "../image/photo";
-import { createPlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
+import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resamplePlane, resizePlane } from "../image/resample";
 import { compositeFill, type Matte } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
@@ -9,7 +9,7 @@ import { clamp, smoothstep } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { Ear } from "./ear-outline";
-import { createEarView, EAR_EDGE_MM, type EarView } from "./ear-view";
+import { createEarView, EAR_EDGE_MM, getMatteIndex, type EarView } from "./ear-view";
 import { findEarringStub } from "./earrings";
 import type { Subject } from "./subject";
 
@@ -23,21 +23,15 @@ const MAX_SOURCE_ALPHA = 0.25;
 const OPAQUE_INSET_MM = [1.2, 2.2] as const;
 
 /** The difference matte takes dark folds for background, which would show through the ear. */
-function fillMatte({ viewport, insetMm }: EarView, { region, alpha }: Matte): void {
-  const { left, top, width, height } = viewport.region;
-  const coarse = { width: viewport.width, height: viewport.height, data: insetMm };
-  const insetsMm = resizePlane(coarse, viewport.region).data;
-  for (let row = 0; row < height; row++) {
-    for (let column = 0; column < width; column++) {
-      const opacity = smoothstep(
-        OPAQUE_INSET_MM[0],
-        OPAQUE_INSET_MM[1],
-        insetsMm[row * width + column],
-      );
-      if (opacity === 0) continue;
-      const index = getPixelIndex(alpha, left + column - region.left, top + row - region.top);
-      alpha.data[index] = Math.max(alpha.data[index], opacity);
-    }
+function fillMatte(view: EarView, matte: Matte): void {
+  const { width, height, region } = view.viewport;
+  const insetsMm = resizePlane({ width, height, data: view.insetMm }, region).data;
+  const { data } = matte.alpha;
+  for (let index = 0; index < insetsMm.length; index++) {
+    const opacity = smoothstep(OPAQUE_INSET_MM[0], OPAQUE_INSET_MM[1], insetsMm[index]);
+    if (opacity === 0) continue;
+    const matteIndex = getMatteIndex(view, matte, index);
+    if (matteIndex >= 0) data[matteIndex] = Math.max(data[matteIndex], opacity);
   }
 }
 

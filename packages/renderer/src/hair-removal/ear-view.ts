@@ -4,6 +4,7 @@ import { OUTLINE_Z_MM } from "../hair/bust";
 import { createPlane, type Plane } from "../image/plane";
 import { computePolygonInsetMm } from "../image/polygon-distance";
 import { resamplePlane } from "../image/resample";
+import type { Matte } from "../inpainting/fill";
 import { lerp, smoothstep } from "../math/scalar";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
@@ -34,6 +35,19 @@ const FEATHER_MM = 0.75;
 /** Values of the head mask: the cheek hides the ear's root, and merges softly with the lobe. */
 const HEAD_EDGE = { opaque: 0.36, transparent: 0.72, lobeTransparent: 0.92 };
 const LOBE_HEIGHT_FRACTION = 0.3;
+
+/** Returns the index in `matte` of a photo pixel of the view's region, or -1 outside the matte. */
+export function getMatteIndex(
+  { viewport }: EarView,
+  { region }: Matte,
+  pixelIndex: number,
+): number {
+  const { left, top, width } = viewport.region;
+  const column = left - region.left + (pixelIndex % width);
+  const row = top - region.top + Math.floor(pixelIndex / width);
+  const isInside = column >= 0 && row >= 0 && column < region.width && row < region.height;
+  return isInside ? row * region.width + column : -1;
+}
 
 export function createEarView(
   { head, photo }: Scene,

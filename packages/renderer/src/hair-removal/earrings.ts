@@ -47,9 +47,9 @@ export function findEarringStub(
   skinColor: Rgb,
 ): Plane {
   const testSkin = createSkinTest(skinColor);
-  const foreign = generatePlane(image, (index) => {
+  const nonSkin = generatePlane(image, (index) => {
     if (up[index] > LOBE_HEIGHT_FRACTION || insetMm[index] < 0) return 0;
     return Number(testSkin(...getPixel(image, index)) < MAX_SKIN_RESEMBLANCE);
   });
-  return selectConnected(foreign, (index) => insetMm[index] < EAR_EDGE_MM);
+  return selectConnected(nonSkin, (index) => insetMm[index] < EAR_EDGE_MM);
 }

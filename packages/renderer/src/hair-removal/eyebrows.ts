@@ -20,7 +20,8 @@ import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { mirrorOrbit } from "./mirror-orbit";
 import type { Subject } from "./subject";
-import type { ObservedSection, VisibleFeatures } from "./visible-features";
+import { countHiddenSections, type ObservedSection } from "./visible-eyebrows";
+import type { VisibleFeatures } from "./visible-features";
 
 interface BrowStyle extends BrowShape {
   readonly color: Rgb;
@@ -42,6 +43,11 @@ const MIN_RESTORED_SECTION_COUNT = 2;
 const OVERLAP_MM = 7;
 const PROFILE_STEP_MM = 0.5;
 const PROFILE_BOTTOM_MM = -7;
+/** Luminance ranks: within a profile, and among the sections. */
+const CORE_QUANTILES = [0, 0.15] as const;
+const SKIN_QUANTILES = [0.8, 1] as const;
+const PIGMENT_QUANTILES = [0.2, 0.7] as const;
+const ADJACENT_SECTION_COUNT = 2;
 const MAX_MEASURED_LUMINANCE_PER_SKIN = 0.55;
 const MIN_THICKNESS_MM = 4;
 /** The opacity of a drawn eyebrow's densest part. */
@@ -77,8 +83,8 @@ function measureSection(
       center.clone().addScaledVector(normal, heightMm).applyMatrix4(head.headToImage),
     ),
   );
-  const core = computeTrimmedMean(colors, 0, 0.15);
-  const skin = computeTrimmedMean(colors, 0.8, 1);
+  const core = computeTrimmedMean(colors, ...CORE_QUANTILES);
+  const skin = computeTrimmedMean(colors, ...SKIN_QUANTILES);
   const threshold = getLuminance(lerpRgb(core, skin, 0.5));
   const darkHeightsMm = heightsMm.filter((_, index) => getLuminance(colors[index]) < threshold);
   return {
@@ -93,12 +99,13 @@ function measureBrowStyle(scene: Scene, sections: readonly ObservedSection[]): B
     .filter(({ isHidden }) => !isHidden)
     .map((section) => measureSection(scene, section));
   // The drawn part must line up with the end of the visible part that it continues.
-  const adjacent = sections[0].isHidden ? styles.slice(0, 2) : styles.slice(-2);
+  const adjacent = sections[0].isHidden
+    ? styles.slice(0, ADJACENT_SECTION_COUNT)
+    : styles.slice(-ADJACENT_SECTION_COUNT);
   const thicknessesMm = styles.map(({ thicknessMm }) => thicknessMm);
   const color = computeTrimmedMean(
     styles.map((style) => style.color),
-    0.2,
-    0.7,
+    ...PIGMENT_QUANTILES,
   );
   const maxLuminance = MAX_MEASURED_LUMINANCE_PER_SKIN * getLuminance(scene.skinColor);
   return {
@@ -116,7 +123,7 @@ export function restoreEyebrows(
   { brows, hiddenBrowMask }: VisibleFeatures,
   skin: Fill,
 ): void {
-  const hiddenCounts = brows.map((sections) => sections.filter(({ isHidden }) => isHidden).length);
+  const hiddenCounts = brows.map(countHiddenSections);
   const sourceIndex = hiddenCounts[0] <= hiddenCounts[1] ? 0 : 1;
   if (hiddenCounts[sourceIndex] === brows[sourceIndex].length) {
     const style = inferBrowStyle(scene, subject);

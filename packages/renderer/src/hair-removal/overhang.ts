@@ -2,7 +2,8 @@
 import { createPlane, type Plane } from "../image/plane";
 import { lerp, smoothstep } from "../math/scalar";
 import type { Subject } from "./subject";
-import { isUnderFringe, type VisibleFeatures } from "./visible-features";
+import { isUnderFringe } from "./visible-eyebrows";
+import type { VisibleFeatures } from "./visible-features";
 
 /** Hair that begins lower than this hangs over its roots. */
 const MIN_BARE_HAIRLINE_Y_MM = 100;

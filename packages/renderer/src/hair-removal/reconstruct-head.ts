@@ -3,7 +3,7 @@ import type { Plane } from "../image/plane";
 import { compositeFill, type Matte } from "../inpainting/fill";
 import { applyGain } from "../inpainting/gain";
 import type { Scene } from "../scene/scene";
-import { restoreEars } from "./ear-shading";
+import { restoreEars } from "./restore-ears";
 import { restoreEyebrows } from "./eyebrows";
 import { countHiddenEyes } from "./hidden-eyes";
 import { reconstructScalp } from "./scalp";
@@ -22,8 +22,8 @@ interface HeadReconstruction {
   /** The number of eyes behind hair that cannot be removed. */
   readonly hiddenEyeCount: number;
   /**
-   * Draws the head into `scene.photo`, after the torso and before the background, and refines
-   * `matte` in place on and around the ears.
+   * Draws the head into `scene.photo`, before the background, and refines `matte`
+   * in place on and around the ears.
    */
   readonly drawHead: (skinTexture: Plane, matte: Matte) => void;
 }
@@ -31,10 +31,10 @@ interface HeadReconstruction {
 /** `scene.photo` must be unedited, and stays so until `drawHead` is called. */
 export function reconstructHead(
   scene: Scene,
-  person: Subject,
+  uncropped: Subject,
   coverage: HeadCoverage,
 ): HeadReconstruction {
-  const subject = cropSubject(person, person.headMask, CROP_MARGIN_MM);
+  const subject = cropSubject(uncropped, uncropped.headMask, CROP_MARGIN_MM);
   const model = fitSkinModel(scene, subject);
   const features = findVisibleFeatures(subject, model);
   const scalp = reconstructScalp(scene, subject, model, features);
@@ -44,7 +44,7 @@ export function reconstructHead(
       applyGain(scene.photo, scalp.grid, scalp.gain);
       compositeFill(scene.photo, scalp, skinTexture);
       restoreEyebrows(scene, subject, features, scalp);
-      if (!coverage.coversEars) restoreEars(scene, person, scalp, skinTexture, matte);
+      if (!coverage.coversEars) restoreEars(scene, uncropped, scalp, skinTexture, matte);
     },
   };
 }

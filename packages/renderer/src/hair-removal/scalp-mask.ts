@@ -11,7 +11,8 @@ import { MIN_MASK_VALUE } from "./anatomy";
 import { canGrowHole, FEATURE_EDGE_MM, FOREHEAD_MIN_Y_MM, STRAND_REACH_MM } from "./hole-growth";
 import type { SkinModel } from "./skin-shading";
 import type { Subject } from "./subject";
-import { isUnderFringe, type VisibleFeatures } from "./visible-features";
+import { isUnderFringe } from "./visible-eyebrows";
+import type { VisibleFeatures } from "./visible-features";
 
 /** Over head-space y: the width over which the fill fades out around the hole. */
 const FEATHER_CURVES_MM: Record<"hairline" | "fringe", Curve> = {
@@ -24,6 +25,7 @@ const FEATHER_CURVES_MM: Record<"hairline" | "fringe", Curve> = {
     [58, 17],
   ],
 };
+const OPAQUE_FEATHER_FRACTION = 0.25;
 /** The fill fades in over these distances from an eye or an eyebrow. */
 const FEATURE_FEATHER_MM = [0, 3] as const;
 const MIN_FEATURE_DISTANCE_MM = 1.5;
@@ -128,7 +130,7 @@ export function computeScalpAlpha(
       earMask.data[index] * (1 - hairMask.data[index]),
     );
     alpha.data[index] =
-      smoothstep(featherMm, featherMm / 4, holeDistanceMm.data[index]) *
+      smoothstep(featherMm, OPAQUE_FEATHER_FRACTION * featherMm, holeDistanceMm.data[index]) *
       smoothstep(FEATURE_FEATHER_MM[0], FEATURE_FEATHER_MM[1], features.distanceMm.data[index]) *
       smoothstep(
         0,

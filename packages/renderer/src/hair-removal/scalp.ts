@@ -1,7 +1,7 @@
 /**
  * Skin for the scalp, the forehead and the cheeks, by frequency separation. Two membranes of albedo
  * span the head: one through all visible skin and one through the skin that no hair shades. Their
- * ratio lifts the hair's shadow off the real skin, and the second fills the hole.
+ * ratio removes the hair's shadow from the real skin, and the second fills the hole.
  */
 import type { Bust } from "../hair/bust";
 import { createRgb, getLuminance, scaleRgb } from "../image/color";
@@ -32,9 +32,9 @@ export interface Scalp extends Fill {
 /** How far beyond the hole the hair shades the skin. */
 const SHADOW_REACH_MM = { bare: 8, overhung: 18 };
 /** The shadow's removal fades from none to complete over these fractions of the reach. */
-const LIFT_FRACTIONS = [1.5, 0.55] as const;
+const REMOVAL_FRACTIONS = [1.5, 0.55] as const;
 /** Over head-space y. Part of the shade on a cheek is its own hollow, which must stay. */
-const LIFT_CURVE: Curve = [
+const REMOVED_SHARE_CURVE: Curve = [
   [-10, 0.55],
   [30, 1],
 ];
@@ -152,6 +152,19 @@ function fitMembranes(subject: Subject, model: SkinModel, features: VisibleFeatu
   return { observed, lit, skinDistanceMm };
 }
 
+/** Returns how far the lit membrane replaces the observed one. `ratio` is lit over observed. */
+function computeLitWeight(
+  hole: Hole,
+  index: number,
+  ratio: number,
+  skinDistanceMm: number,
+): number {
+  const shadow = hole.overhang.data[index] * smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio);
+  const position = getShadowPosition(hole, index);
+  const proximity = smoothstep(REMOVAL_FRACTIONS[0], REMOVAL_FRACTIONS[1], position);
+  return Math.max(shadow * proximity, smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm));
+}
+
 export function reconstructScalp(
   scene: Scene,
   subject: Subject,
@@ -171,15 +184,9 @@ export function reconstructScalp(
     const greenRatio = lit[1][index] / (observed[1][index] + Number.EPSILON);
     // Light that has passed through hair lacks blue most of all.
     const ratio = Math.max(greenRatio, lit[2][index] / (observed[2][index] + Number.EPSILON));
-    const shadow = overhang.data[index] * smoothstep(SHADOW_RATIO[0], SHADOW_RATIO[1], ratio);
-    const depth = smoothstep(0, HIGHLIGHT_FADE_MM, skinDistanceMm.data[index]);
-    const proximity = smoothstep(
-      LIFT_FRACTIONS[0],
-      LIFT_FRACTIONS[1],
-      getShadowPosition(hole, index),
-    );
     const litWeight =
-      Math.max(depth, shadow * proximity) * evaluateCurve(LIFT_CURVE, bust.faceY[index]);
+      computeLitWeight(hole, index, ratio, skinDistanceMm.data[index]) *
+      evaluateCurve(REMOVED_SHARE_CURVE, bust.faceY[index]);
     const gainWeight =
       litWeight * (ratio - 1) > MIN_GAIN_EXCESS && alpha.data[index] < 1
         ? smoothstep(0.5, 1, headMask.data[index]) *

@@ -1,6 +1,5 @@
 /** What a membrane lacks between pores and form: mottling and sheen, as strong as on the face. */
 import type { Bust } from "../hair/bust";
-import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, type Rgb } from "../image/color";
 import { samplePlane, type Plane } from "../image/plane";
 import type { Fill } from "../inpainting/fill";
@@ -8,7 +7,7 @@ import { sampleNoise2D } from "../math/noise";
 import { clamp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { CHEEK_INDICES } from "../scene/face-mesh";
-import { getPatchPositions, type Patch } from "../scene/patches";
+import { getPatchPositions, readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 
 const CHEEK_PATCH: Patch = { halfWidthMm: 9, halfHeightMm: 9, stepMm: 2 };
@@ -17,12 +16,14 @@ const MOTTLE_PERIOD_MM = { x: 7, y: 5 };
 /** Noise amplitude per median deviation of the cheek from its neighbourhood. */
 const MOTTLE_GAIN = 1.7;
 const MAX_MOTTLE = 0.025;
-const FLUSH_PERIOD_MM = { x: 26, y: 16 };
+const REDNESS_PERIOD_MM = { x: 26, y: 16 };
 /** Per channel: blood makes skin vary most in green. */
-const FLUSH_AMPLITUDES: Rgb = [0.004, 0.016, 0.013];
+const REDNESS_AMPLITUDES: Rgb = [0.004, 0.016, 0.013];
 
 const NOSE_RIDGE_INDICES = [197, 195, 5];
 const NOSE_PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 3, stepMm: 1 };
+const DIFFUSE_QUANTILES = [0.4, 0.6] as const;
+const SPECULAR_QUANTILES = [0.92, 1] as const;
 /** The forehead is flatter than the nose, so its highlight is wider and weaker. */
 const SHEEN_PER_NOSE_SHEEN = 0.8;
 /** Even matt skin has this much sheen, relative to its brightness. */
@@ -58,8 +59,8 @@ function measureMottle({ head, image }: Bust): number {
 /** Returns the fraction of the way to white by which the forehead's highlight lifts the skin. */
 function measureSheen(scene: Scene): number {
   const colors = readLandmarkColors(scene, NOSE_RIDGE_INDICES, NOSE_PATCH);
-  const [, , diffuse] = computeTrimmedMean(colors, 0.4, 0.6);
-  const [, , specular] = computeTrimmedMean(colors, 0.92, 1);
+  const [, , diffuse] = computeTrimmedMean(colors, ...DIFFUSE_QUANTILES);
+  const [, , specular] = computeTrimmedMean(colors, ...SPECULAR_QUANTILES);
   const noseSheen = (specular - diffuse) / (1 - diffuse + Number.EPSILON);
   return clamp(SHEEN_PER_NOSE_SHEEN * noseSheen, MIN_RELATIVE_SHEEN * diffuse, MAX_SHEEN);
 }
@@ -88,14 +89,14 @@ export function addSkinDetail(
     const x = bust.faceX[index];
     const y = bust.faceY[index];
     const mottle = mottleAmplitude * sampleNoise2D(x / MOTTLE_PERIOD_MM.x, y / MOTTLE_PERIOD_MM.y);
-    const flush = sampleNoise2D(x / FLUSH_PERIOD_MM.x, y / FLUSH_PERIOD_MM.y);
+    const redness = sampleNoise2D(x / REDNESS_PERIOD_MM.x, y / REDNESS_PERIOD_MM.y);
     const sheen =
       sheenAmplitude *
       sampleHighlights(x - shiftMm, y) *
       smoothstep(0, SHEEN_FADE_MM, skinDistanceMm.data[index]);
     for (let channelIndex = 0; channelIndex < 3; channelIndex++) {
       const { data } = fill.image.channels[channelIndex];
-      const diffuse = data[index] * (1 + mottle + flush * FLUSH_AMPLITUDES[channelIndex]);
+      const diffuse = data[index] * (1 + mottle + redness * REDNESS_AMPLITUDES[channelIndex]);
       data[index] = diffuse + (1 - diffuse) * sheen;
     }
   }

@@ -3,18 +3,17 @@
  * light's lateral slope. The photo divided by it is an albedo that is nearly even on bare skin.
  */
 import type { Bust } from "../hair/bust";
-import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
-import { computeTrimmedMean, getLuminance, type Rgb } from "../image/color";
+import { computeTrimmedMean, type Rgb } from "../image/color";
 import { computeInsetMm } from "../image/distance";
 import { createImage, getPixel, type Image } from "../image/image";
 import { createPlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
 import { drawStroke } from "../image/strokes";
 import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
-import type { Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { findBlondPixels } from "./blond-hair";
+import { measureFaceLight } from "./face-light";
 import { findStrandAngles } from "./face-strands";
 import type { Subject } from "./subject";
 
@@ -101,47 +100,9 @@ const HOLLOWS = {
 const SHADE_SATURATION_EXPONENT = 0.65;
 const MAX_ABSORPTION = 1.16;
 
-/** `[left, right]` landmarks on the front and toward the side of the cheek. */
-const INNER_CHEEK_INDICES = [101, 330];
-const OUTER_CHEEK_INDICES = [123, 352];
-const CHEEK_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 6, stepMm: 2 };
-const MAX_SLOPE_PER_MM = 0.005;
-/** The loss of brightness between the two cheek landmarks at which the contrast is 1. */
-const AVERAGE_CHEEK_FALLOFF = 0.2;
-
-/** Over the skin's luminance: a camera compresses the contrast of bright tones. */
-const MIN_CONTRAST_CURVE: Curve = [
-  [0.72, 0.62],
-  [0.92, 0.38],
-];
-const MAX_CONTRAST_CURVE: Curve = [
-  [0.68, 1.05],
-  [0.9, 0.55],
-];
 /** Luminance ranks among the skin landmarks. */
 const BARE_SKIN_QUANTILES = [0.55, 0.65] as const;
 const LIT_SKIN_QUANTILES = [0.6, 0.9] as const;
-
-function readCheekLuminance(scene: Scene, landmarkIndex: number): number {
-  const colors = readLandmarkColors(scene, [landmarkIndex], CHEEK_PATCH);
-  return getLuminance(computeTrimmedMean(colors, 0.3, 0.9)) + Number.EPSILON;
-}
-
-/** `slopePerMm` is relative brightness toward the right; `contrast` scales all other shading. */
-function measureFaceLight(scene: Scene): { slopePerMm: number; contrast: number } {
-  const [left, right] = INNER_CHEEK_INDICES.map((index) => readCheekLuminance(scene, index));
-  const outer = OUTER_CHEEK_INDICES.map((index) => readCheekLuminance(scene, index));
-  const [leftX, rightX] = INNER_CHEEK_INDICES.map((index) => scene.head.points[index].x);
-  const slope = (2 * (right - left)) / (right + left) / (rightX - leftX);
-  // Hair may shade a cheek, so the side with less falloff counts.
-  const falloff = 1 - Math.max(outer[0] / left, outer[1] / right);
-  const minContrast = evaluateCurve(MIN_CONTRAST_CURVE, Math.max(left, right));
-  const maxContrast = evaluateCurve(MAX_CONTRAST_CURVE, Math.max(left, right));
-  return {
-    slopePerMm: clamp(slope, -MAX_SLOPE_PER_MM, MAX_SLOPE_PER_MM),
-    contrast: clamp(falloff / AVERAGE_CHEEK_FALLOFF, minContrast, maxContrast),
-  };
-}
 
 function computeFalloff(bust: Bust, insetMm: Plane): Plane {
   const falloff = createPlane(bust);

@@ -1,7 +1,7 @@
 /** Texture synthesis for filled skin: a tile quilted from the high frequencies of the cheeks. */
 import { blurPlane } from "../image/blur";
 import { computeLuminance } from "../image/color";
-import { BYTES_PER_PIXEL, readPhotoGreen, type Photo } from "../image/photo";
+import { BYTES_PER_PIXEL, readPhotoGreen, readSurroundingGreen, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, type Plane, type Point } from "../image/plane";
 import { createRandom } from "../math/random";
 import { clamp } from "../math/scalar";
@@ -60,10 +60,7 @@ function measureRoughness({ photo, head }: Scene, center: Point): number {
   const offset = HIGH_PASS_SIGMA_MM * head.pixelsPerMm;
   return computeMean(
     getPatchPositions(head, center, PROBE_PATCH).map(({ x, y }) => {
-      const horizontal =
-        readPhotoGreen(photo, x - offset, y) + readPhotoGreen(photo, x + offset, y);
-      const vertical = readPhotoGreen(photo, x, y - offset) + readPhotoGreen(photo, x, y + offset);
-      const mean = (horizontal + vertical) / 4;
+      const mean = readSurroundingGreen(photo, x, y, offset);
       return Math.abs(readPhotoGreen(photo, x, y) - mean) / (mean + BLACK_OFFSET);
     }),
   );

@@ -32,49 +32,50 @@ async function createBaldHead(layers: Painter[]) {
   return { scene, ears: subject.ears, matte, hiddenEyeCount };
 }
 
-let bald: Awaited<ReturnType<typeof createBaldHead>>;
+type BaldHead = Awaited<ReturnType<typeof createBaldHead>>;
 
 /** Returns luminances relative to the painted skin, around a head-space point. */
-function readBrightnesses(x: number, y: number, radiusMm: number) {
+function readBrightnesses(bald: BaldHead, x: number, y: number, radiusMm: number) {
   const { photo, head } = bald.scene;
   const patch = { halfWidthMm: radiusMm, halfHeightMm: radiusMm, stepMm: 1 };
   const positions = getPatchPositions(head, projectToImage(head, x, y, 0), patch);
   return readColors(photo, positions).map((color) => getLuminance(color) / getLuminance(SKIN));
 }
 
-function measureBrightness(x: number, y: number) {
-  return computeMean(readBrightnesses(x, y, 1));
+function measureBrightness(bald: BaldHead, x: number, y: number) {
+  return computeMean(readBrightnesses(bald, x, y, 1));
 }
 
-function measureContrast(x: number, y: number, radiusMm: number) {
-  const brightnesses = readBrightnesses(x, y, radiusMm);
+function measureContrast(bald: BaldHead, x: number, y: number, radiusMm: number) {
+  const brightnesses = readBrightnesses(bald, x, y, radiusMm);
   return Math.max(...brightnesses) - Math.min(...brightnesses);
 }
 
 describe("under a fringe that hides both eyebrows", () => {
   const paintTip: Painter = (x, y) => Math.abs(x) < 4 && y > 30 && y < 50 && BROWN;
+  let bald: BaldHead;
   beforeAll(async () => {
     bald = await createBaldHead([paintTip, paintFringe, createShortHair()]);
   });
 
   it("lights the middle of the forehead like the face", () => {
-    expect(measureBrightness(0, 65)).toBeGreaterThan(0.97);
+    expect(measureBrightness(bald, 0, 65)).toBeGreaterThan(0.97);
   });
 
   it("darkens the forehead toward the temples", () => {
-    expect(measureBrightness(60, 70)).toBeLessThan(0.9 * measureBrightness(0, 70));
+    expect(measureBrightness(bald, 60, 70)).toBeLessThan(0.9 * measureBrightness(bald, 0, 70));
   });
 
   it("gives the forehead pores", () => {
-    expect(measureContrast(0, 76, 2)).toBeGreaterThan(0.02);
+    expect(measureContrast(bald, 0, 76, 2)).toBeGreaterThan(0.02);
   });
 
   it("removes the fringe's tip from the bridge of the nose", () => {
-    expect(measureBrightness(0, 35)).toBeGreaterThan(0.9);
+    expect(measureBrightness(bald, 0, 35)).toBeGreaterThan(0.9);
   });
 
   it.each([-33, 33])("draws an eyebrow at x = %i mm", (x) => {
-    expect(measureBrightness(x, 48)).toBeLessThan(0.75);
+    expect(measureBrightness(bald, x, 48)).toBeLessThan(0.75);
   });
 
   it("reports no hidden eye", () => {
@@ -90,16 +91,17 @@ describe("under hair that hides the right eyebrow and ear", () => {
     paintStrands(BROWN, x, y);
   const paintBrowGap: Painter = (x, y) => Math.abs(x + 33) < 3 && Math.abs(y - 48) < 4 && SKIN;
   const paintEarMole: Painter = (x, y) => isInEllipse(x + 84, y + 2, 3, 4) && scaleRgb(SKIN, 0.3);
+  let bald: BaldHead;
   beforeAll(async () => {
     bald = await createBaldHead([paintSweep, paintBrowGap, paintEarMole, createShortHair()]);
   });
 
   it("mirrors the left eyebrow, with its gap", () => {
-    expect(measureBrightness(33, 48) - measureBrightness(24, 48)).toBeGreaterThan(0.4);
+    expect(measureBrightness(bald, 33, 48) - measureBrightness(bald, 24, 48)).toBeGreaterThan(0.4);
   });
 
   it("mirrors the left ear, with its mole", () => {
-    expect(measureBrightness(84, -2)).toBeLessThan(0.45);
+    expect(measureBrightness(bald, 84, -2)).toBeLessThan(0.45);
   });
 
   it("puts the hidden ear at the height of the visible one", () => {
@@ -125,27 +127,28 @@ describe("between locks of long hair", () => {
     !isInEllipse(x, y - 5, 68, 92) &&
     isInEllipse(x, y - 5, 74, 100) &&
     scaleRgb(SKIN, 0.72);
+  let bald: BaldHead;
   beforeAll(async () => {
     bald = await createBaldHead([paintLips, paintLock, createLongHair(), paintStrand, paintShadow]);
   });
 
   it("draws ears with folds", () => {
-    expect(measureContrast(82, 2, 3)).toBeGreaterThan(0.2);
+    expect(measureContrast(bald, 82, 2, 3)).toBeGreaterThan(0.2);
   });
 
   it("removes a lock from the cheek", () => {
-    expect(measureBrightness(-52, -43)).toBeGreaterThan(0.75);
+    expect(measureBrightness(bald, -52, -43)).toBeGreaterThan(0.75);
   });
 
   it("keeps the corner of the mouth that the lock touches", () => {
-    expect(measureBrightness(-20, -43)).toBeLessThan(0.45);
+    expect(measureBrightness(bald, -20, -43)).toBeLessThan(0.45);
   });
 
   it("removes a pale, slanted strand from the forehead", () => {
-    expect(measureContrast(14, 84, 2)).toBeLessThan(0.1);
+    expect(measureContrast(bald, 14, 84, 2)).toBeLessThan(0.1);
   });
 
-  it("lifts the hair's shadow off the forehead", () => {
-    expect(measureBrightness(-25, 93)).toBeGreaterThan(0.88);
+  it("removes the hair's shadow from the forehead", () => {
+    expect(measureBrightness(bald, -25, 93)).toBeGreaterThan(0.88);
   });
 });

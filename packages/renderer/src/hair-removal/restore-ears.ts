@@ -8,7 +8,7 @@ import { createRgb, type Rgb } from "../image/color";
 import { compositeImage } from "../image/compositor";
 import { createImage, mapChannels, type Image } from "../image/image";
 import { readImage } from "../image/photo";
-import { generatePlane, getPixelIndex, type Plane } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import type { Matte } from "../inpainting/fill";
 import { sampleSkinTexture } from "../inpainting/skin-texture";
@@ -21,7 +21,7 @@ import { sampleEarFolds } from "./ear-folds";
 import type { Ear } from "./ear-outline";
 import { retouchEar } from "./ear-retouching";
 import { getEarPoint } from "./ear-template";
-import { createEarView, EAR_EDGE_MM, EAR_MARGIN_MM, type EarView } from "./ear-view";
+import { createEarView, EAR_EDGE_MM, EAR_MARGIN_MM, getMatteIndex, type EarView } from "./ear-view";
 import { getEdgeHalfWidthPx } from "./matte";
 import type { Scalp } from "./scalp";
 import type { Subject } from "./subject";
@@ -31,6 +31,8 @@ const NEIGHBOR_MASK = [0.3, 0.15] as const;
 const CHEEK_INSET_MM = 15;
 const CHEEK_ROWS_MM = [-20, -5, 10];
 const MOTTLE = { amplitude: 0.035, periodMm: 6 };
+/** Keeps the ratio of two nearly black components close to 1. */
+const BLACK_OFFSET = 0.03;
 const MIRROR = { maxHairFraction: 0.08, sourceWidthMm: [10, 22], maxWidthDifferenceMm: 6 };
 
 function readCheekTone(skin: Scalp, { side, rootXMm, rootSlope }: Ear): Rgb {
@@ -85,7 +87,8 @@ function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp):
   const extended = fillSmooth(readImage(scene.photo, source.viewport), interior);
   const [sourceTone, targetTone] = [source, target].map(({ ear }) => readCheekTone(skin, ear));
   return mapChannels(extended, (channel, channelIndex) => {
-    const gain = targetTone[channelIndex] / (sourceTone[channelIndex] + Number.EPSILON);
+    const gain =
+      (targetTone[channelIndex] + BLACK_OFFSET) / (sourceTone[channelIndex] + BLACK_OFFSET);
     return generatePlane(target.viewport, (index) => {
       const { x, y } = getEarPoint(source.ear, target.across[index], target.up[index]);
       return gain * sampleOutlinePlane(source.viewport, channel, source.ear.side * x, y);
@@ -94,7 +97,7 @@ function mirrorEar(scene: Scene, source: EarView, target: EarView, skin: Scalp):
 }
 
 /** Replaces the coarse matte around a rebuilt ear with its exact outline. */
-function trimMatte(scene: Scene, subject: Subject, view: EarView, { region, alpha }: Matte): void {
+function trimMatte(scene: Scene, subject: Subject, view: EarView, matte: Matte): void {
   const { viewport, insetMm, headMask } = view;
   const body = resamplePlane(subject.bodyMask, subject.bust, viewport).data;
   const edgeMm = getEdgeHalfWidthPx(scene) / viewport.head.pixelsPerMm;
@@ -105,11 +108,10 @@ function trimMatte(scene: Scene, subject: Subject, view: EarView, { region, alph
       Math.max(headMask[index], body[index]),
     );
     if (weight === 0 || insetMm[index] < EAR_EDGE_MM - EAR_MARGIN_MM) continue;
-    const x = viewport.region.left - region.left + (index % viewport.width);
-    const y = viewport.region.top - region.top + Math.floor(index / viewport.width);
-    const matteIndex = getPixelIndex(alpha, x, y);
+    const matteIndex = getMatteIndex(view, matte, index);
+    if (matteIndex < 0) continue;
     const opacity = smoothstep(-edgeMm, edgeMm, insetMm[index]);
-    alpha.data[matteIndex] = lerp(alpha.data[matteIndex], opacity, weight);
+    matte.alpha.data[matteIndex] = lerp(matte.alpha.data[matteIndex], opacity, weight);
   }
 }
 
