@@ -5,13 +5,13 @@
 import { Vector2 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Plane } from "../image/plane";
+import { maximizeScore } from "../math/coordinate-ascent";
 import { clamp, createRange, evaluateCurve, lerp } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import { getYawDeg, type Head } from "../scene/head";
 import { EAR_PROFILE, getEarPoint, UNIT_EAR_OUTLINE, type EarShape } from "./ear-template";
 import {
   createSideSampler,
-  maximizeScore,
   SIDES,
   snapOutline,
   type Side,

@@ -6,8 +6,6 @@ import { createRange } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import type { Viewport } from "../scene/viewport";
 
-export { maximizeScore } from "../math/coordinate-ascent";
-
 /** The sign of head-space x. Outlines are fitted per side, with x measured away from the midline. */
 export type Side = -1 | 1;
 export const SIDES = [-1, 1] as const;
