@@ -3,7 +3,7 @@ import { Vector3 } from "three";
 import type { Rgb } from "../image/color";
 import { readPhotoColor, type Photo } from "../image/photo";
 import { createRange } from "../math/scalar";
-import { computeMean } from "../math/statistics";
+import { computeMean, findMaxIndex } from "../math/statistics";
 import { TEMPLE_INDICES } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
 import { createSkinTest } from "../scene/skin-resemblance";
@@ -82,7 +82,7 @@ function findTopY(skinShares: readonly number[]): number {
       computeMean(rows.slice(0, COMPARED_ROW_COUNT)) - computeMean(rows.slice(COMPARED_ROW_COUNT));
     return contrast - DEVIATION_COST_PER_SQUARE_MM * (topY - AVERAGE_TOP_Y_MM) ** 2;
   });
-  return candidatesMm[scores.indexOf(Math.max(...scores))];
+  return candidatesMm[findMaxIndex(scores)];
 }
 
 /** Returns the column of `ROOT_PROBE` at which the shaded side of the head meets the lit helix. */
@@ -101,7 +101,7 @@ function findRootX({ photo, skinColor }: Scene, camera: FrameCamera, top: Vector
       readSkinBrightness(x - ROOT_EDGE_RADIUS_MM) -
       ROOT_COST_PER_SQUARE_MM * x * x,
   );
-  return columnsMm[scores.indexOf(Math.max(...scores))] - ROOT_EDGE_RADIUS_MM;
+  return columnsMm[findMaxIndex(scores)] - ROOT_EDGE_RADIUS_MM;
 }
 
 function locateEar(scene: Scene, camera: FrameCamera, temple: Vector3): Ear {

@@ -1,13 +1,8 @@
 /** Places frame space on the face: centred on the pupils and resting on the nose. */
 import { Matrix4, Vector3 } from "three";
 import { lerp } from "../math/scalar";
-import {
-  INNER_EYE_CORNER_INDICES,
-  NOSE_BRIDGE_INDEX,
-  OUTER_EYE_CORNER_INDICES,
-  TEMPLE_INDICES,
-} from "../scene/face-mesh";
-import { getMidpoint, type Head } from "../scene/head";
+import { NOSE_BRIDGE_INDEX, TEMPLE_INDICES } from "../scene/face-mesh";
+import { getEyeCenter, type Head } from "../scene/head";
 import { CAMERA_DISTANCE_MM, createFrameCamera, type FrameCamera } from "./frame-camera";
 
 /** The head for which the styles are drawn. Scaling to it amounts to choosing the size that fits. */
@@ -22,10 +17,9 @@ const PUPIL_HEIGHT_ABOVE_CORNERS_MM = 1.3;
 const PITCH_PARALLAX_WEIGHT = 0.5;
 
 /** Returns the camera from frame space to the image space of `head`. */
-export function fitFrameCamera({ imagePoints, headToImage }: Head): FrameCamera {
-  const [leftEye, rightEye] = OUTER_EYE_CORNER_INDICES.map((outerIndex, side) =>
-    getMidpoint(imagePoints, [outerIndex, INNER_EYE_CORNER_INDICES[side]]),
-  );
+export function fitFrameCamera(head: Head): FrameCamera {
+  const { imagePoints, headToImage } = head;
+  const [leftEye, rightEye] = [0, 1].map((side) => getEyeCenter(head, side));
   const faceWidth = imagePoints[TEMPLE_INDICES[0]].distanceTo(imagePoints[TEMPLE_INDICES[1]]);
   const pixelsPerMm = lerp(
     leftEye.distanceTo(rightEye) / PUPIL_DISTANCE_MM,

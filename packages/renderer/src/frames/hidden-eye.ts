@@ -2,7 +2,7 @@
 import { readPhotoGreen } from "../image/photo";
 import { computeMean } from "../math/statistics";
 import { RenderError } from "../render-error";
-import { INNER_EYE_CORNER_INDICES, OUTER_EYE_CORNER_INDICES } from "../scene/face-mesh";
+import { getEyeCenter } from "../scene/head";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { isForeheadCovered } from "../hair/forehead-cover";
@@ -13,9 +13,7 @@ const MIN_CONTRAST_RATIO = 0.25;
 const NOISE_FLOOR = 0.005;
 
 function measureEyeContrast({ photo, head }: Scene, side: number): number {
-  const inner = head.imagePoints[INNER_EYE_CORNER_INDICES[side]];
-  const outer = head.imagePoints[OUTER_EYE_CORNER_INDICES[side]];
-  const positions = getPatchPositions(head, inner.clone().lerp(outer, 0.5), EYE_PATCH);
+  const positions = getPatchPositions(head, getEyeCenter(head, side), EYE_PATCH);
   const values = positions.map(({ x, y }) => readPhotoGreen(photo, x, y));
   const mean = computeMean(values);
   return computeMean(values.map((value) => Math.abs(value - mean))) + NOISE_FLOOR;

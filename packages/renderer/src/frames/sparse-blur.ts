@@ -1,16 +1,13 @@
 /** Blur by scattering. A frame covers few pixels of its layer, so this beats a separable filter. */
-import { blurLayer } from "../image/blur";
+import { blurLayer, MAX_SINGLE_PASS_VARIANCE } from "../image/blur";
 import type { Layer } from "../image/compositor";
 import { createImage } from "../image/image";
 import { createPlane } from "../image/plane";
 
-/** Above this variance, three taps are no longer bell-shaped. */
-const MAX_THREE_TAP_VARIANCE = 0.55;
-
 /** Equals `blurLayer` for a layer whose outermost pixels are transparent. */
 export function blurSparseLayer(layer: Layer, sigmaPx: number): Layer {
   const variance = sigmaPx * sigmaPx;
-  if (variance > MAX_THREE_TAP_VARIANCE) return blurLayer(layer, sigmaPx);
+  if (variance > MAX_SINGLE_PASS_VARIANCE) return blurLayer(layer, sigmaPx);
 
   const { width, height, data: alpha } = layer.alpha;
   const [red, green, blue] = layer.color.channels.map(({ data }) => data);

@@ -4,7 +4,7 @@
  */
 import { MathUtils } from "three";
 import { blurWeighted } from "../image/blur";
-import type { Image } from "../image/image";
+import { computeSquaredColorDistance } from "../image/image";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import {
   clonePlane,
@@ -45,20 +45,6 @@ const SOURCE_OFFSETS_MM: readonly Point[] = [7, 11, 16, 24].flatMap((radiusMm) =
 /** The points at which two cells are compared, as fractions of their size. */
 const PROBES: readonly Point[] = [0, 0.5, 1].flatMap((y) => [0, 0.5, 1].map((x) => ({ x, y })));
 
-function computeSquaredDistance(
-  first: Image,
-  firstIndex: number,
-  second: Image,
-  secondIndex: number,
-): number {
-  let sum = 0;
-  for (let channel = 0; channel < 3; channel++) {
-    sum +=
-      (first.channels[channel].data[firstIndex] - second.channels[channel].data[secondIndex]) ** 2;
-  }
-  return sum;
-}
-
 /**
  * Returns the offset to the intact cell that best matches the fill, if there is one. All `probes`
  * are compared with one colour, which excludes cells that contain an outline.
@@ -82,7 +68,7 @@ function findSourceOffsetMm(
       const isInView = x >= 1 && y >= 1 && x < width - 1 && y < height - 1;
       const isIntact = isInView && retouch.hole.data[sourceIndex] === 0;
       cost += isIntact
-        ? computeSquaredDistance(view.image, sourceIndex, retouch.image, index)
+        ? computeSquaredColorDistance(view.image, sourceIndex, retouch.image, index)
         : Infinity;
       if (cost >= bestCost) break;
     }

@@ -1,14 +1,13 @@
 /** The order of the steps that rebuild the face behind a frame. */
 import { hasFringe } from "../hair/forehead-cover";
 import { computeDistanceMm } from "../image/distance";
-import type { Plane } from "../image/plane";
+import { uniteMasks, type Plane } from "../image/plane";
 import type { Scene } from "../scene/scene";
 import { compositeRetouch } from "./detail-transfer";
 import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
 import { subtractFringe, traceFaceRegion } from "./face-outline";
 import { featherDistance } from "./feature-masks";
-import { uniteMasks } from "./frame-mask";
 import { redrawEyebrows } from "./hidden-eyebrows";
 import { findRefractedBackdrop } from "./lens-refraction";
 import { createShadowZone } from "./shadow-zone";

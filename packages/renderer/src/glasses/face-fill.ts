@@ -5,11 +5,11 @@
 import { MathUtils, Vector2 } from "three";
 import { blurPlane } from "../image/blur";
 import { getLuminance } from "../image/color";
-import { mapChannels, type Image } from "../image/image";
+import { blendInto, mapChannels, type Image } from "../image/image";
 import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
 import { fillAlongEdges, type FillDirection } from "../inpainting/directional-fill";
 import { fillPlane, fillSmooth } from "../inpainting/smooth-fill";
-import { createRange, lerp, smoothstep } from "../math/scalar";
+import { createRange, smoothstep } from "../math/scalar";
 import type { Head } from "../scene/head";
 import type { Lighting } from "../scene/lighting";
 import type { Glasses } from "./detect-glasses";
@@ -58,16 +58,6 @@ function createFillDirections({ headToImage }: Head): FillDirection[] {
       .rotateAround(new Vector2(), MathUtils.degToRad(angleDeg));
     return { x, y, weight: Math.exp(-0.5 * (angleDeg / LINE_ANGLE_SIGMA_DEG) ** 2) };
   });
-}
-
-/** Moves each pixel of `target` toward `source` by its weight. */
-function blendInto(target: Image, source: Image, { data: weights }: Plane): void {
-  for (const [channelIndex, { data }] of target.channels.entries()) {
-    const sourceData = source.channels[channelIndex].data;
-    for (let index = 0; index < weights.length; index++) {
-      if (weights[index] > 0) data[index] = lerp(data[index], sourceData[index], weights[index]);
-    }
-  }
 }
 
 function classifyKnownPixels({ view, features }: Glasses, hole: Plane, face: Plane): KnownPixels {

@@ -2,7 +2,7 @@
 import { Vector2, Vector3 } from "three";
 import { getLuminance } from "../image/color";
 import { computeDistanceMm } from "../image/distance";
-import { clonePlane, createPlane, generatePlane, type Plane, type Point } from "../image/plane";
+import { createPlane, generatePlane, uniteMasks, type Plane, type Point } from "../image/plane";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { drawPolygon } from "../raster/polygon";
@@ -64,14 +64,6 @@ export function fillBands(view: FrontView, bands: readonly Band[]): Plane {
     );
   }
   return mask;
-}
-
-export function uniteMasks(first: Plane, { data: second }: Plane): Plane {
-  const union = clonePlane(first);
-  for (let index = 0; index < second.length; index++) {
-    if (second[index] > union.data[index]) union.data[index] = second[index];
-  }
-  return union;
 }
 
 /** Beside a dark frame, bright pixels are skin, an ear or the backdrop, and are kept. */

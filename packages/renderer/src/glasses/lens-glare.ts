@@ -11,6 +11,7 @@ import {
   generatePlane,
   getPixelIndex,
   multiplyPlanes,
+  uniteMasks,
   type Plane,
 } from "../image/plane";
 import { clamp, lerp, smoothstep } from "../math/scalar";
@@ -19,7 +20,6 @@ import { LOWER_EYELID_INDICES, UPPER_EYELID_INDICES } from "../scene/face-mesh";
 import { getMidpoint } from "../scene/head";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Glasses } from "./detect-glasses";
-import { uniteMasks } from "./frame-mask";
 import type { FrontView } from "./front-view";
 
 const GLARE_CHANNEL_INDICES = [1, 2];

@@ -5,6 +5,7 @@
 import { Vector2 } from "three";
 import { generatePlane, samplePlane, type Plane, type Point } from "../image/plane";
 import { createRange, smoothstep } from "../math/scalar";
+import { findMaxIndex } from "../math/statistics";
 import {
   INNER_EYE_CORNER_INDICES,
   LOWER_EYELID_INDICES,
@@ -157,7 +158,7 @@ function findMirrorShifts(left: Plane, right: Plane): number[] {
       0,
     ),
   );
-  return MIRROR_SHIFT_CANDIDATES[correlations.indexOf(Math.max(...correlations))];
+  return MIRROR_SHIFT_CANDIDATES[findMaxIndex(correlations)];
 }
 
 /** Returns the left and the right outline. A bare face gives outlines with low evidence. */

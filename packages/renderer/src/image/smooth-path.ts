@@ -1,4 +1,5 @@
 /** Second-order Viterbi search for a smooth path down the rows of a score plane. */
+import { findMaxIndex } from "../math/statistics";
 import type { Plane } from "./plane";
 
 export interface PathConstraints {
@@ -63,7 +64,7 @@ export function findSmoothPath(
   }
 
   const columns: number[] = [];
-  let state = totals.indexOf(Math.max(...totals));
+  let state = findMaxIndex(totals);
   for (let step = stepCount - 1; step >= overlap; step--) {
     columns.unshift(Math.floor(state / slopeCount));
     state = predecessors[step * stateCount + state];
