@@ -61,7 +61,7 @@ export function computeMarginAlpha(
       0,
       y.data[index] - ears[sideIndex].bottomYMm - lobeOffsetMm,
     );
-    const nearLongHair = hasLongHair[sideIndex]
+    const nearLongHair = isAnyLong
       ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - marginsMm.cluttered)
       : 0;
     const flyaways =

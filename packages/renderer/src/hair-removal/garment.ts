@@ -4,11 +4,13 @@ import type { Rgb } from "../image/color";
 import { createImage } from "../image/image";
 import { generatePlane, type Plane } from "../image/plane";
 import type { Fill } from "../inpainting/fill";
+import { NO_SOURCE } from "../inpainting/quilting";
 import { createPlainFill, fillTextured, type TexturedFill } from "../inpainting/texture-fill";
 import { sampleNoise2D } from "../math/noise";
 import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
 import { getShoulderY, type Body } from "./body-outline";
 import { computeBodyCoordinates } from "./body-space";
+import { extendCollar } from "./collar";
 import { measureAreaMm2 } from "./subject";
 import type { TorsoLayout } from "./torso-layout";
 
@@ -40,7 +42,7 @@ const SHOULDER_CURVE: Curve = [
 ];
 const RIM = { sigmaMm: 4, darkening: 0.3 };
 /** Folds run from the neck toward the armpit. */
-const FOLDS = { widthMm: 30, lengthMm: 130, outwardSlope: 0.45, amplitude: 0.06 };
+const FOLDS = { widthMm: 46, lengthMm: 120, outwardSlope: 0.45, amplitude: 0.05 };
 /** Pale fabric scatters light into its own shadows. */
 const PALE_FABRIC = { green: [0.5, 1], contrastLoss: 0.6 } as const;
 
@@ -71,19 +73,22 @@ export function reconstructGarment(layout: TorsoLayout): Garment {
   const alpha = generatePlane(bust, (index) =>
     garmentInsetMm.data[index] > -OVERSHOOT_MM ? layout.alpha.data[index] : 0,
   );
-  const target = generatePlane(bust, (index) =>
-    alpha.data[index] > 0 ? 1 - source.data[index] : 0,
+  const { image, known } = extendCollar(layout, source);
+const target = generatePlane(bust, (index) =>
+    alpha.data[index] > 0 ? 1 - known.data[index] : 0,
   );
   const hasSource =
     measureAreaMm2(bust, source) >= MIN_SOURCE_FRACTION * measureAreaMm2(bust, target);
   const fill = hasSource
-    ? fillTextured(bust.image, source, target)
+    ? fillTextured(image, known, target)
     : createPlainFill(createImage(bust, DEFAULT_FABRIC_COLOR));
   const { x, y } = computeBodyCoordinates(bust);
   const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
   const { channels } = fill.image;
   for (let index = 0; index < interior.length; index++) {
     if (alpha.data[index] === 0) continue;
+// The photo shows hair where the collar was extended.
+if (source.data[fill.sourceIndices[index]] !== 1) fill.sourceIndices[index] = NO_SOURCE;
     const shading =
       sampleShading(body, x[index], y[index]) *
       evaluateCurve(HEM_CURVE, garmentInsetMm.data[index]) *

@@ -1,5 +1,4 @@
 /** The silhouette at photo resolution: its magnified contour, refined by a difference matte. */
-import { getSideIndex } from "../hair/bust";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
@@ -27,6 +26,8 @@ const TRUSTED_HAIR_DISTANCE_MM = [3, 8] as const;
 /** Below the ears, wisps surround long hair by this much more. */
 const NAPE_Y_MM = -22;
 const NAPE_MARGIN_MM = 26;
+/** Above this height, wisps and earrings touch the outline, so only the fitted one is clean. */
+const JAW_Y_MM = -80;
 const TRUSTED_SQUARED_CONTRAST = [0.01, 0.04] as const;
 /** Values of the silhouette this close to 0 or 1 are outside the band that is refined. */
 const MIN_EDGE_VALUE = 0.06;
@@ -46,9 +47,11 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const maskX = ((x - bust.region.left) * bust.width) / bust.region.width;
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
   const index = getPixelIndex(silhouette, maskX, maskY);
-  const distanceMm =
+  const isBelowEars = source.body !== undefined && bust.y[index] < NAPE_Y_MM;
+if (isBelowEars && bust.y[index] > JAW_Y_MM) return contourAlpha;
+const distanceMm =
     hairDistanceMm.data[index] -
-    (bust.y[index] < NAPE_Y_MM && source.hasLongHair[getSideIndex(bust, index)]
+    (isBelowEars
       ? NAPE_MARGIN_MM
       : 0);
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;

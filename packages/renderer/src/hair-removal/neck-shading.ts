@@ -1,12 +1,11 @@
 /** A model of the light on a bare neck and chest: cylinder, muscles, collarbones and jaw shadow. */
-import { readLandmarkColors } from "../hair/hair-samples";
 import { blurPlane } from "../image/blur";
 import { computeTrimmedMean, getLuminance } from "../image/color";
 import { generatePlane, type Plane } from "../image/plane";
 import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { CHEEK_INDICES, CHIN_INDEX } from "../scene/face-mesh";
-import type { Patch } from "../scene/patches";
+import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { OPAQUE_MASK_VALUE } from "./anatomy";
 import { getShoulderY, getWidthMm, type Body } from "./body-outline";

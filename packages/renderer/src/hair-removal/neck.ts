@@ -2,7 +2,6 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
-import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../image/color";
 import type { Layer } from "../image/compositor";
 import { createImage, getPixel, mapChannels, type Image } from "../image/image";
@@ -12,7 +11,7 @@ import type { Fill } from "../inpainting/fill";
 import { fillSmooth } from "../inpainting/smooth-fill";
 import { sampleNoise2D } from "../math/noise";
 import { lerp, smoothstep } from "../math/scalar";
-import type { Patch } from "../scene/patches";
+import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { MIN_MASK_VALUE } from "./anatomy";
 import { computeNeckShadow } from "./neck-shading";
@@ -42,7 +41,7 @@ const TONE_SAMPLE_STRIDE = 3;
 const MAX_TONE_X_MM = 110;
 
 /** Hair shades the skin where this much of the surroundings is hair on the body. */
-const SHADING_DENSITY = [0.02, 0.14] as const;
+const SHADING_DENSITY = [0.015, 0.09] as const;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */

@@ -18,6 +18,7 @@ const MIN_CONTRAST = 0.025;
 const MIN_CONTRAST_PER_PATTERN = 5;
 /** A wisp covers only part of a pixel, unlike a strap. */
 const MAX_COVERAGE = 0.6;
+const MAX_ROOT_DISTANCE_MM = 8;
 const SAMPLE_STRIDE = 5;
 const PATTERN_QUANTILE = 0.8;
 /** A blur bridges the gaps along a wisp. */
@@ -68,7 +69,7 @@ function findWisps(subject: Subject): Plane {
   const bridged = generatePlane(bust, (index) => BRIDGE.gain * nearLines[index]);
   return multiplyPlanes(
     lines,
-    selectConnected(bridged, (index) => hairDistanceMm.data[index] === 0),
+    selectConnected(bridged, (index) => hairDistanceMm.data[index] < MAX_ROOT_DISTANCE_MM),
   );
 }
 
