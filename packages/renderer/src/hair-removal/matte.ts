@@ -48,12 +48,8 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
   const index = getPixelIndex(silhouette, maskX, maskY);
   const isBelowEars = source.body !== undefined && bust.y[index] < NAPE_Y_MM;
-if (isBelowEars && bust.y[index] > JAW_Y_MM) return contourAlpha;
-const distanceMm =
-    hairDistanceMm.data[index] -
-    (isBelowEars
-      ? NAPE_MARGIN_MM
-      : 0);
+  if (isBelowEars && bust.y[index] > JAW_Y_MM) return contourAlpha;
+  const distanceMm = hairDistanceMm.data[index] - (isBelowEars ? NAPE_MARGIN_MM : 0);
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;
   const slopeX =
     data[getPixelIndex(silhouette, maskX + 1, maskY)] -

@@ -5,9 +5,9 @@ import type { Plane } from "../image/plane";
 import { RenderError } from "../render-error";
 import { getYawDeg, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import type { Background } from "./background";
+import type { Background } from "./background/background";
 import type { Subject } from "./subject";
-import type { TorsoAreas } from "./torso-areas";
+import type { TorsoAreas } from "./torso/torso-areas";
 
 /** Beyond this yaw, the templates of the ears and the neck no longer fit. */
 const MAX_YAW_DEG = 20;

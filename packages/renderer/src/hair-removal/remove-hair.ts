@@ -16,8 +16,8 @@ import {
   type Viewport,
 } from "../scene/viewport";
 import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
-import { reconstructBackground } from "./background";
-import { defocusBackground } from "./defocus";
+import { reconstructBackground } from "./background/background";
+import { defocusBackground } from "./background/defocus";
 import { computeMatte } from "./matte";
 import { reconstructHead } from "./reconstruct-head";
 import {
@@ -28,7 +28,7 @@ import {
   assertTorsoPlausible,
 } from "./removability";
 import { createSubject, type Subject } from "./subject";
-import { reconstructTorso } from "./torso";
+import { reconstructTorso } from "./torso/torso";
 
 /** What the new haircut hides, and therefore need not be reconstructed. */
 export interface HaircutCoverage {

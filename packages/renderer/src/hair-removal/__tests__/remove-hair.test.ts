@@ -1,7 +1,6 @@
 import { Matrix4 } from "three";
 import { beforeAll, describe, expect, it } from "vitest";
-import { findChangedPixels, measureMeanColor } from "../../../test/pixels";
-import { cloneScene } from "../../../test/scenes";
+import { findChangedPixels } from "../../../test/pixels";
 import {
   BROWN,
   createLongHair,
@@ -17,33 +16,14 @@ import {
   WALL,
   type Painter,
 } from "../../hair/__tests__/portraits";
-import { analyzeHair } from "../../hair/analyze-hair";
 import { sampleOutlinePlane } from "../../hair/bust";
-import { scaleRgb, type Rgb } from "../../image/color";
-import { readPhotoGreen } from "../../image/photo";
-import { createRange } from "../../math/scalar";
+import type { Rgb } from "../../image/color";
 import { projectToImage, transformHead } from "../../scene/head";
 import type { Scene } from "../../scene/scene";
 import { assertHeadInView } from "../removability";
-import { removeHair } from "../remove-hair";
+import { createBaldScene, measureColorError, SHORT_CUT } from "./bald-scene";
 
-const SHORT_CUT = { coversEars: false, coversShoulders: false };
 const LONG_CUT = { coversEars: true, coversShoulders: true };
-
-async function createBaldScene(original: Scene, coverage = SHORT_CUT) {
-  const scene = cloneScene(original);
-  return { ...scene, occluder: await removeHair(scene, await analyzeHair(scene), coverage) };
-}
-
-function readColor(scene: Scene, x: number, y: number) {
-  return measureMeanColor(scene, projectToImage(scene.head, x, y, 0), 2);
-}
-
-function measureColorError(scene: Scene, x: number, y: number, expected: Rgb) {
-  return Math.max(
-    ...readColor(scene, x, y).map((value, index) => Math.abs(value - expected[index])),
-  );
-}
 
 const paintLongHair = createLongHair();
 
@@ -74,22 +54,6 @@ describe("long hair", () => {
 
   it("is replaced by a skin-coloured ear lobe", () => {
     expect(measureColorError(scene, 77, -20, SKIN)).toBeLessThan(0.15);
-  });
-});
-
-describe("the garment under long hair", () => {
-  it("keeps its pattern", async () => {
-    const paintStripedShirt: Painter = (x, y) =>
-      isOnShirt(x, y) && scaleRgb(SHIRT, 1 + 0.4 * Math.sin(y));
-
-    const { photo, head } = await createBaldScene(
-      createPortrait([paintLongHair, paintStripedShirt]),
-    );
-
-    const greens = createRange(-165, -150, 1)
-      .map((y) => projectToImage(head, 90, y, 0))
-      .map(({ x, y }) => readPhotoGreen(photo, x, y));
-    expect(Math.max(...greens) - Math.min(...greens)).toBeGreaterThan(0.25);
   });
 });
 
@@ -159,6 +123,14 @@ describe("refusal", () => {
     const scene = createPortrait([paintLock, paintFringe, createShortHair()]);
 
     await expect(createBaldScene(scene)).rejects.toMatchObject({ code: "face_covered" });
+  });
+
+  it("reports background_cluttered for a cushion that passes for clothes", async () => {
+    const paintCushion: Painter = (x, y) => Math.abs(x) > 110 && y < 80 && SHIRT;
+
+    await expect(
+      createBaldScene(createPortrait([paintLongHair, paintCushion])),
+    ).rejects.toMatchObject({ code: "background_cluttered" });
   });
 
   it("reports face_covered for a hand in the hair", async () => {

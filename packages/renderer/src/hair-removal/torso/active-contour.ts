@@ -3,8 +3,8 @@
  * visible boundary, and relaxes smoothly to its template where nothing is visible.
  */
 import { Path, Vector2 } from "three";
-import { blurPlane } from "../image/blur";
-import { createRange } from "../math/scalar";
+import { blurPlane } from "../../image/blur";
+import { createRange } from "../../math/scalar";
 import type { BodySampler } from "./body-space";
 
 const POINT_SPACING_MM = 4;

@@ -1,5 +1,5 @@
 /** Measures how much of a rebuilt torso is synthesized, and how badly it joins the photo. */
-import type { Fill } from "../inpainting/fill";
+import type { Fill } from "../../inpainting/fill";
 import { computeBodyCoordinates } from "./body-space";
 import type { Garment } from "./garment";
 import type { TorsoLayout } from "./torso-layout";

@@ -2,18 +2,18 @@
  * Synthetic shallow depth of field, as in a phone's portrait mode. Objects that cannot be continued
  * behind the hair would be cut off along its outline, which an even blur conceals.
  */
-import { blurPlane } from "../image/blur";
-import { computeDistanceMm } from "../image/distance";
-import { mapChannels } from "../image/image";
-import { readImage } from "../image/photo";
-import { generatePlane, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import type { Fill } from "../inpainting/fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { lerp, smoothstep } from "../math/scalar";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, type Viewport } from "../scene/viewport";
-import { computeBodyCoordinates } from "./body-space";
+import { blurPlane } from "../../image/blur";
+import { computeDistanceMm } from "../../image/distance";
+import { mapChannels } from "../../image/image";
+import { readImage } from "../../image/photo";
+import { generatePlane, type Plane } from "../../image/plane";
+import { resamplePlane } from "../../image/resample";
+import type { Fill } from "../../inpainting/fill";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { lerp, smoothstep } from "../../math/scalar";
+import type { Scene } from "../../scene/scene";
+import { createRegionViewport, type Viewport } from "../../scene/viewport";
+import { computeBodyCoordinates } from "../torso/body-space";
 
 const PIXELS_PER_MM = 0.3;
 const BLUR_SIGMA_MM = 11;

@@ -1,12 +1,12 @@
 /** Wisps on the body are too thin for the segmentation; a ridge filter traces them from the hair. */
-import { blurPlane } from "../image/blur";
-import { selectConnected } from "../image/flood-fill";
-import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import type { Fill } from "../inpainting/fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { computeQuantile } from "../math/statistics";
-import { OPAQUE_MASK_VALUE } from "./anatomy";
-import type { Subject } from "./subject";
+import { blurPlane } from "../../image/blur";
+import { selectConnected } from "../../image/flood-fill";
+import { createPlane, generatePlane, multiplyPlanes, type Plane } from "../../image/plane";
+import type { Fill } from "../../inpainting/fill";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { computeQuantile } from "../../math/statistics";
+import { OPAQUE_MASK_VALUE } from "../anatomy";
+import type { Subject } from "../subject";
 
 const RIDGE_RADIUS_PX = 2;
 /** The edge of the jaw's shadow would pass for a wisp. */

@@ -1,17 +1,17 @@
 /** The garment under the hair: its own fabric, with the shading of a hem, folds and a shoulder. */
-import { blurPlane } from "../image/blur";
-import type { Rgb } from "../image/color";
-import { createImage } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
-import type { Fill } from "../inpainting/fill";
-import { NO_SOURCE } from "../inpainting/quilting";
-import { createPlainFill, fillTextured, type TexturedFill } from "../inpainting/texture-fill";
-import { sampleNoise2D } from "../math/noise";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
+import { blurPlane } from "../../image/blur";
+import type { Rgb } from "../../image/color";
+import { createImage } from "../../image/image";
+import { generatePlane, type Plane } from "../../image/plane";
+import type { Fill } from "../../inpainting/fill";
+import { NO_SOURCE } from "../../inpainting/quilting";
+import { createPlainFill, fillTextured, type TexturedFill } from "../../inpainting/texture-fill";
+import { sampleNoise2D } from "../../math/noise";
+import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import { getShoulderY, type Body } from "./body-outline";
 import { computeBodyCoordinates } from "./body-space";
 import { extendCollar } from "./collar";
-import { measureAreaMm2 } from "./subject";
+import { measureAreaMm2 } from "../subject";
 import type { TorsoLayout } from "./torso-layout";
 
 export interface Garment extends Fill, TexturedFill {
@@ -74,7 +74,7 @@ export function reconstructGarment(layout: TorsoLayout): Garment {
     garmentInsetMm.data[index] > -OVERSHOOT_MM ? layout.alpha.data[index] : 0,
   );
   const { image, known } = extendCollar(layout, source);
-const target = generatePlane(bust, (index) =>
+  const target = generatePlane(bust, (index) =>
     alpha.data[index] > 0 ? 1 - known.data[index] : 0,
   );
   const hasSource =
@@ -87,8 +87,8 @@ const target = generatePlane(bust, (index) =>
   const { channels } = fill.image;
   for (let index = 0; index < interior.length; index++) {
     if (alpha.data[index] === 0) continue;
-// The photo shows hair where the collar was extended.
-if (source.data[fill.sourceIndices[index]] !== 1) fill.sourceIndices[index] = NO_SOURCE;
+    // The photo shows hair where the collar was extended.
+    if (source.data[fill.sourceIndices[index]] !== 1) fill.sourceIndices[index] = NO_SOURCE;
     const shading =
       sampleShading(body, x[index], y[index]) *
       evaluateCurve(HEM_CURVE, garmentInsetMm.data[index]) *

@@ -1,15 +1,15 @@
 /** The body under long hair. Skin and garment are filled separately and meet in a sharp edge. */
-import { compositeLayer } from "../image/compositor";
-import { generatePlane, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import { compositeFill, getFillRegion, type Fill, type Matte } from "../inpainting/fill";
-import { readFineTexture } from "../inpainting/fine-texture";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import type { Scene } from "../scene/scene";
+import { compositeLayer } from "../../image/compositor";
+import { generatePlane, type Plane } from "../../image/plane";
+import { resamplePlane } from "../../image/resample";
+import { compositeFill, getFillRegion, type Fill, type Matte } from "../../inpainting/fill";
+import { readFineTexture } from "../../inpainting/fine-texture";
+import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import type { Scene } from "../../scene/scene";
 import { reconstructGarment } from "./garment";
-import { getEdgeHalfWidthPx } from "./matte";
+import { getEdgeHalfWidthPx } from "../matte";
 import { reconstructSkin } from "./neck";
-import { cropSubject, measureAreaMm2, type Subject } from "./subject";
+import { cropSubject, measureAreaMm2, type Subject } from "../subject";
 import { measureTorsoAreas, type TorsoAreas } from "./torso-areas";
 import { createTorsoLayout, GAP_DISTANCE_MM, MIN_HOLE_BODY_VALUE } from "./torso-layout";
 import { createWispFill } from "./wisps";

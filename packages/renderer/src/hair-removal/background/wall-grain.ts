@@ -1,12 +1,12 @@
 /** Noise for a filled background, with the strength and the coarseness of the wall's own. */
-import { blurPlane } from "../image/blur";
-import { readPhotoGreen, type Photo } from "../image/photo";
-import { generatePlane, type Plane, type Point } from "../image/plane";
-import type { Grid } from "../image/resample";
-import { createRandom, sampleNormal } from "../math/random";
-import { clamp, evaluateCurve, type Curve } from "../math/scalar";
-import { computeMean, computeQuantile } from "../math/statistics";
-import type { Scene } from "../scene/scene";
+import { blurPlane } from "../../image/blur";
+import { readPhotoGreen, type Photo } from "../../image/photo";
+import { generatePlane, type Plane, type Point } from "../../image/plane";
+import type { Grid } from "../../image/resample";
+import { createRandom, sampleNormal } from "../../math/random";
+import { clamp, evaluateCurve, type Curve } from "../../math/scalar";
+import { computeMean, computeQuantile } from "../../math/statistics";
+import type { Scene } from "../../scene/scene";
 
 const SAMPLE_STRIDE = 23;
 const RADII_PX = { fine: 1, coarse: 4 };
@@ -41,7 +41,7 @@ function measureResidual(photo: Photo, positions: readonly Point[], radiusPx: nu
 
 /** Returns a tile of relative deviations. `wall`, on `grid`, is 1 where a plain wall shows. */
 export function createWallGrain(
-  { photo, grainSigma }: Scene,
+  { photo, grainSigma }: Pick<Scene, "photo" | "grainSigma">,
   { region, width, height }: Grid,
   wall: Plane,
 ): Plane {

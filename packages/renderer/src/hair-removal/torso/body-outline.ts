@@ -4,15 +4,15 @@
  */
 import { LEFT_JAW_CORNER_INDEX, RIGHT_JAW_CORNER_INDEX } from "@facewise/face";
 import { Vector2 } from "three";
-import type { HairAnalysis } from "../hair/analyze-hair";
-import { createPlane, type Plane } from "../image/plane";
-import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
-import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
-import { CHIN_INDEX } from "../scene/face-mesh";
-import type { Head } from "../scene/head";
+import type { HairAnalysis } from "../../hair/analyze-hair";
+import { createPlane, type Plane } from "../../image/plane";
+import { computePriorCost, maximizeScore } from "../../math/coordinate-ascent";
+import { clamp, createRange, lerp, smoothstep } from "../../math/scalar";
+import { CHIN_INDEX } from "../../scene/face-mesh";
+import type { Head } from "../../scene/head";
 import { fitContour } from "./active-contour";
 import { createBodySampler, getBodyLandmark, type BodySampler } from "./body-space";
-import { SIDES, type Side } from "./outline-fitting";
+import { SIDES, type Side } from "../outline-fitting";
 
 interface BodyShape {
   readonly neckCenterXMm: number;

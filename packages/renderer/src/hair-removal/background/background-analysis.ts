@@ -2,22 +2,22 @@
  * Tells objects behind the person from a plain wall, by connected components of detail. Detail
  * that never leaves the person's vicinity is a flyaway, a shadow or the stub of a hidden letter.
  */
-import type { Bust } from "../hair/bust";
-import { blurPlane } from "../image/blur";
-import { computeDistanceMm } from "../image/distance";
-import { selectConnected } from "../image/flood-fill";
-import { mapChannels, type Image } from "../image/image";
-import { clonePlane, createPlane, generatePlane, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
-import { fillPlane } from "../inpainting/smooth-fill";
-import { clamp, smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, type Viewport } from "../scene/viewport";
-import type { Subject } from "./subject";
+import type { Bust } from "../../hair/bust";
+import { blurPlane } from "../../image/blur";
+import { computeDistanceMm } from "../../image/distance";
+import { selectConnected } from "../../image/flood-fill";
+import { mapChannels, type Image } from "../../image/image";
+import { clonePlane, createPlane, generatePlane, type Plane } from "../../image/plane";
+import { resizePlane } from "../../image/resample";
+import { fillPlane } from "../../inpainting/smooth-fill";
+import { clamp, smoothstep } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
+import type { Scene } from "../../scene/scene";
+import { createRegionViewport, type Viewport } from "../../scene/viewport";
+import type { Subject } from "../subject";
 
 /** The surroundings of the person, on a grid coarser than the bust's. */
-export interface Backdrop extends Viewport {
+export interface BackgroundAnalysis extends Viewport {
   readonly image: Image;
   readonly personDistanceMm: Plane;
   /** The strength of edges, patterns and flyaways, in multiples of the least visible contrast. */
@@ -120,7 +120,7 @@ function findObjects(
   });
 }
 
-export function analyzeBackdrop(scene: Scene, subject: Subject): Backdrop {
+export function analyzeBackground(scene: Scene, subject: Subject): BackgroundAnalysis {
   const { bust, hairMask, headMask, hasLongHair } = subject;
   const viewport = createRegionViewport(scene.head, bust.region, PIXELS_PER_MM);
   const { pixelsPerMm } = viewport.head;

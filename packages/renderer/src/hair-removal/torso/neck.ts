@@ -2,18 +2,18 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
-import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../image/color";
-import type { Layer } from "../image/compositor";
-import { createImage, getPixel, mapChannels, type Image } from "../image/image";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { blurWeightedImage } from "../image/weighted-blur";
-import type { Fill } from "../inpainting/fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { sampleNoise2D } from "../math/noise";
-import { lerp, smoothstep } from "../math/scalar";
-import { readLandmarkColors, type Patch } from "../scene/patches";
-import type { Scene } from "../scene/scene";
-import { MIN_MASK_VALUE } from "./anatomy";
+import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../../image/color";
+import type { Layer } from "../../image/compositor";
+import { createImage, getPixel, mapChannels, type Image } from "../../image/image";
+import { createPlane, generatePlane, type Plane } from "../../image/plane";
+import { blurWeightedImage } from "../../image/weighted-blur";
+import type { Fill } from "../../inpainting/fill";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { sampleNoise2D } from "../../math/noise";
+import { lerp, smoothstep } from "../../math/scalar";
+import { readLandmarkColors, type Patch } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
+import { MIN_MASK_VALUE } from "../anatomy";
 import { computeNeckShadow } from "./neck-shading";
 import type { TorsoLayout } from "./torso-layout";
 

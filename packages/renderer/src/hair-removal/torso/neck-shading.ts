@@ -1,16 +1,16 @@
 /** A model of the light on a bare neck and chest: cylinder, muscles, collarbones and jaw shadow. */
-import { blurPlane } from "../image/blur";
-import { computeTrimmedMean, getLuminance } from "../image/color";
-import { generatePlane, type Plane } from "../image/plane";
-import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import { CHEEK_INDICES, CHIN_INDEX } from "../scene/face-mesh";
-import { readLandmarkColors, type Patch } from "../scene/patches";
-import type { Scene } from "../scene/scene";
-import { OPAQUE_MASK_VALUE } from "./anatomy";
+import { blurPlane } from "../../image/blur";
+import { computeTrimmedMean, getLuminance } from "../../image/color";
+import { generatePlane, type Plane } from "../../image/plane";
+import { clamp, createRange, lerp, smoothstep } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
+import { CHEEK_INDICES, CHIN_INDEX } from "../../scene/face-mesh";
+import { readLandmarkColors, type Patch } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
+import { OPAQUE_MASK_VALUE } from "../anatomy";
 import { getShoulderY, getWidthMm, type Body } from "./body-outline";
 import { computeBodyCoordinates, createBodySampler, getBodyLandmark } from "./body-space";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
 /** The side light is that of the cheeks, and levels off beyond the neck. */

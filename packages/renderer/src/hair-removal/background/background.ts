@@ -1,20 +1,24 @@
 /** The background behind the hair: a membrane for a plain wall, and a textured fill for clutter. */
-import type { Bust } from "../hair/bust";
-import { computeDistanceMm } from "../image/distance";
-import { mapChannels, type Image } from "../image/image";
-import { generatePlane, multiplyPlanes, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
-import type { Fill } from "../inpainting/fill";
-import { fillPatches } from "../inpainting/patch-fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { fillTextured } from "../inpainting/texture-fill";
-import { createRange, lerp, smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import type { Scene } from "../scene/scene";
-import { OPAQUE_MASK_VALUE } from "./anatomy";
-import { analyzeBackdrop, measureEdgeContrast, type Backdrop } from "./backdrop";
+import type { Bust } from "../../hair/bust";
+import { computeDistanceMm } from "../../image/distance";
+import { mapChannels, type Image } from "../../image/image";
+import { generatePlane, multiplyPlanes, type Plane } from "../../image/plane";
+import { resizePlane } from "../../image/resample";
+import type { Fill } from "../../inpainting/fill";
+import { fillPatches } from "../../inpainting/patch-fill";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { fillTextured } from "../../inpainting/texture-fill";
+import { createRange, lerp, smoothstep } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
+import type { Scene } from "../../scene/scene";
+import { OPAQUE_MASK_VALUE } from "../anatomy";
+import {
+  analyzeBackground,
+  measureEdgeContrast,
+  type BackgroundAnalysis,
+} from "./background-analysis";
 import { computeMarginAlpha, findKnownPixels } from "./background-margin";
-import { measureAreaMm2, type Subject } from "./subject";
+import { measureAreaMm2, type Subject } from "../subject";
 import { createWallGrain } from "./wall-grain";
 
 export interface Background extends Fill {
@@ -33,12 +37,12 @@ const MEDIAN_SAMPLE_STRIDE = 13;
 const PLAINNESS = { synthesized: 0.4, interpolated: 0.8 };
 /** Edges of this contrast within this reach of the hole must be continued into it. */
 const CUT_EDGES = { minContrast: 0.3, reachMm: 14, maxAreaMm2: 120 };
-/** Any edge can be continued across the narrow band that this much hair hid. */
-const MAX_NARROW_HOLE_AREA_MM2 = 2500;
+/** Any edge can be continued across the band that this much hair hid; new hair covers most of it. */
+const MAX_NARROW_HOLE_AREA_MM2 = { shortHair: 7000, longHair: 2500 };
 
 /** Interpolates the wall. An odd colour in the replaced margin is a shadow or part of a logo. */
-function fillWall(backdrop: Backdrop, known: Plane): Image {
-  const { image, plainness } = backdrop;
+function fillWall(analysis: BackgroundAnalysis, known: Plane): Image {
+  const { image, plainness } = analysis;
   const sampleIndices = createRange(0, known.data.length - 1, MEDIAN_SAMPLE_STRIDE).filter(
     (index) => known.data[index] > 0,
   );
@@ -48,7 +52,7 @@ function fillWall(backdrop: Backdrop, known: Plane): Image {
       0.5,
     ),
   );
-  const weights = generatePlane(backdrop, (index) => {
+  const weights = generatePlane(analysis, (index) => {
     if (known.data[index] === 0) return 0;
     const isOutlier =
       known.data[index] < 1 &&
@@ -62,26 +66,26 @@ function fillWall(backdrop: Backdrop, known: Plane): Image {
 
 /** `hole` is 1 where clutter must be synthesized and stays in view. */
 function canContinueClutter(
-  { hairMask }: Subject,
-  backdrop: Backdrop,
+  { hairMask, hasLongHair }: Subject,
+  analysis: BackgroundAnalysis,
   known: Plane,
   hole: Plane,
 ): boolean {
   const hairAreaMm2 = measureAreaMm2(
-    backdrop,
-    multiplyPlanes(resizePlane(hairMask, backdrop), hole),
+    analysis,
+    multiplyPlanes(resizePlane(hairMask, analysis), hole),
   );
-  const distancesMm = computeDistanceMm(hole, backdrop.head.pixelsPerMm).data;
-  const cutEdges = generatePlane(backdrop, (index, column, row) =>
+  const distancesMm = computeDistanceMm(hole, analysis.head.pixelsPerMm).data;
+  const cutEdges = generatePlane(analysis, (index, column, row) =>
     Number(
       known.data[index] === 1 &&
         distancesMm[index] < CUT_EDGES.reachMm &&
-        measureEdgeContrast(backdrop.image, column, row) > CUT_EDGES.minContrast,
+        measureEdgeContrast(analysis.image, column, row) > CUT_EDGES.minContrast,
     ),
   );
   return (
-    hairAreaMm2 < MAX_NARROW_HOLE_AREA_MM2 ||
-    measureAreaMm2(backdrop, cutEdges) < CUT_EDGES.maxAreaMm2
+    hairAreaMm2 < MAX_NARROW_HOLE_AREA_MM2[hasLongHair.includes(true) ? "longHair" : "shortHair"] ||
+    measureAreaMm2(analysis, cutEdges) < CUT_EDGES.maxAreaMm2
   );
 }
 
@@ -121,35 +125,35 @@ export function reconstructBackground(
   isHidden: (index: number) => boolean,
 ): Background {
   const { bust } = subject;
-  const backdrop = analyzeBackdrop(scene, subject);
-  const alpha = computeMarginAlpha(subject, backdrop);
-  const known = findKnownPixels(backdrop, alpha);
-  const source = generatePlane(backdrop, (index) => Math.ceil(known.data[index]));
-  const sourceAreaMm2 = measureAreaMm2(backdrop, source);
-  const grain = createWallGrain(scene, backdrop, multiplyPlanes(source, backdrop.plainness));
-  const wall = fillWall(backdrop, known);
-  const clutter = generatePlane(backdrop, (index) =>
+  const analysis = analyzeBackground(scene, subject);
+  const alpha = computeMarginAlpha(subject, analysis);
+  const known = findKnownPixels(analysis, alpha);
+  const source = generatePlane(analysis, (index) => Math.ceil(known.data[index]));
+  const sourceAreaMm2 = measureAreaMm2(analysis, source);
+  const grain = createWallGrain(scene, analysis, multiplyPlanes(source, analysis.plainness));
+  const wall = fillWall(analysis, known);
+  const clutter = generatePlane(analysis, (index) =>
     alpha.data[index] > 0
-      ? smoothstep(PLAINNESS.interpolated, PLAINNESS.synthesized, backdrop.plainness.data[index])
+      ? smoothstep(PLAINNESS.interpolated, PLAINNESS.synthesized, analysis.plainness.data[index])
       : 0,
   );
   if (!clutter.data.includes(1)) {
-    return { grid: backdrop, image: wall, alpha, grain, sourceAreaMm2, needsDefocus: false };
+    return { grid: analysis, image: wall, alpha, grain, sourceAreaMm2, needsDefocus: false };
   }
 
   const hidden = resizePlane(
     generatePlane(bust, (index) => Number(isHidden(index))),
-    backdrop,
+    analysis,
   ).data;
-  const hole = generatePlane(backdrop, (index) =>
+  const hole = generatePlane(analysis, (index) =>
     Number(
       clutter.data[index] > 0 && source.data[index] === 0 && hidden[index] < OPAQUE_MASK_VALUE,
     ),
   );
-  if (!canContinueClutter(subject, backdrop, known, hole)) {
-    const image = fillPatches(backdrop.image, source, hole);
+  if (!canContinueClutter(subject, analysis, known, hole)) {
+    const image = fillPatches(analysis.image, source, hole);
     return {
-      grid: backdrop,
+      grid: analysis,
       image,
       alpha: extendToSilhouette(subject, alpha),
       grain,

@@ -1,14 +1,14 @@
 /** Divides the torso into what is visible and what is replaced, and into skin and garment. */
-import { blurPlane } from "../image/blur";
-import { computeDistanceMm } from "../image/distance";
-import { generatePlane, type Plane } from "../image/plane";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { CHIN_INDEX } from "../scene/face-mesh";
-import { MIN_MASK_VALUE } from "./anatomy";
+import { blurPlane } from "../../image/blur";
+import { computeDistanceMm } from "../../image/distance";
+import { generatePlane, type Plane } from "../../image/plane";
+import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { CHIN_INDEX } from "../../scene/face-mesh";
+import { MIN_MASK_VALUE } from "../anatomy";
 import type { Body } from "./body-outline";
 import { includeHairTips } from "./hair-tips";
 import { computeGarmentInsetMm } from "./neckline";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 /** Planes lie on the grid of `subject.bust`. */
 export interface TorsoLayout {

@@ -1,10 +1,10 @@
 /** The bare arms of a sleeveless garment: two mirrored curves from the shoulder to the armpit. */
 import { Vector2 } from "three";
-import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
-import { createRange, lerp, smoothstep } from "../math/scalar";
+import { computePriorCost, maximizeScore } from "../../math/coordinate-ascent";
+import { createRange, lerp, smoothstep } from "../../math/scalar";
 import { fitContour } from "./active-contour";
 import type { Body } from "./body-outline";
-import { SIDES, type Side } from "./outline-fitting";
+import { SIDES, type Side } from "../outline-fitting";
 import { FAR_MM, EVIDENCE_ROWS_MM, type BareRegion, type SkinEvidence } from "./skin-evidence";
 
 interface Armholes {
@@ -17,8 +17,8 @@ interface Armholes {
 
 const AVERAGE_ARMHOLES: Armholes = { topXMm: 150, bottomXMm: 175, shiftMm: 0 };
 const CANDIDATES: Record<keyof Armholes, number[]> = {
-  topXMm: createRange(65, 240, 5),
   bottomXMm: createRange(120, 250, 5),
+  topXMm: createRange(65, 240, 5),
   shiftMm: createRange(-50, 50, 5),
 };
 /** Scores are in square millimetres of skin; priors are per squared millimetre of deviation. */

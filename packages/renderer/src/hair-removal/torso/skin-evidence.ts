@@ -1,9 +1,9 @@
 /** Where the body is seen to be bare or clothed, with row sums that score an outline quickly. */
-import { generatePlane, type Plane, type Point } from "../image/plane";
-import { clamp, createRange, lerp } from "../math/scalar";
+import { generatePlane, type Plane, type Point } from "../../image/plane";
+import { clamp, createRange, lerp } from "../../math/scalar";
 import type { Body } from "./body-outline";
 import { createBodySampler, type BodySampler } from "./body-space";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 export interface SkinEvidence {
   /** Returns 1 on skin, -1 on fabric and 0 where neither is visible. */

@@ -3,18 +3,18 @@
  * fitted to the visible skin and fabric and then deformed to follow their boundary.
  */
 import { Vector2 } from "three";
-import { generatePlane, type Plane, type Point } from "../image/plane";
-import { computePolygonInsetMm } from "../image/polygon-distance";
-import { computePriorCost, maximizeScore } from "../math/coordinate-ascent";
-import { clamp, createRange } from "../math/scalar";
-import { findMaxIndex } from "../math/statistics";
+import { generatePlane, type Plane, type Point } from "../../image/plane";
+import { computePolygonInsetMm } from "../../image/polygon-distance";
+import { computePriorCost, maximizeScore } from "../../math/coordinate-ascent";
+import { clamp, createRange } from "../../math/scalar";
+import { findMaxIndex } from "../../math/statistics";
 import { fitContour } from "./active-contour";
 import { fitBareArms } from "./armholes";
 import { getShoulderY, type Body } from "./body-outline";
 import { projectBodyPoints } from "./body-space";
-import { SIDES, type Side } from "./outline-fitting";
+import { SIDES, type Side } from "../outline-fitting";
 import { collectSkinEvidence, FAR_MM, EVIDENCE_ROWS_MM, type SkinEvidence } from "./skin-evidence";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 interface Neckline {
   /** Distance from the neck at which the neckline crosses each shoulder. */

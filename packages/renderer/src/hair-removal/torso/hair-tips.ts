@@ -1,10 +1,10 @@
 /** Sparse tips of hair, and its shadow, tint a plain surface toward the colour of the hair. */
 import { Vector3 } from "three";
-import { computeTrimmedMean, type Rgb } from "../image/color";
-import { selectConnected } from "../image/flood-fill";
-import { getPixel, type Image } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
-import { computeQuantile } from "../math/statistics";
+import { computeTrimmedMean, type Rgb } from "../../image/color";
+import { selectConnected } from "../../image/flood-fill";
+import { getPixel, type Image } from "../../image/image";
+import { generatePlane, type Plane } from "../../image/plane";
+import { computeQuantile } from "../../math/statistics";
 
 const SAMPLE_STRIDE = 7;
 const TYPICAL_QUANTILES = [0.3, 0.7] as const;

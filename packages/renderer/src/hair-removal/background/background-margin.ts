@@ -2,15 +2,15 @@
  * The part of the background that is replaced: a wide margin around the hair on a plain wall, which
  * also removes flyaways, and a narrow one among objects.
  */
-import { OUTLINE_Z_MM } from "../hair/bust";
-import { blurPlane } from "../image/blur";
-import { generatePlane, type Plane } from "../image/plane";
-import { resizePlane } from "../image/resample";
-import { lerp, smoothstep } from "../math/scalar";
-import { computeCoronalCoordinates } from "../scene/head";
-import type { Backdrop } from "./backdrop";
-import { detectEarring } from "./earrings";
-import type { Subject } from "./subject";
+import { OUTLINE_Z_MM } from "../../hair/bust";
+import { blurPlane } from "../../image/blur";
+import { generatePlane, type Plane } from "../../image/plane";
+import { resizePlane } from "../../image/resample";
+import { lerp, smoothstep } from "../../math/scalar";
+import { computeCoronalCoordinates } from "../../scene/head";
+import type { BackgroundAnalysis } from "./background-analysis";
+import { detectEarring } from "../earrings";
+import type { Subject } from "../subject";
 
 /** The margin is opaque up to this fraction of its width, and then fades. */
 const OPAQUE_FRACTION = 0.7;
@@ -25,26 +25,26 @@ const NEAR_DETAIL_SIGMA_PX = 0.7;
 const MAX_SOURCE_DETAIL = 0.02;
 const LOBE_FADE_MM = 8;
 
-/** Returns the opacity of the new background, on the grid of `backdrop`. */
+/** Returns the opacity of the new background, on the grid of `analysis`. */
 export function computeMarginAlpha(
   { ears, hasLongHair, hairDistanceMm }: Subject,
-  backdrop: Backdrop,
+  analysis: BackgroundAnalysis,
 ): Plane {
-  const { x, y } = computeCoronalCoordinates(backdrop.head, backdrop, OUTLINE_Z_MM);
+  const { x, y } = computeCoronalCoordinates(analysis.head, analysis, OUTLINE_Z_MM);
   const isAnyLong = hasLongHair.includes(true);
-  const { marginsMm } = backdrop;
-  const hairDistances = resizePlane(hairDistanceMm, backdrop).data;
-  const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(backdrop, ear));
-  const outerDetail = generatePlane(backdrop, (index) =>
-    backdrop.personDistanceMm.data[index] > marginsMm.cluttered
-      ? backdrop.detail.data[index] * backdrop.plainness.data[index]
+  const { marginsMm } = analysis;
+  const hairDistances = resizePlane(hairDistanceMm, analysis).data;
+  const hasEarrings = !isAnyLong && ears.some((ear) => detectEarring(analysis, ear));
+  const outerDetail = generatePlane(analysis, (index) =>
+    analysis.personDistanceMm.data[index] > marginsMm.cluttered
+      ? analysis.detail.data[index] * analysis.plainness.data[index]
       : 0,
   );
   const flyawayDetail = blurPlane(outerDetail, FLYAWAY_SIGMA_PX).data;
   const lobeOffsetMm = hasEarrings ? LOBE_FADE_MM : 0;
-  return generatePlane(backdrop, (index) => {
-    const plainness = backdrop.plainness.data[index];
-    const distanceMm = backdrop.personDistanceMm.data[index];
+  return generatePlane(analysis, (index) => {
+    const plainness = analysis.plainness.data[index];
+    const distanceMm = analysis.personDistanceMm.data[index];
     const marginMm = lerp(marginsMm.cluttered, marginsMm.plain, plainness);
     const nearFlyaway =
       distanceMm < marginsMm.flyaways
@@ -73,12 +73,12 @@ export function computeMarginAlpha(
 }
 
 /** Returns the weight of each pixel as a source: 1 if it stays, and less if it is replaced. */
-export function findKnownPixels(backdrop: Backdrop, alpha: Plane): Plane {
-  const nearDetail = blurPlane(backdrop.detail, NEAR_DETAIL_SIGMA_PX).data;
-  return generatePlane(backdrop, (index) => {
-    if (backdrop.personDistanceMm.data[index] < OPAQUE_FRACTION * backdrop.marginsMm.cluttered)
+export function findKnownPixels(analysis: BackgroundAnalysis, alpha: Plane): Plane {
+  const nearDetail = blurPlane(analysis.detail, NEAR_DETAIL_SIGMA_PX).data;
+  return generatePlane(analysis, (index) => {
+    if (analysis.personDistanceMm.data[index] < OPAQUE_FRACTION * analysis.marginsMm.cluttered)
       return 0;
-    if (backdrop.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
+    if (analysis.plainness.data[index] < 0.5 || alpha.data[index] < 0.5) return 1;
     return nearDetail[index] > MAX_SOURCE_DETAIL ? 0 : PLAIN_KNOWN_WEIGHT;
   });
 }

@@ -3,9 +3,9 @@
  * an upright head, but stays nearly level when the head rolls and is never foreshortened.
  */
 import { Matrix3, Vector2 } from "three";
-import { createPlane, samplePlane, type Plane, type Point } from "../image/plane";
-import { projectToImage, type Head } from "../scene/head";
-import type { Viewport } from "../scene/viewport";
+import { createPlane, samplePlane, type Plane, type Point } from "../../image/plane";
+import { projectToImage, type Head } from "../../scene/head";
+import type { Viewport } from "../../scene/viewport";
 
 /** Returns a value at a body-space point. */
 export type BodySampler = (xMm: number, yMm: number) => number;
