@@ -1,37 +1,22 @@
 import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
-import { detectBaldness, MAX_BARE_CROWN_Y_MM } from "./baldness";
 import { readBust, type Bust, type Resolution } from "./bust";
+import { classifyCrown, type CrownState } from "./classify-crown";
 import { detectCoilyBeard, measureCurliness } from "./curliness";
-import { deriveBeardColor, inferHairColor, measureHairColor, type HairColor } from "./hair-color";
+import { measureHairColor, type HairColor } from "./hair-color";
 import { findHairSamples } from "./hair-samples";
-import { measureCrownY, traceHairline } from "./hairline";
-import { detectHeadCovering } from "./head-covering";
+import { deriveBeardColor, inferHairColor } from "./inferred-color";
 import { findPartingX } from "./parting";
 import { segmentHair, type Segmentation } from "./segment-hair";
 import { measureStrandField } from "./strand-field";
-import { measureStrandPattern } from "./strand-pattern";
 
-/** Hair that begins lower than this is a fringe. */
-const MIN_HAIRLINE_Y_MM = 84;
-const RECEDED_HAIRLINE_Y_MM = 110;
-/** The rank, among the heights across the forehead, that is taken as the hairline's middle. */
-const HAIRLINE_QUANTILE = 0.6;
 const MIN_CUT_OFF_WIDTH_MM = 5;
 
 /** The person's own hair. Every mask lies on the grid of `bust`. */
-export interface HairAnalysis extends Segmentation {
+export interface HairAnalysis extends Segmentation, CrownState {
   readonly bust: Bust;
   /** A hat or a headscarf, with the clothes that it runs into; all zero unless `isCovered`. */
   readonly coveringMask: Plane;
-  readonly isCovered: boolean;
-  /** Whether the scalp shows on top of the head. The sides may still have hair. */
-  readonly isBald: boolean;
-  /** Whether the hair on top is so sparse that the scalp tints it; `hairColor` is free of that tint. */
-  readonly isThin: boolean;
-  /** Head-space y of the hairline's middle; undefined if it is bald or hidden by a fringe. */
-  readonly hairlineYMm: number | undefined;
   /** Head-space x of the parting at the hairline; undefined if none shows. */
   readonly partingXMm: number | undefined;
   /** 0 for straight hair, about 0.3 for wavy, 0.6 for curly and 1 for coily hair. */
@@ -60,17 +45,12 @@ export async function analyzeHair(
     return analyzeHair(scene, "extended");
   }
   const samples = findHairSamples(scene, bust, hairMask);
-  const crown = {
+  const { isCovered, isBald, isThin, hairlineYMm } = classifyCrown(
+    scene,
+    bust,
+    segmentation,
     samples,
-    pattern: measureStrandPattern(scene, samples),
-    edgeYsMm: traceHairline(bust, hairMask),
-  };
-  const crownYMm = measureCrownY(bust);
-  const hairlineYMm = computeQuantile(crown.edgeYsMm, HAIRLINE_QUANTILE);
-  const isShort = !segmentation.hasLooseHair.includes(true);
-  const isThin = crownYMm < MAX_BARE_CROWN_Y_MM && hairlineYMm > RECEDED_HAIRLINE_Y_MM && isShort;
-  const isBald = isShort && detectBaldness(scene, crownYMm, samples);
-  const isCovered = !isBald && detectHeadCovering(scene, crown);
+  );
   const isHairVisible = !isBald && !isCovered;
   const hairColor = isHairVisible
     ? measureHairColor(scene, samples, isThin)
@@ -89,7 +69,7 @@ export async function analyzeHair(
     isCovered,
     isBald,
     isThin,
-    hairlineYMm: isHairVisible && hairlineYMm >= MIN_HAIRLINE_Y_MM ? hairlineYMm : undefined,
+    hairlineYMm,
     partingXMm: isHairVisible ? findPartingX(bust, strands, hairMask) : undefined,
     curliness: isCovered ? 0 : curliness,
     hairColor,

@@ -5,7 +5,7 @@ import { projectToImage } from "../scene/head";
 import { getPatchPositions, readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { OUTLINE_Z_MM } from "./bust";
-import type { HairSample } from "./hair-samples";
+import { LUMINANCE_RANKS, type HairSample } from "./hair-samples";
 import { getRelativeSaturation } from "./relative-color";
 import { measureStrandPattern } from "./strand-pattern";
 
@@ -35,7 +35,7 @@ export function detectBaldness(
   if (samples.filter(({ yMm }) => yMm < SIDES_MAX_Y_MM).length < MIN_HAIR_SAMPLE_COUNT) return true;
   const center = projectToImage(scene.head, 0, crownYMm - TOP_DEPTH_MM, OUTLINE_Z_MM);
   const positions = getPatchPositions(scene.head, center, TOP_PATCH);
-  const color = computeTrimmedMean(readColors(scene.photo, positions), 0.3, 0.7);
+  const color = computeTrimmedMean(readColors(scene.photo, positions), ...LUMINANCE_RANKS.median);
   const maxCoherence = evaluateCurve(MAX_COHERENCE_CURVE, getRelativeSaturation(scene, color));
   return (
     getLuminance(color) > MIN_LUMINANCE_PER_SKIN * getLuminance(scene.skinColor) &&

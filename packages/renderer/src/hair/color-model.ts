@@ -9,9 +9,9 @@ import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
 
 /** Per pixel, the index of its cell in a `ColorModel`. */
-export type FeatureBins = Uint16Array;
+type FeatureBins = Uint16Array;
 /** Probability mass per cell of the feature space. */
-export type ColorModel = Float32Array;
+type ColorModel = Float32Array;
 
 const LUMINANCE_BIN_COUNT = 14;
 const CHROMA_BIN_COUNT = 18;

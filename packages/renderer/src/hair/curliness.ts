@@ -23,7 +23,7 @@ const MIN_INSET_MM = 4;
 /** The distance, in lattice steps, over which a curl turns and straight hair does not. */
 const LOCK_STEP_COUNT = 3;
 /** Weight pulls the hair on top straight, so the lengths below `maxYMm` count for more. */
-const LENGTHS = { maxYMm: 40, weight: 5 };
+const LOWER_HAIR = { maxYMm: 40, weight: 5 };
 
 /** Over the correlation across a lock, as a fraction of that between neighbours. */
 const CURLINESS_CURVE: Curve = [
@@ -53,7 +53,7 @@ const VISIBILITY_CURVE: Curve = [
   [0.033, 0],
   [0.04, 1],
 ];
-const CHIN_MM = { minY: -97, maxY: -64, maxX: 30 };
+const BEARD_SAMPLE_MM = { minY: -97, maxY: -64, maxX: 30 };
 /** Stubble has no direction either, but it lacks the deep shadows between coils. */
 const COILY_BEARD = { maxCorrelation: 0.09, minContrast: 0.24 };
 
@@ -85,7 +85,7 @@ function correlateDirections(grid: TensorGrid, stepCount: number): number {
   let sum = 0;
   let weightSum = Number.EPSILON;
   grid.forEach((tensors, row) => {
-    const weight = ROWS_MM[row] < LENGTHS.maxYMm ? LENGTHS.weight : 1;
+    const weight = ROWS_MM[row] < LOWER_HAIR.maxYMm ? LOWER_HAIR.weight : 1;
     tensors.forEach((tensor, column) => {
       if (!tensor) return;
       for (const other of [tensors.at(column + stepCount), grid.at(row + stepCount)?.[column]]) {
@@ -117,7 +117,7 @@ export function measureCurliness(scene: Scene, bust: Bust, mask: Plane): number 
 
 export function detectCoilyBeard(scene: Scene, bust: Bust): boolean {
   const { faceX, faceY } = bust;
-  const { minY, maxY, maxX } = CHIN_MM;
+  const { minY, maxY, maxX } = BEARD_SAMPLE_MM;
   const chinMask = generatePlane(bust, (index) =>
     Number(faceY[index] > minY && faceY[index] < maxY && Math.abs(faceX[index]) < maxX),
   );

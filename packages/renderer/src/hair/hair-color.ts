@@ -4,15 +4,14 @@
  */
 import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
-import { readColors, type Patch } from "../scene/patches";
+import { readColors } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { readLandmarkColors, type HairSample } from "./hair-samples";
+import { LUMINANCE_RANKS, type HairSample } from "./hair-samples";
 import {
   desaturateColor,
   getDehazedLuminance,
   getRelativeLuminance,
   getRelativeSaturation,
-  getSaturation,
   getWhite,
   getYellowExcess,
   limitLuminance,
@@ -30,10 +29,7 @@ export interface HairColor {
   readonly highlight: Rgb;
 }
 
-const BROW_INDICES = [65, 52, 66, 105, 295, 282, 296, 334];
-const CHIN_INDICES = [199, 175, 208, 428, 171, 396];
-const LANDMARK_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 3, stepMm: 1 };
-const MIN_SAMPLE_COUNT = 15;
+export const MIN_SAMPLE_COUNT = 15;
 
 /** Above this height, hair mirrors the ceiling light and thin hair shows the scalp. */
 const SHEEN_MIN_Y_MM = 105;
@@ -58,18 +54,6 @@ const GREY_FRACTION_CURVE: Curve = [
   [0.5, 0.65],
   [0.65, 1],
 ];
-/** The same for stubble, which the skin beneath makes lighter. */
-const STUBBLE_GREY_FRACTION_CURVE: Curve = [
-  [0.4, 0],
-  [0.5, 0.4],
-  [0.7, 0.95],
-];
-/** Dark stubble on pale skin looks slightly grey, so weak evidence is discounted. */
-const GREY_EVIDENCE_CURVE: Curve = [
-  [0.25, 0],
-  [0.6, 0.6],
-  [1, 1],
-];
 /** Over relative luminance: the rank of the pigment, since the top ranks of dark hair are sheen. */
 const PIGMENT_RANK_CURVE: Curve = [
   [0.2, 0.38],
@@ -84,45 +68,21 @@ const MAX_PIGMENT_PER_SIDE_CURVE: Curve = [
   [0.7, 1.4],
 ];
 
-/** Luminances relative to white. */
-const GREY_LUMINANCE = 0.72;
-const MAX_BROW_PIGMENT_LUMINANCE = 0.3;
+/** Relative to white. */
+export const GREY_LUMINANCE = 0.72;
 /** Sparse hair, such as an eyebrow, is darker and less saturated than its mixture with skin. */
-const SPARSE_PIGMENT_GAIN = 0.72;
-const SPARSE_DESATURATION = 0.4;
+export const SPARSE_PIGMENT_GAIN = 0.72;
+export const SPARSE_DESATURATION = 0.4;
 /** The scalp tints grey hair pink; this share of the tint is removed. */
 const GREY_DESATURATION = 0.7;
-/** A beard turns grey before the scalp does. */
-const SCALP_GREY_PER_BEARD_GREY = 0.7;
-/** Over the pigment's blue per green, which only a dye takes above 1: the eyebrows' weight. */
-const BEARD_BROW_WEIGHT_CURVE: Curve = [
-  [1, 0.45],
-  [1.2, 1],
-];
-const BLACK_OFFSET = 0.005;
-const MAX_BEARD_LUMINANCE_PER_SKIN = 0.6;
-const HIGHLIGHT_GAIN = 1.5;
 
-function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
+export function estimateGreyFraction(scene: Scene, color: Rgb, curve: Curve): number {
   const neutrality = evaluateCurve(NEUTRALITY_CURVE, getRelativeSaturation(scene, color));
   const blondness = evaluateCurve(BLONDNESS_CURVE, getYellowExcess(scene, color));
   return neutrality * (1 - blondness) * evaluateCurve(curve, getDehazedLuminance(scene, color));
 }
 
-function readBrowPigment(scene: Scene): Rgb {
-  const darkest = computeTrimmedMean(
-    readLandmarkColors(scene, BROW_INDICES, LANDMARK_PATCH),
-    0.02,
-    0.15,
-  );
-  const pigment = scaleRgb(
-    desaturateColor(scene, darkest, SPARSE_DESATURATION),
-    SPARSE_PIGMENT_GAIN,
-  );
-  return limitLuminance(pigment, 0, MAX_BROW_PIGMENT_LUMINANCE * getLuminance(getWhite(scene)));
-}
-
-function readSideColors({ photo }: Scene, samples: readonly HairSample[]): Rgb[] {
+export function readSideColors({ photo }: Scene, samples: readonly HairSample[]): Rgb[] {
   const sideSamples = samples.filter(
     ({ xMm, yMm }) => Math.abs(xMm) > SIDE_MIN_X_MM && yMm > SIDE_Y_MM[0] && yMm < SIDE_Y_MM[1],
   );
@@ -134,51 +94,11 @@ function limitBySides(scene: Scene, pigment: Rgb, samples: readonly HairSample[]
   const colors = readSideColors(scene, samples);
   if (colors.length < MIN_SAMPLE_COUNT) return pigment;
   const gain = evaluateCurve(MAX_PIGMENT_PER_SIDE_CURVE, getRelativeSaturation(scene, pigment));
-  return limitLuminance(pigment, 0, gain * getLuminance(computeTrimmedMean(colors, 0.3, 0.7)));
-}
-
-/** The least saturated third of the side hair holds the least skin. */
-function estimateSideGreyFraction(scene: Scene, samples: readonly HairSample[]): number {
-  const colors = readSideColors(scene, samples).sort(
-    (first, second) => getSaturation(first) - getSaturation(second),
+  return limitLuminance(
+    pigment,
+    0,
+    gain * getLuminance(computeTrimmedMean(colors, ...LUMINANCE_RANKS.median)),
   );
-  if (colors.length < MIN_SAMPLE_COUNT) return 0;
-  const color = computeTrimmedMean(colors.slice(0, colors.length / 3), 0.2, 0.8);
-  return estimateGreyFraction(scene, color, STUBBLE_GREY_FRACTION_CURVE);
-}
-
-/** Skin lightens both the eyebrows and the hair at the sides, so the darker one is the purer. */
-function readRemainingPigment(scene: Scene, samples: readonly HairSample[]): Rgb {
-  const brow = readBrowPigment(scene);
-  const colors = readSideColors(scene, samples);
-  if (colors.length < MIN_SAMPLE_COUNT) return brow;
-  const side = desaturateColor(scene, computeTrimmedMean(colors, 0.1, 0.5), SPARSE_DESATURATION);
-  return getLuminance(side) < getLuminance(brow) ? side : brow;
-}
-
-/** For a bald, shaved or covered head: from the eyebrows, the chin and what `samples` remain. */
-export function inferHairColor(
-  scene: Scene,
-  samples: readonly HairSample[],
-  hasBeard: boolean,
-): HairColor {
-  const chin = computeTrimmedMean(
-    readLandmarkColors(scene, CHIN_INDICES, LANDMARK_PATCH),
-    0.3,
-    0.9,
-  );
-  const beardGreyFraction = hasBeard
-    ? estimateGreyFraction(scene, chin, STUBBLE_GREY_FRACTION_CURVE)
-    : 0;
-  const evidence = Math.max(
-    estimateSideGreyFraction(scene, samples),
-    SCALP_GREY_PER_BEARD_GREY * beardGreyFraction,
-  );
-  const greyFraction = evaluateCurve(GREY_EVIDENCE_CURVE, evidence);
-  const pigment = desaturateColor(scene, readRemainingPigment(scene, samples), greyFraction);
-  const grey = scaleRgb(getWhite(scene), GREY_LUMINANCE);
-  const highlight = lerpRgb(scaleRgb(pigment, HIGHLIGHT_GAIN), getWhite(scene), greyFraction);
-  return { pigment, grey, greyFraction, highlight };
 }
 
 /** For hair that covers the head. If `isThin`, the share of the scalp is taken out of its colour. */
@@ -191,13 +111,13 @@ export function measureHairColor(
   const allColors = readColors(scene.photo, samples);
   const lowerColors =
     lowerSamples.length < MIN_SAMPLE_COUNT ? allColors : readColors(scene.photo, lowerSamples);
-  const median = computeTrimmedMean(lowerColors, 0.3, 0.7);
+  const median = computeTrimmedMean(lowerColors, ...LUMINANCE_RANKS.median);
   const matteColor = limitLuminance(
-    computeTrimmedMean(allColors, 0.3, 0.8),
+    computeTrimmedMean(allColors, ...LUMINANCE_RANKS.lit),
     0,
     Math.min(
       getLuminance(median),
-      MAX_MATTE_PER_SHADOW * getLuminance(computeTrimmedMean(allColors, 0.05, 0.25)),
+      MAX_MATTE_PER_SHADOW * getLuminance(computeTrimmedMean(allColors, ...LUMINANCE_RANKS.shadow)),
     ),
   );
   const greyFraction = estimateGreyFraction(scene, matteColor, GREY_FRACTION_CURVE);
@@ -213,7 +133,7 @@ export function measureHairColor(
   );
   const brightStrands = desaturateColor(
     scene,
-    computeTrimmedMean(allColors, 0.5, 0.95),
+    computeTrimmedMean(allColors, ...LUMINANCE_RANKS.bright),
     GREY_DESATURATION,
   );
   const whiteLuminance = getLuminance(getWhite(scene));
@@ -226,23 +146,6 @@ export function measureHairColor(
     ),
     grey: lerpRgb(scaleRgb(getWhite(scene), GREY_LUMINANCE), ownGrey, greyFraction),
     greyFraction,
-    highlight: computeTrimmedMean(allColors, 0.85, 0.96),
+    highlight: computeTrimmedMean(allColors, ...LUMINANCE_RANKS.highlight),
   };
-}
-
-/** A beard lies between the scalp hair and the eyebrows, and does not share a violet or blue dye. */
-export function deriveBeardColor(scene: Scene, hairColor: HairColor): HairColor {
-  const [, green, blue] = hairColor.pigment;
-  const browWeight = evaluateCurve(BEARD_BROW_WEIGHT_CURVE, blue / (green + BLACK_OFFSET));
-  const pigment = limitLuminance(
-    lerpRgb(hairColor.pigment, readBrowPigment(scene), browWeight),
-    0,
-    MAX_BEARD_LUMINANCE_PER_SKIN * getLuminance(scene.skinColor),
-  );
-  const highlight = lerpRgb(
-    scaleRgb(pigment, HIGHLIGHT_GAIN),
-    hairColor.highlight,
-    Math.max(1 - browWeight, hairColor.greyFraction),
-  );
-  return { ...hairColor, pigment, highlight };
 }

@@ -13,6 +13,19 @@ const ROWS_MM = createRange(0, 170, STEP_MM);
 const MIN_HAIR_PROBABILITY = 0.6;
 const MIN_PERSON_PROBABILITY = 0.97;
 
+/** Quantile ranges for `computeTrimmedMean`, by the part of the samples that each selects. */
+export const LUMINANCE_RANKS = {
+  brow: [0.02, 0.15],
+  shadow: [0.05, 0.25],
+  dark: [0.1, 0.5],
+  median: [0.3, 0.7],
+  central: [0.2, 0.8],
+  lit: [0.3, 0.8],
+  beard: [0.3, 0.9],
+  bright: [0.5, 0.95],
+  highlight: [0.85, 0.96],
+} as const;
+
 /** A position in the photo's pixels, with its head-space coordinates. */
 export interface HairSample extends Point {
   readonly xMm: number;

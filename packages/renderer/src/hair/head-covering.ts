@@ -9,11 +9,11 @@ import type { Scene } from "../scene/scene";
 import { FOREHEAD_Z_MM } from "./bust";
 import type { HairSample } from "./hair-samples";
 import { HAIRLINE_COLUMNS_MM } from "./hairline";
-import { getRelativeSaturation, getWhite } from "./relative-color";
+import { balanceWhite, getRelativeSaturation, getWhite } from "./relative-color";
 import { measureStrandPattern, measureStrandTensor, type StrandPattern } from "./strand-pattern";
 
 /** What the segmentation found on top of the head, which may be hair, a bare scalp or fabric. */
-export interface Crown {
+interface Crown {
   readonly samples: readonly HairSample[];
   readonly pattern: StrandPattern;
   /** Head-space y of its lower edge, at even steps across the forehead. */
@@ -51,7 +51,7 @@ const EYE_LEVEL_Y_MM = 25;
 const MIN_LOW_SAMPLE_FRACTION = 0.07;
 /** Saturation and luminance as fractions of those of the face. */
 const MIN_SKIN_SIMILARITY = 0.4;
-const MAX_WRAPPED_SKIN_FRACTION = 0.45;
+const MAX_SCARF_SKIN_FRACTION = 0.45;
 
 function hasStrands({ coherence, contrast }: StrandPattern): boolean {
   return coherence > MIN_STRAND_COHERENCE && contrast > MIN_STRAND_CONTRAST;
@@ -100,9 +100,7 @@ function detectBrim(scene: Scene, crown: Crown): boolean {
 function hasUnnaturalColor(scene: Scene, { samples }: Crown, minChroma: number): boolean {
   const white = getWhite(scene);
   const unnaturalColors = readColors(scene.photo, samples).filter((color) => {
-    const red = color[0] / white[0];
-    const green = color[1] / white[1];
-    const blue = color[2] / white[2];
+    const [red, green, blue] = balanceWhite(color, white);
     return (
       Math.max(green - red, blue - green, blue - red, red - MAX_NATURAL_RED_PER_GREEN * green) >
       minChroma
@@ -126,7 +124,7 @@ function isThroatHidden(scene: Scene): boolean {
   const skinColors = readColors(scene.photo, positions).filter((color) =>
     isSkinColored(scene, color),
   );
-  return skinColors.length < MAX_WRAPPED_SKIN_FRACTION * positions.length;
+  return skinColors.length < MAX_SCARF_SKIN_FRACTION * positions.length;
 }
 
 function hasSamplesBelowEyes({ samples }: Crown): boolean {

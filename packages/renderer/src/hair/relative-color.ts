@@ -47,12 +47,13 @@ export function getRelativeSaturation({ skinColor }: Scene, color: Rgb): number 
   return getSaturation(color) / Math.max(MIN_SKIN_SATURATION, getSaturation(skinColor));
 }
 
+export function balanceWhite(color: Rgb, white: Rgb): Rgb {
+  return createRgb((channelIndex) => color[channelIndex] / (white[channelIndex] + Number.EPSILON));
+}
+
 /** Returns the white-balanced green minus blue of `color`, per green, beyond that of a scalp tint. */
 export function getYellowExcess(scene: Scene, color: Rgb): number {
-  const white = getWhite(scene);
-  const [red, green, blue] = color.map(
-    (value, channelIndex) => value / (white[channelIndex] + Number.EPSILON),
-  );
+  const [red, green, blue] = balanceWhite(color, getWhite(scene));
   const scalpYellowness = SCALP_YELLOWNESS_PER_REDNESS * Math.abs(red - green);
   return (green - blue - scalpYellowness) / (green + SHADOW_OFFSET);
 }

@@ -14,7 +14,7 @@ export interface StrandField {
   readonly gradientY: Float32Array;
 }
 
-const GRADIENT_STEP_MM = 0.5;
+export const GRADIENT_STEP_MM = 0.5;
 const MIN_MASK_VALUE = 0.1;
 /** In 8-bit levels. Added to the brightness that divides a gradient, which bounds noise in shadows. */
 const SHADOW_OFFSET = 30;

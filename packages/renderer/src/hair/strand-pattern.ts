@@ -1,13 +1,16 @@
-/** Orientation statistics of the hair from the structure tensor of small patches. */
+/**
+ * Orientation statistics of the hair from the structure tensor of small patches. They are read from
+ * the photo, since `StrandField` has too few samples for them and depends on the bust's resolution.
+ */
 import { readPhotoGreen } from "../image/photo";
 import type { Point } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { GRADIENT_STEP_MM } from "./strand-field";
 
 const PATCH: Patch = { halfWidthMm: 5, halfHeightMm: 5, stepMm: 1.25 };
 const PATCH_COUNT = 40;
-const GRADIENT_STEP_MM = 0.5;
 const SHADOW_OFFSET = 0.08;
 
 /**

@@ -53,7 +53,7 @@ describe("masks", () => {
     expect(sampleOutlinePlane(bust, hairMask, 82, -230)).toBeGreaterThan(0.5);
   });
 
-  it("finds a ponytail beside the neck but not a strap of the same colour", async () => {
+  describe("with a ponytail and a strap of the same colour", async () => {
     const paintPonytail: Painter = (x, y) =>
       isInEllipse(x - 68, y + 85, 14, 45) && paintStrands(BROWN, x, y);
     const paintStrap: Painter = (x, y) =>
@@ -61,8 +61,13 @@ describe("masks", () => {
 
     const { bust, hairMask } = await analyzePortrait(paintPonytail, paintStrap, createShortHair());
 
-    expect(sampleOutlinePlane(bust, hairMask, 70, -90)).toBeGreaterThan(0.5);
-    expect(sampleOutlinePlane(bust, hairMask, -125, -170)).toBeLessThan(0.1);
+    it("finds the ponytail", () => {
+      expect(sampleOutlinePlane(bust, hairMask, 70, -90)).toBeGreaterThan(0.5);
+    });
+
+    it("leaves out the strap", () => {
+      expect(sampleOutlinePlane(bust, hairMask, -125, -170)).toBeLessThan(0.1);
+    });
   });
 
   it("reports more ambiguous area on a shirt that looks like the hair", async () => {
@@ -120,11 +125,16 @@ describe("colour", () => {
     expect(hairColor.greyFraction).toBe(0);
   });
 
-  it("gives a bald head the dark colour of its eyebrows", async () => {
+  describe("without hair", async () => {
     const { isBald, hairColor } = await analyzePortrait();
 
-    expect(isBald).toBe(true);
-    expect(getLuminance(hairColor.pigment)).toBeLessThan(0.4 * getLuminance(SKIN));
+    it("reports isBald", () => {
+      expect(isBald).toBe(true);
+    });
+
+    it("takes the dark colour of the eyebrows", () => {
+      expect(getLuminance(hairColor.pigment)).toBeLessThan(0.4 * getLuminance(SKIN));
+    });
   });
 
   it("gives a bald head the grey of its beard", async () => {

@@ -3,7 +3,7 @@ import { evaluateCurve, type Curve } from "../../math/scalar";
 import type { Beard } from "./beard";
 import { CELL_SIZE_MM, type Cell, type CellGraph } from "./cell-graph";
 import type { ClassProbabilities } from "./context-cues";
-import { isOnCrown, isOnEye, ZONES } from "./zones";
+import { isOnCrown, isOnEye, isOnTemple, ZONES } from "./zones";
 
 /** Shade, make-up and glasses resemble hair, so a lock on the face needs this probability. */
 const MIN_FACE_HAIR_PROBABILITY = 0.7;
@@ -99,7 +99,8 @@ export function constrainCells(
     skin[index] = 1;
     clothing[index] = 0;
   });
-  const roots = graph.cells.map((cell) => isOnCrown(cell) || isOnNapeOutline(cell, graph.cells));
+  const isOnScalp = graph.cells.some(isOnCrown) ? isOnCrown : isOnTemple;
+  const roots = graph.cells.map((cell) => isOnScalp(cell) || isOnNapeOutline(cell, graph.cells));
   const reach = dilateCells(graph, findAttachedCells(graph, { hair, skin, clothing }, roots));
   graph.cells.forEach((cell, index) => {
     if (reach[index] || roots[index]) return;

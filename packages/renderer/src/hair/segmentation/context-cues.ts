@@ -72,17 +72,18 @@ export function prepareContextCues(graph: CellGraph, measureResemblance: Measure
   const averageOutward = createPropagation(graph, ({ x }) => Math.abs(x));
   return ({ hair, skin, clothing }: ClassProbabilities) => {
     // Squaring favours the cells whose class is certain.
-    const [likeHair, likeSkin, likeClothing] = [hair, skin, clothing].map((probabilities) =>
-      measureResemblance(probabilities.map((probability) => probability * probability)),
+    const [hairResemblance, skinResemblance, clothingResemblance] = [hair, skin, clothing].map(
+      (probabilities) =>
+        measureResemblance(probabilities.map((probability) => probability * probability)),
     );
     const [hairAbove, skinAbove] = [hair, skin].map(averageAbove);
     const [hairBelow, skinBelow] = [hair, skin].map(averageBelow);
     const [hairOutward, skinOutward] = [hair, skin].map(averageOutward);
     const [left, right] = [-1, 1].map((side) => measureHairBesideJaw(graph.cells, hair, side));
     return {
-      likeHair: (_, index) => likeHair[index],
-      likeSkin: (_, index) => likeSkin[index],
-      likeClothing: (_, index) => likeClothing[index],
+      hairResemblance: (_, index) => hairResemblance[index],
+      skinResemblance: (_, index) => skinResemblance[index],
+      clothingResemblance: (_, index) => clothingResemblance[index],
       hairAbove: (cell, index) => hairAbove[index] * ZONES.belowEars(cell),
       skinAbove: (_, index) => skinAbove[index],
       hairBelow: (_, index) => hairBelow[index],

@@ -1,7 +1,10 @@
 /**
  * What one unit of each cue adds to the log-odds of hair and of clothing against skin. The values are
- * a ridge-regularized logistic regression on model-labelled masks of 218 portraits and recoloured
- * copies of them. A change to a cue or to `Cell` needs a new fit.
+ * a multinomial logistic regression on the diffused cues of 218 portraits with model-labelled masks:
+ * cross-entropy per cm² with a ridge penalty of about 35. The set includes copies with grey hair,
+ * bleached ends, darker skin or black clothes. `CONTEXT_WEIGHTS` is fitted on both of its passes.
+ * The rare cue blondAtNape has a twelfth of the penalty.
+ * A change to a cue or to `Cell` needs a new fit.
  */
 import type { ContextCueName } from "./context-cues";
 import type { LocalCueName } from "./local-cues";
@@ -12,7 +15,7 @@ export type CueWeights<Name extends string> = Record<
 >;
 
 export const INITIAL_WEIGHTS: CueWeights<LocalCueName> = {
-  anywhere: [0.46, 0.35],
+  bias: [0.46, 0.35],
   crown: [2.6, -0.18],
   forehead: [-1.83, -0.24],
   lowerFace: [-3.45, -0.55],
@@ -26,24 +29,24 @@ export const INITIAL_WEIGHTS: CueWeights<LocalCueName> = {
   chest: [-0.5, 0.86],
   sternum: [-1.29, 0.51],
   beard: [-3.01, 0.12],
-  likeCrown: [1.02, 0.05],
-  likeFace: [-1.22, -2.12],
-  darkerThanCheeks: [2.11, 0.36],
-  warm: [0.07, -2.52],
-  coolerThanHead: [-0.57, 1.96],
-  offSkinHue: [0.48, 0.98],
+  crownResemblance: [1.02, 0.05],
+  faceResemblance: [-1.22, -2.12],
+  luminanceDeficit: [2.11, 0.36],
+  warmth: [0.07, -2.52],
+  chromaDeficit: [-0.57, 1.96],
+  skinHueDistance: [0.48, 0.98],
   blondAtNape: [3.54, -0.41],
-  offCrownChroma: [-0.1, -1.45],
-  rougherThanCheeks: [2.33, 0.9],
-  textureUnlikeCrown: [-0.88, 0.06],
-  contrastOverCrown: [0.03, 0.13],
+  crownChromaDistance: [-0.1, -1.45],
+  textureExcess: [2.33, 0.9],
+  crownTextureDistance: [-0.88, 0.06],
+  contrastExcess: [0.03, 0.13],
   darkContrast: [-1.1, -0.29],
-  parallelStrands: [0.87, -0.6],
-  hangingStrands: [1.46, -0.27],
+  coherence: [0.87, -0.6],
+  torsoVerticality: [1.46, -0.27],
 };
 
 export const CONTEXT_WEIGHTS: CueWeights<LocalCueName | ContextCueName> = {
-  anywhere: [0.43, -0.7],
+  bias: [0.43, -0.7],
   crown: [2.32, -0.33],
   forehead: [-1.83, -0.44],
   lowerFace: [-1.92, -0.89],
@@ -57,23 +60,23 @@ export const CONTEXT_WEIGHTS: CueWeights<LocalCueName | ContextCueName> = {
   chest: [0.38, 0.39],
   sternum: [-0.83, 0.39],
   beard: [-1.68, 0.01],
-  likeCrown: [0.05, 0.58],
-  likeFace: [-0.34, -0.21],
-  darkerThanCheeks: [1.04, 0.99],
-  warm: [-0.52, -0.67],
-  coolerThanHead: [0.28, 0.53],
-  offSkinHue: [0.38, 0.52],
+  crownResemblance: [0.05, 0.58],
+  faceResemblance: [-0.34, -0.21],
+  luminanceDeficit: [1.04, 0.99],
+  warmth: [-0.52, -0.67],
+  chromaDeficit: [0.28, 0.53],
+  skinHueDistance: [0.38, 0.52],
   blondAtNape: [4.88, -0.02],
-  offCrownChroma: [0, -0.29],
-  rougherThanCheeks: [0.9, 0.89],
-  textureUnlikeCrown: [-0.79, -0.37],
-  contrastOverCrown: [-0.2, 0.34],
+  crownChromaDistance: [0, -0.29],
+  textureExcess: [0.9, 0.89],
+  crownTextureDistance: [-0.79, -0.37],
+  contrastExcess: [-0.2, 0.34],
   darkContrast: [-0.61, -0.59],
-  parallelStrands: [-0.01, -0.31],
-  hangingStrands: [0.75, 0.08],
-  likeHair: [0.97, -0.51],
-  likeSkin: [-0.71, -1.11],
-  likeClothing: [0.11, 1.19],
+  coherence: [-0.01, -0.31],
+  torsoVerticality: [0.75, 0.08],
+  hairResemblance: [0.97, -0.51],
+  skinResemblance: [-0.71, -1.11],
+  clothingResemblance: [0.11, 1.19],
   hairAbove: [1.05, -0.9],
   skinAbove: [-2.09, -1.14],
   hairBelow: [2.07, -0.11],

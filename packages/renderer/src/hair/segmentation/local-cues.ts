@@ -2,7 +2,7 @@
 import { clamp, smoothstep } from "../../math/scalar";
 import { averageCells, type Cell } from "./cell-graph";
 import type { MeasureResemblance } from "./resemblance";
-import { isOnCheek, isOnCrown, ZONES } from "./zones";
+import { isOnCheek, isOnCrown, isOnTemple, ZONES } from "./zones";
 
 /** Returns the strength of one kind of evidence at the cell with `index`. */
 export type Cue = (cell: Cell, index: number) => number;
@@ -41,13 +41,16 @@ export function createLocalCues(
   measureResemblance: MeasureResemblance,
   hasBeard: boolean,
 ) {
-  const crown = summarizeCells(cells.filter(isOnCrown));
+  // A photo that is cropped at the forehead has no crown, and may not even show the temples.
+  const isCrownSample =
+    [isOnCrown, isOnTemple].find((isInZone) => cells.some(isInZone)) ?? isOnCheek;
+  const crown = summarizeCells(cells.filter(isCrownSample));
   const cheek = summarizeCells(cells.filter(isOnCheek));
   const minRedness = Math.min(crown.redness, cheek.redness);
   const minYellowness = Math.min(crown.yellowness, cheek.yellowness);
   const skinHueRad = Math.atan2(cheek.yellowness + CHROMA_OFFSET, cheek.redness + CHROMA_OFFSET);
   const [hueSine, hueCosine] = [Math.sin(skinHueRad), Math.cos(skinHueRad)];
-  const crownResemblance = measureResemblance(cells.map(ZONES.crown));
+  const crownResemblance = measureResemblance(cells.map((cell) => Number(isCrownSample(cell))));
   const faceResemblance = measureResemblance(cells.map(ZONES.lowerFace));
   const getYellowShift = ({ color }: Cell) =>
     color.yellowness * hueCosine - color.redness * hueSine;
@@ -59,14 +62,14 @@ export function createLocalCues(
       hasBeard
         ? smoothstep(...BEARD_DISTANCE_MM, faceDistanceMm) * smoothstep(...BEARD_Y_MM, y)
         : 0,
-    likeCrown: (_, index) => crownResemblance[index],
-    likeFace: (_, index) => faceResemblance[index],
-    darkerThanCheeks: getDarkness,
-    warm: ({ color }) => smoothstep(0, WARM_CHROMA, color.redness + color.yellowness),
-    coolerThanHead: ({ color }) =>
+    crownResemblance: (_, index) => crownResemblance[index],
+    faceResemblance: (_, index) => faceResemblance[index],
+    luminanceDeficit: getDarkness,
+    warmth: ({ color }) => smoothstep(0, WARM_CHROMA, color.redness + color.yellowness),
+    chromaDeficit: ({ color }) =>
       clamp((minRedness - color.redness) / MAX_CHROMA_DEFICIT) +
       clamp((minYellowness - color.yellowness) / MAX_CHROMA_DEFICIT),
-    offSkinHue: (cell) => Math.log(1 + Math.abs(getYellowShift(cell)) / HUE_TOLERANCE),
+    skinHueDistance: (cell) => Math.log(1 + Math.abs(getYellowShift(cell)) / HUE_TOLERANCE),
     blondAtNape: (cell) =>
       cell.color.redness < minRedness
         ? 0
@@ -74,18 +77,18 @@ export function createLocalCues(
           smoothstep(...BLOND_YELLOW_SHIFT, getYellowShift(cell)) *
           smoothstep(...HANGING_VERTICALITY, cell.strands.verticality) *
           clamp(cell.strands.logContrast - cheek.logContrast),
-    offCrownChroma: ({ color }) =>
+    crownChromaDistance: ({ color }) =>
       Math.log(
         1 +
           Math.hypot(color.redness - crown.redness, color.yellowness - crown.yellowness) /
             CHROMA_TOLERANCE,
       ),
-    rougherThanCheeks: (cell) => getLogTexture(cell) - cheek.logTexture,
-    textureUnlikeCrown: (cell) => Math.abs(getLogTexture(cell) - crown.logTexture),
-    contrastOverCrown: getContrastExcess,
+    textureExcess: (cell) => getLogTexture(cell) - cheek.logTexture,
+    crownTextureDistance: (cell) => Math.abs(getLogTexture(cell) - crown.logTexture),
+    contrastExcess: getContrastExcess,
     darkContrast: (cell) => getDarkness(cell) * getContrastExcess(cell),
-    parallelStrands: ({ strands }) => strands.coherence,
-    hangingStrands: (cell) => cell.strands.verticality * ZONES.torso(cell),
+    coherence: ({ strands }) => strands.coherence,
+    torsoVerticality: (cell) => cell.strands.verticality * ZONES.torso(cell),
   } satisfies Record<string, Cue>;
 }
 

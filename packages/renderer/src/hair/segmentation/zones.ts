@@ -44,6 +44,10 @@ export function isOnCrown({ x, y, faceY, faceDistanceMm }: Cell): boolean {
   return sampleEllipse(FOREHEAD_MM, x, lerp(y, faceY, CROWN_DEPTH_FRACTION)) < 0.5;
 }
 
+export function isOnTemple({ y, faceDistanceMm }: Cell): boolean {
+  return y > EYE_MM.centerY && faceDistanceMm > 0;
+}
+
 export function isOnCheek({ faceX, faceY, lowerFaceFraction }: Cell): boolean {
   const isLevel = faceY > CHEEK_MM.minY && faceY < CHEEK_MM.maxY;
   return lowerFaceFraction > 0.5 && isLevel && Math.abs(faceX) < CHEEK_MM.maxX;
@@ -58,7 +62,7 @@ export function isOnChin({ faceX, faceY, lowerFaceFraction }: Cell): boolean {
 }
 
 export const ZONES = {
-  anywhere: () => 1,
+  bias: () => 1,
   crown: (cell) => Number(isOnCrown(cell)),
   forehead: ({ x, faceY }) => sampleEllipse(FOREHEAD_MM, x, faceY),
   lowerFace: ({ lowerFaceFraction }) => lowerFaceFraction,
