@@ -1,7 +1,7 @@
 /** The colour of hair that the photo does not show, inferred from the eyebrows and what hair there is. */
 import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
-import type { Patch } from "../scene/patches";
+import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import {
   estimateGreyFraction,
@@ -12,7 +12,7 @@ import {
   SPARSE_PIGMENT_GAIN,
   type HairColor,
 } from "./hair-color";
-import { LUMINANCE_RANKS, readLandmarkColors, type HairSample } from "./hair-samples";
+import { LUMINANCE_RANKS, type HairSample } from "./hair-samples";
 import { desaturateColor, getSaturation, getWhite, limitLuminance } from "./relative-color";
 
 const BROW_INDICES = [65, 52, 66, 105, 295, 282, 296, 334];
