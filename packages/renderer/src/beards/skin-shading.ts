@@ -10,6 +10,7 @@ import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scal
 import { computeQuantile } from "../math/statistics";
 import { FAR_DEPTH } from "../raster/triangles";
 import { renderFaceDepth } from "../scene/head-depth";
+import { computeHalfVector } from "../scene/lighting";
 import type { LowerFace } from "./lower-face";
 import { renderSkinRelief } from "./skin-relief";
 
@@ -90,7 +91,7 @@ function shadeFace({ chart }: LowerFace, light: Vector3): SkinShading {
   const relief = renderSkinRelief(chart);
   const heights = relief.data;
   const meanHeights = blurPlane(relief, CAVITY.sigmaMm * head.pixelsPerMm).data;
-  const halfVector = new Vector3(0, 0, 1).add(light).normalize();
+  const halfVector = computeHalfVector(light);
   const frontalIrradiance = lerp(light.z, 1, AMBIENT_SHARE);
   const diffuse = createPlane(depth, 1);
   const sheen = createPlane(depth);

@@ -3,7 +3,7 @@
  * camera: a blurred, depth-weighted sum of the hair around and in front of each vertex.
  */
 import { blurPlane } from "../image/blur";
-import { createPlane, getPixelIndex } from "../image/plane";
+import { createPlane, getPixelIndex, scaleSize } from "../image/plane";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import { SKULL_CENTER_MM } from "../scene/skull";
@@ -32,10 +32,7 @@ export function applyAmbientOcclusion(
   const { stride, width, exposure } = VERTEX_LAYOUT;
   const { head } = viewport;
   const cellsPerPx = 1 / (CELL_MM * head.pixelsPerMm);
-  const sums = createPlane({
-    width: Math.ceil(viewport.width * cellsPerPx) | 0,
-    height: Math.ceil(viewport.height * cellsPerPx) | 0,
-  });
+  const sums = createPlane(scaleSize(viewport, cellsPerPx));
   const center = projectToImage(head, SKULL_CENTER_MM.x, SKULL_CENTER_MM.y, SKULL_CENTER_MM.z);
   const weights = new Float32Array(vertexCount);
   const cellIndices = new Int32Array(vertexCount);

@@ -19,6 +19,11 @@ export interface Plane extends Size {
   readonly data: Float32Array;
 }
 
+/** Rounds up to whole pixels. `| 0` makes V8 store integers, which keeps pixel indexing fast. */
+export function scaleSize({ width, height }: Size, factor: number): Size {
+  return { width: Math.ceil(width * factor) | 0, height: Math.ceil(height * factor) | 0 };
+}
+
 export function createPlane({ width, height }: Size, initialValue = 0): Plane {
   const data = new Float32Array(width * height);
   if (initialValue !== 0) data.fill(initialValue);

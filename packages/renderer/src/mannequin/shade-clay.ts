@@ -7,13 +7,14 @@ import { generatePlane, getPixelIndex, type Plane } from "../image/plane";
 import { createRandom, sampleNormal } from "../math/random";
 import { clamp, createRange, lerp, smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
+import { computeHalfVector } from "../scene/lighting";
 import { createSpline } from "./relief";
 
 /** Image-space directions toward the lights. */
 export const KEY_DIRECTION = new Vector3(-0.55, -0.52, 0.68).normalize();
 const FILL_DIRECTION = new Vector3(0.65, 0.35, 0.55).normalize();
 const RIM_DIRECTION = new Vector3(0.92, -0.3, -0.25).normalize();
-const HALF_DIRECTION = new Vector3(0, 0, 1).add(KEY_DIRECTION).normalize();
+const HALF_DIRECTION = computeHalfVector(KEY_DIRECTION);
 
 const INTENSITY = { key: 0.64, fill: 0.12, bounce: 0.08, rim: 0.3, ambient: 0.23, sheen: 0.09 };
 const KEY_WRAP = 0.2;

@@ -120,6 +120,11 @@ export function createLights(keyDirection: Vector3): Lighting["lights"] {
   return [key, createFillLight(-1, keyDirection), createFillLight(1, keyDirection)];
 }
 
+/** Returns the Blinn-Phong half vector between the camera and the image-space `lightDirection`. */
+export function computeHalfVector(lightDirection: Vector3): Vector3 {
+  return new Vector3(0, 0, 1).add(lightDirection).normalize();
+}
+
 export function estimateLighting(photo: Photo, head: Head, skinSamples: readonly Rgb[]): Lighting {
   const skin = decodeColor(computeTrimmedMean(skinSamples, ...SKIN_QUANTILES));
   const scleraColors = readColors(photo, getEyePositions(head, SCLERA_PATCH));

@@ -1,5 +1,5 @@
 import { Box3, Matrix4, Vector3 } from "three";
-import type { Size } from "../image/plane";
+import { scaleSize, type Size } from "../image/plane";
 import type { Grid, Region } from "../image/resample";
 import { clamp } from "../math/scalar";
 import { transformHead, type Head } from "./head";
@@ -48,8 +48,7 @@ export function createRegionViewport(
   maxPixelsPerMm = Infinity,
 ): Viewport {
   const scale = Math.min(1, maxPixelsPerMm / photoHead.pixelsPerMm);
-  const width = Math.ceil(region.width * scale) | 0;
-  const height = Math.ceil(region.height * scale) | 0;
+  const { width, height } = scaleSize(region, scale);
   const head = transformHead(photoHead, getPhotoToGrid({ width, height, region }));
   return { width, height, region, head };
 }

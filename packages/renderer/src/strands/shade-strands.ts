@@ -1,6 +1,6 @@
 /** Per-vertex Kajiya-Kay shading with two specular lobes and self-shadowing. */
-import { Vector3 } from "three";
-import type { Light } from "../scene/lighting";
+import type { Vector3 } from "three";
+import { computeHalfVector, type Light } from "../scene/lighting";
 import { sampleOpacity, type OpacityMap } from "./opacity-map";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
@@ -52,7 +52,7 @@ function accumulateLight(
   const { stride: shadingStride, pigment, specular } = SHADING_LAYOUT;
   const { opacityMap, intensity, specularGain = 1 } = light;
   const { x: lightX, y: lightY, z: lightZ } = light.direction;
-  const { x: halfX, y: halfY, z: halfZ } = new Vector3(0, 0, 1).add(light.direction).normalize();
+  const { x: halfX, y: halfY, z: halfZ } = computeHalfVector(light.direction);
   const { x: centerX, y: centerY, z: centerZ } = center;
   for (let index = 0; index < vertexCount; index++) {
     const offset = index * stride;

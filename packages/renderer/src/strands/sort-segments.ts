@@ -8,6 +8,7 @@ import {
   generatePlane,
   getPixelIndex,
   samplePlane,
+  scaleSize,
   type Plane,
   type Size,
 } from "../image/plane";
@@ -24,10 +25,7 @@ const LINE_BUCKETS_PER_PX = 0.5;
 
 function computeFrontSurface(strands: StrandBuffer, size: Size, cellsPerPx: number): Plane {
   const { vertices, vertexCount } = strands;
-  const depth = createPlane({
-    width: Math.ceil(size.width * cellsPerPx) | 0,
-    height: Math.ceil(size.height * cellsPerPx) | 0,
-  });
+  const depth = createPlane(scaleSize(size, cellsPerPx));
   const occupancy = createPlane(depth);
   for (let index = 0; index < vertexCount; index++) {
     const offset = index * VERTEX_LAYOUT.stride;

@@ -5,6 +5,7 @@ import {
   generatePlane,
   getPixelIndex,
   multiplyPlanes,
+  scaleSize,
   type Plane,
   type Size,
 } from "../image/plane";
@@ -88,10 +89,7 @@ export function computeStrandShadow(
     MAX_PIXELS_PER_CELL / options.shadowCellMm,
   );
   const scale = pixelsPerMm / head.pixelsPerMm;
-  const size = {
-    width: Math.ceil(coverage.width * scale) | 0,
-    height: Math.ceil(coverage.height * scale) | 0,
-  };
+  const size = scaleSize(coverage, scale);
   const blocked = computeBlockedLight(size, occluder.depth, lights);
   const umbra = blurPlane(
     blocked,
