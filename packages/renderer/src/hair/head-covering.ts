@@ -1,5 +1,6 @@
 /** Detects a hat or a headscarf by its edge, its colour and whether it hides the throat. */
 import { getLuminance, type Rgb } from "../image/color";
+import type { Point } from "../image/plane";
 import { createRange, evaluateCurve, type Curve } from "../math/scalar";
 import { computeMean, computeQuantile } from "../math/statistics";
 import { CHIN_INDEX } from "../scene/face-mesh";
@@ -36,7 +37,10 @@ const MAX_HEM_ROUGHNESS_CURVE_MM: Curve = [
 const MIN_VISIBLE_EDGE_Y_MM = 55;
 const BAND_MM = { halfWidth: 45, height: 30 };
 const MIN_STRAND_COHERENCE = 0.34;
-const MIN_STRAND_CONTRAST = 0.06;
+const MIN_STRAND_CONTRAST = 0.04;
+const MAX_FABRIC_CONTRAST = 0.06;
+/** The tips of a fringe hang, and lie within this height of its lower edge. */
+const FRINGE_TIPS = { maxLevelness: -0.08, heightsMm: createRange(2, 10, 4) };
 
 /** Chroma beyond the range of natural hair. Blue sheen on black hair exceeds only the first. */
 const MIN_TINTED_CHROMA = 0.05;
@@ -57,13 +61,21 @@ function hasStrands({ coherence, contrast }: StrandPattern): boolean {
   return coherence > MIN_STRAND_COHERENCE && contrast > MIN_STRAND_CONTRAST;
 }
 
-/** Returns 1 if the photo shows only level lines at the edge, and -1 if only hanging strands. */
-function measureEdgeLevelness(scene: Scene, edgeYsMm: readonly number[]): number {
-  const positions = HAIRLINE_COLUMNS_MM.flatMap((xMm, index) =>
-    EDGE_OFFSETS_MM.map((offsetMm) =>
-      projectToImage(scene.head, xMm, edgeYsMm[index] + offsetMm, FOREHEAD_Z_MM),
+function listEdgePositions(
+  { head }: Scene,
+  edgeYsMm: readonly number[],
+  offsetsMm: readonly number[],
+): Point[] {
+  return HAIRLINE_COLUMNS_MM.flatMap((xMm, index) =>
+    offsetsMm.map((offsetMm) =>
+      projectToImage(head, xMm, edgeYsMm[index] + offsetMm, FOREHEAD_Z_MM),
     ),
   );
+}
+
+/** Returns 1 if the photo shows only level lines at the edge, and -1 if only hanging strands. */
+function measureEdgeLevelness(scene: Scene, edgeYsMm: readonly number[]): number {
+  const positions = listEdgePositions(scene, edgeYsMm, EDGE_OFFSETS_MM);
   return measureStrandTensor(scene, { x: 0, y: 0 }, positions).cosine;
 }
 
@@ -85,11 +97,12 @@ function detectBrim(scene: Scene, crown: Crown): boolean {
     return false;
   }
   const levelness = measureEdgeLevelness(scene, edgeYsMm);
+  if (levelness < FRINGE_TIPS.maxLevelness) return false;
   const isHem = yMm < HEM.maxYMm && levelness > HEM.minLevelness;
   if (yMm > MIN_VISIBLE_EDGE_Y_MM) {
     if (levelness < 0) return false;
     if (isHem && roughnessMm < evaluateCurve(MAX_HEM_ROUGHNESS_CURVE_MM, levelness)) return true;
-    if (isHem && hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA)) return true;
+    if (isHem && hasUnnaturalColor(scene, crown.samples, MIN_TINTED_CHROMA)) return true;
   }
   const band = samples.filter(
     (sample) => Math.abs(sample.xMm) < BAND_MM.halfWidth && sample.yMm < yMm + BAND_MM.height,
@@ -97,7 +110,7 @@ function detectBrim(scene: Scene, crown: Crown): boolean {
   return !hasStrands(pattern) && !hasStrands(measureStrandPattern(scene, band));
 }
 
-function hasUnnaturalColor(scene: Scene, { samples }: Crown, minChroma: number): boolean {
+function hasUnnaturalColor(scene: Scene, samples: readonly Point[], minChroma: number): boolean {
   const white = getWhite(scene);
   const unnaturalColors = readColors(scene.photo, samples).filter((color) => {
     const [red, green, blue] = balanceWhite(color, white);
@@ -134,11 +147,23 @@ function hasSamplesBelowEyes({ samples }: Crown): boolean {
   );
 }
 
+/** A fringe under a coloured hat has a natural colour, so this does not hold for it. */
+function hasDyedFringe(scene: Scene, { edgeYsMm }: Crown): boolean {
+  const tips = listEdgePositions(scene, edgeYsMm, FRINGE_TIPS.heightsMm);
+  return (
+    computeQuantile(edgeYsMm, 0.5) < HEM.maxYMm &&
+    measureEdgeLevelness(scene, edgeYsMm) < FRINGE_TIPS.maxLevelness &&
+    hasUnnaturalColor(scene, tips, MIN_TINTED_CHROMA)
+  );
+}
+
 export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
+  if (hasDyedFringe(scene, crown)) return false;
   if (detectBrim(scene, crown)) return true;
-  if (!hasStrands(crown.pattern) && hasUnnaturalColor(scene, crown, MIN_VIVID_CHROMA)) return true;
+  if (!hasStrands(crown.pattern) && hasUnnaturalColor(scene, crown.samples, MIN_VIVID_CHROMA))
+    return true;
   const isFabric =
-    crown.pattern.contrast < MIN_STRAND_CONTRAST ||
-    hasUnnaturalColor(scene, crown, MIN_TINTED_CHROMA);
+    crown.pattern.contrast < MAX_FABRIC_CONTRAST ||
+    hasUnnaturalColor(scene, crown.samples, MIN_TINTED_CHROMA);
   return isFabric && hasSamplesBelowEyes(crown) && isThroatHidden(scene);
 }

@@ -22,6 +22,7 @@ import {
 const WHITE: Rgb = [0.78, 0.77, 0.75];
 const HAZY_BLACK: Rgb = [0.3, 0.3, 0.3];
 const PLATINUM: Rgb = [0.82, 0.8, 0.7];
+const ORANGE: Rgb = [0.9, 0.28, 0.1];
 const BLOND: Rgb = [0.7, 0.58, 0.38];
 
 const analyzePortrait = (...layers: Painter[]) => analyzeHair(createPortrait(layers));
@@ -189,6 +190,8 @@ describe("partingXMm", () => {
 
 describe("isCovered", () => {
   const paintBeanie: Painter = (x, y) => paintHat(x, y) && paintStrands(BROWN, x, y);
+  const paintDyedFringe: Painter = (x, y) =>
+    paintFringe(x, y) && lerpRgb(ORANGE, paintStrands(ORANGE, x, y), 0.25);
   const paintScarf: Painter = (x, y) =>
     isInEllipse(x, y, 105, 155) && !isInEllipse(x, y - 3, 70, 97) && BROWN;
 
@@ -197,6 +200,7 @@ describe("isCovered", () => {
     ["a ribbed hat in a hair colour", true, [paintBeanie]],
     ["a headscarf in a hair colour", true, [paintScarf]],
     ["a blunt fringe", false, [paintFringe, createLongHair()]],
+    ["a blunt fringe dyed orange", false, [paintDyedFringe]],
     ["hair dyed blue", false, [createLongHair([0.15, 0.25, 0.6])]],
   ])("for %s is %s", async (_, expected, layers) => {
     expect((await analyzePortrait(...layers)).isCovered).toBe(expected);
