@@ -5,6 +5,7 @@ export { SHAPE_RULES } from "./classification/shape-rules";
 export { detectFace } from "./detect-face";
 export { detectLandmarks } from "./landmarks/detect-landmarks";
 export * from "./landmarks/landmark-indices";
+export { MIRROR_INDICES } from "./landmarks/mirror-indices";
 export { calibrateMetrics } from "./measurement/calibration";
 export { measureFace } from "./measurement/measure-face";
 export { METRIC_DECIMAL_COUNTS, METRIC_NAMES } from "./measurement/metrics";
