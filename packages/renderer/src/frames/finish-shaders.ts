@@ -2,6 +2,7 @@
 import { decodeSrgb } from "../image/color";
 import { getPixelIndex } from "../image/plane";
 import { evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeHalfVector } from "../scene/lighting";
 import type { AcetateMaterial, CrystalMaterial, FinishMaterial, MetalMaterial } from "./finishes";
 import {
   getGrazingWeight,
@@ -123,17 +124,13 @@ function getMetalAmbient({ position, normal, glint }: SurfaceSample): number {
 
 function createMetalShader({ reflectance }: MetalMaterial, context: ShadingContext): Shader {
   const { lighting, background } = context;
-  const keyDirection = lighting.lights[0].direction;
-  const halfway = keyDirection
-    .clone()
-    .setZ(keyDirection.z + 1)
-    .normalize();
+  const halfVector = computeHalfVector(lighting.lights[0].direction);
   return (sample, output) => {
     const { normal } = sample;
     const index = sample.row * background.width + sample.column;
     const mirror = METAL_ROOM_GAIN * sample.mirroredRadiance;
     const ambient = getMetalAmbient(sample);
-    const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfway));
+    const sheen = smoothstep(METAL_SHEEN_COSINE, 1, normal.dot(halfVector));
     const room =
       Math.min(MAX_METAL_RADIANCE, mirror + METAL_SHEEN_RADIANCE * sheen * sheen) *
       Math.exp(METAL_GLINT_EXPONENT * sample.glint) *

@@ -3,12 +3,12 @@
  * the lock is recognized by its inner edge: a sharp, continuous end of the skin inside the face.
  */
 import { Vector3 } from "three";
-import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 import { createFaceMask } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import { readPhotoColor } from "../image/photo";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
 import type { Grid } from "../image/resample";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 import { computeMean, computeQuantile } from "../math/statistics";
 import { drawPolygon } from "../raster/polygon";
 import { OUTER_EYE_CORNER_INDICES } from "../scene/face-mesh";

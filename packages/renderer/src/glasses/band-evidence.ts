@@ -1,6 +1,6 @@
 /** Evidence for a part of a frame across a ray: two sharp edges of opposite sign. */
 import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { LUMINANCE_OFFSET, toColumnCount } from "./front-view";
+import { LUMINANCE_OFFSET, toColumnCount } from "./strips";
 
 const MAX_DARK_WIDTH_MM = 10;
 /** Only wire is brighter than skin; a wider bright band is skin between two dark features. */

@@ -4,10 +4,10 @@
  */
 import { getLuminance } from "../image/color";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
+import { findSmoothPath } from "../image/smooth-path";
 import { lerp, smoothstep } from "../math/scalar";
 import type { Glasses } from "./detect-glasses";
-import { LUMINANCE_OFFSET, sampleProfiles, sampleStrip, STEP_MM, type Ray } from "./front-view";
-import { findSmoothPath } from "../image/smooth-path";
+import { LUMINANCE_OFFSET, sampleProfiles, sampleStrip, STEP_MM, type Ray } from "./strips";
 
 /** Hair may overlap the face mesh this far. */
 const HAIR_INSET_MM = 8;

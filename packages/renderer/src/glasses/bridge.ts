@@ -1,18 +1,13 @@
 /** Finds horizontal bars across the nose, where a bare face has almost no edges. */
 import { resizePlane } from "../image/resample";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 import { createRange } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import type { Scene } from "../scene/scene";
 import type { BoundsMm } from "../scene/viewport";
 import { computeBandEvidence } from "./band-evidence";
-import {
-  createTracingView,
-  createVerticalRays,
-  sampleStrip,
-  STEP_MM,
-  toColumnCount,
-} from "./front-view";
-import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
+import { createTracingView } from "./front-view";
+import { createVerticalRays, sampleStrip, STEP_MM, toColumnCount } from "./strips";
 
 export interface Bar {
   /** Frame-space y of the lower edge on the midline. */

@@ -3,7 +3,7 @@ import type { Plane } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
 import { RenderError } from "../render-error";
 import type { Glasses } from "./detect-glasses";
-import { selectLowerArc, selectUpperArc } from "./lens-outlines";
+import { selectLowerArc, selectUpperArc } from "./lens-outline";
 
 /** Share of the openings of both eyes. Their corners, which may be erased, amount to less. */
 const MAX_EYE_COVERAGE = 0.2;

@@ -5,16 +5,11 @@ import type { BoundsMm } from "../scene/viewport";
 import { findBars, type Bar } from "./bridge";
 import { createBrowMask, createFeatureMasks, type FeatureMasks } from "./feature-masks";
 import { createFrontView, createTracingView, type FrontView } from "./front-view";
-import {
-  CLEAR_RIM,
-  OPAQUE_RIM,
-  selectLowerArc,
-  traceLensOutlines,
-  traceLowerArcs,
-  type LensOutline,
-} from "./lens-outlines";
+import { selectLowerArc, type LensOutline } from "./lens-outline";
 import { measureFrameProminence } from "./line-prominence";
+import { CLEAR_RIM, OPAQUE_RIM } from "./rim-evidence";
 import { measureRimProfile, type RimProfile } from "./rim-profile";
+import { traceLensOutlines, traceLowerArcs } from "./trace-lenses";
 
 export interface Glasses {
   readonly view: FrontView;

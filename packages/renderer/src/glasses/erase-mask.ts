@@ -6,11 +6,12 @@ import type { Scene } from "../scene/scene";
 import { compositeRetouch } from "./detail-transfer";
 import type { Glasses } from "./detect-glasses";
 import { fillBehindFrame } from "./face-fill";
-import { subtractFringe, traceFaceRegion } from "./face-outline";
+import { traceFaceRegion } from "./face-outline";
 import { featherDistance } from "./feature-masks";
 import { redrawEyebrows } from "./hidden-eyebrows";
 import { findRefractedBackdrop } from "./lens-refraction";
 import { createShadowZone } from "./shadow-zone";
+import { subtractFringe } from "./subtract-fringe";
 
 const HOLE_MARGIN_MM = 0.5;
 /** Blur, sharpening and compression spread a frame's edge over this distance. */

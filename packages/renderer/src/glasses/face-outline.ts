@@ -2,23 +2,13 @@
  * Continues the border of the skin behind a frame. It is traced as an inset from the face mesh
  * where it is visible, and bridged where the frame hides it or a lens displaces it.
  */
-import { findUpperFaceCover } from "../hair/upper-face-cover";
-import { blurPlane } from "../image/blur";
-import { createPlane, generatePlane, type Plane, type Point } from "../image/plane";
-import { fillPlane } from "../inpainting/smooth-fill";
+import { createPlane, type Plane, type Point } from "../image/plane";
+import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
 import { createRange, lerp, smoothstep } from "../math/scalar";
 import { fillPolygon } from "../raster/polygon";
-import type { Scene } from "../scene/scene";
 import type { Glasses } from "./detect-glasses";
-import {
-  getRayPoint,
-  projectFrontPoint,
-  sampleStrip,
-  STEP_MM,
-  toColumnCount,
-  type Ray,
-} from "./front-view";
-import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
+import { projectFrontPoint } from "./front-view";
+import { getRayPoint, sampleStrip, STEP_MM, toColumnCount, type Ray } from "./strips";
 
 /** In frame space. */
 const ROWS_Y_MM = createRange(-48, 42, 3);
@@ -37,8 +27,6 @@ const OFF_MESH_COST_PER_MM = 0.05;
 const MIN_EYE_DISTANCE_MM = 8;
 const USUAL_INSET_MM = 2;
 const INSET_COST_PER_MM = 0.003;
-const MIN_FRINGE_COVER = 0.4;
-const FRINGE_SIGMA_MM = 5;
 const PATH: PathConstraints = {
   maxSlope: 6,
   maxBend: 2,
@@ -116,12 +104,4 @@ export function traceFaceRegion(glasses: Glasses, hidden: Plane): Plane {
     view.viewport,
     outline.map((point) => projectFrontPoint(view, point)),
   );
-}
-
-/** Returns `face` without the fringe, whose tips are interpolated behind `frame`. */
-export function subtractFringe(scene: Scene, { view }: Glasses, face: Plane, frame: Plane): Plane {
-  const known = generatePlane(frame, (index) => Number(frame.data[index] === 0));
-  const filled = fillPlane(findUpperFaceCover(scene, view.viewport), known);
-  const cover = blurPlane(filled, FRINGE_SIGMA_MM * view.viewport.head.pixelsPerMm).data;
-  return generatePlane(face, (index) => (cover[index] > MIN_FRINGE_COVER ? 0 : face.data[index]));
 }

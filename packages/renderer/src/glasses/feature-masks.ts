@@ -5,6 +5,7 @@ import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
 import { drawPolygon } from "../raster/polygon";
 import { FAR_DEPTH } from "../raster/triangles";
+import { EYE_CONTOURS } from "../scene/face-mesh";
 import { renderFaceDepth } from "../scene/head-depth";
 import { createSkinTest } from "../scene/skin-resemblance";
 import type { Viewport } from "../scene/viewport";
@@ -21,10 +22,6 @@ export interface FeatureMasks {
   readonly skinResemblance: Plane;
 }
 
-const EYE_CONTOURS = [
-  [33, 246, 161, 160, 159, 158, 157, 173, 133, 155, 154, 153, 145, 144, 163, 7],
-  [263, 466, 388, 387, 386, 385, 384, 398, 362, 382, 381, 380, 374, 373, 390, 249],
-];
 /** A rim or a nose pad touches a corner of the eye when the head turns, so corners may be erased. */
 const EYE_CORNER_INDICES = new Set([163, 7, 33, 246, 161, 133, 390, 249, 263, 466, 388, 362]);
 const LASH_CONTOURS = EYE_CONTOURS.map((contour) =>
@@ -33,7 +30,10 @@ const LASH_CONTOURS = EYE_CONTOURS.map((contour) =>
 const LASH_MARGIN_MM = { full: 1, none: 2.2 };
 const BROW_MARGIN_MM = { full: 1, none: 3.5 };
 
-function computeContourDistance(viewport: Viewport, contours: readonly number[][]): Plane {
+function computeContourDistance(
+  viewport: Viewport,
+  contours: readonly (readonly number[])[],
+): Plane {
   const union = createPlane(viewport);
   for (const indices of contours) {
     const polygon = indices.map((index) => viewport.head.imagePoints[index]);

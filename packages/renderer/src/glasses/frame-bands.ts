@@ -1,10 +1,12 @@
 /** Follows the rims, bars and temples of a person's glasses as bands of varying width. */
 import { generatePlane, type Point } from "../image/plane";
+import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
 import { clamp, createRange, lerp } from "../math/scalar";
 import { computeBandEvidence } from "./band-evidence";
 import { scoreBorders, traceBorder, traceMirroredBorders } from "./band-extent";
 import type { Bar } from "./bridge";
 import type { Glasses } from "./detect-glasses";
+import { createOutwardRays } from "./lens-outline";
 import {
   createVerticalRays,
   getRayPoint,
@@ -12,9 +14,7 @@ import {
   sampleStrip,
   STEP_MM,
   type Ray,
-} from "./front-view";
-import { createOutwardRays } from "./lens-outlines";
-import { findSmoothPath, type PathConstraints } from "../image/smooth-path";
+} from "./strips";
 import { traceTempleLines } from "./temple-lines";
 
 /** The two borders of a band in frame space, point for point. */

@@ -9,7 +9,7 @@ import { drawPolygon } from "../raster/polygon";
 import type { Glasses } from "./detect-glasses";
 import { traceFrameBands, type Band } from "./frame-bands";
 import { projectFrontPoint, unprojectToFront, type FrontView } from "./front-view";
-import { selectUpperArc, type LensOutline } from "./lens-outlines";
+import { selectUpperArc, type LensOutline } from "./lens-outline";
 import { findRemnants } from "./remnants";
 import { findThinLines } from "./thin-lines";
 

@@ -4,8 +4,9 @@
  */
 import { computeQuantile } from "../math/statistics";
 import type { Bar } from "./bridge";
-import { sampleProfiles, toColumnCount, type Ray, type TracingView } from "./front-view";
-import { createOutwardRays, selectLowerArc, type LensOutline } from "./lens-outlines";
+import type { TracingView } from "./front-view";
+import { createOutwardRays, selectLowerArc, type LensOutline } from "./lens-outline";
+import { sampleProfiles, toColumnCount, type Ray } from "./strips";
 
 /** Distances from the origin of a ray within which the line and the clutter are measured. */
 interface LineSearch {

@@ -4,8 +4,9 @@
  */
 import { clamp, createRange } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
-import { sampleProfiles, STEP_MM, type TracingView } from "./front-view";
-import { createOutwardRays, selectLowerArc, type LensOutline } from "./lens-outlines";
+import type { TracingView } from "./front-view";
+import { createOutwardRays, selectLowerArc, type LensOutline } from "./lens-outline";
+import { sampleProfiles, STEP_MM } from "./strips";
 
 /** Contrasts are changes of log luminance per millimetre. */
 export interface RimProfile {

@@ -1,20 +1,20 @@
 /** Traces a temple outward from its hinge for as long as it stands out from the hair. */
 import { generatePlane, type Plane } from "../image/plane";
+import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
 import { createRange, lerp } from "../math/scalar";
 import { computeQuantile } from "../math/statistics";
 import { TEMPLE_INDICES } from "../scene/face-mesh";
 import { computeBandEvidence } from "./band-evidence";
 import type { Glasses } from "./detect-glasses";
+import { locateLandmark } from "./front-view";
 import {
   createVerticalRays,
-  locateLandmark,
   moveRaysToPath,
   sampleStrip,
   STEP_MM,
   type Ray,
   type Strip,
-} from "./front-view";
-import { findSmoothPath, readPathValues, type PathConstraints } from "../image/smooth-path";
+} from "./strips";
 
 interface TempleLine {
   readonly columns: readonly number[];

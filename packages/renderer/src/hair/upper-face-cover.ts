@@ -2,16 +2,31 @@
  * What hangs in front of the forehead and temples, found without the person mask: pixels that
  * resemble the crown more than the face, and that a chain of such pixels links to the crown.
  */
+import type { Rgb } from "../image/color";
 import { createEdgeAwareBlur } from "../image/edge-aware-blur";
+import type { Image } from "../image/image";
 import { readImage } from "../image/photo";
 import { generatePlane, samplePlane, type Plane } from "../image/plane";
 import { resamplePlane, type Grid } from "../image/resample";
 import { lerp, smoothstep } from "../math/scalar";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
-import { createViewport, type BoundsMm } from "../scene/viewport";
+import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
 import { buildColorModel, computeFeatureBins, measureTexture } from "./color-model";
 import { createFaceMask, UPPER_BROW_INDICES } from "./face-regions";
+
+/** Every array has one value per pixel of `viewport`. */
+interface UpperFace {
+  readonly viewport: Viewport;
+  readonly image: Image;
+  /** See `computeFeatureBins`. */
+  readonly bins: Uint16Array;
+  readonly faceMask: Float32Array;
+  /** Head-space coordinates in millimetres, on the plane at `PLANE_Z_MM`. */
+  readonly x: Float32Array;
+  readonly y: Float32Array;
+  readonly foreheadMinYMm: number;
+}
 
 const PLANE_Z_MM = 25;
 const BOUNDS_MM: BoundsMm = { x: [-95, 95], y: [-25, 125], z: [-20, PLANE_Z_MM] };
@@ -55,52 +70,83 @@ function keepHangingPixels(
   }
 }
 
-/** Returns, on `grid`, the opacity of a fringe, of side hair and of a head covering. */
-export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
+function readUpperFace(scene: Scene): UpperFace {
   const viewport = createViewport(scene, BOUNDS_MM, PIXELS_PER_MM);
-  const coordinates = computeCoronalCoordinates(viewport.head, viewport, PLANE_Z_MM);
-  const x = coordinates.x.data;
-  const y = coordinates.y.data;
+  const { x, y } = computeCoronalCoordinates(viewport.head, viewport, PLANE_Z_MM);
   const image = readImage(scene.photo, viewport);
-  const bins = computeFeatureBins(image, measureTexture(scene, viewport), scene.skinColor);
-  const face = createFaceMask(viewport).data;
-  const cheekIndices: number[] = [];
-  const crownIndices: number[] = [];
-  for (let index = 0; index < bins.length; index++) {
-    const isOnCheeks = y[index] < CHEEK_MAX_Y_MM && Math.abs(x[index]) < CHEEK_HALF_WIDTH_MM;
-    if (face[index] > 0 && isOnCheeks) cheekIndices.push(index);
-    const isAtCrownHeight = y[index] > CROWN_MIN_Y_MM && y[index] < CROWN_MAX_Y_MM;
-    if (isAtCrownHeight && Math.abs(x[index]) < CROWN_HALF_WIDTH_MM) crownIndices.push(index);
-  }
-  const skinModel = buildColorModel(bins, cheekIndices);
-  // Sheen and shadow give a fringe other colours than the crown, so it adds its own samples.
   const browHeightsMm = UPPER_BROW_INDICES.flat().map((index) => {
     const point = viewport.head.imagePoints[index];
-    return samplePlane(coordinates.y, point.x, point.y);
+    return samplePlane(y, point.x, point.y);
   });
-  const foreheadMinYMm = Math.max(...browHeightsMm) + BROW_MARGIN_MM;
-  const maxCoverGreen = MAX_COVER_BRIGHTNESS * scene.skinColor[1];
-  for (let index = 0; index < bins.length; index++) {
-    if (face[index] === 0 || y[index] < foreheadMinYMm) continue;
-    const isDark = image.channels[1].data[index] < maxCoverGreen;
-    if (isDark && skinModel[bins[index]] < MAX_COVER_SKIN_LIKELIHOOD) crownIndices.push(index);
-  }
-  const crownModel = buildColorModel(bins, crownIndices);
-  const posterior = generatePlane(viewport, (index) => {
-    const crown = crownModel[bins[index]];
-    const brightness = image.channels[1].data[index] / scene.skinColor[1];
-    if (brightness < MAX_SHADED_TIP_BRIGHTNESS) return 1;
-    return crown / (crown + SKIN_PRIOR * skinModel[bins[index]] + MIN_SKIN_LIKELIHOOD);
+  return {
+    viewport,
+    image,
+    bins: computeFeatureBins(image, measureTexture(scene, viewport), scene.skinColor),
+    faceMask: createFaceMask(viewport).data,
+    x: x.data,
+    y: y.data,
+    foreheadMinYMm: Math.max(...browHeightsMm) + BROW_MARGIN_MM,
+  };
+}
+
+function isOnCheeks({ faceMask, x, y }: UpperFace, index: number): boolean {
+  return (
+    faceMask[index] > 0 && y[index] < CHEEK_MAX_Y_MM && Math.abs(x[index]) < CHEEK_HALF_WIDTH_MM
+  );
+}
+
+function isOnCrown({ x, y }: UpperFace, index: number): boolean {
+  const isAtCrownHeight = y[index] > CROWN_MIN_Y_MM && y[index] < CROWN_MAX_Y_MM;
+  return isAtCrownHeight && Math.abs(x[index]) < CROWN_HALF_WIDTH_MM;
+}
+
+function isOnForehead({ faceMask, y, foreheadMinYMm }: UpperFace, index: number): boolean {
+  return faceMask[index] > 0 && y[index] >= foreheadMinYMm;
+}
+
+/** Returns the posterior probability, from colour and texture alone, that each pixel is covered. */
+function classifyPixels(face: UpperFace, [, skinGreen]: Rgb): Plane {
+  const { bins } = face;
+  const green = face.image.channels[1].data;
+  const indices = [...bins.keys()];
+  const cheekIndices = indices.filter((index) => isOnCheeks(face, index));
+  const skinModel = buildColorModel(bins, cheekIndices);
+  const crownIndices = indices.filter((index) => isOnCrown(face, index));
+  // Sheen and shadow give a fringe other colours than the crown, so it adds its own samples.
+  const fringeIndices = indices.filter(
+    (index) =>
+      isOnForehead(face, index) &&
+      green[index] < MAX_COVER_BRIGHTNESS * skinGreen &&
+      skinModel[bins[index]] < MAX_COVER_SKIN_LIKELIHOOD,
+  );
+  const coverModel = buildColorModel(bins, [...crownIndices, ...fringeIndices]);
+  return generatePlane(face.viewport, (index) => {
+    if (green[index] / skinGreen < MAX_SHADED_TIP_BRIGHTNESS) return 1;
+    const likelihood = coverModel[bins[index]];
+    return likelihood / (likelihood + SKIN_PRIOR * skinModel[bins[index]] + MIN_SKIN_LIKELIHOOD);
   });
-  const cover = createEdgeAwareBlur(image, SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_COLOR)(posterior);
-  keepHangingPixels(cover, y, foreheadMinYMm);
-  const opacity = generatePlane(viewport, (index) => {
-    const besideEyes = smoothstep(EYE_OUTER_X_MM[0], EYE_OUTER_X_MM[1], Math.abs(x[index]));
-    const aboveEyes = smoothstep(EYE_TOP_Y_MM[0], EYE_TOP_Y_MM[1], y[index]);
-    return (
-      smoothstep(COVER_PROBABILITY.transparent, COVER_PROBABILITY.opaque, cover.data[index]) *
-      lerp(aboveEyes, 1, besideEyes)
-    );
-  });
+}
+
+/** Returns 1 above and beside the eyes, and 0 on and below them. */
+function getEyeClearance(xMm: number, yMm: number): number {
+  const besideEyes = smoothstep(EYE_OUTER_X_MM[0], EYE_OUTER_X_MM[1], Math.abs(xMm));
+  const aboveEyes = smoothstep(EYE_TOP_Y_MM[0], EYE_TOP_Y_MM[1], yMm);
+  return lerp(aboveEyes, 1, besideEyes);
+}
+
+/** Returns, on `grid`, the opacity of a fringe, of side hair and of a head covering. */
+export function findUpperFaceCover(scene: Scene, grid: Grid): Plane {
+  const face = readUpperFace(scene);
+  const { viewport, image, x, y } = face;
+  const smoothPlane = createEdgeAwareBlur(image, SMOOTHING_SIGMA_PX, SMOOTHING_SIGMA_COLOR);
+  const probability = smoothPlane(classifyPixels(face, scene.skinColor));
+  keepHangingPixels(probability, y, face.foreheadMinYMm);
+  const { transparent, opaque } = COVER_PROBABILITY;
+  const opacity = generatePlane(
+    viewport,
+    (index) =>
+      smoothstep(transparent, opaque, probability.data[index]) *
+      getEyeClearance(x[index], y[index]),
+  );
   return resamplePlane(opacity, viewport, grid);
 }
