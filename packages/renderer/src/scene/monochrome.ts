@@ -1,7 +1,8 @@
 /** Black-and-white, sepia and other toned photos, in which tint is a function of luminance. */
 import { createRgb, getLuminance, type Rgb } from "../image/color";
 import { getPixel } from "../image/image";
-import { BYTES_PER_PIXEL, readImage, type Photo } from "../image/photo";
+import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
+import { readThumbnail } from "../image/thumbnail";
 import { createRange } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import type { Scene } from "./scene";
@@ -11,7 +12,9 @@ import { createViewport, type BoundsMm } from "./viewport";
 type Toning = readonly Rgb[];
 
 const HEAD_BOUNDS_MM: BoundsMm = { x: [-130, 130], y: [-170, 150], z: [0, 0] };
-const SAMPLES_PER_MM = 0.15;
+const PIXELS_PER_MM = 0.15;
+/** Averaging several samples per pixel suppresses chroma noise. */
+const SAMPLES_PER_AXIS = 3;
 const MAX_BIN_INDEX = 32;
 /** Limits on the RMS deviation from the toning. A dark colour photo exceeds only the second. */
 const MAX_TINT_ERROR = 0.012;
@@ -37,7 +40,8 @@ function toneColor(color: Rgb, toning: Toning): Rgb {
 
 /** Returns the toning around the head, or undefined if that part of the photo is in colour. */
 export function detectToning(scene: Scene): Toning | undefined {
-  const image = readImage(scene.photo, createViewport(scene, HEAD_BOUNDS_MM, SAMPLES_PER_MM));
+  const viewport = createViewport(scene, HEAD_BOUNDS_MM, PIXELS_PER_MM);
+  const image = readThumbnail(scene.photo, viewport, SAMPLES_PER_AXIS);
   const colors = Array.from(image.channels[0].data, (_, index) => getPixel(image, index));
   const toning = measureToning(colors);
   const squaredErrors = colors.map((color) => {
