@@ -21,6 +21,8 @@ function findTemplePixels(earTopYMm?, coverColor: Rgb = [0.5, 0.6, 0.9]) {
   return findChangedPixels(before.photo, after.photo, 60).filter(({ x }) => x > endPiece.x);
 }
 
+const bareTemplePixelCount = findTemplePixels(18).length;
+
 it.each([6, 32])("leads the temple to an ear whose top is at y=%i mm", (earTopYMm) => {
   const earTop = projectToImage(scene.head, 82, earTopYMm - 4, EAR_Z_MM);
 
@@ -32,11 +34,11 @@ it.each([6, 32])("leads the temple to an ear whose top is at y=%i mm", (earTopYM
 });
 
 it("leads the temple under a head covering", () => {
-  expect(findTemplePixels().length).toBeLessThan(findTemplePixels(18).length / 2);
+  expect(findTemplePixels().length).toBeLessThan(bareTemplePixelCount / 2);
 });
 
 it("leads the temple under hair of the colour of skin", () => {
   const pixelCount = findTemplePixels(undefined, scene.skinColor).length;
 
-  expect(pixelCount).toBeLessThan(findTemplePixels(18).length / 2);
+  expect(pixelCount).toBeLessThan(bareTemplePixelCount / 2);
 });

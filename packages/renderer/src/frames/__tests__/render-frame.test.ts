@@ -7,10 +7,13 @@ import { cloneScene, createScene, openScenePhoto } from "../../../test/scenes";
 import { computeTrimmedMean, getLuminance } from "../../image/color";
 import { readPhotoColor } from "../../image/photo";
 import { computeMean } from "../../math/statistics";
-import { INNER_EYE_CORNER_INDICES, OUTER_EYE_CORNER_INDICES } from "../../scene/face-mesh";
-import { getMidpoint } from "../../scene/head";
+import { OUTER_EYE_CORNER_INDICES } from "../../scene/face-mesh";
+import { getEyeCenter, getMidpoint } from "../../scene/head";
 import { getEyePositions, readColors } from "../../scene/patches";
 import { renderFrame } from "../render-frame";
+
+/** In 8-bit levels. A black rim exceeds it, and a shadow or a lens does not. */
+const MIN_RIM_CONTRAST = 90;
 
 const scene = await createScene();
 
@@ -21,19 +24,21 @@ function drawFrame(original, lookId, finishId?) {
 }
 
 function findRimPixels(original, lookId) {
-  return findChangedPixels(original.photo, drawFrame(original, lookId, "black").photo, 90);
+  return findChangedPixels(
+    original.photo,
+    drawFrame(original, lookId, "black").photo,
+    MIN_RIM_CONTRAST,
+  );
 }
 
-function getEyeCenter({ head }, side) {
-  const indices = [INNER_EYE_CORNER_INDICES[side], OUTER_EYE_CORNER_INDICES[side]] as const;
-  return new Vector2().copy(getMidpoint(head.imagePoints, indices));
-}
+const roundRimPixels = findRimPixels(scene, "frame-round");
+const wayfarerRimPixels = findRimPixels(scene, "frame-wayfarer");
 
 /** Returns the centre of the rim pixels that surround each eye. */
 function findLensCenters(original) {
   const rimPixels = findRimPixels(original, "frame-round").map(({ x, y }) => new Vector2(x, y));
   return [0, 1].map((side) => {
-    const eye = getEyeCenter(original, side);
+    const eye = new Vector2().copy(getEyeCenter(original.head, side));
     const nearestBySector = new Map();
     for (const pixel of rimPixels.toSorted((a, b) => b.distanceTo(eye) - a.distanceTo(eye))) {
       nearestBySector.set(Math.floor((pixel.clone().sub(eye).angle() * 8) / Math.PI), pixel);
@@ -44,7 +49,7 @@ function findLensCenters(original) {
 
 function measureRimColor(original) {
   const { photo } = drawFrame(original, "frame-round", "honey");
-  return computeTrimmedMean(readColors(photo, findRimPixels(scene, "frame-round")), 0, 0.5);
+  return computeTrimmedMean(readColors(photo, roundRimPixels), 0, 0.5);
 }
 
 function measureEyeDetail({ photo, head }) {
@@ -57,9 +62,11 @@ function measureEyeDetail({ photo, head }) {
 }
 
 describe("placement", () => {
+  const uprightCenters = findLensCenters(scene);
+
   it("centres each lens on its eye", () => {
-    const offsetsMm = findLensCenters(scene).map((center, side) =>
-      center.sub(getEyeCenter(scene, side)).divideScalar(scene.head.pixelsPerMm),
+    const offsetsMm = uprightCenters.map((center, side) =>
+      center.sub(getEyeCenter(scene.head, side)).divideScalar(scene.head.pixelsPerMm),
     );
 
     expect(Math.max(...offsetsMm.map((offset) => offset.length()))).toBeLessThan(9);
@@ -68,10 +75,9 @@ describe("placement", () => {
   it("follows a roll of 20 degrees", async () => {
     const rolled = await createScene(openScenePhoto(scene).rotate(20));
 
-    const [uprightDeg, rolledDeg] = [scene, rolled].map((original) => {
-      const [left, right] = findLensCenters(original);
-      return MathUtils.radToDeg(Math.atan2(right.y - left.y, right.x - left.x));
-    });
+    const [uprightDeg, rolledDeg] = [uprightCenters, findLensCenters(rolled)].map(([left, right]) =>
+      MathUtils.radToDeg(Math.atan2(right.y - left.y, right.x - left.x)),
+    );
 
     expect(Math.abs(rolledDeg - uprightDeg - 20)).toBeLessThan(2);
   });
@@ -107,7 +113,7 @@ describe("hair", () => {
     for (const bounds of hairBounds) paintRectangle(withHair, bounds, HAIR_COLOR);
     const colors = readColors(
       drawFrame(withHair, "frame-wayfarer", "black").photo,
-      findRimPixels(scene, "frame-wayfarer"),
+      wayfarerRimPixels,
     );
     return computeMean(colors.map(([, , blue]) => Number(blue < 0.5)));
   }
@@ -145,10 +151,12 @@ describe("hair", () => {
 });
 
 describe("lighting", () => {
+  const neutralColor = measureRimColor(scene);
+
   it("is darker in a darker photo", async () => {
     const dark = await createScene(scaleColors(scene, [0.5, 0.5, 0.5]));
 
-    const ratio = getLuminance(measureRimColor(dark)) / getLuminance(measureRimColor(scene));
+    const ratio = getLuminance(measureRimColor(dark)) / getLuminance(neutralColor);
 
     expect(ratio).toBeLessThan(0.7);
   });
@@ -156,9 +164,9 @@ describe("lighting", () => {
   it("is warmer in a warmer photo", async () => {
     const warm = await createScene(scaleColors(scene, [1, 0.8, 0.55]));
 
-    const [neutralRedness, warmRedness] = [scene, warm]
-      .map(measureRimColor)
-      .map(([red, green]) => red / green);
+    const [neutralRedness, warmRedness] = [neutralColor, measureRimColor(warm)].map(
+      ([red, green]) => red / green,
+    );
 
     expect(warmRedness / neutralRedness).toBeGreaterThan(1.12);
   });
@@ -181,12 +189,15 @@ describe("finishes", () => {
   );
 
   it("shows the skin through clear acetate", () => {
-    const positions = findRimPixels(scene, "frame-wayfarer");
     const { photo } = drawFrame(scene, "frame-wayfarer", "clear");
 
-    const [red, , blue] = computeTrimmedMean(readColors(photo, positions), 0, 1);
+    const [red, , blue] = computeTrimmedMean(readColors(photo, wayfarerRimPixels), 0, 1);
 
-    const [skinRed, , skinBlue] = computeTrimmedMean(readColors(scene.photo, positions), 0, 1);
+    const [skinRed, , skinBlue] = computeTrimmedMean(
+      readColors(scene.photo, wayfarerRimPixels),
+      0,
+      1,
+    );
     expect(red - blue).toBeGreaterThan(0.6 * (skinRed - skinBlue));
   });
 

@@ -38,6 +38,8 @@ function createWearer(lookId, finishId?) {
   return wearer;
 }
 
+const wayfarerWearer = createWearer("frame-wayfarer");
+
 /** Draws black glasses on `scene`, displaced by `downMm`. */
 function drawDisplacedFrame(scene, lookId, { downMm }) {
   const { head } = scene;
@@ -141,7 +143,7 @@ it.each([
 });
 
 it("refuses sunglasses", () => {
-  const scene = createWearer("frame-wayfarer");
+  const scene = cloneScene(wayfarerWearer);
   paintRectangle(scene, { x: [-66, -14], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
   paintRectangle(scene, { x: [14, 66], y: [2, 42], z: 50 }, [0.1, 0.1, 0.1]);
 
@@ -156,9 +158,7 @@ it.each([10, 18])("refuses a frame that has slipped %i mm onto the eyes", (downM
 });
 
 it("refuses a frame mask that covers the eyes", () => {
-  const scene = cloneScene(bareFace);
-  renderFrame(scene, "frame-wayfarer");
-  const glasses = detectGlasses(scene);
+  const glasses = detectGlasses(wayfarerWearer);
 
   expect(() => assertEyesUncovered(glasses, createLensMask(glasses))).toThrow(
     matchRefusal("eyeCoverage"),
@@ -175,7 +175,7 @@ it("refuses a photo in which a second pair of rims remains after erasing", () =>
 
 /** Masks one blue pixel at a landmark, and returns how much bluer than red it is after erasing. */
 function measureBluenessAfterErasing(landmarkIndex) {
-  const scene = createWearer("frame-wayfarer");
+  const scene = cloneScene(wayfarerWearer);
   const glasses = detectGlasses(scene);
   const { viewport } = glasses.view;
   const mask = createPlane(viewport);
@@ -199,12 +199,11 @@ it("keeps the lashes even under the mask", () => {
 });
 
 it("removes green glare from an eye", () => {
-  const scene = cloneScene(bareFace);
+  const scene = cloneScene(wayfarerWearer);
   const eye = getMidpoint(scene.head.imagePoints, [
     UPPER_EYELID_INDICES[0],
     LOWER_EYELID_INDICES[0],
   ]);
-  renderFrame(scene, "frame-wayfarer");
   addGreenGlare(scene, eye, 9);
 
   eraseGlasses(scene);
