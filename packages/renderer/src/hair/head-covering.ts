@@ -157,8 +157,19 @@ function hasDyedFringe(scene: Scene, { edgeYsMm }: Crown): boolean {
   );
 }
 
+/** A hat ends above the eyes and a scarf hides the throat, so coloured strands between are hair. */
+function hasDyedSides(scene: Scene, crown: Crown): boolean {
+  const sides = crown.samples.filter(({ yMm }) => yMm < EYE_LEVEL_Y_MM);
+  return (
+    hasSamplesBelowEyes(crown) &&
+    hasUnnaturalColor(scene, sides, MIN_TINTED_CHROMA) &&
+    hasStrands(measureStrandPattern(scene, sides)) &&
+    !isThroatHidden(scene)
+  );
+}
+
 export function detectHeadCovering(scene: Scene, crown: Crown): boolean {
-  if (hasDyedFringe(scene, crown)) return false;
+  if (hasDyedFringe(scene, crown) || hasDyedSides(scene, crown)) return false;
   if (detectBrim(scene, crown)) return true;
   if (!hasStrands(crown.pattern) && hasUnnaturalColor(scene, crown.samples, MIN_VIVID_CHROMA))
     return true;
