@@ -20,8 +20,9 @@ export const FOREHEAD_MIN_Y_MM = 38;
 export const FEATURE_EDGE_MM = 5;
 /** How far strands stray from hanging hair, and from a bare hairline. */
 export const STRAND_REACH_MM = { overhung: 21, bare: 15 };
-/** A fringe, or a lock on the temple, can reach down to this height. */
-const FRINGE_MIN_Y_MM = 14;
+/** A fringe reaches down to the eyes, and a lock on the temple a little further. */
+const FRINGE_MIN_Y_MM = 24;
+const TEMPLE_MIN_Y_MM = 14;
 /** Flatter lines are wrinkles or the edge of an eyebrow. */
 const MIN_STRAND_ANGLE_DEG = { skin: 25, featureEdge: 45 };
 /** This close to its outline, the face mesh may enclose background. */
@@ -38,6 +39,7 @@ const UPPER_FACE_LIMITS = {
   bare: { distanceMm: 7, maxBrightness: 0.75 },
   overhung: { distanceMm: 30, maxBrightness: 0.72 },
 };
+const FRINGE_REACH_MM = 40;
 const CHEEK_LIMITS = {
   bare: { distanceMm: 10, maxBrightness: 0.5 },
   overhung: { distanceMm: 24, maxBrightness: 0.62 },
@@ -78,8 +80,8 @@ function canGrowOnUpperFace(context: GrowthContext, index: number, sideIndex: nu
   const isInStrandReach = isUnderHair || hairDistanceMm < STRAND_REACH_MM.bare;
   if (isInStrandReach && isStrand(context, index)) return true;
   const limits = isUnderHair ? UPPER_FACE_LIMITS.overhung : UPPER_FACE_LIMITS.bare;
-  const isInReach = context.isBrowCrossed[sideIndex] || hairDistanceMm <= limits.distanceMm;
-  return isInReach && isUnlikeSkin(context, index, limits.maxBrightness);
+  const reachMm = context.isBrowCrossed[sideIndex] ? FRINGE_REACH_MM : limits.distanceMm;
+  return hairDistanceMm <= reachMm && isUnlikeSkin(context, index, limits.maxBrightness);
 }
 
 function canGrowOnCheek(context: GrowthContext, index: number, sideIndex: number): boolean {
@@ -90,7 +92,7 @@ function canGrowOnCheek(context: GrowthContext, index: number, sideIndex: number
   if (isBesideLocks && insetMm < LANDMARK_ERROR_MM && skinMask.data[index] < 0.5) return true;
   if (hairDistanceMm > evaluateCurve(CHEEK_REACH_CURVE_MM, bust.faceY[index])) return false;
   if (isBesideLocks && isStrand(context, index)) return true;
-  if (!isBesideLocks && bust.faceY[index] <= FRINGE_MIN_Y_MM) return false;
+  if (!isBesideLocks && bust.faceY[index] <= TEMPLE_MIN_Y_MM) return false;
   const limits = isOverhung(context, index) ? CHEEK_LIMITS.overhung : CHEEK_LIMITS.bare;
   const isInReach = insetMm < MAX_CHEEK_INSET_MM && hairDistanceMm <= limits.distanceMm;
   return isInReach && isUnlikeSkin(context, index, limits.maxBrightness);

@@ -6,7 +6,7 @@ import { isUnderFringe } from "./visible-eyebrows";
 import type { VisibleFeatures } from "./visible-features";
 
 /** Hair that begins lower than this hangs over its roots. */
-const MIN_BARE_HAIRLINE_Y_MM = 100;
+const MIN_BARE_HAIRLINE_Y_MM = 109;
 /** The front of the head gives way to its side over these distances from the midline. */
 const FRONT_X_MM = [25, 50] as const;
 /** Toward the chin, the jaw's own shade outweighs that of the hair. */

@@ -39,7 +39,7 @@ export function reconstructHead(
   const features = findVisibleFeatures(subject, model);
   const scalp = reconstructScalp(scene, subject, model, features);
   return {
-    hiddenEyeCount: countHiddenEyes(subject.bust, model, features),
+    hiddenEyeCount: countHiddenEyes(subject, model, features),
     drawHead: (skinTexture, matte) => {
       applyGain(scene.photo, scalp.grid, scalp.gain);
       compositeFill(scene.photo, scalp, skinTexture);

@@ -7,9 +7,10 @@ import { blurPlane } from "../image/blur";
 import { computeTrimmedMean, type Rgb } from "../image/color";
 import { computeInsetMm } from "../image/distance";
 import { createImage, getPixel, type Image } from "../image/image";
-import { createPlane, generatePlane, getPixelIndex, type Plane } from "../image/plane";
+import { createPlane, getPixelIndex, type Plane } from "../image/plane";
 import { drawStroke } from "../image/strokes";
 import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
+import { computeQuantile } from "../math/statistics";
 import { BARE_SKIN_INDICES } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
 import { findBlondPixels } from "./blond-hair";
@@ -59,6 +60,8 @@ const FOREHEAD_BLEND_Y_MM = [5, 45] as const;
 /** Above this height the head also falls off toward the crown, at this rate relative to sideways. */
 const DOME = { minYMm: 60, rate: 0.7 };
 const FALLOFF_SIGMA_MM = 2;
+/** The lateral slope is measured on the cheeks, and not extrapolated beyond them. */
+const MAX_SLOPE_X_MM = 60;
 
 /** Each runs through landmarks, given as `[left, right]`. */
 const HOLLOWS = {
@@ -100,6 +103,9 @@ const HOLLOWS = {
 const SHADE_SATURATION_EXPONENT = 0.65;
 const MAX_ABSORPTION = 1.16;
 
+const FOREHEAD_INDICES = [9, 151, 108, 337, 69, 299];
+const FOREHEAD_LEVEL_Y_MM = [35, 50] as const;
+const MIN_FOREHEAD_CLEARANCE_MM = 20;
 /** Luminance ranks among the skin landmarks. */
 const BARE_SKIN_QUANTILES = [0.55, 0.65] as const;
 const LIT_SKIN_QUANTILES = [0.6, 0.9] as const;
@@ -139,6 +145,17 @@ function getShadeAbsorption(skinColor: Rgb, channelIndex: number): number {
   return clamp(deficit ** SHADE_SATURATION_EXPONENT, 1 / MAX_ABSORPTION, MAX_ABSORPTION);
 }
 
+/** Under a ceiling light the forehead is darker than the cheeks. Undefined if hair hides it. */
+function measureForeheadLevel(subject: Subject, albedo: Plane): number | undefined {
+  const { bust, hairDistanceMm, hairlineYMm } = subject;
+  const levels = FOREHEAD_INDICES.map((index) => bust.head.imagePoints[index])
+    .map(({ x, y }) => getPixelIndex(bust, x, y))
+    .filter((index) => hairDistanceMm.data[index] > MIN_FOREHEAD_CLEARANCE_MM)
+    .map((index) => albedo.data[index]);
+  if (hairlineYMm === undefined || levels.length === 0) return undefined;
+  return computeQuantile(levels, 0.5) + Number.EPSILON;
+}
+
 export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
   const { bust, headMask } = subject;
   const insetMm = computeInsetMm(headMask, bust.head.pixelsPerMm);
@@ -153,7 +170,8 @@ export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
     const albedos = albedo.channels[channelIndex].data;
     for (let index = 0; index < data.length; index++) {
       const shade = 1 - falloff[index] * hollows[index];
-      factors[index] = (1 - absorption * shade) * (1 + slopePerMm * bust.faceX[index]);
+      const xMm = clamp(bust.faceX[index], -MAX_SLOPE_X_MM, MAX_SLOPE_X_MM);
+      factors[index] = (1 - absorption * shade) * (1 + slopePerMm * xMm);
       albedos[index] = data[index] / factors[index];
     }
   }
@@ -163,7 +181,12 @@ export function fitSkinModel(scene: Scene, subject: Subject): SkinModel {
     return getPixel(albedo, getPixelIndex(albedo, x, y));
   });
   const bareGreen = computeTrimmedMean(samples, ...BARE_SKIN_QUANTILES)[1] + Number.EPSILON;
-  const brightness = generatePlane(bust, (index) => green.data[index] / bareGreen);
+  const foreheadGreen = Math.min(bareGreen, measureForeheadLevel(subject, green) ?? bareGreen);
+  const brightness = createPlane(bust);
+  for (let index = 0; index < brightness.data.length; index++) {
+    const height = smoothstep(FOREHEAD_LEVEL_Y_MM[0], FOREHEAD_LEVEL_Y_MM[1], bust.faceY[index]);
+    brightness.data[index] = green.data[index] / lerp(bareGreen, foreheadGreen, height);
+  }
   return {
     shading,
     albedo,

@@ -1,7 +1,7 @@
 /** Divides each eyebrow into sections. A section is visible if bare skin lies just above it. */
 import { samplePlane } from "../image/plane";
 import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
-import { createRange } from "../math/scalar";
+import { createRange, evaluateCurve, type Curve } from "../math/scalar";
 import type { RayCaster } from "./bare-skin-rays";
 import type { Subject } from "./subject";
 
@@ -17,23 +17,41 @@ const BROW_SECTION_COUNT = 10;
 const MIN_VISIBLE_SECTION_COUNT = 6;
 /** Hair beside the temple may hide this many sections without coming near the eye. */
 const TAIL_SECTION_COUNT = 2;
-const MIN_TAIL_CLEARANCE_MM = 9;
+/**
+ * Over the section's index: further from the hair mask, darkness is shade and not hair. The mask
+ * misses more of a fringe than of hair that leaves the hairline bare.
+ */
+const HAIR_REACH_CURVES_MM: Record<"shortHair" | "longHair" | "fringe", Curve> = {
+  shortHair: [
+    [2, 12],
+    [6, 3],
+  ],
+  longHair: [
+    [2, 18],
+    [6, 9],
+    [9, 6],
+  ],
+  fringe: [
+    [3, 26],
+    [6, 16],
+    [9, 9],
+  ],
+};
 /** A barely visible eyebrow that lacks this many more sections than the other is mirrored whole. */
 const MIN_MIRRORED_SECTION_DEFICIT = 3;
 
 function observeBrow(
-  { bust: { head }, hairDistanceMm }: Subject,
+  { bust: { head }, hairDistanceMm, hairlineYMm, hasLongHair, isBald }: Subject,
   sideIndex: number,
   castRay: RayCaster,
 ): ObservedSection[] {
   const sections = getBrowSections(head, sideIndex, BROW_SECTION_COUNT);
+  const hairKind = hasLongHair[sideIndex] ? "longHair" : "shortHair";
+  const reachCurve = HAIR_REACH_CURVES_MM[hairlineYMm === undefined ? "fringe" : hairKind];
   const topsMm = sections.map(({ center, normal }, index) => {
     const { x, y } = center.clone().applyMatrix4(head.headToImage);
-    // A temple can be too dark for bare skin without any hair on it.
-    const isClearTail =
-      index >= sections.length - TAIL_SECTION_COUNT &&
-      samplePlane(hairDistanceMm, x, y) > MIN_TAIL_CLEARANCE_MM;
-    return castRay(center, normal, BROW_RAY_MM) ?? (isClearTail ? BROW_RAY_MM[0] : undefined);
+    const isClear = isBald || samplePlane(hairDistanceMm, x, y) > evaluateCurve(reachCurve, index);
+    return castRay(center, normal, BROW_RAY_MM) ?? (isClear ? BROW_RAY_MM[0] : undefined);
   });
   const isVisible = topsMm.map((topMm) => topMm !== undefined);
   // Only a long run of visible sections stays, and it must begin near the head of the eyebrow.

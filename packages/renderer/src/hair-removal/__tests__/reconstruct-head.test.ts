@@ -115,6 +115,22 @@ describe("under hair that hides the right eyebrow and ear", () => {
   });
 });
 
+describe("with short hair and a deeply shaded orbit", () => {
+  const paintShade: Painter = (x, y) => isInEllipse(x - 32, y - 36, 26, 26) && scaleRgb(SKIN, 0.5);
+  let bald: BaldHead;
+  beforeAll(async () => {
+    bald = await createBaldHead([paintShade, createShortHair()]);
+  });
+
+  it("keeps the shade", () => {
+    expect(measureBrightness(bald, 32, 42)).toBeCloseTo(0.5, 1);
+  });
+
+  it("reports no hidden eye", () => {
+    expect(bald.hiddenEyeCount).toBe(0);
+  });
+});
+
 describe("between locks of long hair", () => {
   const paintLips: Painter = (x, y) => isInEllipse(x, y + 43, 24, 6) && scaleRgb(SKIN, 0.4);
   const paintLock: Painter = (x, y) =>
