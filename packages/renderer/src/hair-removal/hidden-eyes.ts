@@ -16,9 +16,9 @@ const UNDER_EYE_INDICES = [
 ];
 const MIN_UNDER_EYE_BRIGHTNESS = 0.68;
 /** An eye that is further from the hair mask is dark from shade or make-up. */
-const MAX_HAIR_DISTANCE_MM = 12;
+const MAX_HAIR_DISTANCE_MM = 18;
 /** Fractions of the eye's contour. */
-const MAX_CONTACT = { overDarkSkin: 0.6, overLitSkin: 0.72 };
+const MAX_CONTACT = { overDarkSkin: 0.53, overLitSkin: 0.72 };
 
 export function countHiddenEyes(
   { bust: { head }, hairDistanceMm }: Subject,

@@ -2,6 +2,7 @@
  * Copies an eyebrow and its eyelids to the other side of the face through the mirrored face mesh.
  * What is copied is the ratio of the photo to bare skin, so each side keeps its own light.
  */
+import { MIRROR_INDICES } from "@facewise/face";
 import { Box3 } from "three";
 import { blurPlane } from "../image/blur";
 import { compositeImage } from "../image/compositor";
@@ -13,23 +14,15 @@ import type { Fill } from "../inpainting/fill";
 import { smoothstep } from "../math/scalar";
 import { fillPolygon } from "../raster/polygon";
 import { createMesh, interpolateVertexValues, rasterizeMesh } from "../raster/triangles";
-import { CANONICAL_POINTS, FACE_TRIANGLES } from "../scene/face-mesh";
+import { FACE_TRIANGLES } from "../scene/face-mesh";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
 
-const MAX_MIRROR_ERROR_MM = 0.2;
-/** For each landmark, the one opposite it. */
-const MIRRORED_INDICES = CANONICAL_POINTS.map(({ x, y, z }) =>
-  CANONICAL_POINTS.findIndex(
-    (other) =>
-      Math.abs(other.x + x) + Math.abs(other.y - y) + Math.abs(other.z - z) < MAX_MIRROR_ERROR_MM,
-  ),
-);
 /** Around the left eye and eyebrow. */
 const LEFT_ORBIT_INDICES = [9, 108, 69, 104, 68, 21, 162, 34, 116, 117, 118, 119, 120, 188, 168];
 const ORBIT_INDICES = [
   LEFT_ORBIT_INDICES,
-  LEFT_ORBIT_INDICES.map((index) => MIRRORED_INDICES[index]),
+  LEFT_ORBIT_INDICES.map((index) => MIRROR_INDICES[index]),
 ];
 const FEATHER_SIGMA_MM = 2.5;
 /** Highlights belong to the light on their own side. */
@@ -48,7 +41,7 @@ export function mirrorOrbit(scene: Scene, sideIndex: number, skin: Fill): void {
   const source = createOrbitViewport(scene, 1 - sideIndex);
   const { imagePoints, pixelsPerMm } = target.head;
   const fragments = rasterizeMesh(target, createMesh(imagePoints, FACE_TRIANGLES));
-  const opposites = MIRRORED_INDICES.map((index) => source.head.imagePoints[index]);
+  const opposites = MIRROR_INDICES.map((index) => source.head.imagePoints[index]);
   const [sourceX, sourceY] = [opposites.map(({ x }) => x), opposites.map(({ y }) => y)].map(
     (values) => interpolateVertexValues(fragments, values).data,
   );
