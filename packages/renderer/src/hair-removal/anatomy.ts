@@ -9,7 +9,7 @@ import { lerp, smoothstep } from "../math/scalar";
 import { drawPolygon } from "../raster/polygon";
 import { fitBody, type Body } from "./torso/body-outline";
 import { projectBodyPoints } from "./torso/body-space";
-import { fitEars, type Ear } from "./ear-outline";
+import { fitEars, type Ear } from "./ears/ear-outline";
 import { rasterizeHead } from "./head-mask";
 import { detectLongHair } from "./long-hair";
 import { projectOutline } from "./outline-fitting";

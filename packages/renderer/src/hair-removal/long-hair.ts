@@ -1,7 +1,7 @@
 /** Decides whether hair hangs below an ear: loose hair, a ponytail or a long nape. */
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { Plane } from "../image/plane";
-import type { Ear } from "./ear-outline";
+import type { Ear } from "./ears/ear-outline";
 
 const MIN_HANGING_AREA_MM2 = 40;
 /** Hair at higher values of the head mask is a sideburn or the edge of a beard. */

@@ -19,7 +19,7 @@ import { fitAnatomy, OPAQUE_MASK_VALUE } from "./anatomy";
 import { reconstructBackground } from "./background/background";
 import { defocusBackground } from "./background/defocus";
 import { computeMatte } from "./matte";
-import { reconstructHead } from "./reconstruct-head";
+import { reconstructHead } from "./head/reconstruct-head";
 import {
   assertBackgroundPlausible,
   assertFaceUncovered,

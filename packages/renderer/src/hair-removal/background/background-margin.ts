@@ -9,7 +9,7 @@ import { resizePlane } from "../../image/resample";
 import { lerp, smoothstep } from "../../math/scalar";
 import { computeCoronalCoordinates } from "../../scene/head";
 import type { BackgroundAnalysis } from "./background-analysis";
-import { detectEarring } from "../earrings";
+import { detectEarring } from "../ears/earrings";
 import type { Subject } from "../subject";
 
 /** The margin is opaque up to this fraction of its width, and then fades. */

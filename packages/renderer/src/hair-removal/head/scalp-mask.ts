@@ -2,15 +2,15 @@
  * The part of the head that new skin replaces. Region growing extends the hair mask over what the
  * segmentation takes for skin: the tips of a fringe, single strands and deep shadow.
  */
-import { getSideIndex, type Bust } from "../hair/bust";
-import { computeDistanceMm } from "../image/distance";
-import { selectConnected } from "../image/flood-fill";
-import { createPlane, type Plane } from "../image/plane";
-import { evaluateCurve, smoothstep, type Curve } from "../math/scalar";
-import { MIN_MASK_VALUE } from "./anatomy";
+import { getSideIndex, type Bust } from "../../hair/bust";
+import { computeDistanceMm } from "../../image/distance";
+import { selectConnected } from "../../image/flood-fill";
+import { createPlane, type Plane } from "../../image/plane";
+import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { MIN_MASK_VALUE } from "../anatomy";
 import { canGrowHole, FEATURE_EDGE_MM, FOREHEAD_MIN_Y_MM, STRAND_REACH_MM } from "./hole-growth";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 import { isUnderFringe } from "./visible-eyebrows";
 import type { VisibleFeatures } from "./visible-features";
 

@@ -2,11 +2,11 @@
  * Detects hair over an eye, which no fill can replace: it touches nearly all of the eye's contour,
  * or most of it while it also darkens the skin below the eye.
  */
-import { samplePlane } from "../image/plane";
-import { computeMean } from "../math/statistics";
-import { EYE_CONTOURS } from "../scene/face-mesh";
+import { samplePlane } from "../../image/plane";
+import { computeMean } from "../../math/statistics";
+import { EYE_CONTOURS } from "../../scene/face-mesh";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 import type { VisibleFeatures } from "./visible-features";
 
 /** `[left, right]`: landmarks on the skin just below the eye. */

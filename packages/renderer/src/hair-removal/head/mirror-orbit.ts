@@ -4,19 +4,19 @@
  */
 import { MIRROR_INDICES } from "@facewise/face";
 import { Box3 } from "three";
-import { blurPlane } from "../image/blur";
-import { compositeImage } from "../image/compositor";
-import { mapChannels } from "../image/image";
-import { readImage } from "../image/photo";
-import { samplePlane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import type { Fill } from "../inpainting/fill";
-import { smoothstep } from "../math/scalar";
-import { fillPolygon } from "../raster/polygon";
-import { createMesh, interpolateVertexValues, rasterizeMesh } from "../raster/triangles";
-import { FACE_TRIANGLES } from "../scene/face-mesh";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import { blurPlane } from "../../image/blur";
+import { compositeImage } from "../../image/compositor";
+import { mapChannels } from "../../image/image";
+import { readImage } from "../../image/photo";
+import { samplePlane } from "../../image/plane";
+import { resamplePlane } from "../../image/resample";
+import type { Fill } from "../../inpainting/fill";
+import { smoothstep } from "../../math/scalar";
+import { fillPolygon } from "../../raster/polygon";
+import { createMesh, interpolateVertexValues, rasterizeMesh } from "../../raster/triangles";
+import { FACE_TRIANGLES } from "../../scene/face-mesh";
+import type { Scene } from "../../scene/scene";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../../scene/viewport";
 
 /** Around the left eye and eyebrow. */
 const LEFT_ORBIT_INDICES = [9, 108, 69, 104, 68, 21, 162, 34, 116, 117, 118, 119, 120, 188, 168];

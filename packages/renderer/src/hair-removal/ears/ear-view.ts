@@ -1,18 +1,18 @@
 /** The surroundings of one ear as a viewport, with the ear's own coordinates at each pixel. */
 import { Box3 } from "three";
-import { OUTLINE_Z_MM } from "../hair/bust";
-import { createPlane, type Plane } from "../image/plane";
-import { computePolygonInsetMm } from "../image/polygon-distance";
-import { resamplePlane } from "../image/resample";
-import type { Matte } from "../inpainting/fill";
-import { lerp, smoothstep } from "../math/scalar";
-import { computeCoronalCoordinates } from "../scene/head";
-import type { Scene } from "../scene/scene";
-import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";
+import { OUTLINE_Z_MM } from "../../hair/bust";
+import { createPlane, type Plane } from "../../image/plane";
+import { computePolygonInsetMm } from "../../image/polygon-distance";
+import { resamplePlane } from "../../image/resample";
+import type { Matte } from "../../inpainting/fill";
+import { lerp, smoothstep } from "../../math/scalar";
+import { computeCoronalCoordinates } from "../../scene/head";
+import type { Scene } from "../../scene/scene";
+import { createRegionViewport, getEnclosingRegion, type Viewport } from "../../scene/viewport";
 import type { Ear } from "./ear-outline";
 import { getEarAcross } from "./ear-template";
-import { projectOutline, SIDES } from "./outline-fitting";
-import type { Subject } from "./subject";
+import { projectOutline, SIDES } from "../outline-fitting";
+import type { Subject } from "../subject";
 
 export interface EarView {
   readonly ear: Ear;

@@ -1,8 +1,8 @@
 /** Tells blond hair from skin of the same brightness by hue: it is yellower than all of the face. */
 import { MathUtils } from "three";
-import { getLuminance, type Rgb } from "../image/color";
-import type { Image } from "../image/image";
-import { createPlane, type Plane } from "../image/plane";
+import { getLuminance, type Rgb } from "../../image/color";
+import type { Image } from "../../image/image";
+import { createPlane, type Plane } from "../../image/plane";
 
 /** The hue of one face varies by up to this angle from its average. */
 const SKIN_HUE_RANGE_RAD = MathUtils.degToRad(13);

@@ -2,14 +2,14 @@
  * Pendant earrings, which the person mask misses. Their contrast with a plain wall reveals them;
  * among long hair they are erased with it, and so must be their end on the lobe.
  */
-import { sampleOutlinePlane } from "../hair/bust";
-import type { Rgb } from "../image/color";
-import { selectConnected } from "../image/flood-fill";
-import { getPixel, type Image } from "../image/image";
-import { generatePlane, type Plane } from "../image/plane";
-import { createRange } from "../math/scalar";
-import { createSkinTest } from "../scene/skin-resemblance";
-import type { Viewport } from "../scene/viewport";
+import { sampleOutlinePlane } from "../../hair/bust";
+import type { Rgb } from "../../image/color";
+import { selectConnected } from "../../image/flood-fill";
+import { getPixel, type Image } from "../../image/image";
+import { generatePlane, type Plane } from "../../image/plane";
+import { createRange } from "../../math/scalar";
+import { createSkinTest } from "../../scene/skin-resemblance";
+import type { Viewport } from "../../scene/viewport";
 import type { Ear } from "./ear-outline";
 import { EAR_EDGE_MM, type EarView } from "./ear-view";
 

@@ -1,6 +1,6 @@
 /** The outline of an average ear seen from the front, and its mapping to one side of a head. */
 import { SplineCurve, Vector2 } from "three";
-import { lerp, type Curve } from "../math/scalar";
+import { lerp, type Curve } from "../../math/scalar";
 
 /** The ear stands on the line `x = rootXMm + rootSlope * y`, which follows the edge of the face. */
 export interface EarShape {

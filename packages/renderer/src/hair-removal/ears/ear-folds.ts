@@ -1,9 +1,9 @@
 /** The folds of an average ear seen from the front, painted as strokes of shade and of redness. */
 import { SplineCurve, Vector2 } from "three";
-import type { Rgb } from "../image/color";
-import { createImage, mapChannels, type Image } from "../image/image";
-import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
-import { drawStroke } from "../image/strokes";
+import type { Rgb } from "../../image/color";
+import { createImage, mapChannels, type Image } from "../../image/image";
+import { createPlane, generatePlane, samplePlane, type Plane } from "../../image/plane";
+import { drawStroke } from "../../image/strokes";
 
 /** A path through fractions of the ear's width (`across`) and height (`up`). */
 interface Fold {

@@ -1,9 +1,9 @@
 /** Divides each eyebrow into sections. A section is visible if bare skin lies just above it. */
-import { samplePlane } from "../image/plane";
-import { getBrowSections, type BrowSection } from "../inpainting/eyebrow";
-import { createRange, evaluateCurve, type Curve } from "../math/scalar";
+import { samplePlane } from "../../image/plane";
+import { getBrowSections, type BrowSection } from "../../inpainting/eyebrow";
+import { createRange, evaluateCurve, type Curve } from "../../math/scalar";
 import type { RayCaster } from "./bare-skin-rays";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 export interface ObservedSection extends BrowSection {
   readonly isHidden: boolean;

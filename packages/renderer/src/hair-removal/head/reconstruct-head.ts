@@ -1,14 +1,14 @@
 /** Rebuilds what hair hides of the head: skin, eyebrows and ears. */
-import type { Plane } from "../image/plane";
-import { compositeFill, type Matte } from "../inpainting/fill";
-import { applyGain } from "../inpainting/gain";
-import type { Scene } from "../scene/scene";
-import { restoreEars } from "./restore-ears";
+import type { Plane } from "../../image/plane";
+import { compositeFill, type Matte } from "../../inpainting/fill";
+import { applyGain } from "../../inpainting/gain";
+import type { Scene } from "../../scene/scene";
+import { restoreEars } from "../ears/restore-ears";
 import { restoreEyebrows } from "./eyebrows";
 import { countHiddenEyes } from "./hidden-eyes";
 import { reconstructScalp } from "./scalp";
 import { fitSkinModel } from "./skin-shading";
-import { cropSubject, type Subject } from "./subject";
+import { cropSubject, type Subject } from "../subject";
 import { findVisibleFeatures } from "./visible-features";
 
 const CROP_MARGIN_MM = 3;

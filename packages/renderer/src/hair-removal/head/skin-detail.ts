@@ -1,14 +1,14 @@
 /** What a membrane lacks between pores and form: mottling and sheen, as strong as on the face. */
-import type { Bust } from "../hair/bust";
-import { computeTrimmedMean, type Rgb } from "../image/color";
-import { samplePlane, type Plane } from "../image/plane";
-import type { Fill } from "../inpainting/fill";
-import { sampleNoise2D } from "../math/noise";
-import { clamp, smoothstep } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import { CHEEK_INDICES } from "../scene/face-mesh";
-import { getPatchPositions, readLandmarkColors, type Patch } from "../scene/patches";
-import type { Scene } from "../scene/scene";
+import type { Bust } from "../../hair/bust";
+import { computeTrimmedMean, type Rgb } from "../../image/color";
+import { samplePlane, type Plane } from "../../image/plane";
+import type { Fill } from "../../inpainting/fill";
+import { sampleNoise2D } from "../../math/noise";
+import { clamp, smoothstep } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
+import { CHEEK_INDICES } from "../../scene/face-mesh";
+import { getPatchPositions, readLandmarkColors, type Patch } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
 
 const CHEEK_PATCH: Patch = { halfWidthMm: 9, halfHeightMm: 9, stepMm: 2 };
 const MOTTLE_PROBE_MM = 3.5;

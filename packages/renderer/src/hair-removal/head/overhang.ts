@@ -1,7 +1,7 @@
 /** Tells hair that hangs over the face, and shades it, from hair that grows away from it. */
-import { createPlane, type Plane } from "../image/plane";
-import { lerp, smoothstep } from "../math/scalar";
-import type { Subject } from "./subject";
+import { createPlane, type Plane } from "../../image/plane";
+import { lerp, smoothstep } from "../../math/scalar";
+import type { Subject } from "../subject";
 import { isUnderFringe } from "./visible-eyebrows";
 import type { VisibleFeatures } from "./visible-features";
 

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import { scaleRgb, type Rgb } from "../../image/color";
-import { createImage } from "../../image/image";
+import { scaleRgb, type Rgb } from "../../../image/color";
+import { createImage } from "../../../image/image";
 import { findBlondPixels } from "../blond-hair";
 
 const SKIN: Rgb = [0.8, 0.6, 0.5];

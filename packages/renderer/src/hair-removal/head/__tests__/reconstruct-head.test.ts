@@ -9,17 +9,17 @@ import {
   paintStrands,
   SKIN,
   type Painter,
-} from "../../hair/__tests__/portraits";
-import { analyzeHair } from "../../hair/analyze-hair";
-import { getLuminance, scaleRgb } from "../../image/color";
-import { createPlane, samplePlane } from "../../image/plane";
-import { createSkinTexture } from "../../inpainting/skin-texture";
-import { computeMean } from "../../math/statistics";
-import { projectToImage } from "../../scene/head";
-import { getPatchPositions, readColors } from "../../scene/patches";
-import { fitAnatomy } from "../anatomy";
+} from "../../../hair/__tests__/portraits";
+import { analyzeHair } from "../../../hair/analyze-hair";
+import { getLuminance, scaleRgb } from "../../../image/color";
+import { createPlane, samplePlane } from "../../../image/plane";
+import { createSkinTexture } from "../../../inpainting/skin-texture";
+import { computeMean } from "../../../math/statistics";
+import { projectToImage } from "../../../scene/head";
+import { getPatchPositions, readColors } from "../../../scene/patches";
+import { fitAnatomy } from "../../anatomy";
 import { reconstructHead } from "../reconstruct-head";
-import { createSubject } from "../subject";
+import { createSubject } from "../../subject";
 
 async function createBaldHead(layers: Painter[]) {
   const scene = createPortrait(layers);

@@ -1,9 +1,9 @@
 /** The criteria for growing the hole over the face: strict on the cheeks, lax under a fringe. */
-import { getSideIndex } from "../hair/bust";
-import type { Plane } from "../image/plane";
-import { evaluateCurve, type Curve } from "../math/scalar";
+import { getSideIndex } from "../../hair/bust";
+import type { Plane } from "../../image/plane";
+import { evaluateCurve, type Curve } from "../../math/scalar";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 interface GrowthContext {
   readonly subject: Subject;

@@ -1,17 +1,17 @@
 /** Inpaints the hair on an ear that stays with a membrane through the ear's own skin. */
-import { blurPlane } from "../image/blur";
-import { readImage } from "../image/photo";
-import { createPlane, generatePlane, type Plane } from "../image/plane";
-import { resamplePlane, resizePlane } from "../image/resample";
-import { compositeFill, type Matte } from "../inpainting/fill";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { clamp, smoothstep } from "../math/scalar";
-import { computeMean } from "../math/statistics";
-import type { Scene } from "../scene/scene";
+import { blurPlane } from "../../image/blur";
+import { readImage } from "../../image/photo";
+import { createPlane, generatePlane, type Plane } from "../../image/plane";
+import { resamplePlane, resizePlane } from "../../image/resample";
+import { compositeFill, type Matte } from "../../inpainting/fill";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { clamp, smoothstep } from "../../math/scalar";
+import { computeMean } from "../../math/statistics";
+import type { Scene } from "../../scene/scene";
 import type { Ear } from "./ear-outline";
 import { createEarView, EAR_EDGE_MM, getMatteIndex, type EarView } from "./ear-view";
 import { findEarringStub } from "./earrings";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 const MAX_PIXELS_PER_MM = 0.75;
 /** A pixel among this much hair and this dark, relative to the ear, is hair too. */

@@ -3,12 +3,12 @@
  * gradient keeps its direction along a strand, which the structure tensor's coherence measures.
  */
 import { MathUtils } from "three";
-import { blurPlane } from "../image/blur";
-import { BYTES_PER_PIXEL } from "../image/photo";
-import { createPlane, type Plane } from "../image/plane";
-import { clamp } from "../math/scalar";
-import type { Scene } from "../scene/scene";
-import type { Subject } from "./subject";
+import { blurPlane } from "../../image/blur";
+import { BYTES_PER_PIXEL } from "../../image/photo";
+import { createPlane, type Plane } from "../../image/plane";
+import { clamp } from "../../math/scalar";
+import type { Scene } from "../../scene/scene";
+import type { Subject } from "../subject";
 
 const TAP_DISTANCE_MM = 0.45;
 const WINDOW_SIGMA_MM = 2;

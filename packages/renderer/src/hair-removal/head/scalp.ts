@@ -3,23 +3,29 @@
  * span the head: one through all visible skin and one through the skin that no hair shades. Their
  * ratio removes the hair's shadow from the real skin, and the second fills the hole.
  */
-import type { Bust } from "../hair/bust";
-import { createRgb, getLuminance, scaleRgb } from "../image/color";
-import { computeDistanceMm } from "../image/distance";
-import { createImage, mapChannels, type Image } from "../image/image";
-import { clonePlane, createPlane, getPixelIndex, multiplyPlanes, type Plane } from "../image/plane";
-import { fitCoarseMembrane } from "../inpainting/coarse-membrane";
-import type { Fill } from "../inpainting/fill";
-import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { computeMean } from "../math/statistics";
-import { getPatchPositions, type Patch } from "../scene/patches";
-import type { Scene } from "../scene/scene";
-import type { Viewport } from "../scene/viewport";
+import type { Bust } from "../../hair/bust";
+import { createRgb, getLuminance, scaleRgb } from "../../image/color";
+import { computeDistanceMm } from "../../image/distance";
+import { createImage, mapChannels, type Image } from "../../image/image";
+import {
+  clonePlane,
+  createPlane,
+  getPixelIndex,
+  multiplyPlanes,
+  type Plane,
+} from "../../image/plane";
+import { fitCoarseMembrane } from "../../inpainting/coarse-membrane";
+import type { Fill } from "../../inpainting/fill";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import { computeMean } from "../../math/statistics";
+import { getPatchPositions, type Patch } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
+import type { Viewport } from "../../scene/viewport";
 import { computeOverhang } from "./overhang";
 import { computeScalpAlpha, findScalpHole } from "./scalp-mask";
 import { addSkinDetail } from "./skin-detail";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 import type { VisibleFeatures } from "./visible-features";
 
 /** `image` is bare skin without features over the whole head, also where `alpha` is 0. */

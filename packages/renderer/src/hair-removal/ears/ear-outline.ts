@@ -3,12 +3,12 @@
  * hair hides an ear, the other ear and the head's yaw decide its shape.
  */
 import { Vector2 } from "three";
-import type { HairAnalysis } from "../hair/analyze-hair";
-import type { Plane } from "../image/plane";
-import { maximizeScore } from "../math/coordinate-ascent";
-import { clamp, createRange, evaluateCurve, lerp } from "../math/scalar";
-import { computeMean } from "../math/statistics";
-import { getYawDeg, type Head } from "../scene/head";
+import type { HairAnalysis } from "../../hair/analyze-hair";
+import type { Plane } from "../../image/plane";
+import { maximizeScore } from "../../math/coordinate-ascent";
+import { clamp, createRange, evaluateCurve, lerp } from "../../math/scalar";
+import { computeMean } from "../../math/statistics";
+import { getYawDeg, type Head } from "../../scene/head";
 import { EAR_PROFILE, getEarPoint, UNIT_EAR_OUTLINE, type EarShape } from "./ear-template";
 import {
   createSideSampler,
@@ -16,7 +16,7 @@ import {
   snapOutline,
   type Side,
   type SideSampler,
-} from "./outline-fitting";
+} from "../outline-fitting";
 
 export interface Ear extends EarShape {
   readonly side: Side;

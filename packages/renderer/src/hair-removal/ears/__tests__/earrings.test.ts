@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import type { Rgb } from "../../image/color";
-import { createImage } from "../../image/image";
+import type { Rgb } from "../../../image/color";
+import { createImage } from "../../../image/image";
 import { findEarringStub } from "../earrings";
 
 const SKIN: Rgb = [0.8, 0.6, 0.5];

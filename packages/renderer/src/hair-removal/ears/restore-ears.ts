@@ -2,29 +2,29 @@
  * Draws a hidden ear as the mirror image of the visible one, or else as the folds of an average ear
  * in the tone of the cheek.
  */
-import { sampleOutlinePlane } from "../hair/bust";
-import { blurPlane } from "../image/blur";
-import { createRgb, type Rgb } from "../image/color";
-import { compositeImage } from "../image/compositor";
-import { createImage, mapChannels, type Image } from "../image/image";
-import { readImage } from "../image/photo";
-import { generatePlane, type Plane } from "../image/plane";
-import { resamplePlane } from "../image/resample";
-import type { Matte } from "../inpainting/fill";
-import { sampleSkinTexture } from "../inpainting/skin-texture";
-import { fillSmooth } from "../inpainting/smooth-fill";
-import { sampleNoise2D } from "../math/noise";
-import { lerp, smoothstep } from "../math/scalar";
-import { computeMean } from "../math/statistics";
-import type { Scene } from "../scene/scene";
+import { sampleOutlinePlane } from "../../hair/bust";
+import { blurPlane } from "../../image/blur";
+import { createRgb, type Rgb } from "../../image/color";
+import { compositeImage } from "../../image/compositor";
+import { createImage, mapChannels, type Image } from "../../image/image";
+import { readImage } from "../../image/photo";
+import { generatePlane, type Plane } from "../../image/plane";
+import { resamplePlane } from "../../image/resample";
+import type { Matte } from "../../inpainting/fill";
+import { sampleSkinTexture } from "../../inpainting/skin-texture";
+import { fillSmooth } from "../../inpainting/smooth-fill";
+import { sampleNoise2D } from "../../math/noise";
+import { lerp, smoothstep } from "../../math/scalar";
+import { computeMean } from "../../math/statistics";
+import type { Scene } from "../../scene/scene";
 import { sampleEarFolds } from "./ear-folds";
 import type { Ear } from "./ear-outline";
 import { retouchEar } from "./ear-retouching";
 import { getEarPoint } from "./ear-template";
 import { createEarView, EAR_EDGE_MM, EAR_MARGIN_MM, getMatteIndex, type EarView } from "./ear-view";
-import { getEdgeHalfWidthPx } from "./matte";
-import type { Scalp } from "./scalp";
-import type { Subject } from "./subject";
+import { getEdgeHalfWidthPx } from "../matte";
+import type { Scalp } from "../head/scalp";
+import type { Subject } from "../subject";
 
 /** The matte is left alone where the mask of the head or the body exceeds the first value. */
 const NEIGHBOR_MASK = [0.3, 0.15] as const;

@@ -2,21 +2,21 @@
  * A shading model of the bare head: falloff toward the outline, the hollows around the eyes and the
  * light's lateral slope. The photo divided by it is an albedo that is nearly even on bare skin.
  */
-import type { Bust } from "../hair/bust";
-import { blurPlane } from "../image/blur";
-import { computeTrimmedMean, type Rgb } from "../image/color";
-import { computeInsetMm } from "../image/distance";
-import { createImage, getPixel, type Image } from "../image/image";
-import { createPlane, getPixelIndex, type Plane } from "../image/plane";
-import { drawStroke } from "../image/strokes";
-import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../math/scalar";
-import { computeQuantile } from "../math/statistics";
-import { BARE_SKIN_INDICES } from "../scene/face-mesh";
-import type { Scene } from "../scene/scene";
+import type { Bust } from "../../hair/bust";
+import { blurPlane } from "../../image/blur";
+import { computeTrimmedMean, type Rgb } from "../../image/color";
+import { computeInsetMm } from "../../image/distance";
+import { createImage, getPixel, type Image } from "../../image/image";
+import { createPlane, getPixelIndex, type Plane } from "../../image/plane";
+import { drawStroke } from "../../image/strokes";
+import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
+import { BARE_SKIN_INDICES } from "../../scene/face-mesh";
+import type { Scene } from "../../scene/scene";
 import { findBlondPixels } from "./blond-hair";
-import { measureFaceLight } from "./face-light";
+import { measureFaceLight } from "../face-light";
 import { findStrandAngles } from "./face-strands";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 /** Planes lie on the grid of the subject's bust. */
 export interface SkinModel {

@@ -1,8 +1,8 @@
 /** Ray marching from a feature of the face to the nearest bare skin. */
 import { Vector3 } from "three";
-import { getPixelIndex, samplePlane } from "../image/plane";
+import { getPixelIndex, samplePlane } from "../../image/plane";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 
 const MAX_BLOND_DISTANCE_MM = 12;
 const BARE_SKIN = {

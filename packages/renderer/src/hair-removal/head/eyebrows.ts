@@ -9,17 +9,17 @@ import {
   lerpRgb,
   scaleRgb,
   type Rgb,
-} from "../image/color";
-import { computeDistanceMm } from "../image/distance";
-import { generatePlane } from "../image/plane";
-import { drawEyebrow, type BrowShape } from "../inpainting/eyebrow";
-import type { Fill } from "../inpainting/fill";
-import { clamp, createRange, smoothstep } from "../math/scalar";
-import { computeMean, computeQuantile } from "../math/statistics";
-import { readColors } from "../scene/patches";
-import type { Scene } from "../scene/scene";
+} from "../../image/color";
+import { computeDistanceMm } from "../../image/distance";
+import { generatePlane } from "../../image/plane";
+import { drawEyebrow, type BrowShape } from "../../inpainting/eyebrow";
+import type { Fill } from "../../inpainting/fill";
+import { clamp, createRange, smoothstep } from "../../math/scalar";
+import { computeMean, computeQuantile } from "../../math/statistics";
+import { readColors } from "../../scene/patches";
+import type { Scene } from "../../scene/scene";
 import { mirrorOrbit } from "./mirror-orbit";
-import type { Subject } from "./subject";
+import type { Subject } from "../subject";
 import { countHiddenSections, type ObservedSection } from "./visible-eyebrows";
 import type { VisibleFeatures } from "./visible-features";
 
