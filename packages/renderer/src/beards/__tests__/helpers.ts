@@ -3,9 +3,13 @@ import { measureMeanColor } from "../../../test/pixels";
 import { cloneScene, createScene, openScenePhoto } from "../../../test/scenes";
 import { getLuminance } from "../../image/color";
 import { readPhotoColor } from "../../image/photo";
+import { createPlane } from "../../image/plane";
 import { computeMean } from "../../math/statistics";
 import { getPatchPositions } from "../../scene/patches";
 import type { Scene } from "../../scene/scene";
+import type { BeardStyle } from "../beard-styles";
+import { renderBeardChart } from "../beard-surface";
+import { drawBeard } from "../draw-beard";
 import { renderBeard } from "../render-beard";
 
 export const CHIN_FRONT_INDEX = 199;
@@ -40,4 +44,20 @@ export function overlayShapes(scene: Scene, shapes: string) {
   const matrix = [0, 1, 4, 5, 12, 13].map((index) => elements[index]).join(" ");
   const svg = `<svg width="${scene.photo.width}" height="${scene.photo.height}"><g transform="matrix(${matrix})">${shapes}</g></svg>`;
   return createScene(openScenePhoto(scene).composite([{ input: Buffer.from(svg) }]));
+}
+
+/** Returns the scene of a photo in which the person already has a beard of `style`. */
+export function createBeardedScene(shavedScene: Scene, style: BeardStyle, greyFraction = 0) {
+  const scene = cloneScene(shavedScene);
+  const chart = renderBeardChart(scene);
+  const ones = createPlane(chart.viewport, 1);
+  const target = { chart, growthMask: ones, writeMask: ones, personMask: ones, illumination: ones };
+  drawBeard(scene, target, style, {
+    pigmentColor: [0.22, 0.16, 0.12],
+    greyColor: [0.85, 0.85, 0.85],
+    greyFraction,
+    coilWeight: 0,
+    widthGain: 1,
+  });
+  return createScene(openScenePhoto(scene));
 }

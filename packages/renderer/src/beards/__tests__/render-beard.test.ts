@@ -8,10 +8,12 @@ import { getPixelIndex } from "../../image/plane";
 import { fillPolygon } from "../../raster/polygon";
 import { CHIN_INDEX, NOSE_BRIDGE_INDEX } from "../../scene/face-mesh";
 import type { Scene } from "../../scene/scene";
+import { BEARD_STYLES } from "../beard-styles";
 import {
   CHIN_FRONT_INDEX,
   JAW_SIDE_INDEX,
   measureLuminance,
+  measureRoughness,
   overlayShapes,
   renderOnCopy,
   UPPER_LIP_SKIN_INDEX,
@@ -22,10 +24,20 @@ const MOUTH_INDICES = [80, 81, 82, 13, 312, 311, 310, 319, 403, 316, 15, 86, 179
 const PHOTO_SIZE_PX = 300;
 /** The beard fades out within this distance of the edge of what covers it. */
 const FADE_WIDTH_PX = 2;
+const LONG_STYLE = {
+  ...BEARD_STYLES["beard-full-beard"],
+  lengthMm: { moustache: 14, cheeks: 40, chin: 40 },
+  necklineMm: 120,
+};
 
 const scene = await createScene(openBareFacePhoto(PHOTO_SIZE_PX));
 const results: Record<string, Scene> = {};
 for (const lookId of BEARD_LOOK_IDS) results[lookId] = await renderOnCopy(scene, lookId);
+
+/** Detecting an existing beard needs a resolution that shows the texture of its hair. */
+const shavedScene = await createScene(
+  openBareFacePhoto(720).extract({ left: 160, top: 0, width: 400, height: 600 }),
+);
 
 function countChangedPixelsOfColor(before: Scene, after: Scene, color: readonly number[]) {
   return findChangedPixels(before.photo, after.photo, 4).filter(({ x, y }) =>
@@ -175,5 +187,70 @@ describe("renderBeard", () => {
     const result = await renderOnCopy(longHairScene, "beard-full-beard");
 
     expect(countChangedPixelsOfColor(longHairScene, result, [45, 30, 22])).toBe(0);
+  });
+});
+
+describe("a moustache on a person with a short beard", async () => {
+  const beardedScene = await createBeardedScene(shavedScene, BEARD_STYLES["beard-short-boxed"]);
+  const result = await renderOnCopy(beardedScene, "beard-moustache");
+
+  it.each([CHIN_FRONT_INDEX, JAW_SIDE_INDEX])("restores the skin at landmark %i", (index) => {
+    const expected = measureLuminance(shavedScene, index);
+
+    expect(measureLuminance(beardedScene, index)).toBeLessThan(0.6 * expected);
+    expect(Math.abs(measureLuminance(result, index) / expected - 1)).toBeLessThan(0.25);
+  });
+
+  it("shades the underside of the chin", () => {
+    expect(measureLuminance(result, CHIN_INDEX)).toBeLessThan(
+      0.85 * measureLuminance(result, CHIN_FRONT_INDEX),
+    );
+  });
+
+  it("gives the chin the texture of skin", () => {
+    expect(measureRoughness(result, CHIN_FRONT_INDEX)).toBeGreaterThan(
+      0.5 * measureRoughness(shavedScene, CHIN_FRONT_INDEX),
+    );
+  });
+
+  it("removes the texture of the beard from the chin", () => {
+    expect(measureRoughness(result, CHIN_FRONT_INDEX)).toBeLessThan(
+      0.75 * measureRoughness(beardedScene, CHIN_FRONT_INDEX),
+    );
+  });
+});
+
+describe("a person with a beard that hides the neck", async () => {
+  const beardedScene = await createBeardedScene(shavedScene, LONG_STYLE);
+
+  it("fails with beard_not_removable for stubble", async () => {
+    await expect(renderOnCopy(beardedScene, "beard-light-stubble")).rejects.toMatchObject({
+      code: "beard_not_removable",
+    });
+  });
+
+  it("renders a full beard", async () => {
+    const result = await renderOnCopy(beardedScene, "beard-full-beard");
+
+    expect(measureLuminance(result, JAW_SIDE_INDEX)).not.toBe(
+      measureLuminance(beardedScene, JAW_SIDE_INDEX),
+    );
+  });
+});
+
+describe("a person with brown hair and a grey beard", () => {
+  it("gets a grey beard", async () => {
+    const beardedScene = await createBeardedScene(
+      shavedScene,
+      BEARD_STYLES["beard-short-boxed"],
+      1,
+    );
+
+    const grey = await renderOnCopy(beardedScene, "beard-full-beard");
+    const brown = await renderOnCopy(shavedScene, "beard-full-beard");
+
+    expect(measureLuminance(grey, CHIN_INDEX)).toBeGreaterThan(
+      1.4 * measureLuminance(brown, CHIN_INDEX),
+    );
   });
 });
