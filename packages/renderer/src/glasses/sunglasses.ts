@@ -1,7 +1,6 @@
 /** Tinted and mirrored lenses change the colour of the skin below both eyes. */
-import { readLandmarkColors } from "../hair/hair-samples";
 import { computeTrimmedMean, type Rgb } from "../image/color";
-import type { Patch } from "../scene/patches";
+import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { findBars } from "./bridge";
 

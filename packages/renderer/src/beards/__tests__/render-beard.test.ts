@@ -11,6 +11,7 @@ import type { Scene } from "../../scene/scene";
 import { BEARD_STYLES } from "../beard-styles";
 import {
   CHIN_FRONT_INDEX,
+  createBeardedScene,
   JAW_SIDE_INDEX,
   measureLuminance,
   measureRoughness,
