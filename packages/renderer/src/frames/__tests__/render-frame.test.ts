@@ -4,11 +4,11 @@ import { describe, expect, it } from "vitest";
 import { paintRectangle, scaleColors } from "../../../test/painting";
 import { findChangedPixels } from "../../../test/pixels";
 import { cloneScene, createScene, openScenePhoto } from "../../../test/scenes";
-import { computeTrimmedMean, getLuminance } from "../../image/color";
+import { computeTrimmedMean, getLuminance, type Rgb } from "../../image/color";
 import { readPhotoColor } from "../../image/photo";
 import { computeMean } from "../../math/statistics";
 import { OUTER_EYE_CORNER_INDICES } from "../../scene/face-mesh";
-import { getEyeCenter, getMidpoint } from "../../scene/head";
+import { getEyeCenter, getMidpoint, projectToImage } from "../../scene/head";
 import { getEyePositions, readColors } from "../../scene/patches";
 import { renderFrame } from "../render-frame";
 
@@ -101,6 +101,46 @@ describe("placement", () => {
     const detail = measureEyeDetail(drawFrame(scene, "frame-wayfarer"));
 
     expect(detail / measureEyeDetail(scene)).toBeGreaterThan(0.8);
+  });
+});
+
+describe("ears", () => {
+  const EAR_Z_MM = -45;
+  const MIN_TEMPLE_CONTRAST = 60;
+
+  /** Paints cloth over the right side of the head, and an ear up to `earTopYMm` if it is given. */
+  function findTemplePixels(earTopYMm?, coverColor: Rgb = [0.5, 0.6, 0.9]) {
+    const before = cloneScene(scene);
+    paintRectangle(before, { x: [70, 130], y: [-40, 90], z: EAR_Z_MM }, coverColor);
+    if (earTopYMm)
+      paintRectangle(before, { x: [70, 100], y: [-30, earTopYMm], z: EAR_Z_MM }, scene.skinColor);
+    const after = drawFrame(before, "frame-round", "black");
+    const endPiece = projectToImage(scene.head, 79, 30, EAR_Z_MM);
+    return findChangedPixels(before.photo, after.photo, MIN_TEMPLE_CONTRAST).filter(
+      ({ x }) => x > endPiece.x,
+    );
+  }
+
+  const bareTemplePixelCount = findTemplePixels(18).length;
+
+  it.each([6, 32])("leads the temple to an ear whose top is at y=%i mm", (earTopYMm) => {
+    const earTop = projectToImage(scene.head, 82, earTopYMm - 4, EAR_Z_MM);
+
+    const distances = findTemplePixels(earTopYMm).map(({ x, y }) =>
+      Math.hypot(x - earTop.x, y - earTop.y),
+    );
+
+    expect(Math.min(...distances) / scene.head.pixelsPerMm).toBeLessThan(3);
+  });
+
+  it("leads the temple under a head covering", () => {
+    expect(findTemplePixels().length).toBeLessThan(bareTemplePixelCount / 2);
+  });
+
+  it("leads the temple under hair of the colour of skin", () => {
+    const pixelCount = findTemplePixels(undefined, scene.skinColor).length;
+
+    expect(pixelCount).toBeLessThan(bareTemplePixelCount / 2);
   });
 });
 
