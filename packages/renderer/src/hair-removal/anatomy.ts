@@ -12,6 +12,7 @@ import { projectBodyPoints } from "./torso/body-space";
 import { fitEars, type Ear } from "./ears/ear-outline";
 import { rasterizeHead } from "./head-mask";
 import { detectLongHair } from "./long-hair";
+import { findNapeTufts } from "./nape";
 import { projectOutline } from "./outline-fitting";
 
 /** Arrays are `[left, right]`. Planes lie on the bust's grid; a mask's edge is its 0.5 contour. */
@@ -55,6 +56,7 @@ function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
 function createBodyMask(
   analysis: HairAnalysis,
   { ears, body, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
+tufts: Plane,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const fitted = body && rasterizeBody(analysis, body);
@@ -62,7 +64,8 @@ function createBodyMask(
   for (let index = 0; index < mask.data.length; index++) {
     const sideIndex = getSideIndex(bust, index);
     if (bust.y[index] > ears[sideIndex].bottomYMm + LOBE_OVERLAP_MM) continue;
-    const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
+    if (tufts.data[index] > 0) continue;
+const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
     mask.data[index] = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
     if (!fitted) continue;
     const fittedWeight = Math.max(
@@ -82,7 +85,9 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   // Hair that hangs on one side leaves wisps on the other.
   const hasLongHair = [isLong, isLong];
   const body = isLong ? fitBody(analysis, headMask) : undefined;
-  const removedHair = generatePlane(bust, (index) => {
+  const tufts = isLong || isBald ? createPlane(bust) : findNapeTufts(analysis, headMask, ears);
+const removedHair = generatePlane(bust, (index) => {
+if (tufts.data[index] > 0) return 1;
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);
     const minYMm =
@@ -97,5 +102,5 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
     drawPolygon(earPolygons, projectOutline(bust, outline, side));
   const earMask = blurPlane(earPolygons, MASK_SIGMA_PX);
   const parts = { ears, hasLongHair, body, headMask, earMask, hairDistanceMm };
-  return { bodyMask: createBodyMask(analysis, parts), ...parts };
+  return { bodyMask: createBodyMask(analysis, parts, tufts), ...parts };
 }

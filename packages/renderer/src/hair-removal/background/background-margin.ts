@@ -23,6 +23,7 @@ const PLAIN_KNOWN_WEIGHT = 0.08;
 /** Detail near the hair is a flyaway, so it is no source of the fill. */
 const NEAR_DETAIL_SIGMA_PX = 0.7;
 const MAX_SOURCE_DETAIL = 0.02;
+const TUFT_MARGIN_MM = [12, 6] as const;
 const LOBE_FADE_MM = 8;
 
 /** Returns the opacity of the new background, on the grid of `analysis`. */
@@ -61,14 +62,14 @@ export function computeMarginAlpha(
       0,
       y.data[index] - ears[sideIndex].bottomYMm - lobeOffsetMm,
     );
-    const nearLongHair = isAnyLong
+    const nearHair = isAnyLong
       ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - marginsMm.cluttered)
-      : 0;
+: smoothstep(TUFT_MARGIN_MM[0], TUFT_MARGIN_MM[1], hairDistances[index]);
     const flyaways =
       (hasEarrings ? 0 : smoothstep(0.5, 1, plainness)) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
       smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
-    return opacity * Math.max(aboveLobe, nearLongHair, flyaways);
+    return opacity * Math.max(aboveLobe, nearHair, flyaways);
   });
 }
 
