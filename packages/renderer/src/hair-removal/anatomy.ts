@@ -56,7 +56,7 @@ function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
 function createBodyMask(
   analysis: HairAnalysis,
   { ears, body, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
-tufts: Plane,
+  tufts: Plane,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
   const fitted = body && rasterizeBody(analysis, body);
@@ -65,7 +65,7 @@ tufts: Plane,
     const sideIndex = getSideIndex(bust, index);
     if (bust.y[index] > ears[sideIndex].bottomYMm + LOBE_OVERLAP_MM) continue;
     if (tufts.data[index] > 0) continue;
-const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
+    const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
     mask.data[index] = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
     if (!fitted) continue;
     const fittedWeight = Math.max(
@@ -86,8 +86,8 @@ export function fitAnatomy(analysis: HairAnalysis): Anatomy {
   const hasLongHair = [isLong, isLong];
   const body = isLong ? fitBody(analysis, headMask) : undefined;
   const tufts = isLong || isBald ? createPlane(bust) : findNapeTufts(analysis, headMask, ears);
-const removedHair = generatePlane(bust, (index) => {
-if (tufts.data[index] > 0) return 1;
+  const removedHair = generatePlane(bust, (index) => {
+    if (tufts.data[index] > 0) return 1;
     if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);
     const minYMm =

@@ -89,25 +89,35 @@ export function computeMatte(source: MatteSource, region: Region): Matte {
   const { bust, silhouette } = source;
   const sigmaPx = (MASK_SIGMA_PX * bust.region.width) / bust.width;
   const halfRange = getEdgeHalfWidthPx(source) / (sigmaPx * Math.sqrt(2 * Math.PI));
+  const computeEdgeAlpha = (value: number, column: number, row: number) => {
+    if (value < MIN_EDGE_VALUE || value > 1 - MIN_EDGE_VALUE) return Math.round(value);
+    const contourAlpha = smoothstep(0.5 - halfRange, 0.5 + halfRange, value);
+    return refineAlpha(source, region.left + column + 0.5, region.top + row + 0.5, contourAlpha);
+  };
   const columns = mapColumns(bust, region);
   const values = new Float32Array(bust.width + 1);
+  // The columns of the region between two of the bust form a span, which is mostly uniform.
+  const spanStarts = [...columns.keys()].filter(
+    (column) => column === 0 || (columns[column] | 0) > (columns[column - 1] | 0),
+  );
+  spanStarts.push(columns.length);
   const alpha = createPlane(region);
   for (let row = 0; row < region.height; row++) {
     interpolateRow(silhouette, bust, region.top + row, values);
-    for (let column = 0; column < columns.length; column++) {
-      const first = columns[column] | 0;
-      if (values[first] + values[first + 1] < MIN_EDGE_VALUE) continue;
-      const value = lerp(values[first], values[first + 1], columns[column] - first);
-      if (value < MIN_EDGE_VALUE) continue;
-      alpha.data[row * columns.length + column] =
-        value > 1 - MIN_EDGE_VALUE
+    const rowStart = row * columns.length;
+    for (let span = 0; span < spanStarts.length - 1; span++) {
+      const first = columns[spanStarts[span]] | 0;
+      if (values[first] < MIN_EDGE_VALUE && values[first + 1] < MIN_EDGE_VALUE) continue;
+      const isOpaque = values[first] > 1 - MIN_EDGE_VALUE && values[first + 1] > 1 - MIN_EDGE_VALUE;
+      for (let column = spanStarts[span]; column < spanStarts[span + 1]; column++) {
+        alpha.data[rowStart + column] = isOpaque
           ? 1
-          : refineAlpha(
-              source,
-              region.left + column + 0.5,
-              region.top + row + 0.5,
-              smoothstep(0.5 - halfRange, 0.5 + halfRange, value),
+          : computeEdgeAlpha(
+              lerp(values[first], values[first + 1], columns[column] - first),
+              column,
+              row,
             );
+      }
     }
   }
   return { region, alpha };

@@ -73,6 +73,14 @@ describe("short hair", () => {
     expect(changedPixels).toEqual([]);
   });
 
+  it("removes a small tuft below the ear", async () => {
+    const paintTuft: Painter = (x, y) => isInEllipse(x - 69, y + 46, 5, 6) && [0.15, 0.14, 0.13];
+
+    const scene = await createBaldScene(createPortrait([paintTuft, createShortHair()]));
+
+    expect(measureColorError(scene, 73, -47, WALL)).toBeLessThan(0.05);
+  });
+
   it("keeps a pendant earring that the person mask misses", async () => {
     const bronze: Rgb = [0.4, 0.3, 0.1];
     const paintEarring: Painter = (x, y) => isInEllipse(x - 84, y + 50, 5, 14) && bronze;

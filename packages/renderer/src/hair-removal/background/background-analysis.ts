@@ -31,7 +31,7 @@ export interface BackgroundAnalysis extends Viewport {
 const PIXELS_PER_MM = 0.3;
 const MARGINS_MM = {
   shortHair: { cluttered: 9, plain: 24, flyaways: 50 },
-  longHair: { cluttered: 14, plain: 42, flyaways: 85 },
+  longHair: { cluttered: 14, plain: 38, flyaways: 85 },
 };
 
 const DETAIL_RADIUS_PX = 2;

@@ -64,7 +64,7 @@ export function computeMarginAlpha(
     );
     const nearHair = isAnyLong
       ? smoothstep(marginMm, OPAQUE_FRACTION * marginMm, hairDistances[index] - marginsMm.cluttered)
-: smoothstep(TUFT_MARGIN_MM[0], TUFT_MARGIN_MM[1], hairDistances[index]);
+      : smoothstep(TUFT_MARGIN_MM[0], TUFT_MARGIN_MM[1], hairDistances[index]);
     const flyaways =
       (hasEarrings ? 0 : smoothstep(0.5, 1, plainness)) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *

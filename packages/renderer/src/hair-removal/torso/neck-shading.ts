@@ -1,18 +1,16 @@
 /** A model of the light on a bare neck and chest: cylinder, muscles, collarbones and jaw shadow. */
 import { blurPlane } from "../../image/blur";
-import { computeTrimmedMean, getLuminance } from "../../image/color";
 import { generatePlane, type Plane } from "../../image/plane";
 import { clamp, createRange, lerp, smoothstep } from "../../math/scalar";
 import { computeQuantile } from "../../math/statistics";
-import { CHEEK_INDICES, CHIN_INDEX } from "../../scene/face-mesh";
-import { readLandmarkColors, type Patch } from "../../scene/patches";
+import { CHIN_INDEX } from "../../scene/face-mesh";
 import type { Scene } from "../../scene/scene";
 import { OPAQUE_MASK_VALUE } from "../anatomy";
+import { measureFaceLight } from "../face-light";
 import { getShoulderY, getWidthMm, type Body } from "./body-outline";
 import { computeBodyCoordinates, createBodySampler, getBodyLandmark } from "./body-space";
 import type { Subject } from "../subject";
 
-const CHEEK_PATCH: Patch = { halfWidthMm: 10, halfHeightMm: 8, stepMm: 2 };
 /** The side light is that of the cheeks, and levels off beyond the neck. */
 const MAX_SIDE_CONTRAST = 0.13;
 
@@ -36,15 +34,6 @@ const PENUMBRA_PER_LENGTH = 0.45;
 
 function sampleBell(offset: number, radius: number): number {
   return smoothstep(2 * radius, 0, Math.abs(offset));
-}
-
-/** Returns by what fraction the right cheek is brighter than the mean of both. */
-function measureSideContrast(scene: Scene): number {
-  const [left, right] = CHEEK_INDICES.map((index) =>
-    getLuminance(computeTrimmedMean(readLandmarkColors(scene, [index], CHEEK_PATCH), 0.3, 0.9)),
-  );
-  const contrast = (right - left) / (right + left + Number.EPSILON);
-  return clamp(contrast, -MAX_SIDE_CONTRAST, MAX_SIDE_CONTRAST);
 }
 
 /** Continues the shadow that is visible under the chin along the whole jaw. */
@@ -119,7 +108,11 @@ export function computeNeckShadow(
 ): Plane {
   const { bust, bodyMask, headMask } = subject;
   const { x, y } = computeBodyCoordinates(bust);
-  const sideContrast = measureSideContrast(scene);
+  const sideContrast = clamp(
+    measureFaceLight(scene).slopePerMm * body.neckRadiusMm,
+    -MAX_SIDE_CONTRAST,
+    MAX_SIDE_CONTRAST,
+  );
   const jawShadow = castJawShadow(subject, litGreen).data;
   const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {

@@ -26,7 +26,7 @@ interface Skin extends Fill {
 const SHADOW_ABSORPTION = { saturated: [0.93, 1, 1.04], pale: [0.72, 1, 1.13] } as const;
 const BLUE_PER_RED = { saturated: 0.55, pale: 0.88 };
 /** A lit neck relative to the lit face. */
-const NECK_BRIGHTNESS = 0.95;
+const NECK_BRIGHTNESS = 0.97;
 const LOWER_FACE_INDICES = [205, 425, 216, 436, 204, 424, 199];
 const FACE_PATCH: Patch = { halfWidthMm: 4, halfHeightMm: 4, stepMm: 2 };
 /** Visible skin decides the tone from this area on, unless it is much darker than the face. */
@@ -42,6 +42,8 @@ const MAX_TONE_X_MM = 110;
 
 /** Hair shades the skin where this much of the surroundings is hair on the body. */
 const SHADING_DENSITY = [0.015, 0.09] as const;
+/** Hair that hangs to the chest on both sides shades the neck up to this distance. */
+const ENCLOSED_SHADE_MM = [60, 30] as const;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */
@@ -76,11 +78,16 @@ function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Pla
 }
 
 /** Returns the weight of the wide band. */
-function computeShade({ hairDensity, alpha }: TorsoLayout): Float32Array {
+function computeShade({ subject, hairDensity, alpha }: TorsoLayout): Float32Array {
+  const { hairDistanceMm, hasLooseHair, mayCoverChest } = subject;
+  const isEnclosed = !hasLooseHair.includes(false) && !mayCoverChest.includes(false);
   return generatePlane(alpha, (index) =>
     Math.max(
       alpha.data[index],
       smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], hairDensity.data[index]),
+      isEnclosed
+        ? smoothstep(ENCLOSED_SHADE_MM[0], ENCLOSED_SHADE_MM[1], hairDistanceMm.data[index])
+        : 0,
     ),
   ).data;
 }
@@ -167,7 +174,7 @@ export function reconstructSkin(scene: Scene, layout: TorsoLayout): Skin {
       : 0,
   );
   const shade = computeShade(layout);
-  const known = generatePlane(bust, (index) => skin.data[index] * (1 - shade[index]) ** 2);
+  const known = generatePlane(bust, (index) => skin.data[index] * smoothstep(0.5, 0, shade[index]));
   const image = fillSkin(scene, layout, measureTone(scene, layout, skin), known);
   return { grid: bust, image, alpha, relighting: createRelighting(layout, image, shade) };
 }

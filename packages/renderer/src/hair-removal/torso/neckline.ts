@@ -35,7 +35,7 @@ const AVERAGE_NECKLINE: Neckline = { gapMm: 20, depthMm: 55, exponent: 2, skewMm
 /** The score has a local maximum for each kind of garment, so the search starts from each. */
 const INITIAL_NECKLINES: Neckline[] = [
   AVERAGE_NECKLINE,
-  ...[-30, 0, 30].map((skewMm) => ({ gapMm: 8, depthMm: 30, exponent: 1, skewMm })),
+  ...[-25, 25].map((skewMm) => ({ gapMm: 8, depthMm: 30, exponent: 1, skewMm })),
   { gapMm: 30, depthMm: 160, exponent: 1.2, skewMm: 0 },
 ];
 const SEGMENT_COUNT = 32;

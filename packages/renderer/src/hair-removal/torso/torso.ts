@@ -1,6 +1,6 @@
 /** The body under long hair. Skin and garment are filled separately and meet in a sharp edge. */
 import { compositeLayer } from "../../image/compositor";
-import { generatePlane, type Plane } from "../../image/plane";
+import { createPlane, generatePlane, type Plane } from "../../image/plane";
 import { resamplePlane } from "../../image/resample";
 import { compositeFill, getFillRegion, type Fill, type Matte } from "../../inpainting/fill";
 import { readFineTexture } from "../../inpainting/fine-texture";
@@ -23,12 +23,13 @@ interface Torso {
 /** Over the area near hair, in square millimetres: how far around it sources are taken. */
 const SOURCE_MARGIN_CURVE_MM: Curve = [
   [1000, 30],
-  [6000, 80],
+  [9000, 80],
 ];
 
 /** Less than the true distance, which makes the jaw softer than a hem. */
 const JAW_MM_PER_LOGIT = 0.8;
 const MIN_ODDS = 1e-4;
+const NO_TEXTURE = createPlane({ width: 1, height: 1 });
 /** Skin continues this far under the garment, so that no hair shows between them. */
 const SKIN_OVERLAP_MM = 2;
 
@@ -78,7 +79,7 @@ export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | un
         Math.max(getJawInsetMm(index), -garmentInsetsMm[index]),
       );
       const fabricTexture = readFineTexture(photo, subject.bust, garment, overGarment.region);
-      compositeFill(photo, createWispFill(subject), skinTexture);
+      compositeFill(photo, createWispFill(subject), NO_TEXTURE);
       compositeLayer(photo, skin.grid, skin.relighting);
       compositeFill(photo, skin, skinTexture, overSkin);
       compositeFill(photo, garment, fabricTexture, overGarment);
