@@ -4,14 +4,17 @@ import { computeDistanceMm } from "../../image/distance";
 import { getPixel, mapChannels, type Image } from "../../image/image";
 import { generatePlane, type Plane } from "../../image/plane";
 import { lerp } from "../../math/scalar";
+import { computeQuantile } from "../../math/statistics";
 import type { TorsoLayout } from "./torso-layout";
 
 /** A collar is at least this wide, and lies this near to the neck's axis. */
 const COLLAR_MM = { width: 13, maxX: 90 };
 /** A strip of the garment's main colour at this distance keeps the collar from spreading. */
 const LIMIT_MM = [22, 25] as const;
-const MIN_SAMPLE_AREA_MM2 = 300;
+const MIN_SAMPLE_AREA_MM2 = 180;
 const MIN_CONTRAST = 0.3;
+/** Of the luminance. A band that varies more is a necklace or a pattern. */
+const MAX_DEVIATION = 0.12;
 const MEDIAN_QUANTILES = [0.4, 0.6] as const;
 
 /** Returns the bust's image and the garment's `source`, both extended by the hidden collar. */
@@ -34,7 +37,11 @@ export function extendCollar(
     computeTrimmedMean(colors, ...MEDIAN_QUANTILES),
   );
   const contrast = Math.abs(getLuminance(collar) - getLuminance(other));
-  if (sampleAreaMm2 < MIN_SAMPLE_AREA_MM2 || contrast < MIN_CONTRAST)
+  const deviations = collarColors.map((color) =>
+    Math.abs(getLuminance(color) - getLuminance(collar)),
+  );
+  const isPlain = computeQuantile(deviations, 0.5) < MAX_DEVIATION;
+  if (sampleAreaMm2 < MIN_SAMPLE_AREA_MM2 || contrast < MIN_CONTRAST || !isPlain)
     return { image: bust.image, known: source };
 
   const band = generatePlane(bust, (index) => Number(alpha.data[index] > 0 && isOnCollar(index)));

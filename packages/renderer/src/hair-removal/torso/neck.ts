@@ -136,9 +136,13 @@ function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): I
 /** Returns the layer that replaces the low band of the photo with `image`, by `shade`. */
 function createRelighting(layout: TorsoLayout, image: Image, shade: Float32Array): Layer {
   const { subject, garmentInsetMm, visible } = layout;
-  const { bust, headMask, bodyMask } = subject;
+  const { bust, headMask, bodyMask, clothingMask } = subject;
+  // A strap or a necklace inside the neckline keeps its colour.
+  const getBareness = (index: number) => smoothstep(1, 0, clothingMask.data[index]);
   const samples = generatePlane(bust, (index) =>
-    garmentInsetMm.data[index] < -MIN_SOURCE_DISTANCE_MM ? visible.data[index] : 0,
+    garmentInsetMm.data[index] < -MIN_SOURCE_DISTANCE_MM
+      ? visible.data[index] * getBareness(index)
+      : 0,
   );
   const { mean, support } = blurWeightedImage(
     bust.image,
@@ -150,6 +154,7 @@ function createRelighting(layout: TorsoLayout, image: Image, shade: Float32Array
     if (shade[index] === 0 || support.data[index] < MIN_BAND_SUPPORT) continue;
     const weight =
       shade[index] *
+      getBareness(index) *
       smoothstep(0, -MIN_SOURCE_DISTANCE_MM, garmentInsetMm.data[index]) *
       smoothstep(MIN_BAND_SUPPORT, 0.5, support.data[index]) *
       smoothstep(0.5, 1, bodyMask.data[index] - headMask.data[index]);

@@ -52,6 +52,8 @@ export function measureTorsoAreas(
   };
   const isOnSeam = (index: number) => {
     if (alpha.data[index] > SEAM.maxAlpha || interior.data[index] === 0) return false;
+    const isRelit = !isFabric(index) && subject.skinMask.data[index] > 0.5;
+    if (isRelit) return false;
     const contrast = (isFabric(index) ? garment : skin).image.channels.reduce(
       (sum, { data }, channel) =>
         sum + Math.abs(data[index] - bust.image.channels[channel].data[index]),

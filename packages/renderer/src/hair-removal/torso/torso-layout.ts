@@ -1,9 +1,12 @@
 /** Divides the torso into what is visible and what is replaced, and into skin and garment. */
+import { getSideIndex } from "../../hair/bust";
 import { blurPlane } from "../../image/blur";
 import { computeDistanceMm } from "../../image/distance";
 import { generatePlane, type Plane } from "../../image/plane";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import { CHIN_INDEX } from "../../scene/face-mesh";
+import type { Scene } from "../../scene/scene";
+import { createSkinTest } from "../../scene/skin-resemblance";
 import { MIN_MASK_VALUE } from "../anatomy";
 import type { Body } from "./body-outline";
 import { includeHairTips } from "./hair-tips";
@@ -33,6 +36,8 @@ const THROAT_MM = { halfWidth: 32, minY: -135 };
 /** Within this distance of hair, background inside the fitted outline is filled as well. */
 export const GAP_DISTANCE_MM = 10;
 export const MIN_HOLE_BODY_VALUE = 0.3;
+const SPARSE_HAIR = { minProbability: 0.1, maxDistanceMm: 30 };
+const NECK_RIM_MM = { width: 10, minY: -125, maxHairDistance: 35 };
 const DENSITY_SIGMA_MM = 18;
 const MARGIN_SIGMA_MM = 8;
 /** Over the local density of hair: the width of the replaced margin, which holds its shadow. */
@@ -50,7 +55,7 @@ const TRUSTED_DISTANCE_MM = 12;
 const JAW_SHADOW_LENGTH_MM = 35;
 
 function findHairOnBody(subject: Subject): Plane {
-  const { bust, skinMask, clothingMask, bodyMask, headMask } = subject;
+  const { bust, hairMask, skinMask, clothingMask, bodyMask, headMask } = subject;
 
   return generatePlane(bust, (index) => {
     if (bodyMask.data[index] < MIN_HOLE_BODY_VALUE || headMask.data[index] > 0.5) return 0;
@@ -60,8 +65,34 @@ function findHairOnBody(subject: Subject): Plane {
     const distanceMm = subject.hairDistanceMm.data[index];
     const isGap =
       distanceMm < GAP_DISTANCE_MM && skinMask.data[index] + clothingMask.data[index] < 0.5;
-    return Number(distanceMm === 0 || isGap);
+    const isSparse =
+      hairMask.data[index] > SPARSE_HAIR.minProbability &&
+      distanceMm < SPARSE_HAIR.maxDistanceMm &&
+      subject.mayCoverChest[getSideIndex(bust, index)];
+    return Number(distanceMm === 0 || isGap || isSparse);
   });
+}
+
+/** Adds to `hole` the background that the fitted neck encloses below the hair. */
+function includeNeckGaps(
+  { skinColor }: Scene,
+  subject: Subject,
+  garmentInsetMm: Plane,
+  hole: Plane,
+): void {
+  const { bust, bodyMask, headMask, hairDistanceMm } = subject;
+  const [red, green, blue] = bust.image.channels;
+  const measureResemblance = createSkinTest(skinColor);
+  const rimPx = Math.round(NECK_RIM_MM.width * bust.head.pixelsPerMm);
+  for (let index = rimPx; index < hole.data.length - rimPx; index++) {
+    if (bodyMask.data[index] < 0.5 || headMask.data[index] > 0.5) continue;
+    const isOnRim = Math.min(bodyMask.data[index - rimPx], bodyMask.data[index + rimPx]) < 0.5;
+    const isBareNeck = bust.y[index] > NECK_RIM_MM.minY && garmentInsetMm.data[index] < 0;
+    if (!isOnRim || !isBareNeck || hairDistanceMm.data[index] > NECK_RIM_MM.maxHairDistance)
+      continue;
+    if (measureResemblance(red.data[index], green.data[index], blue.data[index]) === 0)
+      hole.data[index] = 1;
+  }
 }
 
 function computeAlpha(
@@ -81,7 +112,7 @@ function computeAlpha(
   });
 }
 
-export function createTorsoLayout(subject: Subject, body: Body): TorsoLayout {
+export function createTorsoLayout(scene: Scene, subject: Subject, body: Body): TorsoLayout {
   const { bust, bodyMask, headMask, hairDistanceMm } = subject;
   const { pixelsPerMm, points } = bust.head;
   const interior = generatePlane(bust, (index) =>
@@ -97,6 +128,7 @@ export function createTorsoLayout(subject: Subject, body: Body): TorsoLayout {
   const garmentInsetMm = computeGarmentInsetMm(subject, body, confidence);
 
   const hair = findHairOnBody(subject);
+  if (!subject.hasBeard) includeNeckGaps(scene, subject, garmentInsetMm, hair);
   const hairDensity = blurPlane(hair, DENSITY_SIGMA_MM * pixelsPerMm);
   const isInView = (index: number) => interior.data[index] > hair.data[index];
   const isOnFabric = (index: number) =>

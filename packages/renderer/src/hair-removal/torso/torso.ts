@@ -63,7 +63,7 @@ export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | un
     measureAreaMm2(fullSubject.bust, nearHair),
   );
   const subject = cropSubject(fullSubject, nearHair, marginMm);
-  const layout = createTorsoLayout(subject, fullSubject.body);
+  const layout = createTorsoLayout(scene, subject, fullSubject.body);
   const skin = reconstructSkin(scene, layout);
   const garment = reconstructGarment(layout);
   return {
