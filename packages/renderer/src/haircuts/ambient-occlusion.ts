@@ -4,30 +4,26 @@
  */
 import { blurPlane } from "../image/blur";
 import { createPlane, getPixelIndex, scaleSize } from "../image/plane";
-import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { lerp } from "../math/scalar";
 import { projectToImage } from "../scene/head";
 import { SKULL_CENTER_MM } from "../scene/skull";
 import { VERTEX_LAYOUT } from "../strands/strand-buffer";
 import type { GrownHair } from "./grow-strands";
 
 const CELL_MM = 2;
-const RADIUS_MM = 6;
+const RADIUS_MM = 7;
 /** Hair that is nearer by this distance weighs e times as much. */
-const DEPTH_SCALE_MM = 7;
+const DEPTH_SCALE_MM = 9;
 /** Weighted layers of hair that halve the ambient light. */
-const HALF_EXPOSURE_LAYER_COUNT = 4.5;
-/** The top of the head recedes from the camera but is open to the sky, so height counts as depth. */
-const SKY_DEPTH_GAIN = 1;
-/** By the hair's luminance: fair and white hair scatters light into its gaps. */
-const MIN_EXPOSURE_CURVE: Curve = [
-  [0.3, 0.15],
-  [0.7, 0.35],
-];
+const HALF_EXPOSURE_LAYER_COUNT = 3.5;
+/** The outline recedes but is open to the light, so height counts as depth, and this share of x. */
+const LATERAL_DEPTH_GAIN = 0.7;
+const MIN_EXPOSURE = 0.14;
 
-export function applyAmbientOcclusion(
-  { strands, viewport }: Pick<GrownHair, "strands" | "viewport">,
-  hairLuminance: number,
-): void {
+export function applyAmbientOcclusion({
+  strands,
+  viewport,
+}: Pick<GrownHair, "strands" | "viewport">): void {
   const { vertices, vertexCount } = strands;
   const { stride, width, exposure } = VERTEX_LAYOUT;
   const { head } = viewport;
@@ -39,7 +35,8 @@ export function applyAmbientOcclusion(
   for (let index = 0; index < vertexCount; index++) {
     const offset = index * stride;
     const elevation = Math.max(0, center.y - vertices[offset + 1]);
-    const depth = vertices[offset + 2] - center.z + SKY_DEPTH_GAIN * elevation;
+    const lateral = LATERAL_DEPTH_GAIN * (vertices[offset] - center.x);
+    const depth = vertices[offset + 2] - center.z + Math.sqrt(elevation ** 2 + lateral ** 2);
     weights[index] = Math.exp(depth / (DEPTH_SCALE_MM * head.pixelsPerMm));
     cellIndices[index] = getPixelIndex(
       sums,
@@ -57,12 +54,11 @@ export function applyAmbientOcclusion(
     const areaPx = vertices[offset + width] * Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     sums.data[cellIndices[index]] += weights[index] * areaPx * cellsPerPx * cellsPerPx;
   }
-  const minExposure = evaluateCurve(MIN_EXPOSURE_CURVE, hairLuminance);
   const blurredSums = blurPlane(sums, RADIUS_MM / CELL_MM).data;
   for (let index = 0; index < vertexCount; index++) {
     const layerCount = Math.max(0, blurredSums[cellIndices[index]]) / weights[index];
     vertices[index * stride + exposure] *= lerp(
-      minExposure,
+      MIN_EXPOSURE,
       1,
       1 / (1 + (layerCount / HALF_EXPOSURE_LAYER_COUNT) ** 2),
     );

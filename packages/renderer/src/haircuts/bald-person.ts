@@ -1,5 +1,6 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
 import type { HairColor } from "../hair/hair-color";
+import { lerp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { BustMasks } from "./bust-occluder";
 import { createColorReference, type ColorReference } from "./color/color-reference";
@@ -39,12 +40,14 @@ export const AVERAGE_TRAITS: HairTraits = {
 
 export function measureHairTraits(scene: Scene, analysis: HairAnalysis): HairTraits {
   const colorReference = createColorReference(scene, analysis);
+  const overheadIntensity = estimateOverheadIntensity(analysis.bust, colorReference.weight);
   return {
     hairline: fitHairline(analysis),
     curliness: analysis.curliness,
     colorReference: analysis.isBald ? undefined : colorReference,
     partingXMm: analysis.partingXMm,
-    skullExcessMm: measureSkullExcessMm(analysis.bust),
-    overheadIntensity: estimateOverheadIntensity(analysis.bust, colorReference.weight),
+    skullExcessMm: measureSkullExcessMm(analysis.bust, colorReference.fullness),
+    // On sparse hair, the sheen is that of the scalp.
+    overheadIntensity: lerp(AVERAGE_OVERHEAD_INTENSITY, overheadIntensity, colorReference.fullness),
   };
 }

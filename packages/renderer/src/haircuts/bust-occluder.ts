@@ -1,6 +1,6 @@
 /** Gives the bald person's masks a depth, so that hair can pass behind the head, ears and neck. */
 import { blurPlane } from "../image/blur";
-import { generatePlane, type Plane, type Size } from "../image/plane";
+import { generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
@@ -17,9 +17,6 @@ export interface BustMasks {
   /** Ears that `silhouette` leaves out; they are added unless the haircut covers them. */
   readonly ears?: Plane;
 }
-
-/** The viewport needs this much room around the hair. Shadows fade out within it. */
-export const SHADOW_MARGIN_MM = 24;
 
 const EAR_POSITION_MM = { x: 80, y: 10, z: -8 };
 const NECK_POSITION_MM = { y: -90, z: -48 };
@@ -57,49 +54,6 @@ function createSilhouette(
   return resamplePlane(eroded, coarse, target);
 }
 
-/** Returns weights that fall to 0 at both ends, except at an end that is the photo's edge. */
-function createMarginFade(
-  length: number,
-  marginPx: number,
-  fadesIn: boolean,
-  fadesOut: boolean,
-): Float32Array {
-  return Float32Array.from({ length }, (_, index) =>
-    smoothstep(
-      0,
-      marginPx,
-      Math.min(fadesIn ? index : Infinity, fadesOut ? length - 1 - index : Infinity),
-    ),
-  );
-}
-
-function fadeMargins(
-  { data }: Plane,
-  { width, height, region, head }: Viewport,
-  photo: Size,
-): void {
-  const marginPx = SHADOW_MARGIN_MM * head.pixelsPerMm;
-  const columnWeights = createMarginFade(
-    width,
-    marginPx,
-    region.left > 0,
-    region.left + region.width < photo.width,
-  );
-  const rowWeights = createMarginFade(
-    height,
-    marginPx,
-    region.top > 0,
-    region.top + region.height < photo.height,
-  );
-  for (let row = 0; row < height; row++) {
-    const rowWeight = rowWeights[row];
-    for (let column = 0; column < width; column++) {
-      const weight = rowWeight * columnWeights[column];
-      if (weight < 1) data[row * width + column] *= weight;
-    }
-  }
-}
-
 function renderBustDepth(viewport: Viewport, alpha: Plane, coversEars: boolean): Plane {
   const faceSetbackPx = coversEars ? 0 : SIDEBURN_DEPTH_MM * viewport.head.pixelsPerMm;
   const { width, height, head } = viewport;
@@ -135,6 +89,5 @@ export function createBustOccluder(
   coversEars: boolean,
 ): Occluder {
   const alpha = createSilhouette(scene, viewport, masks, coversEars);
-  fadeMargins(alpha, viewport, scene.photo);
   return { depth: renderBustDepth(viewport, alpha, coversEars), alpha };
 }

@@ -1,6 +1,6 @@
-/** The scalp that shows through clipped hair: greyed by the follicles, with a Blinn-Phong highlight. */
+/** The scalp that shows through clipped hair: tinted by the follicles, with a Blinn-Phong highlight. */
 import { Vector3 } from "three";
-import { createRgb, encodeSrgb, getLuminance } from "../image/color";
+import { createRgb, encodeSrgb, type Rgb } from "../image/color";
 import { compositeColor, compositeShadow } from "../image/compositor";
 import { clamp } from "../math/scalar";
 import type { Light } from "../scene/lighting";
@@ -14,24 +14,21 @@ const MAX_PIXELS_PER_MM = 0.35;
 /** The highlight falls to 1/e at about 17 degrees from its centre. */
 const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
-const SHEEN_OPACITY = 0.08;
-/** Black hair beneath the skin darkens it and absorbs the red light that would scatter back. */
-const FOLLICLE_DARKENING = 0.24;
-const FOLLICLE_DESATURATION = 0.28;
+const SHEEN_OPACITY = 0.065;
+/** Share by which the roots beneath the skin filter it toward their own colour. */
+const FOLLICLE_TINT = 0.3;
 
 export function paintClippedScalp(
   scene: Scene,
   hairline: Hairline,
   lights: readonly Light[],
-  hairLuminance: number,
+  hairColor: Rgb,
 ): void {
   const viewport = createViewport(scene, SCALP_BOUNDS_MM, MAX_PIXELS_PER_MM);
   const density = generateScalpPlane(viewport, (root) => getFollicleDensity(hairline, root) ** 2);
-  const darkness = clamp(1 - hairLuminance / getLuminance(scene.skinColor));
-  const absorption = createRgb((channelIndex) => {
-    const saturation = 1 - Math.min(...scene.skinColor) / (scene.skinColor[channelIndex] || 1);
-    return darkness ** 2 * (FOLLICLE_DARKENING * darkness + FOLLICLE_DESATURATION * saturation);
-  });
+  const absorption = createRgb(
+    (index) => FOLLICLE_TINT * clamp(1 - hairColor[index] / (scene.skinColor[index] || 1)),
+  );
   compositeShadow(scene.photo, viewport, density, absorption);
 
   const lobes = lights.map(({ direction, intensity }) => ({

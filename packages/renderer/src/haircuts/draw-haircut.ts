@@ -1,7 +1,7 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
 import type { HairColor } from "../hair/hair-color";
-import { getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
+import { createRgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import { drawStrands, type StrandOptions } from "../strands/draw-strands";
@@ -14,6 +14,7 @@ import { createHairMaterial } from "./color/hair-material";
 import { fitExcessToPhoto } from "./guides/crown-fit";
 import { createOverheadLight } from "./overhead-light";
 import { paintClippedScalp } from "./clipped-scalp";
+import { lowerCrown } from "./scalp/crown-warp";
 import { paintPartingLine } from "./scalp/parting-line";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 import { applyHairTexture } from "./styles/hair-textures";
@@ -36,7 +37,7 @@ const CAST_SHADOW_CURVE: Curve = [
   [2, 0.52],
 ];
 /** Light that has passed through hair is warm. */
-const SHADOW_ABSORPTION: Rgb = [0.92, 1.01, 1.07];
+const SHADOW_ABSORPTION: Rgb = [0.89, 1.04, 1.13];
 /** By the skin's luminance: a camera compresses the tones of a high-key photo. */
 const SHADOW_GAIN_CURVE: Curve = [
   [0.68, 1],
@@ -46,18 +47,16 @@ const SHADOW_GAIN_CURVE: Curve = [
 const GRAIN_SHARE = 0.6;
 /** Relative brightness of the underlay, by the hair's luminance. */
 const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
-  [0.4, 0.55],
-  [0.7, 0.9],
+  [0.45, 0.55],
+  [0.75, 0.85],
 ];
+/** Exponent on the hue: the light on the inner hair has passed through the outer hair. */
+const UNDERLAY_SATURATION = 1.45;
 
 /** A style, and the person whom it has been adapted to. */
 interface Haircut {
   readonly style: HaircutStyle;
   readonly traits: BaldPerson & HairTraits;
-}
-
-function getMeanColor({ pigment, grey, greyFraction }: HairColor): Rgb {
-  return lerpRgb(pigment, grey, greyFraction);
 }
 
 function adaptHaircut({ head }: Scene, lookId: HaircutLookId, person: BaldPerson): Haircut {
@@ -79,14 +78,17 @@ function adaptHaircut({ head }: Scene, lookId: HaircutLookId, person: BaldPerson
 
 function paintScalp(scene: Scene, { style, traits }: Haircut, hair: GrownHair): void {
   const { hairline, hairColor, overheadIntensity } = traits;
-  const meanColor = getMeanColor(hairColor);
+  const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
-  const underlayColor = scaleRgb(meanColor, evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance));
+  const underlayLuminance = luminance * evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance);
+  const underlayColor = createRgb(
+    (index) => underlayLuminance * (meanColor[index] / (luminance || 1)) ** UNDERLAY_SATURATION,
+  );
   paintUnderlay(scene, hair, style, hairline, underlayColor);
   if (style.parting) paintPartingLine(scene, hairline, style.parting.xMm);
   if (style.isClipped) {
     const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);
-    paintClippedScalp(scene, hairline, [scene.lighting.lights[0], overheadLight], luminance);
+    paintClippedScalp(scene, hairline, [scene.lighting.lights[0], overheadLight], meanColor);
   }
 }
 
@@ -121,7 +123,8 @@ function createStrandOptions(
 export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPerson): void {
   const haircut = adaptHaircut(scene, lookId, person);
   const hair = growStrands(scene, haircut.style, haircut.traits);
-  applyAmbientOcclusion(hair, getLuminance(getMeanColor(haircut.traits.hairColor)));
+  applyAmbientOcclusion(hair);
   paintScalp(scene, haircut, hair);
   drawStrands(scene, hair.viewport, hair.strands, createStrandOptions(scene, haircut, hair));
+  if (haircut.style.isClipped && person.skullExcessMm) lowerCrown(scene, person.skullExcessMm);
 }

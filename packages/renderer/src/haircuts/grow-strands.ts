@@ -12,7 +12,7 @@ import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scen
 import type { Occluder } from "../strands/rasterize-strands";
 import { StrandBuffer } from "../strands/strand-buffer";
 import type { BaldPerson, HairTraits } from "./bald-person";
-import { createBustOccluder, SHADOW_MARGIN_MM } from "./bust-occluder";
+import { createBustOccluder } from "./bust-occluder";
 import { emitCards } from "./emission/emit-cards";
 import { emitLooseHairs } from "./emission/emit-loose-hairs";
 import { emitFlyaways, emitVellus } from "./emission/emit-single-hairs";
@@ -32,10 +32,11 @@ export interface GrownHair {
 }
 
 const MAX_PIXELS_PER_MM = 2.4;
+/** Room around the guides for single hairs, and further room below them for the shadow. */
+const MARGIN_MM = 13;
+const SHADOW_LENGTH_MM = 8;
 /** Holds a typical haircut, so that the buffer is not copied as it grows. */
 const VERTEX_CAPACITY = 50_000;
-/** Hairs taper and end early, so a card hides this share of its nominal coverage. */
-const CARD_COVERAGE_FRACTION = 0.9;
 const BROW_TOP_INDICES = [LEFT_BROW_TOP_INDEX, RIGHT_BROW_TOP_INDEX];
 /** Every level of every section has its own random sequence. */
 const SEEDS_PER_SECTION = 10;
@@ -43,7 +44,7 @@ const SEEDS_PER_STYLE = 100;
 /** By the pigment's luminance: fair hair has darker roots and more distinct locks than dark hair. */
 const TONE_CONTRAST_CURVE: Curve = [
   [0.25, 1],
-  [0.55, 1.4],
+  [0.55, 1.6],
 ];
 
 /** Returns how far the landmarks lie above those of the average face. */
@@ -59,7 +60,8 @@ function createHairViewport({ head, photo }: Scene, guides: readonly Guide[]): V
       box.expandByPoint(point.fromArray(points, offset).applyMatrix4(head.headToImage));
     }
   }
-  const region = getEnclosingRegion(box.expandByScalar(SHADOW_MARGIN_MM * head.pixelsPerMm), photo);
+  box.max.y += SHADOW_LENGTH_MM * head.pixelsPerMm;
+  const region = getEnclosingRegion(box.expandByScalar(MARGIN_MM * head.pixelsPerMm), photo);
   return createRegionViewport(head, region, MAX_PIXELS_PER_MM);
 }
 
@@ -87,7 +89,7 @@ export function growStrands(
   const occluder = createBustOccluder(scene, viewport, masks, style.coverage.coversEars);
   const ribbons = style.sections.map(({ card, levels }, index) => ({
     guides: levelsBySection[index][levels.length - 1],
-    widthMm: CARD_COVERAGE_FRACTION * card.opacity * card.widthMm,
+    card,
   }));
   const visibility = new VisibilityGrid(viewport, occluder, ribbons);
   const mass = createHairMass(viewport, visibility.totalLayerCounts, occluder.alpha);

@@ -87,6 +87,8 @@ export interface ClumpLevel {
   readonly variation: number;
   /** Amplitude of the guide's random bends. */
   readonly frizzMm: number;
+  /** The same for the few guides that leave their lock; twice `frizzMm` by default. */
+  readonly strayFrizzMm?: number;
   /** Standard deviation of the logarithm of the guide's reflectance. */
   readonly toneSigma: number;
   readonly curl?: Curl;
@@ -146,8 +148,6 @@ export interface HaircutStyle {
   readonly hairlineSoftness?: number;
   /** Opacity of the hair-coloured underlay on the scalp. */
   readonly scalpOpacity: number;
-  /** Whether the hair beyond the head is a solid mass, through which no background shows. */
-  readonly hasBacking?: boolean;
   readonly parting?: Parting;
   /** Whether only the dark roots remain, through which the scalp shows. */
   readonly isClipped?: boolean;

@@ -7,7 +7,6 @@ import type { Scene } from "../scene/scene";
 import { measureHairTraits } from "./bald-person";
 import { drawHaircut } from "./draw-haircut";
 import { copyKeptHair } from "./scalp/own-hairline";
-import { removeScalpTint } from "./color/scalp-tint";
 import { HAIRCUT_STYLES } from "./styles/haircut-styles";
 
 /** Replaces the person's hair in `scene.photo`. Throws `RenderError` if it cannot be removed. */
@@ -21,6 +20,5 @@ export async function renderHaircut(scene: Scene, lookId: HaircutLookId): Promis
   for (const copy of [...keptHair, glasses]) {
     if (copy) compositeImage(scene.photo, copy.grid, copy.image, copy.alpha);
   }
-  const hairColor = removeScalpTint(analysis.hairColor, scene.skinColor);
-  drawHaircut(scene, lookId, { masks, hairColor, ...traits });
+  drawHaircut(scene, lookId, { masks, hairColor: analysis.hairColor, ...traits });
 }

@@ -58,6 +58,7 @@ function computeBackingAlpha({ hairShare, filledShare }: HairMass): Plane {
   );
 }
 
+/** Keeps the background from showing through the mass of hair beyond the head. */
 function addBacking(alpha: Plane, hair: GrownHair): void {
   const { data } = alpha;
   const backing = resizePlane(computeBackingAlpha(hair.mass), alpha).data;
@@ -76,6 +77,6 @@ export function paintUnderlay(
 ): void {
   const viewport = createRegionViewport(scene.head, hair.viewport.region, MAX_PIXELS_PER_MM);
   const alpha = computeScalpAlpha(viewport, style, hairline);
-  if (style.hasBacking) addBacking(alpha, hair);
+  if (!style.isClipped) addBacking(alpha, hair);
   compositeColor(scene.photo, viewport, color, alpha);
 }

@@ -20,6 +20,8 @@ export interface CardPattern {
   readonly thinning: number;
   /** Amplitude of each hair's slow sideways drift. */
   readonly driftMm: number;
+  /** Length of one wave of that drift; shorter in frizzy hair. */
+  readonly driftPeriodMm?: number;
   /** Radius of each hair's helix; straight hair has none. */
   readonly coilRadiusMm?: number;
 }
@@ -53,20 +55,19 @@ const COIL_SIZE_RANGE = { min: 0.6, max: 1.3 };
 /** A coil also runs sideways, so it needs more than one sample per row. */
 const COILED_ROW_STEP = 0.5;
 /** Neighbouring hairs share a part of their reflectance, in units of `toneSigma`. */
-const STREAK_GAIN = 1.8;
+const STREAK_GAIN = 1.3;
 const STREAK_PERIOD_MM = 4;
 /** A hair twists, so its reflectance varies along it. */
 const GLINT_PERIOD_MM = 9;
 const GLINT_AMPLITUDE = 0.2;
 const COIL_GLINT_GAIN = 1.6;
-/** Above 1, most hairs end near the tip. */
-const THINNING_EXPONENT = 1.4;
-/** Coiled hairs gather in tufts along their lock, which bend and catch the light together. */
-const TUFT_PERIOD_MM = 9;
-const TUFT_GLINT_GAIN = 2.2;
-const TAPER_LENGTH_MM = 4;
+/** Below 1, few hairs reach the tip, so the ends are wispy. */
+const THINNING_EXPONENT = 0.8;
+/** This share of a coiled lock's hairs winds in one ringlet, which is wider than a single coil. */
+const RINGLET = { hairShare: 0.5, sizeGain: 1.8, spreadShare: 0.3, phaseSpreadTurns: 0.25 };
+const TAPER_LENGTH_MM = 5;
 /** Straight hairs gather toward the tip of their lock: by this share, over this length. */
-const TIP_CONVERGENCE = 0.55;
+const TIP_CONVERGENCE = 0.42;
 const CONVERGENCE_LENGTH_MM = 35;
 
 const ROW_STRIDE = ATLAS_COLUMN_COUNT * TEXEL_LAYOUT.stride;
@@ -78,6 +79,14 @@ interface Canvas {
   readonly columnRadius: number;
   readonly rowRadius: number;
   readonly streakSeed: number;
+}
+
+interface Coil {
+  readonly radiusMm: number;
+  readonly phaseTurns: number;
+  /** Multiplier of the distance of its axis from that of the card. */
+  readonly spreadShare: number;
+  readonly seed: number;
 }
 
 export function isCoiled({ coilRadiusMm = 0 }: CardPattern): boolean {
@@ -105,17 +114,23 @@ function splatSample(
   }
 }
 
-/** Returns the displacement and the added glint of a coiled hair at `distanceMm` along its lock. */
-function sampleCoil(radiusMm: number, distanceMm: number, hairSeed: number, lockSeed: number) {
-  const turnCount = hairSeed + distanceMm / (COIL_PERIOD_RADII * radiusMm);
-  const phaseNoise = sampleWave(hairSeed, turnCount / TURNS_PER_NOISE_WAVE);
-  const phaseRad = 2 * Math.PI * turnCount + COIL_PHASE_NOISE_RAD * phaseNoise;
-  const tuftCount = distanceMm / TUFT_PERIOD_MM;
+/** Returns the helix of one hair, which is its own or that of its lock's ringlet. */
+function createCoil(coilRadiusMm: number, lockSeed: number, random: Random): Coil {
+  const isInRinglet = random() < RINGLET.hairShare;
+  const seed = isInRinglet ? lockSeed : random();
+  const size = lerp(COIL_SIZE_RANGE.min, COIL_SIZE_RANGE.max, seed);
   return {
-    acrossMm: radiusMm * (Math.sin(phaseRad) + sampleWave(1 - lockSeed, tuftCount)),
-    alongMm: COIL_OBLIQUITY * radiusMm * Math.cos(phaseRad),
-    glint: TUFT_GLINT_GAIN * sampleWave(lockSeed, tuftCount) + COIL_GLINT_GAIN * Math.cos(phaseRad),
+    radiusMm: coilRadiusMm * size * (isInRinglet ? RINGLET.sizeGain : 1),
+    phaseTurns: RINGLET.phaseSpreadTurns * random(),
+    spreadShare: isInRinglet ? RINGLET.spreadShare : 1,
+    seed,
   };
+}
+
+function getCoilPhaseRad({ radiusMm, phaseTurns, seed }: Coil, distanceMm: number): number {
+  const turnCount = distanceMm / (COIL_PERIOD_RADII * radiusMm);
+  const phaseNoise = sampleWave(seed, turnCount / TURNS_PER_NOISE_WAVE);
+  return 2 * Math.PI * (turnCount + phaseTurns) + COIL_PHASE_NOISE_RAD * phaseNoise;
 }
 
 function getLockWidthScale(distanceMm: number, lengthMm: number): number {
@@ -127,25 +142,26 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   const { pattern, lengthMm, rowCount } = texture;
   const rowsPerMm = rowCount / lengthMm;
   const columnsPerMm = ATLAS_COLUMN_COUNT / pattern.widthMm;
-  const radiusMm =
-    (pattern.coilRadiusMm ?? 0) * lerp(COIL_SIZE_RANGE.min, COIL_SIZE_RANGE.max, random());
-  const centerMm = (HAIR_SPREAD * (pattern.widthMm - 2 * radiusMm) * (random() + random() - 1)) / 2;
+  const { coilRadiusMm = 0, driftPeriodMm = DRIFT_PERIOD_MM } = pattern;
+  const coil = isCoiled(pattern) && createCoil(coilRadiusMm, canvas.streakSeed, random);
+  const centerMm =
+    (HAIR_SPREAD * (pattern.widthMm - 2 * coilRadiusMm) * (random() + random() - 1)) / 2;
   const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
   const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
-  const streak = radiusMm > 0 ? 0 : sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
+  const streak = coil ? 0 : sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
   const tone = Math.exp(texture.toneSigma * (sampleNormal(random) + STREAK_GAIN * streak));
   const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
-  const rowStep = radiusMm > 0 ? COILED_ROW_STEP : 1;
+  const rowStep = coil ? COILED_ROW_STEP : 1;
   for (let row = startRow; row < endRow; row += rowStep) {
     const distanceMm = row / rowsPerMm;
-    let xMm = centerMm + pattern.driftMm * sampleWave(driftSeed, distanceMm / DRIFT_PERIOD_MM);
+    let xMm = centerMm + pattern.driftMm * sampleWave(driftSeed, distanceMm / driftPeriodMm);
     let y = row;
     let glint = sampleWave(glintSeed, distanceMm / GLINT_PERIOD_MM);
-    if (radiusMm > 0) {
-      const coil = sampleCoil(radiusMm, distanceMm, coilSeed, canvas.streakSeed);
-      xMm += coil.acrossMm;
-      y += coil.alongMm * rowsPerMm;
-      glint += coil.glint;
+    if (coil) {
+      const phaseRad = getCoilPhaseRad(coil, distanceMm);
+      xMm = coil.spreadShare * xMm + coil.radiusMm * Math.sin(phaseRad);
+      y += COIL_OBLIQUITY * coil.radiusMm * Math.cos(phaseRad) * rowsPerMm;
+      glint += COIL_GLINT_GAIN * Math.cos(phaseRad);
     } else {
       xMm *= getLockWidthScale(distanceMm, lengthMm);
     }

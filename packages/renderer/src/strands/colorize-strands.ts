@@ -19,7 +19,7 @@ export interface HairMaterial {
   readonly gloss: number;
   /** sRGB colour whose hue brightly lit pigment takes; `pigmentColor` by default. */
   readonly litColor?: Rgb;
-  /** From 0, the default, to 1 for a mass of fair hair, which evens out light and warms shadows. */
+  /** From 0, the default, to 0.4 for a mass of fair hair, which evens out light and warms shadows. */
   readonly scattering?: number;
   /** Multiplier of the random glints of single pixels; 1 by default. */
   readonly speckleGain?: number;
@@ -43,23 +43,25 @@ const AMBIENT_INTENSITY = 0.03;
 /** Strongly absorbed channels fall faster in shadow, so shadows gain saturation. */
 const SHADOW_SATURATION = 0.4;
 /** Light that is scattered through many pigmented hairs loses these further shares. */
-const MELANIN_ABSORPTION: Rgb = [0, 0.7, 1.2];
+const MELANIN_ABSORPTION: Rgb = [0, 1.3, 2.2];
 /** Radiance that the highlight adds at `SPECULAR_QUANTILE`. */
 const HIGHLIGHT_PER_WHITE = 0.034;
 const HIGHLIGHT_PER_PIGMENT = 0.25;
+/** The tone curve compresses the highlight of fair hair, which needs this much more to show. */
+const HIGHLIGHT_PER_SCATTERING = 0.22;
 /** The highlight has the hue of `litColor` plus this much white. */
 const HIGHLIGHT_WHITENESS = 0.05;
 /** Radiance above which the tone curve compresses toward 1. */
-const KNEE_RADIANCE = 0.4;
-const RAMP_STEPS_PER_UNIT = 128;
+const KNEE_RADIANCE = 0.5;
+/** Share of the compression by which a colour also moves toward white. */
+const KNEE_DESATURATION = 0.7;
+const RAMP_STEPS_PER_UNIT = 64;
 const RAMP_STEP_COUNT = 8 * RAMP_STEPS_PER_UNIT;
 
-/** Radiance in this file is the square of the sRGB value, which is cheap to invert. */
-function encodeRadiance(radiance: number): number {
+/** Returns the tone curve's gain. Radiance in this file is the square of the sRGB value. */
+function getToneGain(radiance: number): number {
   const excess = radiance - KNEE_RADIANCE;
-  return Math.sqrt(
-    excess <= 0 ? radiance : KNEE_RADIANCE + excess / (1 + excess / (1 - KNEE_RADIANCE)),
-  );
+  return excess <= 0 ? 1 : (KNEE_RADIANCE + excess / (1 + excess / (1 - KNEE_RADIANCE))) / radiance;
 }
 
 /** Returns sRGB triples by diffuse intensity, which equal `color` at intensity 1. */
@@ -83,14 +85,15 @@ function createColorRamp(
       SHADOW_SATURATION * (1 - albedo / maxAlbedo) +
       scattering * warmth * MELANIN_ABSORPTION[channelIndex];
     for (let step = 0; step < RAMP_STEP_COUNT; step++) {
-      const direct = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
-      const intensity = (direct * (1 + scattering)) / (1 + scattering * direct);
+      const intensity = lerp(AMBIENT_INTENSITY, 1, step / RAMP_STEPS_PER_UNIT);
       const litAlbedo = lerp(
         albedo,
         litColor[channelIndex] ** 2,
         smoothstep(...LIT_INTENSITY_RANGE, intensity),
       );
-      const reflected = intensity * lerp(1, Math.min(intensity, 1), Math.min(absorption, 1));
+      // Unlike a saturating curve, a power keeps the same strand contrast in light and in shade.
+      const scattered = intensity ** (1 - scattering);
+      const reflected = scattered * lerp(1, Math.min(scattered, 1), Math.min(absorption, 1));
       ramp[step * 3 + channelIndex] = Math.sqrt(lerp(floor, litAlbedo, reflected));
     }
   });
@@ -140,12 +143,13 @@ export function colorizeStrands(
       (litColor[channelIndex] + HIGHLIGHT_WHITENESS) /
       (getLuminance(litColor) + HIGHLIGHT_WHITENESS),
   );
-  const [redHighlight, greenHighlight, blueHighlight] = createRgb(
+  const [redSheen, greenSheen, blueSheen] = createRgb(
     (channelIndex) =>
       material.gloss *
       specularGain *
       (HIGHLIGHT_PER_WHITE * getLuminance(whiteLevel) * tint[channelIndex] ** 2 +
-        HIGHLIGHT_PER_PIGMENT * litHue[channelIndex] ** 2),
+        HIGHLIGHT_PER_PIGMENT * litHue[channelIndex] ** 2 +
+        HIGHLIGHT_PER_SCATTERING * scattering * tint[channelIndex]),
   );
   const layer = { color: createImage(size), alpha: createPlane(size) };
   const [reds, greens, blues] = layer.color.channels.map((channel) => channel.data);
@@ -160,16 +164,22 @@ export function colorizeStrands(
     // Cuticle scales and twists break reflections into glints. The mean of `speckle` is 0.
     const speckle = speckleGain && speckleGain * (4 * random() * random() - 1);
     const intensity = (diffuse / coverage) * diffuseGain * (1 + DIFFUSE_GLINT_STRENGTH * speckle);
-    const step = Math.min(RAMP_STEP_COUNT - 1, intensity * RAMP_STEPS_PER_UNIT) | 0;
+    const entry = 3 * (Math.min(RAMP_STEP_COUNT - 1, intensity * RAMP_STEPS_PER_UNIT) | 0);
     const glint = 1 + GLINT_STRENGTH * speckle;
     const sheen = glint * Math.max(0, pixels[offset + specular] / coverage - specularFloor);
+    const red = lerp(pigmentRamp[entry], greyRamp[entry], greyShare) ** 2 + redSheen * sheen;
+    const green =
+      lerp(pigmentRamp[entry + 1], greyRamp[entry + 1], greyShare) ** 2 + greenSheen * sheen;
+    const blue =
+      lerp(pigmentRamp[entry + 2], greyRamp[entry + 2], greyShare) ** 2 + blueSheen * sheen;
+    // The channels share one gain, because compressing red alone turns gold into khaki.
+    const peak = Math.max(red, green, blue);
+    const gain = getToneGain(peak);
+    const whiteShare = KNEE_DESATURATION * (1 - gain);
     opacities[index] = Math.min(1, coverage / OPAQUE_ALPHA);
-    const red = lerp(pigmentRamp[step * 3], greyRamp[step * 3], greyShare);
-    const green = lerp(pigmentRamp[step * 3 + 1], greyRamp[step * 3 + 1], greyShare);
-    const blue = lerp(pigmentRamp[step * 3 + 2], greyRamp[step * 3 + 2], greyShare);
-    reds[index] = opacities[index] * encodeRadiance(red * red + redHighlight * sheen);
-    greens[index] = opacities[index] * encodeRadiance(green * green + greenHighlight * sheen);
-    blues[index] = opacities[index] * encodeRadiance(blue * blue + blueHighlight * sheen);
+    reds[index] = opacities[index] * Math.sqrt(gain * lerp(red, peak, whiteShare));
+    greens[index] = opacities[index] * Math.sqrt(gain * lerp(green, peak, whiteShare));
+    blues[index] = opacities[index] * Math.sqrt(gain * lerp(blue, peak, whiteShare));
   }
   return layer;
 }

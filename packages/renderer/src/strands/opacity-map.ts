@@ -77,17 +77,10 @@ export function createOpacityMap(
   direction: Vector3,
 ): OpacityMap {
   const imageToLight = createImageToLight(direction, cellSizePx);
-  const {
-    coordinates: columns,
-    firstCell: left,
-    cellCount: width,
-  } = projectSamples(values, imageToLight, 0);
-  const {
-    coordinates: rows,
-    firstCell: top,
-    cellCount: height,
-  } = projectSamples(values, imageToLight, 1);
-  const depths = projectSamples(values, imageToLight, 2).coordinates;
+  const [x, y, z] = [0, 1, 2].map((axis) => projectSamples(values, imageToLight, axis));
+  const { coordinates: columns, firstCell: left, cellCount: width } = x;
+  const { coordinates: rows, firstCell: top, cellCount: height } = y;
+  const depths = z.coordinates;
   const frontDepths = new Float32Array(width * height).fill(EMPTY_DEPTH);
   const cellIndices = new Int32Array(depths.length);
   for (let index = 0; index < depths.length; index++) {

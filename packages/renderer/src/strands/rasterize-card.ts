@@ -26,7 +26,7 @@ const { stride: TEXEL_STRIDE, density: DENSITY, reflectance: REFLECTANCE } = TEX
 /** Keeps the slope of a horizontal edge finite. */
 const EPSILON = 1e-9;
 /** Alpha converges on this instead of 1, so a pixel is opaque before its faintest layers are drawn. */
-const LIMIT_ALPHA = 1.1;
+const LIMIT_ALPHA = 1.25;
 const MIN_DETERMINANT = 0.01;
 
 /** Fills the triangle between both edges at `baseIndex` and one edge at the adjacent `apexIndex`. */
@@ -64,7 +64,7 @@ function drawTriangle(
   const baseSlope = -vPerY / vPerX;
   const diagonalSlope = -(uPerY + vPerY) / sumPerX;
   const cardWidth = vertices[base + CARD_WIDTH];
-  const opacity = vertices[Math.max(base, apex) + WIDTH] / Math.abs(cardWidth);
+  const opacity = vertices[Math.max(base, apex) + WIDTH] / Math.abs(LIMIT_ALPHA * cardWidth);
   const atlasColumnDelta = (side * cardWidth > 0 ? 1 : -1) * (ATLAS_COLUMN_COUNT - 1);
   const baseAtlasColumn = (ATLAS_COLUMN_COUNT - atlasColumnDelta) / 2;
   const baseAtlasRow = vertices[base + ATLAS_ROW];
@@ -114,11 +114,10 @@ function drawTriangle(
         weight *=
           1 - occluderAlphas[pixelIndex] * Math.min(1, penetrationDepth / target.depthBiasPx);
       }
-      const reflectance = texels[texel + REFLECTANCE];
-      const reflected = weight * reflectance;
+      const reflected = weight * texels[texel + REFLECTANCE];
       pixels[offset + PIGMENT] += reflected * (basePigment + pigmentDelta * v);
       pixels[offset + GREY] += reflected * (baseGrey + greyDelta * v);
-      pixels[offset + SPECULAR] += reflected * reflectance * (baseSpecular + specularDelta * v);
+      pixels[offset + SPECULAR] += reflected * (baseSpecular + specularDelta * v);
       pixels[offset + ALPHA] = alpha + weight;
       if (alpha + weight >= OPAQUE_ALPHA) opaqueFlags[pixelIndex] = 1;
     }

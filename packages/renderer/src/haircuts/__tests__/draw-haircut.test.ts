@@ -44,6 +44,13 @@ describe("drawHaircut", () => {
     expect(measureLuminance(scene, 74, 35)).toBeGreaterThan(1.1 * measureLuminance(scene, 66, 92));
   });
 
+  it("keeps the buzz cut brown on a pale scalp", () => {
+    const [red, , blue] = measureColor(drawOnMannequin("haircut-buzz-cut"), 0, 122);
+
+    expect(red).toBeLessThan(MAX_HAIR_LUMINANCE);
+    expect(red).toBeGreaterThan(1.25 * blue);
+  });
+
   it("covers the forehead with the fringe of the bob", () => {
     const scene = drawOnMannequin("haircut-bob-with-fringe");
 

@@ -37,6 +37,14 @@ describe("createHairMaterial", () => {
     expect(red).toBeGreaterThan(1.4 * blue);
   });
 
+  it("warms the sheen of dark hair under a neutral measured highlight", () => {
+    const dark: HairColor = { ...blond, pigment: [0.15, 0.14, 0.14], highlight: [0.4, 0.4, 0.4] };
+
+    const [red, , blue] = createHairMaterial(dark, lighting, 1).litColor ?? dark.highlight;
+
+    expect(red).toBeGreaterThan(1.15 * blue);
+  });
+
   it("keeps lit blond hair warm under a bluish measured highlight", () => {
     const [red, , blue] = createHairMaterial(blond, lighting, 1).litColor ?? blond.highlight;
 
@@ -68,7 +76,7 @@ describe("applyAmbientOcclusion", () => {
     );
     const viewport = createRegionViewport(UNIT_HEAD, { left: 0, top: 0, width: 60, height: 100 });
 
-    applyAmbientOcclusion({ strands, viewport }, 0.2);
+    applyAmbientOcclusion({ strands, viewport });
 
     const [front, back] = [1, 3].map(
       (index) => strands.vertices[index * VERTEX_LAYOUT.stride + VERTEX_LAYOUT.exposure],

@@ -11,7 +11,7 @@ import { BROWN_HAIR, MANNEQUIN } from "./fixtures";
 describe("paintUnderlay", () => {
   it("does not tint the cheeks below y = 8 mm", () => {
     const scene = cloneScene(MANNEQUIN.scene);
-    const style = { ...LONG_LAYERS, hasBacking: false };
+    const style = { ...LONG_LAYERS, isClipped: true };
     const person = { ...AVERAGE_TRAITS, masks: MANNEQUIN.masks, hairColor: BROWN_HAIR };
     const hair = growStrands(scene, style, person);
 

@@ -35,9 +35,11 @@ const SCALES = [
 /** The gains are so smooth that blocks of pixels can share them. */
 const BLOCKS_PER_CELL = 3;
 const DETAIL_SIGMA_MM = 3;
-const DETAIL_GAIN_RANGE = { min: 0.93, max: 1.6 };
+const DETAIL_GAIN_RANGE = { min: 0.95, max: 1.6 };
+/** Hair that is drawn with less contrast shows no strands, however smooth the photographed hair is. */
+const MIN_CONTRAST = 0.14;
 /** A strand is brightened by at most this factor. */
-const MAX_DETAIL_FACTOR = 1.2;
+const MAX_DETAIL_FACTOR = 1.35;
 
 /** Normalized convolution at each scale; the gain tends to 1 far from any overlap. */
 function interpolateGain(logRatio: Plane, overlap: Plane, cellsPerMm: number): Plane {
@@ -68,7 +70,8 @@ function computeDetailGain(
     head.pixelsPerMm,
   );
   if (contrast === undefined || drawnContrast === 0) return 1;
-  return clamp(contrast / drawnContrast, DETAIL_GAIN_RANGE.min, DETAIL_GAIN_RANGE.max);
+  const gain = Math.max(MIN_CONTRAST, contrast) / drawnContrast;
+  return clamp(gain, DETAIL_GAIN_RANGE.min, DETAIL_GAIN_RANGE.max);
 }
 
 /** Multiplies `layer` by `gains`, and its relative deviation from `meanLuminance` by `detailGain`. */

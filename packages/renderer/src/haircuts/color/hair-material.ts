@@ -18,11 +18,11 @@ const SATURATION_CURVE: Curve = [
   [0.7, 0.88],
 ];
 /** Multipliers of the pigment at the roots and in fully bleached ends. */
-const ROOT_GAINS: Rgb = [0.8, 0.8, 0.84];
-const BLEACHED_GAINS: Rgb = [1.36, 1.34, 1.3];
+const ROOT_GAINS: Rgb = [0.78, 0.76, 0.74];
+const BLEACHED_GAINS: Rgb = [1.2, 1.19, 1.16];
 /** Bleaching moves any hue by this share toward gold, which is given at unit luminance. */
 const GOLD_SHARE = 0.4;
-const GOLD_HUE: Rgb = [1.15, 0.98, 0.75];
+const GOLD_HUE: Rgb = [1.16, 0.975, 0.78];
 /** By the mean luminance relative to white: black hair hardly bleaches. */
 const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
@@ -30,20 +30,22 @@ const BLEACH_WEIGHT_CURVE: Curve = [
 ];
 /** By the mean luminance relative to white. The highlight of fair hair hardly stands out. */
 const SCATTERING_CURVE: Curve = [
-  [0.2, 0],
-  [0.55, 0.6],
+  [0.22, 0],
+  [0.62, 0.4],
 ];
 const GLOSS_CURVE: Curve = [
-  [0.25, 1],
-  [0.6, 0.5],
+  [0.12, 0.75],
+  [0.3, 1.05],
+  [0.6, 0.8],
 ];
-/** By the mean luminance relative to white. Light and background can tint a highlight grey. */
-const MEASURED_HIGHLIGHT_SHARE_CURVE: Curve = [
-  [0.2, 0.35],
-  [0.4, 0.1],
+/** By the mean luminance relative to white: light that has entered dark hair leaves it amber. */
+const AMBER_SHARE_CURVE: Curve = [
+  [0.25, 0.4],
+  [0.5, 0],
 ];
+const AMBER_HUE: Rgb = [1.24, 0.95, 0.74];
 /** Lit hair is paler: its chroma grows with this power of its luminance. */
-const LIT_CHROMA_EXPONENT = 0.45;
+const LIT_CHROMA_EXPONENT = 0.25;
 /** Discounts the hue of a nearly black pigment, which is mostly noise. */
 const BLACK_OFFSET = 0.05;
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
@@ -57,14 +59,14 @@ function correctSaturation(pigment: Rgb): Rgb {
   return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
 }
 
-function getLitColor(pigment: Rgb, highlight: Rgb, lightness: number): Rgb {
+function getLitColor(pigment: Rgb, highlight: Rgb, amberShare: number): Rgb {
   const luminance = getLuminance(pigment);
   const litLuminance = getLuminance(highlight);
   const chromaGain = (litLuminance / (luminance + BLACK_OFFSET)) ** LIT_CHROMA_EXPONENT;
   const litPigment = createRgb((channelIndex) =>
     clamp(litLuminance + chromaGain * (pigment[channelIndex] - luminance)),
   );
-  return lerpRgb(litPigment, highlight, evaluateCurve(MEASURED_HIGHLIGHT_SHARE_CURVE, lightness));
+  return lerpRgb(litPigment, scaleRgb(AMBER_HUE, litLuminance), amberShare);
 }
 
 /** Whether the material's `greyColor` is that of grey hair; otherwise it is that of bleached hair. */
@@ -86,11 +88,12 @@ export function createHairMaterial(
     createRgb((channelIndex) => pigment[channelIndex] * lerp(1, gains[channelIndex], weight)),
   );
   const gold = scaleRgb(GOLD_HUE, getLuminance(bleached));
+  const amberShare = isGreying ? 0 : evaluateCurve(AMBER_SHARE_CURVE, lightness);
   return {
     pigmentColor: isGreying ? pigment : root,
     greyColor: isGreying ? hairColor.grey : lerpRgb(bleached, gold, GOLD_SHARE * weight),
     scattering: evaluateCurve(SCATTERING_CURVE, lightness),
     gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
-    litColor: getLitColor(pigment, hairColor.highlight, lightness),
+    litColor: getLitColor(pigment, hairColor.highlight, amberShare),
   };
 }

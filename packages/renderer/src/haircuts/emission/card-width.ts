@@ -13,28 +13,28 @@ const RIM_WIDTH_CURVE: Curve = [
   [0.05, 0.6],
   [0.5, 1],
 ];
-/** Width by the card's cosine to the camera: seen end-on, a wide card would be a crossbar. */
-const END_ON_WIDTH_CURVE: Curve = [
-  [0.75, 1],
-  [0.97, 0.55],
-];
 /** By a share of `HairMass`: light from behind shines through the hairs on the outline. */
 const OUTLINE_THICKNESS_CURVE: Curve = [
-  [0.55, 0.28],
-  [0.82, 0.42],
+  [0.55, 0.25],
+  [0.82, 0.38],
   [0.98, 1],
 ];
 /** Relative thickness of the hairs at the very hairline. */
 const HAIRLINE_THICKNESS = { straight: 0.1, coiled: 0.3 };
-const THICKENING_DISTANCE_MM = 30;
+const THICKENING_DISTANCE_MM = 22;
 
-function getViewCosine({ cameraDirection }: Emitter, points: Float32Array, index: number): number {
-  const offset = 3 * Math.max(1, index);
+/** Returns the length, in the image plane, of the segment that ends at the point `index`. */
+export function measureProjectedSegmentMm(
+  { cameraDirection }: Emitter,
+  { points }: Guide,
+  index: number,
+): number {
+  const offset = 3 * index;
   const depthMm =
     (points[offset] - points[offset - 3]) * cameraDirection.x +
     (points[offset + 1] - points[offset - 2]) * cameraDirection.y +
     (points[offset + 2] - points[offset - 1]) * cameraDirection.z;
-  return Math.abs(depthMm) / (measureSegmentMm(points, offset) || 1);
+  return Math.sqrt(Math.max(0, measureSegmentMm(points, offset) ** 2 - depthMm ** 2));
 }
 
 /** Returns the multiplier of the whole card's width and of its amount of hair. */
@@ -47,25 +47,13 @@ export function getRimScale(
   return evaluateCurve(RIM_WIDTH_CURVE, root.dot(cameraDirection));
 }
 
-/** Returns the multiplier of the card's width at its point `index`. */
-export function getEndOnScale(
-  emitter: Emitter,
-  { card }: Section,
-  { points }: Guide,
-  index: number,
-): number {
-  if (isCoiled(card)) return 1;
-  return evaluateCurve(END_ON_WIDTH_CURVE, getViewCosine(emitter, points, index));
-}
-
 /** Returns the relative thickness of the card's hairs at its point `index`. */
 export function getOutlineThickness(
   { mass }: Emitter,
-  { card, shape, isFiller }: Section,
+  { shape, isFiller }: Section,
   { points }: Guide,
   index: number,
 ): number {
-  if (isCoiled(card)) return 1;
   const share = shape.kind === "draped" && !isFiller ? mass.hairShare : mass.filledShare;
   return evaluateCurve(OUTLINE_THICKNESS_CURVE, sampleHairMass(mass, share, points, index * 3));
 }

@@ -5,11 +5,11 @@ import { computeMean } from "../../math/statistics";
 import { isCoiled, type CardTexture } from "../../strands/card-atlas";
 import { sampleWave } from "../../strands/wave-noise";
 import {
-  getEndOnScale,
   getOutlineThickness,
   getRimScale,
   getRootThickness,
   getShaftThickness,
+  measureProjectedSegmentMm,
 } from "./card-width";
 import { emitStubble } from "./emit-stubble";
 import { getLightHairShare, type Emitter } from "./emitter";
@@ -21,7 +21,7 @@ const TOTAL_TEXTURE_LENGTH_MM = 500;
 const TEXTURE_COUNT_RANGE = { min: 3, max: 24 };
 /** Shorter hair is drawn as stubble. */
 const MIN_CARD_LENGTH_MM = { straight: 10, coiled: 4.5 };
-const HAIR_TONE_SIGMA = 0.36;
+const HAIR_TONE_SIGMA = 0.38;
 /** Added to `HAIR_TONE_SIGMA` for an even mix of grey and pigmented hairs. */
 const GREY_MIX_TONE_SIGMA = 0.3;
 const CARD_GLOSS_SIGMA = 0.2;
@@ -41,9 +41,25 @@ const SHADE_SIDE_MM = { inner: 66, outer: 100 };
 const SHADE_TOP_MM = { inner: 20, outer: 90 };
 const SHADE_BOTTOM_MM = { inner: -120, outer: -200 };
 const SHADE_FRONT_MM = { inner: -25, outer: 25 };
+/** Hair on the outline is also lit from behind. */
+const OUTLINE_EXPOSURE = 1.9;
 /** Lighter and darker stretches along a card, as it twists. */
 const MOTTLE_AMPLITUDE = 0.12;
 const MOTTLE_PERIOD_MM = 90;
+
+/** A texture is mapped by the length that the camera sees, so foreshortening does not squash its coils. */
+interface CardPath {
+  readonly guide: Guide;
+  readonly projectedLengthMm: number;
+}
+
+function createCardPath(emitter: Emitter, guide: Guide): CardPath {
+  let projectedLengthMm = 0;
+  for (let index = 1; index < guide.points.length / 3; index++) {
+    projectedLengthMm += measureProjectedSegmentMm(emitter, guide, index);
+  }
+  return { guide, projectedLengthMm };
+}
 
 /** Hair between the jaw, the neck and the outer hair receives little ambient light. */
 function getExposure(x: number, y: number, z: number): number {
@@ -73,20 +89,25 @@ function findEmittedPoints({ visibility }: Emitter, { points }: Guide): boolean[
 function createTextures(
   { strands, greyFraction, random }: Emitter,
   { card }: Section,
-  sortedGuides: readonly Guide[],
+  sortedLengthsMm: readonly number[],
 ): CardTexture[] {
-  const meanLengthMm = computeMean(sortedGuides.map(({ lengthMm }) => lengthMm));
+  const meanLengthMm = computeMean(sortedLengthsMm);
   const { min, max } = TEXTURE_COUNT_RANGE;
   const textureCount = Math.round(clamp(TOTAL_TEXTURE_LENGTH_MM / meanLengthMm, min, max));
   const toneSigma = HAIR_TONE_SIGMA + GREY_MIX_TONE_SIGMA * 4 * greyFraction * (1 - greyFraction);
   return Array.from({ length: textureCount }, (_, index) => {
-    const { lengthMm } =
-      sortedGuides[Math.floor(((index + 0.5) / textureCount) * sortedGuides.length)];
+    const lengthMm =
+      sortedLengthsMm[Math.floor(((index + 0.5) / textureCount) * sortedLengthsMm.length)];
     return strands.atlas.addTexture({ pattern: card, lengthMm, toneSigma }, random);
   });
 }
 
-function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: CardTexture): void {
+function emitCard(
+  emitter: Emitter,
+  section: Section,
+  { guide, projectedLengthMm }: CardPath,
+  texture: CardTexture,
+): void {
   const isEmitted = findEmittedPoints(emitter, guide);
   if (!isEmitted.includes(true)) return;
   const { strands, toneContrast, random } = emitter;
@@ -102,43 +123,41 @@ function emitCard(emitter: Emitter, section: Section, guide: Guide, texture: Car
     LOCK_HIGHLIGHT_SIGMA * guide.deviation.height + CARD_HIGHLIGHT_SIGMA * sampleNormal(random);
   const mottleSeed = random();
   let distanceMm = 0;
+  let projectedMm = 0;
   for (let index = 0; index <= segmentCount; index++) {
     if (index > 0) distanceMm += measureSegmentMm(points, index * 3);
+    if (index > 0) projectedMm += measureProjectedSegmentMm(emitter, guide, index);
     if (!isEmitted[index]) continue;
     if (index === 0 || !isEmitted[index - 1]) strands.beginStrand(0, highlightShift);
     const x = points[index * 3];
     const y = points[index * 3 + 1];
     const z = points[index * 3 + 2];
-    const thickness =
-      getOutlineThickness(emitter, section, guide, index) *
-      getShaftThickness(rootThickness, distanceMm);
+    const outlineThickness = getOutlineThickness(emitter, section, guide, index);
+    const exposure = getExposure(x, y, z) * lerp(OUTLINE_EXPOSURE, 1, outlineThickness);
+    const thickness = outlineThickness * getShaftThickness(rootThickness, distanceMm);
     const mottle = 1 + MOTTLE_AMPLITUDE * sampleWave(mottleSeed, distanceMm / MOTTLE_PERIOD_MM);
     const tone = cardTone * mottle * evaluateCurve(section.tone, distanceMm) ** toneContrast;
     const gloss = cardGloss * evaluateCurve(GLOSS_CURVE, distanceMm);
     strands.setGreyAmount(getLightHairShare(emitter, guide, distanceMm));
-    strands.addVertex(x, y, z, coverageMm * thickness, tone, getExposure(x, y, z), gloss);
-    const atlasRow = texture.firstRow + ((texture.rowCount - 0.5) * distanceMm) / guide.lengthMm;
-    const widthScale = getEndOnScale(emitter, section, guide, index);
-    strands.mapVertexToCard(signedWidthMm * widthScale, atlasRow, card.disorder ?? 0);
+    strands.addVertex(x, y, z, coverageMm * thickness, tone, exposure, gloss);
+    const atlasRow =
+      texture.firstRow + ((texture.rowCount - 0.5) * projectedMm) / projectedLengthMm;
+    strands.mapVertexToCard(signedWidthMm, atlasRow, card.disorder ?? 0);
   }
 }
 
 export function emitCards(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
   const minLengthMm = MIN_CARD_LENGTH_MM[isCoiled(section.card) ? "coiled" : "straight"];
-  const cardGuides: Guide[] = [];
+  const paths: CardPath[] = [];
   for (const guide of guides) {
-    if (guide.lengthMm >= minLengthMm) cardGuides.push(guide);
+    if (guide.lengthMm >= minLengthMm) paths.push(createCardPath(emitter, guide));
     else emitStubble(emitter, section, guide);
   }
-  if (cardGuides.length === 0) return;
-  const sortedGuides = cardGuides.sort((first, second) => first.lengthMm - second.lengthMm);
-  const textures = createTextures(emitter, section, sortedGuides);
-  sortedGuides.forEach((guide, rank) => {
-    emitCard(
-      emitter,
-      section,
-      guide,
-      textures[Math.floor((rank * textures.length) / sortedGuides.length)],
-    );
+  if (paths.length === 0) return;
+  paths.sort((first, second) => first.projectedLengthMm - second.projectedLengthMm);
+  const lengthsMm = paths.map(({ projectedLengthMm }) => projectedLengthMm);
+  const textures = createTextures(emitter, section, lengthsMm);
+  paths.forEach((path, rank) => {
+    emitCard(emitter, section, path, textures[Math.floor((rank * textures.length) / paths.length)]);
   });
 }

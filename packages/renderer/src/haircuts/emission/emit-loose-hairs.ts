@@ -1,24 +1,29 @@
 /** Long single hairs that wander from their lock, across the others and over the outline. */
 import { Vector3 } from "three";
 import { sampleNormal } from "../../math/random";
-import { lerp } from "../../math/scalar";
+import { evaluateCurve, lerp, type Curve } from "../../math/scalar";
 import { isCoiled } from "../../strands/card-atlas";
 import { sampleLightHairShare, setOutwardDirection, type Emitter } from "./emitter";
+import { sampleHairMass } from "./hair-mass";
 import { applyFrizz } from "../guides/frizz";
 import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 
-const HAIRS_PER_GUIDE = 0.6;
-const MIN_LENGTH_MM = 25;
-const WIDTH_MM = 0.085;
+/** Mean count per guide, by `HairMass.hairShare` at its middle: they show mostly at the edges. */
+const HAIR_COUNT_CURVE: Curve = [
+  [0.8, 1.8],
+  [0.97, 0.2],
+];
+const MIN_LENGTH_MM = 45;
+const WIDTH_MM = 0.09;
 /** Largest distance from the lock, per square root of the length in millimetres. */
-const MAX_DRIFT = 0.8;
-const MIN_DRIFT_SHARE = 0.25;
+const MAX_DRIFT = 0.95;
+const MIN_DRIFT_SHARE = 0.3;
 /** Share of the drift that is directed away from the head. */
-const OUTWARD_SHARE = 0.35;
-const BENDS_PER_SQRT_MM = 0.075;
+const OUTWARD_SHARE = 0.55;
+const BENDS_PER_SQRT_MM = 0.07;
 /** Smallest share of its lock's length that a hair has. */
-const MIN_EXTENT = 0.35;
+const MIN_EXTENT = 0.45;
 const TONE = 1.2;
 const TONE_SIGMA = 0.35;
 
@@ -41,15 +46,8 @@ function emitLooseHair(emitter: Emitter, guide: Guide): void {
       .addScaledVector(outward, OUTWARD_SHARE * driftMm * Math.sqrt(fraction))
       .toArray(points, offset);
     if (visibility.isPointVisible(points, offset)) {
-      strands.addVertex(
-        point.x,
-        point.y,
-        point.z,
-        WIDTH_MM * (1 - (fraction / extent) ** 3),
-        tone,
-        1,
-        tone,
-      );
+      const widthMm = WIDTH_MM * (1 - (fraction / extent) ** 3);
+      strands.addVertex(point.x, point.y, point.z, widthMm, tone, 1, tone);
     } else {
       strands.beginStrand(greyAmount, 0);
     }
@@ -58,11 +56,15 @@ function emitLooseHair(emitter: Emitter, guide: Guide): void {
 
 export function emitLooseHairs(
   emitter: Emitter,
-  { card, isFiller }: Section,
+  { card, isFiller, segmentCount }: Section,
   guides: readonly Guide[],
 ): void {
   if (isCoiled(card) || isFiller) return;
-  for (const guide of guides.slice(0, HAIRS_PER_GUIDE * guides.length)) {
-    if (guide.lengthMm >= MIN_LENGTH_MM) emitLooseHair(emitter, guide);
+  const { mass, random } = emitter;
+  const middleOffset = 3 * Math.floor(segmentCount / 2);
+  for (const guide of guides.filter(({ lengthMm }) => lengthMm >= MIN_LENGTH_MM)) {
+    const hairShare = sampleHairMass(mass, mass.hairShare, guide.points, middleOffset);
+    const hairCount = Math.floor(evaluateCurve(HAIR_COUNT_CURVE, hairShare) + random());
+    for (let index = 0; index < hairCount; index++) emitLooseHair(emitter, guide);
   }
 }

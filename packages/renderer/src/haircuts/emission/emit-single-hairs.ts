@@ -26,8 +26,8 @@ interface HairKind {
   readonly gloss: number;
 }
 
-const VELLUS: HairKind = { segmentCount: 3, bendRad: 0.25, droopRad: 0, tone: 0.6, gloss: 0.2 };
-const FLYAWAY: HairKind = { segmentCount: 7, bendRad: 0.24, droopRad: 0.2, tone: 1.15, gloss: 2 };
+const VELLUS: HairKind = { segmentCount: 2, bendRad: 0.35, droopRad: 0, tone: 0.6, gloss: 0.2 };
+const FLYAWAY: HairKind = { segmentCount: 6, bendRad: 0.27, droopRad: 0.23, tone: 1.15, gloss: 2 };
 const COILED_BEND_GAIN = 5;
 /** Share of its curvature that a hair keeps from one segment to the next. */
 const CURVATURE_PERSISTENCE = 0.8;
@@ -51,10 +51,10 @@ const FLYAWAY_PROBABILITY_CURVE: Curve = [
 ];
 /** Above 1, more flyaways start near the root, as young hairs do. */
 const FLYAWAY_ROOT_BIAS = 1.8;
-const FLYAWAY_WIDTH_MM = 0.055;
+const FLYAWAY_WIDTH_MM = 0.07;
 const FLYAWAY_LENGTH_RANGE = { min: 0.4, max: 1.9 };
 /** Largest slope at which a flyaway leaves its guide. */
-const FLYAWAY_LIFT = 0.5;
+const FLYAWAY_LIFT = 0.7;
 
 const curvature = new Vector3();
 const offset = new Vector3();
@@ -135,14 +135,8 @@ export function emitFlyaways(emitter: Emitter, section: Section, guides: readonl
       .normalize()
       .add(offset);
     strands.beginStrand(sampleLightHairShare(emitter, guide, guide.lengthMm), 0);
-    addHairVertices(
-      emitter,
-      section,
-      FLYAWAY,
-      ray,
-      flyaways.lengthMm *
-        lerp(FLYAWAY_LENGTH_RANGE.min, FLYAWAY_LENGTH_RANGE.max, random() * random()),
-      FLYAWAY_WIDTH_MM,
-    );
+    const { min, max } = FLYAWAY_LENGTH_RANGE;
+    const lengthMm = flyaways.lengthMm * lerp(min, max, random() * random());
+    addHairVertices(emitter, section, FLYAWAY, ray, lengthMm, FLYAWAY_WIDTH_MM);
   }
 }

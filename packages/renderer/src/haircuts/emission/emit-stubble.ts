@@ -7,9 +7,9 @@ import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 import { getFollicleDensity } from "../scalp/roots";
 
-const TONE_SIGMA = 0.45;
+const TONE_SIGMA = 0.35;
 /** Largest displacement of a tip, per millimetre of length. */
-const TIP_SCATTER = 0.22;
+const TIP_SCATTER = 0.17;
 /** Relative width of the hairs at the very hairline. */
 const HAIRLINE_WIDTH = 0.25;
 /** Width by the root's cosine to the camera: the background shines through hair on the outline. */

@@ -34,8 +34,8 @@ const GREY_CONTRAST = 0.6;
 /** By the distance from the root in millimetres: older hair has been in the sun for longer. */
 const BLEACH_CURVE: Curve = [
   [5, 0.05],
-  [60, 0.3],
-  [300, 0.55],
+  [60, 0.36],
+  [300, 0.5],
 ];
 const LOCK_BLEACH_GAIN = 1.5;
 

@@ -6,7 +6,7 @@ import type { Viewport } from "../../scene/viewport";
 
 const SIGMA_MM = 5.5;
 /** A cell is fully occupied by this many layers of hair. */
-const FULL_LAYER_COUNT = 1.8;
+const FULL_LAYER_COUNT = 2;
 
 /** Coarse planes that cover `viewport`, with the share of each cell's neighbourhood that is occupied. */
 export interface HairMass {

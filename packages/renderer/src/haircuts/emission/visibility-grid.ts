@@ -6,6 +6,7 @@ import { projectToImage } from "../../scene/head";
 import type { Viewport } from "../../scene/viewport";
 import type { Occluder } from "../../strands/rasterize-strands";
 import type { Guide } from "../guides/guide";
+import type { Section } from "../haircut-style";
 
 const CELL_MM = 4;
 const SLICE_MM = 8;
@@ -32,11 +33,10 @@ export class VisibilityGrid {
   private readonly rowsPerPx: number;
   private readonly layerCounts: Float32Array;
 
-  /** Each guide stands for an opaque ribbon of its group's `widthMm`. */
   constructor(
     private readonly viewport: Viewport,
     private readonly occluder: Occluder,
-    groups: readonly { guides: readonly Guide[]; widthMm: number }[],
+    groups: readonly { guides: readonly Guide[]; card: Section["card"] }[],
   ) {
     const { head, width, height } = viewport;
     this.cellPx = CELL_MM * head.pixelsPerMm;
@@ -49,8 +49,8 @@ export class VisibilityGrid {
     this.columnsPerPx = this.totalLayerCounts.width / width;
     this.rowsPerPx = this.totalLayerCounts.height / height;
     this.layerCounts = new Float32Array(this.totalLayerCounts.data.length * SLICE_COUNT);
-    for (const { guides, widthMm } of groups) {
-      for (const { points } of guides) this.addRibbon(points, widthMm);
+    for (const { guides, card } of groups) {
+      for (const { points } of guides) this.addCard(points, card);
     }
     this.accumulateSlices();
     this.clearOutlineCells();
@@ -80,7 +80,7 @@ export class VisibilityGrid {
     );
   }
 
-  private addRibbon(points: Float32Array, widthMm: number): void {
+  private addCard(points: Float32Array, { widthMm, opacity, thinning }: Section["card"]): void {
     const { headToImage } = this.viewport.head;
     let distancePx = this.cellPx / 2;
     point.fromArray(points).applyMatrix4(headToImage);
@@ -88,6 +88,8 @@ export class VisibilityGrid {
       const { x, y, z } = previous.copy(point);
       point.fromArray(points, offset).applyMatrix4(headToImage);
       const lengthPx = Math.sqrt((point.x - x) ** 2 + (point.y - y) ** 2);
+      const remainingShare = 1 - (offset / 3 - 0.5) / (points.length / 3 - 1);
+      const layerCount = (Math.min(1, remainingShare / thinning) * opacity * widthMm) / CELL_MM;
       for (; distancePx < lengthPx; distancePx += this.cellPx) {
         const fraction = distancePx / lengthPx;
         const voxelIndex = this.getVoxelIndex(
@@ -95,7 +97,7 @@ export class VisibilityGrid {
           y + (point.y - y) * fraction,
           z + (point.z - z) * fraction,
         );
-        if (voxelIndex >= 0) this.layerCounts[voxelIndex] += widthMm / CELL_MM;
+        if (voxelIndex >= 0) this.layerCounts[voxelIndex] += layerCount;
       }
       distancePx -= lengthPx;
     }

@@ -2,22 +2,23 @@
 import type { Vector3Like } from "three";
 import type { Bust } from "../../hair/bust";
 import { measureCrownY } from "../../hair/hairline";
-import { clamp } from "../../math/scalar";
+import { clamp, lerp } from "../../math/scalar";
 import { projectToImage, type Head } from "../../scene/head";
 import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
 import type { HaircutStyle } from "../haircut-style";
 
-/** Even flat hair adds this much to the outline of a head. */
-const OWN_HAIR_THICKNESS_MM = 9;
+/** Height that the photographed hair adds to the outline of the head. */
+const OWN_HAIR_THICKNESS_MM = { sparse: 4, full: 18 };
 const MAX_EXCESS_MM = 14;
 /** Hair of this height absorbs half of the excess. At least `MAX_EXCESS_MM`, so that heights stay positive. */
 const HALF_ABSORPTION_HEIGHT_MM = 14;
 /** Room that the hair leaves below the photo's top edge, if it can. */
 const HEADROOM_MM = 5;
 
-/** Returns by how much the generic skull is taller than the person's own, or 0. */
-export function measureSkullExcessMm(bust: Bust): number {
-  const ownSkullTopMm = measureCrownY(bust) - OWN_HAIR_THICKNESS_MM;
+/** Returns by how much the generic skull is taller than the person's own. See `ColorReference.fullness`. */
+export function measureSkullExcessMm(bust: Bust, fullness: number): number {
+  const ownSkullTopMm =
+    measureCrownY(bust) - lerp(OWN_HAIR_THICKNESS_MM.sparse, OWN_HAIR_THICKNESS_MM.full, fullness);
   return clamp(SKULL_CENTER_MM.y + SKULL_RADII_MM.y - ownSkullTopMm, 0, MAX_EXCESS_MM);
 }
 

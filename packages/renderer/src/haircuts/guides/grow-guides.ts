@@ -110,6 +110,7 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
     const curlRandom = createRandom(-seed - levelIndex);
     const isFinestLevel = levelIndex === section.levels.length - 1;
     const rootContext = isFinestLevel ? context : { ...context, ...AVERAGE_PERSON };
+    const { frizzMm, strayFrizzMm = STRAY_FRIZZ * frizzMm } = level;
     const bendGain = BEND_GAIN_PER_LEVEL ** levelIndex;
     const joinFraction = section.levels[levelIndex - 1]?.curl ? CURL_JOIN_FRACTION : 1;
     const roots = sampleRoots(
@@ -128,16 +129,11 @@ export function growGuides(section: Section, context: GrowthContext, seed: numbe
       const points = getSlot(2 * index + 1);
       tracePath(tracedPoints, root, deviation);
       points.set(tracedPoints);
-      if (parent)
-        followParent(
-          points,
-          parent,
-          level.attraction * (isStray ? STRAY_ATTRACTION : 1),
-          joinFraction,
-        );
+      const attraction = level.attraction * (isStray ? STRAY_ATTRACTION : 1);
+      if (parent) followParent(points, parent, attraction, joinFraction);
       if (level.curl) applyCurl(points, level.curl, curlRandom);
       const bendCount = bendGain * evaluateCurve(BEND_COUNT_CURVE, measureLengthMm(tracedPoints));
-      applyFrizz(points, level.frizzMm * (isStray ? STRAY_FRIZZ : 1), bendCount, random);
+      applyFrizz(points, isStray ? strayFrizzMm : frizzMm, bendCount, random);
       const logTone = (parent?.logTone ?? 0) + level.toneSigma * sampleNormal(random);
       return { root, deviation, tracedPoints, points, lengthMm: measureLengthMm(points), logTone };
     });

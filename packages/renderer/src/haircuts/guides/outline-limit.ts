@@ -10,7 +10,7 @@ const BAND_COUNT = 14;
 /** Above this, hair follows the skull. */
 const TOP_Y_MM = SKULL_CENTER_MM.y + BAND_HEIGHT_MM;
 const OUTLINE_QUANTILE = 0.88;
-const MARGIN_MM = 5.5;
+const MARGIN_MM = 7;
 /** Share of its distance beyond the margin that a point keeps. */
 const COMPRESSION = 0.35;
 

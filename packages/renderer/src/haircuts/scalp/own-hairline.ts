@@ -3,6 +3,7 @@ import type { HairAnalysis } from "../../hair/analyze-hair";
 import type { Fill } from "../../inpainting/fill";
 import { blurPlane } from "../../image/blur";
 import { readImage } from "../../image/photo";
+import type { Plane } from "../../image/plane";
 import { resamplePlane } from "../../image/resample";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
 import { getCameraDirection } from "../../scene/head";
@@ -50,6 +51,11 @@ const SIDEBURN_DEPTH_OPACITY: Curve = [
   [0.6, 0],
 ];
 
+function copyRegion(scene: Scene, bounds: BoundsMm, mask: Plane, maskGrid: Viewport): Fill {
+  const grid = createViewport(scene, bounds, MAX_PIXELS_PER_MM);
+  return { grid, image: readImage(scene.photo, grid), alpha: resamplePlane(mask, maskGrid, grid) };
+}
+
 function copyHairlineStrip(
   scene: Scene,
   { bust, hairMask }: OwnHair,
@@ -74,12 +80,7 @@ function copyHairlineStrip(
       smoothstep(GRAZING_COSINES.min, GRAZING_COSINES.max, root.dot(cameraDirection)) *
       smoothstep(THICKNESS_RANGE.min, THICKNESS_RANGE.max, evaluateCurve(style.fade, point.y)),
   );
-  const viewport = createViewport(scene, STRIP_BOUNDS_MM, MAX_PIXELS_PER_MM);
-  return {
-    grid: viewport,
-    image: readImage(scene.photo, viewport),
-    alpha: resamplePlane(alpha, coarse, viewport),
-  };
+  return copyRegion(scene, STRIP_BOUNDS_MM, alpha, coarse);
 }
 
 /** The sideburns join the person's beard to the new haircut. */
@@ -90,12 +91,7 @@ function copySideburns(scene: Scene): Fill {
     (root, point) =>
       evaluateCurve(SIDEBURN_OPACITY, point.y) * evaluateCurve(SIDEBURN_DEPTH_OPACITY, root.z),
   );
-  const viewport = createViewport(scene, SIDEBURN_BOUNDS_MM, MAX_PIXELS_PER_MM);
-  return {
-    grid: viewport,
-    image: readImage(scene.photo, viewport),
-    alpha: resamplePlane(alpha, coarse, viewport),
-  };
+  return copyRegion(scene, SIDEBURN_BOUNDS_MM, alpha, coarse);
 }
 
 /** Returns the parts of the person's own hair that `style` keeps. Call it before the hair is removed. */

@@ -7,11 +7,11 @@ const RIGHT_SHAPE: DrapedShape = {
   rootLiftMm: 10,
   flareMm: 6,
   waveAmplitudeMm: [
-    [-60, 2.6],
+    [-60, 3.5],
     [45, 0],
   ],
   wavePeriodMm: 150,
-  tipSigmaMm: 4.5,
+  tipSigmaMm: 6,
   turnSigmaDeg: 3,
   profiles: [
     {
@@ -59,7 +59,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 92,
       sagDeg: 3,
       volumeMm: 19,
-      tipYMm: -98,
+      tipYMm: -99,
       outwardMm: [
         [-100, -22],
         [-88, -10],
@@ -79,7 +79,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 150,
       sagDeg: 0,
       volumeMm: 14,
-      tipYMm: -94,
+      tipYMm: -95,
       outwardMm: [
         [-100, -4],
         [-30, 5],
@@ -102,15 +102,21 @@ const RIGHT_SIDE: Section = {
   vellusLengthMm: 0,
   flyaways: { count: 500, lengthMm: 20 },
   levels: [
-    { guideCount: 26, attraction: 0, variation: 0.7, frizzMm: 3, toneSigma: 0.14 },
-    { guideCount: 90, attraction: 0.3, variation: 0.55, frizzMm: 2, toneSigma: 0.12 },
-    { guideCount: 290, attraction: 0.55, variation: 0.28, frizzMm: 1, toneSigma: 0.05 },
+    { guideCount: 26, attraction: 0, variation: 0.8, frizzMm: 4, toneSigma: 0.14 },
+    { guideCount: 90, attraction: 0.35, variation: 0.55, frizzMm: 2.4, toneSigma: 0.12 },
+    {
+      guideCount: 250,
+      attraction: 0.55,
+      variation: 0.3,
+      frizzMm: 1.2,
+      strayFrizzMm: 8,
+      toneSigma: 0.05,
+    },
   ],
-  card: { widthMm: 6, hairCount: 10, opacity: 0.28, rootSpreadMm: 6, thinning: 0.2, driftMm: 0.9 },
+  card: { widthMm: 6, hairCount: 11, opacity: 0.36, rootSpreadMm: 6, thinning: 0.16, driftMm: 1 },
   tone: [
     [0, 0.55],
     [50, 1],
-    [200, 1.15],
   ],
   shape: RIGHT_SHAPE,
 };
@@ -134,16 +140,16 @@ const FRINGE: Section = {
   flyaways: { count: 120, lengthMm: 16 },
   levels: [
     { guideCount: 14, attraction: 0, variation: 0.7, frizzMm: 2.5, toneSigma: 0.12 },
-    { guideCount: 48, attraction: 0.25, variation: 0.75, frizzMm: 1, toneSigma: 0.1 },
-    { guideCount: 270, attraction: 0.75, variation: 0.45, frizzMm: 0.5, toneSigma: 0.05 },
+    { guideCount: 48, attraction: 0.25, variation: 0.7, frizzMm: 1, toneSigma: 0.1 },
+    { guideCount: 250, attraction: 0.6, variation: 0.4, frizzMm: 0.7, toneSigma: 0.05 },
   ],
   card: {
-    widthMm: 4.5,
-    hairCount: 6,
+    widthMm: 5.5,
+    hairCount: 11,
     opacity: 0.29,
     rootSpreadMm: 8,
-    thinning: 0.22,
-    driftMm: 0.6,
+    thinning: 0.19,
+    driftMm: 0.7,
   },
   tone: [
     [0, 0.7],
@@ -156,9 +162,9 @@ const FRINGE: Section = {
     reachSigma: 0.15,
     heightSigma: 0.16,
     cutYMm: [
-      [0, 47],
-      [35, 48],
-      [52, 45],
+      [0, 44],
+      [35, 45],
+      [52, 42],
       [64, 28],
       [74, 0],
     ],
@@ -223,7 +229,6 @@ export const BOB_WITH_FRINGE: HaircutStyle = {
     [100, 1],
   ],
   scalpOpacity: 0.9,
-  hasBacking: true,
   gloss: 1.5,
   contactShadowStrength: 0.45,
 };

@@ -3,14 +3,14 @@ import type { CombedShape, HaircutStyle, Section } from "../haircut-style";
 const SHAPE: CombedShape = {
   kind: "combed",
   isMirrored: true,
-  turnSigmaDeg: 18,
+  turnSigmaDeg: 14,
   reachSigma: 0.15,
   heightSigma: 0.08,
   points: [
     {
       azimuthDeg: 0,
       elevationDeg: 60,
-      reachMm: 5.5,
+      reachMm: 6.5,
       archHeightMm: 2,
       tipHeightMm: 2.3,
       rootLean: 1,
@@ -20,7 +20,7 @@ const SHAPE: CombedShape = {
     {
       azimuthDeg: 80,
       elevationDeg: 40,
-      reachMm: 3.5,
+      reachMm: 4.5,
       archHeightMm: 1.7,
       tipHeightMm: 1.9,
       rootLean: 1,
@@ -45,10 +45,10 @@ const SCALP: Section = {
   segmentCount: 1,
   vellusLengthMm: 3,
   levels: [
-    { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.08 },
-    { guideCount: 2400, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
+    { guideCount: 80, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.08 },
+    { guideCount: 1700, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
   ],
-  card: { widthMm: 4.5, hairCount: 8, opacity: 0.33, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
+  card: { widthMm: 5.5, hairCount: 9, opacity: 0.24, rootSpreadMm: 2, thinning: 0.5, driftMm: 0.8 },
   tone: [
     [0, 1],
     [6, 1],
@@ -59,8 +59,8 @@ const SCALP: Section = {
 const COILY_SCALP: Section = {
   ...SCALP,
   card: {
-    widthMm: 4,
-    hairCount: 7,
+    widthMm: 5,
+    hairCount: 9,
     opacity: 0.26,
     rootSpreadMm: 1.5,
     thinning: 0.3,
@@ -81,10 +81,10 @@ export const BUZZ_CUT: HaircutStyle = {
     [50, 0.65],
     [105, 1],
   ],
-  scalpOpacity: 0.24,
+  scalpOpacity: 0.5,
   hairlineSoftness: 1.2,
   isClipped: true,
-  coilyVariant: { sections: [COILY_SCALP], gloss: 0.35, scalpOpacity: 0.36, hairlineSoftness: 0.7 },
-  gloss: 1.6,
+  coilyVariant: { sections: [COILY_SCALP], gloss: 0.8, scalpOpacity: 0.4, hairlineSoftness: 0.7 },
+  gloss: 1.9,
   contactShadowStrength: 0.04,
 };

@@ -86,7 +86,7 @@ export const COILY_TOP: Section = {
   card: {
     widthMm: 6.5,
     hairCount: 5,
-    opacity: 0.2,
+    opacity: 0.24,
     rootSpreadMm: 4,
     thinning: 0.2,
     driftMm: 1,

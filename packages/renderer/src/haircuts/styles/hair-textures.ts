@@ -39,14 +39,14 @@ const CURLY: HairTexture = {
   minCurliness: 0.6,
   curlLevelIndex: 1,
   curls: { draped: { radiusMm: 6.5, periodMm: 42 }, combed: { radiusMm: 4.5, periodMm: 30 } },
-  minAttraction: 0.8,
+  minAttraction: 0.65,
   segmentGain: 3,
   guideGain: 0.52,
   volumeGain: 1.3,
-  glossGain: 0.45,
+  glossGain: 0.7,
   flareMm: 3,
   shrinkageMm: 4,
-  card: { widthMm: 5.5, opacity: 0.32, driftMm: 1.4 },
+  card: { widthMm: 9, hairCount: 8, opacity: 0.26, driftMm: 2.2, driftPeriodMm: 20 },
 };
 
 const LOOSELY_CURLED: HairTexture = {
@@ -67,10 +67,10 @@ const COILY: HairTexture = {
   segmentGain: 2,
   guideGain: 0.52,
   volumeGain: 1.9,
-  glossGain: 0.17,
+  glossGain: 0.1,
   flareMm: 4,
   shrinkageMm: 10,
-  card: { widthMm: 9, hairCount: 9, opacity: 0.28, coilRadiusMm: 1.3, disorder: 0.25 },
+  card: { widthMm: 10, hairCount: 9, opacity: 0.36, coilRadiusMm: 1.4, disorder: 0.5 },
 };
 
 const TEXTURES = [WAVY, LOOSELY_CURLED, CURLY, COILY];

@@ -83,8 +83,8 @@ const RIGHT_SHAPE: DrapedShape = {
       volumeMm: 17,
       tipYMm: -200,
       outwardMm: [
-        [-200, 14],
-        [-120, 13],
+        [-200, 4],
+        [-120, 10],
         [45, 0],
       ],
       forwardMm: [
@@ -115,19 +115,26 @@ const LEFT_SHAPE: DrapedShape = { ...RIGHT_SHAPE, side: -1 };
 const RIGHT_SIDE: Section = {
   bounds: [],
   partingSide: 1,
-  segmentCount: 30,
+  segmentCount: 28,
   vellusLengthMm: 12,
   flyaways: { count: 500, lengthMm: 22 },
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 4.5, toneSigma: 0.17 },
-    { guideCount: 90, attraction: 0.4, variation: 0.42, frizzMm: 2.4, toneSigma: 0.13 },
-    { guideCount: 310, attraction: 0.5, variation: 0.2, frizzMm: 1, toneSigma: 0.05 },
+    { guideCount: 90, attraction: 0.5, variation: 0.42, frizzMm: 2.4, toneSigma: 0.13 },
+    {
+      guideCount: 270,
+      attraction: 0.55,
+      variation: 0.2,
+      frizzMm: 1,
+      strayFrizzMm: 9,
+      toneSigma: 0.05,
+    },
   ],
-  card: { widthMm: 6.5, hairCount: 11, opacity: 0.32, rootSpreadMm: 5, thinning: 0.3, driftMm: 1 },
+  card: { widthMm: 6.5, hairCount: 12, opacity: 0.41, rootSpreadMm: 5, thinning: 0.22, driftMm: 1 },
   tone: [
-    [0, 0.6],
-    [60, 0.95],
-    [260, 1.3],
+    [0, 0.55],
+    [60, 1],
+    [260, 0.9],
   ],
   shape: RIGHT_SHAPE,
 };
@@ -155,7 +162,6 @@ export const LONG_LAYERS: HaircutStyle = {
   scalpOpacity: 0.9,
   parting: { xMm: -17, minOffsetMm: 0, maxOffsetMm: 32 },
   keepsOwnHairline: true,
-  hasBacking: true,
   gloss: 1.3,
   contactShadowStrength: 0.6,
 };

@@ -15,7 +15,7 @@ const TOP: Section = {
     { guideCount: 180, attraction: 0.25, variation: 0.45, frizzMm: 1.4, toneSigma: 0.1 },
     { guideCount: 850, attraction: 0.35, variation: 0.3, frizzMm: 1, toneSigma: 0.05 },
   ],
-  card: { widthMm: 6, hairCount: 10, opacity: 0.24, rootSpreadMm: 9, thinning: 0.5, driftMm: 1.2 },
+  card: { widthMm: 6, hairCount: 10, opacity: 0.26, rootSpreadMm: 9, thinning: 0.4, driftMm: 1.2 },
   tone: [
     [0, 0.7],
     [50, 1.2],
@@ -112,7 +112,7 @@ const PARTED_SIDE: Section = {
     { guideCount: 50, attraction: 0, variation: 0.8, frizzMm: 0.8, toneSigma: 0.1 },
     { guideCount: 300, attraction: 0.3, variation: 0.4, frizzMm: 0.5, toneSigma: 0.1 },
   ],
-  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.6 },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.34, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.6 },
   tone: [
     [0, 0.75],
     [30, 1.1],
@@ -157,7 +157,7 @@ const SIDES: Section = {
     { guideCount: 150, attraction: 0, variation: 0.7, frizzMm: 0.3, toneSigma: 0.1 },
     { guideCount: 1100, attraction: 0.2, variation: 0.6, frizzMm: 0.3, toneSigma: 0.12 },
   ],
-  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.5, driftMm: 0.8 },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.8 },
   tone: [
     [0, 0.75],
     [20, 1.1],
@@ -214,7 +214,6 @@ export const SIDE_PART_QUIFF: HaircutStyle = {
     [80, 1],
   ],
   scalpOpacity: 0.8,
-  hasBacking: true,
   parting: { xMm: -49, minOffsetMm: 45, maxOffsetMm: 52 },
   keepsOwnHairline: true,
   coilyVariant: { sections: COILY_QUIFF_SECTIONS, gloss: 0.18, hairlineSoftness: 0.75 },

@@ -6,15 +6,15 @@ const RIDGE_HEIGHT_MM = 50;
 
 const TOP: Section = {
   bounds: [{ normal: [0, 1, 0], offsetMm: RIDGE_HEIGHT_MM }],
-  segmentCount: 8,
+  segmentCount: 7,
   vellusLengthMm: 8,
-  flyaways: { count: 500, lengthMm: 11 },
+  flyaways: { count: 320, lengthMm: 11 },
   levels: [
-    { guideCount: 45, attraction: 0, variation: 0.65, frizzMm: 2, toneSigma: 0.1 },
-    { guideCount: 240, attraction: 0.3, variation: 0.55, frizzMm: 1.6, toneSigma: 0.12 },
-    { guideCount: 1100, attraction: 0.55, variation: 0.36, frizzMm: 0.7, toneSigma: 0.08 },
+    { guideCount: 45, attraction: 0, variation: 0.65, frizzMm: 2.5, toneSigma: 0.1 },
+    { guideCount: 200, attraction: 0.2, variation: 0.55, frizzMm: 1.8, toneSigma: 0.12 },
+    { guideCount: 820, attraction: 0.32, variation: 0.36, frizzMm: 0.8, toneSigma: 0.08 },
   ],
-  card: { widthMm: 4.5, hairCount: 8, opacity: 0.26, rootSpreadMm: 6, thinning: 0.5, driftMm: 0.9 },
+  card: { widthMm: 6, hairCount: 10, opacity: 0.22, rootSpreadMm: 6, thinning: 0.45, driftMm: 1.1 },
   tone: [
     [0, 0.7],
     [40, 1.15],
@@ -23,12 +23,13 @@ const TOP: Section = {
     kind: "combed",
     isMirrored: false,
     turnSigmaDeg: 18,
-    reachSigma: 0.19,
+    reachSigma: 0.22,
     heightSigma: 0.2,
     cutYMm: [
-      [0, 83],
-      [45, 82],
-      [70, 74],
+      [0, 80],
+      [35, 81],
+      [58, 78],
+      [72, 62],
     ],
     points: [
       {
@@ -131,7 +132,7 @@ const SIDES: Section = {
   vellusLengthMm: 4,
   levels: [
     { guideCount: 120, attraction: 0, variation: 0.6, frizzMm: 0, toneSigma: 0.1 },
-    { guideCount: 1400, attraction: 0.1, variation: 0.7, frizzMm: 0.2, toneSigma: 0.15 },
+    { guideCount: 1200, attraction: 0.1, variation: 0.7, frizzMm: 0.2, toneSigma: 0.15 },
   ],
   card: { widthMm: 3.5, hairCount: 8, opacity: 0.28, rootSpreadMm: 3, thinning: 0.5, driftMm: 0.8 },
   tone: [
@@ -190,9 +191,8 @@ export const TEXTURED_CROP: HaircutStyle = {
     [80, 1],
   ],
   scalpOpacity: 0.8,
-  hasBacking: true,
   hairlineSoftness: 0.75,
   coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.18 },
   gloss: 0.8,
-  contactShadowStrength: 0.2,
+  contactShadowStrength: 0.25,
 };
