@@ -1,4 +1,4 @@
-/** Fits parametric outlines to noisy masks: coordinate ascent, then a smooth snap to the edge. */
+/** Outlines on one side of the head: their projection, and a smooth snap to the edge of a mask. */
 import { Vector2 } from "three";
 import { OUTLINE_Z_MM, sampleOutlinePlane } from "../hair/bust";
 import type { Plane } from "../image/plane";
