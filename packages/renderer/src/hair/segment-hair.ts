@@ -4,8 +4,9 @@ import { createRange } from "../math/scalar";
 import { sampleOutlinePlane, type Bust } from "./bust";
 import { detectBeard } from "./segmentation/beard";
 import { buildCellGraph, type Cell } from "./segmentation/cell-graph";
-import { classifyCells } from "./segmentation/classify-cells";
+import { classifyCells, prepareEvidence } from "./segmentation/classify-cells";
 import { constrainCells } from "./segmentation/constrain-cells";
+import { CUE_WEIGHTS } from "./segmentation/cue-weights";
 import { refineMasks, type Masks } from "./segmentation/refine-masks";
 import type { StrandField } from "./strand-field";
 
@@ -57,7 +58,7 @@ export function segmentHair(bust: Bust, strands: StrandField, skinColor: Rgb): S
   const { cells } = graph;
   const beard = detectBeard(cells);
   const hasBeard = beard !== "none";
-  const probabilities = classifyCells(graph, hasBeard);
+  const probabilities = classifyCells(prepareEvidence(graph, hasBeard), CUE_WEIGHTS);
   constrainCells(graph, probabilities, beard);
   const { hair, clothing } = probabilities;
   const measureHairAreasMm2 = (isInZone: (cell: Cell) => boolean) =>

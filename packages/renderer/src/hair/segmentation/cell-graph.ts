@@ -55,7 +55,7 @@ export interface CellGraph {
 
 export const CELL_SIZE_MM = 10;
 /** Added to each measure before a logarithm or a division, which bounds its noise near zero. */
-const NOISE_FLOORS = { luminance: 0.08, chromaLuminance: 0.2, contrast: 0.008 };
+export const NOISE_FLOORS = { luminance: 0.08, chromaLuminance: 0.2, contrast: 0.008 };
 
 function averageValues(values: Float32Array, indices: Int32Array): number {
   let sum = 0;

@@ -4,7 +4,7 @@
  */
 import type { Cell, CellGraph } from "./cell-graph";
 import { prepareContextCues, type ClassProbabilities } from "./context-cues";
-import { CONTEXT_WEIGHTS, INITIAL_WEIGHTS, type CueWeights } from "./cue-weights";
+import type { CueWeights, WeightTables } from "./cue-weights";
 import { createDiffusion, type Diffuse } from "./diffusion";
 import { createLocalCues, type Cue } from "./local-cues";
 import { createResemblanceMeasure } from "./resemblance";
@@ -15,7 +15,7 @@ interface LogOdds {
   readonly clothing: Float32Array;
 }
 
-const CONTEXT_PASS_COUNT = 2;
+export const CONTEXT_PASS_COUNT = 2;
 
 /** Adds the evidence of `cues` to each of `logOdds`, with the weights at the same index. */
 function addCues<Name extends string>(
@@ -57,19 +57,31 @@ function createLogOdds(cellCount: number): LogOdds {
   return { hair: new Float32Array(cellCount), clothing: new Float32Array(cellCount) };
 }
 
-export function classifyCells(graph: CellGraph, hasBeard: boolean): ClassProbabilities {
-  const { cells } = graph;
-  const diffuse = createDiffusion(graph);
-  const measureResemblance = createResemblanceMeasure(cells);
-  const createContextCues = prepareContextCues(graph, measureResemblance);
+/** Computes all that does not depend on the weights. */
+export function prepareEvidence(graph: CellGraph, hasBeard: boolean) {
+  const measureResemblance = createResemblanceMeasure(graph.cells);
+  return {
+    cells: graph.cells,
+    diffuse: createDiffusion(graph),
+    localCues: createLocalCues(graph.cells, measureResemblance, hasBeard),
+    createContextCues: prepareContextCues(graph, measureResemblance),
+  };
+}
+
+export type Evidence = ReturnType<typeof prepareEvidence>;
+
+export function classifyCells(
+  { cells, diffuse, localCues, createContextCues }: Evidence,
+  weights: WeightTables,
+  contextPassCount = CONTEXT_PASS_COUNT,
+): ClassProbabilities {
   const initial = createLogOdds(cells.length);
   const local = createLogOdds(cells.length);
-  const localCues = createLocalCues(cells, measureResemblance, hasBeard);
-  addCues(cells, localCues, [INITIAL_WEIGHTS, CONTEXT_WEIGHTS], [initial, local]);
+  addCues(cells, localCues, [weights.initial, weights.context], [initial, local]);
   let probabilities = computeProbabilities(initial, diffuse);
-  for (let pass = 0; pass < CONTEXT_PASS_COUNT; pass++) {
+  for (let pass = 0; pass < contextPassCount; pass++) {
     const logOdds = { hair: local.hair.slice(), clothing: local.clothing.slice() };
-    addCues(cells, createContextCues(probabilities), [CONTEXT_WEIGHTS], [logOdds]);
+    addCues(cells, createContextCues(probabilities), [weights.context], [logOdds]);
     probabilities = computeProbabilities(logOdds, diffuse);
   }
   return probabilities;
