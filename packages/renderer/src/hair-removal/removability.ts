@@ -28,10 +28,10 @@ const MAX_AMBIGUOUS_AREA_MM2 = 8000;
 const MAX_SKIN_AREA_MM2 = 22_000;
 /** Clothes that are mistaken for hair must never be replaced with skin. */
 const MAX_BARE_CHEST_AREA_MM2 = 2500;
-const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 3000;
+const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 2750;
 const MAX_FABRIC_EDGE_AREA_MM2 = 2500;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
-const MAX_SEAM_AREA_MM2 = 200;
+const MAX_SEAM_AREA_MM2 = 120;
 
 /** Hair that lies on the shoulders hides the neckline and most seams. */
 const COVERED_SHOULDERS_TOLERANCE = 1.7;

@@ -22,7 +22,7 @@ it.each(Object.keys(TYPICAL_TORSO))("reports hair_not_removable for an excessive
 });
 
 it("tolerates longer seams under a haircut that covers the shoulders", () => {
-  const areas = { ...TYPICAL_TORSO, seamAreaMm2: 240 };
+  const areas = { ...TYPICAL_TORSO, seamAreaMm2: 150 };
 
   expect(() => assertTorsoPlausible(areas, false)).toThrow("seamAreaMm2");
   expect(() => assertTorsoPlausible(areas, true)).not.toThrow();

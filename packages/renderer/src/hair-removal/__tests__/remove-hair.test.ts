@@ -17,21 +17,29 @@ import {
   type Painter,
 } from "../../hair/__tests__/portraits";
 import { sampleOutlinePlane } from "../../hair/bust";
-import type { Rgb } from "../../image/color";
+import { scaleRgb, type Rgb } from "../../image/color";
 import { projectToImage, transformHead } from "../../scene/head";
 import type { Scene } from "../../scene/scene";
 import { assertHeadInView } from "../removability";
-import { createBaldScene, measureColorError, SHORT_CUT } from "./bald-scene";
+import {
+  createBaldScene,
+  measureColorError,
+  measureVerticalContrast,
+  SHORT_CUT,
+} from "./bald-scene";
 
 const LONG_CUT = { coversEars: true, coversShoulders: true };
 
 const paintLongHair = createLongHair();
 
 describe("long hair", () => {
+  const paintStub: Painter = (x, y) => x < -100 && x > -132 && Math.abs(y) < 8 && [0.9, 0.1, 0.1];
   const paintFlyaway: Painter = (x, y) => Math.abs(x - 128) < 0.6 && Math.abs(y) < 40 && BROWN;
   let scene: Scene;
   beforeAll(async () => {
-    scene = await createBaldScene(createPortrait([paintLongHair], paintFlyaway));
+    scene = await createBaldScene(
+      createPortrait([paintLongHair], (x, y) => paintFlyaway(x, y) || paintStub(x, y)),
+    );
   });
 
   it.each([
@@ -39,6 +47,7 @@ describe("long hair", () => {
     ["the wall beside the neck", 90, -80, WALL],
     ["the wall at the old outline", 115, 0, WALL],
     ["the wall behind a flyaway", 128, 0, WALL],
+    ["the wall behind the stub of a letter", -126, 0, WALL],
     ["the shirt", 90, -165, SHIRT],
   ])("is replaced by %s", (_, x, y, expected) => {
     expect(measureColorError(scene, x, y, expected)).toBeLessThan(0.05);
@@ -55,6 +64,56 @@ describe("long hair", () => {
   it("is replaced by a skin-coloured ear lobe", () => {
     expect(measureColorError(scene, 77, -20, SKIN)).toBeLessThan(0.15);
   });
+});
+
+describe("a sleeveless shirt with a white collar under long hair", () => {
+  const white: Rgb = [0.9, 0.93, 0.98];
+  const paintCollar: Painter = (x, y) => isOnShirt(x, y) && isInEllipse(x, y + 90, 84, 92) && white;
+  const paintArms: Painter = (x, y) => isOnShirt(x, y) && Math.abs(x) > 120 && SKIN;
+  let scene: Scene;
+  beforeAll(async () => {
+    scene = await createBaldScene(createPortrait([paintLongHair, paintCollar, paintArms]));
+  });
+
+  it.each([
+    ["wall above the shoulder", 90, -112, WALL],
+    ["shirt below the shoulder", 104, -160, SHIRT],
+    ["skin inside the neckline", 46, -108, SKIN],
+    ["collar along the neckline", 56, -142, white],
+    ["skin beyond the armhole", 125, -160, SKIN],
+  ])("has %s", (_, x, y, expected) => {
+    expect(measureColorError(scene, x, y, expected)).toBeLessThan(0.2);
+  });
+});
+
+const paintShelves: Painter = (_, y) => (Math.sin(y / 4) > 0 ? [0.9, 0.9, 0.95] : [0.1, 0.2, 0.6]);
+
+describe("long hair over a striped shirt, in front of shelves", () => {
+  const paintStripes: Painter = (x, y) => isOnShirt(x, y) && scaleRgb(SHIRT, 1 + 0.4 * Math.sin(y));
+  let scene: Scene;
+  beforeAll(async () => {
+    scene = await createBaldScene(createPortrait([paintLongHair, paintStripes], paintShelves));
+  });
+
+  it("leaves the shelves defocused far from the hair as well", () => {
+    expect(measureVerticalContrast(scene, 180, 100)).toBeLessThan(0.2);
+  });
+
+  it.each([
+    ["under the hair", 90, -158],
+    ["on the far shoulder", 180, -174],
+  ])("leaves sharp stripes %s", (_, x, y) => {
+    expect(measureVerticalContrast(scene, x, y)).toBeGreaterThan(0.25);
+  });
+});
+
+it("keeps shelves behind short hair in focus", async () => {
+  const paintShortHair = createShortHair();
+  const paintCrop: Painter = (x, y) => y < 142 && Math.abs(x) < 84 && paintShortHair(x, y);
+
+  const scene = await createBaldScene(createPortrait([paintCrop], paintShelves));
+
+  expect(measureVerticalContrast(scene, 180, 100)).toBeGreaterThan(0.6);
 });
 
 describe("short hair", () => {

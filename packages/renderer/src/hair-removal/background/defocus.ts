@@ -22,7 +22,7 @@ const PERSON_DISTANCE_MM = [0, 7] as const;
 /** The person mask ends here, and the ground near the person is in focus anyway. */
 const FOREGROUND_Y_MM = [-440, -340] as const;
 
-/** Like `resamplePlane`, but 0 outside the region of `fill`. */
+/** Like `resamplePlane`, but 0 outside the region of `fill`. `target` covers the whole photo. */
 function resampleAlpha({ grid, alpha }: Fill, target: Viewport): Plane {
   const { data } = resamplePlane(alpha, grid, target);
   const { left, top, width, height } = grid.region;
@@ -44,16 +44,16 @@ export async function defocusBackground(
   const { pixelsPerMm } = grid.head;
   const distancesMm = computeDistanceMm(await scene.readPersonMask(grid), pixelsPerMm).data;
   const filled = resampleAlpha(behindHair, grid).data;
-  const sharp = mapChannels(readImage(photo, grid), ({ data }, channel) => {
+  const focused = mapChannels(readImage(photo, grid), ({ data }, channel) => {
     const fill = resamplePlane(behindHair.image.channels[channel], behindHair.grid, grid).data;
     return generatePlane(grid, (index) =>
-      lerp(data[index], fill[index], Math.min(1, 2 * filled[index])),
+      lerp(data[index], fill[index], smoothstep(0, 0.5, filled[index])),
     );
   });
   const known = generatePlane(grid, (index) =>
     Number(distancesMm[index] > PERSON_DISTANCE_MM[1] || filled[index] > 0.5),
   );
-  const image = mapChannels(fillSmooth(sharp, known), (channel) =>
+  const image = mapChannels(fillSmooth(focused, known), (channel) =>
     blurPlane(channel, BLUR_SIGMA_MM * pixelsPerMm),
   );
   const { y } = computeBodyCoordinates(grid);

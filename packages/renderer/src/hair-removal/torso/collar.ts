@@ -5,6 +5,7 @@ import { getPixel, mapChannels, type Image } from "../../image/image";
 import { generatePlane, type Plane } from "../../image/plane";
 import { lerp } from "../../math/scalar";
 import { computeQuantile } from "../../math/statistics";
+import { computeBodyCoordinates } from "./body-space";
 import type { TorsoLayout } from "./torso-layout";
 
 /** A collar is at least this wide, and lies this near to the neck's axis. */
@@ -19,12 +20,13 @@ const MEDIAN_QUANTILES = [0.4, 0.6] as const;
 
 /** Returns the bust's image and the garment's `source`, both extended by the hidden collar. */
 export function extendCollar(
-  { subject: { bust }, alpha, hole, garmentInsetMm }: TorsoLayout,
+  { subject: { bust }, body, alpha, hole, garmentInsetMm }: TorsoLayout,
   source: Plane,
 ): { image: Image; known: Plane } {
+  const { x } = computeBodyCoordinates(bust);
   const isOnCollar = (index: number) =>
     Math.abs(garmentInsetMm.data[index]) < COLLAR_MM.width &&
-    Math.abs(bust.x[index]) < COLLAR_MM.maxX;
+    Math.abs(x[index] - body.neckCenterXMm) < COLLAR_MM.maxX;
   const collarColors: Rgb[] = [];
   const otherColors: Rgb[] = [];
   for (let index = 0; index < source.data.length; index++) {

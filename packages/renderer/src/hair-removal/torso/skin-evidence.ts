@@ -2,7 +2,7 @@
 import { generatePlane, type Plane, type Point } from "../../image/plane";
 import { clamp, createRange, lerp } from "../../math/scalar";
 import type { Body } from "./body-outline";
-import { createBodySampler, type BodySampler } from "./body-space";
+import { computeBodyCoordinates, createBodySampler, type BodySampler } from "./body-space";
 import type { Subject } from "../subject";
 
 export interface SkinEvidence {
@@ -31,8 +31,9 @@ const NECK = { minHeightMm: 26, prior: 0.3 };
 /** `confidence` is 1 where the body is in plain view. */
 export function collectSkinEvidence(subject: Subject, body: Body, confidence: Plane): SkinEvidence {
   const { bust, skinMask, clothingMask, bodyMask } = subject;
+  const { y } = computeBodyCoordinates(bust);
   const evidence = generatePlane(bust, (index) => {
-    const isOnNeck = bust.y[index] > body.shoulderYMm + NECK.minHeightMm;
+    const isOnNeck = y[index] > body.shoulderYMm + NECK.minHeightMm;
     const prior = isOnNeck ? NECK.prior * bodyMask.data[index] : 0;
     return lerp(prior, skinMask.data[index] - clothingMask.data[index], confidence.data[index]);
   });
