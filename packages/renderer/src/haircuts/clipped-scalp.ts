@@ -16,7 +16,7 @@ const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
 const SHEEN_OPACITY = 0.065;
 /** Share by which the roots beneath the skin filter it toward their own colour. */
-const FOLLICLE_TINT = 0.3;
+const FOLLICLE_TINT = 0.36;
 
 export function paintClippedScalp(
   scene: Scene,

@@ -27,7 +27,7 @@ const GLOSS_CURVE: Curve = [
   [2, 2],
 ];
 /** Of the roots, relative to the person's colour. */
-const CLIPPED_BRIGHTNESS = 0.82;
+const CLIPPED_BRIGHTNESS = 0.78;
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const VOLUME_SLANT = 0.5;
 const SHADOW_CELL_MM = 4;
@@ -80,11 +80,9 @@ function paintScalp(scene: Scene, { style, traits }: Haircut, hair: GrownHair): 
   const { hairline, hairColor, overheadIntensity } = traits;
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
-  const underlayLuminance = luminance * evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance);
-  const underlayColor = createRgb(
-    (index) => underlayLuminance * (meanColor[index] / (luminance || 1)) ** UNDERLAY_SATURATION,
-  );
-  paintUnderlay(scene, hair, style, hairline, underlayColor);
+  const brightness = style.isClipped ? 1 : evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance);
+  const hue = createRgb((index) => (meanColor[index] / (luminance || 1)) ** UNDERLAY_SATURATION);
+  paintUnderlay(scene, hair, style, hairline, scaleRgb(hue, brightness * luminance));
   if (style.parting) paintPartingLine(scene, hairline, style.parting.xMm);
   if (style.isClipped) {
     const overheadLight = createOverheadLight(scene.lighting, overheadIntensity);

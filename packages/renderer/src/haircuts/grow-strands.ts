@@ -87,11 +87,11 @@ export function growStrands(
     levelsBySection.flatMap((levels) => levels[levels.length - 1]),
   );
   const occluder = createBustOccluder(scene, viewport, masks, style.coverage.coversEars);
-  const ribbons = style.sections.map(({ card, levels }, index) => ({
+  const cardGroups = style.sections.map(({ card, levels }, index) => ({
     guides: levelsBySection[index][levels.length - 1],
     card,
   }));
-  const visibility = new VisibilityGrid(viewport, occluder, ribbons);
+  const visibility = new VisibilityGrid(viewport, occluder, cardGroups);
   const mass = createHairMass(viewport, visibility.totalLayerCounts, occluder.alpha);
   const sharedEmitter = {
     visibility,
@@ -107,7 +107,7 @@ export function growStrands(
   };
   style.sections.forEach((section, index) => {
     const emitter = { random: createRandom(style.seed + index), ...sharedEmitter };
-    const { guides } = ribbons[index];
+    const { guides } = cardGroups[index];
     emitCards(emitter, section, guides);
     emitLooseHairs(emitter, section, guides);
     emitFlyaways(emitter, section, guides);

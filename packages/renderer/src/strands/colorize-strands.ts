@@ -128,13 +128,8 @@ export function colorizeStrands(
 ): Layer {
   const { stride, pigment, grey, specular, alpha } = SHADING_LAYOUT;
   const { diffuseGain, specularGain, specularFloor } = measureExposure(pixels);
-  const {
-    pigmentColor,
-    greyColor,
-    litColor = pigmentColor,
-    scattering = 0,
-    speckleGain = 1,
-  } = material;
+  const { pigmentColor, greyColor, litColor = pigmentColor } = material;
+  const { scattering = 0, speckleGain = 1 } = material;
   const litHue = scaleRgb(litColor, getLuminance(pigmentColor) / (getLuminance(litColor) || 1));
   const pigmentRamp = createColorRamp(pigmentColor, litHue, blackLevel, scattering);
   const greyRamp = createColorRamp(greyColor, greyColor, blackLevel, scattering);

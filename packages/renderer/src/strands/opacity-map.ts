@@ -47,13 +47,9 @@ function projectSamples(values: Float32Array, matrix: Float64Array, axis: number
   let min = Infinity;
   let max = -Infinity;
   for (let index = 0; index < coordinates.length; index++) {
-    coordinates[index] = transformAxis(
-      matrix,
-      axis,
-      values[index * stride],
-      values[index * stride + 1],
-      values[index * stride + 2],
-    );
+    const offset = index * stride;
+    const x = values[offset];
+    coordinates[index] = transformAxis(matrix, axis, x, values[offset + 1], values[offset + 2]);
     if (coordinates[index] < min) min = coordinates[index];
     if (coordinates[index] > max) max = coordinates[index];
   }

@@ -9,6 +9,9 @@ export interface RasterTarget {
   /** 1 where `pixels` is opaque. Unlike `pixels`, it is small enough to stay in the cache. */
   readonly opaqueFlags: Uint8Array;
   readonly depthBiasPx: number;
+  /** Drawing is clipped to these rows. */
+  readonly firstRow: number;
+  readonly endRow: number;
 }
 
 /** A pixel takes no further strands once it has this alpha. */

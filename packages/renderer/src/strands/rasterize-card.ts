@@ -8,19 +8,10 @@ import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
 import { SHADING_LAYOUT } from "./shade-strands";
 import { VERTEX_LAYOUT, type StrandBuffer } from "./strand-buffer";
 
-const {
-  stride: VERTEX_STRIDE,
-  width: WIDTH,
-  cardWidth: CARD_WIDTH,
-  atlasRow: ATLAS_ROW,
-} = VERTEX_LAYOUT;
-const {
-  stride: SHADING_STRIDE,
-  pigment: PIGMENT,
-  grey: GREY,
-  specular: SPECULAR,
-  alpha: ALPHA,
-} = SHADING_LAYOUT;
+const VERTEX_STRIDE = VERTEX_LAYOUT.stride;
+const { width: WIDTH, cardWidth: CARD_WIDTH, atlasRow: ATLAS_ROW } = VERTEX_LAYOUT;
+const SHADING_STRIDE = SHADING_LAYOUT.stride;
+const { pigment: PIGMENT, grey: GREY, specular: SPECULAR, alpha: ALPHA } = SHADING_LAYOUT;
 const { stride: TEXEL_STRIDE, density: DENSITY, reflectance: REFLECTANCE } = TEXEL_LAYOUT;
 
 /** Keeps the slope of a horizontal edge finite. */
@@ -78,8 +69,8 @@ function drawTriangle(
   const greyDelta = shading[apexIndex * SHADING_STRIDE + GREY] - baseGrey;
   const specularDelta = shading[apexIndex * SHADING_STRIDE + SPECULAR] - baseSpecular;
 
-  const firstRow = Math.max(0, cornerY + Math.min(0, acrossY, alongY) + 0.5) | 0;
-  const endRow = Math.min(target.depth.height, cornerY + Math.max(0, acrossY, alongY) + 0.5) | 0;
+  const firstRow = Math.max(target.firstRow, cornerY + Math.min(0, acrossY, alongY) + 0.5) | 0;
+  const endRow = Math.min(target.endRow, cornerY + Math.max(0, acrossY, alongY) + 0.5) | 0;
   for (let row = firstRow; row < endRow; row++) {
     const y = row + 0.5 - cornerY;
     const edgeX = cornerX + y * edgeSlope;
@@ -94,13 +85,16 @@ function drawTriangle(
     if (sumPerX < 0 && diagonalX > minX) minX = diagonalX;
     if (sumPerX > 0 && diagonalX < maxX) maxX = diagonalX;
     if (minX >= maxX) continue;
-    const endColumn = (maxX + 0.5) | 0;
-    for (let column = (minX + 0.5) | 0; column < endColumn; column++) {
-      const pixelIndex = (Math.imul(row, width) + column) | 0;
+    const firstColumn = (minX + 0.5) | 0;
+    const previousX = firstColumn - 0.5 - cornerX;
+    let u = previousX * uPerX + y * uPerY;
+    let v = previousX * vPerX + y * vPerY;
+    const endIndex = (row * width + maxX + 0.5) | 0;
+    for (let pixelIndex = row * width + firstColumn; pixelIndex < endIndex; pixelIndex++) {
+      u += uPerX;
+      v += vPerX;
       if (opaqueFlags[pixelIndex] === 1) continue;
-      const x = column + 0.5 - cornerX;
-      const v = x * vPerX + y * vPerY;
-      const atlasColumn = (baseAtlasColumn + atlasColumnDelta * (x * uPerX + y * uPerY)) | 0;
+      const atlasColumn = (baseAtlasColumn + atlasColumnDelta * u) | 0;
       const atlasRow = (baseAtlasRow + atlasRowDelta * v) | 0;
       const texel = Math.imul(Math.imul(atlasRow, ATLAS_COLUMN_COUNT) + atlasColumn, TEXEL_STRIDE);
       const density = texels[texel + DENSITY];
@@ -124,10 +118,6 @@ function drawTriangle(
   }
 }
 
-function hasSegmentTo({ vertices, vertexCount }: StrandBuffer, index: number): boolean {
-  return index < vertexCount && vertices[index * VERTEX_STRIDE + WIDTH] > 0;
-}
-
 /** Returns an xy pair per vertex. The card's edges are at plus and minus that offset in pixels. */
 export function computeEdgeOffsets(strands: StrandBuffer): Float32Array {
   const { vertices, vertexCount } = strands;
@@ -135,8 +125,8 @@ export function computeEdgeOffsets(strands: StrandBuffer): Float32Array {
   for (let index = 0; index < vertexCount; index++) {
     const offset = index * VERTEX_STRIDE;
     if (vertices[offset + CARD_WIDTH] === 0) continue;
-    const previous = hasSegmentTo(strands, index) ? offset - VERTEX_STRIDE : offset;
-    const next = hasSegmentTo(strands, index + 1) ? offset + VERTEX_STRIDE : offset;
+    const previous = strands.hasSegmentTo(index) ? offset - VERTEX_STRIDE : offset;
+    const next = strands.hasSegmentTo(index + 1) ? offset + VERTEX_STRIDE : offset;
     const deltaX = vertices[next] - vertices[previous];
     const deltaY = vertices[next + 1] - vertices[previous + 1];
     const length = Math.sqrt(deltaX * deltaX + deltaY * deltaY) + EPSILON;
@@ -149,7 +139,7 @@ export function computeEdgeOffsets(strands: StrandBuffer): Float32Array {
 
 /** Whether five pixels across the card at its vertex `index` are opaque already. */
 function isVertexHidden(
-  { depth, opaqueFlags }: RasterTarget,
+  { depth, opaqueFlags, firstRow }: RasterTarget,
   vertices: Float32Array,
   edgeOffsets: Float32Array,
   index: number,
@@ -157,7 +147,8 @@ function isVertexHidden(
   for (let step = -1; step <= 1; step += 0.5) {
     const x = vertices[index * VERTEX_STRIDE] + step * edgeOffsets[2 * index];
     const y = vertices[index * VERTEX_STRIDE + 1] + step * edgeOffsets[2 * index + 1];
-    if (opaqueFlags[getPixelIndex(depth, x, y)] === 0) return false;
+    // The rows above are finished, so they are opaque even where this card is in front.
+    if (y < firstRow || opaqueFlags[getPixelIndex(depth, x, y)] === 0) return false;
   }
   return true;
 }
@@ -171,10 +162,10 @@ export function drawCardVertex(
   edgeOffsets: Float32Array,
 ): void {
   if (isVertexHidden(target, strands.vertices, edgeOffsets, index)) return;
-  if (hasSegmentTo(strands, index)) {
+  if (strands.hasSegmentTo(index)) {
     drawTriangle(target, strands, shading, index, index - 1, edgeOffsets);
   }
-  if (hasSegmentTo(strands, index + 1)) {
+  if (strands.hasSegmentTo(index + 1)) {
     drawTriangle(target, strands, shading, index, index + 1, edgeOffsets);
   }
 }

@@ -1,5 +1,6 @@
 /** Antialiased line drawing with analytic coverage, front to back, skipping opaque pixels. */
 import type { Plane } from "../image/plane";
+import { BAND_ROW_COUNT, binSegments } from "./bin-segments";
 import { OPAQUE_ALPHA, type RasterTarget } from "./raster-target";
 import { computeEdgeOffsets, drawCardVertex } from "./rasterize-card";
 import { SHADING_LAYOUT } from "./shade-strands";
@@ -13,13 +14,8 @@ export interface Occluder {
 }
 
 const { stride: VERTEX_STRIDE, width: VERTEX_WIDTH } = VERTEX_LAYOUT;
-const {
-  stride: SHADING_STRIDE,
-  pigment: PIGMENT,
-  grey: GREY,
-  specular: SPECULAR,
-  alpha: ALPHA,
-} = SHADING_LAYOUT;
+const SHADING_STRIDE = SHADING_LAYOUT.stride;
+const { pigment: PIGMENT, grey: GREY, specular: SPECULAR, alpha: ALPHA } = SHADING_LAYOUT;
 
 /** Steps along the segment's major axis and covers a span of pixels on its minor axis. */
 function drawLineSegment(
@@ -28,9 +24,8 @@ function drawLineSegment(
   shading: Float32Array,
   endIndex: number,
 ): void {
-  const { pixels, opaqueFlags } = target;
+  const { pixels, opaqueFlags, firstRow, endRow } = target;
   const width = target.depth.width | 0;
-  const height = target.depth.height | 0;
   const occluderDepths = target.depth.data;
   const occluderAlphas = target.alpha.data;
   const end = endIndex * VERTEX_STRIDE;
@@ -45,12 +40,9 @@ function drawLineSegment(
   const majorStart = vertices[isSteep ? start + 1 : start];
   const majorStride = isSteep ? width : 1;
   const minorStride = isSteep ? 1 : width;
-  const minorLimit = isSteep ? width : height;
-  const majorMin = Math.max(0, Math.min(majorStart, majorStart + majorDelta));
-  const majorMax = Math.min(
-    isSteep ? height : width,
-    Math.max(majorStart, majorStart + majorDelta),
-  );
+  const minorLimit = isSteep ? width : endRow;
+  const majorMin = Math.max(isSteep ? firstRow : 0, majorStart + Math.min(0, majorDelta));
+  const majorMax = Math.min(isSteep ? endRow : width, majorStart + Math.max(0, majorDelta));
   const inverseDelta = 1 / majorDelta;
   const thickness =
     vertices[end + VERTEX_WIDTH] *
@@ -74,7 +66,7 @@ function drawLineSegment(
   for (let major = (majorMin + 0.5) | 0; major < majorEnd; major++) {
     const fraction = (major + 0.5 - majorStart) * inverseDelta;
     const spanStart = minorStart + minorDelta * fraction;
-    const minorMin = Math.max(0, spanStart);
+    const minorMin = Math.max(isSteep ? 0 : firstRow, spanStart);
     const minorMax = Math.min(minorLimit, spanStart + span);
     for (let minor = minorMin | 0; minor < minorMax; minor++) {
       const pixelIndex = (Math.imul(major, majorStride) + Math.imul(minor, minorStride)) | 0;
@@ -109,22 +101,19 @@ export function rasterizeStrands(
   depthBiasPx: number,
 ): Float32Array {
   const pixels = new Float32Array(depth.data.length * SHADING_STRIDE);
-  const target = {
-    depth,
-    alpha,
-    pixels,
-    opaqueFlags: new Uint8Array(depth.data.length),
-    depthBiasPx,
-  };
-  const order = sortSegments(strands, depth);
+  const opaqueFlags = new Uint8Array(depth.data.length);
   const edgeOffsets = computeEdgeOffsets(strands);
-  for (let rank = 0; rank < order.length; rank++) {
-    const index = order[rank];
-    if (strands.vertices[index * VERTEX_STRIDE + VERTEX_LAYOUT.cardWidth] === 0) {
-      drawLineSegment(target, strands.vertices, shading, index);
-    } else {
-      drawCardVertex(target, strands, shading, index, edgeOffsets);
+  binSegments(strands, sortSegments(strands, depth), depth.height).forEach((indices, band) => {
+    const firstRow = band * BAND_ROW_COUNT;
+    const endRow = Math.min(depth.height, firstRow + BAND_ROW_COUNT) | 0;
+    const target = { depth, alpha, pixels, opaqueFlags, depthBiasPx, firstRow, endRow };
+    for (const index of indices) {
+      if (strands.vertices[index * VERTEX_STRIDE + VERTEX_LAYOUT.cardWidth] === 0) {
+        drawLineSegment(target, strands.vertices, shading, index);
+      } else {
+        drawCardVertex(target, strands, shading, index, edgeOffsets);
+      }
     }
-  }
+  });
   return pixels;
 }

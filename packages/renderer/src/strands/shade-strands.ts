@@ -98,15 +98,9 @@ function accumulateLight(
       SECONDARY_REFLECTANCE / (1 + SECONDARY_SHARPNESS * secondaryCosine * secondaryCosine);
     const diffuse = ISOTROPIC_REFLECTANCE + FIBRE_REFLECTANCE * (1 - lightCosine * lightCosine);
     shading[index * shadingStride + pigment] += irradiance * (diffuse + secondary);
+    const facing = normalHalfCosine * normalHalfCosine * normalHalfCosine;
     shading[index * shadingStride + specular] +=
-      specularGain *
-      irradiance *
-      transmittance *
-      normalHalfCosine *
-      normalHalfCosine *
-      normalHalfCosine *
-      primary *
-      primary;
+      specularGain * irradiance * transmittance * facing * primary * primary;
   }
 }
 

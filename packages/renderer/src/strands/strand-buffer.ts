@@ -96,6 +96,11 @@ export class StrandBuffer {
     this.vertices[offset + VERTEX_LAYOUT.disorder] = disorder;
   }
 
+  hasSegmentTo(index: number): boolean {
+    const { stride, width } = VERTEX_LAYOUT;
+    return index < this.vertexCount && this.vertices[index * stride + width] > 0;
+  }
+
   private doubleCapacity(): void {
     const vertices = new Float32Array(this.vertices.length * 2);
     vertices.set(this.vertices);

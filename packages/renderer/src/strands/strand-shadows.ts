@@ -1,15 +1,15 @@
 /** Shadows of hair on the occluder: opacity-map lookups and a screen-space contact term. */
 import { blurPlane } from "../image/blur";
 import {
+  clonePlane,
   createPlane,
   generatePlane,
   getPixelIndex,
-  multiplyPlanes,
   scaleSize,
   type Plane,
   type Size,
 } from "../image/plane";
-import { resizePlane } from "../image/resample";
+import { createRowMagnifier } from "../image/row-magnifier";
 import { subsamplePlane } from "../image/subsample";
 import { lerp, smoothstep } from "../math/scalar";
 import { FAR_DEPTH } from "../raster/triangles";
@@ -91,24 +91,18 @@ export function computeStrandShadow(
   const scale = pixelsPerMm / head.pixelsPerMm;
   const size = scaleSize(coverage, scale);
   const blocked = computeBlockedLight(size, occluder.depth, lights);
-  const umbra = blurPlane(
-    blocked,
-    Math.max(MIN_UMBRA_SIGMA_MM, options.shadowCellMm) * pixelsPerMm,
-  ).data;
-  const penumbra = blurPlane(
-    blocked,
-    PENUMBRA_SIGMA_CELLS * options.shadowCellMm * pixelsPerMm,
-  ).data;
+  const umbraSigmaMm = Math.max(MIN_UMBRA_SIGMA_MM, options.shadowCellMm);
+  const [umbra, penumbra] = [umbraSigmaMm, PENUMBRA_SIGMA_CELLS * options.shadowCellMm].map(
+    (sigmaMm) => blurPlane(blocked, sigmaMm * pixelsPerMm).data,
+  );
   const contact = blurPlane(
     subsamplePlane(coverage, size, CONTACT_TAP_COUNT),
     CONTACT_SIGMA_MM * pixelsPerMm,
   ).data;
-  const [scalpRow, foreheadRow, neckRow, torsoRow] = [
-    SCALP_Y_MM,
-    FOREHEAD_Y_MM,
-    NECK_Y_MM,
-    TORSO_Y_MM,
-  ].map((yMm) => projectToImage(head, 0, yMm, 0).y * scale);
+  const heightsMm = [SCALP_Y_MM, FOREHEAD_Y_MM, NECK_Y_MM, TORSO_Y_MM];
+  const [scalpRow, foreheadRow, neckRow, torsoRow] = heightsMm.map(
+    (yMm) => projectToImage(head, 0, yMm, 0).y * scale,
+  );
   const shadow = generatePlane(size, (index, column, row) => {
     const borderPx = Math.min(column, row, size.width - 1 - column, size.height - 1 - row);
     const direct = 1 - (options.castShadowStrength * (umbra[index] + penumbra[index])) / 2;
@@ -126,5 +120,12 @@ export function computeStrandShadow(
       lerp(1, SCALP_SHADOW_WEIGHT, smoothstep(foreheadRow, scalpRow, row))
     );
   });
-  return multiplyPlanes(resizePlane(shadow, coverage), occluder.alpha);
+  const result = clonePlane(occluder.alpha);
+  const { width, height, data } = result;
+  const readShadowRow = createRowMagnifier(shadow, result);
+  for (let row = 0; row < height; row++) {
+    const shadowRow = readShadowRow(row);
+    for (let column = 0; column < width; column++) data[row * width + column] *= shadowRow[column];
+  }
+  return result;
 }

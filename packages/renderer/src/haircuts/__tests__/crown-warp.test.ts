@@ -1,8 +1,9 @@
+import { Matrix4 } from "three";
 import { describe, expect, it } from "vitest";
 import { findChangedPixels } from "../../../test/pixels";
 import { cloneScene } from "../../../test/scenes";
 import { BYTES_PER_PIXEL } from "../../image/photo";
-import { projectToImage } from "../../scene/head";
+import { projectToImage, transformHead } from "../../scene/head";
 import type { Scene } from "../../scene/scene";
 import { SKULL_CENTER_MM } from "../../scene/skull";
 import { lowerCrown } from "../scalp/crown-warp";
@@ -36,6 +37,16 @@ describe("lowerCrown", () => {
     const rows = findWarpedPixels(MANNEQUIN.scene).map(({ y }) => y);
 
     expect(Math.max(...rows)).toBeLessThan(getRow(75));
+  });
+
+  it("does not smear a crown that the photo's top edge cuts", () => {
+    const shift = new Matrix4().makeTranslation(0, -getRow(134), 0);
+    const scene = {
+      ...createSceneWithBlackRow(190),
+      head: transformHead(MANNEQUIN.scene.head, shift),
+    };
+
+    expect(findWarpedPixels(scene)).toEqual([]);
   });
 
   it("does not bend a line in the background", () => {

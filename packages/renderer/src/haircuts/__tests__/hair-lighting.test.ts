@@ -45,6 +45,22 @@ describe("createHairMaterial", () => {
     expect(red).toBeGreaterThan(1.15 * blue);
   });
 
+  it("turns a skin-coloured pigment toward brown", () => {
+    const pink: HairColor = { ...blond, pigment: [0.5, 0.36, 0.33] };
+
+    const [red, green, blue] = createHairMaterial(pink, lighting, 1).pigmentColor;
+
+    expect((green - blue) / (red - blue)).toBeGreaterThan(0.4);
+  });
+
+  it("keeps the hue of saturated red hair", () => {
+    const dyed: HairColor = { ...blond, pigment: [0.5, 0.18, 0.15] };
+
+    const [red, green, blue] = createHairMaterial(dyed, lighting, 1).pigmentColor;
+
+    expect((green - blue) / (red - blue)).toBeLessThan(0.15);
+  });
+
   it("keeps lit blond hair warm under a bluish measured highlight", () => {
     const [red, , blue] = createHairMaterial(blond, lighting, 1).litColor ?? blond.highlight;
 

@@ -8,7 +8,7 @@ import {
   scaleRgb,
   type Rgb,
 } from "../../image/color";
-import { clamp, evaluateCurve, lerp, type Curve } from "../../math/scalar";
+import { clamp, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import type { Lighting } from "../../scene/lighting";
 import type { HairMaterial } from "../../strands/colorize-strands";
 
@@ -17,6 +17,10 @@ const SATURATION_CURVE: Curve = [
   [0.3, 1.1],
   [0.7, 0.88],
 ];
+/** In blond and brown hair, green lies at least at this fraction of the range from blue to red. */
+const MIN_GREEN_FRACTION = 0.44;
+/** Ranges over which a pink hue starts to read as skin. Dark or saturated red hair keeps its hue. */
+const SKIN_LIKE = { red: [0.2, 0.32], bluePerRed: [0.48, 0.58] } as const;
 /** Multipliers of the pigment at the roots and in fully bleached ends. */
 const ROOT_GAINS: Rgb = [0.78, 0.76, 0.74];
 const BLEACHED_GAINS: Rgb = [1.2, 1.19, 1.16];
@@ -28,7 +32,7 @@ const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
   [0.25, 1],
 ];
-/** By the mean luminance relative to white. The highlight of fair hair hardly stands out. */
+/** Both are by the mean luminance relative to white. A strong sheen makes dark hair look grey. */
 const SCATTERING_CURVE: Curve = [
   [0.22, 0],
   [0.62, 0.4],
@@ -38,6 +42,8 @@ const GLOSS_CURVE: Curve = [
   [0.3, 1.05],
   [0.6, 0.8],
 ];
+/** Grey hair has no warm shadows, so its depth shows in the luminance alone. */
+const GREY_SCATTERING_GAIN = 0.6;
 /** By the mean luminance relative to white: light that has entered dark hair leaves it amber. */
 const AMBER_SHARE_CURVE: Curve = [
   [0.25, 0.4],
@@ -57,6 +63,15 @@ function correctSaturation(pigment: Rgb): Rgb {
   const chroma = Math.max(...pigment) - Math.min(...pigment);
   const saturation = evaluateCurve(SATURATION_CURVE, chroma / (luminance + Number.EPSILON));
   return createRgb((channelIndex) => clamp(lerp(luminance, pigment[channelIndex], saturation)));
+}
+
+/** Turns the hue from pink toward yellow. A violet or blue dye is unchanged. */
+function correctHue([red, green, blue]: Rgb): Rgb {
+  const deficit = green < blue ? 0 : Math.max(0, lerp(blue, red, MIN_GREEN_FRACTION) - green);
+  const weight =
+    smoothstep(...SKIN_LIKE.red, red) * smoothstep(...SKIN_LIKE.bluePerRed, blue / (red || 1));
+  const shift = (weight * deficit) / (1 + MIN_GREEN_FRACTION);
+  return [red - shift, green + shift, blue];
 }
 
 function getLitColor(pigment: Rgb, highlight: Rgb, amberShare: number): Rgb {
@@ -79,7 +94,7 @@ export function createHairMaterial(
   { whiteLevel }: Lighting,
   gloss: number,
 ): HairMaterial {
-  const pigment = correctSaturation(hairColor.pigment);
+  const pigment = correctSaturation(correctHue(hairColor.pigment));
   const white = encodeSrgb(getLuminance(whiteLevel));
   const lightness = getLuminance(lerpRgb(pigment, hairColor.grey, hairColor.greyFraction)) / white;
   const isGreying = hasGreyHair(hairColor);
@@ -92,7 +107,7 @@ export function createHairMaterial(
   return {
     pigmentColor: isGreying ? pigment : root,
     greyColor: isGreying ? hairColor.grey : lerpRgb(bleached, gold, GOLD_SHARE * weight),
-    scattering: evaluateCurve(SCATTERING_CURVE, lightness),
+    scattering: evaluateCurve(SCATTERING_CURVE, lightness) * (isGreying ? GREY_SCATTERING_GAIN : 1),
     gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
     litColor: getLitColor(pigment, hairColor.highlight, amberShare),
   };

@@ -8,7 +8,7 @@ import { SKULL_CENTER_MM, SKULL_RADII_MM } from "../../scene/skull";
 import type { HaircutStyle } from "../haircut-style";
 
 /** Height that the photographed hair adds to the outline of the head. */
-const OWN_HAIR_THICKNESS_MM = { sparse: 4, full: 18 };
+const OWN_HAIR_THICKNESS_MM = { sparse: 4, full: 16 };
 const MAX_EXCESS_MM = 14;
 /** Hair of this height absorbs half of the excess. At least `MAX_EXCESS_MM`, so that heights stay positive. */
 const HALF_ABSORPTION_HEIGHT_MM = 14;

@@ -18,14 +18,9 @@ export function applyCurl(points: Float32Array, curl: Curl, random: Random): voi
   const periodMm = curl.periodMm * size * Math.exp(STRETCH_SIGMA * sampleNormal(random));
   const handedness = random() < 0.5 ? -1 : 1;
   const phaseRad = 2 * Math.PI * random();
-  applyCoil(
-    points,
-    points.length / 3,
-    curl.radiusMm * size,
-    handedness * periodMm,
-    phaseRad,
-    RAMP_PERIODS * periodMm,
-  );
+  const radiusMm = curl.radiusMm * size;
+  const rampLengthMm = RAMP_PERIODS * periodMm;
+  applyCoil(points, points.length / 3, radiusMm, handedness * periodMm, phaseRad, rampLengthMm);
   for (let offset = 3; offset < points.length; offset += 3) {
     points[offset + 1] -= SAG * (points[offset + 2] - axis[offset + 2]);
   }

@@ -64,6 +64,7 @@ function interpolateComb(shape: CombedShape, centers: readonly Vector3[], root: 
 /** Fills `points` with the first `extent` (0 to 1) of the arch. */
 function traceArch(points: Float32Array, root: Vector3, comb: Comb, extent: number): void {
   const segmentCount = points.length / 3 - 1;
+  const { archHeightMm, tipHeightMm } = comb;
   let previousTravel = 0;
   getSkullPoint(position.copy(root), 0, point).toArray(points);
   for (let index = 1; index <= segmentCount; index++) {
@@ -73,12 +74,7 @@ function traceArch(points: Float32Array, root: Vector3, comb: Comb, extent: numb
     const turnRad = comb.turnRad * (ROOT_TURN_SHARE + fraction);
     heading.addScaledVector(point.crossVectors(position, heading), turnRad).normalize();
     position.addScaledVector(heading, ((travel - previousTravel) * comb.reachMm) / SCALP_RADIUS_MM);
-    const heightMm = evaluateBezier(
-      comb.archHeightMm,
-      comb.archHeightMm,
-      comb.tipHeightMm,
-      fraction,
-    );
+    const heightMm = evaluateBezier(archHeightMm, archHeightMm, tipHeightMm, fraction);
     getSkullPoint(position.normalize(), heightMm, point).toArray(points, index * 3);
     previousTravel = travel;
   }

@@ -19,6 +19,8 @@ const MIN_DARKEST_PER_BRIGHTEST = 0.75;
 
 function hasPlainBackground(scene: Scene): boolean {
   const viewport = createViewport(scene, BACKGROUND_BOUNDS_MM, BACKGROUND_PIXELS_PER_MM);
+  // The region is clipped to one row if the photo ends below the background.
+  if (viewport.region.height === 1) return false;
   const [, { data: green }] = readImage(scene.photo, viewport).channels;
   return Math.min(...green) >= MIN_DARKEST_PER_BRIGHTEST * Math.max(...green);
 }

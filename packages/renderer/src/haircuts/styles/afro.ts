@@ -70,12 +70,12 @@ const SCALP: Section = {
       {
         azimuthDeg: 90,
         elevationDeg: 45,
-        reachMm: 20,
-        archHeightMm: 38,
-        tipHeightMm: 42,
+        reachMm: 17,
+        archHeightMm: 39,
+        tipHeightMm: 43,
         rootLean: 0,
-        rootDirection: [1, -0.5, 0],
-        tipDirection: [1, -0.5, 0],
+        rootDirection: [0.4, -0.2, 1],
+        tipDirection: [0.4, -0.2, 1],
       },
       {
         azimuthDeg: 100,
@@ -110,9 +110,9 @@ const SCALP: Section = {
       {
         azimuthDeg: 120,
         elevationDeg: -20,
-        reachMm: 6,
-        archHeightMm: 20,
-        tipHeightMm: 20,
+        reachMm: 4,
+        archHeightMm: 12,
+        tipHeightMm: 14,
         rootLean: 0,
         rootDirection: [0, -1, 0],
         tipDirection: [0, -1, 0],
@@ -132,6 +132,6 @@ export const AFRO: HaircutStyle = {
   ],
   scalpOpacity: 0.88,
   keepsOwnHairline: true,
-  gloss: 0.16,
+  gloss: 0.1,
   contactShadowStrength: 0.25,
 };

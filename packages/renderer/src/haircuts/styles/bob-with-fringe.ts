@@ -162,9 +162,9 @@ const FRINGE: Section = {
     reachSigma: 0.15,
     heightSigma: 0.16,
     cutYMm: [
-      [0, 44],
-      [35, 45],
-      [52, 42],
+      [0, 46],
+      [35, 47],
+      [52, 44],
       [64, 28],
       [74, 0],
     ],

@@ -81,10 +81,10 @@ export const BUZZ_CUT: HaircutStyle = {
     [50, 0.65],
     [105, 1],
   ],
-  scalpOpacity: 0.5,
+  scalpOpacity: 0.54,
   hairlineSoftness: 1.2,
   isClipped: true,
-  coilyVariant: { sections: [COILY_SCALP], gloss: 0.8, scalpOpacity: 0.4, hairlineSoftness: 0.7 },
+  coilyVariant: { sections: [COILY_SCALP], gloss: 0.8, scalpOpacity: 0.44, hairlineSoftness: 0.7 },
   gloss: 1.9,
   contactShadowStrength: 0.04,
 };

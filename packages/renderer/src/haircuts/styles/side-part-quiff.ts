@@ -157,7 +157,7 @@ const SIDES: Section = {
     { guideCount: 150, attraction: 0, variation: 0.7, frizzMm: 0.3, toneSigma: 0.1 },
     { guideCount: 1100, attraction: 0.2, variation: 0.6, frizzMm: 0.3, toneSigma: 0.12 },
   ],
-  card: { widthMm: 4, hairCount: 8, opacity: 0.28, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.8 },
+  card: { widthMm: 4, hairCount: 8, opacity: 0.31, rootSpreadMm: 4, thinning: 0.4, driftMm: 0.8 },
   tone: [
     [0, 0.75],
     [20, 1.1],

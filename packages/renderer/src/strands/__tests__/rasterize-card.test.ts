@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { createPlane } from "../../image/plane";
 import { createRandom } from "../../math/random";
 import { createRange } from "../../math/scalar";
+import { BAND_ROW_COUNT } from "../bin-segments";
 import { rasterizeStrands } from "../rasterize-strands";
 import { SHADING_LAYOUT } from "../shade-strands";
 import { StrandBuffer } from "../strand-buffer";
@@ -54,6 +55,16 @@ describe("rasterizeStrands with a hair card", () => {
     );
 
     expect(sumValues(errors)).toBeLessThan(0.01 * sumValues(expected));
+  });
+
+  it("continues across the border between two bands", () => {
+    const alphas = drawCard({ angleRad: 0, pattern: { hairCount: 200 } });
+
+    const [above, below] = [BAND_ROW_COUNT - 1, BAND_ROW_COUNT].map((row) =>
+      sumValues(alphas.subarray(row * SIZE.width, (row + 1) * SIZE.width)),
+    );
+
+    expect(Math.abs(above / below - 1)).toBeLessThan(0.3);
   });
 
   it("covers less if its hairs are thinned", () => {
