@@ -2,6 +2,7 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
+import { blurPlane } from "../../image/blur";
 import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../../image/color";
 import type { Layer } from "../../image/compositor";
 import { createImage, getPixel, mapChannels, type Image } from "../../image/image";
@@ -44,6 +45,7 @@ const MAX_TONE_X_MM = 110;
 const SHADING_DENSITY = [0.015, 0.09] as const;
 /** Hair that hangs to the chest on both sides shades the neck up to this distance. */
 const ENCLOSED_SHADE_MM = [60, 30] as const;
+const CREASE_SIGMA_MM = 22;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */
@@ -79,15 +81,15 @@ function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Pla
 
 /** Returns the weight of the wide band. */
 function computeShade({ subject, hairDensity, alpha }: TorsoLayout): Float32Array {
-  const { hairDistanceMm, hasLooseHair, mayCoverChest } = subject;
+  const { bust, hairDistanceMm, hasLooseHair, mayCoverChest } = subject;
   const isEnclosed = !hasLooseHair.includes(false) && !mayCoverChest.includes(false);
+  // The distance has a crease midway between the locks, which would show as a stripe.
+  const distancesMm = blurPlane(hairDistanceMm, CREASE_SIGMA_MM * bust.head.pixelsPerMm).data;
   return generatePlane(alpha, (index) =>
     Math.max(
       alpha.data[index],
       smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], hairDensity.data[index]),
-      isEnclosed
-        ? smoothstep(ENCLOSED_SHADE_MM[0], ENCLOSED_SHADE_MM[1], hairDistanceMm.data[index])
-        : 0,
+      isEnclosed ? smoothstep(ENCLOSED_SHADE_MM[0], ENCLOSED_SHADE_MM[1], distancesMm[index]) : 0,
     ),
   ).data;
 }
