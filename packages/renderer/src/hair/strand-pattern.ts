@@ -5,6 +5,7 @@
 import { readPhotoGreen } from "../image/photo";
 import type { Point } from "../image/plane";
 import { computeQuantile } from "../math/statistics";
+import type { Head } from "../scene/head";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { GRADIENT_STEP_MM } from "./strand-field";
@@ -33,13 +34,36 @@ export interface StrandPattern {
   readonly contrast: number;
 }
 
-/** Measures the photo at `offsets` pixels from `center`. */
+function getGradientStepPx({ pixelsPerMm }: Head): number {
+  return Math.max(1, Math.round(GRADIENT_STEP_MM * pixelsPerMm));
+}
+
+/** Returns the mean gradient of the photo at `offsets` pixels from `center`. */
+export function measureShading(
+  { photo, head }: Scene,
+  center: Point,
+  offsets: readonly Point[],
+): Point {
+  const step = getGradientStepPx(head);
+  let sumX = 0;
+  let sumY = 0;
+  for (const offset of offsets) {
+    const x = center.x + offset.x;
+    const y = center.y + offset.y;
+    sumX += readPhotoGreen(photo, x + step, y) - readPhotoGreen(photo, x - step, y);
+    sumY += readPhotoGreen(photo, x, y + step) - readPhotoGreen(photo, x, y - step);
+  }
+  return { x: sumX / offsets.length, y: sumY / offsets.length };
+}
+
+/** Measures the gradients of the photo, less `shading`, at `offsets` pixels from `center`. */
 export function measureStrandTensor(
   { photo, head }: Scene,
   center: Point,
   offsets: readonly Point[],
+  shading: Point = { x: 0, y: 0 },
 ): StrandTensor {
-  const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
+  const step = getGradientStepPx(head);
   let cosine = 0;
   let sine = 0;
   let rootContrastSum = 0;
@@ -47,8 +71,10 @@ export function measureStrandTensor(
   for (const offset of offsets) {
     const x = center.x + offset.x;
     const y = center.y + offset.y;
-    const gradientX = readPhotoGreen(photo, x + step, y) - readPhotoGreen(photo, x - step, y);
-    const gradientY = readPhotoGreen(photo, x, y + step) - readPhotoGreen(photo, x, y - step);
+    const gradientX =
+      readPhotoGreen(photo, x + step, y) - readPhotoGreen(photo, x - step, y) - shading.x;
+    const gradientY =
+      readPhotoGreen(photo, x, y + step) - readPhotoGreen(photo, x, y - step) - shading.y;
     // Dividing by the magnitude keeps one strong edge, such as the hairline, from dominating.
     const magnitude = Math.sqrt(gradientX * gradientX + gradientY * gradientY) + Number.EPSILON;
     cosine += (gradientY * gradientY - gradientX * gradientX) / magnitude;
