@@ -5,7 +5,7 @@ import { readThumbnail } from "../image/thumbnail";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type Viewport } from "../scene/viewport";
-import { measureTexture } from "./color-model";
+import { measureTexture } from "./texture-energy";
 
 /** Head-space z of the coronal plane through the ears, on which outlines are measured. */
 export const OUTLINE_Z_MM = -30;

@@ -1,9 +1,7 @@
 /** Point samples of the photo, which keep the contrast between strands at any mask resolution. */
-import type { Rgb } from "../image/color";
 import type { Plane, Point } from "../image/plane";
 import { createRange } from "../math/scalar";
 import { projectToImage } from "../scene/head";
-import { getPatchPositions, readColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
 import { OUTLINE_Z_MM, sampleOutlinePlane, type Bust } from "./bust";
 
@@ -44,15 +42,4 @@ export function findHairSamples({ photo, head }: Scene, bust: Bust, hairMask: Pl
     }
   }
   return samples;
-}
-
-/** Returns the colours of `patch` around each of `landmarkIndices`. */
-export function readLandmarkColors(
-  { photo, head }: Scene,
-  landmarkIndices: readonly number[],
-  patch: Patch,
-): Rgb[] {
-  return landmarkIndices.flatMap((index) =>
-    readColors(photo, getPatchPositions(head, head.imagePoints[index], patch)),
-  );
 }

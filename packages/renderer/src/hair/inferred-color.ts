@@ -3,6 +3,7 @@ import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from ".
 import { evaluateCurve, type Curve } from "../math/scalar";
 import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
+import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "./face-regions";
 import {
   estimateGreyFraction,
   GREY_LUMINANCE,
@@ -15,7 +16,10 @@ import {
 import { LUMINANCE_RANKS, type HairSample } from "./hair-samples";
 import { desaturateColor, getSaturation, getWhite, limitLuminance } from "./relative-color";
 
-const BROW_INDICES = [65, 52, 66, 105, 295, 282, 296, 334];
+/** The second and third landmarks from the inner end, where an eyebrow is densest. */
+const BROW_INDICES = [...LOWER_BROW_INDICES, ...UPPER_BROW_INDICES].flatMap((indices) =>
+  indices.slice(1, 3),
+);
 const CHIN_INDICES = [199, 175, 208, 428, 171, 396];
 const LANDMARK_PATCH: Patch = { halfWidthMm: 3, halfHeightMm: 3, stepMm: 1 };
 /** Over luminance relative to white: the grey fraction of stubble, which the skin makes lighter. */

@@ -1,9 +1,9 @@
 /** Sobel gradients at strand scale, whose structure tensor gives the direction of the strands. */
 import { BYTES_PER_PIXEL } from "../image/photo";
 import type { Plane } from "../image/plane";
-import { clamp } from "../math/scalar";
 import type { Scene } from "../scene/scene";
 import type { Viewport } from "../scene/viewport";
+import { computeGreenOffsets } from "./sample-offsets";
 
 /**
  * The gradient at each pixel's centre, which points across the strands. Its squared length is the
@@ -24,29 +24,21 @@ const MAX_CONTRAST = 0.2;
 /** Measures the pixels of `viewport` that `mask` selects; the others are zero. */
 export function measureStrandField(
   { photo, head }: Scene,
-  { width, height, region }: Viewport,
+  viewport: Viewport,
   mask: Plane,
 ): StrandField {
+  const { width, height } = viewport;
   const { data } = photo;
   const step = Math.max(1, Math.round(GRADIENT_STEP_MM * head.pixelsPerMm));
   const right = step * BYTES_PER_PIXEL;
   const down = right * photo.width;
   const gradientX = new Float32Array(width * height);
   const gradientY = new Float32Array(width * height);
+  const { rowOffsets, columnOffsets } = computeGreenOffsets(photo, viewport, step);
   for (let row = 0; row < height; row++) {
-    const y = clamp(
-      region.top + ((row + 0.5) * region.height) / height,
-      step,
-      photo.height - 1 - step,
-    );
     for (let column = 0, index = row * width; column < width; column++, index++) {
       if (mask.data[index] < MIN_MASK_VALUE) continue;
-      const x = clamp(
-        region.left + ((column + 0.5) * region.width) / width,
-        step,
-        photo.width - 1 - step,
-      );
-      const offset = ((y | 0) * photo.width + (x | 0)) * BYTES_PER_PIXEL + 1;
+      const offset = rowOffsets[row] + columnOffsets[column];
       const falling = data[offset + right + down] - data[offset - right - down];
       const rising = data[offset + right - down] - data[offset - right + down];
       const sobelX = (2 * (data[offset + right] - data[offset - right]) + falling + rising) / 4;

@@ -9,6 +9,7 @@ import {
   type Superpixels,
 } from "../../image/superpixels";
 import type { Bust } from "../bust";
+import { computeChroma } from "../color-model";
 import { createFaceMask, createLowerFaceMask } from "../face-regions";
 import type { StrandField } from "../strand-field";
 
@@ -55,7 +56,7 @@ export interface CellGraph {
 
 export const CELL_SIZE_MM = 10;
 /** Added to each measure before a logarithm or a division, which bounds its noise near zero. */
-export const NOISE_FLOORS = { luminance: 0.08, chromaLuminance: 0.2, contrast: 0.008 };
+export const NOISE_FLOORS = { luminance: 0.08, contrast: 0.008 };
 
 function averageValues(values: Float32Array, indices: Int32Array): number {
   let sum = 0;
@@ -70,8 +71,8 @@ function measureColor({ image }: Bust, indices: Int32Array): CellColor {
   const luminance = computeLuminance(red, green, blue);
   return {
     logLuminance: Math.log(luminance + NOISE_FLOORS.luminance),
-    redness: (red - green) / (luminance + NOISE_FLOORS.chromaLuminance),
-    yellowness: (green - blue) / (luminance + NOISE_FLOORS.chromaLuminance),
+    redness: computeChroma(red, green, luminance),
+    yellowness: computeChroma(green, blue, luminance),
   };
 }
 
