@@ -53,8 +53,8 @@ const DETAIL_LOSS = 0.25;
 
 /** Known pixels are soft constraints, so that a necklace or a strand leaves no streak. */
 const SOURCE_WEIGHT = 0.3;
-/** Far from known pixels, the albedo returns to the tone. */
-const TONE_WEIGHT = 0.0002;
+/** Far from known pixels the albedo returns to the tone, and sooner under a mass of hair. */
+const TONE_WEIGHT = { sparseHair: 0.0002, denseHair: 0.08 };
 const MIN_SOURCE_DISTANCE_MM = 3;
 const CONTACT_SHADOW = { widthMm: 5, darkening: 0.2 };
 const MOTTLE = { periodMm: 15, amplitude: 0.012 };
@@ -105,12 +105,15 @@ function fillSkin(scene: Scene, layout: TorsoLayout, tone: Rgb, known: Plane): I
   );
   const absorption = lerpRgb(SHADOW_ABSORPTION.saturated, SHADOW_ABSORPTION.pale, paleness);
   const shadow = computeNeckShadow(scene, subject, body, tone[1]).data;
+  const toneWeights = layout.hairDensity.data.map((density) =>
+    lerp(TONE_WEIGHT.sparseHair, TONE_WEIGHT.denseHair, density * density),
+  );
   const weights = generatePlane(bust, (index) =>
-    Math.max(TONE_WEIGHT, SOURCE_WEIGHT * known.data[index]),
+    Math.max(toneWeights[index], SOURCE_WEIGHT * known.data[index]),
   );
   const albedo = mapChannels(bust.image, ({ data }, channel) =>
     generatePlane(bust, (index) =>
-      SOURCE_WEIGHT * known.data[index] > TONE_WEIGHT
+      SOURCE_WEIGHT * known.data[index] > toneWeights[index]
         ? data[index] / (1 - absorption[channel] * shadow[index])
         : tone[channel],
     ),
