@@ -1,6 +1,5 @@
 import type { HairAnalysis } from "../hair/analyze-hair";
-import { measureTexture } from "../hair/color-model";
-import { createFaceMask } from "../hair/face-regions";
+import { measureTexture } from "../hair/texture-energy";
 import { blurPlane, createWeightedBlur } from "../image/blur";
 import { getLuminance, type Rgb } from "../image/color";
 import { computeInsetMm, computeSignedDistanceMm } from "../image/distance";
@@ -9,6 +8,7 @@ import { readImage } from "../image/photo";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { resamplePlane } from "../image/resample";
 import { clamp, smoothstep } from "../math/scalar";
+import { createFaceMask } from "../scene/face-regions";
 import type { Scene } from "../scene/scene";
 import { renderBeardChart, type BeardChart } from "./beard-surface";
 import { findChinCover } from "./chin-cover";

@@ -2,7 +2,7 @@
  * Shaved skin by frequency separation. Colour comes from the estimated bare skin, shading from the
  * skin between the hairs where it shows, and detail from pores, cut hairs and a trace of the beard.
  */
-import { getRelativeNoiseSigma } from "../hair/color-model";
+import { getRelativeNoiseSigma } from "../hair/texture-energy";
 import { blurPlane } from "../image/blur";
 import { COLOR_EPSILON, type Rgb } from "../image/color";
 import { computeLuminancePlane, mapChannels, type Image } from "../image/image";

@@ -3,7 +3,6 @@
  * the lock is recognized by its inner edge: a sharp, continuous end of the skin inside the face.
  */
 import { Vector3 } from "three";
-import { createFaceMask } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import { readPhotoColor } from "../image/photo";
 import { createPlane, generatePlane, samplePlane, type Plane } from "../image/plane";
@@ -12,6 +11,7 @@ import { findSmoothPath, readPathValues, type PathConstraints } from "../image/s
 import { computeMean, computeQuantile } from "../math/statistics";
 import { drawPolygon } from "../raster/polygon";
 import { OUTER_EYE_CORNER_INDICES } from "../scene/face-mesh";
+import { createFaceMask } from "../scene/face-regions";
 import type { Scene } from "../scene/scene";
 import { createSkinTest } from "../scene/skin-resemblance";
 import { createViewport, getPhotoToGrid, type BoundsMm } from "../scene/viewport";

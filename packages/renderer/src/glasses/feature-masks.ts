@@ -1,11 +1,11 @@
 /** Masks of the facial features that are as dark and sharp as a frame. */
-import { BROW_CONTOURS } from "../hair/face-regions";
 import { computeDistanceMm, computeInsetMm } from "../image/distance";
 import { createPlane, generatePlane, type Plane } from "../image/plane";
 import { smoothstep } from "../math/scalar";
 import { drawPolygon } from "../raster/polygon";
 import { FAR_DEPTH } from "../raster/triangles";
 import { EYE_CONTOURS } from "../scene/face-mesh";
+import { BROW_CONTOURS } from "../scene/face-regions";
 import { renderFaceDepth } from "../scene/head-depth";
 import { createSkinTest } from "../scene/skin-resemblance";
 import type { Viewport } from "../scene/viewport";

@@ -4,8 +4,6 @@ import type { Image } from "../image/image";
 import type { Plane } from "../image/plane";
 import { clamp } from "../math/scalar";
 
-export { getRelativeNoiseSigma, measureTexture } from "./texture-energy";
-
 /** Per pixel, the index of its cell in a `ColorModel`. */
 type FeatureBins = Uint16Array;
 /** Probability mass per cell of the feature space. */

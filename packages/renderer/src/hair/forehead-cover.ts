@@ -1,8 +1,8 @@
 /** A quick test for hair or cloth low on the forehead, which spares most photos a segmentation. */
-import { UPPER_BROW_INDICES } from "./face-regions";
 import { getLuminance } from "../image/color";
 import { readPhotoColor } from "../image/photo";
 import { computeMean } from "../math/statistics";
+import { UPPER_BROW_INDICES } from "../scene/face-regions";
 import { projectToImage } from "../scene/head";
 import { getPatchPositions, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";

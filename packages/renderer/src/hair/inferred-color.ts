@@ -1,9 +1,9 @@
 /** The colour of hair that the photo does not show, inferred from the eyebrows and what hair there is. */
 import { computeTrimmedMean, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
+import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../scene/face-regions";
 import { readLandmarkColors, type Patch } from "../scene/patches";
 import type { Scene } from "../scene/scene";
-import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "./face-regions";
 import {
   estimateGreyFraction,
   GREY_LUMINANCE,

@@ -9,11 +9,12 @@ import { readImage } from "../image/photo";
 import { generatePlane, samplePlane, type Plane } from "../image/plane";
 import { resamplePlane, type Grid } from "../image/resample";
 import { lerp, smoothstep } from "../math/scalar";
+import { createFaceMask, UPPER_BROW_INDICES } from "../scene/face-regions";
 import { computeCoronalCoordinates } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createViewport, type BoundsMm, type Viewport } from "../scene/viewport";
-import { buildColorModel, computeFeatureBins, measureTexture } from "./color-model";
-import { createFaceMask, UPPER_BROW_INDICES } from "./face-regions";
+import { buildColorModel, computeFeatureBins } from "./color-model";
+import { measureTexture } from "./texture-energy";
 
 /** Every array has one value per pixel of `viewport`. */
 interface UpperFace {

@@ -1,6 +1,5 @@
 /** Draws an eyebrow hair by hair: short arcs in a herringbone flow, accumulated as optical depth. */
 import { Box3, CatmullRomCurve3, MathUtils, Vector3 } from "three";
-import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../hair/face-regions";
 import { blurPlane } from "../image/blur";
 import type { Rgb } from "../image/color";
 import { compositeColor, compositeShadow } from "../image/compositor";
@@ -8,6 +7,7 @@ import { createPlane, generatePlane, multiplyPlanes, type Plane, type Point } fr
 import { resamplePlane } from "../image/resample";
 import { createRandom, sampleNormal, type Random } from "../math/random";
 import { evaluateCurve, lerp, type Curve } from "../math/scalar";
+import { LOWER_BROW_INDICES, UPPER_BROW_INDICES } from "../scene/face-regions";
 import type { Head } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import { createRegionViewport, getEnclosingRegion, type Viewport } from "../scene/viewport";

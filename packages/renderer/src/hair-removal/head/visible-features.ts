@@ -3,7 +3,6 @@
  * bare skin, the feature ends there; where it meets none, hair touches the feature.
  */
 import { Vector3 } from "three";
-import { fillLandmarkPolygon } from "../../hair/face-regions";
 import { createPlane, type Plane } from "../../image/plane";
 import { computePolygonInsetMm } from "../../image/polygon-distance";
 import type { BrowSection } from "../../inpainting/eyebrow";
@@ -11,10 +10,11 @@ import { clamp, createRange } from "../../math/scalar";
 import { computeMean, computeQuantile } from "../../math/statistics";
 import { drawPolygon } from "../../raster/polygon";
 import { EYE_CONTOURS } from "../../scene/face-mesh";
+import { fillLandmarkPolygon } from "../../scene/face-regions";
 import type { Viewport } from "../../scene/viewport";
+import type { Subject } from "../subject";
 import { createRayCaster, type RayCaster } from "./bare-skin-rays";
 import type { SkinModel } from "./skin-shading";
-import type { Subject } from "../subject";
 import { isUnderFringe, observeEyebrows, type ObservedSection } from "./visible-eyebrows";
 
 /** Arrays are `[left, right]`. Planes lie on the grid of the subject's bust. */

@@ -8,9 +8,9 @@ import {
   type Border,
   type Superpixels,
 } from "../../image/superpixels";
+import { createFaceMask, createLowerFaceMask } from "../../scene/face-regions";
 import type { Bust } from "../bust";
 import { computeChroma } from "../color-model";
-import { createFaceMask, createLowerFaceMask } from "../face-regions";
 import type { StrandField } from "../strand-field";
 
 interface Placement {

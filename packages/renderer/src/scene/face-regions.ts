@@ -1,8 +1,8 @@
 /** Outlines and masks of the face and the eyebrows, from their landmarks. */
 import type { Plane } from "../image/plane";
 import { fillPolygon } from "../raster/polygon";
-import { FACE_CONTOUR_INDICES, JAW_CONTOUR_INDICES } from "../scene/face-mesh";
-import type { Viewport } from "../scene/viewport";
+import { FACE_CONTOUR_INDICES, JAW_CONTOUR_INDICES } from "./face-mesh";
+import type { Viewport } from "./viewport";
 
 /** `[left, right]`, each from the inner end of the eyebrow to the outer end. */
 export const UPPER_BROW_INDICES = [
