@@ -163,6 +163,33 @@ function copyDetail(
   return copied;
 }
 
+/** One row of the view at photo resolution. */
+interface RetouchRow {
+  readonly colors: readonly Float32Array[];
+  readonly alpha: Float32Array;
+  readonly hole: Float32Array;
+  readonly skinWeight: Float32Array;
+  readonly ownDetail: Float32Array;
+  readonly copiedDetail: Float32Array;
+}
+
+function blendRow(bytes: Uint8ClampedArray, row: RetouchRow, skinLimit: number): void {
+  const { colors, alpha, hole, skinWeight, ownDetail, copiedDetail } = row;
+  const [red, green, blue] = colors;
+  for (let column = 0; column < alpha.length; column++) {
+    if (alpha[column] === 0) continue;
+    const hairWeight = smoothstep(MAX_HAIR_SKIN_WEIGHT, 0, skinWeight[column]);
+    const limit = lerp(skinLimit, MAX_DEVIATION.hair, hairWeight);
+    const own = clamp(ownDetail[column], -limit, limit);
+    const copied = clamp(copiedDetail[column], -limit, limit);
+    const gain = 255 * (1 + lerp(own, copied, hole[column]));
+    const offset = column * BYTES_PER_PIXEL;
+    bytes[offset] = lerp(bytes[offset], gain * red[column], alpha[column]);
+    bytes[offset + 1] = lerp(bytes[offset + 1], gain * green[column], alpha[column]);
+    bytes[offset + 2] = lerp(bytes[offset + 2], gain * blue[column], alpha[column]);
+  }
+}
+
 export function compositeRetouch(photo: Photo, view: FrontView, retouch: Retouch): void {
   const { width, region, head } = view.viewport;
   const cells = createCells(
@@ -172,27 +199,20 @@ export function compositeRetouch(photo: Photo, view: FrontView, retouch: Retouch
   const own = measureDetail(view, retouch.hole);
   const copied = copyDetail(view, retouch, own, cells);
   const skinLimit = measureSkinDeviation(own, retouch, cells);
-  const rowReaders = [
-    ...retouch.image.channels,
-    retouch.alpha,
-    retouch.hole,
-    retouch.skinWeight,
-  ].map((plane) => createRowMagnifier(plane, region));
-  const { data } = photo;
+  const colorReaders = retouch.image.channels.map((plane) => createRowMagnifier(plane, region));
+  const readAlpha = createRowMagnifier(retouch.alpha, region);
+  const readHole = createRowMagnifier(retouch.hole, region);
+  const readSkinWeight = createRowMagnifier(retouch.skinWeight, region);
   for (let row = 0; row < region.height; row++) {
-    const [red, green, blue, alpha, hole, skinWeight] = rowReaders.map((readRow) => readRow(row));
-    for (let column = 0; column < region.width; column++) {
-      if (alpha[column] === 0) continue;
-      const index = row * region.width + column;
-      const hairWeight = smoothstep(MAX_HAIR_SKIN_WEIGHT, 0, skinWeight[column]);
-      const limit = lerp(skinLimit, MAX_DEVIATION.hair, hairWeight);
-      const ownDetail = clamp(own.data[index], -limit, limit);
-      const copiedDetail = clamp(copied.data[index], -limit, limit);
-      const gain = 255 * (1 + lerp(ownDetail, copiedDetail, hole[column]));
-      const offset = ((region.top + row) * photo.width + region.left + column) * BYTES_PER_PIXEL;
-      data[offset] = lerp(data[offset], gain * red[column], alpha[column]);
-      data[offset + 1] = lerp(data[offset + 1], gain * green[column], alpha[column]);
-      data[offset + 2] = lerp(data[offset + 2], gain * blue[column], alpha[column]);
-    }
+    const offset = ((region.top + row) * photo.width + region.left) * BYTES_PER_PIXEL;
+    const retouchRow = {
+      colors: colorReaders.map((readRow) => readRow(row)),
+      alpha: readAlpha(row),
+      hole: readHole(row),
+      skinWeight: readSkinWeight(row),
+      ownDetail: own.data.subarray(row * region.width),
+      copiedDetail: copied.data.subarray(row * region.width),
+    };
+    blendRow(photo.data.subarray(offset), retouchRow, skinLimit);
   }
 }
