@@ -50,7 +50,7 @@ export function LookDetailScreen({ navigation, route }: ScreenProps<"LookDetail"
             {look.category === "haircut" && (
               <Text variant="detail" color="textMuted">
                 A haircut preview needs a photo with your hair uncovered. Long hair works best tied
-                back.
+                back, and a busy background may be blurred.
               </Text>
             )}
             <Section title={SHOP_NOTE_TITLES[look.category]}>

@@ -91,12 +91,12 @@ const FAILURE_TEXT: Partial<Record<string, FailureText>> = {
     message: "Use a photo in which you face the camera straight on.",
   },
   head_cropped: {
-    title: "The top of your head is cut off",
-    message: "A haircut needs a photo with some space above your head.",
+    title: "Your head does not fit in the photo",
+    message: "A haircut needs a photo with some space around your head.",
   },
   face_covered: {
     title: "Part of your face is hidden",
-    message: "Use a photo with your hair and hands away from your eyes and cheeks.",
+    message: "Use a photo with your hair clear of your eyes and your hands down.",
   },
   background_cluttered: {
     title: "The background is too busy",
@@ -104,7 +104,7 @@ const FAILURE_TEXT: Partial<Record<string, FailureText>> = {
   },
   hair_not_removable: {
     title: "Your hair hides your neck and shoulders",
-    message: "Use a photo with your hair tied back, or try a longer cut.",
+    message: "Use a photo with your hair tied back, behind your shoulders.",
   },
   beard_not_removable: {
     title: "Your beard hides this style",
