@@ -14,9 +14,9 @@ const MAX_PIXELS_PER_MM = 0.35;
 /** The highlight falls to 1/e at about 17 degrees from its centre. */
 const LOBE_CONCENTRATION = 22;
 /** The highlight's peak opacity for a light of intensity 1. */
-const SHEEN_OPACITY = 0.065;
+const SHEEN_OPACITY = 0.085;
 /** Share by which the roots beneath the skin filter it toward their own colour. */
-const FOLLICLE_TINT = 0.36;
+const FOLLICLE_TINT = 0.32;
 
 export function paintClippedScalp(
   scene: Scene,

@@ -1,6 +1,5 @@
 /** Grows a haircut on a bald head and draws it. */
 import type { HaircutLookId } from "@facewise/contract";
-import type { HairColor } from "../hair/hair-color";
 import { createRgb, getLuminance, lerpRgb, scaleRgb, type Rgb } from "../image/color";
 import { evaluateCurve, type Curve } from "../math/scalar";
 import type { Scene } from "../scene/scene";
@@ -10,7 +9,7 @@ import { AVERAGE_TRAITS, type BaldPerson, type HairTraits } from "./bald-person"
 import { transferColor } from "./color/color-transfer";
 import { growStrands, type GrownHair } from "./grow-strands";
 import type { HaircutStyle } from "./haircut-style";
-import { createHairMaterial } from "./color/hair-material";
+import { createHairMaterial, hasGreyHair } from "./color/hair-material";
 import { fitExcessToPhoto } from "./guides/crown-fit";
 import { createOverheadLight } from "./overhead-light";
 import { paintClippedScalp } from "./clipped-scalp";
@@ -28,6 +27,8 @@ const GLOSS_CURVE: Curve = [
 ];
 /** Of the roots, relative to the person's colour. */
 const CLIPPED_BRIGHTNESS = 0.78;
+/** Stubble has no texture to give it glints. */
+const CLIPPED_SPECKLE_GAIN = 2.5;
 const VOLUME_CENTER_MM = { x: 0, y: 30, z: -50 };
 const VOLUME_SLANT = 0.5;
 const SHADOW_CELL_MM = 4;
@@ -50,6 +51,8 @@ const UNDERLAY_BRIGHTNESS_CURVE: Curve = [
   [0.45, 0.55],
   [0.75, 0.85],
 ];
+/** Under pigmented stubble, a darker underlay would mix with pale skin to grey. */
+const TINT_BRIGHTNESS = 0.9;
 /** Exponent on the hue: the light on the inner hair has passed through the outer hair. */
 const UNDERLAY_SATURATION = 1.45;
 
@@ -80,7 +83,10 @@ function paintScalp(scene: Scene, { style, traits }: Haircut, hair: GrownHair): 
   const { hairline, hairColor, overheadIntensity } = traits;
   const meanColor = lerpRgb(hairColor.pigment, hairColor.grey, hairColor.greyFraction);
   const luminance = getLuminance(meanColor);
-  const brightness = style.isClipped ? 1 : evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance);
+  const isTinted = style.isClipped && !hasGreyHair(hairColor);
+  const brightness = isTinted
+    ? TINT_BRIGHTNESS
+    : evaluateCurve(UNDERLAY_BRIGHTNESS_CURVE, luminance);
   const hue = createRgb((index) => (meanColor[index] / (luminance || 1)) ** UNDERLAY_SATURATION);
   paintUnderlay(scene, hair, style, hairline, scaleRgb(hue, brightness * luminance));
   if (style.parting) paintPartingLine(scene, hairline, style.parting.xMm);
@@ -113,7 +119,7 @@ function createStrandOptions(
     shadowAbsorption: scaleRgb(SHADOW_ABSORPTION, shadowGain),
     touchesTorso: style.coverage.coversShoulders,
     grainShare: GRAIN_SHARE,
-    speckleGain: 0,
+    speckleGain: style.isClipped ? CLIPPED_SPECKLE_GAIN : 0,
   };
 }
 
@@ -124,5 +130,5 @@ export function drawHaircut(scene: Scene, lookId: HaircutLookId, person: BaldPer
   applyAmbientOcclusion(hair);
   paintScalp(scene, haircut, hair);
   drawStrands(scene, hair.viewport, hair.strands, createStrandOptions(scene, haircut, hair));
-  if (haircut.style.isClipped && person.skullExcessMm) lowerCrown(scene, person.skullExcessMm);
+  if (haircut.style.isClipped) lowerCrown(scene, person.skullExcessMm ?? 0);
 }

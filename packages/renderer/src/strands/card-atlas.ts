@@ -78,7 +78,7 @@ interface Canvas {
   readonly rowCount: number;
   readonly columnRadius: number;
   readonly rowRadius: number;
-  readonly streakSeed: number;
+  readonly lockSeed: number;
 }
 
 interface Coil {
@@ -143,14 +143,14 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   const rowsPerMm = rowCount / lengthMm;
   const columnsPerMm = ATLAS_COLUMN_COUNT / pattern.widthMm;
   const { coilRadiusMm = 0, driftPeriodMm = DRIFT_PERIOD_MM } = pattern;
-  const coil = isCoiled(pattern) && createCoil(coilRadiusMm, canvas.streakSeed, random);
+  const coil = isCoiled(pattern) && createCoil(coilRadiusMm, canvas.lockSeed, random);
   const centerMm =
     (HAIR_SPREAD * (pattern.widthMm - 2 * coilRadiusMm) * (random() + random() - 1)) / 2;
   const startRow = Math.round(Math.min(pattern.rootSpreadMm, lengthMm / 2) * random() * rowsPerMm);
   const endRow = lerp(rowCount, startRow, pattern.thinning * random() ** THINNING_EXPONENT);
-  const streak = coil ? 0 : sampleWave(canvas.streakSeed, centerMm / STREAK_PERIOD_MM);
+  const streak = coil ? 0 : sampleWave(canvas.lockSeed, centerMm / STREAK_PERIOD_MM);
   const tone = Math.exp(texture.toneSigma * (sampleNormal(random) + STREAK_GAIN * streak));
-  const [driftSeed, glintSeed, coilSeed] = [random(), random(), random()];
+  const [driftSeed, glintSeed] = [random(), random()];
   const rowStep = coil ? COILED_ROW_STEP : 1;
   for (let row = startRow; row < endRow; row += rowStep) {
     const distanceMm = row / rowsPerMm;
@@ -190,7 +190,7 @@ export class CardAtlas {
       rowCount,
       columnRadius,
       rowRadius: Math.max(1, rowsPerPx),
-      streakSeed: random(),
+      lockSeed: random(),
     };
     for (let index = 0; index < pattern.hairCount; index++) drawHair(canvas, texture, random);
     for (let offset = 0; offset < texels.length; offset += TEXEL_LAYOUT.stride) {

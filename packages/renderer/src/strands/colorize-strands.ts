@@ -54,7 +54,7 @@ const HIGHLIGHT_WHITENESS = 0.05;
 /** Radiance above which the tone curve compresses toward 1. */
 const KNEE_RADIANCE = 0.5;
 /** Share of the compression by which a colour also moves toward white. */
-const KNEE_DESATURATION = 0.7;
+const KNEE_DESATURATION = 0.45;
 const RAMP_STEPS_PER_UNIT = 64;
 const RAMP_STEP_COUNT = 8 * RAMP_STEPS_PER_UNIT;
 

@@ -58,11 +58,8 @@ function computeExtinction(
     getLuminance(material.greyColor),
     greySum / (vertexCount || 1),
   );
-  return lerp(
-    DARK_HAIR.extinction,
-    LIGHT_HAIR.extinction,
-    smoothstep(DARK_HAIR.luminance, LIGHT_HAIR.luminance, luminance),
-  );
+  const lightness = smoothstep(DARK_HAIR.luminance, LIGHT_HAIR.luminance, luminance);
+  return lerp(DARK_HAIR.extinction, LIGHT_HAIR.extinction, lightness);
 }
 
 function applyWriteMask(planes: readonly Plane[], { data: weights }: Plane): void {
@@ -93,12 +90,8 @@ export function drawStrands(
     opacityMap: createOpacityMap(samples, light.direction),
     ...light,
   }));
-  const shading = shadeStrands(
-    strands,
-    lights,
-    { center, slant: options.volumeSlant ?? 0 },
-    computeExtinction(strands, options),
-  );
+  const volume = { center, slant: options.volumeSlant ?? 0 };
+  const shading = shadeStrands(strands, lights, volume, computeExtinction(strands, options));
   const pixels = rasterizeStrands(strands, shading, occluder, DEPTH_BIAS_MM * head.pixelsPerMm);
   const sharpLayer = colorizeStrands(pixels, viewport, options, scene.lighting);
   options.adjustColor?.(sharpLayer);

@@ -22,15 +22,15 @@ function createSceneWithBlackRow(yMm: number) {
 
 function findWarpedPixels(original: Scene, threshold?: number) {
   const scene = cloneScene(original);
-  lowerCrown(scene, 12);
+  lowerCrown(scene, 10);
   return findChangedPixels(original.photo, scene.photo, threshold);
 }
 
 describe("lowerCrown", () => {
-  it("moves a line on the crown down by distanceMm", () => {
+  it("moves a line on the crown down by excessMm", () => {
     const rows = findWarpedPixels(createSceneWithBlackRow(140), 100).map(({ y }) => y);
 
-    expect(Math.abs(Math.max(...rows) - getRow(140 - 12))).toBeLessThanOrEqual(1);
+    expect(Math.abs(Math.max(...rows) - getRow(140 - 10))).toBeLessThanOrEqual(1);
   });
 
   it("leaves the face below y = 75 mm unchanged", () => {

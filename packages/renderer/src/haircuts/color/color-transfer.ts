@@ -29,7 +29,7 @@ const TAP_COUNT = 3;
 const BLACK_OFFSET = 0.03;
 /** From broad to fine. A scale has half of its effect where the overlap is `halfWeight`. */
 const SCALES = [
-  { sigmaMm: 50, halfWeight: 0.03 },
+  { sigmaMm: 65, halfWeight: 0.02 },
   { sigmaMm: 10, halfWeight: 0.4 },
 ];
 /** The gains are so smooth that blocks of pixels can share them. */

@@ -25,8 +25,8 @@ const SKIN_LIKE = { red: [0.2, 0.32], bluePerRed: [0.48, 0.58] } as const;
 const ROOT_GAINS: Rgb = [0.78, 0.76, 0.74];
 const BLEACHED_GAINS: Rgb = [1.2, 1.19, 1.16];
 /** Bleaching moves any hue by this share toward gold, which is given at unit luminance. */
-const GOLD_SHARE = 0.4;
-const GOLD_HUE: Rgb = [1.16, 0.975, 0.78];
+const GOLD_SHARE = 0.36;
+const GOLD_HUE: Rgb = [1.17, 0.977, 0.72];
 /** By the mean luminance relative to white: black hair hardly bleaches. */
 const BLEACH_WEIGHT_CURVE: Curve = [
   [0.1, 0.3],
@@ -39,8 +39,13 @@ const SCATTERING_CURVE: Curve = [
 ];
 const GLOSS_CURVE: Curve = [
   [0.12, 0.75],
-  [0.3, 1.05],
+  [0.3, 0.9],
   [0.6, 0.8],
+];
+/** By the sRGB white level: a dim face is usually lit from behind, and its hair still shines. */
+const DIM_GLOSS_CURVE: Curve = [
+  [0.35, 2.2],
+  [0.7, 1],
 ];
 /** Grey hair has no warm shadows, so its depth shows in the luminance alone. */
 const GREY_SCATTERING_GAIN = 0.6;
@@ -51,7 +56,7 @@ const AMBER_SHARE_CURVE: Curve = [
 ];
 const AMBER_HUE: Rgb = [1.24, 0.95, 0.74];
 /** Lit hair is paler: its chroma grows with this power of its luminance. */
-const LIT_CHROMA_EXPONENT = 0.25;
+const LIT_CHROMA_EXPONENT = 0.35;
 /** Discounts the hue of a nearly black pigment, which is mostly noise. */
 const BLACK_OFFSET = 0.05;
 /** From this grey fraction on, the lighter hairs are grey instead of bleached. */
@@ -108,7 +113,7 @@ export function createHairMaterial(
     pigmentColor: isGreying ? pigment : root,
     greyColor: isGreying ? hairColor.grey : lerpRgb(bleached, gold, GOLD_SHARE * weight),
     scattering: evaluateCurve(SCATTERING_CURVE, lightness) * (isGreying ? GREY_SCATTERING_GAIN : 1),
-    gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness),
+    gloss: gloss * evaluateCurve(GLOSS_CURVE, lightness) * evaluateCurve(DIM_GLOSS_CURVE, white),
     litColor: getLitColor(pigment, hairColor.highlight, amberShare),
   };
 }

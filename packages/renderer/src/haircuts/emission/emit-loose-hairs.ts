@@ -11,7 +11,7 @@ import type { Section } from "../haircut-style";
 
 /** Mean count per guide, by `HairMass.hairShare` at its middle: they show mostly at the edges. */
 const HAIR_COUNT_CURVE: Curve = [
-  [0.8, 1.8],
+  [0.8, 1.5],
   [0.97, 0.2],
 ];
 const MIN_LENGTH_MM = 45;
@@ -54,11 +54,8 @@ function emitLooseHair(emitter: Emitter, guide: Guide): void {
   }
 }
 
-export function emitLooseHairs(
-  emitter: Emitter,
-  { card, isFiller, segmentCount }: Section,
-  guides: readonly Guide[],
-): void {
+export function emitLooseHairs(emitter: Emitter, section: Section, guides: readonly Guide[]): void {
+  const { card, isFiller, segmentCount } = section;
   if (isCoiled(card) || isFiller) return;
   const { mass, random } = emitter;
   const middleOffset = 3 * Math.floor(segmentCount / 2);

@@ -7,8 +7,8 @@ import type { Guide } from "../guides/guide";
 import type { Section } from "../haircut-style";
 import { getFollicleDensity } from "../scalp/roots";
 
-const TONE_SIGMA = 0.35;
-/** Largest displacement of a tip, per millimetre of length. */
+const TONE_SIGMA = 0.5;
+/** Largest displacement of a tip, per millimetre of length, if the card has no `disorder`. */
 const TIP_SCATTER = 0.17;
 /** Relative width of the hairs at the very hairline. */
 const HAIRLINE_WIDTH = 0.25;
@@ -40,7 +40,7 @@ export function emitStubble(emitter: Emitter, section: Section, guide: Guide): v
   for (let index = 0; index < hairCount; index++) {
     setRandomOffset(offset, card.widthMm / 2, random);
     start.fromArray(points).add(offset).addScaledVector(root, -offset.dot(root));
-    setRandomOffset(end, TIP_SCATTER * lengthMm, random).add(axis);
+    setRandomOffset(end, (card.disorder ?? TIP_SCATTER) * lengthMm, random).add(axis);
     end.multiplyScalar(1 - card.thinning * random() ** 2).add(start);
     const tone = guideTone * Math.exp(TONE_SIGMA * sampleNormal(random));
     strands.beginStrand(sampleLightHairShare(emitter, guide), 0);

@@ -120,6 +120,10 @@ function setArcPoint(
   getSkullPoint(setFromPolar(target, bearingRad, polarRad), heightMm, target);
 }
 
+function blendCurves(front: Curve, back: Curve, blend: number, y: number): number {
+  return lerp(evaluateCurve(front, y), evaluateCurve(back, y), blend);
+}
+
 /** Adds to `target` the profiles' displacement and the wave at `dropMm` below the exit point. */
 function displaceFallPoint(
   target: Vector3,
@@ -129,16 +133,8 @@ function displaceFallPoint(
 ): void {
   const { front, back, blend } = drape;
   const y = SKULL_CENTER_MM.y - dropMm;
-  const outwardMm = lerp(
-    evaluateCurve(front.outwardMm, y),
-    evaluateCurve(back.outwardMm, y),
-    blend,
-  );
-  const forwardMm = lerp(
-    evaluateCurve(front.forwardMm, y),
-    evaluateCurve(back.forwardMm, y),
-    blend,
-  );
+  const outwardMm = blendCurves(front.outwardMm, back.outwardMm, blend, y);
+  const forwardMm = blendCurves(front.forwardMm, back.forwardMm, blend, y);
   const flareMm = drape.flareMm * Math.tanh(dropMm / FLARE_DROP_MM);
   const amplitudeMm = evaluateCurve(shape.waveAmplitudeMm, y);
   const phaseRad = (2 * Math.PI * dropMm) / shape.wavePeriodMm;

@@ -39,7 +39,7 @@ const RIGHT_SHAPE: DrapedShape = {
       exitAzimuthDeg: 66,
       sagDeg: 5,
       volumeMm: 18,
-      tipYMm: -104,
+      tipYMm: -103,
       outwardMm: [
         [-102, -19],
         [-90, -9],
@@ -100,7 +100,7 @@ const RIGHT_SIDE: Section = {
   partingSide: 1,
   segmentCount: 23,
   vellusLengthMm: 0,
-  flyaways: { count: 500, lengthMm: 20 },
+  flyaways: { count: 380, lengthMm: 20 },
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.8, frizzMm: 4, toneSigma: 0.14 },
     { guideCount: 90, attraction: 0.35, variation: 0.55, frizzMm: 2.4, toneSigma: 0.12 },
@@ -145,7 +145,7 @@ const FRINGE: Section = {
   ],
   card: {
     widthMm: 5.5,
-    hairCount: 11,
+    hairCount: 15,
     opacity: 0.29,
     rootSpreadMm: 8,
     thinning: 0.19,

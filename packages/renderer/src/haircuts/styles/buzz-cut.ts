@@ -56,19 +56,15 @@ const SCALP: Section = {
   shape: SHAPE,
 };
 
+/** Clipped coils stand up as dots. */
 const COILY_SCALP: Section = {
   ...SCALP,
-  card: {
-    widthMm: 5,
-    hairCount: 9,
-    opacity: 0.26,
-    rootSpreadMm: 1.5,
-    thinning: 0.3,
-    driftMm: 0.5,
-    coilRadiusMm: 0.55,
-    disorder: 0.7,
+  card: { ...SCALP.card, opacity: 0.38, coilRadiusMm: 0.55, disorder: 0.7 },
+  shape: {
+    ...SHAPE,
+    turnSigmaDeg: 80,
+    points: SHAPE.points.map((point) => ({ ...point, reachMm: 1.5 })),
   },
-  shape: { ...SHAPE, turnSigmaDeg: 70 },
 };
 
 /** Guard 2 on top, fading to the skin at the ears. */
@@ -77,14 +73,14 @@ export const BUZZ_CUT: HaircutStyle = {
   seed: 1,
   coverage: { coversEars: false, coversShoulders: false },
   fade: [
-    [10, 0.4],
-    [50, 0.65],
+    [10, 0.3],
+    [48, 0.54],
     [105, 1],
   ],
   scalpOpacity: 0.54,
   hairlineSoftness: 1.2,
   isClipped: true,
-  coilyVariant: { sections: [COILY_SCALP], gloss: 0.8, scalpOpacity: 0.44, hairlineSoftness: 0.7 },
+  coilyVariant: { sections: [COILY_SCALP], gloss: 1.1, scalpOpacity: 0.38, hairlineSoftness: 0.7 },
   gloss: 1.9,
   contactShadowStrength: 0.04,
 };

@@ -30,7 +30,7 @@ const WAVY: HairTexture = {
   segmentGain: 1.3,
   guideGain: 0.85,
   volumeGain: 1.08,
-  glossGain: 0.9,
+  glossGain: 0.75,
   flareMm: 2,
   shrinkageMm: 2,
 };
@@ -70,7 +70,7 @@ const COILY: HairTexture = {
   glossGain: 0.1,
   flareMm: 4,
   shrinkageMm: 10,
-  card: { widthMm: 10, hairCount: 9, opacity: 0.36, coilRadiusMm: 1.4, disorder: 0.5 },
+  card: { widthMm: 10, hairCount: 9, opacity: 0.36, coilRadiusMm: 1.4, disorder: 0.6 },
 };
 
 const TEXTURES = [WAVY, LOOSELY_CURLED, CURLY, COILY];

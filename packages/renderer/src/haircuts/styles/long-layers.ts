@@ -63,9 +63,9 @@ const RIGHT_SHAPE: DrapedShape = {
       volumeMm: 18,
       tipYMm: -255,
       outwardMm: [
-        [-220, -12],
-        [-150, 0],
-        [-80, 7],
+        [-220, -3],
+        [-150, 7],
+        [-80, 9],
         [-10, 6],
         [45, 0],
       ],
@@ -83,7 +83,7 @@ const RIGHT_SHAPE: DrapedShape = {
       volumeMm: 17,
       tipYMm: -200,
       outwardMm: [
-        [-200, 4],
+        [-200, 2],
         [-120, 10],
         [45, 0],
       ],
@@ -117,7 +117,7 @@ const RIGHT_SIDE: Section = {
   partingSide: 1,
   segmentCount: 28,
   vellusLengthMm: 12,
-  flyaways: { count: 500, lengthMm: 22 },
+  flyaways: { count: 380, lengthMm: 22 },
   levels: [
     { guideCount: 26, attraction: 0, variation: 0.9, frizzMm: 4.5, toneSigma: 0.17 },
     { guideCount: 90, attraction: 0.5, variation: 0.42, frizzMm: 2.4, toneSigma: 0.13 },

@@ -15,7 +15,7 @@ export const RIGHT_NAPE: Omit<Section, "shape"> = {
     { guideCount: 20, attraction: 0, variation: 0.5, frizzMm: 3, toneSigma: 0.2 },
     { guideCount: 60, attraction: 0.1, variation: 0.5, frizzMm: 1.5, toneSigma: 0.2 },
   ],
-  card: { widthMm: 12, hairCount: 16, opacity: 0.72, rootSpreadMm: 4, thinning: 0.15, driftMm: 1 },
+  card: { widthMm: 12, hairCount: 24, opacity: 0.6, rootSpreadMm: 4, thinning: 0.2, driftMm: 1 },
   tone: [
     [0, 0.7],
     [200, 1.1],

@@ -193,6 +193,6 @@ export const TEXTURED_CROP: HaircutStyle = {
   scalpOpacity: 0.8,
   hairlineSoftness: 0.75,
   coilyVariant: { sections: [COILY_TOP, COILY_SIDES], gloss: 0.18 },
-  gloss: 0.8,
+  gloss: 0.62,
   contactShadowStrength: 0.25,
 };
