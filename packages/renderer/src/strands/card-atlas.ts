@@ -172,6 +172,19 @@ function drawHair(canvas: Canvas, texture: CardTexture, random: Random): void {
   }
 }
 
+/** Undoes the premultiplication and sets the mean to 1, or cards that share a texture form a patch. */
+function normalizeReflectance(texels: Float32Array): void {
+  const { stride, density, reflectance } = TEXEL_LAYOUT;
+  let [densitySum, reflectanceSum] = [0, 0];
+  for (let offset = 0; offset < texels.length; offset += stride) {
+    densitySum += texels[offset + density];
+    reflectanceSum += texels[offset + reflectance];
+  }
+  for (let offset = 0; offset < texels.length; offset += stride) {
+    texels[offset + reflectance] /= (reflectanceSum / densitySum) * texels[offset + density] || 1;
+  }
+}
+
 export class CardAtlas {
   /** `TEXEL_LAYOUT` values in rows of `ATLAS_COLUMN_COUNT` texels. */
   texels = new Float32Array(0);
@@ -185,17 +198,10 @@ export class CardAtlas {
     const texture = { pattern, lengthMm, toneSigma, firstRow: this.rowCount, rowCount };
     const texels = this.appendRows(rowCount);
     const columnRadius = ATLAS_COLUMN_COUNT / (pattern.widthMm * this.pixelsPerMm);
-    const canvas = {
-      texels,
-      rowCount,
-      columnRadius,
-      rowRadius: Math.max(1, rowsPerPx),
-      lockSeed: random(),
-    };
+    const rowRadius = Math.max(1, rowsPerPx);
+    const canvas = { texels, rowCount, columnRadius, rowRadius, lockSeed: random() };
     for (let index = 0; index < pattern.hairCount; index++) drawHair(canvas, texture, random);
-    for (let offset = 0; offset < texels.length; offset += TEXEL_LAYOUT.stride) {
-      texels[offset + TEXEL_LAYOUT.reflectance] /= texels[offset + TEXEL_LAYOUT.density] || 1;
-    }
+    normalizeReflectance(texels);
     return texture;
   }
 

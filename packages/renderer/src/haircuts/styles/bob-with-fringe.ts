@@ -145,7 +145,7 @@ const FRINGE: Section = {
   ],
   card: {
     widthMm: 5.5,
-    hairCount: 15,
+    hairCount: 12,
     opacity: 0.29,
     rootSpreadMm: 8,
     thinning: 0.19,
