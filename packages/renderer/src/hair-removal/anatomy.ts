@@ -11,9 +11,10 @@ import { fitBody, type Body } from "./torso/body-outline";
 import { projectBodyPoints } from "./torso/body-space";
 import { fitEars, type Ear } from "./ears/ear-outline";
 import { rasterizeHead } from "./head-mask";
-import { detectLongHair } from "./long-hair";
+import { detectLongHair, measureHangingAreaMm2 } from "./long-hair";
 import { findNapeTufts } from "./nape";
 import { projectOutline } from "./outline-fitting";
+import { growPonytail } from "./ponytail";
 
 /** Arrays are `[left, right]`. Planes lie on the bust's grid; a mask's edge is its 0.5 contour. */
 export interface Anatomy {
@@ -55,7 +56,7 @@ function rasterizeBody({ bust }: HairAnalysis, body: Body): Float32Array {
 
 function createBodyMask(
   analysis: HairAnalysis,
-  { ears, body, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
+  { ears, body, hasLongHair, hairDistanceMm }: Omit<Anatomy, "bodyMask">,
   tufts: Plane,
 ): Plane {
   const { bust, skinMask, clothingMask, hairMask } = analysis;
@@ -64,10 +65,10 @@ function createBodyMask(
   for (let index = 0; index < mask.data.length; index++) {
     const sideIndex = getSideIndex(bust, index);
     if (bust.y[index] > ears[sideIndex].bottomYMm + LOBE_OVERLAP_MM) continue;
-    if (tufts.data[index] > 0) continue;
     const person = skinMask.data[index] + clothingMask.data[index] + hairMask.data[index];
     mask.data[index] = smoothstep(PERSON_PROBABILITY.outside, PERSON_PROBABILITY.inside, person);
-    if (!fitted) continue;
+    mask.data[index] = Math.min(mask.data[index], 1 - tufts.data[index]);
+    if (!fitted || !hasLongHair[sideIndex]) continue;
     const fittedWeight = Math.max(
       smoothstep(OUTLINE_BLEND_MM[0], OUTLINE_BLEND_MM[1], hairDistanceMm.data[index]),
       smoothstep(FITTED_JAW_Y_MM[0], FITTED_JAW_Y_MM[1], bust.y[index]),
@@ -78,17 +79,21 @@ function createBodyMask(
 }
 
 export function fitAnatomy(analysis: HairAnalysis): Anatomy {
-  const { bust, hairMask, isBald } = analysis;
+  const { bust, isBald } = analysis;
   const headMask = blurPlane(rasterizeHead(bust), MASK_SIGMA_PX);
   const ears = fitEars(analysis, headMask);
-  const isLong = !isBald && ears.some((ear) => detectLongHair(analysis, headMask, ear));
-  // Hair that hangs on one side leaves wisps on the other.
-  const hasLongHair = [isLong, isLong];
-  const body = isLong ? fitBody(analysis, headMask) : undefined;
-  const tufts = isLong || isBald ? createPlane(bust) : findNapeTufts(analysis, headMask, ears);
+  const hasLongHair = detectLongHair(
+    ears.map((ear) => (isBald ? 0 : measureHangingAreaMm2(analysis, headMask, ear))),
+    analysis.mayCoverChest.includes(true),
+  );
+  const isAnyLong = hasLongHair.includes(true);
+  const corrected = isAnyLong ? growPonytail(analysis) : analysis;
+  const body = isAnyLong ? fitBody(corrected, headMask) : undefined;
+  const shortHairEars = ears.filter((_, sideIndex) => !isBald && !hasLongHair[sideIndex]);
+  const tufts = findNapeTufts(analysis, headMask, shortHairEars);
   const removedHair = generatePlane(bust, (index) => {
-    if (tufts.data[index] > 0) return 1;
-    if (hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
+    if (tufts.data[index] > 0.5) return 1;
+    if (corrected.hairMask.data[index] < MIN_HAIR_PROBABILITY) return 0;
     const sideIndex = getSideIndex(bust, index);
     const minYMm =
       analysis.hasBeard && headMask.data[index] > MIN_MASK_VALUE

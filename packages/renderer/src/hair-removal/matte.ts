@@ -1,4 +1,5 @@
 /** The silhouette at photo resolution: its magnified contour, refined by a difference matte. */
+import { getSideIndex } from "../hair/bust";
 import { BYTES_PER_PIXEL, type Photo } from "../image/photo";
 import { createPlane, getPixelIndex, samplePlane, type Plane } from "../image/plane";
 import type { Region } from "../image/resample";
@@ -47,9 +48,11 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const maskX = ((x - bust.region.left) * bust.width) / bust.region.width;
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
   const index = getPixelIndex(silhouette, maskX, maskY);
-  const isBelowEars = source.body !== undefined && bust.y[index] < NAPE_Y_MM;
+  const hasLongHair = source.hasLongHair[getSideIndex(bust, index)];
+  const isBelowEars = hasLongHair && bust.y[index] < NAPE_Y_MM;
   if (isBelowEars && bust.y[index] > JAW_Y_MM) return contourAlpha;
-  const distanceMm = hairDistanceMm.data[index] - (isBelowEars ? NAPE_MARGIN_MM : 0);
+  const napeWeight = hasLongHair ? smoothstep(0, NAPE_Y_MM, bust.y[index]) : 0;
+  const distanceMm = hairDistanceMm.data[index] - napeWeight * NAPE_MARGIN_MM;
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;
   const slopeX =
     data[getPixelIndex(silhouette, maskX + 1, maskY)] -

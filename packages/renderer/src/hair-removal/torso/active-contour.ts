@@ -4,17 +4,23 @@
  */
 import { Path, Vector2 } from "three";
 import { blurPlane } from "../../image/blur";
+import { findSmoothPath, type PathConstraints } from "../../image/smooth-path";
 import { createRange } from "../../math/scalar";
 import type { BodySampler } from "./body-space";
 
 const POINT_SPACING_MM = 4;
 const SHIFT_STEP_MM = 1;
 const SHIFTS_MM = createRange(-24, 24, SHIFT_STEP_MM);
-/** The shifts of neighbouring points differ by at most this many steps. */
-const MAX_STEP_DIFFERENCE = 4;
 /** Costs in square millimetres of evidence, per squared millimetre. */
 const SHIFT_COST = 0.03;
-const SHIFT_DIFFERENCE_COST = 4;
+/** The slope is the difference between the shifts of neighbouring points, in steps. */
+const SHIFT_CONSTRAINTS: PathConstraints = {
+  maxSlope: 4,
+  slopeCost: 4,
+  bendCost: 0,
+  maxBend: 2,
+  isClosed: false,
+};
 const SMOOTHING_SIGMA_MM = 6;
 
 /** Returns, for each of `SHIFTS_MM`, the evidence that the contour then encloses, less its cost. */
@@ -25,34 +31,6 @@ function scoreShifts(point: Vector2, normal: Vector2, sampleEvidence: BodySample
     evidence += sampleEvidence(point.x + normal.x * offsetMm, point.y + normal.y * offsetMm);
     return evidence * SHIFT_STEP_MM * POINT_SPACING_MM - SHIFT_COST * shiftMm * shiftMm;
   });
-}
-
-/** The Viterbi algorithm. It accumulates `scores` in place. */
-function findBestShiftsMm(scores: number[][]): Float32Array {
-  const predecessors = scores.map(() => new Uint8Array(SHIFTS_MM.length));
-  for (let index = 1; index < scores.length; index++) {
-    for (let step = 0; step < SHIFTS_MM.length; step++) {
-      const lastStep = Math.min(SHIFTS_MM.length - 1, step + MAX_STEP_DIFFERENCE);
-      let bestScore = -Infinity;
-      for (let other = Math.max(0, step - MAX_STEP_DIFFERENCE); other <= lastStep; other++) {
-        const differenceMm = (step - other) * SHIFT_STEP_MM;
-        const score =
-          scores[index - 1][other] - SHIFT_DIFFERENCE_COST * differenceMm * differenceMm;
-        if (score <= bestScore) continue;
-        bestScore = score;
-        predecessors[index][step] = other;
-      }
-      scores[index][step] += bestScore;
-    }
-  }
-  const totals = scores[scores.length - 1];
-  const shiftsMm = new Float32Array(scores.length);
-  let step = totals.indexOf(Math.max(...totals));
-  for (let index = scores.length - 1; index >= 0; index--) {
-    shiftsMm[index] = SHIFTS_MM[step];
-    step = predecessors[index][step];
-  }
-  return shiftsMm;
 }
 
 /**
@@ -67,9 +45,14 @@ export function fitContour(template: Vector2[], sampleEvidence: BodySampler): Ve
     const next = points[Math.min(points.length - 1, index + 1)];
     return new Vector2(next.y - previous.y, previous.x - next.x).normalize();
   });
-  const data = findBestShiftsMm(
-    points.map((point, index) => scoreShifts(point, normals[index], sampleEvidence)),
+  const scores = points.flatMap((point, index) =>
+    scoreShifts(point, normals[index], sampleEvidence),
   );
+  const steps = findSmoothPath(
+    { width: SHIFTS_MM.length, height: points.length, data: Float32Array.from(scores) },
+    SHIFT_CONSTRAINTS,
+  );
+  const data = Float32Array.from(steps, (step) => SHIFTS_MM[step]);
   const shiftsMm = blurPlane(
     { width: data.length, height: 1, data },
     SMOOTHING_SIGMA_MM / POINT_SPACING_MM,
