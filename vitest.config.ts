@@ -4,14 +4,16 @@ export default defineConfig({
   test: {
     // The default on two cores is one worker.
     maxWorkers: "100%",
+    // No test mocks a module, so test files share loaded libraries, models and optimized code.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
     projects: [
       {
         extends: true,
-        // These tests mock nothing, so their files share loaded models and optimized code.
-        test: { name: "renderer", include: ["packages/renderer/**/*.test.ts"], isolate: false },
+        test: { name: "renderer", include: ["packages/renderer/**/*.test.ts"] },
       },
       {
         extends: true,
