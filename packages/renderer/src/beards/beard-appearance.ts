@@ -27,7 +27,7 @@ export interface BeardAppearance {
 }
 
 /** Light that the skin reflects into the beard warms it. */
-const SKIN_BOUNCE_WEIGHT = 0.12;
+const SKIN_BOUNCE_WEIGHT = 0.18;
 /** Pigmented hair stays darker than the skin, so that stubble shows on every skin tone. */
 const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE: Curve = [
   [0.42, 0.26],
@@ -57,12 +57,17 @@ const WIDTH_GAIN_BY_LUMINANCE_RATIO: Curve = [
 ];
 const COILY_CURLINESS_RANGE = [0.45, 0.9] as const;
 
-/** Green's position between blue and red in hair whose colour comes from melanin. */
-const MELANIN_HUE = { min: 0.38, max: 0.55 };
+/** Skin and beard share their pigment and their light. A much yellower beard looks olive. */
+const MIN_HUE_BY_SKIN_HUE: Curve = [
+  [-0.15, -0.1],
+  [0.25, 0.32],
+];
+const MAX_HUE_BY_SKIN_HUE: Curve = [...MIN_HUE_BY_SKIN_HUE, [0.5, 0.55]];
 /** A beard has more red pigment than the eyebrows, and is at least as warm as the scalp hair. */
 const MIN_SATURATION_BY_SKIN_SATURATION: Curve = [
   [0, 0],
-  [0.35, 0.45],
+  [0.35, 0.46],
+  [0.65, 0.62],
 ];
 const MAX_SATURATION = 0.72;
 /** Black hair stays black. */
@@ -73,6 +78,11 @@ const MAX_CHROMA_GAIN_BY_LUMINANCE: Curve = [
 
 function getSaturation(color: Rgb): number {
   return (color[0] - color[2]) / (getLuminance(color) + COLOR_EPSILON);
+}
+
+/** Returns green's position from blue to red: 0 for a red `color` and 1 for a yellow one. */
+function getHue([red, green, blue]: Rgb): number {
+  return (green - blue) / Math.max(COLOR_EPSILON, red - blue);
 }
 
 /** Returns a natural colour with the luminance of `pigment`, which may be ashen or dyed. */
@@ -93,9 +103,12 @@ function shiftTowardMelanin(
       (Math.max(...pigment) - Math.min(...pigment)),
   );
   const chroma = Math.max(red - blue, warmChroma);
-  const [scalpRed, scalpGreen, scalpBlue] = scalpPigment;
-  const scalpHue = (scalpGreen - scalpBlue) / Math.max(COLOR_EPSILON, scalpRed - scalpBlue);
-  const hue = clamp(scalpHue, MELANIN_HUE.min, MELANIN_HUE.max);
+  const skinHue = getHue(skinColor);
+  const hue = clamp(
+    getHue(scalpPigment),
+    evaluateCurve(MIN_HUE_BY_SKIN_HUE, skinHue),
+    evaluateCurve(MAX_HUE_BY_SKIN_HUE, skinHue),
+  );
   const base = Math.max(0, luminance - computeLuminance(chroma, hue * chroma, 0));
   return [base + chroma, base + hue * chroma, base];
 }

@@ -13,9 +13,9 @@ const SCENE = {
   },
 } as const;
 
-function chooseForHair(pigment: Rgb, greyFraction = 0) {
+function chooseForHair(pigment: Rgb, greyFraction = 0, scene = SCENE) {
   const color = { pigment, highlight: pigment, grey: [0.6, 0.6, 0.6], greyFraction } as const;
-  return chooseBeardAppearance({ beardColor: color, hairColor: color, curliness: 0 }, SCENE);
+  return chooseBeardAppearance({ beardColor: color, hairColor: color, curliness: 0 }, scene);
 }
 
 function getRedness([red, green]: Rgb) {
@@ -29,6 +29,14 @@ describe("chooseBeardAppearance", () => {
     expect(getRedness(chooseForHair(ashBlond).pigmentColor)).toBeGreaterThan(
       1.1 * getRedness(ashBlond),
     );
+  });
+
+  it("gives the beard the magenta cast of the skin", () => {
+    const scene = { ...SCENE, skinColor: [0.8, 0.48, 0.52] };
+
+    const [, green, blue] = chooseForHair([0.4, 0.28, 0.3], 0, scene).pigmentColor;
+
+    expect(blue).toBeGreaterThan(green);
   });
 
   it("keeps black hair neutral", () => {
