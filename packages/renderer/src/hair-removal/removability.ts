@@ -6,6 +6,7 @@ import { RenderError } from "../render-error";
 import { getYawDeg, projectToImage } from "../scene/head";
 import type { Scene } from "../scene/scene";
 import type { Background } from "./background/background";
+import type { HaircutCoverage } from "./remove-hair";
 import type { Subject } from "./subject";
 import type { TorsoAreas } from "./torso/torso-areas";
 
@@ -24,17 +25,22 @@ const MIN_BACKGROUND_AREA_MM2 = 500;
 const MAX_OBJECT_AREA_MM2 = 3000;
 
 const MAX_BORDER_HAIR_MM = 30;
-const MAX_AMBIGUOUS_AREA_MM2 = 8000;
+const MAX_AMBIGUOUS_AREA_MM2 = 6500;
 const MAX_SKIN_AREA_MM2 = 22_000;
 /** Clothes that are mistaken for hair must never be replaced with skin. */
 const MAX_BARE_CHEST_AREA_MM2 = 2500;
 const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 2750;
+const MAX_ERASED_CLOTHING_AREA_MM2 = 1000;
 const MAX_FABRIC_EDGE_AREA_MM2 = 2500;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
-const MAX_SEAM_AREA_MM2 = 120;
+const MAX_SEAM_AREA_MM2 = 100;
+const MAX_EDGELESS_NECKLINE_AREA_MM2 = 300;
+const MAX_NECK_RESIDUE_AREA_MM2 = 250;
+const MAX_AMBIGUOUS_COLLAR_AREA_MM2 = 900;
+const MAX_CLIPPED_FABRIC_AREA_MM2 = 500;
 
 /** Hair that lies on the shoulders hides the neckline and most seams. */
-const COVERED_SHOULDERS_TOLERANCE = 1.7;
+const COVERED_SHOULDERS_TOLERANCE = 1.8;
 
 function assertAtMost(code: PhotoErrorCode, name: string, value: number, max: number): void {
   if (value <= max) return;
@@ -99,15 +105,25 @@ export function assertHairInView({ photo }: Scene, { bust, hairMask }: Subject):
 }
 
 /** Throws `RenderError` with `hair_not_removable`. */
-export function assertTorsoPlausible(areas: TorsoAreas, coversShoulders: boolean): void {
+export function assertTorsoPlausible(
+  areas: TorsoAreas,
+  { coversEars, coversShoulders }: HaircutCoverage,
+): void {
   const tolerance = coversShoulders ? COVERED_SHOULDERS_TOLERANCE : 1;
   const assertArea = (name: keyof TorsoAreas, maxMm2: number) =>
     assertAtMost("hair_not_removable", name, areas[name], maxMm2);
-  assertArea("ambiguousAreaMm2", tolerance * MAX_AMBIGUOUS_AREA_MM2);
+  assertArea("ambiguousAreaMm2", MAX_AMBIGUOUS_AREA_MM2);
   assertArea("skinAreaMm2", tolerance * MAX_SKIN_AREA_MM2);
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
   assertArea("ambiguousSkinAreaMm2", MAX_AMBIGUOUS_SKIN_AREA_MM2);
+  assertArea("erasedClothingAreaMm2", MAX_ERASED_CLOTHING_AREA_MM2);
   assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
   assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
   assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);
+  assertArea("edgelessNecklineAreaMm2", MAX_EDGELESS_NECKLINE_AREA_MM2);
+  assertArea("clippedFabricAreaMm2", MAX_CLIPPED_FABRIC_AREA_MM2);
+  // Hair that covers the ears also hides the sides of the neck.
+  if (coversEars) return;
+  assertArea("neckResidueAreaMm2", MAX_NECK_RESIDUE_AREA_MM2);
+  assertArea("ambiguousCollarAreaMm2", MAX_AMBIGUOUS_COLLAR_AREA_MM2);
 }

@@ -113,7 +113,7 @@ export async function removeHair(
   assertFaceUncovered(subject, head.hiddenEyeCount);
   assertHairInView(scene, subject);
   const torso = reconstructTorso(scene, subject);
-  if (torso) assertTorsoPlausible(torso.areas, coverage.coversShoulders);
+  if (torso) assertTorsoPlausible(torso.areas, coverage);
   const silhouette = createSilhouette(subject, coverage);
   const background = reconstructBackground(
     scene,

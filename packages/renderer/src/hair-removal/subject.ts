@@ -1,5 +1,5 @@
 /** The hair analysis together with the fitted anatomy, and its crop to one surface. */
-import { Matrix4 } from "three";
+import { Matrix4, Vector3 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { cropPlane, findMaskBounds } from "../image/crop";
 import { mapChannels } from "../image/image";
@@ -24,12 +24,15 @@ export function measureAreaMm2({ head }: Viewport, { data }: Plane): number {
 }
 
 /** Returns the part of `subject` that `mask` covers. Its region is rounded to photo pixels. */
-export function cropSubject(subject: Subject, mask: Plane, marginMm: number): Subject {
+export function cropSubject(
+  subject: Subject,
+  mask: Plane,
+  marginMm: number,
+  horizontalMarginMm = marginMm,
+): Subject {
   const { bust } = subject;
-  const window = getEnclosingRegion(
-    findMaskBounds(mask).expandByScalar(marginMm * bust.head.pixelsPerMm),
-    bust,
-  );
+  const marginPx = new Vector3(horizontalMarginMm, marginMm).multiplyScalar(bust.head.pixelsPerMm);
+  const window = getEnclosingRegion(findMaskBounds(mask).expandByVector(marginPx), bust);
   const crop = (plane: Plane) => cropPlane(plane, window);
   const cropValues = (data: Float32Array) =>
     crop({ width: bust.width, height: bust.height, data }).data;

@@ -9,6 +9,7 @@ import type { Scene } from "../../scene/scene";
 import { removeHair } from "../remove-hair";
 
 export const SHORT_CUT = { coversEars: false, coversShoulders: false };
+export const LONG_CUT = { coversEars: true, coversShoulders: true };
 
 export async function createBaldScene(original: Scene, coverage = SHORT_CUT) {
   const scene = cloneScene(original);

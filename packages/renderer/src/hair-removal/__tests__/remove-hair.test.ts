@@ -23,12 +23,11 @@ import type { Scene } from "../../scene/scene";
 import { assertHeadInView } from "../removability";
 import {
   createBaldScene,
+  LONG_CUT,
   measureColorError,
   measureVerticalContrast,
   SHORT_CUT,
 } from "./bald-scene";
-
-const LONG_CUT = { coversEars: true, coversShoulders: true };
 
 const paintLongHair = createLongHair();
 

@@ -69,7 +69,7 @@ export function computeMarginAlpha(
       (hasEarrings ? 0 : smoothstep(0.5, 1, plainness)) *
       smoothstep(0, FLYAWAY_MARGIN_MM, distanceMm) *
       smoothstep(FLYAWAY_REACH_MM[0], FLYAWAY_REACH_MM[1], hairDistances[index]);
-    return opacity * Math.max(aboveLobe, nearHair, flyaways);
+    return opacity * Math.max(aboveLobe, hasEarrings ? 0 : nearHair, flyaways);
   });
 }
 

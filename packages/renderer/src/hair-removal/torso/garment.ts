@@ -56,20 +56,24 @@ function sampleShading(body: Body, xMm: number, yMm: number): number {
   );
 }
 
-function findSource({ subject, visible, alpha, garmentInsetMm }: TorsoLayout): Plane {
+function findSource(
+  { subject, visible, alpha, garmentInsetMm }: TorsoLayout,
+  wispAlpha: Plane,
+): Plane {
   return generatePlane(visible, (index) =>
     garmentInsetMm.data[index] > SOURCE.minInsetMm &&
     subject.clothingMask.data[index] > SOURCE.minProbability &&
-    alpha.data[index] < SOURCE.maxAlpha
+    Math.max(alpha.data[index], wispAlpha.data[index]) < SOURCE.maxAlpha
       ? visible.data[index]
       : 0,
   );
 }
 
-export function reconstructGarment(layout: TorsoLayout): Garment {
+/** Fabric under `wispAlpha` is excluded from the source, so that no wisp is copied. */
+export function reconstructGarment(layout: TorsoLayout, wispAlpha: Plane): Garment {
   const { subject, body, garmentInsetMm } = layout;
   const { bust, bodyMask } = subject;
-  const source = findSource(layout);
+  const source = findSource(layout, wispAlpha);
   const alpha = generatePlane(bust, (index) =>
     garmentInsetMm.data[index] > -OVERSHOOT_MM ? layout.alpha.data[index] : 0,
   );

@@ -16,7 +16,7 @@ const TINT = { min: 0.12, max: 1.3 };
 /** A tip's tint exceeds a multiple of this quantile of the reference, which spares a pattern. */
 const PATTERN = { quantile: 0.8, gain: 2.2 };
 
-function collectColors(image: Image, isSample: (index: number) => boolean): Rgb[] {
+export function collectColors(image: Image, isSample: (index: number) => boolean): Rgb[] {
   const colors: Rgb[] = [];
   for (let index = 0; index < image.width * image.height; index += SAMPLE_STRIDE) {
     if (isSample(index)) colors.push(getPixel(image, index));

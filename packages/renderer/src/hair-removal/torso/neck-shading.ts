@@ -1,7 +1,7 @@
 /** A model of the light on a bare neck and chest: cylinder, muscles, collarbones and jaw shadow. */
 import { blurPlane } from "../../image/blur";
 import { generatePlane, type Plane } from "../../image/plane";
-import { clamp, createRange, lerp, smoothstep } from "../../math/scalar";
+import { clamp, createRange, evaluateCurve, lerp, smoothstep, type Curve } from "../../math/scalar";
 import { computeQuantile } from "../../math/statistics";
 import { CHIN_INDEX } from "../../scene/face-mesh";
 import type { Scene } from "../../scene/scene";
@@ -13,6 +13,11 @@ import type { Subject } from "../subject";
 
 /** The side light is that of the cheeks, and levels off beyond the neck. */
 const MAX_SIDE_CONTRAST = 0.13;
+/** Shadow gain over the green of lit skin. A camera's tone curve compresses bright tones. */
+const SHADOW_GAIN_CURVE: Curve = [
+  [0.6, 1],
+  [0.85, 0.6],
+];
 
 /** Heights are above the notch between the collarbones, which lies this far below the shoulders. */
 const NOTCH_DEPTH_MM = 46;
@@ -113,6 +118,7 @@ export function computeNeckShadow(
     -MAX_SIDE_CONTRAST,
     MAX_SIDE_CONTRAST,
   );
+  const shadowGain = evaluateCurve(SHADOW_GAIN_CURVE, litGreen);
   const jawShadow = castJawShadow(subject, litGreen).data;
   const interior = blurPlane(bodyMask, RIM.sigmaMm * bust.head.pixelsPerMm).data;
   return generatePlane(bust, (index) => {
@@ -124,6 +130,6 @@ export function computeNeckShadow(
       (1 - sampleShoulder(body, offsetMm, y[index])) *
       (1 - Math.max(jawShadow[index], RIM.darkening * (1 - interior[index]))) *
       (1 + sideContrast * clamp(offsetMm / body.neckRadiusMm, -1, 1));
-    return 1 - brightness;
+    return shadowGain * (1 - brightness);
   });
 }

@@ -2,9 +2,10 @@
 import type { Fill } from "../../inpainting/fill";
 import { computeBodyCoordinates } from "./body-space";
 import type { Garment } from "./garment";
+import { measureGarmentErrors, type GarmentErrors } from "./garment-errors";
 import type { TorsoLayout } from "./torso-layout";
 
-export interface TorsoAreas {
+export interface TorsoAreas extends GarmentErrors {
   /** Where hair and clothes may have been mistaken for each other. */
   readonly ambiguousAreaMm2: number;
   /** Synthesized skin. */
@@ -13,6 +14,8 @@ export interface TorsoAreas {
   readonly bareChestAreaMm2: number;
   /** Synthesized skin on the shoulders, as far as the hair there may have been clothes. */
   readonly ambiguousSkinAreaMm2: number;
+  /** Visible clothing that the fitted neckline or armholes replace with skin. */
+  readonly erasedClothingAreaMm2: number;
   /** Synthesized edges between the colours of the garment. */
   readonly fabricEdgeAreaMm2: number;
   /** Synthesized fabric, if the photo shows none. */
@@ -26,11 +29,8 @@ const CHEST_MM = { minX: 45, maxX: 140, maxY: -105 };
 const MIN_SHOULDER_X_MM = 85;
 const SEAM = { minAlpha: 0.05, maxAlpha: 0.8, minContrast: 0.5 };
 
-export function measureTorsoAreas(
-  { subject, body, hole, alpha, interior, garmentInsetMm }: TorsoLayout,
-  skin: Fill,
-  garment: Garment,
-): TorsoAreas {
+export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garment): TorsoAreas {
+  const { subject, body, hole, alpha, interior, garmentInsetMm } = layout;
   const { bust } = subject;
   const { x, y } = computeBodyCoordinates(bust);
   const filledIndices: number[] = [];
@@ -41,6 +41,7 @@ export function measureTorsoAreas(
     filledIndices.filter(isCounted).length / bust.head.pixelsPerMm ** 2;
 
   const isFabric = (index: number) => garmentInsetMm.data[index] > 0;
+  const isNewFabric = (index: number) => hole.data[index] > 0 && isFabric(index);
   const isNewSkin = (index: number) => hole.data[index] > 0 && !isFabric(index);
   const isOnChest = (index: number) => {
     const distanceMm = Math.abs(x[index] - body.neckCenterXMm);
@@ -71,8 +72,13 @@ export function measureTorsoAreas(
         (index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM,
       ),
     ),
+    erasedClothingAreaMm2: measureFilledMm2(
+      (index) =>
+        alpha.data[index] > 0.5 && !isFabric(index) && subject.clothingMask.data[index] > 0.5,
+    ),
     fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
     unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),
     seamAreaMm2: measureFilledMm2(isOnSeam),
+    ...measureGarmentErrors(layout, measureFilledMm2(isNewFabric)),
   };
 }

@@ -25,6 +25,8 @@ const SOURCE_MARGIN_CURVE_MM: Curve = [
   [1000, 30],
   [9000, 80],
 ];
+/** Horizontally the margin reaches the opposite arm, from which a hidden one is mirrored. */
+const HORIZONTAL_MARGIN_CURVE_MM: Curve = [...SOURCE_MARGIN_CURVE_MM, [14_000, 300]];
 
 /** Less than the true distance, which makes the jaw softer than a hem. */
 const JAW_MM_PER_LOGIT = 0.8;
@@ -58,14 +60,17 @@ export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | un
       : 0,
   );
   if (nearHair.data.every((value) => value < MIN_HOLE_BODY_VALUE)) return undefined;
-  const marginMm = evaluateCurve(
-    SOURCE_MARGIN_CURVE_MM,
-    measureAreaMm2(fullSubject.bust, nearHair),
+  const areaMm2 = measureAreaMm2(fullSubject.bust, nearHair);
+  const subject = cropSubject(
+    fullSubject,
+    nearHair,
+    evaluateCurve(SOURCE_MARGIN_CURVE_MM, areaMm2),
+    evaluateCurve(HORIZONTAL_MARGIN_CURVE_MM, areaMm2),
   );
-  const subject = cropSubject(fullSubject, nearHair, marginMm);
   const layout = createTorsoLayout(scene, subject, fullSubject.body);
   const skin = reconstructSkin(scene, layout);
-  const garment = reconstructGarment(layout);
+  const wisps = createWispFill(subject);
+  const garment = reconstructGarment(layout, wisps.alpha);
   return {
     areas: measureTorsoAreas(layout, skin, garment),
     drawTorso: (skinTexture) => {
@@ -78,8 +83,8 @@ export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | un
       const overGarment = createEdgeMatte(scene, garment, (index) =>
         Math.max(getJawInsetMm(index), -garmentInsetsMm[index]),
       );
+      compositeFill(photo, wisps, NO_TEXTURE);
       const fabricTexture = readFineTexture(photo, subject.bust, garment, overGarment.region);
-      compositeFill(photo, createWispFill(subject), NO_TEXTURE);
       compositeLayer(photo, skin.grid, skin.relighting);
       compositeFill(photo, skin, skinTexture, overSkin);
       compositeFill(photo, garment, fabricTexture, overGarment);
