@@ -23,7 +23,7 @@ export interface SkinShading {
 
 /** Hides the facets of the mesh. */
 const SLOPE_SIGMA_MM = 3;
-const MAX_MESH_SLOPE = 2.2;
+const MAX_MESH_SLOPE = 1.6;
 const AMBIENT_SHARE = 0.31;
 const SHEEN_EXPONENT = 22;
 const CAVITY = { sigmaMm: 3.5, brightnessPerMm: 0.13 };
@@ -49,9 +49,14 @@ const NECK_BRIGHTNESS_BY_U: Curve = [
 ];
 /** The chin overhangs the neck, while the side of the jaw runs into it. */
 const JAW_EDGE_HALF_WIDTH_BY_U: Curve = [
-  [15, 3],
-  [50, 3.8],
-  [75, 7],
+  [15, 2.4],
+  [50, 2.8],
+  [75, 5],
+];
+/** The side of the jaw is as shaded as the neck, so only this occlusion separates the two. */
+const JAW_OCCLUSION_BY_JAW_DISTANCE_MM: Curve = [
+  [3, 0.15],
+  [14, 0],
 ];
 
 /** Returns the brightness of the lit neck relative to the face, or 0 if no neck shows. */
@@ -131,7 +136,8 @@ export function renderSkinShading(
     const neckWeight = smoothstep(-halfWidthMm, halfWidthMm, distanceMm);
     if (neckWeight === 0) continue;
     const shadow = overheadWeight * evaluateCurve(NECK_SHADOW_BY_JAW_DISTANCE_MM, distanceMm);
-    const neckBrightness = evaluateCurve(NECK_BRIGHTNESS_BY_U, u) * (1 - shadow);
+    const occlusion = evaluateCurve(JAW_OCCLUSION_BY_JAW_DISTANCE_MM, distanceMm);
+    const neckBrightness = evaluateCurve(NECK_BRIGHTNESS_BY_U, u) * (1 - shadow) * (1 - occlusion);
     diffuse.data[index] = lerp(diffuse.data[index], neckBrightness, neckWeight);
     sheen.data[index] *= 1 - neckWeight;
   }
