@@ -37,6 +37,7 @@ const MAX_SEAM_AREA_MM2 = 100;
 const MAX_EDGELESS_NECKLINE_AREA_MM2 = 300;
 const MAX_NECK_RESIDUE_AREA_MM2 = 250;
 const MAX_AMBIGUOUS_COLLAR_AREA_MM2 = 900;
+const MAX_OUTLIER_SKIN_AREA_MM2 = 650;
 const MAX_CLIPPED_FABRIC_AREA_MM2 = 500;
 
 /** Hair that lies on the shoulders hides the neckline and most seams. */
@@ -124,6 +125,7 @@ export function assertTorsoPlausible(
   assertArea("clippedFabricAreaMm2", MAX_CLIPPED_FABRIC_AREA_MM2);
   // Hair that covers the ears also hides the sides of the neck.
   if (coversEars) return;
+  assertArea("outlierSkinAreaMm2", MAX_OUTLIER_SKIN_AREA_MM2);
   assertArea("neckResidueAreaMm2", MAX_NECK_RESIDUE_AREA_MM2);
   assertArea("ambiguousCollarAreaMm2", MAX_AMBIGUOUS_COLLAR_AREA_MM2);
 }

@@ -1,5 +1,7 @@
 /** Measures how much of a rebuilt torso is synthesized, and how badly it joins the photo. */
+import { generatePlane } from "../../image/plane";
 import type { Fill } from "../../inpainting/fill";
+import { measureAreaMm2 } from "../subject";
 import { computeBodyCoordinates } from "./body-space";
 import type { Garment } from "./garment";
 import { measureGarmentErrors, type GarmentErrors } from "./garment-errors";
@@ -14,6 +16,8 @@ export interface TorsoAreas extends GarmentErrors {
   readonly bareChestAreaMm2: number;
   /** Synthesized skin on the shoulders, as far as the hair there may have been clothes. */
   readonly ambiguousSkinAreaMm2: number;
+  /** What passes for skin outside the fitted head and body: blond hair, a shadow or an arm. */
+  readonly outlierSkinAreaMm2: number;
   /** Visible clothing that the fitted neckline or armholes replace with skin. */
   readonly erasedClothingAreaMm2: number;
   /** Synthesized edges between the colours of the garment. */
@@ -27,11 +31,12 @@ export interface TorsoAreas extends GarmentErrors {
 /** Relative to the neck's axis and to `Body.shoulderYMm`. */
 const CHEST_MM = { minX: 45, maxX: 140, maxY: -105 };
 const MIN_SHOULDER_X_MM = 85;
+const EAR_LOBE_Y_MM = -30;
 const SEAM = { minAlpha: 0.05, maxAlpha: 0.8, minContrast: 0.5 };
 
 export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garment): TorsoAreas {
   const { subject, body, hole, alpha, interior, garmentInsetMm } = layout;
-  const { bust } = subject;
+  const { bust, skinMask, clothingMask, bodyMask, headMask } = subject;
   const { x, y } = computeBodyCoordinates(bust);
   const filledIndices: number[] = [];
   for (let index = 0; index < x.length; index++) {
@@ -53,7 +58,7 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
   };
   const isOnSeam = (index: number) => {
     if (alpha.data[index] > SEAM.maxAlpha || interior.data[index] === 0) return false;
-    const isRelit = !isFabric(index) && subject.skinMask.data[index] > 0.5;
+    const isRelit = !isFabric(index) && skinMask.data[index] > 0.5;
     if (isRelit) return false;
     const contrast = (isFabric(index) ? garment : skin).image.channels.reduce(
       (sum, { data }, channel) =>
@@ -62,6 +67,13 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
     );
     return contrast > SEAM.minContrast;
   };
+  const outlierSkin = generatePlane(bust, (index) =>
+    Number(
+      skinMask.data[index] > 0.5 &&
+        y[index] < EAR_LOBE_Y_MM &&
+        Math.max(bodyMask.data[index], headMask.data[index]) < 0.5,
+    ),
+  );
   return {
     ambiguousAreaMm2: subject.ambiguousAreaMm2,
     skinAreaMm2: measureFilledMm2(isNewSkin),
@@ -72,9 +84,9 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
         (index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM,
       ),
     ),
+    outlierSkinAreaMm2: measureAreaMm2(bust, outlierSkin),
     erasedClothingAreaMm2: measureFilledMm2(
-      (index) =>
-        alpha.data[index] > 0.5 && !isFabric(index) && subject.clothingMask.data[index] > 0.5,
+      (index) => alpha.data[index] > 0.5 && !isFabric(index) && clothingMask.data[index] > 0.5,
     ),
     fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
     unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),

@@ -78,6 +78,14 @@ it("measures the clothing that a neckline without straps erases", () => {
   );
 });
 
+it("measures skin outside the fitted head and body", () => {
+  const garment = reconstructGarment(layout, createMask(1));
+  const blond = { ...layout, subject: { ...layout.subject, skinMask: layout.subject.hairMask } };
+
+  expect(measureTorsoAreas(layout, garment, garment).outlierSkinAreaMm2).toBeLessThan(300);
+  expect(measureTorsoAreas(blond, garment, garment).outlierSkinAreaMm2).toBeGreaterThan(1000);
+});
+
 it("copies no fabric from under wisps", () => {
   expect(reconstructGarment(layout, createMask(1)).hasSource).toBe(false);
 });
