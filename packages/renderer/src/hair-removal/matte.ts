@@ -49,8 +49,8 @@ function refineAlpha(source: MatteSource, x: number, y: number, contourAlpha: nu
   const maskY = ((y - bust.region.top) * bust.height) / bust.region.height;
   const index = getPixelIndex(silhouette, maskX, maskY);
   const hasLongHair = source.hasLongHair[getSideIndex(bust, index)];
-  const isBelowEars = hasLongHair && bust.y[index] < NAPE_Y_MM;
-  if (isBelowEars && bust.y[index] > JAW_Y_MM) return contourAlpha;
+  const isAmongWisps = bust.y[index] < NAPE_Y_MM || source.hasLooseHair.includes(true);
+  if (hasLongHair && isAmongWisps && bust.y[index] > JAW_Y_MM) return contourAlpha;
   const napeWeight = hasLongHair ? smoothstep(0, NAPE_Y_MM, bust.y[index]) : 0;
   const distanceMm = hairDistanceMm.data[index] - napeWeight * NAPE_MARGIN_MM;
   if (distanceMm < TRUSTED_HAIR_DISTANCE_MM[0]) return contourAlpha;

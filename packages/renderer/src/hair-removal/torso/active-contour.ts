@@ -15,10 +15,10 @@ const SHIFTS_MM = createRange(-24, 24, SHIFT_STEP_MM);
 const SHIFT_COST = 0.03;
 /** The slope is the difference between the shifts of neighbouring points, in steps. */
 const SHIFT_CONSTRAINTS: PathConstraints = {
-  maxSlope: 4,
+  maxSlope: 3,
   slopeCost: 4,
   bendCost: 0,
-  maxBend: 2,
+  maxBend: 1,
   isClosed: false,
 };
 const SMOOTHING_SIGMA_MM = 6;
