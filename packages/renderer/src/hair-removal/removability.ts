@@ -31,6 +31,7 @@ const MAX_SKIN_AREA_MM2 = 22_000;
 const MAX_BARE_CHEST_AREA_MM2 = 2500;
 const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 2750;
 const MAX_ERASED_CLOTHING_AREA_MM2 = 1000;
+const MAX_ERASED_SKIN_AREA_MM2 = 2100;
 const MAX_FABRIC_EDGE_AREA_MM2 = 2500;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
 const MAX_SEAM_AREA_MM2 = 100;
@@ -118,6 +119,7 @@ export function assertTorsoPlausible(
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
   assertArea("ambiguousSkinAreaMm2", MAX_AMBIGUOUS_SKIN_AREA_MM2);
   assertArea("erasedClothingAreaMm2", MAX_ERASED_CLOTHING_AREA_MM2);
+  assertArea("erasedSkinAreaMm2", MAX_ERASED_SKIN_AREA_MM2);
   assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
   assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
   assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);

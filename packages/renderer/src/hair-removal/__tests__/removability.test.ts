@@ -10,6 +10,7 @@ const TYPICAL_TORSO = {
   fabricEdgeAreaMm2: 0,
   unseenFabricAreaMm2: 0,
   seamAreaMm2: 20,
+  erasedSkinAreaMm2: 100,
   outlierSkinAreaMm2: 100,
   erasedClothingAreaMm2: 50,
   edgelessNecklineAreaMm2: 20,

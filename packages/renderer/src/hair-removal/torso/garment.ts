@@ -8,6 +8,7 @@ import { NO_SOURCE } from "../../inpainting/quilting";
 import { createPlainFill, fillTextured, type TexturedFill } from "../../inpainting/texture-fill";
 import { sampleNoise2D } from "../../math/noise";
 import { evaluateCurve, smoothstep, type Curve } from "../../math/scalar";
+import { computeMean } from "../../math/statistics";
 import { getShoulderY, type Body } from "./body-outline";
 import { computeBodyCoordinates } from "./body-space";
 import { extendCollar } from "./collar";
@@ -20,6 +21,8 @@ export interface Garment extends Fill, TexturedFill {
 }
 
 const SOURCE = { minInsetMm: 2, minProbability: 0.6, maxAlpha: 0.5 };
+/** Lines that leave less of the fabric than this are its stripes, not wisps. */
+const MIN_WISP_FREE_FRACTION = 0.75;
 /** Relative to the hidden area. */
 const MIN_SOURCE_FRACTION = 0.04;
 /** A garment that cannot be told from the hair is usually dark. */
@@ -60,13 +63,18 @@ function findSource(
   { subject, visible, alpha, garmentInsetMm }: TorsoLayout,
   wispAlpha: Plane,
 ): Plane {
-  return generatePlane(visible, (index) =>
+  const fabric = generatePlane(visible, (index) =>
     garmentInsetMm.data[index] > SOURCE.minInsetMm &&
     subject.clothingMask.data[index] > SOURCE.minProbability &&
-    Math.max(alpha.data[index], wispAlpha.data[index]) < SOURCE.maxAlpha
+    alpha.data[index] < SOURCE.maxAlpha
       ? visible.data[index]
       : 0,
   );
+  const wispFree = generatePlane(fabric, (index) =>
+    wispAlpha.data[index] < SOURCE.maxAlpha ? fabric.data[index] : 0,
+  );
+  const isStriped = computeMean(wispFree.data) < MIN_WISP_FREE_FRACTION * computeMean(fabric.data);
+  return isStriped ? fabric : wispFree;
 }
 
 /** Fabric under `wispAlpha` is excluded from the source, so that no wisp is copied. */

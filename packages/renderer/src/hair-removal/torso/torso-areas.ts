@@ -1,5 +1,5 @@
 /** Measures how much of a rebuilt torso is synthesized, and how badly it joins the photo. */
-import { generatePlane } from "../../image/plane";
+import { generatePlane, type Plane } from "../../image/plane";
 import type { Fill } from "../../inpainting/fill";
 import { measureAreaMm2 } from "../subject";
 import { computeBodyCoordinates } from "./body-space";
@@ -20,6 +20,8 @@ export interface TorsoAreas extends GarmentErrors {
   readonly outlierSkinAreaMm2: number;
   /** Visible clothing that the fitted neckline or armholes replace with skin. */
   readonly erasedClothingAreaMm2: number;
+  /** Visible skin on the shoulders, such as a hand, that is replaced with fabric. */
+  readonly erasedSkinAreaMm2: number;
   /** Synthesized edges between the colours of the garment. */
   readonly fabricEdgeAreaMm2: number;
   /** Synthesized fabric, if the photo shows none. */
@@ -48,6 +50,10 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
   const isFabric = (index: number) => garmentInsetMm.data[index] > 0;
   const isNewFabric = (index: number) => hole.data[index] > 0 && isFabric(index);
   const isNewSkin = (index: number) => hole.data[index] > 0 && !isFabric(index);
+  const isOnShoulder = (index: number) =>
+    Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM;
+  const isErased = (mask: Plane, index: number) =>
+    Math.min(alpha.data[index], mask.data[index]) > 0.5;
   const isOnChest = (index: number) => {
     const distanceMm = Math.abs(x[index] - body.neckCenterXMm);
     return (
@@ -80,13 +86,14 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
     bareChestAreaMm2: measureFilledMm2((index) => isNewSkin(index) && isOnChest(index)),
     ambiguousSkinAreaMm2: Math.min(
       subject.ambiguousAreaMm2,
-      measureFilledMm2(
-        (index) => isNewSkin(index) && Math.abs(x[index] - body.neckCenterXMm) > MIN_SHOULDER_X_MM,
-      ),
+      measureFilledMm2((index) => isNewSkin(index) && isOnShoulder(index)),
     ),
     outlierSkinAreaMm2: measureAreaMm2(bust, outlierSkin),
     erasedClothingAreaMm2: measureFilledMm2(
-      (index) => alpha.data[index] > 0.5 && !isFabric(index) && clothingMask.data[index] > 0.5,
+      (index) => !isFabric(index) && isErased(clothingMask, index),
+    ),
+    erasedSkinAreaMm2: measureFilledMm2(
+      (index) => isFabric(index) && isOnShoulder(index) && isErased(skinMask, index),
     ),
     fabricEdgeAreaMm2: measureFilledMm2((index) => garment.edges.data[index] > 0),
     unseenFabricAreaMm2: garment.hasSource ? 0 : measureFilledMm2(isFabric),

@@ -83,8 +83,8 @@ export function reconstructTorso(scene: Scene, fullSubject: Subject): Torso | un
       const overGarment = createEdgeMatte(scene, garment, (index) =>
         Math.max(getJawInsetMm(index), -garmentInsetsMm[index]),
       );
-      compositeFill(photo, wisps, NO_TEXTURE);
       const fabricTexture = readFineTexture(photo, subject.bust, garment, overGarment.region);
+      compositeFill(photo, wisps, NO_TEXTURE);
       compositeLayer(photo, skin.grid, skin.relighting);
       compositeFill(photo, skin, skinTexture, overSkin);
       compositeFill(photo, garment, fabricTexture, overGarment);

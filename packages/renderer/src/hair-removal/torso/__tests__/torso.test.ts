@@ -7,7 +7,7 @@ import { createPlane, generatePlane } from "../../../image/plane";
 import { computeMean } from "../../../math/statistics";
 import { fitAnatomy } from "../../anatomy";
 import { createSubject, type Subject } from "../../subject";
-import { reconstructGarment } from "../garment";
+import { reconstructGarment, type Garment } from "../garment";
 import { measureGarmentErrors } from "../garment-errors";
 import { computeNeckShadow } from "../neck-shading";
 import { reconstructTorso } from "../torso";
@@ -18,11 +18,13 @@ const FABRIC_AREA_MM2 = 8000;
 
 const scene = createPortrait([createLongHair()]);
 let layout: TorsoLayout;
+let garment: Garment;
 beforeAll(async () => {
   const analysis = await analyzeHair(scene);
   const subject = createSubject(analysis, fitAnatomy(analysis));
   assert(subject.body);
   layout = createTorsoLayout(scene, subject, subject.body);
+  garment = reconstructGarment(layout, createMask(0));
 });
 
 function createMask(value: number) {
@@ -69,7 +71,6 @@ it("measures fabric that is copied from a blank border", () => {
 });
 
 it("measures the clothing that a neckline without straps erases", () => {
-  const garment = reconstructGarment(layout, createMask(0));
   const strapless = { ...layout, garmentInsetMm: createMask(-10) };
 
   expect(measureTorsoAreas(layout, garment, garment).erasedClothingAreaMm2).toBeLessThan(100);
@@ -79,15 +80,28 @@ it("measures the clothing that a neckline without straps erases", () => {
 });
 
 it("measures skin outside the fitted head and body", () => {
-  const garment = reconstructGarment(layout, createMask(1));
   const blond = { ...layout, subject: { ...layout.subject, skinMask: layout.subject.hairMask } };
 
   expect(measureTorsoAreas(layout, garment, garment).outlierSkinAreaMm2).toBeLessThan(300);
   expect(measureTorsoAreas(blond, garment, garment).outlierSkinAreaMm2).toBeGreaterThan(1000);
 });
 
-it("copies no fabric from under wisps", () => {
-  expect(reconstructGarment(layout, createMask(1)).hasSource).toBe(false);
+it("measures the skin on a shoulder that fabric erases", () => {
+  const bare = { ...layout, subject: { ...layout.subject, skinMask: createMask(1) } };
+
+  expect(measureTorsoAreas(layout, garment, garment).erasedSkinAreaMm2).toBeLessThan(100);
+  expect(measureTorsoAreas(bare, garment, garment).erasedSkinAreaMm2).toBeGreaterThan(1000);
+});
+
+it("copies no fabric from under a wisp", () => {
+  const wispIndex = garment.sourceIndices.reduce((max, index) => Math.max(max, index));
+  const wispAlpha = generatePlane(layout.hole, (index) => Number(index === wispIndex));
+
+  expect(reconstructGarment(layout, wispAlpha).sourceIndices.includes(wispIndex)).toBe(false);
+});
+
+it("copies striped fabric although its lines pass for wisps", () => {
+  expect(reconstructGarment(layout, createMask(1)).hasSource).toBe(true);
 });
 
 it("shades a bright neck less than a mid-tone one", () => {
