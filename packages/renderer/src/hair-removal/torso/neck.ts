@@ -2,6 +2,7 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
+import type { Bust } from "../../hair/bust";
 import { blurPlane } from "../../image/blur";
 import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../../image/color";
 import type { Layer } from "../../image/compositor";
@@ -46,6 +47,7 @@ const SHADING_DENSITY = [0.015, 0.09] as const;
 /** Hair that hangs to the chest on both sides shades the neck up to this distance. */
 const ENCLOSED_SHADE_MM = [60, 30] as const;
 const CREASE_SIGMA_MM = 22;
+const CROP_FADE_MM = 30;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */
@@ -79,17 +81,33 @@ function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Pla
   return lerpRgb(expected, measured, confidence);
 }
 
+/** Returns 0 on the borders of `bust` beyond which the photo continues, and 1 away from them. */
+function computeCropFade({ photo }: Scene, bust: Bust): Float32Array {
+  const { width, height, region, head } = bust;
+  return generatePlane(bust, (_, column, row) => {
+    const insetPx = Math.min(
+      region.left > 0 ? column : Infinity,
+      region.left + region.width < photo.width ? width - 1 - column : Infinity,
+      region.top + region.height < photo.height ? height - 1 - row : Infinity,
+    );
+    return smoothstep(0, CROP_FADE_MM, insetPx / head.pixelsPerMm);
+  }).data;
+}
+
 /** Returns the weight of the wide band. */
-function computeShade({ subject, hairDensity, alpha }: TorsoLayout): Float32Array {
+function computeShade(scene: Scene, { subject, hairDensity, alpha }: TorsoLayout): Float32Array {
   const { bust, hairDistanceMm, hasLooseHair, mayCoverChest } = subject;
   const isEnclosed = !hasLooseHair.includes(false) && !mayCoverChest.includes(false);
   // The distance has a crease midway between the locks, which would show as a stripe.
   const distancesMm = blurPlane(hairDistanceMm, CREASE_SIGMA_MM * bust.head.pixelsPerMm).data;
+  const fade = computeCropFade(scene, bust);
   return generatePlane(alpha, (index) =>
     Math.max(
       alpha.data[index],
       smoothstep(SHADING_DENSITY[0], SHADING_DENSITY[1], hairDensity.data[index]),
-      isEnclosed ? smoothstep(ENCLOSED_SHADE_MM[0], ENCLOSED_SHADE_MM[1], distancesMm[index]) : 0,
+      isEnclosed
+        ? fade[index] * smoothstep(ENCLOSED_SHADE_MM[0], ENCLOSED_SHADE_MM[1], distancesMm[index])
+        : 0,
     ),
   ).data;
 }
@@ -183,7 +201,7 @@ export function reconstructSkin(scene: Scene, layout: TorsoLayout): Skin {
       ? visible.data[index]
       : 0,
   );
-  const shade = computeShade(layout);
+  const shade = computeShade(scene, layout);
   const known = generatePlane(bust, (index) => skin.data[index] * smoothstep(0.5, 0, shade[index]));
   const image = fillSkin(scene, layout, measureTone(scene, layout, skin), known);
   return { grid: bust, image, alpha, relighting: createRelighting(layout, image, shade) };
