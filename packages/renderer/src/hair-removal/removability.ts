@@ -26,12 +26,14 @@ const MAX_OBJECT_AREA_MM2 = 3000;
 
 const MAX_BORDER_HAIR_MM = 30;
 const MAX_AMBIGUOUS_AREA_MM2 = 6500;
+const MAX_MISSED_HAIR_AREA_MM2 = 4000;
 const MAX_SKIN_AREA_MM2 = 22_000;
 /** Clothes that are mistaken for hair must never be replaced with skin. */
 const MAX_BARE_CHEST_AREA_MM2 = 2500;
 const MAX_AMBIGUOUS_SKIN_AREA_MM2 = 2750;
 const MAX_ERASED_CLOTHING_AREA_MM2 = 1000;
 const MAX_ERASED_SKIN_AREA_MM2 = 2100;
+const MAX_OUTLIER_FILL_AREA_MM2 = 200;
 const MAX_FABRIC_EDGE_AREA_MM2 = 2500;
 const MAX_UNSEEN_FABRIC_AREA_MM2 = 15_000;
 const MAX_SEAM_AREA_MM2 = 100;
@@ -115,11 +117,13 @@ export function assertTorsoPlausible(
   const assertArea = (name: keyof TorsoAreas, maxMm2: number) =>
     assertAtMost("hair_not_removable", name, areas[name], maxMm2);
   assertArea("ambiguousAreaMm2", MAX_AMBIGUOUS_AREA_MM2);
+  assertArea("missedHairAreaMm2", MAX_MISSED_HAIR_AREA_MM2);
   assertArea("skinAreaMm2", tolerance * MAX_SKIN_AREA_MM2);
   assertArea("bareChestAreaMm2", MAX_BARE_CHEST_AREA_MM2);
   assertArea("ambiguousSkinAreaMm2", MAX_AMBIGUOUS_SKIN_AREA_MM2);
   assertArea("erasedClothingAreaMm2", MAX_ERASED_CLOTHING_AREA_MM2);
   assertArea("erasedSkinAreaMm2", MAX_ERASED_SKIN_AREA_MM2);
+  assertArea("outlierFillAreaMm2", MAX_OUTLIER_FILL_AREA_MM2);
   assertArea("fabricEdgeAreaMm2", tolerance * MAX_FABRIC_EDGE_AREA_MM2);
   assertArea("unseenFabricAreaMm2", tolerance * MAX_UNSEEN_FABRIC_AREA_MM2);
   assertArea("seamAreaMm2", tolerance * MAX_SEAM_AREA_MM2);

@@ -7,6 +7,7 @@ import { buildCellGraph, type Cell } from "./segmentation/cell-graph";
 import { classifyCells, prepareEvidence } from "./segmentation/classify-cells";
 import { constrainCells } from "./segmentation/constrain-cells";
 import { CUE_WEIGHTS } from "./segmentation/cue-weights";
+import { measureMissedHairMm2 } from "./segmentation/missed-hair";
 import { refineMasks, type Masks } from "./segmentation/refine-masks";
 import type { StrandField } from "./strand-field";
 
@@ -18,6 +19,8 @@ export interface Segmentation extends Masks {
   readonly mayCoverChest: readonly boolean[];
   /** The expected area of hair that is taken for clothes and of clothes that are taken for hair. */
   readonly ambiguousAreaMm2: number;
+  /** The area of supposed clothing that continues the hair's strands. */
+  readonly missedHairAreaMm2: number;
 }
 
 const SIDES = [-1, 1];
@@ -84,6 +87,7 @@ export function segmentHair(bust: Bust, strands: StrandField, skinColor: Rgb): S
     ambiguousAreaMm2: sumAreaMm2(cells, (cell, index) =>
       isOnSternum(cell) ? hair[index] : Math.min(hair[index], clothing[index]),
     ),
+    missedHairAreaMm2: measureMissedHairMm2(graph, probabilities),
     ...refineMasks(bust, graph.superpixels, probabilities, skinColor),
   };
 }

@@ -4,6 +4,7 @@ import { LONG_CUT, SHORT_CUT } from "./bald-scene";
 
 const TYPICAL_TORSO = {
   ambiguousAreaMm2: 1500,
+  missedHairAreaMm2: 300,
   skinAreaMm2: 5000,
   bareChestAreaMm2: 0,
   ambiguousSkinAreaMm2: 0,
@@ -12,6 +13,7 @@ const TYPICAL_TORSO = {
   seamAreaMm2: 20,
   erasedSkinAreaMm2: 100,
   outlierSkinAreaMm2: 100,
+  outlierFillAreaMm2: 20,
   erasedClothingAreaMm2: 50,
   edgelessNecklineAreaMm2: 20,
   neckResidueAreaMm2: 0,

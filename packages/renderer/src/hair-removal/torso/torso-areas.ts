@@ -10,6 +10,8 @@ import type { TorsoLayout } from "./torso-layout";
 export interface TorsoAreas extends GarmentErrors {
   /** Where hair and clothes may have been mistaken for each other. */
   readonly ambiguousAreaMm2: number;
+  /** Hair that probably stays because it passes for clothing. */
+  readonly missedHairAreaMm2: number;
   /** Synthesized skin. */
   readonly skinAreaMm2: number;
   /** Synthesized skin where nearly any garment would cover the chest. */
@@ -18,6 +20,8 @@ export interface TorsoAreas extends GarmentErrors {
   readonly ambiguousSkinAreaMm2: number;
   /** What passes for skin outside the fitted head and body: blond hair, a shadow or an arm. */
   readonly outlierSkinAreaMm2: number;
+  /** Synthesized body outside the person mask, where the template does not fit the pose. */
+  readonly outlierFillAreaMm2: number;
   /** Visible clothing that the fitted neckline or armholes replace with skin. */
   readonly erasedClothingAreaMm2: number;
   /** Visible skin on the shoulders, such as a hand, that is replaced with fabric. */
@@ -82,6 +86,7 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
   );
   return {
     ambiguousAreaMm2: subject.ambiguousAreaMm2,
+    missedHairAreaMm2: subject.missedHairAreaMm2,
     skinAreaMm2: measureFilledMm2(isNewSkin),
     bareChestAreaMm2: measureFilledMm2((index) => isNewSkin(index) && isOnChest(index)),
     ambiguousSkinAreaMm2: Math.min(
@@ -89,6 +94,10 @@ export function measureTorsoAreas(layout: TorsoLayout, skin: Fill, garment: Garm
       measureFilledMm2((index) => isNewSkin(index) && isOnShoulder(index)),
     ),
     outlierSkinAreaMm2: measureAreaMm2(bust, outlierSkin),
+    outlierFillAreaMm2: measureFilledMm2(
+      (index) =>
+        hole.data[index] > 0 && interior.data[index] > 0 && bust.personMask.data[index] < 0.5,
+    ),
     erasedClothingAreaMm2: measureFilledMm2(
       (index) => !isFabric(index) && isErased(clothingMask, index),
     ),

@@ -2,6 +2,7 @@ import { expect, it } from "vitest";
 import type { Cell } from "../segmentation/cell-graph";
 import { createDiffusion } from "../segmentation/diffusion";
 import { createLocalCues } from "../segmentation/local-cues";
+import { measureMissedHairMm2 } from "../segmentation/missed-hair";
 import { createResemblanceMeasure } from "../segmentation/resemblance";
 
 const DARK = -2;
@@ -52,3 +53,23 @@ it("compares cells with the temples if the crown is cropped", () => {
 
   expect(cues.contrastExcess(cells[1])).toBeCloseTo(0);
 });
+
+it.each([
+  [100, "the same strands", createCell(80, -160, DARK)],
+  [0, "another colour", createCell(80, -160, LIGHT)],
+  [
+    0,
+    "no strands",
+    { ...createCell(80, -160, DARK), strands: { logContrast: -2, coherence: 0.1, verticality: 0 } },
+  ],
+])(
+  "measures %i mm² of missed hair on clothing with %s below a lock",
+  (expected, _, clothingCell) => {
+    const graph = {
+      cells: [createCell(80, -150, DARK), clothingCell],
+      borders: [{ first: 0, second: 1, length: 1 }],
+    };
+
+    expect(measureMissedHairMm2(graph, { hair: [1, 0], clothing: [0, 1] })).toBe(expected);
+  },
+);

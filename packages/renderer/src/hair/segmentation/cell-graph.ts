@@ -134,3 +134,21 @@ export function averageCells(cells: readonly Cell[], getValue: (cell: Cell) => n
   }
   return sum / areaMm2;
 }
+
+/** Returns 1 for each cell that is one of `seeds` or that a chain of `links` joins to one. */
+export function findConnectedCells(
+  seeds: readonly boolean[],
+  links: readonly Border[],
+): Uint8Array {
+  const connected = Uint8Array.from(seeds, Number);
+  for (let hasGrown = true; hasGrown;) {
+    hasGrown = false;
+    for (const { first, second } of links) {
+      if (connected[first] === connected[second]) continue;
+      connected[first] = 1;
+      connected[second] = 1;
+      hasGrown = true;
+    }
+  }
+  return connected;
+}

@@ -1,7 +1,7 @@
 /** Rules that no evidence overrides: facial features and beards are skin, and hair hangs from the head. */
 import { evaluateCurve, type Curve } from "../../math/scalar";
 import type { Beard } from "./beard";
-import { CELL_SIZE_MM, type Cell, type CellGraph } from "./cell-graph";
+import { CELL_SIZE_MM, findConnectedCells, type Cell, type CellGraph } from "./cell-graph";
 import type { ClassProbabilities } from "./context-cues";
 import { isOnCrown, isOnEye, isOnTemple, ZONES } from "./zones";
 
@@ -62,17 +62,10 @@ function findAttachedCells(
 ): Uint8Array {
   const isHair = (index: number) => hair[index] > Math.max(MIN_LINK_PROBABILITY, clothing[index]);
   const links = borders.filter(({ first, second }) => isHair(first) && isHair(second));
-  const attached = Uint8Array.from(roots, (isRoot, index) => Number(isRoot && isHair(index)));
-  for (let hasGrown = true; hasGrown;) {
-    hasGrown = false;
-    for (const { first, second } of links) {
-      if (attached[first] === attached[second]) continue;
-      attached[first] = 1;
-      attached[second] = 1;
-      hasGrown = true;
-    }
-  }
-  return attached;
+  return findConnectedCells(
+    roots.map((isRoot, index) => isRoot && isHair(index)),
+    links,
+  );
 }
 
 function dilateCells({ borders }: CellGraph, selection: Uint8Array): Uint8Array {
