@@ -3,13 +3,16 @@ import { Matrix4, Vector3 } from "three";
 import type { HairAnalysis } from "../hair/analyze-hair";
 import { cropPlane, findMaskBounds } from "../image/crop";
 import { mapChannels } from "../image/image";
-import type { Plane } from "../image/plane";
+import { generatePlane, type Plane, type Size } from "../image/plane";
+import { smoothstep } from "../math/scalar";
 import { computeMean } from "../math/statistics";
 import { transformHead } from "../scene/head";
 import { getEnclosingRegion, type Viewport } from "../scene/viewport";
 import type { Anatomy } from "./anatomy";
 
 export type Subject = HairAnalysis & Anatomy;
+
+const CROP_FADE_MM = 30;
 
 /**
  * Pixel loops read the result. A literal that adds properties after a leading spread has a new
@@ -67,4 +70,17 @@ export function cropSubject(
     bodyMask: crop(subject.bodyMask),
     hairDistanceMm: crop(subject.hairDistanceMm),
   };
+}
+
+/** Returns 0 on the borders of `crop` beyond which the photo continues, and 1 away from them. */
+export function computeCropFade(photo: Size, crop: Viewport): Float32Array {
+  const { width, height, region, head } = crop;
+  return generatePlane(crop, (_, column, row) => {
+    const insetPx = Math.min(
+      region.left > 0 ? column : Infinity,
+      region.left + region.width < photo.width ? width - 1 - column : Infinity,
+      region.top + region.height < photo.height ? height - 1 - row : Infinity,
+    );
+    return smoothstep(0, CROP_FADE_MM, insetPx / head.pixelsPerMm);
+  }).data;
 }

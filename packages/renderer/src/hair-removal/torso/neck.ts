@@ -2,7 +2,6 @@
  * Skin for the neck, the chest and the arms: a membrane of albedo under modelled shading. It joins
  * the photo by two-band blending (Burt and Adelson 1983), whose wide band lifts the hair's shadow.
  */
-import type { Bust } from "../../hair/bust";
 import { blurPlane } from "../../image/blur";
 import { computeTrimmedMean, createRgb, lerpRgb, type Rgb } from "../../image/color";
 import type { Layer } from "../../image/compositor";
@@ -16,6 +15,7 @@ import { lerp, smoothstep } from "../../math/scalar";
 import { readLandmarkColors, type Patch } from "../../scene/patches";
 import type { Scene } from "../../scene/scene";
 import { MIN_MASK_VALUE } from "../anatomy";
+import { computeCropFade } from "../subject";
 import { computeNeckShadow } from "./neck-shading";
 import type { TorsoLayout } from "./torso-layout";
 
@@ -47,7 +47,6 @@ const SHADING_DENSITY = [0.015, 0.09] as const;
 /** Hair that hangs to the chest on both sides shades the neck up to this distance. */
 const ENCLOSED_SHADE_MM = [60, 30] as const;
 const CREASE_SIGMA_MM = 22;
-const CROP_FADE_MM = 30;
 const BAND_SIGMA_MM = 2.5;
 const MIN_BAND_SUPPORT = 0.05;
 /** Relit skin loses this much of its detail, among which are faint wisps. */
@@ -81,26 +80,13 @@ function measureTone(scene: Scene, { subject: { bust } }: TorsoLayout, skin: Pla
   return lerpRgb(expected, measured, confidence);
 }
 
-/** Returns 0 on the borders of `bust` beyond which the photo continues, and 1 away from them. */
-function computeCropFade({ photo }: Scene, bust: Bust): Float32Array {
-  const { width, height, region, head } = bust;
-  return generatePlane(bust, (_, column, row) => {
-    const insetPx = Math.min(
-      region.left > 0 ? column : Infinity,
-      region.left + region.width < photo.width ? width - 1 - column : Infinity,
-      region.top + region.height < photo.height ? height - 1 - row : Infinity,
-    );
-    return smoothstep(0, CROP_FADE_MM, insetPx / head.pixelsPerMm);
-  }).data;
-}
-
 /** Returns the weight of the wide band. */
 function computeShade(scene: Scene, { subject, hairDensity, alpha }: TorsoLayout): Float32Array {
   const { bust, hairDistanceMm, hasLooseHair, mayCoverChest } = subject;
   const isEnclosed = !hasLooseHair.includes(false) && !mayCoverChest.includes(false);
   // The distance has a crease midway between the locks, which would show as a stripe.
   const distancesMm = blurPlane(hairDistanceMm, CREASE_SIGMA_MM * bust.head.pixelsPerMm).data;
-  const fade = computeCropFade(scene, bust);
+  const fade = computeCropFade(scene.photo, bust);
   return generatePlane(alpha, (index) =>
     Math.max(
       alpha.data[index],
