@@ -1,4 +1,4 @@
-import { defaultExclude, defineConfig } from "vitest/config";
+import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
@@ -11,16 +11,12 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
     projects: [
-      {
-        extends: true,
-        test: { name: "renderer", include: ["packages/renderer/**/*.test.ts"] },
-      },
+      { extends: true, test: { name: "packages", include: ["{packages,tools}/**/*.test.ts"] } },
       {
         extends: true,
         test: {
-          name: "node",
-          include: ["{packages,tools,dev,apps/server}/**/*.test.ts"],
-          exclude: [...defaultExclude, "packages/renderer/**"],
+          name: "server",
+          include: ["{apps/server,dev}/**/*.test.ts"],
           globalSetup: "apps/server/test/global-setup.ts",
         },
       },

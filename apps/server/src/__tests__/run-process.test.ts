@@ -1,8 +1,12 @@
 import sharp from "sharp";
-import { expect, it, onTestFinished, vi } from "vitest";
+import sharp from "sharp";
+import { afterAll, expect, it, onTestFinished, vi } from "vitest";
 import { createBlankImage } from "../../test/photos";
 import { readWorkerConfig } from "../config/process-config";
 import { runProcess } from "../run-process";
+
+// runProcess limits sharp to JPEG in this process, which later test files share.
+afterAll(() => sharp.unblock({ operation: ["VipsForeignLoad"] }));
 
 /** Runs a service whose start fails, and returns the calls to `console.error` and `process.exit`. */
 async function runFailingProcess(startService) {
