@@ -27,7 +27,7 @@ export interface BeardAppearance {
 }
 
 /** Light that the skin reflects into the beard warms it. */
-const SKIN_BOUNCE_WEIGHT = 0.18;
+const SKIN_BOUNCE_WEIGHT = 0.12;
 /** Pigmented hair stays darker than the skin, so that stubble shows on every skin tone. */
 const MAX_PIGMENT_SKIN_RATIO_BY_SKIN_TONE: Curve = [
   [0.42, 0.26],
@@ -60,14 +60,13 @@ const COILY_CURLINESS_RANGE = [0.45, 0.9] as const;
 /** Skin and beard share their pigment and their light. A much yellower beard looks olive. */
 const MIN_HUE_BY_SKIN_HUE: Curve = [
   [-0.15, -0.1],
-  [0.25, 0.32],
+  [0.15, 0.38],
 ];
-const MAX_HUE_BY_SKIN_HUE: Curve = [...MIN_HUE_BY_SKIN_HUE, [0.5, 0.55]];
+const MAX_HUE_BY_SKIN_HUE: Curve = [...MIN_HUE_BY_SKIN_HUE, [0.45, 0.55]];
 /** A beard has more red pigment than the eyebrows, and is at least as warm as the scalp hair. */
 const MIN_SATURATION_BY_SKIN_SATURATION: Curve = [
   [0, 0],
-  [0.35, 0.46],
-  [0.65, 0.62],
+  [0.35, 0.45],
 ];
 const MAX_SATURATION = 0.72;
 /** Black hair stays black. */
