@@ -1,6 +1,5 @@
 import sharp from "sharp";
-import sharp from "sharp";
-import { afterAll, expect, it, onTestFinished, vi } from "vitest";
+import { afterAll, expect, it, vi } from "vitest";
 import { createBlankImage } from "../../test/photos";
 import { readWorkerConfig } from "../config/process-config";
 import { runProcess } from "../run-process";
@@ -14,7 +13,6 @@ async function runFailingProcess(startService) {
   const exit = vi.spyOn(process, "exit").mockImplementation(() => {
     throw new Error("Process exited");
   });
-  onTestFinished(() => vi.restoreAllMocks());
   await expect(runProcess(startService)).rejects.toThrow("Process exited");
   return { errorLines: printError.mock.calls.flat(), exitCodes: exit.mock.calls.flat() };
 }
